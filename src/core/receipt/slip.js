@@ -1,0 +1,51 @@
+// A slip is an array of rows, in no particular medium. The preview, the thermal printer, the PDF and
+// WhatsApp each draw the same rows.
+
+// Controls would reach a printer as commands, and direction marks would reorder an amount on screen.
+const UNPRINTABLE = /[\u0000-\u001f\u007f-\u009f\u2028\u2029\u202a-\u202e\u2066-\u2069]/g;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufe0e\ufe0f\ufeff]/g;
+
+const clean = (words) =>
+  String(words).replace(UNPRINTABLE, ' ').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+
+// `style` is plain, strong or large.
+export const text = (words, { align = 'left', style = 'plain' } = {}) => ({
+  kind: 'text',
+  text: clean(words),
+  align,
+  style,
+});
+
+export const centred = (words, style = 'plain') => text(words, { align: 'center', style });
+
+export const heading = (words) => centred(words, 'large');
+
+// The label wraps; the value stays whole on the right. An indented pair belongs to the row above it.
+export const pair = (label, value, { style = 'plain', indent = false } = {}) => ({
+  kind: 'pair',
+  label: clean(label),
+  value: clean(value),
+  style,
+  indent,
+});
+
+// The first column names each row, and the others hold figures.
+export const table = (header, rows) => ({
+  kind: 'table',
+  header: header.map(clean),
+  rows: rows.map((cells) => cells.map(clean)),
+});
+
+export const rule = () => ({ kind: 'rule' });
+
+export const qr = (content, caption) => ({ kind: 'qr', content, caption: clean(caption) });
+
+// Takes rows and lists of rows, and drops what a false condition left: slip(a, shown && b, list.map(c)).
+export const slip = (...parts) => parts.flat(Infinity).filter(Boolean);
+
+// For a medium with no room for columns.
+export const tableAsPairs = ({ header, rows }) =>
+  rows.flatMap(([name, ...figures]) => [
+    text(`${header[0]} ${name}`),
+    ...figures.map((figure, at) => pair(header[at + 1], figure, { indent: true })),
+  ]);
