@@ -1,0 +1,28 @@
+// What the device and the server agree on. docs/api.md describes the calls.
+
+const MIB = 1024 * 1024;
+
+// The most that one push may hold. A 5,000-row import is one group of up to 15,000 rows, and must fit.
+export const MAX_PUSH_ROWS = 25_000;
+export const MAX_PUSH_BYTES = 32 * MIB;
+
+// A device fills a push with whole groups until it holds this many rows.
+export const PUSH_BATCH_ROWS = 2_000;
+
+export const MAX_IMAGE_BYTES = 5 * MIB;
+export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+// A second device pulls these first, so that it can bill while the history arrives.
+export const FIRST_TABLES = ['shops', 'categories', 'products'];
+
+// The paths that belong to the API, and never to a screen.
+export const API_PREFIXES = ['/auth', '/sync', '/media', '/account', '/health'];
+
+// The secret is in the fragment, which a browser never sends, so no proxy can log it.
+export const ownerLink = (origin, secret) => `${origin}/#owner=${secret}`;
+
+// The { origin, secret } of an owner link, or null for any other text.
+export function parseOwnerLink(text) {
+  const match = /^(https?:\/\/[^/#\s]+)[^#\s]*#owner=([\w-]+)$/.exec(text.trim());
+  return match && { origin: match[1], secret: match[2] };
+}
