@@ -1,0 +1,26 @@
+import { JEST_FOLDERS } from './scripts/support/testFolders.js';
+
+// Packages that ship only ES modules, JSX or TypeScript.
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  'standard-navigation',
+  'uuid',
+];
+
+export default {
+  preset: 'jest-expo/android',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: JEST_FOLDERS.map((folder) => `<rootDir>/${folder}/**/*.test.js`),
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/android/support/libraryMocks.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-worklets/plugin/',
+  ],
+  // The first test of a file also pays for compiling React Native.
+  testTimeout: 120_000,
+};
