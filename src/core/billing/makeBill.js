@@ -1,0 +1,48 @@
+import pick from 'lodash/pick.js';
+import { businessDay } from '../calendar/businessDay.js';
+import { taxModeFor } from '../gst/rates.js';
+import { InputError } from '../InputError.js';
+import { sharePayment } from './payment.js';
+import { priceBill } from './priceBill.js';
+
+const SELLER_FIELDS = ['name', 'address', 'phone', 'gstin', 'composition', 'stateCode', 'upiId', 'footer'];
+const BUYER_FIELDS = ['name', 'phone', 'gstin', 'stateCode'];
+
+function titleFor(lines, taxMode, customer) {
+  const taxedCount = lines.filter((line) => line.gstRateBp > 0).length;
+  if (taxMode === 'none' || taxedCount === 0) return 'billOfSupply';
+  return taxedCount < lines.length && !customer?.gstin ? 'invoiceCumBillOfSupply' : 'taxInvoice';
+}
+
+// A cart is { id, lines, discountPaise or discountBp }.
+export const priceCart = (cart, shop, customer) =>
+  priceBill({ ...cart, taxMode: taxModeFor(shop, customer) });
+
+// Freezes all that a bill prints, so that later edits to the shop, a customer or a product never change it.
+// `customer` carries its balancePaise before this bill; `payment` is what sharePayment takes, with a upiRef.
+export function makeBill({ cart, shop, customer = null, payment, billNo, deviceId, nowMs }) {
+  if (cart.lines.length === 0) throw new InputError('billing.emptyCart');
+  const { lines, ...totals } = priceCart(cart, shop, customer);
+  const paid = sharePayment(totals.totalPaise, payment);
+  if (paid.creditPaise > 0 && !customer) throw new InputError('payment.selectCustomer', {}, 'customer');
+  const taxMode = taxModeFor(shop, customer);
+  return {
+    id: cart.id,
+    billNo,
+    deviceId,
+    customerId: customer?.id ?? null,
+    createdAt: nowMs,
+    day: businessDay(nowMs),
+    title: titleFor(lines, taxMode, customer),
+    taxMode,
+    seller: pick(shop, SELLER_FIELDS),
+    buyer: customer && pick(customer, BUYER_FIELDS),
+    ...totals,
+    ...paid,
+    previousBalancePaise: customer ? (customer.balancePaise ?? 0) : null,
+    upiRef: (paid.paidUpiPaise > 0 && payment.upiRef) || null,
+    status: 'active',
+    cancelledAt: null,
+    lines: lines.map((line, position) => ({ ...line, billId: cart.id, position })),
+  };
+}

@@ -1,0 +1,78 @@
+import { billNumber } from '../../core/billing/billNumber.js';
+import { makeBill } from '../../core/billing/makeBill.js';
+import { businessDay } from '../../core/calendar/businessDay.js';
+import { InputError } from '../../core/InputError.js';
+import { billEntry, reversalOf } from '../../core/ledger/entries.js';
+import { cancelMove, saleMove } from '../../core/stock/moves.js';
+import { IN_LIST } from '../database/reader.js';
+import { readBalancePaise } from '../ledger/balances.js';
+import { createShopProfile } from '../shop/shopProfile.js';
+import { saveMoves } from '../stock/stockMoves.js';
+
+export const OPEN_CART = 'openCart';
+
+async function readBill(reader, billId) {
+  const bill = await reader.row('bills', billId);
+  if (!bill) return null;
+  return { ...bill, lines: await reader.rows('billLines', 'WHERE billId = ? ORDER BY position', [billId]) };
+}
+
+async function readCustomer(reader, customerId) {
+  const customer = customerId && (await reader.row('customers', customerId));
+  return customer ? { ...customer, balancePaise: await readBalancePaise(reader, customerId) } : null;
+}
+
+async function trackedLines(reader, lines) {
+  const tracked = await reader.all(`SELECT id FROM products WHERE tracked AND id ${IN_LIST}`, [
+    JSON.stringify(lines.map((line) => line.productId)),
+  ]);
+  const ids = new Set(tracked.map(({ id }) => id));
+  return lines.filter((line) => ids.has(line.productId));
+}
+
+export function createBills({ store, clock, device, use }) {
+  const shopProfile = use(createShopProfile);
+  const counterKey = `billCounter:${device.deviceCode}`;
+
+  // Saving one cart again gives the bill that it already made.
+  const confirm = (cart, payment) =>
+    store.write(async (tx) => {
+      const saved = await readBill(tx, cart.id);
+      if (saved) return saved;
+      const shop = await shopProfile.read(tx);
+      const running = ((await tx.getLocal(counterKey)) ?? 0) + 1;
+      const bill = makeBill({
+        cart,
+        shop,
+        customer: await readCustomer(tx, cart.customerId),
+        payment,
+        billNo: billNumber(shop.billPrefix, device.deviceCode, running),
+        deviceId: device.deviceCode,
+        nowMs: clock.now(),
+      });
+      const [row] = await tx.save('bills', [bill]);
+      const lines = await tx.save('billLines', bill.lines);
+      await saveMoves(tx, (await trackedLines(tx, lines)).map(saleMove), bill.createdAt);
+      if (bill.creditPaise > 0) await tx.save('ledgerEntries', [billEntry(bill)]);
+      await tx.setLocal(counterKey, running);
+      await tx.setLocal(OPEN_CART, null);
+      return { ...row, lines };
+    });
+
+  const canCancel = (bill) => bill.status === 'active' && bill.day === businessDay(clock.now());
+
+  const cancel = (billId) =>
+    store.write(async (tx) => {
+      const bill = await readBill(tx, billId);
+      if (bill.status === 'cancelled') return bill;
+      if (!canCancel(bill)) throw new InputError('bills.tooLateToCancel');
+      const nowMs = clock.now();
+      const saleIds = bill.lines.map((line) => saleMove(line).id);
+      await saveMoves(tx, (await tx.rowsById('stockMoves', saleIds)).map(cancelMove), nowMs);
+      if (bill.creditPaise > 0) await tx.save('ledgerEntries', [reversalOf(billEntry(bill), nowMs)]);
+      const [row] = await tx.save('bills', [{ id: billId, status: 'cancelled', cancelledAt: nowMs }]);
+      return { ...row, lines: bill.lines };
+    });
+
+  return { confirm, canCancel, cancel, get: (billId) => store.read((reader) => readBill(reader, billId)) };
+}

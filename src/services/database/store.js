@@ -1,0 +1,45 @@
+import { createListeners } from '../../utils/listeners.js';
+import { migrate } from './migrate.js';
+import { createReader } from './reader.js';
+import { inTransaction } from './transaction.js';
+import { createWriter } from './writer.js';
+
+// All database work waits in one queue, because expo-sqlite mixes up transactions that overlap.
+// So inside `write` and `read`, use the argument: a call on the store itself would wait for ever.
+export async function openStore({ database, clock, newId, deviceCode }) {
+  await migrate(database);
+  const listeners = createListeners();
+  let tail = Promise.resolve();
+
+  function enqueue(work) {
+    const result = tail.then(work);
+    tail = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    ...createReader((sql, params) => enqueue(() => database.all(sql, params))),
+
+    // Several queries that see one state of the data.
+    read: (work) => enqueue(() => work(createReader(database.all))),
+
+    // One transaction and one outbox group. Resolves after the commit.
+    async write(work) {
+      const { tx, fillOutbox, changes } = createWriter({ database, clock, newId, deviceCode });
+      const result = await enqueue(() =>
+        inTransaction(database, async () => {
+          const outcome = await work(tx);
+          await fillOutbox();
+          return outcome;
+        }),
+      );
+      listeners.emit(changes);
+      return result;
+    },
+
+    // After each commit: { products: [rows], outbox: [], aLocalKey: [] }, with a key for each thing changed.
+    subscribe: listeners.subscribe,
+
+    close: () => enqueue(() => database.close()),
+  };
+}

@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
+import { openTestShop } from '../../../test/support/testShop.js';
+import { SYNCED_TABLES } from '../../core/sync/tables.js';
+import { readStock } from '../stock/stockMoves.js';
+import { migrate } from './migrate.js';
+
+const category = (fields) => ({
+  id: 'c',
+  name: 'Dal',
+  deleted: false,
+  updatedAt: 5,
+  updatedBy: 'B1',
+  ...fields,
+});
+const pull = (store, table, rows) => store.write((tx) => tx.merge(table, rows));
+
+test('the migrated tables have the fields of the data model', async () => {
+  const { store } = await openTestShop();
+  for (const [table, fields] of Object.entries(SYNCED_TABLES)) {
+    const columns = await store.all('SELECT name FROM pragma_table_info(?)', [table]);
+    assert.deepEqual(columns.map(({ name }) => name).sort(), [...Object.keys(fields), 'extra'].sort());
+  }
+});
+
+test('migrations run once, undo themselves on failure, and refuse a newer database', async () => {
+  const database = openNodeDatabase();
+  const first = 'CREATE TABLE a (x);';
+  await migrate(database, [first]);
+  await assert.rejects(migrate(database, [first, 'CREATE TABLE b (x); NONSENSE;']), /syntax/);
+  await migrate(database, [first, 'CREATE TABLE b (x);']);
+  await assert.rejects(migrate(database, [first]), { key: 'errors.newerDatabase' });
+});
+
+test('overlapping writes take turns, and a failed one leaves nothing', async () => {
+  const { store } = await openTestShop({ shop: null });
+  const failing = store.write(async (tx) => {
+    await tx.save('categories', [category({ id: 'lost' })]);
+    throw new Error('stop');
+  });
+  const passing = store.write((tx) => tx.save('categories', [category({ id: 'kept' })]));
+  await assert.rejects(failing, /stop/);
+  const [kept] = await passing;
+  assert.deepEqual(await store.rows('categories'), [kept]);
+  const outbox = await store.all('SELECT rowId, payload FROM outbox');
+  assert.deepEqual(
+    outbox.map(({ rowId, payload }) => [rowId, JSON.parse(payload)]),
+    [['kept', kept]],
+  );
+});
+
+test('an edit beats the row that it edits, and keeps the fields of a newer app', async () => {
+  const { store, clock } = await openTestShop({ shop: null });
+  const future = clock.now() + 1_000_000;
+  await pull(store, 'categories', [category({ updatedAt: future, colour: { hue: 7 } })]);
+  await store.write((tx) => tx.save('categories', [{ id: 'c', name: 'Pulses', notAField: 1 }]));
+  const expected = category({ name: 'Pulses', updatedAt: future + 1, updatedBy: 'A1', colour: { hue: 7 } });
+  assert.deepEqual(await store.row('categories', 'c'), expected);
+  assert.deepEqual(JSON.parse((await store.first('SELECT payload FROM outbox')).payload), expected);
+});
+
+test('pulled rows follow the merge rule, in tables known or not, and skip the outbox', async () => {
+  const { store } = await openTestShop({ shop: null });
+  const winner = category({ name: 'Winner', updatedBy: 'C1' });
+  for (const table of ['categories', 'suppliers']) {
+    await pull(store, table, [category(), winner, category({ name: 'Older', updatedAt: 4 })]);
+    await pull(store, table, [{ ...winner, name: 'Equal stamp' }]);
+  }
+  assert.deepEqual(await store.rows('categories'), [winner]);
+  assert.deepEqual(JSON.parse((await store.first('SELECT payload FROM unknownRows')).payload), winner);
+  assert.deepEqual(await store.all('SELECT * FROM outbox'), []);
+});
+
+test('any text comes back as it was typed', async () => {
+  const { store } = await openTestShop({ shop: null });
+  const names = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('007', "'); --", '{"a":1}', 'null'));
+  await fc.assert(
+    fc.asyncProperty(names, async (name) => {
+      await store.write((tx) => tx.save('categories', [category({ name })]));
+      assert.equal((await store.row('categories', 'c')).name, name);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('stock is the latest count plus later moves, in whatever order the moves arrive', async () => {
+  const move = fc.record({
+    id: fc.constantFrom(...'abcdefghijkl'),
+    createdAt: fc.nat(8),
+    deltaMilli: fc.integer({ min: -5000, max: 5000 }),
+    countedMilli: fc.option(fc.nat(9000), { freq: 2 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(move, { minLength: 1, maxLength: 20 }), async (moves) => {
+      const { store } = await openTestShop({ shop: null });
+      for (const [updatedAt, fields] of moves.entries()) {
+        const row = { ...fields, productId: 'p', reason: 'correction', updatedAt, updatedBy: 'B1' };
+        await pull(store, 'stockMoves', [row]);
+      }
+      const expected = [...new Map(moves.map((row) => [row.id, row])).values()]
+        .sort((a, b) => a.createdAt - b.createdAt || a.id.localeCompare(b.id))
+        .reduce((stock, row) => row.countedMilli ?? stock + row.deltaMilli, 0);
+      assert.equal((await readStock(store, ['p'])).get('p').stockMilli, expected);
+    }),
+    { seed: 2, numRuns: 150 },
+  );
+});

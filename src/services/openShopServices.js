@@ -1,0 +1,21 @@
+import { openStore } from './database/store.js';
+
+// The services of one open shop. `use(createX)` makes each once, when it is first wanted, so the code of
+// an area loads with its screens. A factory gets { store, clock, newId, device, settings, use, ...more }.
+export async function openShopServices({ database, clock, newId, device, ...more }) {
+  const store = await openStore({ database, clock, newId, deviceCode: device.deviceCode });
+  const made = new Map();
+
+  function use(factory) {
+    if (!made.has(factory)) made.set(factory, factory(services));
+    return made.get(factory);
+  }
+
+  async function close() {
+    await Promise.all([...made.values()].map((service) => service.dispose?.()));
+    await store.close();
+  }
+
+  const services = { ...more, store, clock, newId, device, use, close };
+  return services;
+}

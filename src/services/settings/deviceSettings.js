@@ -1,0 +1,16 @@
+import { createObservable } from '../../utils/observable.js';
+
+const KEY = 'deviceSettings';
+
+// Choices that belong to the device and are never synced, such as the language and the printer.
+export async function openDeviceSettings(storage) {
+  const values = createObservable(JSON.parse(await storage.getItem(KEY)) ?? {});
+  return {
+    get: (name) => values.get()[name],
+    subscribe: values.subscribe,
+    set(changes) {
+      values.set({ ...values.get(), ...changes });
+      return storage.setItem(KEY, JSON.stringify(values.get()));
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import Database from 'better-sqlite3';
+
+// better-sqlite3 would bind whole numbers as floats, and refuses booleans, unlike expo-sqlite.
+const bind = (params) =>
+  params.map((value) => (Number.isInteger(value) || typeof value === 'boolean' ? BigInt(value) : value));
+
+// The interface of src/platform/database.js, on real SQLite in Node.
+export function openNodeDatabase(file = ':memory:') {
+  const sqlite = new Database(file);
+  return {
+    sqlite,
+    exec: async (sql) => void sqlite.exec(sql),
+    run: async (sql, params) => sqlite.prepare(sql).run(bind(params)),
+    all: async (sql, params) => sqlite.prepare(sql).all(bind(params)),
+    close: async () => void sqlite.close(),
+  };
+}
