@@ -1,5 +1,6 @@
 // Stand-ins for the native halves of libraries that the whole app uses.
 
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -32,8 +33,3 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-sqlite', () => require('./expoSqlite.js'));
-
-// Gesture Handler would reach for Reanimated's UI thread, which only a phone has.
-jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings', () => ({
-  installUIRuntimeBindings() {},
-}));
