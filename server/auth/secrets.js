@@ -1,0 +1,6 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export const newSecret = (bytes = 32) => randomBytes(bytes).toString('base64url');
+
+// Only hashes are stored. The secrets are random, so a fast hash is enough.
+export const hashOf = (secret) => createHash('sha256').update(secret).digest('base64url');

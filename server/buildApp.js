@@ -1,0 +1,9 @@
+import { renewOwnerSecret } from './auth/ownerLink.js';
+import { createApp } from './createApp.js';
+import { serverSettings } from './settings.js';
+
+// The whole server with no socket, to be called through `app.inject`. It takes startServer's options.
+export async function buildApp(options = {}) {
+  const { app, context } = await createApp(serverSettings(options));
+  return { app, ownerSecret: await renewOwnerSecret(context) };
+}

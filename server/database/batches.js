@@ -1,0 +1,8 @@
+// Both engines limit the parameters of one statement, SQLite to 32,766.
+const ROWS_PER_STATEMENT = 500;
+
+export function* inBatches(items) {
+  for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
+    yield items.slice(start, start + ROWS_PER_STATEMENT);
+  }
+}

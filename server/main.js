@@ -1,0 +1,3 @@
+import { runCommand } from './cli.js';
+
+await runCommand(process.argv.slice(2));

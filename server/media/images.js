@@ -1,0 +1,45 @@
+import { lockAccount } from '../database/locks.js';
+import { accountCipher } from '../encryption/accountKeys.js';
+import { ApiError } from '../errors.js';
+
+// How each kind of file begins, in hex.
+const SIGNATURES = {
+  'image/jpeg': /^ffd8ff/,
+  'image/png': /^89504e470d0a1a0a/,
+  'image/webp': /^52494646.{8}57454250/,
+};
+const SIGNATURE_BYTES = 12;
+
+// The type comes from the bytes, so that nothing but an image is ever served back.
+function imageTypeOf(bytes) {
+  const start = bytes.toString('hex', 0, SIGNATURE_BYTES);
+  const type = Object.keys(SIGNATURES).find((candidate) => SIGNATURES[candidate].test(start));
+  if (!type) throw new ApiError('unsupported_type', 'The body is not a JPEG, PNG or WebP image.');
+  return type;
+}
+
+export async function saveImage({ db, masterKey }, account, id, bytes) {
+  const contentType = imageTypeOf(bytes);
+  const sealed = accountCipher(masterKey, account).sealImage(id, bytes);
+  await db.transaction().execute(async (tx) => {
+    await lockAccount(tx, account.id);
+    await tx
+      .insertInto('images')
+      .values({ accountId: account.id, id, contentType, sealed })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  });
+}
+
+export async function loadImage({ db, masterKey }, account, id) {
+  const image = await db
+    .selectFrom('images')
+    .select(['contentType', 'sealed'])
+    .where((eb) => eb.and({ accountId: account.id, id }))
+    .executeTakeFirst();
+  if (!image) throw new ApiError('not_found', 'This account has no such image.');
+  return {
+    contentType: image.contentType,
+    bytes: accountCipher(masterKey, account).openImage(id, image.sealed),
+  };
+}

@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import { accountDeleted } from '../database/locks.js';
+import { accountCipher } from '../encryption/accountKeys.js';
+import { commitAt, findCommit, markOf } from './commits.js';
+
+// A page ends with the commit that takes it past either size.
+const PAGE_ROWS = 5_000;
+const PAGE_BYTES = 8 * 1024 * 1024;
+
+// The last commit of a full page, or undefined when all that is left fits.
+async function fullPageEnd(changed) {
+  const sizes = changed.select(['commitNo', sql`length(sealed)`.as('bytes')]).orderBy('commitNo');
+  const rows = await sizes.limit(PAGE_ROWS).execute();
+  let pageBytes = 0;
+  return rows.find(({ bytes }, index) => (pageBytes += bytes) >= PAGE_BYTES || index + 1 === PAGE_ROWS)
+    ?.commitNo;
+}
+
+// Rows were sealed as JSON, so they are joined as they are: parsing them again would double the work.
+function pageJson(cipher, rows, facts) {
+  const tables = [...Map.groupBy(rows, (row) => row.tableName)].map(([table, tableRows]) => {
+    const payloads = tableRows.map(({ rowId, sealed }) => cipher.openRow(table, rowId, sealed).toString());
+    return `${JSON.stringify(table)}:[${payloads.join(',')}]`;
+  });
+  return `{"tables":{${tables.join(',')}},${JSON.stringify(facts).slice(1)}`;
+}
+
+// `account` is as it stood when the request arrived. Later commits are left for the next pull.
+export async function pull({ db, masterKey }, account, { mark, since, tables }) {
+  const { id: accountId, lastCommitNo } = account;
+  await commitAt(db, accountId, mark);
+  const start = await commitAt(db, accountId, since);
+
+  const changedUpTo = (commitNo) =>
+    db
+      .selectFrom('syncedRows')
+      .where('accountId', '=', accountId)
+      .where('commitNo', '>', start.commitNo)
+      .where('commitNo', '<=', commitNo)
+      .$if(tables !== undefined, (query) => query.where('tableName', 'in', tables));
+
+  const endNo = (await fullPageEnd(changedUpTo(lastCommitNo))) ?? lastCommitNo;
+  const rows = await changedUpTo(endNo)
+    .select(['tableName', 'rowId', 'sealed'])
+    .orderBy('commitNo')
+    .execute();
+  const end = await findCommit(db, accountId, endNo);
+  const newest = await findCommit(db, accountId, lastCommitNo);
+  if (!newest) throw accountDeleted();
+
+  const more = endNo < lastCommitNo;
+  return pageJson(accountCipher(masterKey, account), rows, {
+    cursor: markOf(end),
+    more,
+    progress: more ? end.rowsSoFar / newest.rowsSoFar : 1,
+    mark: markOf(newest),
+  });
+}

@@ -1,0 +1,64 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import { MAX_PUSH_BYTES, MAX_PUSH_ROWS } from '../../src/core/sync/protocol.js';
+import { ApiError } from '../errors.js';
+import { pull } from './pull.js';
+import { push } from './push.js';
+import { TABLE_NAME } from './rowProblem.js';
+
+const TEXT = { type: 'string' };
+const TEXT_OR_NULL = { type: ['string', 'null'] };
+
+// Rows are checked one by one later, so that a bad row fails its own group and not the request.
+const PUSH_BODY = {
+  type: 'object',
+  required: ['accountId', 'groups'],
+  properties: {
+    accountId: TEXT,
+    mark: TEXT_OR_NULL,
+    since: TEXT_OR_NULL,
+    groups: {
+      type: 'array',
+      maxItems: MAX_PUSH_ROWS,
+      items: {
+        type: 'object',
+        required: ['id', 'rows'],
+        properties: { id: { type: ['string', 'number'] }, rows: { type: 'array' } },
+      },
+    },
+  },
+};
+
+const PULL_QUERY = {
+  type: 'object',
+  properties: {
+    accountId: TEXT,
+    mark: TEXT,
+    since: TEXT,
+    tables: { type: 'string', pattern: `^${TABLE_NAME}(,${TABLE_NAME})*$` },
+  },
+};
+
+// Another account's mark would look like a restore, and the device would then push its whole shop here.
+function checkAccount({ account }, claimedId = account.id) {
+  if (claimedId !== account.id) throw new ApiError('wrong_account', "accountId is not this token's account.");
+}
+
+export async function syncRoutes(app, { context }) {
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
+
+  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES, schema: { body: PUSH_BODY } }, ({ session, body }) => {
+    checkAccount(session, body.accountId);
+    return push(context, session.account.id, body);
+  });
+
+  app.get('/sync/pull', { schema: { querystring: PULL_QUERY } }, async ({ session, query }, reply) => {
+    checkAccount(session, query.accountId);
+    const page = await pull(context, session.account, { ...query, tables: query.tables?.split(',') });
+    return reply.type('application/json').send(page);
+  });
+}
