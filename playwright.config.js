@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './test/browser/support/screens.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '**/*.spec.js',
+  globalSetup: './test/browser/support/prepare.js',
+  // Every test has its own server and browser profile.
+  fullyParallel: true,
+  workers: '50%',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { viewport: PHONE, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,18 @@
+import { inProject } from '../support/project.js';
+import { runExpo } from '../support/run.js';
+import { FIRST_LOAD_LIMIT_KB, firstLoadKb } from './firstLoad.js';
+import { hashSources, isBuildFresh, markBuilt } from './freshness.js';
+
+export async function buildWebApp(expoArgs = []) {
+  const sourcesHash = hashSources();
+  const folder = inProject('dist');
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...expoArgs]);
+  markBuilt(sourcesHash);
+  console.log(`First load: ${firstLoadKb(folder)} KB gzipped (limit ${FIRST_LOAD_LIMIT_KB} KB)`);
+}
+
+export async function ensureWebApp() {
+  if (isBuildFresh()) return;
+  console.log('Building the web app. The first time takes a minute or two…');
+  await buildWebApp();
+}
