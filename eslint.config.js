@@ -94,7 +94,11 @@ export default defineConfig([
   {
     files: ['src/{core,services}/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': restrictImports(DEVICE_LIBRARIES) },
+    // A service's use() is no React hook.
+    rules: {
+      'no-restricted-imports': restrictImports(DEVICE_LIBRARIES),
+      'react-hooks/rules-of-hooks': 'off',
+    },
   },
   {
     files: ['src/core/**'],
