@@ -1,0 +1,76 @@
+import { MAX_NAME_LENGTH } from '../catalogue/product.js';
+import { parsePhone } from '../contacts/phone.js';
+import { parseGstin } from '../gst/gstin.js';
+import { STATES } from '../gst/states.js';
+import { InputError } from '../InputError.js';
+import { readAmount, readCode, readWords } from './cells.js';
+import { customerColumnNotices, customerHeadings, guessCustomerColumns } from './customerColumns.js';
+import { customerIdentity } from './identity.js';
+import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './rows.js';
+import { readTable } from './table.js';
+import { keywords } from './text.js';
+
+const NUMBER_FIELDS = ['balance', 'advance', 'creditLimit'];
+
+const sideOf = keywords({
+  due: 'dr, debit, to receive, to collect, receivable, you will get, due, लेना, बकाया',
+  advance: 'cr, credit, to pay, payable, you will give, advance, देना, एडवांस',
+});
+
+const stateOf = keywords(
+  Object.fromEntries(
+    STATES.map(({ code, en, hi }) => [
+      code,
+      [code, Number(code), en, hi, code + en, en.replace(' and ', '')].join(),
+    ]),
+  ),
+);
+
+function oneOf(meaningOf, text, key) {
+  const meaning = meaningOf(text);
+  if (!meaning) throw new InputError(key);
+  return meaning;
+}
+
+// A cell may hold several numbers, and the first is taken.
+const readPhone = (text) => parsePhone(readCode(text.split(/:::|[/;]|,(?= |\d{10})/)[0].trim()));
+
+// 500 and 500 Dr are dues; -500, (500) and 500 Cr are an advance.
+function readBalance(text, columnSide) {
+  const [, amount = text, mark] = /^(.*?) ?\(?([dc]r)\.?\)?$/i.exec(text) ?? [];
+  const side = mark ? sideOf(mark) : columnSide;
+  const paise = readAmount(amount.replace(/^\((.*)\)$/, '-$1'), { signed: side !== 'due' || !mark });
+  return side === 'advance' ? 0 - Math.abs(paise) : paise;
+}
+
+function readCustomer(cell) {
+  const parts = ['name', 'middleName', 'lastName'].map((field) => cell(field)).filter(Boolean);
+  if (parts.length === 0) throw new InputError('imports.row.missingName');
+  const side = cell('side', (text) => oneOf(sideOf, text, 'imports.row.badSide'));
+  const duePaise = cell('balance', (text) => readBalance(text, side)) ?? 0;
+  const advancePaise = cell('advance', (text) => readBalance(text, 'advance')) ?? 0;
+  const stateCode = cell('state', (text) => oneOf(stateOf, text, 'imports.row.badState'));
+  const gstin = cell('gstin', (text) => parseGstin(text, stateCode));
+  return {
+    name: readWords(parts.join(' '), MAX_NAME_LENGTH),
+    phone: cell('phone', readPhone),
+    openingBalancePaise: duePaise + advancePaise,
+    creditLimitPaise: cell('creditLimit', readAmount) || null,
+    stateCode: stateCode ?? gstin?.slice(0, 2) ?? null,
+    gstin,
+  };
+}
+
+// Reads a table again whenever the owner changes which column is which field.
+export function readCustomerRows(table, columns) {
+  if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
+  const read = readRecords(table, columns, { numberFields: NUMBER_FIELDS, readRecord: readCustomer });
+  const notices = [...customerColumnNotices(table, columns), ...totalNotices(table)];
+  return { table, columns, notices, ...refuseRepeats(read, customerIdentity) };
+}
+
+// Rejects with an InputError if the file as a whole can't be read.
+export async function readCustomerFile(bytes, fileName) {
+  const table = await readTable(bytes, fileName, customerHeadings.fieldOf);
+  return readCustomerRows(table, guessCustomerColumns(table));
+}

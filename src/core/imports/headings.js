@@ -1,0 +1,51 @@
+import { wordKey } from './text.js';
+
+const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
+
+// `namesByField` lists each field's usual headings, the surest first. Only whole names match, with or
+// without their brackets. `rulesOut` holds, by field, the bracketed words that make it something else.
+export function createHeadings(namesByField, rulesOut = {}) {
+  const known = new Map(
+    Object.entries(namesByField).flatMap(([field, names]) =>
+      names.split(',').map((name, rank) => [wordKey(name), { field, rank }]),
+    ),
+  );
+
+  function lookUp(heading) {
+    const match = known.get(wordKey(heading)) ?? known.get(wordKey(heading.replace(BRACKETS, '')));
+    return match && !rulesOut[match.field]?.test(heading) ? match : undefined;
+  }
+
+  // The column of each field that has one, as { name: 0, price: 3 }.
+  function matchColumns(headings) {
+    const matches = headings.map(lookUp);
+    const columns = {};
+    matches.forEach((match, at) => {
+      const held = match && matches[columns[match.field]];
+      if (match && (!held || match.rank < held.rank)) columns[match.field] = at;
+    });
+    return columns;
+  }
+
+  const fieldOf = (heading) => lookUp(heading)?.field;
+
+  // Tells of a column that is left out though it could as well have been `field`.
+  function rivalNotices(headings, columns, field) {
+    const used = Object.values(columns);
+    const rival = headings.find((heading, at) => fieldOf(heading) === field && !used.includes(at));
+    if (!rival || columns[field] == null) return [];
+    return [{ key: 'imports.notice.rivalColumn', values: { used: headings[columns[field]], rival } }];
+  }
+
+  return { fields: Object.keys(namesByField), fieldOf, matchColumns, rivalNotices };
+}
+
+// A column holds one field, and a field comes from one column. A null field leaves the column out.
+export function assignColumn(columns, at, field) {
+  const others = Object.entries(columns).filter(([, column]) => column !== at);
+  return Object.fromEntries(field ? [...others, [field, at]] : others);
+}
+
+// A, B … Z, AA
+export const columnLetter = (at) =>
+  (at >= 26 ? columnLetter(Math.floor(at / 26) - 1) : '') + String.fromCharCode(65 + (at % 26));

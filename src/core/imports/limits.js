@@ -1,0 +1,26 @@
+import { InputError } from '../InputError.js';
+import { formatCount } from '../money/format.js';
+
+export const MAX_ROWS = 5000;
+export const MAX_FILE_MB = 10;
+export const MAX_UNPACKED_MB = 30;
+
+// Titles and the headings are looked for in this many filled rows.
+export const HEADING_ROWS = 30;
+
+// Reading stops here: room for the titles and totals around the largest list.
+export const MAX_FILLED_ROWS = MAX_ROWS + 2 * HEADING_ROWS;
+
+const MB = 1024 * 1024;
+
+export const tooManyRows = () => new InputError('imports.file.tooManyRows', { most: formatCount(MAX_ROWS) });
+
+export function checkFileSize(byteCount) {
+  if (byteCount > MAX_FILE_MB * MB) throw new InputError('imports.file.tooLarge', { most: MAX_FILE_MB });
+}
+
+export function checkUnpackedSize(byteCount) {
+  if (byteCount > MAX_UNPACKED_MB * MB) {
+    throw new InputError('imports.file.unpacksTooLarge', { most: MAX_UNPACKED_MB });
+  }
+}

@@ -1,0 +1,92 @@
+import { createHeadings } from './headings.js';
+import { nameKey, wordKey } from './text.js';
+
+const OFFER_PRICES = 'discounted price, offer price, our price';
+const PLAIN_PRICES = 'price, rate, कीमत, दाम, भाव, मूल्य, रेट, दर';
+const PLAIN_QUANTITIES = 'quantity, qty, मात्रा';
+
+export const productHeadings = createHeadings(
+  {
+    name: `item name, product name, name, name of item, stock item, item, items, product, products, particulars,
+      title, item description, description, सामान का नाम, वस्तु का नाम, उत्पाद का नाम, आइटम का नाम, नाम, सामान,
+      वस्तु, उत्पाद, आइटम, विवरण`,
+    packSize: 'pack size, size, packing, net weight, weight, variant, option 1 value, पैक, वज़न',
+    price: `sale price, sales price, selling price, sell price, sale rate, sales rate, selling rate, sp,
+      बिक्री मूल्य, बिक्री कीमत, बिक्री भाव, बिक्री दर, विक्रय मूल्य, ${OFFER_PRICES}, retail price, unit price,
+      price per unit, default price, price rs, rate rs, price inr, price incl gst, price excl gst, ${PLAIN_PRICES}`,
+    mrp: 'mrp, default mrp, maximum retail price, mrp rs, price mrp, एमआरपी, अधिकतम खुदरा मूल्य',
+    cost: `cost price, purchase price, purchase rate, buying price, buy price, purchase cost, unit cost, cost,
+      cp, price purchase, price cost, rate purchase, खरीद मूल्य, खरीद कीमत, खरीद भाव, खरीद दर, क्रय मूल्य, लागत`,
+    stock: `current stock quantity, current stock, closing stock, in stock, stock, stock quantity, stock qty,
+      available quantity, available stock, on hand, opening stock quantity, opening stock, स्टॉक, स्टाक,
+      ${PLAIN_QUANTITIES}`,
+    barcode: `barcode, barcodes, barcode no, barcode number, ean, ean code, ean 13, upc, gtin, बारकोड, item code,
+      product code, sku, code, कोड`,
+    gstRate: `gst rate, gst tax rate, gst, gst percent, gst slab, igst, tax rate, tax, जीएसटी, जीएसटी दर, gst दर,
+      टैक्स, कर`,
+    priceIncludesGst: `price includes gst, inclusive of tax, sales tax inclusive, tax inclusive, includes gst,
+      gst included, tax included, कीमत में gst शामिल`,
+    unit: 'unit, base unit, units, uom, measuring unit, इकाई, यूनिट',
+    category: 'category, item category, product category, item group, stock group, group, श्रेणी, कैटेगरी, वर्ग',
+    brand: 'brand, brand name, company, manufacturer, ब्रांड, कंपनी',
+    hsn: 'hsn, hsn code, hsn sac, hsn sac code, एचएसएन',
+    lowStock: `low stock level, minimum stock quantity, minimum stock, min stock, low stock,
+      low stock alert quantity, reorder level, न्यूनतम स्टॉक, कम स्टॉक`,
+    tracked: 'track stock',
+    otherNames: 'other names, alias, local name, hindi name, दूसरे नाम',
+  },
+  {
+    price: /%|\$|\b(purchase|cost|buy|buying|wholesale|old|paise|usd|dozen|case)\b|खरीद|थोक|पैसे/i,
+    stock: /\b(min|minimum|max|maximum|value|sold|rs)\b|₹/i,
+    gstRate: /\b(amount|amt|rs)\b|₹/i,
+  },
+);
+
+const isAmong = (names, heading = '') => names.split(',').some((name) => wordKey(name) === wordKey(heading));
+
+// "Quantity" may be the stock, or the 500 gm of a pack. Packs come in grams, or several to one name.
+function holdsPackSizes({ lines }, columns) {
+  const cells = lines.map((line) => line.cells[columns.stock]).filter(Boolean);
+  if (cells.filter((cell) => /^\d.*[a-z\u0900-\u0963]\.?$/i.test(cell)).length * 2 <= cells.length)
+    return false;
+  const names = new Set(lines.map((line) => nameKey(line.cells[columns.name] ?? '')));
+  return names.size < lines.length || cells.some((cell) => /\d ?(g|gms?|grams?|ml|ग्राम)$/i.test(cell));
+}
+
+export function guessProductColumns(table) {
+  const { headings } = table;
+  const columns = productHeadings.matchColumns(headings);
+
+  // Beside a discounted price, the plain "Price" is the one printed on the pack.
+  const plainPriceAt = headings.findIndex((heading) => isAmong(PLAIN_PRICES, heading));
+  if (columns.mrp == null && plainPriceAt >= 0 && isAmong(OFFER_PRICES, headings[columns.price])) {
+    columns.mrp = plainPriceAt;
+  }
+  if (columns.packSize == null && isAmong(PLAIN_QUANTITIES, headings[columns.stock])) {
+    if (holdsPackSizes(table, columns)) {
+      columns.packSize = columns.stock;
+      delete columns.stock;
+    }
+  }
+  return columns;
+}
+
+// What the owner should check about the columns before importing.
+export function productColumnNotices({ headings }, columns) {
+  const [name, price, mrp, packSize] = ['name', 'price', 'mrp', 'packSize'].map(
+    (field) => headings[columns[field]],
+  );
+  const notice = (applies, key) =>
+    applies ? [{ key: `imports.notice.${key}`, values: { price, mrp, packSize } }] : [];
+  return [
+    ...notice(price == null, mrp == null ? 'noPriceColumn' : 'sellsAtMrp'),
+    ...notice(price != null && isAmong(PLAIN_PRICES, mrp), 'priceIsMrp'),
+    ...notice(packSize != null, 'packSize'),
+    ...notice(isAmong('particulars', name) && isAmong('rate', price), 'tallyRate'),
+    ...productHeadings.rivalNotices(headings, columns, 'price'),
+    ...productHeadings.rivalNotices(headings, columns, 'stock'),
+  ];
+}
+
+export const headingExcludesGst = (heading = '') =>
+  /\b(excl?|excluding|exclusive|without|before|ex|plus)\b.*\b(gst|tax)|\+ ?(gst|tax)/i.test(heading);

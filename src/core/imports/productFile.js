@@ -1,0 +1,79 @@
+import { MAX_NAME_LENGTH } from '../catalogue/product.js';
+import { InputError } from '../InputError.js';
+import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
+import { productIdentity } from './identity.js';
+import {
+  guessProductColumns,
+  headingExcludesGst,
+  productColumnNotices,
+  productHeadings,
+} from './productColumns.js';
+import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './rows.js';
+import { readTable } from './table.js';
+import { nameKey } from './text.js';
+import { readQuantity, readUnit } from './units.js';
+
+const NUMBER_FIELDS = ['price', 'mrp', 'cost', 'stock', 'lowStock'];
+const MAX_CODE_LENGTH = 64;
+
+const words = (text) => readWords(text, MAX_NAME_LENGTH);
+const code = (text) => readWords(readCode(text), MAX_CODE_LENGTH);
+const barcode = (text) => code(/^[\d ]+$/.test(text) ? text.replace(/ /g, '') : text);
+
+function readName(cell) {
+  const name = cell('name', words);
+  if (!name) throw new InputError('imports.row.missingName');
+  const size = cell('packSize', words);
+  return size && !` ${nameKey(name)} `.includes(` ${nameKey(size)} `) ? words(`${name} ${size}`) : name;
+}
+
+// Null stands for what the file doesn't say. Other apps write 0 for an MRP, cost or code never typed.
+function readProduct(cell, { hasPrice, excludesGst }) {
+  const name = readName(cell);
+  const pricePaise = cell('price', readAmount);
+  if (hasPrice && pricePaise == null) throw new InputError('imports.row.missingPrice');
+  const mrpPaise = cell('mrp', readAmount) || null;
+  const ownUnit = cell('unit', readUnit);
+  const stock = cell('stock', (text) => readQuantity(text, { unit: ownUnit, signed: true }));
+  const unit = stock?.unit ?? ownUnit;
+  const scanned = cell('barcode', barcode);
+  return {
+    name,
+    barcode: scanned === '0' ? null : scanned,
+    salePricePaise: pricePaise ?? mrpPaise,
+    sellsAtMrp: !hasPrice,
+    mrpPaise,
+    costPaise: cell('cost', (text) => readAmount(text, { roundFrom: 3 })) || null,
+    gstRateBp: cell('gstRate', readGstRate),
+    priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? (excludesGst ? false : null),
+    unit,
+    stockMilli: stock?.qtyMilli ?? null,
+    lowStockMilli: cell('lowStock', (text) => readQuantity(text, { unit }).qtyMilli),
+    tracked: cell('tracked', readYesNo),
+    category: cell('category', words),
+    brand: cell('brand', words),
+    hsn: cell('hsn', code),
+    otherNames: cell('otherNames', words),
+  };
+}
+
+// Reads a table again whenever the owner changes which column is which field.
+export function readProductRows(table, columns) {
+  if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
+  const options = {
+    hasPrice: columns.price != null,
+    excludesGst: headingExcludesGst(table.headings[columns.price]),
+  };
+  const read = readRecords(table, columns, {
+    numberFields: NUMBER_FIELDS,
+    readRecord: (cell) => readProduct(cell, options),
+  });
+  const notices = [...productColumnNotices(table, columns), ...totalNotices(table)];
+  return { table, columns, notices, ...refuseRepeats(read, productIdentity) };
+}
+
+// Rejects with an InputError if the file as a whole can't be read.
+export async function readProductFile(bytes, fileName) {
+  const table = await readTable(bytes, fileName, productHeadings.fieldOf);
+  return readProductRows(table, guessProductColumns(table));
+}

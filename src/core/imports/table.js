@@ -1,0 +1,95 @@
+import countBy from 'lodash/countBy.js';
+import maxBy from 'lodash/maxBy.js';
+
+import { InputError } from '../InputError.js';
+import { readCsvLines } from './csv.js';
+import { checkFileSize, checkUnpackedSize, HEADING_ROWS, MAX_ROWS, tooManyRows } from './limits.js';
+import { readWorkbookLines } from './workbook.js';
+import { unpackedSize } from './zipSize.js';
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
+const LIST_FILE = /\.(csv|tsv|txt|xlsx?)$|^[^.]*$/i;
+
+const TOTAL =
+  /^((grand|sub|net)[ -]?)?totals?( (amount|balance|dues?|items?|stock|value))?[ :]*(\(.*\)|: ?\d.*)?$|^(कुल( योग| जोड़)?|योग|जोड़|टोटल)[ :]*$/i;
+
+const startsWith = (bytes, mark) => mark.every((byte, at) => bytes[at] === byte);
+
+function decode(bytes, fileName) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new InputError(LIST_FILE.test(fileName) ? 'imports.file.notUtf8' : 'imports.file.notAList');
+  }
+}
+
+function checkZip(bytes) {
+  try {
+    checkUnpackedSize(unpackedSize(bytes));
+  } catch (error) {
+    throw error instanceof RangeError ? new InputError('imports.file.damaged') : error;
+  }
+}
+
+// A comma typed inside a value pushes the cells after it into the wrong columns.
+function markOverflow(lines, headingCount) {
+  const counts = countBy(lines, ({ cells }) => cells.length);
+  const usualWidth = Number(maxBy(Object.keys(counts), (width) => counts[width]));
+  const overflows = (cells) =>
+    cells.length > Math.max(headingCount, usualWidth) || cells.slice(headingCount).some(Boolean);
+  return lines.map((line) => (overflows(line.cells) ? { ...line, overflows: true } : line));
+}
+
+// The content decides how a file is read, since apps save CSV as .xls and pickers drop extensions.
+async function readLines(bytes, fileName, countHeadings) {
+  if (startsWith(bytes, ZIP)) checkZip(bytes);
+  if (startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL))
+    return { lines: await readWorkbookLines(bytes) };
+  const text = decode(bytes, fileName);
+  if (/^\s*<(\?xml|!doctype|html|table)/i.test(text)) return { lines: await readWorkbookLines(text.trim()) };
+  return { lines: readCsvLines(text, countHeadings), delimited: true };
+}
+
+// -1 for a list that starts with no headings at all.
+function findHeadingLine(top, countHeadings) {
+  const best = maxBy(top, ({ cells }) => countHeadings(cells));
+  if (countHeadings(best.cells) > 0) return top.indexOf(best);
+  const widest = maxBy(top, ({ cells }) => cells.filter(Boolean).length);
+  return widest.cells.some((cell) => /^[\d.,+ ]+$/.test(cell)) ? -1 : top.indexOf(widest);
+}
+
+// A file as { headings, headingRow, lines, totalRows }, with every cell as text.
+export async function readTable(file, fileName, fieldOfHeading) {
+  const bytes = new Uint8Array(file);
+  checkFileSize(bytes.length);
+  const countHeadings = (cells) => new Set(cells.map(fieldOfHeading).filter(Boolean)).size;
+  const { lines, delimited } = await readLines(bytes, fileName ?? '', countHeadings);
+  if (lines.length === 0) throw new InputError('imports.file.empty');
+
+  const top = lines.slice(0, HEADING_ROWS);
+  const headingAt = findHeadingLine(top, countHeadings);
+  const written = top[headingAt]?.cells ?? [];
+  const width = Math.max(...top.slice(Math.max(headingAt, 0)).map(({ cells }) => cells.length));
+  // Tally spreads its headings over several rows, with "Particulars" on the first.
+  const above = (at) => top.slice(0, Math.max(headingAt, 0)).map(({ cells }) => cells[at] ?? '');
+  const headings = Array.from(
+    { length: width },
+    (_, at) => written[at] || above(at).find(fieldOfHeading) || '',
+  );
+
+  const nameAt = headings.findIndex((heading) => fieldOfHeading(heading) === 'name');
+  const isTotal = ({ cells }) => TOTAL.test(cells[nameAt] || cells.find(Boolean));
+  const repeatsHeadings = ({ cells }) => headingAt >= 0 && written.every((text, at) => text === cells[at]);
+  const body = lines.slice(headingAt + 1).filter((line) => !repeatsHeadings(line));
+  const records = body.filter((line) => !isTotal(line));
+  if (records.length === 0) throw new InputError('imports.file.empty');
+  if (records.length > MAX_ROWS) throw tooManyRows();
+
+  return {
+    headings,
+    headingRow: top[headingAt]?.row ?? 1,
+    lines: delimited ? markOverflow(records, written.length || width) : records,
+    totalRows: body.filter(isTotal).map(({ row }) => row),
+  };
+}

@@ -1,0 +1,24 @@
+// Joiners (U+200C and U+200D) stay, because they shape Hindi letters.
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+
+export const tidy = (text) => text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+
+// Two names are the same whatever their case and spacing.
+export const nameKey = (name) => tidy(name).normalize('NFC').toLowerCase();
+
+// Only letters and digits count in a heading or a keyword. The nukta is written as often as it is left out.
+export const wordKey = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z0-9\u0900-\u093b\u093d-\u0963]/g, '');
+
+// From { meaning: 'one spelling, another spelling' }, a function that gives a spelling's meaning.
+export function keywords(spellingsByMeaning) {
+  const meanings = new Map(
+    Object.entries(spellingsByMeaning).flatMap(([meaning, spellings]) =>
+      spellings.split(',').map((spelling) => [wordKey(spelling), meaning]),
+    ),
+  );
+  return (text) => meanings.get(wordKey(text));
+}

@@ -1,0 +1,97 @@
+import chunk from 'lodash/chunk.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+import { chargesGst } from '../../core/gst/rates.js';
+import { planCustomerImport } from '../../core/imports/customerPlan.js';
+import { planProductImport } from '../../core/imports/productPlan.js';
+import { InputError } from '../../core/InputError.js';
+import { openingEntry } from '../../core/ledger/entries.js';
+import { countMove, openingMove } from '../../core/stock/moves.js';
+import { createCatalogue } from '../catalogue/catalogue.js';
+import { createShopProfile } from '../shop/shopProfile.js';
+import { saveMoves } from '../stock/stockMoves.js';
+import { readCustomers, readProducts } from './records.js';
+
+// Large enough for few trips to the database, small enough to move a progress bar.
+const ROWS_PER_STEP = 1000;
+
+const rowToSave = ({ id, held, patch }, nowMs) => ({ ...patch, id, createdAt: held?.createdAt ?? nowMs });
+
+// Each kind has `preview(reading, choices)`, which gives a plan, and `run(reading, choices, onProgress)`.
+function createImporter({ store, clock }, { plan, save, afterSave }) {
+  return {
+    preview: (reading, choices) => store.read((reader) => plan(reader, reading, choices)),
+
+    // Planned again inside the transaction, since a sync may have landed after the preview.
+    async run(reading, choices, onProgress = () => {}) {
+      const done = await store.write(async (tx) => {
+        const planned = await plan(tx, reading, choices);
+        if (planned.needsRate) throw new InputError('imports.rateNeeded');
+        const nowMs = clock.now();
+        const steps = chunk(
+          planned.items.filter((item) => item.status !== 'unchanged'),
+          ROWS_PER_STEP,
+        );
+        for (const [at, items] of steps.entries()) {
+          await save(tx, items, nowMs);
+          onProgress((at + 1) / (steps.length + 1));
+        }
+        return planned;
+      });
+      await afterSave?.();
+      return done;
+    },
+  };
+}
+
+export function createProductImport(services) {
+  const { newId, use } = services;
+
+  async function saveCategories(tx, items) {
+    const wanted = uniqBy(items.map((item) => item.category).filter(Boolean), 'id');
+    const held = new Set((await tx.rows('categories', 'WHERE NOT deleted')).map(({ id }) => id));
+    await tx.save(
+      'categories',
+      wanted.filter(({ id }) => !held.has(id)),
+    );
+  }
+
+  function movesOf({ id, held, openingMilli, countedMilli }) {
+    if (countedMilli == null) return openingMilli ? [openingMove(id, openingMilli)] : [];
+    return [countMove({ id: newId(), productId: id, countedMilli, expectedMilli: held.stockMilli })];
+  }
+
+  return createImporter(services, {
+    async plan(reader, reading, choices) {
+      const gstCharged = chargesGst(await use(createShopProfile).read(reader));
+      return planProductImport(reading, { products: await readProducts(reader), gstCharged }, choices);
+    },
+    async save(tx, items, nowMs) {
+      await saveCategories(tx, items);
+      await tx.save(
+        'products',
+        items.map((item) => rowToSave(item, nowMs)),
+      );
+      await saveMoves(tx, items.flatMap(movesOf), nowMs);
+    },
+    afterSave: () => use(createCatalogue).settled(),
+  });
+}
+
+export function createCustomerImport(services) {
+  return createImporter(services, {
+    plan: async (reader, reading) => planCustomerImport(reading, { customers: await readCustomers(reader) }),
+    async save(tx, items, nowMs) {
+      await tx.save(
+        'customers',
+        items.map((item) => rowToSave(item, nowMs)),
+      );
+      await tx.save(
+        'ledgerEntries',
+        items
+          .filter((item) => item.openingPaise)
+          .map((item) => openingEntry(item.id, item.openingPaise, nowMs)),
+      );
+    },
+  });
+}
