@@ -1,31 +1,62 @@
-import MiniSearch from 'minisearch';
+import { toAsciiDigits } from '../money/parse.js';
+import { matchTerms, queryTerms } from './index/query.js';
+import { rankMatches } from './index/ranking.js';
+import { createReader } from './index/readings.js';
+import { createWordIndex } from './index/wordIndex.js';
+import { barcodeKey } from './barcode.js';
 
-/** Finds products by name, brand, category, other names or barcode. Results are the records given, best first. */
+const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
+
+/**
+ * Finds products by name, other names, brand, category or barcode, however they are spelt and in either script.
+ * A product is `{ id, name }`, and may have `brand`, `category`, `otherNames`, `barcode` and `salesCount`.
+ * Products are treated as immutable: pass a changed one to `upsert` as a new object.
+ */
 export function createProductSearch(products = []) {
-  const held = new Map();
-  const index = new MiniSearch({
-    fields: ['name', 'brand', 'category', 'otherNames', 'barcode'],
-    searchOptions: { prefix: true, fuzzy: 0.2, combineWith: 'AND' },
-  });
+  const index = createWordIndex();
+  const reader = createReader(index.lexicon);
 
-  function remove(ids) {
-    for (const id of ids) if (held.delete(id)) index.discard(id);
+  /** Matches on words alone, best first, each with its `record` and how well it fits. */
+  function rank(text, limit) {
+    const terms = queryTerms(text);
+    if (terms.length === 0 || limit < 1) return [];
+    const attempt = (insists) =>
+      rankMatches(matchTerms(terms, reader, index.documents.length, insists), index.documents, limit);
+    const matches = attempt(false);
+    return matches.length > 0 ? matches : attempt(true);
+  }
+
+  // The whole code, or the digits at either end of it, which is what people read off a torn label.
+  function findByCode(code) {
+    const key = barcodeKey(code);
+    const significant = code.replace(/^0+/, '');
+    const whole = [];
+    const partial = [];
+    for (const document of index.documents) {
+      const barcode = document?.record.barcode;
+      if (!barcode?.includes(significant)) continue;
+      if (barcodeKey(barcode) === key) whole.push(document.record);
+      else if (barcode.startsWith(code) || barcode.endsWith(code)) partial.push(document.record);
+    }
+    return { whole, partial };
+  }
+
+  function search(text, limit = 20) {
+    const named = rank(text, limit).map(({ record }) => record);
+    const code = toAsciiDigits(text.trim());
+    if (!LOOKS_LIKE_CODE.test(code)) return named;
+    const { whole, partial } = findByCode(code);
+    return [...new Set([...whole, ...named, ...partial])].slice(0, limit);
   }
 
   function upsert(changed) {
-    for (const product of changed) {
-      remove([product.id]);
-      held.set(product.id, product);
-      index.add(product);
-    }
+    if (index.upsert(changed)) reader.forget();
   }
 
-  const search = (text, limit = 20) =>
-    index
-      .search(text)
-      .slice(0, limit)
-      .map(({ id }) => held.get(id));
+  function remove(ids) {
+    if (index.remove(ids)) reader.forget();
+  }
 
   upsert(products);
-  return { search, upsert, remove };
+  return { search, rank, upsert, remove };
 }

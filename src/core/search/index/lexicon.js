@@ -1,0 +1,157 @@
+import { hasAtMostBits, letterBits, soundDistance, typoDistance } from '../text/distance.js';
+import { isDevanagari } from '../text/tokens.js';
+
+/** How well a word answers what was typed, out of 100. */
+export const QUALITY = {
+  exact: 100,
+  plural: 99,
+  otherScript: 98,
+  sameSound: 92,
+  nearSound: 92, // less its distance
+  prefix: 84,
+  soundPrefix: 78,
+  typo: 80,
+  ending: 78,
+  twoTypos: 68,
+  typoInPrefix: 66,
+};
+
+const VOWEL_BITS = letterBits('aeiouh');
+const ALIKE_AT_START = ['aeiou', 'jg', 'kC', 'sC', 'vb', 'fp'];
+const NONE = [];
+
+const mostTypos = (length) => (length < 4 ? 0 : length < 8 ? 1 : 2);
+const mostSoundDistance = (length) => [0, 0, 0, 3, 5, 7, 9, 11][length] ?? 13;
+
+function file(shelves, key, entry) {
+  const shelf = shelves.get(key);
+  if (!shelf) shelves.set(key, [entry]);
+  else if (shelf[shelf.length - 1] !== entry) shelf.push(entry);
+}
+
+function otherNumbers(text) {
+  if (text.length < 3) return NONE;
+  const singulars = text.endsWith('s') ? [text.slice(0, -1), text.replace(/es$/, '')] : NONE;
+  return [`${text}s`, `${text}es`, text.replace(/y$/, 'ies'), text.replace(/ies$/, 'y'), ...singulars];
+}
+
+/**
+ * A set of words, each `{ text, sounds }`, and the ways to look one up. A lookup takes a word of the same shape
+ * and calls `offer(entry, quality)` for each find.
+ */
+export function createLexicon() {
+  const entries = [];
+  const byText = new Map();
+  const bySound = new Map();
+  const byFirstLetter = new Map();
+  const byFirstSound = new Map();
+
+  function add(entry) {
+    entry.letters = letterBits(entry.text);
+    entries.push(entry);
+    byText.set(entry.text, entry);
+    file(byFirstLetter, entry.text[0], entry);
+    for (const sound of entry.sounds) {
+      file(bySound, sound, entry);
+      file(byFirstSound, sound[0], entry);
+    }
+  }
+
+  function findSame({ text, sounds }, offer) {
+    for (const form of [text, ...otherNumbers(text)]) {
+      if (byText.has(form)) offer(byText.get(form), form === text ? QUALITY.exact : QUALITY.plural);
+    }
+    for (const sound of sounds) {
+      for (const entry of bySound.get(sound) ?? NONE) {
+        if (isDevanagari(text) || isDevanagari(entry.text)) offer(entry, QUALITY.otherScript);
+        else if (text.length > 2) offer(entry, QUALITY.sameSound);
+      }
+    }
+  }
+
+  function findLonger({ text }, offer) {
+    for (const entry of byFirstLetter.get(text[0]) ?? NONE) {
+      if (entry.text.startsWith(text)) offer(entry, QUALITY.prefix);
+    }
+  }
+
+  function findLongerBySound({ text, sounds: [sound] }, offer, inAnyScript) {
+    const isHindi = isDevanagari(text);
+    for (const entry of (sound && byFirstSound.get(sound[0])) || NONE) {
+      if (!inAnyScript && isHindi === isDevanagari(entry.text)) continue;
+      if (entry.sounds[0].startsWith(sound) || entry.sounds[1]?.startsWith(sound)) {
+        offer(entry, QUALITY.soundPrefix);
+      }
+    }
+  }
+
+  function findNearSounds({ sounds }, offer) {
+    for (const sound of sounds) {
+      const most = mostSoundDistance(sound.length);
+      if (most === 0) continue;
+      const consonants = letterBits(sound) & ~VOWEL_BITS;
+      const starts = new Set(sound[0] + ALIKE_AT_START.filter((alike) => alike.includes(sound[0])).join(''));
+      for (const start of starts) {
+        for (const entry of byFirstSound.get(start) ?? NONE) {
+          entry.consonants ??= entry.sounds.map((each) => letterBits(each) & ~VOWEL_BITS);
+          for (let at = 0; at < entry.sounds.length; at++) {
+            const longerBy = entry.sounds[at].length - sound.length;
+            if (longerBy > 2 || longerBy < -2 || !hasAtMostBits(entry.consonants[at] ^ consonants, 2))
+              continue;
+            const distance = soundDistance(sound, entry.sounds[at], most);
+            if (distance <= most) offer(entry, QUALITY.nearSound - distance * 1.5);
+          }
+        }
+      }
+    }
+  }
+
+  function findTypos({ text }, offer) {
+    const most = mostTypos(text.length);
+    if (most === 0) return;
+    const letters = letterBits(text);
+    // A short word with another first letter is another word: "wine" is no slip for "pine".
+    for (const entry of text.length < 6 ? (byFirstLetter.get(text[0]) ?? NONE) : entries) {
+      let missing = letters & ~entry.letters;
+      missing &= missing - 1;
+      if (most === 2) missing &= missing - 1;
+      if (missing !== 0 || entry.text.length < text.length - most) continue;
+      const startsAlike = entry.text[0] === text[0];
+      if (
+        !startsAlike &&
+        entry.text[1] !== text[0] &&
+        entry.text[1] !== text[1] &&
+        entry.text[0] !== text[1]
+      ) {
+        continue;
+      }
+      const { whole, start } = typoDistance(text, entry.text, most);
+      if (whole <= 1) offer(entry, QUALITY.typo);
+      else if (whole <= most && startsAlike) offer(entry, QUALITY.twoTypos);
+      else if (start <= 1 && startsAlike && text.length > 5) offer(entry, QUALITY.typoInPrefix);
+    }
+  }
+
+  // "wash" in "handwash"
+  function findEndings({ text }, offer) {
+    if (text.length < 4) return;
+    const letters = letterBits(text);
+    for (const entry of entries) {
+      if ((letters & ~entry.letters) !== 0 || entry.text.length < text.length + 3) continue;
+      if (entry.text.endsWith(text) && byText.has(entry.text.slice(0, -text.length)))
+        offer(entry, QUALITY.ending);
+    }
+  }
+
+  return {
+    add,
+    get: (text) => byText.get(text),
+    withSound: (sound) => bySound.get(sound) ?? NONE,
+    findSame,
+    findLonger,
+    findLongerBySound,
+    findNearSounds,
+    findTypos,
+    findEndings,
+  };
+}

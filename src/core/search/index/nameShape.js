@@ -1,0 +1,52 @@
+import { wordSet } from '../text/tokens.js';
+import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
+import { FIELDS } from './places.js';
+
+// What follows these tells the variant: "Floor Cleaner - Lemon", "Halwa with Jaggery".
+const ASIDES = new Set(['(', ' - ', ',', 'with', 'for']);
+// What comes before these is not what the product is: "Sugar Free", "Chocolate Flavour".
+const DISCLAIMERS = wordSet('free less flavour flavor flavoured flavored fragrance फ्री फ्लेवर');
+const { last: LAST_PLACE } = FIELDS.name;
+
+/**
+ * Works out what a name says the product is, as sets of places:
+ * - `head`, the thing itself ("Biscuits" in "Sugar Free Biscuits", or both words of "Peanut Butter"),
+ * - `flavours`, other things that it names ("Sugar"),
+ * - `content`, every word but sizes and packaging.
+ */
+export function describeName(words, record, popularity) {
+  let head = 0;
+  let headRole = 0;
+  let things = 0;
+  let content = 0;
+  let mainPart = 0;
+  let isAside = false;
+  let place = 0;
+  for (let at = 0; at < words.length; at++) {
+    const word = words[at];
+    if (head !== 0 && ASIDES.has(word.text)) isAside = true;
+    if (word.letters === 0) continue;
+    let places = 1 << place;
+    let { role } = word;
+    if (place < LAST_PLACE) place += 1;
+
+    const pair = word.pairs?.get(words[at - 1]?.text);
+    if (pair && !(word.meaning && shareMeaning(pair, word.meaning))) {
+      places |= places >> 1;
+      role = pair.role;
+      if (head & places) headRole = 0;
+    }
+    if (role === ROLE.packaging) continue;
+    content |= places;
+    if (!isAside) mainPart |= places;
+    if (role === ROLE.description) continue;
+    things |= places;
+    if (!isAside && role >= headRole && !DISCLAIMERS.has(words[at + 1]?.text)) {
+      head = places;
+      headRole = role;
+    }
+  }
+  // An unknown word after the head may be the real one: "Aloo Lachha" is less plainly potato than "Pahadi Aloo".
+  const afterHead = head === 0 ? 0 : mainPart & -head & ~head;
+  return { record, popularity, head, flavours: things & ~head, afterHead, content, length: place };
+}

@@ -1,0 +1,95 @@
+import { QUALITY } from './lexicon.js';
+import { FIELDS, JOINED, placesOf } from './places.js';
+
+const OTHER_NAMES = placesOf(FIELDS.otherNames);
+const OUTSIDE_CATEGORY = ~placesOf(FIELDS.category) & ~JOINED;
+
+// On the scale of a word's quality. Popularity adds up to 11, so it orders equal matches and never lifts a
+// flavour above the plain thing.
+const POINTS = {
+  wholeName: 5,
+  firstWord: 2,
+  inOrder: 2,
+  head: 1,
+  eachWord: -0.02,
+  linkingWordMissing: -2,
+  otherThingNamed: -3,
+  partOfHead: -8,
+  categoryOnly: -16,
+  flavourOnly: -16,
+  sameWordTwice: -20,
+  numberMissing: -30,
+};
+
+// A match this far below the best one is noise beside it.
+const NOISE_MARGIN = 23;
+
+function scoreShape({ head, flavours, afterHead, content }, places) {
+  if (places & OTHER_NAMES) return POINTS.wholeName + POINTS.firstWord + POINTS.head;
+  let score = places & 1 ? POINTS.firstWord : 0;
+  if ((content & ~places) === 0) return score + POINTS.wholeName + POINTS.head;
+  if ((head & places) === 0) return flavours & places ? score + POINTS.flavourOnly : score;
+  score += head & ~places ? POINTS.partOfHead : POINTS.head;
+  return (flavours | afterHead) & ~places ? score + POINTS.otherThingNamed : score;
+}
+
+function keepIfAmongBest(best, match, limit) {
+  let at = Math.min(best.length, limit - 1);
+  for (; at > 0 && best[at - 1].score < match.score; at--) best[at] = best[at - 1];
+  best[at] = match;
+}
+
+/**
+ * The records that match every needed term, best first, as `{ record, score, fit, isWholeName, … }`.
+ * `fit` is 0 when each term is matched exactly, and falls with each guess.
+ */
+export function rankMatches(terms, documents, limit) {
+  const needed = terms.filter((hits) => !hits.isOptional);
+  const { slots } = needed.reduce((fewest, hits) =>
+    hits.slots.length < fewest.slots.length ? hits : fewest,
+  );
+  const sortsAtEnd = limit > 100;
+  const best = [];
+  let lowestKept = -Infinity;
+  let bestFit = -Infinity;
+
+  candidates: for (let candidate = 0; candidate < slots.length; candidate++) {
+    const slot = slots[candidate];
+    let fit = 0;
+    let score = 0;
+    let allPlaces = 0;
+    let previous = 0;
+    let pairsInOrder = 0;
+    for (let at = 0; at < terms.length; at++) {
+      const hits = terms[at];
+      const quality = hits.qualities[slot];
+      if (quality === 0 && !hits.isOptional) continue candidates;
+      if (hits.isOptional && !hits.isNumber && quality < QUALITY.sameSound) {
+        score += POINTS.linkingWordMissing;
+        continue;
+      }
+      const places = hits.places[slot];
+      fit += quality === 0 ? POINTS.numberMissing : quality - QUALITY.exact;
+      if (quality === 0) continue;
+      if ((places & OUTSIDE_CATEGORY) === 0) score += POINTS.categoryOnly;
+      if ((previous << 1) & places || previous & places & JOINED) pairsInOrder += 1;
+      else if (places === previous && (places & (places - 1)) === 0) fit += POINTS.sameWordTwice;
+      allPlaces |= places;
+      previous = places;
+    }
+    if (fit > bestFit) bestFit = fit;
+    const document = documents[slot];
+    score += fit + pairsInOrder * POINTS.inOrder + document.popularity + document.length * POINTS.eachWord;
+    score += scoreShape(document, allPlaces);
+    if (score <= lowestKept) continue;
+
+    const isWholeName = (document.content & ~allPlaces) === 0 || (allPlaces & OTHER_NAMES) !== 0;
+    const match = { record: document.record, score, fit, isWholeName, pairsInOrder };
+    if (sortsAtEnd) best.push(match);
+    else keepIfAmongBest(best, match, limit);
+    if (!sortsAtEnd && best.length === limit) lowestKept = best[limit - 1].score;
+  }
+
+  if (sortsAtEnd) best.sort((one, other) => other.score - one.score);
+  return best.filter(({ fit }) => fit >= bestFit - NOISE_MARGIN).slice(0, limit);
+}

@@ -1,0 +1,86 @@
+// A word's sound is a spelling that its variants share: चीनी, chini and cheeni are all "Cini".
+// Each rule runs once over many words joined by spaces, which is several times faster than word by word.
+
+const pairUp = (letters, spellings) =>
+  Object.fromEntries(spellings.split(' ').map((spelling, at) => [letters[at], spelling]));
+
+const CONSONANTS = pairUp(
+  'कखगघङचछजझञटठडढणतथदधनपफबभमयरलळवशषसह',
+  'k k g g n ch ch j j n t t d d n t t d d n p f b b m y r l l v s s s h',
+);
+const VOWEL_SIGNS = pairUp('ािीुूृेैोौॉॅ्', 'a i i u u ri e e o o o e ');
+const OTHERS = pairUp('अआइईउऊऋएऐओऔऑऍंः', 'a a i i u u ri e e o o o e n h');
+const SYLLABLE = /([क-ह])\u093c?([\u093e-\u094d])?(?=( |$)?)|[\u0900-\u097f]/g;
+
+// A consonant with no vowel sign carries an "a", except at the end of a word.
+const romanise = (text) =>
+  text.replace(SYLLABLE, (syllable, consonant, sign, at) => {
+    if (!consonant) return OTHERS[syllable] ?? '';
+    const isLast = (text[at + syllable.length] ?? ' ') === ' ';
+    return (CONSONANTS[consonant] ?? '') + (sign ? (VOWEL_SIGNS[sign] ?? '') : isLast ? '' : 'a');
+  });
+
+const HINGLISH_RULES = [
+  [/c+h+/g, 'C'],
+  [/ph/g, 'f'],
+  [/([bdgjkrstvw])h/g, '$1'],
+  [/[cq]/g, 'k'],
+  [/x/g, 'ks'],
+  [/z/g, 'j'],
+  [/w/g, 'v'],
+  [/ee|y(?![aeiou])/g, 'i'],
+  [/oo/g, 'u'],
+  [/([a-zC])\1+/g, '$1'],
+  [/[ae]i/g, 'e'],
+  [/[ao]u/g, 'o'],
+  [/iy|y(?=[aeiou])\B/g, 'i'],
+  [/n(?=[bp])/g, 'm'],
+  // Hindi swallows this "a": अदरक is said "adrak".
+  [/([aeiou]n?[^aeiou ])a(?=[^aeiou ][aeiou])/g, '$1'],
+];
+
+// English spelling, respelt as a Hindi speaker would write what they hear: "tide" is "taid" (टाइड).
+const ENGLISH_RULES = [
+  [/\bkn/g, 'n'],
+  [/igh/g, 'I'],
+  [/[ts]ion/g, 'san'],
+  [/tu(?=[rn][ae])/g, 'chu'],
+  [/tch/g, 'ch'],
+  [/c(?=[eiy])/g, 's'],
+  [/d?g(?=e\b|es\b|e[lnr]|in)/g, 'j'],
+  [/qu/g, 'kv'],
+  [/([^aeiou ])a(?=[^aeiou ]es?\b)/g, '$1E'],
+  [/(\b|[^aeiou ])[iy](?=[^aeiou ]es?\b)/g, '$1I'],
+  [/\b([^aeiou ]+)y\b/g, '$1I'],
+  [/([^aeiou ])le(?=s?\b)/g, '$1al'],
+  [/([aeiouEI][^aeiou ]+)e(?=s?\b)/g, '$1'],
+  [/([^aeiou ])u(?=[^aeiou ](?:[^aeiou]|$))/g, '$1a'],
+  [/([^aeiou ])[eio]r(?=s?\b)|([^aeiou ])[ei]r(?=[^aeiour ])/g, '$1$2ar'],
+  [/ea|ie|ey\b/g, 'i'],
+  [/oa|ow\b|aw(?![aeiou])|uo/g, 'o'],
+  [/ew|ui|ue\b/g, 'u'],
+  [/ow/g, 'au'],
+  [/[EI]/g, 'e'],
+];
+
+const LETTER_NAMES = pairUp(
+  'abcdefghijklmnopqrstuvwxyz',
+  'e bi si di i ef ji ech ai je ke el em en o pi kyu ar es ti yu vi dablyu eks vai jed',
+);
+const INITIALS = /^(?:[a-z]{1,3}|[b-df-hj-np-tv-z]{4})$/;
+
+const apply = (rules, text) => rules.reduce((result, [from, to]) => result.replace(from, to), text);
+
+/** The sound of each word, read as Hindi in either script. */
+export const hindiSounds = (words) => apply(HINGLISH_RULES, romanise(words.join(' '))).split(' ');
+
+/** Every way that each word may be said: as Hindi and as English. */
+export function allSounds(words) {
+  const asHindi = hindiSounds(words);
+  const asEnglish = hindiSounds([apply(ENGLISH_RULES, words.join(' '))]);
+  return words.map((_, at) => (asEnglish[at] === asHindi[at] ? [asHindi[at]] : [asHindi[at], asEnglish[at]]));
+}
+
+/** The sound of a short word said letter by letter, as "MDH" is एमडीएच, or null. */
+export const soundOfInitials = (word) =>
+  INITIALS.test(word) ? hindiSounds([word.replace(/./g, (letter) => LETTER_NAMES[letter])])[0] : null;

@@ -1,0 +1,164 @@
+// Sold as they are, and also named as the flavour of something else.
+export const FLAVOURING_FOODS = `
+milk, doodh, dudh, dood, दूध, मिल्क > taaza
+milk powder, dairy whitener, doodh powder, दूध पाउडर, मिल्क पाउडर > amulya
+condensed milk, milkmaid, mithai mate, मिल्कमेड
+curd, dahi, yogurt, yoghurt, दही, कर्ड, योगर्ट
+buttermilk, butter milk, chaas, chhach, chach, chaach, chhaas, mattha, taak, छाछ, छाँछ, छास, मट्ठा
+butter, makkhan, makhan, maska, मक्खन, मखन, बटर
+peanut butter, पीनट बटर
+ghee, ghi, clarified butter, toop, घी
+paneer, panir, cottage cheese, पनीर
+cheese, चीज
+cream, creme, malai, मलाई, क्रीम
+khoya, khoa, mawa, mava, खोया, खोआ, मावा
+tofu, soya paneer, टोफू
+egg, anda, ande, andaa, अंडा, अंडे, अण्डा, एग
+chicken, murga, murgi, murgh, मुर्गा, मुर्गी, चिकन
+mutton, meat, gosht, मटन, मीट, गोश्त
+fish, machli, machhli, macchi, मछली, फिश
+prawn, shrimp, jhinga, झींगा
+honey, shahad, shehad, shahed, madhu, शहद, मधु, हनी
+tea, chai, chay, chaha, chai patti, chay patti, tea leaves, tea powder, चाय, टी, चाय पत्ती > red label, taj mahal, wagh bakri
+green tea, ग्रीन टी
+coffee, kofi, कॉफी, काफी, कोफी > nescafe, bru
+chocolate, choco, choclate, चॉकलेट, चाकलेट, चोको > dairy milk, kitkat, munch, perk, 5 star, snickers, milkybar
+cocoa, कोको
+masala, masale, spice, spices, मसाला, मसाले
+garam masala, गरम मसाला, गर्म मसाला
+chaat masala, chat masala, चाट मसाला
+tea masala, chai masala, चाय मसाला
+sambar, sambhar, सांभर, सांबर
+seasoning, सीजनिंग
+water, pani, paani, jal, mineral water, drinking water, पानी, जल, वाटर, वॉटर > bisleri, kinley, aquafina
+coconut water, nariyal pani, नारियल पानी
+coconut milk, नारियल दूध
+soda, सोडा
+ice, barf, baraf, बर्फ
+vinegar, sirka, सिरका, विनेगर
+gulkand, गुलकंद
+`;
+
+export const PREPARED_FOODS = `
+oil, tel, tail, तेल, ऑयल, आयल, ऑइल > mustard oil, sunflower oil, groundnut oil, soyabean oil, rice bran oil
+cooking oil, edible oil, khane ka tel, खाने का तेल > refined oil, mustard oil, sunflower oil, groundnut oil, soyabean oil
+mustard oil, sarson tel, sarso tel, kadwa tel, kachi ghani, kachchi ghani, सरसों तेल, कड़वा तेल, कच्ची घानी
+refined oil, refined tel, refine, रिफाइंड तेल, रिफाइन > sunflower oil, soyabean oil, rice bran oil
+vanaspati, dalda, वनस्पति, डालडा
+bread, double roti, dabal roti, ब्रेड, डबल रोटी
+pav, pao, paav, bun, ladi pav, पाव, बन
+rusk, toast, tost, रस्क, टोस्ट, रस
+khari, puff, खारी, पफ
+biscuit, biskut, biskit, biscut, cookie, cookies, बिस्कुट, बिस्किट, बिस्किट्स, कुकी, कुकीज > parle g, marie, bourbon, oreo, monaco, krackjack, good day, cracker
+cracker, क्रैकर
+nankhatai, नानखटाई
+cake, केक > muffin, brownie
+muffin, मफिन
+brownie, ब्राउनी
+wafer, वेफर, वेफर्स
+chips, crisps, चिप्स > lays, bingo, pringles, potato wafers
+nachos, nacho, नाचोज
+popcorn, पॉपकॉर्न
+namkeen, namkin, farsan, नमकीन, फरसाण > bhujia, mixture, sev, chivda, dalmoth
+snack, nashta, नाश्ता, स्नैक्स > namkeen, chips, kurkure
+bhujia, bhujiya, भुजिया
+sev, shev, सेव
+mixture, मिक्सचर, मिक्चर
+chivda, chiwda, chevda, chewda, चिवड़ा
+dalmoth, दालमोठ
+gathiya, gathia, ganthiya, गाठिया
+boondi, bundi, बूंदी
+mathri, matthi, मठरी, मट्ठी
+chakli, murukku, चकली
+khakhra, khakra, खाखरा
+bhakarwadi, bakarwadi, भाकरवड़ी
+bhel, भेल
+pani puri, golgappa, golgappe, puchka, पानी पूरी, गोलगप्पे
+papdi, papri, पापड़ी
+papad, papar, appalam, pappadam, पापड़
+fryums, फ्रायम्स
+badi, wadi, vadi, mangodi, बड़ी, मंगोड़ी
+samosa, samose, समोसा, समोसे
+kachori, कचौरी, कचौड़ी
+tikki, cutlet, patty, टिक्की, कटलेट
+fries, फ्राइज
+nuggets, नगेट्स
+kebab, kabab, कबाब
+sausage, सॉसेज
+momos, momo, मोमोज
+pizza, पिज्जा
+paratha, parantha, parota, पराठा
+roti, chapati, रोटी, चपाती
+idli, इडली
+dosa, डोसा
+upma, उपमा
+dhokla, khaman, ढोकला
+khichdi, खिचड़ी
+batter, बैटर
+noodles, noodle, chowmein, chaumin, नूडल्स, नूडल, चाउमीन > maggi, yippee, ramen
+pasta, पास्ता > macaroni, penne, fusilli, spaghetti
+macaroni, मैकरोनी, मैक्रोनी
+vermicelli, sevai, sewai, seviyan, sevaiyan, semiya, sevaiya, सेवई, सेवइयां, सिवई, सेवईं
+soup, सूप
+corn flakes, कॉर्न फ्लेक्स
+cereal, सीरियल > corn flakes, muesli, chocos
+muesli, granola, मूसली, म्यूसली
+pickle, achar, achaar, aachar, loncha, अचार, आचार
+chutney, chatni, चटनी
+murabba, मुरब्बा
+jam, जैम, जाम > marmalade
+ketchup, tomato sauce, tamatar sauce, catchup, केचप, कैचप, टोमैटो सॉस
+sauce, sos, सॉस, सोस > ketchup
+mayonnaise, mayo, मेयोनीज, मेयो
+spread, स्प्रेड
+dip, डिप
+puree, प्यूरी
+paste, पेस्ट > toothpaste
+essence, एसेंस
+food colour, food color, खाने का रंग
+custard, कस्टर्ड
+jelly, जेली
+ice cream, आइसक्रीम > kulfi
+kulfi, कुल्फी
+lassi, लस्सी
+shrikhand, श्रीखंड
+milkshake, shake, शेक, मिल्कशेक
+sweets, mithai, मिठाई > laddu, barfi, soan papdi, rasgulla, gulab jamun, peda
+laddu, ladoo, laddoo, ladu, लड्डू
+barfi, burfi, katli, बर्फी, कतली
+peda, pedha, पेड़ा
+soan papdi, son papdi, sohan papdi, सोन पापड़ी, सोहन पापड़ी
+rasgulla, rosogolla, रसगुल्ला, रसगुल्ले
+gulab jamun, गुलाब जामुन
+rasmalai, रसमलाई
+jalebi, जलेबी
+halwa, halva, sheera, हलवा
+kheer, payasam, खीर
+chikki, gajak, gachak, चिक्की, गजक
+rewri, revdi, रेवड़ी
+aam papad, आम पापड़
+toffee, candy, tofi, टॉफी, टाफी, कैंडी > eclairs, lollipop, alpenliebe
+lollipop, लॉलीपॉप
+chewing gum, bubble gum, chingam, च्युइंगम, चिंगम > center fresh, boomer, orbit
+mouth freshener, mukhwas, मुखवास
+churan, churna, चूरन, चूर्ण > hajmola
+juice, ras, जूस, रस > frooti, maaza, tropicana
+drink, beverage, ड्रिंक
+cold drink, soft drink, cool drink, thanda, कोल्ड ड्रिंक, ठंडा > cola, pepsi, sprite, thums up, fanta, limca, mirinda, 7 up, mountain dew
+coca cola, coke, कोका कोला, कोक
+energy drink, एनर्जी ड्रिंक > red bull, sting
+sharbat, sherbet, squash, syrup, शरबत, शर्बत, सिरप > rooh afza
+thandai, ठंडाई
+jaljeera, jaljira, जलजीरा
+health drink, हेल्थ ड्रिंक > horlicks, bournvita, boost, complan
+glucose, ग्लूकोज > glucon d
+chyawanprash, chyavanprash, च्यवनप्राश
+baby food, बेबी फूड > cerelac, lactogen
+dog food, pet food, डॉग फूड > pedigree
+cigarette, sigret, सिगरेट > gold flake
+bidi, beedi, बीड़ी
+tobacco, tambaku, khaini, zarda, तंबाकू, खैनी, जर्दा
+pan masala, paan masala, gutkha, पान मसाला, गुटखा
+beer, बीयर
+wine, liquor, sharab, daru, शराब, दारू
+`;

@@ -1,0 +1,168 @@
+export const TOILETRIES = `
+soap, sabun, saabun, saban, साबुन, सोप > bathing bar, beauty bar, lux, lifebuoy, santoor, cinthol, medimix, hamam, margo
+bath soap, bathing soap, bathing bar, nahane ka sabun, नहाने का साबुन > soap
+body wash, shower gel, बॉडी वॉश
+hand wash, हैंड वॉश, हैंडवाश
+face wash, फेस वॉश, फेसवाश
+face pack, face mask, ubtan, फेस पैक, उबटन
+scrub, स्क्रब
+sanitizer, sanitiser, सैनिटाइजर
+shampoo, shampu, sampoo, शैम्पू, शैंपू, शेम्पू > clinic plus, sunsilk, pantene
+conditioner, कंडीशनर
+hair oil, baal tel, balon ka tel, sir ka tel, बालों का तेल, सिर का तेल, हेयर ऑयल > parachute, navratna
+hair colour, hair color, hair dye, dye, khizab, डाई, हेयर कलर, खिजाब
+henna, mehndi, mehendi, mehandi, heena, मेहंदी, मेंहदी, हिना
+gel, जेल
+serum, सीरम
+toothpaste, tooth paste, manjan, dant manjan, dental cream, टूथपेस्ट, मंजन, दंत मंजन > colgate, pepsodent, closeup, dant kanti, tooth powder
+tooth powder, टूथ पाउडर
+toothbrush, tooth brush, टूथब्रश
+brush, burush, ब्रश > toothbrush
+tongue cleaner, jibhi, जीभी
+mouthwash, माउथवॉश
+face cream, fairness cream, फेस क्रीम
+cold cream, कोल्ड क्रीम
+lotion, moisturiser, moisturizer, लोशन, मॉइस्चराइजर
+sunscreen, सनस्क्रीन
+petroleum jelly, vaseline, वैसलीन
+lip balm, लिप बाम
+talc, talcum, talcum powder, face powder, टैल्कम, टेलकम पाउडर
+deodorant, deo, body spray, डियो, डिओडरेंट, बॉडी स्प्रे
+perfume, scent, attar, itra, ittar, परफ्यूम, सेंट, इत्र
+rose water, gulab jal, गुलाब जल
+multani mitti, fullers earth, मुल्तानी मिट्टी
+glycerine, glycerin, ग्लिसरीन
+kajal, kohl, surma, काजल, सुरमा
+bindi, बिंदी
+lipstick, लिपस्टिक
+nail polish, nail paint, नेल पॉलिश
+nail cutter, नेल कटर
+hair remover, hair removal, हेयर रिमूवर > veet
+comb, kanghi, kangha, कंघी, कंघा
+mirror, sheesha, aaina, शीशा, आईना
+razor, shaver, ustra, रेजर, उस्तरा
+blade, ब्लेड
+shaving cream, dadhi cream, शेविंग क्रीम > shaving foam, shaving gel
+after shave, आफ्टर शेव
+sanitary pad, sanitary napkin, pad, पैड, सैनिटरी पैड > whisper, stayfree, sofy
+diaper, nappy, डायपर, डाइपर > pampers, huggies, mamy poko
+wipes, वाइप्स
+cotton, rui, rooi, रुई, रूई, कॉटन
+ear buds, cotton buds, ईयर बड्स
+bandage, band aid, बैंडेज, बैंड एड
+antiseptic, एंटीसेप्टिक > dettol, savlon
+balm, baam, बाम > vicks, amrutanjan, iodex, moov
+ointment, malham, marham, मलहम, मरहम
+medicine, dawa, dawai, दवा, दवाई
+tablet, goli, गोली, टैबलेट
+antacid, fruit salt, एंटासिड > eno
+psyllium, isabgol, ईसबगोल, इसबगोल
+condom, nirodh, कंडोम
+`;
+
+export const HOUSEHOLD_GOODS = `
+detergent, डिटर्जेंट > surf, ariel, tide, ghadi, nirma, wheel, rin
+washing powder, detergent powder, kapde ka powder, kapde dhone ka powder, वॉशिंग पाउडर, वाशिंग पाउडर, कपड़े धोने का पाउडर
+detergent bar, detergent cake, washing soap, laundry soap, kapde ka sabun, kapde dhone ka sabun, कपड़े का साबुन, कपड़े धोने का साबुन > rin
+fabric conditioner, fabric softener > comfort
+fabric whitener, neel, nil, नील > ujala
+starch, kalaf, कलफ
+bleach, ब्लीच
+washing soda, kapde ka soda, धोने का सोडा
+dishwash, dish wash, dishwashing, bartan sabun, bartan ka sabun, bartan dhone ka sabun, डिशवॉश, बर्तन साबुन, बर्तन का साबुन, बर्तन धोने का साबुन > vim, exo, pril
+scrubber, scrub pad, scourer, steel wool, juna, जूना, स्क्रबर > scotch brite
+sponge, स्पंज
+cleaner, क्लीनर
+floor cleaner, surface cleaner, phenyl, phenyle, finail, फिनाइल, फिनायल > lizol
+toilet cleaner, टॉयलेट क्लीनर > harpic, domex
+glass cleaner > colin
+acid, tezab, तेजाब
+broom, jhadu, jhaadu, jharu, zadu, झाड़ू, झाडू
+mop, pocha, pochha, floor cloth, पोछा, पोंछा
+wiper, वाइपर
+duster, jhadan, डस्टर, झाड़न
+dustpan, supdi, सुपड़ी
+dustbin, kudedan, कूड़ेदान, डस्टबिन
+garbage bag, dustbin bag, trash bag, kachra thaili, कचरा थैली
+carry bag, thaili, thaila, polythene, panni, थैली, थैला, पन्नी
+bucket, balti, बाल्टी
+mug, मग
+air freshener, room freshener, freshener, room spray, रूम फ्रेशनर > odonil
+naphthalene, moth balls, phenyl goli, नेफ्थलीन, फिनाइल गोली
+mosquito, machhar, machar, macchar, मच्छर > good knight, good night, all out, mortein, odomos, maxo
+coil, kachua, क्वाइल, कॉइल, कछुआ
+repellent, vaporiser, vapouriser, vaporizer
+insect killer, insecticide, keetnashak, कीटनाशक > hit
+cockroach, tilchatta, कॉकरोच, तिलचट्टा
+rat, chuha, chuhe, चूहा, चूहे
+matchbox, match box, matches, match stick, machis, maachis, diyasalai, माचिस, दियासलाई > homelites
+lighter, लाइटर
+candle, mombatti, mombati, मोमबत्ती, कैंडल
+kerosene, mitti ka tel, ghaslet, मिट्टी का तेल, केरोसिन
+battery, batteries, cell, बैटरी, सेल > eveready, duracell
+bulb, बल्ब
+torch, टॉर्च
+foil, फॉयल, फॉइल
+tissue, napkin, टिशू, टिश्यू, नैपकिन
+toilet paper, toilet roll, टॉयलेट पेपर
+toothpick, टूथपिक
+plate, thali, pattal, प्लेट, थाली, पत्तल
+bowl, katori, dona, कटोरी, दोना
+spoon, chammach, chamach, चम्मच
+knife, chaku, chhuri, चाकू, छुरी
+strainer, sieve, chalni, chhanni, छलनी, छन्नी
+rope, rassi, sutli, रस्सी, सुतली
+thread, dhaga, धागा
+needle, sui, सुई
+safety pin, सेफ्टी पिन
+clothes clip, chimti, चिमटी
+lock, tala, taala, ताला
+umbrella, chhata, chhatri, छाता, छतरी
+shoe polish, boot polish, जूता पॉलिश
+slippers, chappal, चप्पल
+socks, moje, moze, मोजे
+towel, tauliya, gamcha, तौलिया, गमछा
+handkerchief, hanky, rumal, रुमाल
+balloon, gubbara, गुब्बारा, गुब्बारे
+kite, patang, पतंग
+`;
+
+export const PUJA_GOODS = `
+agarbatti, agarbathi, agarbati, incense, incense sticks, udbatti, अगरबत्ती
+dhoop, dhup, dhoop batti, धूप, धूपबत्ती
+camphor, kapoor, kapur, karpur, karpuram, कपूर
+wick, batti, baati, bati, wati, vaat, cotton wicks, बत्ती, बाती
+diya, deepak, deep, lamp, दीया, दिया, दीपक
+lamp oil, puja oil, pooja oil, deepam oil, diya tel, पूजा तेल
+kumkum, roli, kunku, कुमकुम, रोली
+vermilion, sindoor, sindur, सिंदूर
+sacred thread, kalava, kalawa, mauli, moli, कलावा, मौली
+janeu, जनेऊ
+havan samagri, hawan samagri, हवन सामग्री
+loban, sambrani, benzoin, लोबान
+guggal, guggul, गूगल, गुग्गुल
+gangajal, ganga jal, गंगाजल
+gulal, abir, abeer, गुलाल, अबीर
+rangoli, रंगोली
+batasha, batashe, बताशा, बताशे
+chunri, chunari, चुनरी
+rakhi, राखी
+`;
+
+export const STATIONERY = `
+pen, kalam, पेन, कलम
+pencil, पेंसिल
+eraser, rubber, रबर, रबड़
+sharpener, शार्पनर, कटर
+notebook, copy, register, कॉपी, कापी, नोटबुक, रजिस्टर
+paper, kagaz, kagaj, कागज, पेपर
+envelope, lifafa, लिफाफा
+glue, adhesive, gond, गोंद > fevicol, fevikwik, fevistick
+tape, cello tape, टेप
+scissors, kainchi, कैंची
+ruler, scale, स्केल
+ink, syahi, स्याही
+chalk, चॉक
+crayon, क्रेयॉन
+playing cards, tash, ताश
+`;

@@ -1,0 +1,145 @@
+export const GRAINS = `
+rice, chawal, chaval, chaawal, चावल, राइस > basmati, kolam, sona masoori, sona masuri
+basmati, बासमती
+sona masoori, sona masuri, सोना मसूरी
+parboiled rice, boiled rice, sela, usna, ukda, सेला, उसना
+broken rice, tukda, kanki, tukda chawal, टुकड़ा, कनकी
+brown rice, ब्राउन राइस
+wheat, gehu, gehun, gehoon, gahu, kanak, गेहूं, गेहू, व्हीट > lokwan, sharbati, sihori
+corn, maize, makka, makki, makai, makke, bhutta, मक्का, मक्की, मकई, मक्के, भुट्टा, कॉर्न
+pearl millet, bajra, bajri, bajre, बाजरा, बाजरे, बाजरी
+sorghum, jowar, jwar, jawar, jwari, ज्वार, जवार
+finger millet, ragi, nachni, nachani, mandua, रागी, नाचनी, मडुआ
+barley, jau, jav, जौ
+millet, mota anaj, मिलेट > bajra, jowar, ragi
+barnyard millet, sama, samak, samo, bhagar, varai, moraiya, समा, सामक, भगर
+foxtail millet, kangni, कंगनी
+amaranth, rajgira, ramdana, राजगिरा, रामदाना
+buckwheat, kuttu, कुट्टू
+quinoa, क्विनोआ
+sago, sabudana, saboodana, sabodana, tapioca, साबूदाना, साबुदाना
+sugar, cheeni, chini, shakkar, shakar, sakhar, चीनी, शक्कर, शकर, शुगर
+powdered sugar, icing sugar, castor sugar, bura, boora, pisi cheeni, pithi sakhar, बूरा, पिसी चीनी
+rock sugar, sugar candy, mishri, misri, khadi shakkar, khadi sakhar, मिश्री, मिसरी
+khand, khandsari, raw sugar, खांड
+jaggery, gud, gur, gudh, gul, गुड़, गुड
+sweetener, sugar free, शुगर फ्री > stevia
+`;
+
+export const MILLED_GOODS = `
+atta, aata, ata, flour, aate, wheat flour, wheat atta, chakki atta, आटा, आटे, अट्टा
+maida, refined flour, all purpose flour, plain flour, मैदा
+besan, gram flour, chickpea flour, chana atta, बेसन
+semolina, suji, sooji, rava, rawa, ravo, सूजी, सुजी, रवा
+dalia, daliya, broken wheat, cracked wheat, lapsi, porridge, दलिया, लापसी
+poha, pohe, pauva, flattened rice, beaten rice, rice flakes, chura, chuda, chiwda, aval, पोहा, पोहे, चूड़ा, चिउड़ा
+puffed rice, murmura, murmure, kurmura, mamra, muri, lai, laiya, मुरमुरा, मुरमुरे, कुरमुरा, लाई, लइया
+sattu, roasted gram flour, सत्तू
+corn flour, corn starch, कॉर्न फ्लोर
+rice flour, rice atta, chawal atta, चावल आटा
+makka atta, makki atta, makai atta, maize flour, मक्का आटा
+arrowroot, ararot, arrarot, अरारोट
+bran, chokar, चोकर
+soya chunks, soya badi, soya bari, soya wadi, soya vadi, soyabean badi, nutrela, सोया बड़ी, सोयाबीन बड़ी, न्यूट्रेला
+dal, daal, dhal, lentil, pulses, दाल, दालें
+oats, jai, ओट्स, जई
+`;
+
+export const PULSES = `
+toor, tur, tuvar, tuar, toovar, arhar, arahar, rahar, pigeon pea, तूर, तुअर, तुवर, अरहर
+moong, mung, green gram, मूंग
+masoor, masur, malka, red lentil, मसूर, मलका
+urad, udad, udid, urid, urd, black gram, उड़द, उरद, उडद
+chana, channa, chane, bengal gram, gram, harbhara, चना, चने
+kabuli chana, chickpea, chick peas, chole, chhole, chola, safed chana, काबुली चना, छोले, छोला, सफेद चना
+kala chana, black chana, brown chana, desi chana, kale chane, काला चना, काले चने
+roasted chana, roasted gram, bhuna chana, bhune chane, futana, phutana, भुना चना, भुने चने
+rajma, rajmah, kidney beans, राजमा
+lobia, lobiya, chawli, chavli, chowli, cowpea, black eyed peas, black eyed beans, rongi, लोबिया, चवली
+moth, matki, moth beans, मोठ, मटकी
+horse gram, kulthi, kulith, कुलथी
+peas, pea, matar, mattar, mutter, vatana, watana, मटर, वटाना
+soyabean, soybean, soya, soy, सोयाबीन, सोया
+val, wal, field beans, वाल
+sprouts, ankurit, अंकुरित
+`;
+
+export const SEASONINGS = `
+salt, namak, नमक, सॉल्ट, साल्ट
+rock salt, pink salt, sendha, saindhav, sindhav, sendha namak, सेंधा, सेंधा नमक
+black salt, kala namak, sanchal, काला नमक, संचल
+turmeric, haldi, halad, हल्दी, हलदी
+chilli, chili, chilly, chillies, mirch, mirchi, मिर्च, मिर्ची, मिरची, चिली
+red chilli, lal mirch, lal mirchi, chilli powder, mirch powder, mirchi powder, लाल मिर्च, लाल मिर्ची > tikhalal, kutilal, kashmirilal, deggi mirch
+coriander, dhaniya, dhania, dhana, dhane, kothmir, kothimbir, cilantro, धनिया, धनियां
+cumin, jeera, jira, zeera, zira, jeere, जीरा, जीरे
+shah jeera, shahi jeera, caraway, black cumin, शाह जीरा, शाही जीरा
+mustard, sarson, sarso, rai, raai, mohri, सरसों, सरसो, राई, मस्टर्ड
+fenugreek, methi, मेथी
+kasuri methi, kasoori methi, कसूरी मेथी
+fennel, saunf, sauf, sounf, souf, variyali, badishep, aniseed, सौंफ, सौफ
+carom, ajwain, ajwan, ajvain, ajowan, अजवाइन, अजवायन, अजवाईन
+asafoetida, hing, heeng, हींग, हिंग
+black pepper, pepper, peppercorn, kali mirch, kali mirchi, kali miri, miri, gol mirch, काली मिर्च, गोल मिर्च
+white pepper, safed mirch, सफेद मिर्च
+long pepper, pipli, pippali, पिपली
+clove, laung, lavang, loung, lavanga, लौंग, लवंग, लोंग
+cardamom, elaichi, ilaichi, ilaychi, elaychi, elachi, velchi, इलायची, इलाइची, एलाइची, इलाची
+black cardamom, badi elaichi, moti elaichi, kali elaichi, masala elaichi, बड़ी इलायची, मोटी इलायची
+cinnamon, dalchini, dal chini, daalcheeni, cassia, दालचीनी
+bay leaf, bay leaves, tej patta, tejpata, tej pan, tamal patra, तेज पत्ता, तेजपात
+nutmeg, jaiphal, jaifal, jayphal, जायफल
+mace, javitri, javantri, जावित्री
+star anise, chakra phool, chakri phool, badiyan, star phool, चक्र फूल
+stone flower, dagad phool, patthar phool, दगड़ फूल, पत्थर फूल
+saffron, kesar, keshar, zafran, केसर
+nigella, kalonji, mangrail, onion seeds, कलौंजी, मंगरैल
+sesame, til, gingelly, तिल
+poppy seeds, khus khus, khas khas, posto, खसखस, पोस्ता
+dry mango, amchur, amchoor, aamchur, khatai, अमचूर, आमचूर, खटाई
+dry ginger, sonth, saunth, soonth, sunth, सोंठ, सौंठ
+tamarind, imli, chinch, इमली
+kokum, kokam, amsul, कोकम
+anardana, pomegranate seeds, अनारदाना
+panch phoron, panch phoran, पंचफोरन
+liquorice, mulethi, jeshthamadh, मुलेठी
+oregano, ओरिगैनो
+baking soda, meetha soda, mitha soda, khane ka soda, khana soda, cooking soda, eating soda, मीठा सोडा, खाने का सोडा, बेकिंग सोडा
+baking powder, बेकिंग पाउडर
+yeast, khamir, खमीर, यीस्ट
+citric acid, nimbu sat, nimbu phool, tatri, नींबू सत, टाटरी
+ajinomoto, msg, अजीनोमोटो
+edible gum, gond, gondh, dink, गोंद
+betel nut, supari, areca nut, सुपारी
+catechu, kattha, कत्था
+alum, fitkari, phitkari, फिटकरी
+`;
+
+export const DRY_FRUIT = `
+dry fruit, dry fruits, mewa, meva, मेवा, मेवे, ड्राई फ्रूट > almond, cashew, raisin, pista, walnut
+almond, badam, baadam, बादाम, बदाम, आलमंड
+cashew, kaju, cashewnut, काजू
+raisin, kishmish, kismis, kismish, किशमिश, किसमिस
+munakka, manuka, black raisins, मुनक्का
+pistachio, pista, पिस्ता
+walnut, akhrot, akrot, akrod, अखरोट
+dates, date, khajur, khajoor, खजूर
+dry dates, chhuhara, chuhara, chuara, kharik, kharek, छुहारा, छुआरा, खारक
+fig, anjeer, anjir, अंजीर
+apricot, khubani, khumani, jardalu, खुबानी
+peanut, groundnut, ground nut, moongfali, mungfali, moongphali, singdana, shengdana, sing dana, मूंगफली, सींगदाना, पीनट
+fox nut, foxnut, makhana, makhane, lotus seeds, मखाना, मखाने
+chironji, charoli, चिरौंजी
+pine nut, chilgoza, चिलगोजा
+dry coconut, copra, khopra, kopra, gari, gola, sukha nariyal, खोपरा, गरी, गोला, सूखा नारियल
+melon seeds, magaj, magaz, मगज
+flax, flaxseed, linseed, alsi, jawas, अलसी
+chia, चिया
+basil seeds, sabja, takmaria, सब्जा
+sunflower, surajmukhi, सूरजमुखी, सनफ्लावर
+olive, jaitun, zaitun, जैतून, ऑलिव
+castor, arandi, अरंडी
+prune, प्रून
+cranberry, cranberries, क्रैनबेरी
+hazelnut, हेजलनट
+`;

@@ -1,0 +1,64 @@
+import once from 'lodash/once.js';
+import { createLexicon } from '../index/lexicon.js';
+import { hindiSounds } from '../text/sounds.js';
+import { fold } from '../text/tokens.js';
+import { DESCRIPTIONS, PACKAGING } from './descriptions.js';
+import { FLAVOURING_FOODS, PREPARED_FOODS } from './foods.js';
+import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js';
+import { FRUIT, HERBS, VEGETABLES } from './produce.js';
+import { DRY_FRUIT, GRAINS, MILLED_GOODS, PULSES, SEASONINGS } from './staples.js';
+
+/** What a word says about a product. The highest role in a name is what the product is: "Lemon Soap" is soap. */
+export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 2, goods: 3 };
+
+// One thing to a line: its names, parted by commas. After ">" come kinds and brands of it, which a search
+// for the thing also finds, though not the other way round.
+const LISTS = [
+  [ROLE.packaging, [PACKAGING]],
+  [ROLE.description, [DESCRIPTIONS]],
+  [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, VEGETABLES, FRUIT, HERBS]],
+  [ROLE.flavouring, [MILLED_GOODS, FLAVOURING_FOODS]],
+  [ROLE.goods, [PREPARED_FOODS, TOILETRIES, HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY]],
+];
+
+const toPhrases = (list) => (list ? list.split(', ').map((phrase) => phrase.split(' ')) : []);
+
+function readThings() {
+  return LISTS.flatMap(([role, lists]) =>
+    fold(lists.map((list) => list.trim()).join('\n'))
+      .split('\n')
+      .map((line) => {
+        const [names, kinds] = line.split(' > ');
+        return { role, names: toPhrases(names), kinds: toPhrases(kinds) };
+      }),
+  );
+}
+
+function buildVocabulary() {
+  const entries = new Map();
+  for (const thing of readThings()) {
+    for (const words of thing.names) {
+      const text = words.join(''); // so that "kali mirch" and "kalimirch" are one name
+      if (!entries.has(text)) entries.set(text, { text, words, things: [], role: thing.role, sounds: null });
+      entries.get(text).things.push(thing);
+    }
+  }
+  const all = [...entries.values()];
+  const sounds = hindiSounds([...entries.keys()]);
+  const lexicon = createLexicon();
+  const pairsByLastWord = new Map();
+  all.forEach((entry, at) => {
+    entry.sounds = [sounds[at]];
+    lexicon.add(entry);
+    if (entry.words.length !== 2) return;
+    const [first, last] = entry.words;
+    if (!pairsByLastWord.has(last)) pairsByLastWord.set(last, new Map());
+    pairsByLastWord.get(last).set(first, entry);
+  });
+  return { ...lexicon, pairsEndingIn: (word) => pairsByLastWord.get(word) };
+}
+
+/** The grocery vocabulary as a lexicon, built on first use so that it costs nothing as the app loads. */
+export const getVocabulary = once(buildVocabulary);
+
+export const shareMeaning = (one, other) => one.things.some((thing) => other.things.includes(thing));
