@@ -9,15 +9,31 @@ export async function readStock(reader, productIds) {
   return new Map(records.map((record) => [record.productId, record]));
 }
 
+// What dateMove needs to know of each product. A count that is not applied yet is known too:
+// a sale dated before it would be swallowed when it is applied.
+export async function readKnownTimes(reader, productIds) {
+  const records = await reader.all(
+    `SELECT value AS productId,
+       max(coalesce(countAt, -1), coalesce(countedAt, -1)) AS countAt,
+       max(coalesce(lastMoveAt, -1), coalesce(countedAt, -1)) AS lastMoveAt
+     FROM json_each(?)
+     LEFT JOIN productStock ON productStock.productId = value
+     LEFT JOIN shelfCount ON shelfCount.productId = value
+     WHERE lastMoveAt IS NOT NULL OR countedAt IS NOT NULL`,
+    [JSON.stringify(productIds)],
+  );
+  return new Map(records.map((record) => [record.productId, record]));
+}
+
 // The one way to write moves. A move with no `createdAt` is dated here, against its product's others.
 export async function saveMoves(tx, moves, nowMs) {
   if (moves.length === 0) return [];
-  const stock = await readStock(
+  const known = await readKnownTimes(
     tx,
     moves.map((move) => move.productId),
   );
   return tx.save(
     'stockMoves',
-    moves.map((move) => ({ createdAt: dateMove(move, stock.get(move.productId), nowMs), ...move })),
+    moves.map((move) => ({ createdAt: dateMove(move, known.get(move.productId), nowMs), ...move })),
   );
 }

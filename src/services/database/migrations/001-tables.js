@@ -43,7 +43,7 @@ CREATE INDEX ledgerByDay ON ledgerEntries (day);
 CREATE TABLE stockMoves (${STAMP},
   productId TEXT, deltaMilli INTEGER, countedMilli INTEGER, reason TEXT, refId TEXT, note TEXT,
   createdAt INTEGER);
-CREATE INDEX movesByProduct ON stockMoves (productId, createdAt);
+CREATE INDEX movesByProduct ON stockMoves (productId, createdAt, deltaMilli);
 
 CREATE TABLE expenses (${STAMP},
   day TEXT, category TEXT, amountPaise INTEGER, mode TEXT, note TEXT, createdAt INTEGER, deleted INTEGER);

@@ -1,0 +1,21 @@
+import { DAY_MS } from '../calendar/businessDay.js';
+import { amountFor } from '../money/integers.js';
+
+export const IDLE_DAYS = 60;
+
+export const isOnShelf = ({ tracked, stockMilli }) => tracked && stockMilli > 0;
+
+// Null when the cost is unknown, which is not the same as free.
+export const valueAtCost = ({ costPaise }, qtyMilli) =>
+  costPaise == null ? null : amountFor(costPaise, qtyMilli);
+
+// Sums the `valuePaise` of some lines, and counts those that have none.
+export const totalValue = (lines) => ({
+  valuePaise: lines.reduce((sum, line) => sum + (line.valuePaise ?? 0), 0),
+  unknownCount: lines.filter((line) => line.valuePaise === null).length,
+});
+
+export const shelfLine = (product) => ({ product, valuePaise: valueAtCost(product, product.stockMilli) });
+
+// A product is idle if it has been in the shop since before this time, and has not sold since.
+export const idleSinceMs = (nowMs) => nowMs - IDLE_DAYS * DAY_MS;
