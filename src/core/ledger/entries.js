@@ -29,3 +29,12 @@ export const reversalOf = ({ id, customerId, type, amountPaise, mode, billId, cr
     },
     Math.max(nowMs, createdAt + 1),
   );
+
+// What an entry stands for: opening, payment, bill or udhar (credit given with no bill).
+export function entryKind({ type, billId }) {
+  if (type === 'credit_sale') return billId ? 'bill' : 'udhar';
+  return type === 'payment' ? 'payment' : 'opening';
+}
+
+// A bill's entry is undone only by cancelling the bill, or the khata and the sales would disagree.
+export const canReverse = ({ billId, reversesId, reversed }) => !billId && !reversesId && !reversed;

@@ -1,0 +1,36 @@
+import moment from 'moment';
+
+// A period is { kind, from, to }, both days included. Its kind is day, week, month or range.
+const UNITS = { day: 'day', week: 'isoWeek', month: 'month' };
+
+// A business day is a plain date. UTC keeps the device's zone and its summer time out of the sums.
+const dateOf = (day) => moment.utc(day);
+const dayOf = (date) => date.format('YYYY-MM-DD');
+
+export const periodOf = (kind, day) => ({
+  kind,
+  from: dayOf(dateOf(day).startOf(UNITS[kind])),
+  to: dayOf(dateOf(day).endOf(UNITS[kind])),
+});
+
+export const rangeOf = (oneDay, otherDay) => {
+  const [from, to] = [oneDay, otherDay].sort();
+  return { kind: 'range', from, to };
+};
+
+export const dayCount = ({ from, to }) => dateOf(to).diff(dateOf(from), 'days') + 1;
+
+export const daysOf = (period) =>
+  Array.from({ length: dayCount(period) }, (_, at) => dayOf(dateOf(period.from).add(at, 'days')));
+
+export function shiftPeriod(period, steps) {
+  if (period.kind !== 'range') return periodOf(period.kind, dateOf(period.from).add(steps, period.kind));
+  const shift = (day) => dayOf(dateOf(day).add(steps * dayCount(period), 'days'));
+  return rangeOf(shift(period.from), shift(period.to));
+}
+
+// The same stretch of time seen as another kind, ending no later than today where the kind allows.
+export function asKind(period, kind, today) {
+  const lastDay = period.to < today ? period.to : today;
+  return kind === 'range' ? rangeOf(period.from, lastDay) : periodOf(kind, lastDay);
+}

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { asKind, daysOf, periodOf, rangeOf, shiftPeriod } from './periods.js';
+
+const ends = ({ from, to }) => [from, to];
+
+test('a week runs from Monday to Sunday, across a new year too', () => {
+  assert.deepEqual(ends(periodOf('week', '2027-01-03')), ['2026-12-28', '2027-01-03']);
+  assert.deepEqual(ends(periodOf('week', '2027-01-04')), ['2027-01-04', '2027-01-10']);
+});
+
+test('months keep their own lengths when stepped through', () => {
+  const january = periodOf('month', '2028-01-31');
+  assert.deepEqual(ends(shiftPeriod(january, 1)), ['2028-02-01', '2028-02-29']);
+  assert.deepEqual(ends(shiftPeriod(january, -1)), ['2027-12-01', '2027-12-31']);
+});
+
+test('a range takes its days in either order, and steps by its own length', () => {
+  const range = rangeOf('2027-03-02', '2027-02-28');
+  assert.deepEqual(daysOf(range), ['2027-02-28', '2027-03-01', '2027-03-02']);
+  assert.deepEqual(ends(shiftPeriod(range, 1)), ['2027-03-03', '2027-03-05']);
+});
+
+test('changing the kind never lands in the future', () => {
+  const today = '2027-01-06';
+  assert.deepEqual(ends(asKind(periodOf('month', today), 'day', today)), [today, today]);
+  assert.deepEqual(ends(asKind(periodOf('month', today), 'range', today)), ['2027-01-01', today]);
+  assert.deepEqual(ends(asKind(periodOf('day', '2026-11-11'), 'month', today)), ['2026-11-01', '2026-11-30']);
+});
