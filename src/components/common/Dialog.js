@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadow, size, space } from '../../styles/theme.js';
+import { IconButton } from './IconButton.js';
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+
+// Render it only while it is open. The children scroll between `header` and the row of `actions`.
+// `tall` fixes the height, for a list that changes as one types. A stray tap outside never closes it.
+export function Dialog({ title, header, actions, tall, onClose, children }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.middle, { marginTop: top, marginBottom: bottom }]}>
+          <View style={[styles.dialog, tall && styles.tall]}>
+            <Row style={styles.top}>
+              <Text grow role="heading" aria-level={2} variant="section" numberOfLines={2}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            {header ? <View style={styles.header}>{header}</View> : null}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {actions ? <Row style={styles.actions}>{actions}</Row> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  dialog: {
+    width: '100%',
+    maxWidth: size.dialog,
+    maxHeight: '100%',
+    borderRadius: radius.dialog,
+    backgroundColor: colors.surface,
+    ...shadow.raised,
+  },
+  tall: { height: 620 },
+  top: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+  actions: { alignItems: 'stretch', paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, size, space } from '../../styles/theme.js';
+import { IconButton } from './IconButton.js';
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+
+// A header, a body no wider than `width` (form, list or full) and a footer that stays above the keyboard.
+// The body is padded and scrolls, unless `scroll` is false because it brings its own list.
+export function Page({ title, actions, footer, onBack, width = 'list', scroll = true, aboveTabs, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const column = [styles.column, { maxWidth: size[width] }];
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <Row gap="none" style={[styles.bar, onBack && styles.barWithBack]}>
+          {onBack ? <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} /> : null}
+          <Text grow role="heading" variant={title.length > 14 ? 'section' : 'title'} numberOfLines={1}>
+            {title}
+          </Text>
+          {actions}
+        </Row>
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.body]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={styles.footer}>
+          <View style={[column, styles.footerBody]}>{footer}</View>
+        </View>
+      ) : null}
+      {aboveTabs ? null : <View style={[styles.homeBar, { height: insets.bottom }]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  bar: { minHeight: 56, paddingLeft: space.lg, paddingRight: space.xs },
+  barWithBack: { paddingLeft: space.xs },
+  column: { width: '100%', alignSelf: 'center' },
+  body: { gap: space.lg, padding: space.lg },
+  fill: { flex: 1 },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.hairline },
+  footerBody: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  homeBar: { backgroundColor: colors.surface },
+});

@@ -1,0 +1,26 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, tones, type } from '../../styles/theme.js';
+
+// `tone` is one of the theme's tones, 'muted' or 'onSolid'.
+export const inkOf = (tone) => tones[tone]?.text ?? colors[tone] ?? colors.text;
+
+export function Text({ variant = 'body', tone = 'text', center, grow, style, ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.5}
+      {...props}
+      style={[variants[variant], inks[tone], center && styles.center, grow && styles.grow, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(type);
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    [...Object.keys(tones), 'text', 'muted', 'onSolid'].map((tone) => [tone, { color: inkOf(tone) }]),
+  ),
+);
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});

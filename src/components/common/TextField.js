@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, radius, size, space, tones, type } from '../../styles/theme.js';
+import { Field } from './Field.js';
+import { Text } from './Text.js';
+
+const KINDS = {
+  amount: { inputMode: 'decimal', prefix: '₹', selectTextOnFocus: true },
+  number: { inputMode: 'decimal', selectTextOnFocus: true },
+  phone: { inputMode: 'tel' },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+};
+
+// The box alone. `left` and `right` sit inside it, and `as` swaps the input, as a bottom sheet needs.
+export function InputBox({ as: Input = TextInput, label, invalid, left, right, onChange, style, ...props }) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+      {left}
+      <Input
+        aria-label={label}
+        aria-invalid={invalid}
+        autoComplete="off"
+        maxFontSizeMultiplier={1.5}
+        placeholderTextColor={colors.muted}
+        submitBehavior={props.multiline ? 'newline' : 'submit'}
+        blurOnSubmit={false}
+        {...props}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          props.onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline]}
+      />
+      {right}
+    </View>
+  );
+}
+
+// `kind` picks the keypad: amount, number, phone or code. `onChange` gets the text.
+export function TextField({ label, error, hint, grow, kind, suffix, ...props }) {
+  const { prefix, ...keypad } = KINDS[kind] ?? {};
+  return (
+    <Field label={label} error={error} hint={hint} grow={grow}>
+      <InputBox
+        label={label}
+        invalid={Boolean(error)}
+        left={prefix && <Text tone="muted">{prefix}</Text>}
+        right={
+          suffix && (
+            <Text tone="muted" style={styles.suffix}>
+              {suffix}
+            </Text>
+          )
+        }
+        {...keypad}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: tones.primary.main, boxShadow: `0 0 0 1px ${tones.primary.main}` },
+  invalid: { borderColor: tones.danger.solid },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: space.sm,
+    paddingLeft: 0,
+    paddingRight: space.sm,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    // The box shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 72, textAlignVertical: 'top' },
+  suffix: { paddingRight: space.md },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadow, size, space, tones } from '../../styles/theme.js';
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+// It covers the header, where it hides neither the Pay button nor the keyboard.
+export function Toast({ message, tone = 'neutral', action, onHide }) {
+  // The library measures the window only once, so the toast centres itself.
+  const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+
+  function act() {
+    onHide();
+    action.onPress();
+  }
+
+  return (
+    <View style={[styles.lane, { width, paddingTop: top }]}>
+      <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: tones[tone].solid }]}>
+        <Text variant="caption" tone="onSolid" style={styles.message}>
+          {message}
+        </Text>
+        {action ? (
+          <Touchable label={action.label} onPress={act} style={styles.action}>
+            <Text variant="strong" tone="onSolid">
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: size.target,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    ...shadow.raised,
+  },
+  message: { flexShrink: 1, maxWidth: size.dialog, paddingVertical: space.sm },
+  action: { minHeight: size.target, justifyContent: 'center', paddingLeft: space.sm },
+});

@@ -1,0 +1,43 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useEffect, useState } from 'react';
+import { createShopProfile } from '../services/shop/shopProfile.js';
+
+export const ServicesContext = createContext(null);
+export const ShopContext = createContext(null);
+
+// The database is local and says when it changes. Nothing is kept once its screen has closed,
+// so a form never starts from an old row.
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
+  });
+
+async function refreshQueries(queryClient, changes) {
+  const filter = { predicate: (query) => query.meta.watch.some((topic) => topic in changes) };
+  // A first read in flight would otherwise be kept, though it began before the change.
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
+}
+
+export function ShopProvider({ services, children }) {
+  const [queryClient] = useState(createQueryClient);
+  const [shop, setShop] = useState(undefined);
+
+  useEffect(() => {
+    const readShop = () => services.use(createShopProfile).read().then(setShop);
+    readShop();
+    return services.store.subscribe((changes) => {
+      if (changes.shops) readShop();
+      refreshQueries(queryClient, changes);
+    });
+  }, [services, queryClient]);
+
+  if (shop === undefined) return null;
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <ShopContext value={shop}>{children}</ShopContext>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from './useConfirm.js';
+
+// Asks before a screen with unsaved typing is left, unless it is leaving from the form's own save.
+export function useLeaveGuard({ dirty, isSaving }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const ask = () =>
+    confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      tone: 'danger',
+    });
+  usePreventRemove(dirty, async ({ data }) => {
+    if (isSaving?.() || (await ask())) navigation.dispatch(data.action);
+  });
+}

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast as useToastList } from 'react-native-toast-notifications';
+import { errorText } from '../../utils/errorText.js';
+
+const BRIEF_MS = 2500;
+const LONG_MS = 6000;
+
+// show(message, { tone, action: { label, onPress } }) and fail(error). A new toast replaces the last.
+export function useToast() {
+  const toasts = useToastList();
+  const { t } = useTranslation();
+  return useMemo(() => {
+    function show(message, data = {}) {
+      toasts.hideAll?.();
+      toasts.show?.(message, { data, duration: data.action || data.tone === 'danger' ? LONG_MS : BRIEF_MS });
+    }
+    return { show, fail: (error, fallbackKey) => show(errorText(t, error, fallbackKey), { tone: 'danger' }) };
+  }, [toasts, t]);
+}

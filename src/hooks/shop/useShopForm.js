@@ -1,0 +1,21 @@
+import { shopRules } from '../../core/shop/shopRules.js';
+import { createShopProfile } from '../../services/shop/shopProfile.js';
+import { useDeviceSetting } from '../common/useDeviceSettings.js';
+import { useForm } from '../common/useForm.js';
+import { useService } from '../common/useService.js';
+import { useShop } from '../common/useShop.js';
+
+export function useShopForm(onSaved) {
+  const shop = useShop();
+  const shopProfile = useService(createShopProfile);
+  const [paperWidth, setPaperWidth] = useDeviceSetting('paperWidth');
+  return useForm({
+    rules: shopRules,
+    initial: { ...shop, paperWidth },
+    async onSave(values) {
+      await setPaperWidth(values.paperWidth);
+      await shopProfile.save(values);
+      onSaved?.();
+    },
+  });
+}

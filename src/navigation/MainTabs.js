@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common/Icon.js';
+import { BillingScreen } from '../screens/billing/BillingScreen.js';
+import { colors, type } from '../styles/theme.js';
+import { LaterScreen } from './LaterCode.js';
+import { TAB_ICONS } from './routes/index.js';
+import { screenLayout } from './screenLayout.js';
+
+const Tabs = createBottomTabNavigator();
+const BAR_HEIGHT = 58;
+
+export function MainTabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const optionsFor = ({ route: { name } }) => ({
+    title: t(`tabs.${name}`),
+    headerShown: false,
+    tabBarHideOnKeyboard: true,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarStyle: { height: BAR_HEIGHT + bottom },
+    tabBarLabelStyle: styles.label,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={`${TAB_ICONS[name]}${focused ? '' : '-outline'}`} color={color} />
+    ),
+  });
+  return (
+    <Tabs.Navigator screenOptions={optionsFor} screenLayout={screenLayout}>
+      {Object.keys(TAB_ICONS).map((name) => (
+        <Tabs.Screen key={name} name={name} component={name === 'Billing' ? BillingScreen : LaterScreen} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: type.small,
+});

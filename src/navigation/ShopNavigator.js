@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useShop } from '../hooks/common/useShop.js';
+import { navigationTheme } from '../styles/libraryThemes.js';
+import { BackgroundWork, LaterCodeProvider, LaterScreen } from './LaterCode.js';
+import { linking } from './linking.js';
+import { MainTabs } from './MainTabs.js';
+import { STACK_ROUTES } from './routes/index.js';
+import { screenLayout } from './screenLayout.js';
+
+const Stack = createStackNavigator();
+
+// Without the flex, a card on the web grows past the window and takes its footer with it.
+const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function ShopNavigator() {
+  const shop = useShop();
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ formatter: () => shop.name }}
+    >
+      <LaterCodeProvider>
+        <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {STACK_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} component={LaterScreen} />
+          ))}
+        </Stack.Navigator>
+        <BackgroundWork />
+      </LaterCodeProvider>
+    </NavigationContainer>
+  );
+}

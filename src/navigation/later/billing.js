@@ -1,0 +1,5 @@
+import { ShopProfileScreen } from '../../screens/shop/ShopProfileScreen.js';
+
+export const billingScreens = { ShopProfile: () => ShopProfileScreen };
+
+export const billingBackground = [];

@@ -1,0 +1,3 @@
+export const importsScreens = {};
+
+export const importsBackground = [];

@@ -1,0 +1,3 @@
+export const khataScreens = {};
+
+export const khataBackground = [];

@@ -1,0 +1,3 @@
+export const printingScreens = {};
+
+export const printingBackground = [];

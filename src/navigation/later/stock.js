@@ -1,0 +1,3 @@
+export const stockScreens = {};
+
+export const stockBackground = [];

@@ -1,0 +1,3 @@
+export const syncScreens = {};
+
+export const syncBackground = [];

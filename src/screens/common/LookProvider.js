@@ -1,0 +1,24 @@
+import { PaperProvider } from 'react-native-paper';
+import { ToastProvider } from 'react-native-toast-notifications';
+import { Icon } from '../../components/common/Icon.js';
+import { Toast } from '../../components/common/Toast.js';
+import { paperTheme } from '../../styles/libraryThemes.js';
+import { space } from '../../styles/theme.js';
+import { CrashBoundary } from './CrashBoundary.js';
+import { QuestionDialog } from './QuestionDialog.js';
+
+const PAPER_SETTINGS = { icon: Icon };
+
+const renderToast = ({ message, data, onHide }) => <Toast message={message} {...data} onHide={onHide} />;
+
+// The theme, toasts and questions that every screen shares.
+export function LookProvider({ children }) {
+  return (
+    <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+      <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
+        <CrashBoundary>{children}</CrashBoundary>
+        <QuestionDialog />
+      </ToastProvider>
+    </PaperProvider>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button.js';
+import { Dialog } from '../../components/common/Dialog.js';
+import { Text } from '../../components/common/Text.js';
+import { useOpenQuestion } from '../../hooks/common/useConfirm.js';
+
+export function QuestionDialog() {
+  const { t } = useTranslation();
+  const question = useOpenQuestion();
+  if (!question) return null;
+  const {
+    title,
+    message,
+    tone,
+    answer,
+    confirmLabel = t('common.ok'),
+    cancelLabel = t('common.cancel'),
+  } = question;
+  const actions = (
+    <>
+      {cancelLabel && (
+        <Button grow kind="outlined" tone="neutral" label={cancelLabel} onPress={() => answer(false)} />
+      )}
+      <Button grow tone={tone} label={confirmLabel} onPress={() => answer(true)} />
+    </>
+  );
+  return (
+    <Dialog title={title} actions={actions} onClose={() => answer(false)}>
+      <Text>{message}</Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { useShopForm } from '../../hooks/shop/useShopForm.js';
+import { FormScreen } from '../common/FormScreen.js';
+import { ShopFields } from './ShopFields.js';
+
+export function ShopProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useShopForm(navigation.goBack);
+  return (
+    <FormScreen form={form} title={t('shop.profileTitle')}>
+      <ShopFields form={form} />
+    </FormScreen>
+  );
+}

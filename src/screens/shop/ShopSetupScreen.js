@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/common/Page.js';
+import { useShopForm } from '../../hooks/shop/useShopForm.js';
+import { FormFooter } from '../common/FormScreen.js';
+import { LanguageChips } from '../common/LanguageChips.js';
+import { ShopFields } from './ShopFields.js';
+
+export function ShopSetupScreen() {
+  const { t } = useTranslation();
+  const form = useShopForm();
+  return (
+    <Page
+      width="form"
+      title={t('shop.setupTitle')}
+      footer={<FormFooter form={form} saveLabel={t('shop.start')} />}
+    >
+      <LanguageChips />
+      <ShopFields isNew form={form} />
+    </Page>
+  );
+}
