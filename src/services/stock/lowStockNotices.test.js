@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
+import { openTestShop } from '../../../test/support/testShop.js';
+import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { createLowStock } from './lowStock.js';
+import { createLowStockNotices } from './lowStockNotices.js';
+
+const SUGAR = { name: 'Sugar', salePricePaise: 4800, stockMilli: 4000, lowStockMilli: 3000 };
+
+const dueNames = async (shop) => (await shop.use(createLowStockNotices).claimDue()).map(({ name }) => name);
+
+test('going from 4 to 3 with a level of 3 is low, and is noticed once that business day', async () => {
+  const database = openNodeDatabase();
+  const shop = await openTestShop({ database });
+  const product = await shop.addProduct(SUGAR);
+  await shop.addProduct({ name: 'No level', salePricePaise: 100, stockMilli: 0 });
+  assert.deepEqual(await dueNames(shop), []);
+
+  await shop.sell([{ product }]);
+  assert.deepEqual((await Promise.all([dueNames(shop), dueNames(shop)])).flat(), ['Sugar']);
+  assert.equal(shop.use(createLowStock).count(), 1);
+  await shop.sell([{ product }]);
+  assert.deepEqual(await dueNames(shop), []);
+
+  const restarted = await openTestShop({ database });
+  restarted.clock.set('2027-01-06T23:59:59+05:30');
+  assert.deepEqual(await dueNames(restarted), []);
+  restarted.clock.advance(1000);
+  assert.deepEqual(await dueNames(restarted), ['Sugar']);
+});
+
+test('a clock that jumps ahead and is put right repeats nothing, and old days are dropped', async () => {
+  const shop = await openTestShop();
+  await shop.addProduct({ ...SUGAR, stockMilli: 1000 });
+  for (const jumpDays of [0, 400]) {
+    shop.clock.advance(jumpDays * DAY_MS);
+    assert.deepEqual(await dueNames(shop), ['Sugar']);
+  }
+  shop.clock.advance(-400 * DAY_MS);
+  assert.deepEqual(await dueNames(shop), []);
+
+  for (let day = 0; day < 30; day++) {
+    shop.clock.advance(DAY_MS);
+    assert.deepEqual(await dueNames(shop), ['Sugar']);
+  }
+  assert.ok((await shop.store.all('SELECT * FROM stockNotices')).length < 10);
+});

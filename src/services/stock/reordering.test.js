@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openTestShop } from '../../../test/support/testShop.js';
+import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { createBills } from '../billing/bills.js';
+import { createOrders } from './orders.js';
+import { createReordering } from './reordering.js';
+import { createStockValue } from './stockValue.js';
+
+const item = (name, stock, level, more) => ({
+  name,
+  salePricePaise: 1000,
+  stockMilli: stock * 1000,
+  lowStockMilli: level == null ? null : level * 1000,
+  ...more,
+});
+
+async function sellDaily(shop, days, sales) {
+  for (let day = 0; day < days; day++) {
+    await shop.sell(sales.map(([product, qty]) => ({ product, qtyMilli: qty * 1000 })));
+    shop.clock.advance(DAY_MS);
+  }
+}
+
+const summary = async (shop) =>
+  (await shop.use(createReordering).lowStockItems()).map((line) => [
+    line.product.name,
+    line.daysLeft,
+    line.orderMilli,
+  ]);
+
+test('the list is by urgency, with days left and an order for two weeks', async () => {
+  const shop = await openTestShop();
+  const [slow, fast, gone] = await shop.addProducts([
+    item('Slow', 19, 5),
+    item('Fast', 80, 20),
+    item('Gone', 28, 4),
+    item('Unsold', 1, 3),
+    item('Plenty', 50, 3),
+    item('No level', 0, null),
+  ]);
+  await sellDaily(shop, 14, [
+    [slow, 1],
+    [fast, 5],
+    [gone, 2],
+  ]);
+  assert.deepEqual(await summary(shop), [
+    ['Gone', 0, 35_000],
+    ['Fast', 2, 80_000],
+    ['Slow', 5, 14_000],
+    ['Unsold', null, null],
+  ]);
+});
+
+test('under a week of history, or under three sales, gives no guess', async () => {
+  const shop = await openTestShop();
+  const [busy, rare] = await shop.addProducts([item('Busy', 14, 10), item('Rare', 4, 5)]);
+  await shop.sell([{ product: rare }]);
+  await shop.sell([{ product: rare }]);
+  await sellDaily(shop, 6, [[busy, 1]]);
+  assert.deepEqual(await summary(shop), [
+    ['Rare', null, null],
+    ['Busy', null, null],
+  ]);
+  await sellDaily(shop, 1, [[busy, 1]]);
+  assert.deepEqual(await summary(shop), [
+    ['Busy', 7, 17_000],
+    ['Rare', null, null],
+  ]);
+});
+
+test('cancelled sales, old sales and days with an empty shelf leave the pace alone', async () => {
+  const shop = await openTestShop();
+  const product = await shop.addProduct(item('Tea', 1016, 2));
+  await shop.sell([{ product, qtyMilli: 1_000_000 }]);
+  shop.clock.set('2027-03-01T00:00:00+05:30');
+  await shop.use(createBills).cancel((await shop.sell([{ product, qtyMilli: 9000 }])).id);
+  await sellDaily(shop, 8, [[product, 2]]);
+  shop.clock.set('2027-03-30T10:00:00+05:30');
+  assert.deepEqual(await shop.use(createReordering).paceOf(product.id), { soldMilli: 16_000, days: 7 });
+});
+
+test('a level of one week is suggested where there is none, and what is on order is shown', async () => {
+  const shop = await openTestShop();
+  const [milk] = await shop.addProducts([item('Milk', 40, null), item('New', 5, null)]);
+  await sellDaily(shop, 10, [[milk, 2.5]]);
+  const reordering = shop.use(createReordering);
+  const { suggestions, unknownCount } = await reordering.missingLevels();
+  assert.deepEqual([suggestions.map(({ levelMilli }) => levelMilli), unknownCount], [[18_000], 1]);
+
+  await reordering.acceptLevels(suggestions);
+  await shop.use(createOrders).start([{ productId: milk.id, qtyMilli: 30_000 }]);
+  const [line] = await reordering.lowStockItems();
+  assert.deepEqual([line.product.name, line.onOrderMilli], ['Milk', 30_000]);
+});
+
+test('stock is valued at cost, and is idle after 60 days with no sale that stood', async () => {
+  const shop = await openTestShop();
+  const [selling, stale] = await shop.addProducts([
+    item('Selling', 11, null, { costPaise: 1000 }),
+    item('Stale', 3.5, null, { costPaise: 20_000 }),
+    item('No cost', 7, null),
+    item('Oversold', -4, null, { costPaise: 9900 }),
+  ]);
+  const { createdAt } = await shop.sell([{ product: stale }]);
+  shop.clock.advance(59 * DAY_MS);
+  await shop.sell([{ product: selling }]);
+  await shop.use(createBills).cancel((await shop.sell([{ product: stale }])).id);
+  await shop.addProduct(item('Just in', 1, null, { costPaise: 500 }));
+  assert.deepEqual((await shop.use(createStockValue).read()).idle.lines, []);
+
+  shop.clock.advance(DAY_MS);
+  const { all, idle } = await shop.use(createStockValue).read();
+  assert.deepEqual(all, { valuePaise: 60_500, unknownCount: 1, count: 4 });
+  assert.deepEqual(
+    idle.lines.map((line) => [line.product.name, line.valuePaise, line.lastSaleAt]),
+    [
+      ['Stale', 50_000, createdAt],
+      ['No cost', null, null],
+    ],
+  );
+});
