@@ -10,7 +10,7 @@ const CONSONANTS = pairUp(
 );
 const VOWEL_SIGNS = pairUp('ािीुूृेैोौॉॅ्', 'a i i u u ri e e o o o e ');
 const OTHERS = pairUp('अआइईउऊऋएऐओऔऑऍंः', 'a a i i u u ri e e o o o e n h');
-const SYLLABLE = /([क-ह])\u093c?([\u093e-\u094d])?(?=( |$)?)|[\u0900-\u097f]/g;
+const SYLLABLE = /([क-ह])\u093c?([\u093e-\u094d])?|[\u0900-\u097f]/g;
 
 // A consonant with no vowel sign carries an "a", except at the end of a word.
 const romanise = (text) =>

@@ -1,0 +1,81 @@
+import { readNumber } from '../text/numbers.js';
+import { MEASURE_WORDS, readMeasure } from '../text/sizes.js';
+import { isDigits, wordSet } from '../text/tokens.js';
+
+const PACKS = wordSet(`
+  packet packets paket pkt pack packs pouch pouches sachet sachets bottle bottles botal dabba dabbe dibba dibbe
+  dabbi dibbi box boxes bag bags bori thaili tin tins can cans jar jars tube tubes tikiya tikki batti gaddi bunch
+  bundle tray peti patta strip pudiya
+  पैकेट पैकेट्स पेकेट पैकिट पैक पाउच बोतल बोतलें बॉटल डिब्बा डिब्बे डब्बा डब्बे डिब्बी डब्बी बॉक्स बैग बोरी थैली
+  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल ट्रे पेटी पत्ता पुड़िया`);
+export const PIECES = wordSet('piece pieces pc pcs nag nos u unit units x tho पीस नग ठो');
+const DOZENS = wordSet('dozen dozens darjan darzan drjan दर्जन डजन');
+export const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
+const RUPEES = wordSet(`
+  rupaye rupaiye rupay rupye rupaya rupiya rupiye rupee rupees rupe rs ₹ रुपये रुपए रूपये रूपए रुपया रुपे रु रुपीस`);
+const OF = wordSet('ka ki ke worth का की के');
+const WALA = wordSet('wala wali wale vala vali vale waala waali waale वाला वाली वाले');
+const FULL = wordSet('bhar भर');
+const PAV_GRAMS = 250;
+
+// "ek kilo do sau gram"
+function withSmallerPart(measure, tokens) {
+  const rest = measure.amount % 1000 === 0 && readMeasure(tokens, measure.end);
+  if (!rest || rest.base !== measure.base || rest.amount >= 1000) return [measure];
+  return [{ ...rest, amount: measure.amount + rest.amount }, measure];
+}
+
+// With no number before it (`end` is `at`), only a few units mean one of them: "kilo bhar aloo", "pav jeera".
+function readUnit(tokens, at, { value, end }) {
+  const unitAt = end > at && tokens[end] === 'a' ? end + 1 : end;
+  const unit = tokens[unitAt];
+  const count = (fields) => ({ kind: 'count', value, end: unitAt + 1, ...fields });
+  const bare = end > at ? [count({ end, isBare: true })] : [];
+
+  if (DOZENS.has(unit)) return [count({ value: value * 12, ofPieces: true })];
+  // पाव is a quarter kilo, and also bread.
+  if (QUARTERS.has(unit)) {
+    const pastKilo = unitAt + (MEASURE_WORDS.has(tokens[unitAt + 1]) ? 2 : 1);
+    return [{ kind: 'measure', amount: value * PAV_GRAMS, base: 'g', end: pastKilo }, ...bare];
+  }
+  const { base, size } = MEASURE_WORDS.get(unit) ?? {};
+  if (size === 1000 && unit.length > 3) return [{ kind: 'measure', amount: size, base, end: unitAt + 1 }];
+  if (end === at) return [];
+  if (RUPEES.has(unit)) return [{ kind: 'money', value, end: unitAt + 1 }];
+  if (PIECES.has(unit)) return [count({ ofPieces: true })];
+  if (PACKS.has(unit)) return [count({ ofPacks: true }), ...bare];
+  // "das ka dhaniya", "paanch wala Parle-G"
+  return OF.has(unit) || WALA.has(unit) ? [{ kind: 'money', value, end }] : bare;
+}
+
+function readAmounts(tokens, at) {
+  const measure = readMeasure(tokens, at);
+  if (measure) return withSmallerPart(measure, tokens).map((each) => ({ kind: 'measure', ...each }));
+  // "₹20" and "x 2"
+  if (isDigits(tokens[at + 1]) && (RUPEES.has(tokens[at]) || tokens[at] === 'x')) {
+    return [{ kind: tokens[at] === 'x' ? 'count' : 'money', value: Number(tokens[at + 1]), end: at + 2 }];
+  }
+  if (tokens[at] !== 'a') return readUnit(tokens, at, readNumber(tokens, at) ?? { value: 1, end: at });
+  // "a quarter kilo", or "a packet"
+  return readNumber(tokens, at + 1) ? readAmounts(tokens, at + 1) : readUnit(tokens, at, { value: 1, end: at + 1 });
+}
+
+/**
+ * Each amount that may start at a token, with its `end`:
+ * a `count` or `money` with a `value`, or a `measure` with an `amount` of grams or millilitres.
+ * `namesVariant` marks one that picks a pack instead of saying how much: "500 gram wala", "das rupaye wala".
+ */
+export function amountsAt(tokens, at) {
+  return readAmounts(tokens, at)
+    .filter((amount) => (amount.value ?? amount.amount) > 0)
+    .flatMap((amount) => {
+      let { end } = amount;
+      if (FULL.has(tokens[end])) end += 1;
+      const namesVariant = WALA.has(tokens[end]);
+      if (namesVariant || OF.has(tokens[end])) end += 1;
+      const read = { ...amount, start: at, end, namesVariant };
+      // "500 gram ka packet" is one pack of that size.
+      const isPack = amount.kind !== 'count' && PACKS.has(tokens[end]);
+      return isPack ? [{ ...read, end: end + 1, namesVariant: true }, read] : read;
+    });
+}

@@ -1,0 +1,92 @@
+import { isLoose } from '../../stock/units.js';
+import { startsNumber } from '../text/numbers.js';
+import { isDigits } from '../text/tokens.js';
+import { isGive } from './phrasing.js';
+import { quantityFor } from './quantity.js';
+
+const MOST_CHOICES = 6;
+const CANDIDATES = 40;
+const LARGEST_BARE_COUNT = 24;
+
+// An order takes the reading whose items score most.
+const POINTS = {
+  item: -6,
+  noAmount: -5,
+  secondAmount: -2,
+  amountAfterName: -1,
+  strayNumber: -14,
+  numberedName: 3,
+  unknownItem: -45,
+  unknownWord: -6,
+};
+
+/** Sorts an item's amounts by kind, or gives null when they can't belong to one item. */
+function sortAmounts(amounts) {
+  const asked = {};
+  for (const amount of amounts) {
+    const held = asked[amount.kind];
+    if (!held) asked[amount.kind] = amount;
+    else if (amount.kind !== 'measure' || asked.size || held.namesVariant === amount.namesVariant) return null;
+    else [asked.size, asked.measure] = held.namesVariant ? [held, amount] : [amount, held];
+  }
+  return (asked.money && asked.measure) || (asked.size && asked.count) ? null : asked;
+}
+
+// "ek kilo cheeni do" ends in "give", and "Bisleri 5 litre wali do" in "two".
+function withoutGive({ before, after, tokens }) {
+  const last = after.at(-1);
+  const others = [...before, ...after.slice(0, -1)];
+  const mayBeGive = last?.isBare && last.end === tokens.length && isGive(tokens[last.start]);
+  return mayBeGive && others.some((amount) => !amount.namesVariant) ? others : [...before, ...after];
+}
+
+// "5 Star" and "Seven Up" hold a number, and show it by matching word for word. "Colgate 100" ends in a size.
+function scoreNumbersInName(words, match) {
+  const numbers = words.filter(startsNumber).length;
+  if (numbers === 0) return 0;
+  const last = words.at(-1);
+  if (words.length > 1 && isDigits(last) && last > LARGEST_BARE_COUNT) return POINTS.numberedName;
+  if (match.pairsInOrder === 0 || match.fit < POINTS.strayNumber) return numbers * POINTS.strayNumber;
+  return startsNumber(last) && numbers === 1 ? POINTS.strayNumber / 2 : POINTS.numberedName;
+}
+
+function scoreAmounts(amounts, after) {
+  if (amounts.length === 0) return POINTS.noAmount;
+  return (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
+}
+
+/**
+ * Reads one item from its name's `words` and the amounts said `before` and `after` them.
+ * Gives `{ item, score, isWholeName }`, or null when the amounts can't belong together.
+ */
+export function readItem(parts, rank) {
+  const { words, after } = parts;
+  const amounts = withoutGive(parts);
+  const asked = sortAmounts(amounts);
+  if (!asked) return null;
+
+  const name = words.join(' ');
+  const score = POINTS.item + scoreAmounts(amounts, after);
+  const choices = rank(name, CANDIDATES)
+    .map((match) => ({ match, ...quantityFor(match.record, asked) }))
+    .sort((one, other) => other.match.score - other.misfit - (one.match.score - one.misfit));
+  if (choices.length === 0) {
+    const strays = words.filter(startsNumber).length * 2 * POINTS.strayNumber;
+    return {
+      item: { name, asked, product: null, qtyMilli: quantityFor({ name, unit: 'kg' }, asked).qtyMilli, choices },
+      score: score + POINTS.unknownItem + words.length * POINTS.unknownWord + strays,
+      isWholeName: false,
+    };
+  }
+
+  const [{ match, misfit, ...quantity }] = choices;
+  // A large bare number after a packet's name is a size that this shop lacks, not a count: "Colgate 150".
+  const isSize = asked.count?.isBare && after.includes(asked.count) && asked.count.value > LARGEST_BARE_COUNT;
+  if (isSize && !isLoose(match.record.unit)) return null;
+  const products = choices.slice(0, MOST_CHOICES).map((choice) => choice.match.record);
+  return {
+    item: { name, asked, product: match.record, ...quantity, choices: products },
+    score: score + match.fit - misfit / 2 + scoreNumbersInName(words, match),
+    isWholeName: match.isWholeName,
+  };
+}

@@ -1,0 +1,97 @@
+import { scale } from '../../money/integers.js';
+import { MAX_PAISE, MAX_QTY_MILLI } from '../../money/parse.js';
+import { isLoose, MEASURED_UNITS } from '../../stock/units.js';
+import { packSizeOf, toTerms } from '../text/sizes.js';
+import { PIECES } from './amounts.js';
+
+// What it costs, on the scale of a search score, to serve an amount with a product that suits it less.
+const MISFIT = { none: 0, slight: 2, severalPacks: 4, otherForm: 8, wrong: 16 };
+const MOST_PACKS = 24;
+
+const toMilli = (value) => Math.max(1, Math.round(value * 1000));
+const served = (qty, misfit) => ({ qtyMilli: toMilli(qty), misfit });
+const guessed = (qty, misfit = MISFIT.wrong) => ({ ...served(qty, misfit), isGuess: true });
+
+function piecesInPack({ name }) {
+  const terms = toTerms(name);
+  const at = terms.findIndex((term, index) => PIECES.has(term) && term !== 'x' && terms[index - 1] > 0);
+  return at > 0 ? Number(terms[at - 1]) : 1;
+}
+
+// With no unit said, "do aloo" is two kilos, "aadha jeera" half a kilo and "dhai sau jeera" 250 grams.
+function looseByCount({ unit }, { value, ofPacks, ofPieces }) {
+  const amount = value >= 50 ? value : value * 1000;
+  const qty = amount / MEASURED_UNITS[unit].size;
+  if (ofPacks || ofPieces) return guessed(qty);
+  return served(qty, Number.isInteger(value) && value < 50 ? MISFIT.otherForm : MISFIT.none);
+}
+
+function byCount(product, count) {
+  const { value, ofPacks, ofPieces } = count;
+  if (isLoose(product.unit)) return looseByCount(product, count);
+  if (product.unit === 'dozen') return served(ofPacks ? value : value / 12, MISFIT.none);
+  if (!Number.isInteger(value)) return byMeasure(product, { amount: value * 1000, base: 'g' });
+  const pieces = piecesInPack(product);
+  if (ofPacks || pieces === 1) return served(value, ofPieces && packSizeOf(product.name) ? MISFIT.slight : 0);
+  if (value % pieces === 0 && (ofPieces || value >= 6)) return served(value / pieces, MISFIT.slight);
+  return ofPieces ? guessed(Math.ceil(value / pieces)) : served(value, MISFIT.slight);
+}
+
+// Oil, milk and curd are asked for by weight and by volume alike, so the other base costs little.
+function byMeasure(product, { amount, base, namesVariant }, picksPack = namesVariant) {
+  if (isLoose(product.unit)) {
+    const unit = MEASURED_UNITS[product.unit];
+    return served(amount / unit.size, picksPack ? MISFIT.otherForm : unit.base === base ? 0 : MISFIT.slight);
+  }
+  const pack = packSizeOf(product.name);
+  if (!pack) return guessed(1);
+  const otherBase = pack.base === base ? 0 : MISFIT.slight;
+  if (pack.amount === amount) return served(1, otherBase);
+  if (pack.each === amount) return served(1, MISFIT.otherForm);
+  const packs = amount / pack.amount;
+  if (!picksPack && Number.isInteger(packs) && packs <= MOST_PACKS) {
+    return served(packs, MISFIT.severalPacks + otherBase + packs / 4);
+  }
+  const nearest = picksPack ? 1 : Math.max(1, Math.round(packs));
+  return guessed(nearest, MISFIT.wrong + Math.min(2, Math.abs(Math.log(packs))));
+}
+
+function byMoney(product, { value, namesVariant }, picksPack = namesVariant) {
+  const amountPaise = Math.round(value * 100);
+  if (!(amountPaise > 0 && amountPaise <= MAX_PAISE)) return guessed(1);
+  const { salePricePaise: pricePaise, mrpPaise } = product;
+  if (isLoose(product.unit)) {
+    const qtyMilli = pricePaise > 0 ? Math.max(1, scale(amountPaise, 1000, pricePaise)) : 1000;
+    return { qtyMilli, amountPaise, misfit: picksPack ? MISFIT.otherForm : MISFIT.none };
+  }
+  if (pricePaise === amountPaise || mrpPaise === amountPaise) return served(1, MISFIT.none);
+  if (picksPack || !(pricePaise > 0)) return guessed(1);
+  // A packet can't be sold by value, so a whole number of them is offered.
+  const packs = amountPaise / pricePaise;
+  return Number.isInteger(packs) ? served(packs, MISFIT.severalPacks) : guessed(Math.max(1, Math.round(packs)));
+}
+
+function times(one, { value }) {
+  const total = { ...one, qtyMilli: toMilli((one.qtyMilli / 1000) * value) };
+  return one.amountPaise ? { ...total, amountPaise: Math.max(1, Math.round(one.amountPaise * value)) } : total;
+}
+
+function fit(product, { count, measure, size, money }) {
+  if (size) {
+    const pack = byMeasure(product, size, true);
+    const total = byMeasure(product, measure);
+    return { ...pack, ...total, misfit: total.misfit + pack.misfit };
+  }
+  if (money) return count ? times(byMoney(product, money, true), count) : byMoney(product, money);
+  if (measure) return count ? times(byMeasure(product, measure, true), count) : byMeasure(product, measure);
+  return count ? byCount(product, count) : served(1, MISFIT.none);
+}
+
+/**
+ * How much of a product was asked for, in its own unit: `{ qtyMilli, amountPaise?, isGuess?, misfit }`.
+ * `asked` holds any of `count`, `measure` and `money`, and a pack `size` when two measures were said.
+ */
+export function quantityFor(product, asked) {
+  const quantity = fit(product, asked);
+  return quantity.qtyMilli <= MAX_QTY_MILLI && !(quantity.amountPaise > MAX_PAISE) ? quantity : guessed(1);
+}

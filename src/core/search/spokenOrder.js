@@ -1,0 +1,104 @@
+import memoize from 'lodash/memoize.js';
+import { amountsAt, QUARTERS } from './order/amounts.js';
+import { readItem } from './order/item.js';
+import { isSoftBreak, toClauses } from './order/phrasing.js';
+import { startsNumber } from './text/numbers.js';
+import { MEASURE_WORDS } from './text/sizes.js';
+
+const MOST_NAME_WORDS = 8;
+
+// No amount, one, or two in a row, as in "do packet 500 gram wala".
+function amountRuns(amounts, at) {
+  const runs = [{ run: [], end: at }];
+  for (const first of amounts[at] ?? []) {
+    runs.push({ run: [first], end: first.end });
+    for (const second of amounts[first.end] ?? []) runs.push({ run: [first, second], end: second.end });
+  }
+  return runs;
+}
+
+// Each way to read an item that starts at a token: amounts, then a name, then amounts.
+function itemsAt({ tokens, amounts, isInsideNumber }, start, rank) {
+  const readings = [];
+  for (const { run: before, end: nameStart } of amountRuns(amounts, start)) {
+    if (isSoftBreak(tokens[nameStart])) continue;
+    for (let nameEnd = nameStart + 1; nameEnd <= Math.min(tokens.length, nameStart + MOST_NAME_WORDS); nameEnd++) {
+      if (isInsideNumber[nameEnd] || isSoftBreak(tokens[nameEnd - 1])) continue;
+      const words = tokens.slice(nameStart, nameEnd);
+      if (words.every((word) => MEASURE_WORDS.has(word))) continue;
+      for (const { run: after, end } of amountRuns(amounts, nameEnd)) {
+        const reading = readItem({ words, before, after, tokens }, rank);
+        if (reading) readings.push({ ...reading, end, opens: before.length > 0, closes: after.length > 0 });
+      }
+    }
+  }
+  return readings;
+}
+
+// Two names run together are two items only when each is a product's whole name. Otherwise a "Patanjali
+// biscuit" that the shop lacks would become something by Patanjali and somebody else's biscuit.
+const mayFollow = (one, next) => one.closes || next.opens || (one.isWholeName && next.isWholeName);
+
+// Where a number word starts or ends a quantity is plain only from the catalogue, so every way to cut the
+// clause into items is scored, from its end backwards.
+function readClause(tokens, rank) {
+  const amounts = tokens.map((_, at) => amountsAt(tokens, at));
+  const isInsideNumber = [];
+  amounts.forEach((here, at) => {
+    if (isInsideNumber[at] || !startsNumber(tokens[at]) || here.length === 0) return;
+    const shortest = Math.min(...here.map(({ end }) => end));
+    for (let inside = at + 1; inside < shortest; inside++) isInsideNumber[inside] = true;
+  });
+
+  const plansAt = [];
+  for (let start = tokens.length - 1; start >= 0; start--) {
+    if (isSoftBreak(tokens[start])) {
+      const ending = { first: {}, items: [], score: 0 };
+      const plans = start === tokens.length - 1 ? [ending] : plansAt[start + 1];
+      plansAt[start] = plans.map((plan) => ({ ...plan, first: { opens: true } }));
+      continue;
+    }
+    const readings = isInsideNumber[start] ? [] : itemsAt({ tokens, amounts, isInsideNumber }, start, rank);
+    plansAt[start] = readings
+      .flatMap((first) => {
+        const rest =
+          first.end === tokens.length
+            ? { items: [], score: 0 }
+            : plansAt[first.end].find((plan) => mayFollow(first, plan.first));
+        return rest ? { first, items: [first.item, ...rest.items], score: first.score + rest.score } : [];
+      })
+      .sort((one, other) => other.score - one.score);
+  }
+  return plansAt[0][0] ?? { items: [], score: 0 };
+}
+
+// A pause may fall between a name and its quantity: "cheeni, do kilo".
+function joinLoneAmounts(clauses) {
+  const joined = [];
+  for (const clause of clauses) {
+    const isAmount = amountsAt(clause, 0).some(({ end }) => end === clause.length) && startsNumber(clause[0]);
+    if (isAmount && joined.length > 0 && !QUARTERS.has(clause.at(-1))) joined.at(-1).push(...clause);
+    else joined.push([...clause]);
+  }
+  return joined;
+}
+
+/** The items of an order, with a `score` that is higher the better the words fit the catalogue. */
+export function readOrder(text, productSearch) {
+  const rank = memoize(productSearch.rank);
+  const plans = joinLoneAmounts(toClauses(text)).map((clause) => readClause(clause, rank));
+  return {
+    items: plans.flatMap(({ items }) => items),
+    score: plans.reduce((sum, { score }) => sum + score, 0),
+  };
+}
+
+/**
+ * Reads an order, spoken or typed, in Hindi, Hinglish or English: "do packet Maggi aur aadha kilo cheeni".
+ * Gives its items in the order said, each with:
+ * - `product`, or null when nothing fits, and other `choices`,
+ * - `qtyMilli` in the product's unit, with `amountPaise` when asked for by value,
+ * - `isGuess` when the product doesn't come in the amount asked for,
+ * - the `name` that was said, and the amounts `asked`, for `quantityFor` to apply to another product.
+ */
+export const parseSpokenOrder = (text, productSearch) => readOrder(text, productSearch).items;
