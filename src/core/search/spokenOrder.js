@@ -22,7 +22,11 @@ function itemsAt({ tokens, amounts, isInsideNumber }, start, rank) {
   const readings = [];
   for (const { run: before, end: nameStart } of amountRuns(amounts, start)) {
     if (isSoftBreak(tokens[nameStart])) continue;
-    for (let nameEnd = nameStart + 1; nameEnd <= Math.min(tokens.length, nameStart + MOST_NAME_WORDS); nameEnd++) {
+    for (
+      let nameEnd = nameStart + 1;
+      nameEnd <= Math.min(tokens.length, nameStart + MOST_NAME_WORDS);
+      nameEnd++
+    ) {
       if (isInsideNumber[nameEnd] || isSoftBreak(tokens[nameEnd - 1])) continue;
       const words = tokens.slice(nameStart, nameEnd);
       if (words.every((word) => MEASURE_WORDS.has(word))) continue;

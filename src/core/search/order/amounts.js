@@ -57,7 +57,9 @@ function readAmounts(tokens, at) {
   }
   if (tokens[at] !== 'a') return readUnit(tokens, at, readNumber(tokens, at) ?? { value: 1, end: at });
   // "a quarter kilo", or "a packet"
-  return readNumber(tokens, at + 1) ? readAmounts(tokens, at + 1) : readUnit(tokens, at, { value: 1, end: at + 1 });
+  return readNumber(tokens, at + 1)
+    ? readAmounts(tokens, at + 1)
+    : readUnit(tokens, at, { value: 1, end: at + 1 });
 }
 
 /**

@@ -26,7 +26,8 @@ function sortAmounts(amounts) {
   for (const amount of amounts) {
     const held = asked[amount.kind];
     if (!held) asked[amount.kind] = amount;
-    else if (amount.kind !== 'measure' || asked.size || held.namesVariant === amount.namesVariant) return null;
+    else if (amount.kind !== 'measure' || asked.size || held.namesVariant === amount.namesVariant)
+      return null;
     else [asked.size, asked.measure] = held.namesVariant ? [held, amount] : [amount, held];
   }
   return (asked.money && asked.measure) || (asked.size && asked.count) ? null : asked;
@@ -73,7 +74,13 @@ export function readItem(parts, rank) {
   if (choices.length === 0) {
     const strays = words.filter(startsNumber).length * 2 * POINTS.strayNumber;
     return {
-      item: { name, asked, product: null, qtyMilli: quantityFor({ name, unit: 'kg' }, asked).qtyMilli, choices },
+      item: {
+        name,
+        asked,
+        product: null,
+        qtyMilli: quantityFor({ name, unit: 'kg' }, asked).qtyMilli,
+        choices,
+      },
       score: score + POINTS.unknownItem + words.length * POINTS.unknownWord + strays,
       isWholeName: false,
     };

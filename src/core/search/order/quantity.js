@@ -68,12 +68,16 @@ function byMoney(product, { value, namesVariant }, picksPack = namesVariant) {
   if (picksPack || !(pricePaise > 0)) return guessed(1);
   // A packet can't be sold by value, so a whole number of them is offered.
   const packs = amountPaise / pricePaise;
-  return Number.isInteger(packs) ? served(packs, MISFIT.severalPacks) : guessed(Math.max(1, Math.round(packs)));
+  return Number.isInteger(packs)
+    ? served(packs, MISFIT.severalPacks)
+    : guessed(Math.max(1, Math.round(packs)));
 }
 
 function times(one, { value }) {
   const total = { ...one, qtyMilli: toMilli((one.qtyMilli / 1000) * value) };
-  return one.amountPaise ? { ...total, amountPaise: Math.max(1, Math.round(one.amountPaise * value)) } : total;
+  return one.amountPaise
+    ? { ...total, amountPaise: Math.max(1, Math.round(one.amountPaise * value)) }
+    : total;
 }
 
 function fit(product, { count, measure, size, money }) {
