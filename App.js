@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppUpdateProvider } from './src/context/AppUpdateProvider.js';
 import { DeviceProvider } from './src/context/DeviceProvider.js';
 import { SessionProvider } from './src/context/SessionProvider.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
@@ -11,9 +12,11 @@ export function App() {
       <StatusBar style="dark" />
       <DeviceProvider>
         <LookProvider>
-          <SessionProvider>
-            <RootNavigator />
-          </SessionProvider>
+          <AppUpdateProvider>
+            <SessionProvider>
+              <RootNavigator />
+            </SessionProvider>
+          </AppUpdateProvider>
         </LookProvider>
       </DeviceProvider>
     </SafeAreaProvider>

@@ -135,6 +135,7 @@ export default defineConfig([
       'react-hooks/rules-of-hooks': 'off',
     },
   },
+  { files: ['src/platform/*.worker.js'], languageOptions: { globals: globals.serviceworker } },
   {
     files: ['test/android/**', ...JEST_FOLDERS.map((folder) => `${folder}/**/*.test.js`)],
     languageOptions: { globals: globals.jest },

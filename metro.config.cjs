@@ -1,13 +1,34 @@
+const { request } = require('node:http');
 const { getDefaultConfig } = require('expo/metro-config');
+const { API_PREFIXES } = require('./src/core/sync/protocol.js');
 
 const config = getDefaultConfig(__dirname);
 
 // SQLite and the barcode decoder are WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 
+// Paper's own few icons would bring a second icon font, of 1.3 MB.
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === '@expo/vector-icons/MaterialCommunityIcons'
+    ? { type: 'sourceFile', filePath: require.resolve('./src/components/common/PaperBuiltInIcon.js') }
+    : context.resolveRequest(context, name, platform);
+
 // A module runs when it is first used rather than at start, which gets Billing on screen sooner.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Under `npm run dev` the API answers on the app's own origin, as it does in production.
+const { DEV_API_URL } = process.env;
+if (DEV_API_URL) {
+  config.server.enhanceMiddleware = (metro) => (incoming, response, next) => {
+    const { url, method, headers } = incoming;
+    if (!API_PREFIXES.some((prefix) => url.startsWith(prefix))) return metro(incoming, response, next);
+    const passedOn = request(DEV_API_URL, { path: url, method, headers }, (answer) =>
+      answer.pipe(response.writeHead(answer.statusCode, answer.headers)),
+    );
+    incoming.pipe(passedOn.on('error', next));
+  };
+}
 
 module.exports = config;

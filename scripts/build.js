@@ -1,4 +1,4 @@
 import { script } from './support/run.js';
-import { buildWebApp } from './web/buildWebApp.js';
+import { buildWebApp, ensureWebApp } from './web/buildWebApp.js';
 
-await script(buildWebApp);
+await script((args) => (args.includes('--if-stale') ? ensureWebApp() : buildWebApp(args)));

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { constants } from 'node:os';
+import { text } from 'node:stream/consumers';
 import { inProject, PROJECT_ROOT } from './project.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
@@ -13,21 +14,22 @@ export class CommandError extends Error {
   }
 }
 
-/** Runs a program with this terminal as its own, and stops it when we are stopped. */
-export function run(program, args, { env, ...options } = {}) {
+/** Runs a program in this terminal, and stops it when we are stopped. With `capture`, gives its output. */
+export function run(program, args, { env, capture = false, ...options } = {}) {
   const child = spawn(program, args, {
     cwd: PROJECT_ROOT,
-    stdio: 'inherit',
+    stdio: ['inherit', capture ? 'pipe' : 'inherit', 'inherit'],
     env: { ...process.env, ...env },
     ...options,
   });
+  const output = capture ? text(child.stdout) : undefined;
   const passOn = (signal) => child.kill(signal);
   STOP_SIGNALS.forEach((signal) => process.on(signal, passOn));
 
   return new Promise((resolve, reject) => {
     child.on('error', (error) => reject(new CommandError(`Could not run ${program}: ${error.message}`)));
     child.on('close', (code, signal) => {
-      if (code === 0) resolve();
+      if (code === 0) resolve(output);
       // The program has already said why it failed.
       else reject(new CommandError('', code ?? 128 + constants.signals[signal]));
     });

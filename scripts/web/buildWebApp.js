@@ -2,11 +2,16 @@ import { inProject } from '../support/project.js';
 import { runExpo } from '../support/run.js';
 import { FIRST_LOAD_LIMIT_KB, firstLoadKb } from './firstLoad.js';
 import { hashSources, isBuildFresh, markBuilt } from './freshness.js';
+import { precompress } from './precompress.js';
+import { addPreloads } from './preloads.js';
+import { writeServiceWorker } from './serviceWorker.js';
 
 export async function buildWebApp(expoArgs = []) {
   const sourcesHash = hashSources();
   const folder = inProject('dist');
   await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...expoArgs]);
+  addPreloads(folder);
+  await Promise.all([precompress(folder), writeServiceWorker(folder)]);
   markBuilt(sourcesHash);
   console.log(`First load: ${firstLoadKb(folder)} KB gzipped (limit ${FIRST_LOAD_LIMIT_KB} KB)`);
 }

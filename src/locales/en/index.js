@@ -1,4 +1,5 @@
 export * from './common.js';
+export * from './appUpdate.js';
 export * from './billing.js';
 export * from './imports.js';
 export * from './khata.js';

@@ -1,7 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { withTemporaryFolder } from '../../../scripts/support/temporaryFolder.js';
 import { openDevice } from './device.js';
 import { openShop } from './openShop.js';
 import { startServerProcess } from './serverProcess.js';
@@ -19,11 +19,7 @@ export const test = base.extend({
   expectedHosts: [[], { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  folder: async ({}, use) => {
-    const folder = await mkdtemp(join(tmpdir(), 'shop-test-'));
-    await use(folder);
-    await rm(folder, { recursive: true, force: true, maxRetries: 5 });
-  },
+  folder: ({}, use) => withTemporaryFolder(use),
 
   server: async ({ folder, serverEnv }, use) => {
     const server = await startServerProcess({ folder, env: serverEnv });

@@ -8,6 +8,8 @@ import { copyDatabaseIn, copyDatabaseOut } from './deviceDatabaseFile.js';
 
 const PRODUCTS_PER_WRITE = 5000;
 
+export const waitForShopSetup = (page) => page.getByRole('textbox', { name: /shop name/i }).waitFor();
+
 // Leaves the page on the app's origin, with the app stopped and its new database closed.
 async function signIn(page, server) {
   // Sync is held back, so that the app is not in the middle of a write when it is stopped.
@@ -15,7 +17,7 @@ async function signIn(page, server) {
   const reply = page.waitForResponse('**/auth/link');
   await page.goto(server.ownerLink);
   const { account, deviceCode } = await (await reply).json();
-  await page.getByRole('textbox', { name: /shop name/i }).waitFor();
+  await waitForShopSetup(page);
   await page.goto('/health');
   await page.unroute('**/sync/**');
   return { accountId: account.id, deviceCode };

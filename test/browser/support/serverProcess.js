@@ -7,15 +7,10 @@ import { inProject } from '../../../scripts/support/project.js';
 const OWN_SERVER = [process.execPath, inProject('server/main.js')];
 
 // A developer's own settings must never point a test at a real shop's data.
-const NO_OUTSIDE_SETTINGS = {
-  DATABASE_URL: undefined,
-  GOOGLE_CLIENT_ID: undefined,
-  HOST: undefined,
-  MASTER_KEY: undefined,
-  MASTER_KEY_FILE: undefined,
-  PUBLIC_URL: undefined,
-  WEB_ROOT: undefined,
-};
+const SERVER_SETTING = /^(DATABASE_URL|GOOGLE_|HOST$|MASTER_KEY|PUBLIC_URL|TLS_|TRUST_PROXY|WEB_ROOT)/;
+const PLAIN_ENV = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)),
+);
 
 /** The real server in a process of its own, on a free port that it keeps across restarts. */
 export async function startServerProcess({ folder, env, command: [program, ...args] = OWN_SERVER }) {
@@ -30,7 +25,7 @@ export async function startServerProcess({ folder, env, command: [program, ...ar
 
     async start(changedEnv) {
       const settings = { PORT: port, DATA_DIR: server.dataDir, RATE_LIMITS: 'off', ...env, ...changedEnv };
-      child = spawn(program, args, { env: { ...process.env, ...NO_OUTSIDE_SETTINGS, ...settings } });
+      child = spawn(program, args, { env: { ...PLAIN_ENV, ...settings } });
       child.stderr.on('data', (text) => (server.log += text));
 
       for await (const line of createInterface(child.stdout)) {
@@ -43,8 +38,8 @@ export async function startServerProcess({ folder, env, command: [program, ...ar
       throw new Error(`The server did not start:\n${server.log}`);
     },
 
-    async stop() {
-      if (child.kill('SIGKILL')) await once(child, 'exit');
+    async stop(signal = 'SIGKILL') {
+      if (child.kill(signal)) await once(child, 'exit');
     },
   };
 

@@ -1,0 +1,4 @@
+import { use } from 'react';
+import { AppUpdateContext } from '../../context/AppUpdateProvider.js';
+
+export const useAppUpdate = () => use(AppUpdateContext);

@@ -1,0 +1,1 @@
+export const appUpdate = { ready: 'A new version is ready.', install: 'Update' };
