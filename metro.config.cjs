@@ -9,7 +9,7 @@ config.resolver.assetExts.push('wasm');
 
 // Paper's own few icons would bring a second icon font, of 1.3 MB.
 config.resolver.resolveRequest = (context, name, platform) =>
-  name === '@expo/vector-icons/MaterialCommunityIcons'
+  name.endsWith('vector-icons/MaterialCommunityIcons')
     ? { type: 'sourceFile', filePath: require.resolve('./src/components/common/PaperBuiltInIcon.js') }
     : context.resolveRequest(context, name, platform);
 

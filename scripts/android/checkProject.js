@@ -7,7 +7,7 @@ import { commandFile, runExpo, runNode } from '../support/run.js';
 import { withTemporaryFolder } from '../support/temporaryFolder.js';
 import { OPTIONAL_HARDWARE, PERMISSIONS } from './permissions.js';
 
-const { readAndroidManifestAsync } = configPlugins.AndroidConfig.Manifest;
+const readXml = (path) => configPlugins.XML.readXMLAsync({ path });
 
 const SETTINGS = { SERVER_URL: 'https://shop.example.com', GOOGLE_CLIENT_ID: 'example-client' };
 const PICTURES = [
@@ -60,7 +60,7 @@ async function checkPermissions(manifest, linked) {
   const files = linked.flatMap((name) =>
     globSync(`node_modules/${name}/android/src/main/AndroidManifest*.xml`, { cwd: inProject() }),
   );
-  const libraries = await Promise.all(files.map((file) => readAndroidManifestAsync(inProject(file))));
+  const libraries = await Promise.all(files.map((file) => readXml(inProject(file))));
   const own = permissionsIn(manifest);
   const removed = own.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
   const declared = [...own, ...libraries.flatMap((library) => permissionsIn(library.manifest))].map(nameOf);
@@ -97,7 +97,7 @@ export const checkProject = () =>
   withTemporaryFolder(async (folder) => {
     await prebuildIn(folder);
     const main = join(folder, 'android/app/src/main');
-    const { manifest } = await readAndroidManifestAsync(join(main, 'AndroidManifest.xml'));
+    const { manifest } = await readXml(join(main, 'AndroidManifest.xml'));
     const linked = await linkedLibraries();
     checkLinking(linked);
     await checkPermissions(manifest, linked);
