@@ -4,10 +4,30 @@ import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect } from 'kysely'
 import pg from 'pg';
 
 const SQLITE_BUSY_TIMEOUT_MS = 10_000;
+const CACHED_STATEMENTS = 100;
 const POSTGRES_CONNECT_TIMEOUT_MS = 10_000;
 
 const connect = (dialect) =>
   new Kysely({ dialect, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] });
+
+// Kysely prepares a statement for every query, which costs more than running most of them.
+function withStatementCache(database) {
+  const statements = new Map();
+  return {
+    prepare(sql) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      // A Map keeps the order of insertion, so its first key is the one used longest ago.
+      statements.delete(sql);
+      statements.set(sql, statement);
+      if (statements.size > CACHED_STATEMENTS) statements.delete(statements.keys().next().value);
+      return statement;
+    },
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    close: () => database.close(),
+  };
+}
 
 export function openSqlite(file) {
   const database = new SqliteDatabase(file, { timeout: SQLITE_BUSY_TIMEOUT_MS });
@@ -15,7 +35,8 @@ export function openSqlite(file) {
   // In WAL mode the default setting can lose an acknowledged commit in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
-  const db = connect(new SqliteDialect({ database }));
+  database.pragma('temp_store = MEMORY');
+  const db = connect(new SqliteDialect({ database: withStatementCache(database) }));
   return {
     db,
     bytesType: 'blob',
