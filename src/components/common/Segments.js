@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadow, size, space } from '../../styles/theme.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+// Two to four equal choices on one track. `options` are { value, label }.
+export function Segments({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, selected && styles.selected]}>
+              <Text center variant="label" tone={selected ? 'primary' : 'neutral'}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.hairline },
+  target: { flex: 1, minHeight: size.target, padding: space.xs, borderRadius: radius.card },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.input },
+  selected: { backgroundColor: colors.surface, ...shadow.faint },
+});

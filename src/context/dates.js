@@ -1,0 +1,3 @@
+import { pickDay } from '../platform/datePicker';
+
+export const createDatePicker = () => ({ pickDay });

@@ -1,0 +1,26 @@
+const partsOf = (day) => day.split('-').map(Number);
+
+// Mon
+export const weekdayText = (t, day) => t(`dates.weekdays.${new Date(day).getUTCDay() || 7}`);
+
+// 6 Jan
+export function dayAndMonthText(t, day) {
+  const [, month, date] = partsOf(day);
+  return `${date} ${t(`dates.shortMonths.${month}`)}`;
+}
+
+// 6 Jan 2027
+export const dayText = (t, day) => `${dayAndMonthText(t, day)} ${partsOf(day)[0]}`;
+
+// January 2027
+export function monthText(t, day) {
+  const [year, month] = partsOf(day);
+  return `${t(`dates.months.${month}`)} ${year}`;
+}
+
+export function periodText(t, { kind, from, to }) {
+  if (kind === 'month') return monthText(t, from);
+  if (from === to) return dayText(t, from);
+  const sameYear = partsOf(from)[0] === partsOf(to)[0];
+  return `${sameYear ? dayAndMonthText(t, from) : dayText(t, from)} – ${dayText(t, to)}`;
+}

@@ -1,0 +1,27 @@
+import { formatRupees, formatRupeesShort } from '../money/format.js';
+import { balanceSide } from './balance.js';
+import { entryKind } from './entries.js';
+
+// ₹300 due, ₹100 advance or No dues.
+export const balanceText = (t, balancePaise, format = formatRupeesShort) =>
+  t(`khata.badges.${balanceSide(balancePaise)}`, { amount: format(Math.abs(balancePaise)) });
+
+export function entryText(t, entry) {
+  const mode = entry.mode && t(`modes.${entry.mode}`);
+  const text = t(`khata.kinds.${entryKind(entry)}`, { mode, billNo: entry.billNo ?? '' });
+  if (!entry.reversesId) return text;
+  return t(entry.billId ? 'khata.billCancelled' : 'khata.reversal', { entry: text });
+}
+
+export const reminderText = (t, shop, customer) =>
+  [
+    t('khata.reminder', {
+      name: customer.name,
+      shop: shop.name,
+      amount: formatRupees(customer.balancePaise),
+    }),
+    shop.upiId && t('khata.reminderUpi', { upiId: shop.upiId }),
+    t('khata.reminderThanks'),
+  ]
+    .filter(Boolean)
+    .join('\n');
