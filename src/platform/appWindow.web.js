@@ -1,0 +1,52 @@
+import Constants from 'expo-constants';
+import { parseOwnerLink } from '../core/sync/protocol.js';
+
+const NAME = 'shop-database';
+// A page that is being reloaded holds the lock for a moment longer.
+const CLAIM_WAIT_MS = 700;
+const TAKE_OVER_WAIT_MS = 10_000;
+
+// Only one window can open the database. The lock is held until the page goes.
+function requestLock(waitMs, closeDatabase) {
+  // Without locks the page is not secure, and opening the database will say so.
+  if (!navigator.locks) return Promise.resolve(true);
+  return new Promise((resolve) => {
+    const hold = () => {
+      // Reloading is the one way to make SQLite's worker let go of its files.
+      new BroadcastChannel(NAME).onmessage = () => closeDatabase().finally(() => location.reload());
+      resolve(true);
+      return new Promise(() => {});
+    };
+    navigator.locks.request(NAME, { signal: AbortSignal.timeout(waitMs) }, hold).catch(() => resolve(false));
+  });
+}
+
+export const appWindow = {
+  serverUrl: Constants.expoConfig?.extra?.serverUrl || location.origin,
+  canChooseServer: false,
+
+  claim: (closeDatabase) => requestLock(CLAIM_WAIT_MS, closeDatabase),
+
+  takeOver(closeDatabase) {
+    const channel = new BroadcastChannel(NAME);
+    channel.postMessage('take over');
+    channel.close();
+    return requestLock(TAKE_OVER_WAIT_MS, closeDatabase);
+  },
+
+  // Without this, a browser that is short of space may evict unsent bills.
+  keepStorage: () => void navigator.storage?.persist?.().catch(() => {}),
+
+  // Hands over the link's secret, and takes it out of the address bar and the history.
+  watchOwnerLink(listener) {
+    function check() {
+      const link = parseOwnerLink(location.href);
+      if (!link) return;
+      history.replaceState(history.state, '', location.pathname);
+      listener(link.secret);
+    }
+    check();
+    window.addEventListener('hashchange', check);
+    return () => window.removeEventListener('hashchange', check);
+  },
+};

@@ -1,0 +1,14 @@
+import { GoogleOneTapSignIn, isCancelledResponse } from 'react-native-nitro-google-signin';
+
+// Android's Credential Manager. The token's audience is the server's web client id.
+export const googleSignIn = {
+  finishIfPopUp: () => false,
+
+  // Null if the owner backs out.
+  async idToken({ clientId, nonce }) {
+    GoogleOneTapSignIn.configure({ webClientId: clientId, nonce });
+    await GoogleOneTapSignIn.checkPlayServices();
+    const response = await GoogleOneTapSignIn.presentExplicitSignIn();
+    return isCancelledResponse(response) ? null : response.data.idToken;
+  },
+};

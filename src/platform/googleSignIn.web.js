@@ -1,0 +1,24 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+export const googleSignIn = {
+  // Google sends its pop-up back to the app's own address, and that window must only pass the answer on.
+  finishIfPopUp: () => /[#&]state=/.test(location.hash) && maybeCompleteAuthSession().type === 'success',
+
+  // Null if the owner backs out.
+  async idToken({ clientId, authorizeUrl, nonce }) {
+    const { AuthRequest, Prompt, ResponseType } = await import('expo-auth-session');
+    const request = new AuthRequest({
+      clientId,
+      redirectUri: location.origin,
+      responseType: ResponseType.IdToken,
+      scopes: ['openid'],
+      prompt: Prompt.SelectAccount,
+      usePKCE: false,
+      extraParams: { nonce },
+    });
+    const result = await request.promptAsync({ authorizationEndpoint: authorizeUrl });
+    if (result.type === 'success') return result.params.id_token;
+    if (result.type === 'error' && result.params.error !== 'access_denied') throw result.error;
+    return null;
+  },
+};

@@ -1,0 +1,9 @@
+export const PENDING_TOPICS = ['outbox', 'imageUploads'];
+
+// Unsynced changes as an owner counts them: a bill, an import or a photo is one. Failed ones are included.
+export async function countPending(reader) {
+  const { count } = await reader.first(
+    'SELECT (SELECT count(DISTINCT groupId) FROM outbox) + (SELECT count(*) FROM imageUploads) AS count',
+  );
+  return count;
+}
