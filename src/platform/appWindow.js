@@ -7,5 +7,7 @@ export const appWindow = {
   claim: async () => true,
   takeOver: async () => true,
   keepStorage() {},
+  forgetScreen() {},
+  finishSignInPopUp: () => false,
   watchOwnerLink: () => () => {},
 };

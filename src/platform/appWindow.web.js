@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { parseOwnerLink } from '../core/sync/protocol.js';
 
 const NAME = 'shop-database';
@@ -36,6 +37,12 @@ export const appWindow = {
 
   // Without this, a browser that is short of space may evict unsent bills.
   keepStorage: () => void navigator.storage?.persist?.().catch(() => {}),
+
+  // So that the next sign-in opens on Billing.
+  forgetScreen: () => history.replaceState(null, '', '/'),
+
+  // Google sends its pop-up back to the app's own address, and that window must only pass the answer on.
+  finishSignInPopUp: () => /[#&]state=/.test(location.hash) && maybeCompleteAuthSession().type === 'success',
 
   // Hands over the link's secret, and takes it out of the address bar and the history.
   watchOwnerLink(listener) {

@@ -2,8 +2,6 @@ import { GoogleOneTapSignIn, isCancelledResponse } from 'react-native-nitro-goog
 
 // Android's Credential Manager. The token's audience is the server's web client id.
 export const googleSignIn = {
-  finishIfPopUp: () => false,
-
   // Null if the owner backs out.
   async idToken({ clientId, nonce }) {
     GoogleOneTapSignIn.configure({ webClientId: clientId, nonce });

@@ -1,9 +1,4 @@
-import { maybeCompleteAuthSession } from 'expo-web-browser';
-
 export const googleSignIn = {
-  // Google sends its pop-up back to the app's own address, and that window must only pass the answer on.
-  finishIfPopUp: () => /[#&]state=/.test(location.hash) && maybeCompleteAuthSession().type === 'success',
-
   // Null if the owner backs out.
   async idToken({ clientId, authorizeUrl, nonce }) {
     const { AuthRequest, Prompt, ResponseType } = await import('expo-auth-session');

@@ -1,1 +1,126 @@
-export {};
+export const signIn = {
+  tagline: 'Bills, stock and khata for your shop, with or without internet',
+  withGoogle: 'Sign in with Google',
+  withLink: 'Sign in',
+  ownerLink: 'Owner link',
+  ownerLinkHint: 'Paste the link that the server showed when it started',
+  badLink: 'Paste the whole link. It has #owner= in it',
+  oldLink: 'The link changes each time the server starts, so use the latest one.',
+  failed: 'Sign-in failed, try again',
+  expired: 'Sign in again to carry on. Your bills and the open cart are safe on this device.',
+  noMethod: 'This server needs Google sign-in, and it is not set up. Tell the person who runs the server.',
+  server: 'Server address',
+  serverHint: 'Type or scan the address, or the owner link',
+  badAddress: 'Type an address like https://shop.example.com',
+  connect: 'Connect',
+  scan: 'Scan QR',
+};
+
+export const session = {
+  elsewhereTitle: 'Open in another window',
+  elsewhereMessage: 'The shop can be open in one window at a time. Your cart moves with you.',
+  takeOver: 'Use this window',
+  takeOverFailed: 'The other window did not answer. Close it, then try again.',
+  failedTitle: 'Could not open your shop',
+  failedMessage:
+    'Nothing has been deleted. Free some storage space, leave private browsing if it is on, and try again.',
+  expired: 'You have been signed out. Finish what you are doing, then sign in again.',
+  deleted: 'This shop was deleted on another device.',
+  deletedTitle: 'This shop was deleted',
+  deletedMessage_one: '{{count, grouped}} bill on this device was never sent. Save it before it is removed.',
+  deletedMessage_other:
+    '{{count, grouped}} bills on this device were never sent. Save them before they are removed.',
+  saveUnsent: 'Save unsent bills as CSV',
+  removeCopy: 'Remove from this device',
+  removeUnsavedTitle: 'Remove without saving?',
+  removeUnsavedMessage: 'These bills exist nowhere else.',
+};
+
+export const sync = {
+  title: 'Sync and backup',
+  firstTitle: 'Getting your shop',
+  firstMessage: 'Products come first. Older bills follow while you work.',
+  filling: 'Getting older bills and stock: {{percent}}%',
+  upToDate: 'Everything is backed up',
+  waiting: 'Saved here, not backed up yet',
+  syncing: 'Syncing',
+  notReached: 'Could not sync',
+  lastSynced: 'Last synced',
+  never: 'Not yet',
+  pending: 'Pending changes',
+  now: 'Sync now',
+  failedTitle_one: 'The server refused {{count, grouped}} change',
+  failedTitle_other: 'The server refused {{count, grouped}} changes',
+  retry: 'Retry',
+};
+
+export const syncedThings = {
+  shops: 'Shop profile',
+  categories: 'Category',
+  products: 'Product',
+  customers: 'Customer',
+  bills: 'Bill',
+  billLines: 'Bill',
+  ledgerEntries: 'Khata entry',
+  stockMoves: 'Stock change',
+  expenses: 'Expense',
+  images: 'Photo',
+  other: 'Change',
+};
+
+export const serverProblems = {
+  unreachable: 'The server cannot be reached. Check the internet connection.',
+  bad_reply: 'Something other than the server answered. The Wi-Fi may need a login.',
+  server_error: 'The server has a problem. Try again in a while.',
+  too_many_requests: 'Too many attempts. Wait a minute.',
+  too_large: 'It is too large for the server.',
+  https_required: 'The address must start with https://',
+  google_in_use: 'That Google account already has a shop. Choose another.',
+  sign_in_failed: 'Sign-in failed, try again',
+  unauthorized: 'You have been signed out. Sign in again.',
+  account_deleted: 'This shop was deleted.',
+  storage: 'This device could not save. Free some storage space.',
+  other: 'It did not work ({{cause}}).',
+};
+
+export const account = {
+  title: 'Account',
+  shopSection: 'Shop',
+  device: 'This device’s bills carry the code {{deviceCode}}',
+  printer: 'Printer',
+  export: 'Export all data',
+  exportHint: 'An Excel file of bills, khata, stock and expenses',
+  attachGoogle: 'Attach a Google account',
+  attachGoogleHint: 'Then you sign in with Google, and the owner link stops working',
+  attached: 'Google account attached',
+  signInAgain: 'Sign in',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Everything is backed up. The shop will be removed from this device until you sign in again.',
+  signOutPending_one:
+    '{{count, grouped}} change is not backed up yet. It stays on this device, and is sent when you sign in here again.',
+  signOutPending_other:
+    '{{count, grouped}} changes are not backed up yet. They stay on this device, and are sent when you sign in here again.',
+  signOutOthers: 'Sign out other devices',
+  signOutOthersHint: 'Use this if a phone is lost',
+  signOutOthersMessage: 'Every other device must sign in again. Their unsent bills stay on them until then.',
+  othersSignedOut: 'Other devices are signed out',
+  delete: 'Delete all data',
+  deleteMessage:
+    'This deletes every bill, product, customer and photo from the server and from all your devices. It cannot be undone, and it needs internet.',
+  deleteLabel: 'Type DELETE to confirm',
+  deleteMismatch: 'Type the word DELETE',
+  deleted: 'All data was deleted',
+};
+
+export const unsentBills = {
+  billNo: 'Bill no.',
+  day: 'Date',
+  status: 'Status',
+  active: 'Active',
+  cancelled: 'Cancelled',
+  customer: 'Customer',
+  total: 'Bill total',
+  item: 'Item',
+  itemAmount: 'Item amount',
+};

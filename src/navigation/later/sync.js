@@ -1,3 +1,6 @@
-export const syncScreens = {};
+import { NoShopScreen } from '../../screens/session/NoShopScreen.js';
+import { SyncWork } from '../../screens/session/SyncWork.js';
 
-export const syncBackground = [];
+export const syncScreens = { NoShop: () => NoShopScreen };
+
+export const syncBackground = [SyncWork];

@@ -10,6 +10,7 @@ export async function openStore({ database, clock, newId, deviceCode }) {
   await migrate(database);
   const listeners = createListeners();
   let tail = Promise.resolve();
+  let waitingWrites = 0;
 
   function enqueue(work) {
     const result = tail.then(work);
@@ -26,16 +27,21 @@ export async function openStore({ database, clock, newId, deviceCode }) {
     // One transaction and one outbox group. Resolves after the commit.
     async write(work) {
       const { tx, fillOutbox, changes } = createWriter({ database, clock, newId, deviceCode });
-      const result = await enqueue(() =>
-        inTransaction(database, async () => {
+      waitingWrites += 1;
+      const result = await enqueue(() => {
+        waitingWrites -= 1;
+        return inTransaction(database, async () => {
           const outcome = await work(tx);
           await fillOutbox();
           return outcome;
-        }),
-      );
+        });
+      });
       listeners.emit(changes);
       return result;
     },
+
+    // Long background work asks this, and gives way.
+    isWriteWaiting: () => waitingWrites > 0,
 
     // After each commit: { products: [rows], outbox: [], aLocalKey: [] }, with a key for each thing changed.
     subscribe: listeners.subscribe,

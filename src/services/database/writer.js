@@ -17,6 +17,8 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     changes[topic] = (changes[topic] ?? []).concat(rows);
   }
 
+  const queue = (table, row) => outgoing.set(`${table}/${row.id}`, [table, row]);
+
   function stamp(table, patch, held) {
     const row = held ? { ...held } : knownFields(table, {});
     for (const name of Object.keys(SYNCED_TABLES[table])) {
@@ -36,7 +38,7 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     for (const patch of patches) held.set(patch.id, stamp(table, patch, held.get(patch.id)));
     const rows = [...new Set(ids)].map((id) => held.get(id));
     await run(...upsertStatement(table, rows));
-    for (const row of rows) outgoing.set(`${table}/${row.id}`, [table, row]);
+    for (const row of rows) queue(table, row);
     touch(table, rows);
     return rows;
   }
@@ -69,13 +71,14 @@ export function createWriter({ database, clock, newId, deviceCode }) {
   // A delete is a flag on the row, so every outbox row is an upsert.
   async function fillOutbox() {
     if (outgoing.size === 0) return;
+    const groupId = newId();
     await run(
       `INSERT INTO outbox (groupId, tableName, rowId, op, payload)
        SELECT ?, value ->> 0, value ->> '$[1].id', 'upsert', value -> 1 FROM jsonb_each(?)`,
-      [newId(), JSON.stringify([...outgoing.values()])],
+      [groupId, JSON.stringify([...outgoing.values()])],
     );
-    touch('outbox');
+    touch('outbox', [{ id: groupId }]);
   }
 
-  return { tx: { ...reader, run, save, merge, setLocal, touch }, fillOutbox, changes };
+  return { tx: { ...reader, run, save, merge, queue, setLocal, touch }, fillOutbox, changes };
 }

@@ -7,7 +7,7 @@ import { openSavedSession } from './savedSession.js';
 const databaseName = (accountId) => `shop-${accountId}.db`;
 
 // Who is signed in, and that account's open shop. The state's `status` is one of:
-//   starting, signedOut (with `expired`), failed (with `error`),
+//   starting, elsewhere (another window has the database), signedOut (with `expired`), failed (with `error`),
 //   open (with `services`, `hasShop`, and `ended` once the server has ended the session),
 //   deleted (with `services`, open only to save unsent bills).
 export function createSession({ storage, secrets, defaultServerUrl, adapter, openShop, deleteDatabase }) {

@@ -10,11 +10,12 @@ const LONGEST_RETRY_MS = 300_000;
 
 export const retryDelayMs = (failures) => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
 
-// Syncs soon after each write and at intervals, and waits longer after each failure.
-export function createSyncSchedule({ store, use }) {
+// Syncs soon after each write, on reconnecting, on return to the app and at intervals.
+// It waits longer after each failure.
+export function createSyncSchedule({ store, use, watchComeback }) {
   const engine = use(createSyncEngine);
   const imageSync = use(createImageSync);
-  let unsubscribe = null;
+  let watchers = [];
   let timer = null;
   let failures = 0;
   let hasNewWrite = false;
@@ -22,7 +23,7 @@ export function createSyncSchedule({ store, use }) {
 
   function runIn(delayMs) {
     clearTimeout(timer);
-    if (unsubscribe) timer = setTimeout(syncNow, delayMs);
+    if (watchers.length > 0) timer = setTimeout(syncNow, delayMs);
   }
 
   function planNext(error) {
@@ -52,13 +53,14 @@ export function createSyncSchedule({ store, use }) {
   }
 
   function stop() {
-    unsubscribe?.();
-    unsubscribe = null;
+    for (const unwatch of watchers) unwatch();
+    watchers = [];
     clearTimeout(timer);
   }
 
   function start(delayMs = 0) {
-    unsubscribe ??= store.subscribe(onChanges);
+    stop();
+    watchers = [store.subscribe(onChanges), watchComeback(() => runIn(0))];
     runIn(delayMs);
   }
 

@@ -1,0 +1,68 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createContext, use, useEffect, useState } from 'react';
+import { appWindow } from '../platform/appWindow';
+import { deleteDatabase, openDatabase } from '../platform/database';
+import { googleSignIn } from '../platform/googleSignIn';
+import { newId } from '../platform/ids';
+import { secrets } from '../platform/secrets';
+import { openShopServices } from '../services/openShopServices.js';
+import { createSession } from '../services/session/session.js';
+import { createObservable } from '../utils/observable.js';
+import { DeviceContext } from './DeviceProvider.js';
+
+// The session of services/session, with what it needs from this device.
+export const SessionContext = createContext(null);
+
+const clock = { now: () => Date.now() };
+
+function createDeviceSession(settings) {
+  async function openShop(name, more) {
+    const database = await openDatabase(name);
+    appWindow.keepStorage();
+    try {
+      return await openShopServices({ database, clock, newId, settings, ...more });
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  const session = createSession({
+    storage: AsyncStorage,
+    secrets,
+    defaultServerUrl: appWindow.serverUrl,
+    openShop,
+    deleteDatabase,
+  });
+
+  async function startIf(claimed) {
+    if (await claimed) await session.start();
+    else session.state.set({ status: 'elsewhere' });
+  }
+
+  return {
+    ...session,
+    // The secret of an owner link that the app was opened with, until it is used.
+    openedLink: createObservable(null),
+    canChooseServer: appWindow.canChooseServer,
+    forgetScreen: appWindow.forgetScreen,
+    launch: () => startIf(appWindow.claim(session.close)),
+    takeOver: () => startIf(appWindow.takeOver(session.close)),
+    // Null if the owner backs out.
+    askGoogle: async (serverUrl, google) =>
+      googleSignIn.idToken({ ...google, nonce: await session.signInApi(serverUrl).nonce() }),
+  };
+}
+
+export function SessionProvider({ children }) {
+  const { settings } = use(DeviceContext);
+  const [session] = useState(() => createDeviceSession(settings));
+
+  useEffect(() => {
+    if (appWindow.finishSignInPopUp()) return;
+    session.launch();
+    return appWindow.watchOwnerLink(session.openedLink.set);
+  }, [session]);
+
+  return <SessionContext value={session}>{children}</SessionContext>;
+}

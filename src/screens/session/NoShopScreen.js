@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner.js';
+import { Button } from '../../components/common/Button.js';
+import { Notice } from '../../components/sync/Notice.js';
+import { Progress } from '../../components/sync/Progress.js';
+import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
+import { useSession, useSessionState } from '../../hooks/session/useSession.js';
+import { useFilling } from '../../hooks/sync/useFilling.js';
+import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
+import { useSyncState } from '../../hooks/sync/useSyncState.js';
+import { problemText } from '../../utils/serverProblemText.js';
+import { ShopSetupScreen } from '../shop/ShopSetupScreen.js';
+
+const neverBusy = () => false;
+
+function FirstSync() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const filling = useFilling();
+  const { problem, busy, syncNow } = useSyncState();
+  return (
+    <Notice icon="cloud-download" title={t('sync.firstTitle')} message={t('sync.firstMessage')}>
+      <Progress label={t('sync.firstTitle')} share={filling?.share ?? 0} />
+      {problem && (
+        <>
+          <Banner tone="danger" message={problemText(t, problem)} />
+          <Button label={t('common.retry')} busy={busy} onPress={syncNow} />
+          <Button kind="plain" label={t('account.signOut')} onPress={() => session.leave({ keepCopy: false })} />
+        </>
+      )}
+    </Notice>
+  );
+}
+
+// Sync runs during Shop Setup too, in case another device sets the shop up first.
+export function NoShopScreen() {
+  const { hasShop } = useSessionState();
+  useSyncRunner();
+  useSessionEnd(neverBusy);
+  return hasShop ? <FirstSync /> : <ShopSetupScreen />;
+}

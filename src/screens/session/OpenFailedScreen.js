@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner.js';
+import { Button } from '../../components/common/Button.js';
+import { Notice } from '../../components/sync/Notice.js';
+import { useSession } from '../../hooks/session/useSession.js';
+import { errorText } from '../../utils/errorText.js';
+
+export function OpenFailedScreen({ error }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  return (
+    <Notice icon="alert-circle" tone="danger" title={t('session.failedTitle')} message={t('session.failedMessage')}>
+      <Banner tone="danger" message={errorText(t, error, 'errors.loadFailed')} />
+      <Button label={t('common.retry')} onPress={() => session.start()} />
+    </Notice>
+  );
+}

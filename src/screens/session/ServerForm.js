@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button.js';
+import { FormField } from '../../components/common/FormField.js';
+import { Column, Row } from '../../components/common/Layout.js';
+import { required, typed } from '../../core/forms/rules.js';
+import { parseServerAddress } from '../../core/sync/serverAddress.js';
+import { useForm } from '../../hooks/common/useForm.js';
+
+const RULES = { address: required(typed(parseServerAddress), 'signIn.badAddress') };
+
+// On Android, where no page's address says which server to use. An owner link signs in at once.
+export function ServerForm({ signIn }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    rules: RULES,
+    initial: { address: signIn.serverUrl },
+    onSave: ({ address }) => signIn.chooseServer(address),
+  });
+  return (
+    <Column>
+      <FormField
+        form={form}
+        name="address"
+        label={t('signIn.server')}
+        hint={t('signIn.serverHint')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Row>
+        <Button grow kind="tinted" label={t('signIn.connect')} busy={form.busy} onPress={form.submit} />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,45 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pill } from '../../components/common/Pill.js';
+import { useToast } from '../../hooks/common/useToast.js';
+import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
+import { useFilling } from '../../hooks/sync/useFilling.js';
+import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
+
+// After Billing has loaded its products.
+const FIRST_DELAY_MS = 800;
+
+// Any other screen may hold a form, or a bill that is still to be printed.
+const RESTING_ROUTES = ['Tabs', 'Settings'];
+
+// Mounted while a shop is open. It shows only while a new device is still fetching its history.
+export function SyncWork() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { show } = useToast();
+  const navigation = use(NavigationContainerRefContext);
+  const filling = useFilling();
+  useSyncRunner({ firstDelayMs: FIRST_DELAY_MS });
+
+  const ended = useSessionEnd(
+    useCallback(() => !RESTING_ROUTES.includes(navigation.getRootState()?.routes.at(-1).name), [navigation]),
+  );
+  useEffect(() => {
+    if (ended) show(t(`session.${ended}`), { tone: 'warning' });
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each ending: `show` changes with every toast
+  }, [ended]);
+
+  if (!filling) return null;
+  return (
+    <View role="status" style={[styles.strip, { top }]}>
+      <Pill solid tone="primary" label={t('sync.filling', { percent: Math.round(filling.share * 100) })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+});
