@@ -1,6 +1,7 @@
 import { errorText } from './errorText.js';
 
-export const problemText = (t, code) => t([`serverProblems.${code}`, 'serverProblems.other'], { cause: code });
+export const problemText = (t, code) =>
+  t([`serverProblems.${code}`, 'serverProblems.other'], { cause: code });
 
 // Why a call to the server failed, in the owner's words.
 export const serverProblemText = (t, error) =>

@@ -20,6 +20,11 @@ export function Progress({ label, share }) {
 }
 
 const styles = StyleSheet.create({
-  track: { height: space.sm, borderRadius: radius.round, backgroundColor: tones.primary.border, overflow: 'hidden' },
+  track: {
+    height: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: tones.primary.border,
+    overflow: 'hidden',
+  },
   done: { flex: 1, minWidth: space.sm, backgroundColor: tones.primary.solid },
 });

@@ -11,11 +11,14 @@ export function useImageUri(imageId, { thumbnail = false } = {}) {
     if (!imageId) return;
     let wanted = true;
     const look = () =>
-      services.use(createImages)
+      services
+        .use(createImages)
         .uri(imageId, { thumbnail })
         .then((uri) => wanted && setFound({ imageId, uri }), console.warn);
     look();
-    const unsubscribe = services.store.subscribe(({ images }) => images?.some(({ id }) => id.startsWith(imageId)) && look());
+    const unsubscribe = services.store.subscribe(
+      ({ images }) => images?.some(({ id }) => id.startsWith(imageId)) && look(),
+    );
     return () => {
       wanted = false;
       unsubscribe();

@@ -96,7 +96,8 @@ export const account = {
   signInAgain: 'Sign in',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
-  signOutMessage: 'Everything is backed up. The shop will be removed from this device until you sign in again.',
+  signOutMessage:
+    'Everything is backed up. The shop will be removed from this device until you sign in again.',
   signOutPending_one:
     '{{count, grouped}} change is not backed up yet. It stays on this device, and is sent when you sign in here again.',
   signOutPending_other:

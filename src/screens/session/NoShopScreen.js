@@ -25,7 +25,11 @@ function FirstSync() {
         <>
           <Banner tone="danger" message={problemText(t, problem)} />
           <Button label={t('common.retry')} busy={busy} onPress={syncNow} />
-          <Button kind="plain" label={t('account.signOut')} onPress={() => session.leave({ keepCopy: false })} />
+          <Button
+            kind="plain"
+            label={t('account.signOut')}
+            onPress={() => session.leave({ keepCopy: false })}
+          />
         </>
       )}
     </Notice>

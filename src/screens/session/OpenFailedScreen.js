@@ -9,7 +9,12 @@ export function OpenFailedScreen({ error }) {
   const { t } = useTranslation();
   const session = useSession();
   return (
-    <Notice icon="alert-circle" tone="danger" title={t('session.failedTitle')} message={t('session.failedMessage')}>
+    <Notice
+      icon="alert-circle"
+      tone="danger"
+      title={t('session.failedTitle')}
+      message={t('session.failedMessage')}
+    >
       <Banner tone="danger" message={errorText(t, error, 'errors.loadFailed')} />
       <Button label={t('common.retry')} onPress={() => session.start()} />
     </Notice>

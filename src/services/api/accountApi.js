@@ -5,8 +5,7 @@ import { hasText, isEmpty } from './http.js';
 const TRANSFER_TIMEOUT_MS = 180_000;
 const QUICK_BYTES = 100_000;
 
-const isPage = (response) =>
-  hasText('mark', 'cursor')(response) && response.data.tables !== undefined;
+const isPage = (response) => hasText('mark', 'cursor')(response) && response.data.tables !== undefined;
 
 // The calls of one signed-in account. docs/api.md describes them.
 export function createAccountApi({ authorizedHttp: http, device: { accountId } }) {

@@ -46,7 +46,10 @@ export function createImageSync({ store, use }) {
       await images.download(id);
     } catch (error) {
       if (!hasCode(error, 'not_found', 'bad_request')) throw error;
-      absent.set(id, { waitRounds: Math.min(waitRounds * 2, LONGEST_WAIT_ROUNDS), dueRound: round + waitRounds });
+      absent.set(id, {
+        waitRounds: Math.min(waitRounds * 2, LONGEST_WAIT_ROUNDS),
+        dueRound: round + waitRounds,
+      });
     }
   }
 

@@ -31,7 +31,8 @@ async function queueSlice(tx) {
     [afterRowid, SLICE_ROWS],
   );
   for (const record of records) tx.queue(...outgoingOf(source, record));
-  if (records.length === SLICE_ROWS) return tx.setLocal(RESEND, { sources, afterRowid: records.at(-1).place });
+  if (records.length === SLICE_ROWS)
+    return tx.setLocal(RESEND, { sources, afterRowid: records.at(-1).place });
   return tx.setLocal(RESEND, later.length > 0 ? { sources: later, afterRowid: 0 } : null);
 }
 
