@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { copyRows, exchangeRows, stockOf } from '../../../test/support/stockShop.js';
 import { createTestClock, openTestShop } from '../../../test/support/testShop.js';
+import { openingMove } from '../../core/stock/moves.js';
 import { createShelfCount } from './shelfCount.js';
 import { createStockHistory } from './stockHistory.js';
+import { saveMoves } from './stockMoves.js';
 
 const RICE = { name: 'Rice', salePricePaise: 6000, costPaise: 5000, stockMilli: 10_000 };
 const MINUTE = 60_000;
@@ -103,4 +105,23 @@ test('an unfinished count survives a restart, and a discarded one changes nothin
   assert.deepEqual(await differences(count), [[10_000, -7000, null]]);
   await count.discard();
   assert.deepEqual([await count.lines(), await stockOf(after, product.id)], [[], 10_000]);
+});
+
+test('opening stock that another device writes again later is not added to a count', async () => {
+  const { here, there, product, count } = await openTwoDevices();
+  await count.record(product.id, 7000);
+  await count.apply();
+  here.clock.advance(MINUTE);
+  await there.store.write((tx) => saveMoves(tx, [openingMove(product.id, 10_000)], here.clock.now()));
+  await exchangeRows(here, there);
+  for (const device of [here, there]) {
+    const { entries } = await device.use(createStockHistory).latest(product.id);
+    assert.deepEqual(
+      entries.map(({ changeMilli, afterMilli }) => [changeMilli, afterMilli]),
+      [
+        [-3000, 7000],
+        [10_000, 10_000],
+      ],
+    );
+  }
 });

@@ -9,34 +9,41 @@ const isAfter = (move, time, id) =>
 const isBefore = (move, time, id) =>
   `${move}.createdAt <= ${time} AND (${move}.createdAt < ${time} OR ${move}.id < ${id})`;
 
-// SQL for a product's stock just before a moment: the last count before it, plus the moves between.
+// SQL for a product's stock just before a moment: the last count before it, or else the opening stock,
+// plus the moves between.
 export const stockBeforeSql = (productId, time, id) => `(
-  SELECT coalesce(counted.countedMilli, 0) + (
+  SELECT coalesce(counted.countedMilli, opening.deltaMilli, 0) + (
     SELECT coalesce(sum(later.deltaMilli), 0) FROM stockMoves AS later
-    WHERE later.productId = ${productId} AND ${isBefore('later', time, id)}
+    WHERE later.productId = ${productId} AND later.rowid IS NOT opening.rowid
+      AND ${isBefore('later', time, id)}
       AND ${isAfter('later', 'coalesce(counted.createdAt, -1)', 'counted.id')})
-  FROM (SELECT 1) LEFT JOIN stockMoves AS counted ON counted.rowid = (
+  FROM (SELECT 1)
+  LEFT JOIN stockMoves AS opening ON opening.productId = ${productId} AND opening.reason = 'opening'
+  LEFT JOIN stockMoves AS counted ON counted.rowid = (
     SELECT earlier.rowid FROM stockMoves AS earlier
     WHERE earlier.productId = ${productId} AND earlier.countedMilli IS NOT NULL
       AND ${isBefore('earlier', time, id)}
     ORDER BY earlier.createdAt DESC, earlier.id DESC LIMIT 1))`;
 
+// The opening stock is the oldest entry, whatever its date.
 const LATEST_MOVES = `
-  SELECT move.*, bills.billNo,
+  SELECT move.id, deltaMilli, countedMilli, reason, refId, note, move.createdAt, billNo,
     iif(move.countedMilli IS NULL, NULL, ${stockBeforeSql('move.productId', 'move.createdAt', 'move.id')})
       AS beforeMilli
   FROM (
-    SELECT id, productId, deltaMilli, countedMilli, reason, refId, note, createdAt FROM stockMoves
-    WHERE productId = ? ORDER BY createdAt DESC, id DESC LIMIT ?) AS move
+    SELECT * FROM (
+      SELECT * FROM stockMoves WHERE productId = ? AND reason != 'opening'
+      ORDER BY createdAt DESC, id DESC LIMIT ?)
+    UNION ALL SELECT * FROM stockMoves WHERE productId = ? AND reason = 'opening') AS move
   LEFT JOIN bills ON bills.id = move.refId
-  ORDER BY move.createdAt DESC, move.id DESC`;
+  ORDER BY reason = 'opening', move.createdAt DESC, move.id DESC`;
 
 export function createStockHistory({ store }) {
   // The newest `limit` moves, each with its changeMilli and the stock after it.
   const latest = (productId, limit = HISTORY_PAGE) =>
     store.read(async (reader) => {
       const stock = (await readStock(reader, [productId])).get(productId);
-      const moves = await reader.all(LATEST_MOVES, [productId, limit + 1]);
+      const moves = await reader.all(LATEST_MOVES, [productId, limit + 1, productId]);
       return {
         entries: withRunningStock(moves.slice(0, limit), stock?.stockMilli),
         hasMore: moves.length > limit,

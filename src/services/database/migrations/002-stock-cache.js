@@ -1,6 +1,10 @@
 import { DAY_MS } from '../../../core/calendar/businessDay.js';
 import { FIRST_MONDAY_MS, WEEK_MS } from '../../../core/stock/weeks.js';
 
+// Opening stock comes before any count, whatever its date: a second device may import the same file later.
+const followsCount = (move) =>
+  `(${move}.createdAt, ${move}.id) > (countAt, countId) AND (countAt < 0 OR ${move}.reason != 'opening')`;
+
 // Stock is the latest count plus the moves after it. Triggers keep it so for local and pulled rows alike.
 const RECOUNT = `
   UPDATE productStock SET (countAt, countId, stockMilli) = (
@@ -12,7 +16,7 @@ const RECOUNT = `
   WHERE productId = NEW.productId;
   UPDATE productStock SET stockMilli = stockMilli + (
     SELECT coalesce(sum(deltaMilli), 0) FROM stockMoves AS move
-    WHERE move.productId = NEW.productId AND (move.createdAt, move.id) > (countAt, countId))
+    WHERE move.productId = NEW.productId AND ${followsCount('move')})
   WHERE productId = NEW.productId;`;
 
 const ADD_MOVE = `
@@ -20,7 +24,7 @@ const ADD_MOVE = `
   VALUES (NEW.productId, NEW.deltaMilli, NEW.createdAt, NEW.createdAt,
     iif(NEW.reason = 'sale', NEW.createdAt, 0))
   ON CONFLICT (productId) DO UPDATE SET
-    stockMilli = stockMilli + iif((NEW.createdAt, NEW.id) > (countAt, countId), NEW.deltaMilli, 0),
+    stockMilli = stockMilli + iif(${followsCount('NEW')}, NEW.deltaMilli, 0),
     firstMoveAt = min(firstMoveAt, NEW.createdAt),
     lastMoveAt = max(lastMoveAt, NEW.createdAt),
     lastSaleAt = max(lastSaleAt, excluded.lastSaleAt);`;
@@ -35,6 +39,7 @@ const tallyWeek = (move, sign) => `
 
 export const stockCache = `
 CREATE INDEX countsByProduct ON stockMoves (productId, createdAt) WHERE countedMilli IS NOT NULL;
+CREATE INDEX openingByProduct ON stockMoves (productId) WHERE reason = 'opening';
 
 CREATE TABLE productStock (
   productId TEXT PRIMARY KEY, stockMilli INTEGER NOT NULL, firstMoveAt INTEGER NOT NULL,

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { newProduct } from '../../core/catalogue/product.js';
+import { changedFields, productFormValues, productRules } from '../../core/catalogue/productRules.js';
+import { chargesGst } from '../../core/gst/rates.js';
+import { useForm } from '../common/useForm.js';
+import { useShop } from '../common/useShop.js';
+import { useNoticePermission } from './useNoticePermission.js';
+import { useProductActions } from './useProductActions.js';
+
+// Edits `product`, or with none adds one that starts from `prefill`.
+export function useProductForm({ product, prefill, onSaved }) {
+  const gstCharged = chargesGst(useShop());
+  const products = useProductActions();
+  const { askIfNeverAsked } = useNoticePermission();
+  const [shown] = useState(() => productFormValues(product ?? newProduct(prefill)));
+
+  const form = useForm({
+    rules: productRules(gstCharged),
+    initial: shown,
+    async onSave({ costIncludesGst, ...values }) {
+      const saved = await (product
+        ? products.update(product.id, changedFields(shown, values))
+        : products.add(values));
+      if (saved?.lowStockMilli != null) askIfNeverAsked();
+      onSaved(saved);
+    },
+  });
+
+  return { form, gstCharged };
+}
