@@ -30,7 +30,11 @@ export function useLowStockNotices(onTap) {
     }
     // The badges still show what a failed notice would have said.
     const notifySoon = debounce(() => notify().catch(console.warn), QUIET_MS);
-    const stops = [lowStock.subscribe(notifySoon), notifier.permission.subscribe(notifySoon), notifySoon.cancel];
+    const stops = [
+      lowStock.subscribe(notifySoon),
+      notifier.permission.subscribe(notifySoon),
+      notifySoon.cancel,
+    ];
     notifySoon();
     return () => stops.forEach((stop) => stop());
   }, [notifier, lowStock, lowStockNotices, t, today]);

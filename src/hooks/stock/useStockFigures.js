@@ -11,7 +11,8 @@ function useStockFigures(key, read) {
   return useStoreQuery({ key: [...key, today], watch: ['products', 'stockMoves', OPEN_ORDERS], read });
 }
 
-export const useLowStockItems = () => useStockFigures(['lowStock'], useService(createReordering).lowStockItems);
+export const useLowStockItems = () =>
+  useStockFigures(['lowStock'], useService(createReordering).lowStockItems);
 
 export function useMissingLevels() {
   const { missingLevels, acceptLevels } = useService(createReordering);

@@ -37,7 +37,8 @@ export const products = {
   hsn: 'HSN code',
   stockMilli: 'Stock',
   lowStockMilli: 'Low-stock level',
-  stockHint: 'Leave the stock blank to not track it, as for tea or a photocopy. A blank level means no alert.',
+  stockHint:
+    'Leave the stock blank to not track it, as for tea or a photocopy. A blank level means no alert.',
   photo: 'Photo',
   camera: 'Camera',
   gallery: 'Gallery',
