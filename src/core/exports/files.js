@@ -18,6 +18,12 @@ export function csvFile(baseName, rows) {
 // Excel's last row, less the headings.
 const SHEET_ROWS = 1_048_575;
 
+// Excel reads _x0041_ as the letter A, and the library leaves that unescaped.
+function workbookValue(cell) {
+  const value = cell?.code ?? cell;
+  return typeof value === 'string' ? value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : value;
+}
+
 // `sheets` is { title: rows }. A workbook's cells have types, so text is never run as a formula.
 export async function workbookFile(baseName, sheets) {
   const { utils, write } = await import('xlsx');
@@ -26,7 +32,7 @@ export async function workbookFile(baseName, sheets) {
     for (let part = 0; part === 0 || part * SHEET_ROWS < rows.length; part += 1) {
       const values = rows
         .slice(part * SHEET_ROWS, (part + 1) * SHEET_ROWS)
-        .map((cells) => cells.map((cell) => cell?.code ?? cell));
+        .map((cells) => cells.map(workbookValue));
       const sheet = utils.aoa_to_sheet([headings].concat(values), { dense: true });
       sheet['!cols'] = headings.map((heading) => ({
         wch: /name|product|customer|note/i.test(heading) ? 32 : 18,

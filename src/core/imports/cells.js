@@ -29,7 +29,7 @@ export function readWords(text, most) {
 }
 
 // A formula leaves a long fraction, which is rounded to the paisa. Exactly three decimals are refused
-// unless `roundFrom` allows them, as 1.250 may mean 1,250.
+// unless `roundFrom` allows them, as 1.255 may mean 1,255.
 export function readAmount(text, { signed = false, roundFrom = 4 } = {}) {
   const [, kept, rest = ''] = /^(.*\.\d\d)(\d+)$/.exec(text) ?? [];
   if (rest.length + 2 < roundFrom) return parsePaise(text, { signed });

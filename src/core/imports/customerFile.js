@@ -12,6 +12,9 @@ import { keywords } from './text.js';
 
 const NUMBER_FIELDS = ['balance', 'advance', 'creditLimit'];
 
+// A ruled line, or a ditto mark, in place of a name.
+const ONLY_MARKS = /^[-–—_=*.,`'" ]+$/;
+
 const sideOf = keywords({
   due: 'dr, debit, to receive, to collect, receivable, you will get, due, लेना, बकाया',
   advance: 'cr, credit, to pay, payable, you will give, advance, देना, एडवांस',
@@ -45,7 +48,7 @@ function readBalance(text, columnSide) {
 
 function readCustomer(cell) {
   const parts = ['name', 'middleName', 'lastName'].map((field) => cell(field)).filter(Boolean);
-  if (parts.length === 0) throw new InputError('imports.row.missingName');
+  if (parts.every((part) => ONLY_MARKS.test(part))) throw new InputError('imports.row.missingName');
   const side = cell('side', (text) => oneOf(sideOf, text, 'imports.row.badSide'));
   const duePaise = cell('balance', (text) => readBalance(text, side)) ?? 0;
   const advancePaise = cell('advance', (text) => readBalance(text, 'advance')) ?? 0;

@@ -4,6 +4,8 @@ const NOTHING = /^([-–—]+|n\/?a|null)$/i;
 const DECIMAL_COMMA = /^\D*\d[\d.]*,\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
+const plainNumber = (text) => (/^nil$/i.test(text) ? '0' : text.replace('\u2212', '-'));
+
 export const rowError = ({ row, name }, key, values = {}) => ({ row, name, key, values });
 
 // Reads each line with `readRecord(cell)`, where `cell(field, parse)` gives the parsed cell, or null for a
@@ -30,7 +32,7 @@ export function readRecords(table, columns, { numberFields, readRecord }) {
       if (hasDecimalCommas && numberFields.includes(field) && isAmbiguous(text)) {
         throw new InputError('imports.row.decimalComma');
       }
-      const value = parse(text);
+      const value = parse(numberFields.includes(field) ? plainNumber(text) : text);
       reading = null;
       return value;
     };

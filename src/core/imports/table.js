@@ -59,6 +59,19 @@ function findHeadingLine(top, countHeadings) {
   return widest.cells.some((cell) => /^[\d.,+ ]+$/.test(cell)) ? -1 : top.indexOf(widest);
 }
 
+// The total rows, and the "Printed on…" lines under the last of them. A product called Total has a unit or
+// some other word beside it.
+function findTotals(lines, nameAt) {
+  const isWord = (cell) => cell !== '' && !/^[-–]$|[\d०-९]/.test(cell);
+  const isTotal = ({ cells }) =>
+    TOTAL.test(cells[nameAt] || cells.find(Boolean)) &&
+    !cells.some((cell) => isWord(cell) && !TOTAL.test(cell));
+  const totals = lines.filter(isTotal);
+  const below = totals.length > 0 ? lines.slice(lines.indexOf(totals[totals.length - 1]) + 1) : [];
+  const isFooter = below.every(({ cells }) => cells.filter(Boolean).length === 1);
+  return new Set(isFooter ? [...totals, ...below] : totals);
+}
+
 // A file as { headings, headingRow, lines, totalRows }, with every cell as text.
 export async function readTable(file, fileName, fieldOfHeading) {
   const bytes = new Uint8Array(file);
@@ -79,10 +92,10 @@ export async function readTable(file, fileName, fieldOfHeading) {
   );
 
   const nameAt = headings.findIndex((heading) => fieldOfHeading(heading) === 'name');
-  const isTotal = ({ cells }) => TOTAL.test(cells[nameAt] || cells.find(Boolean));
   const repeatsHeadings = ({ cells }) => headingAt >= 0 && written.every((text, at) => text === cells[at]);
   const body = lines.slice(headingAt + 1).filter((line) => !repeatsHeadings(line));
-  const records = body.filter((line) => !isTotal(line));
+  const totals = findTotals(body, nameAt);
+  const records = body.filter((line) => !totals.has(line));
   if (records.length === 0) throw new InputError('imports.file.empty');
   if (records.length > MAX_ROWS) throw tooManyRows();
 
@@ -90,6 +103,6 @@ export async function readTable(file, fileName, fieldOfHeading) {
     headings,
     headingRow: top[headingAt]?.row ?? 1,
     lines: delimited ? markOverflow(records, written.length || width) : records,
-    totalRows: body.filter(isTotal).map(({ row }) => row),
+    totalRows: [...totals].map(({ row }) => row),
   };
 }

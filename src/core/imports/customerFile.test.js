@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { utils, write } from 'xlsx';
+
+import { readCustomerFile } from './customerFile.js';
+
+const readCsv = (...lines) => readCustomerFile(Buffer.from(lines.join('\n')), 'parties.csv');
+const brief = ({ rows }) =>
+  rows.map(({ name, phone, openingBalancePaise }) => [name, phone, openingBalancePaise]);
+const balances = ({ rows }) => rows.map((row) => row.openingBalancePaise);
+
+test("Vyapar's parties: what is receivable is due, and what is payable is an advance", async () => {
+  const reading = await readCsv(
+    'Name,Phone No.,Receivable Balance,Payable Balance',
+    'Sunita,+91 98765-43210,"₹1,250.50",0',
+    'Imran,09198765432,,300',
+    'रमेश,,,',
+    ',Total,1250.50,300',
+  );
+  assert.deepEqual(brief(reading), [
+    ['Sunita', '+919876543210', 125050],
+    ['Imran', '+919198765432', -30000],
+    ['रमेश', null, 0],
+  ]);
+  assert.deepEqual(reading.errors, []);
+});
+
+test('Google Contacts: the name in parts, and the first of several numbers', async () => {
+  const reading = await readCsv(
+    'First Name,Middle Name,Last Name,Phone 1 - Label,Phone 1 - Value',
+    'Sunita,K,Devi,Mobile,98765 43210 ::: 90000 00001',
+    ',,Khan,Mobile,',
+  );
+  assert.deepEqual(brief(reading), [
+    ['Sunita K Devi', '+919876543210', 0],
+    ['Khan', null, 0],
+  ]);
+  assert.equal(
+    (await readCsv('Name,Given Name,Family Name', 'Sunita Devi,Sunita,Devi')).rows[0].name,
+    'Sunita Devi',
+  );
+});
+
+test('the side of a balance, however it is written', async () => {
+  assert.deepEqual(
+    balances(await readCsv('Name,Balance', 'A,5 Dr', 'B,5 Cr', 'C,(5)', 'D,\u22125', 'E,Nil')),
+    [500, -500, -500, -500, 0],
+  );
+  assert.deepEqual(
+    balances(await readCsv('Name,Balance,Balance type', 'A,5,To Collect', 'B,5,To Pay')),
+    [500, -500],
+  );
+  assert.deepEqual(balances(await readCsv('Particulars,Debit,Credit', 'A,5,', 'B,,5')), [500, -500]);
+  assert.deepEqual(balances(await readCsv('Name,Credit', 'A,5')), [500]);
+  assert.deepEqual(balances(await readCsv('Name,Debit,Credit,Balance', 'A,9,4,5')), [500]);
+});
+
+test("Tally's Cr lives in the cell's format", async () => {
+  const sheet = utils.aoa_to_sheet([
+    ['Particulars', 'Closing Balance'],
+    ['A', { t: 'n', v: 5, z: '""0.00" Dr"' }],
+    ['B', { t: 'n', v: 5, z: '""0.00" Cr"' }],
+  ]);
+  const bytes = write(utils.book_new(sheet, 'Debtors'), { type: 'buffer' });
+  assert.deepEqual(balances(await readCustomerFile(bytes, 'debtors.xlsx')), [500, -500]);
+});
+
+test('bad and repeated rows are errors, while namesakes with their own phones are not', async () => {
+  const reading = await readCsv(
+    'नाम,मोबाइल,बकाया',
+    'Ramesh,9000000001,10',
+    'Ramesh,9000000002,20',
+    'Suresh,+919000000001,30',
+    'Mohan,12345,40',
+    'Sohan,9.19E+11,50',
+    'Geeta,,60',
+    'geeta,,70',
+    '-----,,',
+  );
+  assert.deepEqual(balances(reading), [1000, 2000, 6000]);
+  assert.deepEqual(
+    reading.errors.map(({ row, key }) => `${row} ${key.split('.').pop()}`),
+    ['4 repeatedPhone', '5 badPhone', '6 shortenedCode', '8 repeatedCustomer', '9 missingName'],
+  );
+});

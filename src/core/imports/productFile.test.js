@@ -1,0 +1,219 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { utils, write } from 'xlsx';
+
+import { assignColumn } from './headings.js';
+import { readProductFile, readProductRows } from './productFile.js';
+
+const readCsv = (...lines) => readProductFile(Buffer.from(lines.join('\r\n')), 'items.csv');
+const pick = ({ rows }, ...fields) => rows.map((row) => fields.map((field) => row[field]));
+const causes = ({ errors }) => errors.map(({ row, key }) => `${row} ${key.split('.').pop()}`);
+const notices = (reading) => reading.notices.map(({ key }) => key.split('.').pop());
+
+function workbook(rows, bookType = 'xlsx') {
+  const book = utils.book_new(utils.aoa_to_sheet(rows), 'Items');
+  return write(book, { type: 'buffer', bookType, compression: true });
+}
+
+test('each bad row is one error, under its number in the file', async () => {
+  const reading = await readCsv(
+    'Name,Barcode,Price',
+    'Sugar,012345678905,48',
+    '',
+    ',2,10',
+    '"Tea\nleaf",3,12abc',
+    'Salt,0012345678905,20',
+    'Oil,8.90123E+12,150',
+    'Ghee,8901230000000,600',
+    'Rice,,1,250',
+    '???? ???,,30',
+    'Dal,,',
+    'Jam,,-5',
+    'Soap,,1.255',
+  );
+  assert.deepEqual(pick(reading, 'name', 'barcode', 'salePricePaise'), [['Sugar', '012345678905', 4800]]);
+  assert.deepEqual(causes(reading), [
+    '4 missingName',
+    '5 badAmount',
+    '6 repeatedBarcode',
+    '7 shortenedCode',
+    '8 shortenedCode',
+    '9 overflows',
+    '10 lostLetters',
+    '11 missingPrice',
+    '12 negative',
+    '13 tooManyDecimals',
+  ]);
+  assert.equal(reading.errors[1].value, '12abc');
+});
+
+for (const delimiter of [',', ';', '\t']) {
+  test(`titles, gaps, totals and rupee marks, separated by ${JSON.stringify(delimiter)}`, async () => {
+    const lines = [
+      ['\ufeffGanesh Kirana, Pune'],
+      [],
+      ['सामान का नाम', '" SALE\nPRICE (₹) *"', 'स्टॉक', 'GST %'],
+      ['चीनी', 'Rs. 48/-', '२.५', '5%'],
+      ['', '', '', ''],
+      ['Fridge', '"₹1,05,450.50"', 'nil', '0.18'],
+      ['Grand Total', '"1,05,498.50"', '2.5', ''],
+      ['Printed on Monday'],
+    ];
+    const reading = await readCsv(...lines.map((cells) => cells.join(delimiter)));
+    assert.deepEqual(pick(reading, 'row', 'name', 'salePricePaise', 'stockMilli', 'gstRateBp'), [
+      [4, 'चीनी', 4800, 2500, 500],
+      [6, 'Fridge', 10545050, 0, 1800],
+    ]);
+    assert.deepEqual(reading.errors, []);
+    assert.deepEqual(reading.notices[0].values, { rows: '7, 8' });
+  });
+}
+
+test('no other price becomes the sale price', async () => {
+  for (const heading of [
+    'Purchase price',
+    'Price (purchase)',
+    'Wholesale price',
+    'Rate (%)',
+    'Price (paise)',
+  ]) {
+    const reading = await readCsv(`Name,${heading}`, 'Sugar,40');
+    assert.deepEqual(pick(reading, 'salePricePaise'), [[null]], heading);
+    assert.deepEqual(notices(reading), ['noPriceColumn']);
+  }
+});
+
+test('the headings of Vyapar, myBillBook and Loyverse', async () => {
+  const files = [
+    [
+      'Item name*,Item code,Default Mrp,Purchase price,Sale price,Current stock quantity,Tax Rate',
+      'Sugar,77,0,41.333,48,-3,GST@18%',
+    ],
+    [
+      'Item Name*,Item Code,Purchase Price,Sales Price,Current stock,GST Tax Rate(%)',
+      'Sugar,77,41.33,48,-3,18',
+    ],
+    ['SKU,Name,Cost,Barcode,Price [Main],In stock [Main],Tax', '10001,Sugar,41.33,77,48.00,-3.000,18'],
+  ];
+  for (const lines of files) {
+    const fields = ['name', 'barcode', 'mrpPaise', 'costPaise', 'salePricePaise', 'stockMilli', 'gstRateBp'];
+    assert.deepEqual(pick(await readCsv(...lines), ...fields), [
+      ['Sugar', '77', null, 4133, 4800, -3000, 1800],
+    ]);
+  }
+});
+
+test("Tally's headings span rows, and its rate is flagged", async () => {
+  const reading = await readCsv(
+    'Particulars,Ganesh Kirana',
+    ',Closing Balance',
+    ',Quantity,Rate',
+    'Sugar,50 Kgs,40',
+  );
+  assert.deepEqual(pick(reading, 'name', 'stockMilli', 'unit'), [['Sugar', 50000, 'kg']]);
+  assert.deepEqual(notices(reading), ['tallyRate']);
+});
+
+test('a price that excludes GST says so in its heading or a column', async () => {
+  for (const lines of [
+    ['Name,Price (excl. GST)', 'Pen,10'],
+    ['Name,Price,Inclusive Of Tax', 'Pen,10,N'],
+  ]) {
+    assert.deepEqual(pick(await readCsv(...lines), 'salePricePaise', 'priceIncludesGst'), [[1000, false]]);
+  }
+});
+
+test('pack sizes join the name, and the owner can read the columns another way', async () => {
+  const reading = await readCsv(
+    'Name,Price,DiscountedPrice,Quantity',
+    'Badam,451,329,500 gm',
+    'Badam,109,85,100 gm',
+  );
+  assert.deepEqual(pick(reading, 'name', 'mrpPaise', 'salePricePaise', 'stockMilli'), [
+    ['Badam 500 gm', 45100, 32900, null],
+    ['Badam 100 gm', 10900, 8500, null],
+  ]);
+  assert.deepEqual(notices(reading), ['priceIsMrp', 'packSize']);
+
+  const again = readProductRows(
+    reading.table,
+    assignColumn(assignColumn(reading.columns, 3, null), 1, 'price'),
+  );
+  assert.deepEqual(pick(again, 'name', 'mrpPaise', 'salePricePaise'), [['Badam', null, 45100]]);
+  assert.deepEqual(causes(again), ['3 repeatedProduct']);
+});
+
+test('stock in another unit, and numbers beside a decimal comma, are not guessed', async () => {
+  assert.deepEqual(causes(await readCsv('Name,Price,Stock,Unit', 'Jeera,400,500 g,kg', 'Elaichi,90,50 g,')), [
+    '2 otherUnit',
+    '3 otherUnit',
+  ]);
+  assert.deepEqual(
+    causes(await readCsv('Name;Price;Stock', 'Sugar;48,50;1', 'Rice;60;1,250', 'Tea;9;1.250')),
+    ['2 decimalComma', '3 decimalComma', '4 decimalComma'],
+  );
+});
+
+test('a list with no headings waits for the owner to name its columns', async () => {
+  const reading = await readCsv('Sugar,48', 'Salt,20');
+  assert.deepEqual(causes(reading), ['1 noNameColumn']);
+  assert.deepEqual(pick(readProductRows(reading.table, { name: 0, price: 1 }), 'name', 'salePricePaise'), [
+    ['Sugar', 4800],
+    ['Salt', 2000],
+  ]);
+});
+
+for (const bookType of ['xlsx', 'biff8']) {
+  test(`${bookType} cells are read by value, with the formats that change their meaning`, async () => {
+    const cell = (v, z) => ({ t: 'n', v, z });
+    const bytes = workbook(
+      [
+        ['Name', 'Barcode', 'Price', 'GST'],
+        ['चीनी', 8901234567890, cell(48.5, '0'), cell(0.05, '0%')],
+        ['Salt', cell(12345678905, '0000000000000'), 0.1 + 0.2, cell(0.28, '0.00%')],
+        ['Oil', null, 40.01 * 1.18, 18],
+        ['Tea', null, cell(45323, 'd-mmm'), 5],
+        ['Jam', 12345678901234560, 5, 5],
+      ],
+      bookType,
+    );
+    const reading = await readProductFile(bytes, 'items');
+    assert.deepEqual(pick(reading, 'name', 'barcode', 'salePricePaise', 'gstRateBp'), [
+      ['चीनी', '8901234567890', 4850, 500],
+      ['Salt', '0012345678905', 30, 2800],
+      ['Oil', null, 4721, 1800],
+    ]);
+    assert.deepEqual(causes(reading), ['5 badAmount', '6 shortenedCode']);
+  });
+}
+
+test('a web page saved as .xls keeps its leading zeros', async () => {
+  const page =
+    '<table><tr><td>Name</td><td>Barcode</td><td>Price</td></tr><tr><td>चीनी</td><td>007</td><td>48</td></tr></table>';
+  const reading = await readProductFile(Buffer.from(page), 'items.xls');
+  assert.deepEqual(pick(reading, 'name', 'barcode', 'salePricePaise'), [['चीनी', '007', 4800]]);
+});
+
+test('a row far below the others is still read', async () => {
+  const rows = Object.assign([['Name', 'Price']], { 1: ['Sugar', 48], 20000: ['Salt', 20] });
+  assert.deepEqual(pick(await readProductFile(workbook(rows), 'items.xlsx'), 'row'), [[2], [20001]]);
+});
+
+test('a file that cannot be read is refused with its cause', async () => {
+  const list = (count) => [['Name', 'Price'], ...Array.from({ length: count }, (_, at) => [`Item ${at}`, 1])];
+  const refusals = [
+    ['tooManyRows', Buffer.from(list(5001).join('\n'))],
+    ['tooManyRows', workbook(list(12000))],
+    ['tooLarge', Buffer.alloc(11 * 1024 * 1024, 'a')],
+    ['unpacksTooLarge', workbook(Array(1100).fill(['a'.repeat(30000)]))],
+    ['notUtf8', Buffer.from('\ufeffName,Price\nSugar,48', 'utf16le')],
+    ['notUtf8', Buffer.from('Name,Price\nCafé,48', 'latin1')],
+    ['strayQuote', Buffer.from('Name,Price\n"Sugar,48\nSalt,20')],
+    ['damaged', workbook(list(5)).subarray(0, 900)],
+    ['empty', Buffer.from('Name,Price\n')],
+  ];
+  for (const [cause, bytes] of refusals) {
+    await assert.rejects(readProductFile(bytes, 'items.csv'), { key: `imports.file.${cause}` });
+  }
+  assert.equal((await readCsv('Title', ...list(5000), 'Total,5000')).rows.length, 5000);
+});

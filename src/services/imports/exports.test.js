@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { read, utils } from 'xlsx';
+
+import { openTestShop } from '../../../test/support/testShop.js';
+import { GST_RATES_BP } from '../../core/gst/rates.js';
+import { readCustomerFile } from '../../core/imports/customerFile.js';
+import { productIdentity } from '../../core/imports/identity.js';
+import { readProductFile } from '../../core/imports/productFile.js';
+import { COMMON_UNITS } from '../../core/stock/units.js';
+import { createExports } from './exports.js';
+import { createProductImport } from './imports.js';
+import { readProducts } from './records.js';
+
+const PIECES = [
+  'चीनी',
+  'Dal',
+  'Total',
+  '5',
+  ',',
+  ';',
+  '"',
+  "'",
+  '=',
+  '+',
+  '@',
+  '<b>',
+  '&',
+  'é',
+  '₹',
+  '_x0041_',
+];
+const words = fc
+  .array(fc.tuple(fc.constantFrom('', ' '), fc.constantFrom(...PIECES)), { minLength: 1, maxLength: 5 })
+  .map((parts) => parts.flat().join('').trim());
+
+const product = fc.record({
+  name: words,
+  brand: fc.option(words),
+  otherNames: fc.option(words),
+  barcode: fc.option(fc.stringMatching(/^(0{0,3}\d{3,17}[1-9]|[1-9]E[1-9]|[A-Z]{2}-\d{3})$/)),
+  hsn: fc.option(fc.stringMatching(/^0\d{3}$/)),
+  unit: fc.constantFrom(...COMMON_UNITS, 'bori'),
+  salePricePaise: fc.nat(99_99_999),
+  mrpPaise: fc.option(fc.integer({ min: 1_00_00_000, max: 99_99_99_999_99 })),
+  costPaise: fc.option(fc.integer({ min: 1, max: 99_99_999 })),
+  gstRateBp: fc.option(fc.constantFrom(...GST_RATES_BP)),
+  priceIncludesGst: fc.boolean(),
+  stockMilli: fc.option(fc.integer({ min: -9_999_999, max: 9_999_999 })),
+  lowStockMilli: fc.option(fc.nat(99_999)),
+});
+
+async function contents({ store }) {
+  const products = await readProducts(store);
+  return products.map(({ id, createdAt, updatedAt, ...fields }) => JSON.stringify(fields)).sort();
+}
+
+for (const format of ['products', 'shop']) {
+  test(`any catalogue comes back the same from the ${format} export`, async () => {
+    const catalogues = fc.uniqueArray(product, { minLength: 1, selector: productIdentity.keyOf });
+    const comesBack = fc.asyncProperty(catalogues, async (products) => {
+      const [shop, fresh] = [await openTestShop(), await openTestShop()];
+      await shop.addProducts(products);
+      const { bytes, name } = await shop.use(createExports)[format]();
+      const reading = await readProductFile(bytes, name);
+
+      assert.deepEqual((await fresh.use(createProductImport).run(reading)).errors, []);
+      assert.deepEqual(await contents(fresh), await contents(shop));
+      assert.equal((await shop.use(createProductImport).preview(reading)).counts.unchanged, products.length);
+    });
+    await fc.assert(comesBack, { seed: 9, numRuns: 40 });
+  });
+}
+
+test('a CSV opens in Excel with Hindi and barcodes intact, and runs no formula', async () => {
+  const shop = await openTestShop();
+  await shop.addProduct({
+    name: '=1+1 चीनी',
+    barcode: '0012345678905',
+    salePricePaise: 4850,
+    stockMilli: -2000,
+  });
+  const text = Buffer.from((await shop.use(createExports).products()).bytes).toString();
+  assert.ok(text.startsWith('\ufeffName,'));
+  assert.equal(text.split('\r\n')[1], `'=1+1 चीनी,48.5,,,-2,pcs,"=""0012345678905""",,,,Yes,,,`);
+});
+
+test('every column of a template is known to its reader', async () => {
+  const shop = await openTestShop();
+  for (const [kind, readFile] of Object.entries({ products: readProductFile, customers: readCustomerFile })) {
+    const { bytes, name } = shop.use(createExports).template(kind);
+    const { table, columns } = await readFile(Buffer.concat([bytes, Buffer.from('Sugar')]), name);
+    assert.equal(Object.keys(columns).length, table.headings.length);
+  }
+});
+
+test('the workbook holds the whole shop', async () => {
+  const shop = await openTestShop();
+  const sugar = await shop.addProduct({ name: '=Sugar', salePricePaise: 4800, stockMilli: 10000 });
+  const customer = await shop.addCustomer({ name: 'सुनीता', phone: '+919876543210' });
+  await shop.sell([{ product: sugar, qtyMilli: 2000 }], {
+    customerId: customer.id,
+    payment: { mode: 'credit' },
+  });
+  const rent = { id: 'rent', day: '2027-01-06', category: 'Rent', amountPaise: 500050, mode: 'upi' };
+  await shop.store.write((tx) => tx.save('expenses', [{ ...rent, createdAt: 0, deleted: false }]));
+
+  const { Sheets } = read((await shop.use(createExports).shop()).bytes);
+  const column = (sheet, heading) => utils.sheet_to_json(Sheets[sheet]).map((row) => row[heading]);
+  assert.deepEqual([Sheets.Products.A2.v, Sheets.Products.A2.f], ['=Sugar', undefined]);
+  assert.deepEqual(column('Products', 'Stock'), [8]);
+  assert.deepEqual(column('Customers', 'Balance'), [96]);
+  assert.deepEqual(column('Bills', 'Credit'), [96]);
+  assert.deepEqual(column('Bill lines', 'Quantity'), [2]);
+  assert.deepEqual(column('Ledger', 'Customer name'), ['सुनीता']);
+  assert.deepEqual(column('Ledger', 'Bill no'), column('Bills', 'Bill no'));
+  assert.deepEqual(column('Stock moves', 'Change').sort(), [-2, 10]);
+  assert.deepEqual(column('Expenses', 'Amount'), [5000.5]);
+});
