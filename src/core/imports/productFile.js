@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../catalogue/product.js';
+import { parseBarcode } from '../catalogue/productRules.js';
 import { InputError } from '../InputError.js';
 import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
 import { productIdentity } from './identity.js';
@@ -14,11 +15,10 @@ import { nameKey } from './text.js';
 import { readQuantity, readUnit } from './units.js';
 
 const NUMBER_FIELDS = ['price', 'mrp', 'cost', 'stock', 'lowStock'];
-const MAX_CODE_LENGTH = 64;
 
 const words = (text) => readWords(text, MAX_NAME_LENGTH);
-const code = (text) => readWords(readCode(text), MAX_CODE_LENGTH);
-const barcode = (text) => code(/^[\d ]+$/.test(text) ? text.replace(/ /g, '') : text);
+const code = (text) => words(readCode(text));
+const barcode = (text) => parseBarcode(code(/^[\d ]+$/.test(text) ? text.replace(/ /g, '') : text));
 
 function readName(cell) {
   const name = cell('name', words);

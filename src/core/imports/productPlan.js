@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize.js';
 
-import { categoryNamed, isAboveMrp, newProduct, priceWithGst } from '../catalogue/product.js';
+import { categoryNamed, newProduct } from '../catalogue/product.js';
+import { checkAgainstMrp } from '../catalogue/productRules.js';
 import { withoutGst } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
-import { formatRupees } from '../money/format.js';
 import { productIdentity } from './identity.js';
 import { changedFields, statedFields } from './matching.js';
 import { planRows, statusOf } from './plan.js';
@@ -22,16 +22,6 @@ const FIELDS = [
   'hsn',
   'lowStockMilli',
 ];
-
-function checkPrice(product, gstCharged) {
-  if (product.salePricePaise == null) throw new InputError('imports.row.missingPrice');
-  const priced = { ...product, pricePaise: product.salePricePaise };
-  if (!isAboveMrp(priced, gstCharged)) return;
-  throw new InputError('imports.row.aboveMrp', {
-    price: formatRupees(priceWithGst(priced, gstCharged)),
-    mrp: formatRupees(product.mrpPaise),
-  });
-}
 
 // `products` is the whole catalogue, each with its `stockMilli`. The owner's `choices` are `gstRateBp` for
 // rows with no rate, `costIncludesGst`, and `recount`, which takes the file's stock as a fresh count.
@@ -63,7 +53,8 @@ export function planProductImport(reading, { products, gstCharged }, choices = {
       : newProduct({ ...fields, tracked: row.tracked ?? hasStock });
     const result = { ...held, ...patch };
     const changed = Object.keys(patch).length > 0;
-    if (changed) checkPrice(result, gstCharged);
+    if (result.salePricePaise == null) throw new InputError('imports.row.missingPrice');
+    if (changed) checkAgainstMrp(result, gstCharged);
 
     if (gstCharged && (row.gstRateBp ?? held?.gstRateBp) == null) facts.withoutRate += 1;
     if (gstCharged && row.costPaise != null) facts.withCost += 1;

@@ -1,3 +1,8 @@
-export const importsScreens = {};
+import { ImportCustomersScreen, ImportProductsScreen } from '../../screens/imports/ImportScreen.js';
+
+export const importsScreens = {
+  ImportProducts: () => ImportProductsScreen,
+  ImportCustomers: () => ImportCustomersScreen,
+};
 
 export const importsBackground = [];

@@ -1,1 +1,1 @@
-export const importsRoutes = [];
+export const importsRoutes = ['ImportProducts', 'ImportCustomers'];

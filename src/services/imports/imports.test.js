@@ -88,7 +88,7 @@ test('a row that fits two products, or is priced above the MRP, changes nothing'
   const done = await importProducts(shop, 'Name,Price\nSoap,15\nTea,15');
   assert.deepEqual(
     done.errors.map(({ key }) => key),
-    ['imports.row.ambiguousProduct', 'imports.row.aboveMrp'],
+    ['imports.row.ambiguousProduct', 'products.aboveMrp'],
   );
   assert.ok((await live(shop)).every((product) => product.salePricePaise === 1000));
 });

@@ -1,0 +1,3 @@
+import { files } from '../platform/files';
+
+export const createFiles = () => files;
