@@ -19,7 +19,9 @@ function FieldDialog({ title, samples, options, value, onChange, onClose }) {
   return (
     <Dialog title={title} onClose={onClose}>
       <Text variant="caption" tone="neutral" numberOfLines={3}>
-        {samples.length > 0 ? t('imports.samples', { samples: samples.join(' · ') }) : t('imports.emptyColumn')}
+        {samples.length > 0
+          ? t('imports.samples', { samples: samples.join(' · ') })
+          : t('imports.emptyColumn')}
       </Text>
       <Text variant="label">{t('imports.readAs')}</Text>
       <Chips label={t('imports.readAs')} options={options} value={value} onChange={onChange} />

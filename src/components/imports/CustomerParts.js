@@ -31,7 +31,9 @@ export function CustomerTotals({ plan: { counts, duesPaise, advancePaise, balanc
           {advancePaise > 0 && <AmountRow label={t('imports.totalAdvance')} paise={advancePaise} />}
         </Card>
       )}
-      {balancesLeftOut > 0 && <Banner message={t('imports.notice.balancesLeftOut', { count: balancesLeftOut })} />}
+      {balancesLeftOut > 0 && (
+        <Banner message={t('imports.notice.balancesLeftOut', { count: balancesLeftOut })} />
+      )}
     </>
   );
 }

@@ -9,13 +9,18 @@ export function ImportFooter({ kind, plan, work, progress, onImport }) {
   const { t } = useTranslation();
   const count = plan.counts.added + plan.counts.changed;
   const waitsForRate = count > 0 && plan.needsRate;
-  const leftOut = count > 0 && plan.errors.length > 0 && t('imports.errorsLeftOut', { count: plan.errors.length });
+  const leftOut =
+    count > 0 && plan.errors.length > 0 && t('imports.errorsLeftOut', { count: plan.errors.length });
   const note = waitsForRate ? t('imports.rateNeeded') : leftOut;
   return (
     <>
       {work === 'saving' && (
         <View style={styles.track}>
-          <ProgressBar accessibilityLabel={t('imports.saving')} animatedValue={progress} style={styles.track} />
+          <ProgressBar
+            accessibilityLabel={t('imports.saving')}
+            animatedValue={progress}
+            style={styles.track}
+          />
         </View>
       )}
       {note && work !== 'saving' ? (

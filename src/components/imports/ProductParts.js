@@ -13,13 +13,15 @@ import { Text } from '../common/Text.js';
 export function ProductItemRow({ item: { result, held, patch, openingMilli, countedMilli } }) {
   const { t } = useTranslation();
   const stockMilli = openingMilli ?? countedMilli;
-  const fact = (field, value, show = String) => value != null && `${t(`imports.field.${field}`)} ${show(value)}`;
+  const fact = (field, value, show = String) =>
+    value != null && `${t(`imports.field.${field}`)} ${show(value)}`;
   const facts = [
     held && patch.name && t('imports.was', { before: held.name }),
     fact('mrp', result.mrpPaise, formatRupeesShort),
     fact('stock', stockMilli, (qtyMilli) => quantityText(t, qtyMilli, result.unit)),
     fact('cost', result.costPaise, formatRupeesShort),
-    result.gstRateBp != null && `${result.priceIncludesGst ? '' : '+ '}GST ${formatPercent(result.gstRateBp)}`,
+    result.gstRateBp != null &&
+      `${result.priceIncludesGst ? '' : '+ '}GST ${formatPercent(result.gstRateBp)}`,
     result.barcode,
   ];
   const price = (

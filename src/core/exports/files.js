@@ -40,6 +40,8 @@ export async function workbookFile(baseName, sheets) {
       utils.book_append_sheet(book, sheet, part === 0 ? title : `${title} ${part + 1}`);
     }
   }
-  const bytes = new Uint8Array(write(book, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }));
+  const bytes = new Uint8Array(
+    write(book, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }),
+  );
   return { name: `${baseName}.xlsx`, mimeType: XLSX_TYPE, bytes };
 }

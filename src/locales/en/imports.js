@@ -38,7 +38,8 @@ export const imports = {
   status: { added: 'New', changed: 'Changed', unchanged: 'Unchanged' },
   products: {
     title: 'Import products',
-    intro: 'Bring in your products from Vyapar, myBillBook, Loyverse, Tally or your own sheet. You see them before anything is saved.',
+    intro:
+      'Bring in your products from Vyapar, myBillBook, Loyverse, Tally or your own sheet. You see them before anything is saved.',
     import_one: 'Import {{count}} product',
     import_other: 'Import {{count, grouped}} products',
     added_one: '{{count}} product added.',
@@ -48,7 +49,8 @@ export const imports = {
   },
   customers: {
     title: 'Import customers',
-    intro: 'Bring in your customers and their dues from Vyapar, Tally, Google Contacts or your own sheet. You see them before anything is saved.',
+    intro:
+      'Bring in your customers and their dues from Vyapar, Tally, Google Contacts or your own sheet. You see them before anything is saved.',
     import_one: 'Import {{count}} customer',
     import_other: 'Import {{count, grouped}} customers',
     added_one: '{{count}} customer added.',
@@ -84,24 +86,32 @@ export const imports = {
     state: 'State',
   },
   notice: {
-    noPriceColumn: 'No column is the sale price, so new products cannot be added. If one holds it, choose it under Columns.',
+    noPriceColumn:
+      'No column is the sale price, so new products cannot be added. If one holds it, choose it under Columns.',
     sellsAtMrp: 'No column is the sale price, so new products will sell at their MRP.',
-    priceIsMrp: '“{{mrp}}” is read as the MRP, and “{{price}}” as the sale price. You can change this under Columns.',
+    priceIsMrp:
+      '“{{mrp}}” is read as the MRP, and “{{price}}” as the sale price. You can change this under Columns.',
     packSize: '“{{packSize}}” is read as the pack size, not as stock, and is added to each name.',
-    tallyRate: '“{{price}}” is read as the sale price. In a Tally stock summary it is usually the cost: check it.',
+    tallyRate:
+      '“{{price}}” is read as the sale price. In a Tally stock summary it is usually the cost: check it.',
     rivalColumn: '“{{used}}” is used and “{{rival}}” is left out. You can change this under Columns.',
     noDuesColumn: 'No column holds the dues, so new customers start at ₹0.',
     totalRows: 'Skipped as totals: row {{rows}}.',
     free_one: '{{count}} product has a sale price of ₹0 in the file. Give it a price before you bill it.',
-    free_other: '{{count, grouped}} products have a sale price of ₹0 in the file. Give them prices before you bill them.',
+    free_other:
+      '{{count, grouped}} products have a sale price of ₹0 in the file. Give them prices before you bill them.',
     balancesLeftOut_one: '{{count}} customer is already in the khata, and keeps the balance there.',
-    balancesLeftOut_other: '{{count, grouped}} customers are already in the khata, and keep their balances there.',
+    balancesLeftOut_other:
+      '{{count, grouped}} customers are already in the khata, and keep their balances there.',
   },
   file: {
     tooManyRows: 'This file has more than {{most}} rows. Split it into smaller files, and import each.',
-    tooLarge: 'This file is larger than {{most}} MB. Remove its pictures and other sheets, or save it as CSV.',
-    unpacksTooLarge: 'This workbook holds more than {{most}} MB of data. Copy the list into a new file, or save it as CSV.',
-    notUtf8: 'This file is not saved as UTF-8 text, so its letters cannot be read. Open it in Excel and save it as “CSV UTF-8” or XLSX.',
+    tooLarge:
+      'This file is larger than {{most}} MB. Remove its pictures and other sheets, or save it as CSV.',
+    unpacksTooLarge:
+      'This workbook holds more than {{most}} MB of data. Copy the list into a new file, or save it as CSV.',
+    notUtf8:
+      'This file is not saved as UTF-8 text, so its letters cannot be read. Open it in Excel and save it as “CSV UTF-8” or XLSX.',
     notAList: 'This is not a CSV or Excel file. Choose one that ends in .csv, .xlsx or .xls.',
     strayQuote: 'Row {{row}} has a quotation mark (") without its pair. Remove it, or save the file as XLSX.',
     locked: 'This workbook has a password. Save a copy without one.',
@@ -109,7 +119,8 @@ export const imports = {
     empty: 'This file has no rows to import. In a workbook, the list must be on the first sheet.',
   },
   row: {
-    noNameColumn: 'No column is the name. Choose one under Columns. In a workbook, the list must be on the first sheet.',
+    noNameColumn:
+      'No column is the name. Choose one under Columns. In a workbook, the list must be on the first sheet.',
     missingName: 'The name is missing',
     missingPrice: 'The sale price is missing',
     repeatedBarcode: 'Same barcode as row {{first}}',
@@ -123,7 +134,8 @@ export const imports = {
     formulaError: 'The formula in this cell failed',
     decimalComma: 'This file has commas before decimals. Use a point, as in 48.50, and no mark for thousands',
     overflows: 'It has more cells than there are headings. Take the comma out of its name or amount',
-    otherUnit: 'Its unit is not the one that the product is sold in. Give the number alone, or a Unit column that agrees',
+    otherUnit:
+      'Its unit is not the one that the product is sold in. Give the number alone, or a Unit column that agrees',
     badGstRate: 'The GST rate must be one of {{rates}}',
     badYesNo: 'Write Yes or No',
     badSide: 'Write Dr for dues or Cr for an advance',

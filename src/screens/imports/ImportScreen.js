@@ -30,7 +30,12 @@ function ChooseFile({ kind, busy, onChooseFile }) {
       message={t(`imports.${kind}.intro`)}
       action={{ label: t('imports.chooseFile'), busy, onPress: onChooseFile }}
     >
-      <Button kind="plain" icon="download-outline" label={t('imports.template')} onPress={() => saveTemplate(kind)} />
+      <Button
+        kind="plain"
+        icon="download-outline"
+        label={t('imports.template')}
+        onPress={() => saveTemplate(kind)}
+      />
       <Text center variant="caption" tone="neutral">
         {t('imports.limits', { rows: MAX_ROWS, megabytes: MAX_FILE_MB })}
       </Text>
@@ -63,9 +68,12 @@ function Outcome({ kind, outcome: { counts, errors } }) {
 function ImportScreen({ kind }) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { preview, outcome, work, progress, failure, fields, chooseFile, choose, assign, run } = useImport(kind);
+  const { preview, outcome, work, progress, failure, fields, chooseFile, choose, assign, run } =
+    useImport(kind);
   const title = t(`imports.${kind}.title`);
-  const failed = failure && <Banner tone="danger" message={errorText(t, failure.error, failure.fallbackKey)} />;
+  const failed = failure && (
+    <Banner tone="danger" message={errorText(t, failure.error, failure.fallbackKey)} />
+  );
 
   if (!preview) {
     return (
@@ -89,15 +97,15 @@ function ImportScreen({ kind }) {
   const unlessSaving = (action) => (work === 'saving' ? () => {} : action);
   return (
     <Screen title={title} footer={footer}>
-        <ImportPreview
-          preview={preview}
-          fields={fields}
-          parts={PARTS[kind]}
-          wide={wide}
-          onChooseFile={unlessSaving(chooseFile)}
-          onChoose={unlessSaving(choose)}
-          onAssign={unlessSaving(assign)}
-        />
+      <ImportPreview
+        preview={preview}
+        fields={fields}
+        parts={PARTS[kind]}
+        wide={wide}
+        onChooseFile={unlessSaving(chooseFile)}
+        onChoose={unlessSaving(choose)}
+        onAssign={unlessSaving(assign)}
+      />
     </Screen>
   );
 }
