@@ -32,9 +32,11 @@ async function deviceCodeFor(tx, account, held) {
 // `held` is the { accountId, deviceCode } of the database that the device already has, if any.
 async function signIn(tx, { masterKey, clock }, identity, held) {
   let account = await lockAccountOf(tx, identity);
-  const heldAccount = held && (await findAccount(tx, 'id', held.accountId));
+  // Another person on the owner's device can neither claim the held account nor learn what became of it.
+  const isHeldByOwner = Boolean(held) && wasMadeFor(held.accountId, identity);
+  const heldAccount = isHeldByOwner ? await findAccount(tx, 'id', held.accountId) : undefined;
   if (!account) {
-    const wasLost = held && !heldAccount && wasMadeFor(held.accountId, identity);
+    const wasLost = isHeldByOwner && !heldAccount;
     account = await createAccount(tx, masterKey, {
       id: wasLost ? held.accountId : newAccountId(identity),
       identity,

@@ -1,6 +1,7 @@
 import { lockAccount } from '../database/locks.js';
 import { accountCipher } from '../encryption/accountKeys.js';
 import { ApiError } from '../errors.js';
+import { addCommit, findCommit } from '../sync/commits.js';
 
 // How each kind of file begins, in hex.
 const SIGNATURES = {
@@ -22,12 +23,15 @@ export async function saveImage({ db, masterKey }, account, id, bytes) {
   const contentType = imageTypeOf(bytes);
   const sealed = accountCipher(masterKey, account).sealImage(id, bytes);
   await db.transaction().execute(async (tx) => {
-    await lockAccount(tx, account.id);
-    await tx
+    const { lastCommitNo } = await lockAccount(tx, account.id);
+    const { numInsertedOrUpdatedRows } = await tx
       .insertInto('images')
       .values({ accountId: account.id, id, contentType, sealed })
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .executeTakeFirst();
+    if (!numInsertedOrUpdatedRows) return;
+    // A commit with no rows, so that a device's next mark covers the image and a restore that loses it is noticed.
+    await addCommit(tx, account.id, await findCommit(tx, account.id, lastCommitNo), 0);
   });
 }
 

@@ -3,17 +3,15 @@ import { accountDeleted } from '../database/locks.js';
 import { accountCipher } from '../encryption/accountKeys.js';
 import { commitAt, findCommit, markOf } from './commits.js';
 
-// A page ends with the commit that takes it past either size.
-const PAGE_ROWS = 5_000;
+// A page ends with the commit that takes it past this size, or past its limit of rows.
 const PAGE_BYTES = 8 * 1024 * 1024;
 
 // The last commit of a full page, or undefined when all that is left fits.
-async function fullPageEnd(changed) {
+async function fullPageEnd(changed, limit) {
   const sizes = changed.select(['commitNo', sql`length(sealed)`.as('bytes')]).orderBy('commitNo');
-  const rows = await sizes.limit(PAGE_ROWS).execute();
+  const rows = await sizes.limit(limit).execute();
   let pageBytes = 0;
-  return rows.find(({ bytes }, index) => (pageBytes += bytes) >= PAGE_BYTES || index + 1 === PAGE_ROWS)
-    ?.commitNo;
+  return rows.find(({ bytes }, index) => (pageBytes += bytes) >= PAGE_BYTES || index + 1 === limit)?.commitNo;
 }
 
 // Rows were sealed as JSON, so they are joined as they are: parsing them again would double the work.
@@ -26,7 +24,7 @@ function pageJson(cipher, rows, facts) {
 }
 
 // `account` is as it stood when the request arrived. Later commits are left for the next pull.
-export async function pull({ db, masterKey }, account, { mark, since, tables }) {
+export async function pull({ db, masterKey }, account, { mark, since, tables, limit }) {
   const { id: accountId, lastCommitNo } = account;
   await commitAt(db, accountId, mark);
   const start = await commitAt(db, accountId, since);
@@ -39,7 +37,7 @@ export async function pull({ db, masterKey }, account, { mark, since, tables }) 
       .where('commitNo', '<=', commitNo)
       .$if(tables !== undefined, (query) => query.where('tableName', 'in', tables));
 
-  const endNo = (await fullPageEnd(changedUpTo(lastCommitNo))) ?? lastCommitNo;
+  const endNo = (await fullPageEnd(changedUpTo(lastCommitNo), limit)) ?? lastCommitNo;
   const rows = await changedUpTo(endNo)
     .select(['tableName', 'rowId', 'sealed'])
     .orderBy('commitNo')

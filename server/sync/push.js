@@ -73,7 +73,8 @@ async function storeRows(tx, cipher, accountId, commitNo, rows) {
 }
 
 export function push({ db, masterKey }, accountId, { mark, since, groups }) {
-  if (groups.reduce((count, group) => count + group.rows.length, 0) > MAX_PUSH_ROWS) {
+  const rowCount = groups.reduce((count, group) => count + group.rows.length, 0);
+  if (Math.max(rowCount, groups.length) > MAX_PUSH_ROWS) {
     throw new ApiError('too_large', `A push holds at most ${MAX_PUSH_ROWS} rows.`);
   }
   const rejections = groups.map((group) => rejectionOf(group, accountId));

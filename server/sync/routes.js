@@ -1,6 +1,6 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import { MAX_PUSH_BYTES, MAX_PUSH_ROWS } from '../../src/core/sync/protocol.js';
+import { MAX_PAGE_ROWS, MAX_PUSH_BYTES } from '../../src/core/sync/protocol.js';
 import { ApiError } from '../errors.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
@@ -19,7 +19,6 @@ const PUSH_BODY = {
     since: TEXT_OR_NULL,
     groups: {
       type: 'array',
-      maxItems: MAX_PUSH_ROWS,
       items: {
         type: 'object',
         required: ['id', 'rows'],
@@ -35,6 +34,7 @@ const PULL_QUERY = {
     accountId: TEXT,
     mark: TEXT,
     since: TEXT,
+    limit: { type: 'string', pattern: '^[1-9]\\d*$' },
     tables: { type: 'string', pattern: `^${TABLE_NAME}(,${TABLE_NAME})*$` },
   },
 };
@@ -58,7 +58,11 @@ export async function syncRoutes(app, { context }) {
 
   app.get('/sync/pull', { schema: { querystring: PULL_QUERY } }, async ({ session, query }, reply) => {
     checkAccount(session, query.accountId);
-    const page = await pull(context, session.account, { ...query, tables: query.tables?.split(',') });
+    const page = await pull(context, session.account, {
+      ...query,
+      tables: query.tables?.split(','),
+      limit: Math.min(Number(query.limit ?? MAX_PAGE_ROWS), MAX_PAGE_ROWS),
+    });
     return reply.type('application/json').send(page);
   });
 }

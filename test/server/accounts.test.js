@@ -88,6 +88,15 @@ describeOnEachEngine('accounts', (newStorage) => {
     assertRefused(await server.refresh(stale.refreshToken), 410, 'account_deleted');
   });
 
+  it('tells its owner, and nobody else on that device, that a held account was deleted', async (t) => {
+    const server = await openGoogleServer(t, await newStorage(t));
+    const { held, call } = await server.user('asha');
+    assert.equal((await server.user('asha', held)).heldAccountDeleted, false);
+    bodyOf(await call('DELETE', '/account'));
+    assert.equal((await server.user('bala', held)).heldAccountDeleted, false);
+    assert.equal((await server.user('asha', held)).heldAccountDeleted, true);
+  });
+
   it('leaves no rows, images, key or identity, even with writes in flight', async (t) => {
     const storage = await newStorage(t);
     const device = await (await openGoogleServer(t, storage)).user('asha');

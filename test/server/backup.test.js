@@ -86,6 +86,16 @@ describeOnEachEngine('backup and restore', (newStorage) => {
     assert.deepEqual(idsOf(await after.rows('customers')), ['c1', 'c2', 'c3']);
   });
 
+  it('tells a device of a restore that lost only an image', async (t) => {
+    const { storage, file, server } = await setUp(t);
+    const device = await server.user('asha');
+    await backUp(storage, file);
+    await device.upload('photo', jpeg('late'));
+    const { mark } = bodyOf(await device.pull());
+    await restore(storage, file);
+    assertRefused(await (await server.user('asha', device.held)).pull({ mark }), 409, 'server_restored');
+  });
+
   it('deletes again the accounts that were deleted after the backup', async (t) => {
     const { storage, file, server } = await setUp(t);
     const inBackup = await server.user('asha');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { FIRST_TABLES } from '../../src/core/sync/protocol.js';
-import { bodyOf } from './support/apiClient.js';
+import { assertRefused, bodyOf } from './support/apiClient.js';
 import { describeOnEachEngine } from './support/engines.js';
 import { customer, idsOf, manyRows, outboxRow } from './support/rows.js';
 import { openServer } from './support/testServer.js';
@@ -32,6 +32,17 @@ describeOnEachEngine('pulling', (newStorage) => {
       ],
     );
     assert.equal(pages[0].mark, pages[1].mark);
+  });
+
+  it('gives smaller pages to a device that asks', async (t) => {
+    const device = await newDevice(t);
+    for (const prefix of ['a', 'b', 'c']) await device.push([manyRows('categories', 2, prefix)]);
+    const pages = await device.pages({ limit: 3 });
+    assert.deepEqual(
+      pages.map(({ tables }) => tables.categories.length),
+      [4, 2],
+    );
+    assertRefused(await device.pull({ limit: 0 }), 400, 'bad_request');
   });
 
   it('ends a page of large rows early', async (t) => {

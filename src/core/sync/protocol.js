@@ -7,7 +7,10 @@ export const MAX_PUSH_ROWS = 25_000;
 export const MAX_PUSH_BYTES = 32 * MIB;
 
 // A device fills a push with whole groups until it holds this many rows.
-export const PUSH_BATCH_ROWS = 2_000;
+export const PUSH_BATCH_ROWS = 1_000;
+
+// The most rows that a device may ask for in a page, and the default.
+export const MAX_PAGE_ROWS = 5_000;
 
 export const MAX_IMAGE_BYTES = 5 * MIB;
 export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
