@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useShop } from '../hooks/common/useShop.js';
+import { ScannerInput } from '../screens/scanner/ScannerInput.js';
 import { navigationTheme } from '../styles/libraryThemes.js';
 import { BackgroundWork, LaterCodeProvider, LaterScreen } from './LaterCode.js';
 import { linking } from './linking.js';
@@ -13,6 +14,8 @@ const Stack = createStackNavigator();
 // Without the flex, a card on the web grows past the window and takes its footer with it.
 const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+const OVER_BILLING = { presentation: 'transparentModal', animation: 'none' };
+
 export function ShopNavigator() {
   const shop = useShop();
   return (
@@ -22,12 +25,19 @@ export function ShopNavigator() {
       documentTitle={{ formatter: () => shop.name }}
     >
       <LaterCodeProvider>
-        <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
-          <Stack.Screen name="Tabs" component={MainTabs} />
-          {STACK_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} component={LaterScreen} />
-          ))}
-        </Stack.Navigator>
+        <ScannerInput>
+          <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            {STACK_ROUTES.map((name) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={LaterScreen}
+                options={name === 'Payment' ? OVER_BILLING : undefined}
+              />
+            ))}
+          </Stack.Navigator>
+        </ScannerInput>
         <BackgroundWork />
       </LaterCodeProvider>
     </NavigationContainer>

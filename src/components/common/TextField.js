@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, size, space, tones, type } from '../../styles/theme.js';
 import { Field } from './Field.js';
 import { Text } from './Text.js';
+import { useTyping } from './useTyping.js';
 
 const KINDS = {
   amount: { inputMode: 'decimal', prefix: '₹', selectTextOnFocus: true },
@@ -11,13 +12,14 @@ const KINDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
 };
 
-// The box alone. `left` and `right` sit inside it, and `as` swaps the input, as a bottom sheet needs.
-export function InputBox({ as: Input = TextInput, label, invalid, left, right, onChange, style, ...props }) {
+// The box alone, with `left` and `right` inside it.
+export function InputBox({ label, invalid, left, right, onChange, style, ...props }) {
   const [focused, setFocused] = useState(false);
+  const typing = useTyping({ ...props, onChange });
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
       {left}
-      <Input
+      <TextInput
         aria-label={label}
         aria-invalid={invalid}
         autoComplete="off"
@@ -26,7 +28,7 @@ export function InputBox({ as: Input = TextInput, label, invalid, left, right, o
         submitBehavior={props.multiline ? 'newline' : 'submit'}
         blurOnSubmit={false}
         {...props}
-        onChangeText={onChange}
+        {...typing}
         onFocus={(event) => {
           setFocused(true);
           props.onFocus?.(event);

@@ -1,8 +1,5 @@
 import { isAboveMrp } from '../catalogue/product.js';
-import { MAX_QTY_MILLI } from '../money/parse.js';
 import { DEFAULT_UNIT } from '../stock/units.js';
-
-export const MAX_LINES = 500;
 
 // The cart has its bill's id from the start, so a double tap on Confirm saves once.
 export const emptyCart = (id) => ({ id, lines: [], discountPaise: 0, discountBp: null, customerId: null });
@@ -41,18 +38,23 @@ const joins = (held, line) =>
   held.amountPaise === null &&
   line.amountPaise === null;
 
-export const lineJoinedBy = (cart, line) => cart.lines.find((held) => joins(held, line));
-
 export const changeLine = (cart, lineId, changes) => ({
   ...cart,
   lines: cart.lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line)),
 });
 
+// The line goes last even when it joins one already there, so that the newest is always in view.
 export function addLine(cart, line) {
-  const held = lineJoinedBy(cart, line);
-  if (!held) return { ...cart, lines: [...cart.lines, line] };
-  return changeLine(cart, held.id, { qtyMilli: Math.min(held.qtyMilli + line.qtyMilli, MAX_QTY_MILLI) });
+  const held = cart.lines.find((other) => joins(other, line));
+  const added = held ? { ...held, qtyMilli: held.qtyMilli + line.qtyMilli } : line;
+  return { ...cart, lines: [...cart.lines.filter((other) => other !== held), added] };
 }
+
+// Puts a removed line back where it was.
+export const restoreLine = (cart, line, position) => ({
+  ...cart,
+  lines: [...cart.lines.slice(0, position), line, ...cart.lines.slice(position)],
+});
 
 export function removeLine(cart, lineId) {
   const lines = cart.lines.filter((line) => line.id !== lineId);

@@ -1,9 +1,10 @@
 import pick from 'lodash/pick.js';
 import { businessDay } from '../calendar/businessDay.js';
-import { taxModeFor } from '../gst/rates.js';
+import { chargesGst, taxModeFor } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
+import { lineProblem } from './cart.js';
 import { sharePayment } from './payment.js';
-import { priceBill } from './priceBill.js';
+import { priceCart } from './priceCart.js';
 
 const SELLER_FIELDS = ['name', 'address', 'phone', 'gstin', 'composition', 'stateCode', 'upiId', 'footer'];
 const BUYER_FIELDS = ['name', 'phone', 'gstin', 'stateCode'];
@@ -14,14 +15,14 @@ function titleFor(lines, taxMode, customer) {
   return taxedCount < lines.length && !customer?.gstin ? 'invoiceCumBillOfSupply' : 'taxInvoice';
 }
 
-// A cart is { id, lines, discountPaise or discountBp }.
-export const priceCart = (cart, shop, customer) =>
-  priceBill({ ...cart, taxMode: taxModeFor(shop, customer) });
-
 // Freezes all that a bill prints, so that later edits to the shop, a customer or a product never change it.
 // `customer` carries its balancePaise before this bill; `payment` is what sharePayment takes, with a upiRef.
 export function makeBill({ cart, shop, customer = null, payment, billNo, deviceId, nowMs }) {
   if (cart.lines.length === 0) throw new InputError('billing.emptyCart');
+  for (const line of cart.lines) {
+    const problem = lineProblem(line, chargesGst(shop));
+    if (problem) throw new InputError(`billing.refused.${problem}`, { name: line.name });
+  }
   const { lines, ...totals } = priceCart(cart, shop, customer);
   const paid = sharePayment(totals.totalPaise, payment);
   if (paid.creditPaise > 0 && !customer) throw new InputError('payment.selectCustomer', {}, 'customer');

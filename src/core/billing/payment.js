@@ -10,12 +10,12 @@ export function sharePayment(totalPaise, { mode, cashPaise = null, upiPaise = nu
   const paidUpiPaise = { upi: totalPaise, split: upiPaise ?? 0 }[mode] ?? 0;
   const givenPaise = { cash: cashPaise ?? totalPaise, split: cashPaise ?? 0 }[mode] ?? 0;
   if (assertInteger(paidUpiPaise, 'upiPaise') > totalPaise) {
-    throw new InputError('payment.upiOverTotal', {}, 'upi');
+    throw new InputError('payment.upiOverTotal', {}, 'upiPaise');
   }
   const paidCashPaise = Math.min(assertInteger(givenPaise, 'cashPaise'), totalPaise - paidUpiPaise);
   const creditPaise = totalPaise - paidUpiPaise - paidCashPaise;
   if (mode === 'cash' && creditPaise > 0) {
-    throw new InputError('payment.cashShort', { amount: formatRupees(creditPaise) }, 'cash');
+    throw new InputError('payment.cashShort', { amount: formatRupees(creditPaise) }, 'cashPaise');
   }
   return { paidCashPaise, paidUpiPaise, creditPaise, changePaise: givenPaise - paidCashPaise };
 }

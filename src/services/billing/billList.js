@@ -1,0 +1,23 @@
+const PARTS_USED = '((paidCashPaise > 0) + (paidUpiPaise > 0) + (creditPaise > 0))';
+
+// A split bill also shows under each mode that it used, so that every rupee of UPI can be traced.
+const BY_MODE = {
+  cash: `(paidCashPaise > 0 OR ${PARTS_USED} = 0)`,
+  upi: 'paidUpiPaise > 0',
+  credit: 'creditPaise > 0',
+  split: `${PARTS_USED} > 1`,
+};
+
+// The buyer as printed, and the customer as now named.
+const BY_TEXT = `(
+  instr(lower(concat_ws(' ', billNo, upiRef, buyer ->> 'name', buyer ->> 'phone')), lower(?1))
+  OR customerId IN (SELECT id FROM customers WHERE instr(lower(name), lower(?1))))`;
+
+export function createBillList({ store }) {
+  // The newest first. A search looks through every day, since one seldom knows a lost bill's date.
+  return function list({ from, to, mode, text, limit }) {
+    const [where, params] = text ? [BY_TEXT, [text]] : ['day BETWEEN ? AND ?', [from, to]];
+    const clause = `WHERE ${where} AND ${BY_MODE[mode] ?? 'true'} ORDER BY day DESC, createdAt DESC LIMIT ?`;
+    return store.rows('bills', clause, [...params, limit]);
+  };
+}
