@@ -49,3 +49,18 @@ export const tableAsPairs = ({ header, rows }) =>
     text(`${header[0]} ${name}`),
     ...figures.map((figure, at) => pair(header[at + 1], figure, { indent: true })),
   ]);
+
+// The same row with `change` applied to each piece of its text.
+export function rewordRow(row, change) {
+  if (row.kind === 'text') return { ...row, text: change(row.text) };
+  if (row.kind === 'pair') return { ...row, label: change(row.label), value: change(row.value) };
+  if (row.kind === 'qr') return { ...row, caption: change(row.caption) };
+  if (row.kind === 'rule') return row;
+  return { ...row, header: row.header.map(change), rows: row.rows.map((cells) => cells.map(change)) };
+}
+
+export function wordsOf(row) {
+  const words = [];
+  rewordRow(row, (piece) => words.push(piece));
+  return words;
+}

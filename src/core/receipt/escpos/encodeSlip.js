@@ -1,0 +1,55 @@
+import { layOutPaper } from '../paper/layOutPaper.js';
+import { LF, OPEN_DRAWER, PARTIAL_CUT, RESET, STRIPE_DOTS, feedDots, textMode } from './commands.js';
+import { rasterParts, stripeParts } from './encodeImage.js';
+
+// The tear bar and the cutter lie this far past the print head.
+const TEAR_OFF_DOTS = 112;
+const CUT_OFF_DOTS = 160;
+
+// Some 80 mm printers have a head of 42 columns, not 48.
+export const paperDotsFor = ({ paperWidth, narrowHead }) => (paperWidth === 58 ? 384 : narrowHead ? 504 : 576);
+
+function joinBytes(parts) {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    bytes.set(part, at);
+    at += part.length;
+  }
+  return bytes;
+}
+
+function lineParts(lines, { olderImages }) {
+  const parts = [];
+  let mode = textMode({});
+  const setMode = (next) => {
+    if (String(next) !== String(mode)) parts.push((mode = next));
+  };
+  const feed = (dots) => dots > 0 && parts.push(feedDots(dots));
+
+  for (const line of lines) {
+    if (line.kind === 'text') {
+      setMode(textMode(line));
+      parts.push([...Array.from(line.text, (letter) => letter.charCodeAt(0)), LF]);
+      continue;
+    }
+    const { bitmap, gapAbove, gapBelow } = line;
+    // The last stripe is padded with blank rows, which count towards the gap.
+    const paddingDots = olderImages ? (STRIPE_DOTS - (bitmap.height % STRIPE_DOTS)) % STRIPE_DOTS : 0;
+    setMode(textMode({}));
+    feed(gapAbove);
+    parts.push(...(olderImages ? stripeParts(bitmap) : rasterParts(bitmap)));
+    feed(gapBelow - paddingDots);
+  }
+  return parts;
+}
+
+// `typeface` may be left out when needsTypeface() says so.
+export function encodeSlip(slip, options) {
+  const { typeface, asImage, cut = false, openDrawer = false, copies = 1 } = options;
+  const { lines, missing } = layOutPaper(slip, { paperDots: paperDotsFor(options), asImage, typeface });
+  const ending = cut ? [feedDots(CUT_OFF_DOTS), PARTIAL_CUT] : [feedDots(TEAR_OFF_DOTS)];
+  const copy = joinBytes([RESET, ...lineParts(lines, options), ...ending]);
+  const drawer = openDrawer ? [RESET, OPEN_DRAWER] : [];
+  return { bytes: joinBytes([...drawer, ...Array(copies).fill(copy)]), missing };
+}
