@@ -1,6 +1,5 @@
 import { html } from './html.js';
 
-// Named, not imported from the screen theme: this is ink on paper.
 const STYLES = html`<style>
   * {
     box-sizing: border-box;
@@ -104,30 +103,34 @@ const A4 = html`<style>
   }
 </style>`;
 
+const PRINTABLE_MM = { 58: 48, 80: 72 };
+
 // Chromium falls back to US Letter unless the page has a height.
-const roll = ({ widthMm, printableMm, heightMm }) =>
+export const ROLL_HEIGHT_MM = 297;
+
+const roll = (widthMm) =>
   html`<style>
     @page {
-      size: ${widthMm}mm ${heightMm}mm;
+      size: ${widthMm}mm ${ROLL_HEIGHT_MM}mm;
       margin: 0;
     }
     body {
-      width: ${printableMm}mm;
+      width: ${PRINTABLE_MM[widthMm]}mm;
       margin: 0 auto;
       padding: 3mm 0;
       font-size: 8.5pt;
     }
   </style>`;
 
-// A whole document around `body`, which comes from the html tag. It is A4 unless given a roll's sizes.
-export const printPage = ({ title, body, language, rollSizes }) =>
+// A whole document around `body`, which comes from the html tag. It is A4 unless given a roll's width.
+export const printPage = ({ title, body, language, rollMm }) =>
   String(
     html`<!doctype html>
       <html lang="${language}">
         <head>
           <meta charset="utf-8" />
           <title>${title}</title>
-          ${STYLES} ${rollSizes ? roll(rollSizes) : A4}
+          ${STYLES} ${rollMm ? roll(rollMm) : A4}
         </head>
         <body>
           ${body}

@@ -1,3 +1,4 @@
+import sum from 'lodash/sum.js';
 import { qrGrid } from '../qrGrid.js';
 import { centred, rewordRow, tableAsPairs, wordsOf } from '../slip.js';
 import { createBitmap, inkRun, trimBitmap } from './bitmap.js';
@@ -9,8 +10,6 @@ const QR_MIN_MODULE_DOTS = 4;
 const QR_QUIET_MODULES = 4;
 const INDENT_DOTS = 2 * CELL_DOTS;
 const DASH = { everyDots: 12, lengthDots: 8, gapDots: 10 };
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 function penFor(texts, style, paper) {
   if (paper.asImage || !texts.every(printerCanSpell)) return imagePen({ style, ...paper });
