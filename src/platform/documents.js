@@ -13,7 +13,8 @@ const pageSize = ({ width, height }) => ({ width: toPoints(width), height: toPoi
 const fileNameFor = (title) => `${title.replace(/[^\w\u0900-\u097f]+/g, '-').slice(0, 60)}.pdf`;
 
 export const documents = {
-  printRoll: ({ page, rollMm }) => Print.printAsync({ html: page, ...pageSize({ width: rollMm, height: ROLL_HEIGHT_MM }) }),
+  printRoll: ({ page, rollMm }) =>
+    Print.printAsync({ html: page, ...pageSize({ width: rollMm, height: ROLL_HEIGHT_MM }) }),
 
   async sharePdf({ title, page }) {
     const { uri } = await Print.printToFileAsync({ html: page, ...pageSize(A4_MM) });

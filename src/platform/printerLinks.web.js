@@ -22,7 +22,9 @@ export function createPrinterLinks({ serial, bluetooth } = navigator) {
     // Must be called from a tap.
     choose: (link) =>
       links[link].choose().catch((error) => {
-        throw error instanceof PrintError ? error : new PrintError(CHOOSER_FAILURES[error.name] ?? 'other', error);
+        throw error instanceof PrintError
+          ? error
+          : new PrintError(CHOOSER_FAILURES[error.name] ?? 'other', error);
       }),
 
     async connect(id, onBytes) {

@@ -22,7 +22,10 @@ export function billFrom(sale, nowMs = Date.parse('2027-01-06T14:05:00+05:30')) 
   const { shop, customerName, customer, paidBy = 'cash', payment, discountPaise = 0, lines } = sale;
   if (!shop?.name || !Array.isArray(lines)) throw new Error('A bill needs a shop with a name, and lines.');
   const toCartLine = (line, at) =>
-    cartLine(`line-${at}`, { ...line, product: { gstRateBp: 0, ...line, salePricePaise: line.unitPricePaise } });
+    cartLine(`line-${at}`, {
+      ...line,
+      product: { gstRateBp: 0, ...line, salePricePaise: line.unitPricePaise },
+    });
   return makeBill({
     cart: { id: 'bill', lines: lines.map(toCartLine), discountPaise },
     shop: { gstRegistered: Boolean(shop.gstin), composition: false, ...shop },

@@ -6,11 +6,17 @@ import { formatPhone } from '../contacts/phone.js';
 import { stateByCode, stateTaxName } from '../gst/states.js';
 import { formatAmount, formatPercent, formatQty, formatRupees } from '../money/format.js';
 import { amountFor } from '../money/integers.js';
+import { wrap } from './paper/wrap.js';
 import { centred, heading, pair, qr, rule, slip, table, text } from './slip.js';
 
 // Below a rupee, a saving is only the rounding of a loose quantity.
 const MIN_SAVING_PAISE = 100;
 
+// A Hindi letter takes nine characters in a link, and a long name would make the QR too dense for 58 mm.
+const MAX_PAYEE_LENGTH = 200;
+
+const payeeNameOf = ({ name }) =>
+  wrap(name, (part) => encodeURIComponent(part).length <= MAX_PAYEE_LENGTH)[0];
 const amountRow = (label, paise, options) => pair(label, formatAmount(paise), options);
 const unlessZero = (label, paise) => paise !== 0 && amountRow(label, paise);
 const centredLines = (words) => (words ?? '').split('\n').map((line) => line.trim() && centred(line));
@@ -25,7 +31,9 @@ function headerRows({ seller, title, status }, { t, reprint }) {
     rule(),
     centred(t(`receipt.titles.${title}`), 'strong'),
     seller.composition && centred(t('receipt.composition')),
-    status === 'cancelled' ? heading(t('receipt.cancelled')) : reprint && centred(t('receipt.reprint'), 'strong'),
+    status === 'cancelled'
+      ? heading(t('receipt.cancelled'))
+      : reprint && centred(t('receipt.reprint'), 'strong'),
   ];
 }
 
@@ -74,7 +82,10 @@ function rateTable(bill, rates, t) {
   const columns = [{ name: t('receipt.taxableColumn'), field: 'taxablePaise' }, ...taxesOf(bill)];
   return table(
     ['GST', ...columns.map(({ name }) => name)],
-    rates.map((rate) => [formatPercent(rate.gstRateBp), ...columns.map(({ field }) => formatAmount(rate[field]))]),
+    rates.map((rate) => [
+      formatPercent(rate.gstRateBp),
+      ...columns.map(({ field }) => formatAmount(rate[field])),
+    ]),
   );
 }
 
@@ -94,14 +105,19 @@ function khataRows({ seller, billNo, creditPaise, previousBalancePaise }, { t, r
   const { upiId } = seller;
   return [
     rule(),
-    amountRow(t(previousPaise < 0 ? 'receipt.previousAdvance' : 'receipt.previousBalance'), Math.abs(previousPaise)),
-    amountRow(t(newPaise < 0 ? 'receipt.newAdvance' : 'receipt.newBalance'), Math.abs(newPaise), { style: 'strong' }),
+    amountRow(
+      t(previousPaise < 0 ? 'receipt.previousAdvance' : 'receipt.previousBalance'),
+      Math.abs(previousPaise),
+    ),
+    amountRow(t(newPaise < 0 ? 'receipt.newAdvance' : 'receipt.newBalance'), Math.abs(newPaise), {
+      style: 'strong',
+    }),
     // The bill may have been paid since it was first printed.
     !reprint &&
       upiId &&
       unpaidPaise > 0 &&
       qr(
-        upiLink({ upiId, payeeName: seller.name, amountPaise: unpaidPaise, note: billNo }),
+        upiLink({ upiId, payeeName: payeeNameOf(seller), amountPaise: unpaidPaise, note: billNo }),
         t('receipt.payByUpi', { amount: formatRupees(unpaidPaise), upiId }),
       ),
   ];
@@ -131,7 +147,11 @@ export function billSlip(bill, { t, language, reprint = false }) {
     taxed && rates.length > 1 && [rule(), rateTable(bill, rates, t)],
     active && bill.creditPaise > 0 && khataRows(bill, { t, reprint }),
     rule(),
-    active && savedPaise >= MIN_SAVING_PAISE && centred(t('receipt.saved', { amount: formatRupees(savedPaise) }), 'strong'),
-    active ? centredLines(bill.seller.footer || t('receipt.thanks')) : centred(t('receipt.cancelled'), 'strong'),
+    active &&
+      savedPaise >= MIN_SAVING_PAISE &&
+      centred(t('receipt.saved', { amount: formatRupees(savedPaise) }), 'strong'),
+    active
+      ? centredLines(bill.seller.footer || t('receipt.thanks'))
+      : centred(t('receipt.cancelled'), 'strong'),
   );
 }

@@ -45,7 +45,8 @@ export function findBleChannel(services) {
   throw new PrintError('notAPrinter');
 }
 
-const PRINTER_NAMES = /print|therm|receipt|\bpos|\b(rpp|mtp|mpt|pt|xp|tm|rp|zj|sr|psf)[-_ ]?[a-z]?(\d|ii)|(58|80) ?mm/i;
+const PRINTER_NAMES =
+  /print|therm|receipt|\bpos|\b(rpp|mtp|mpt|pt|xp|tm|rp|zj|sr|psf)[-_ ]?[a-z]?(\d|ii)|(58|80) ?mm/i;
 
 export const looksLikePrinter = ({ name, services = [], imaging = false }) =>
   imaging || PRINTER_NAMES.test(name) || BLE_CHANNELS.some(({ service }) => services.includes(service));

@@ -5,7 +5,8 @@ import { centred, heading, pair, qr, rule, slip, text } from './slip.js';
 // |...5...10...15...20...25...30.|
 function ruler(columns) {
   let marks = '|';
-  for (let column = 5; column < columns; column += 5) marks = marks.padEnd(column - String(column).length, '.') + column;
+  for (let column = 5; column < columns; column += 5)
+    marks = marks.padEnd(column - String(column).length, '.') + column;
   return `${marks.padEnd(columns - 1, '.')}|`;
 }
 

@@ -47,7 +47,8 @@ export const printing = {
     pdf: 'PDF',
     printing: 'Printing…',
     sent: 'Sent to printer',
-    missingLetters: 'Sent, but the printer has no letters for {{letters}}. The system print dialog and PDF show them.',
+    missingLetters:
+      'Sent, but the printer has no letters for {{letters}}. The system print dialog and PDF show them.',
     billIsSaved: 'The bill is saved.',
     tryAgain: 'Try again',
     printAgain: 'Print again',
@@ -64,17 +65,23 @@ export const printing = {
       bluetoothOff: 'Bluetooth is off. Turn it on to reach the printer.',
       noBluetooth: 'This device or browser has no Bluetooth. Use the system print dialog.',
       permissionDenied: 'Bluetooth is not allowed. Allow “Nearby devices” in this app’s settings.',
-      locationNeeded: 'Android needs the Location permission to find new printers. Paired ones work without it.',
-      browserBlocked: 'The browser has blocked Bluetooth and serial ports. Allow them in this site’s settings.',
+      locationNeeded:
+        'Android needs the Location permission to find new printers. Paired ones work without it.',
+      browserBlocked:
+        'The browser has blocked Bluetooth and serial ports. Allow them in this site’s settings.',
       nothingChosen: 'No printer was chosen. If the list was empty, Bluetooth or the printer may be off.',
       forgotten: 'The browser needs you to choose the printer again.',
       noPrinter: 'No printer is chosen.',
-      unreachable: 'The printer did not answer. Check that it is on and nearby, that Bluetooth is on, and that no other phone is using it.',
+      unreachable:
+        'The printer did not answer. Check that it is on and nearby, that Bluetooth is on, and that no other phone is using it.',
       paperOut: 'The printer is out of paper. Put in a roll and close the lid.',
-      paperRanOut: 'The paper ran out while printing. Put in a roll, and print again if the slip is cut short.',
+      paperRanOut:
+        'The paper ran out while printing. Put in a roll, and print again if the slip is cut short.',
       linkLost: 'The link broke while printing, so only a part may have printed. Check the paper first.',
-      toyPrinter: 'This is a pocket photo printer, which can’t print bills. Choose a receipt (ESC/POS) printer.',
-      notAPrinter: 'This device did not answer as a receipt printer. If it is one, pair it and choose its other entry.',
+      toyPrinter:
+        'This is a pocket photo printer, which can’t print bills. Choose a receipt (ESC/POS) printer.',
+      notAPrinter:
+        'This device did not answer as a receipt printer. If it is one, pair it and choose its other entry.',
       noFont: 'The Hindi letters could not be loaded. Connect to the internet once, then try again.',
       other: 'Printing did not start. Try again, or change the printer.',
     },
@@ -93,7 +100,10 @@ export const printing = {
       done: 'Done',
       close: 'Close',
       choosers: {
-        serial: { title: 'Paired Bluetooth printer', hint: 'Pair it in the system’s Bluetooth settings first' },
+        serial: {
+          title: 'Paired Bluetooth printer',
+          hint: 'Pair it in the system’s Bluetooth settings first',
+        },
         ble: { title: 'Nearby Bluetooth printer', hint: 'Bluetooth LE, with no pairing' },
       },
       systemHint: 'For USB and Wi-Fi printers',
@@ -121,7 +131,10 @@ export const printing = {
       slow: { title: 'Slow printer', hint: 'If long bills stop or turn to garbage' },
       asImage: { title: 'Print as image', hint: 'If English letters or columns come out wrong' },
       olderImages: { title: 'Older image command', hint: 'If Hindi and the QR code are missing or garbled' },
-      narrowHead: { title: '42 letters to a line', hint: 'If the test page’s ruler spills onto a second line' },
+      narrowHead: {
+        title: '42 letters to a line',
+        hint: 'If the test page’s ruler spills onto a second line',
+      },
     },
   },
 };

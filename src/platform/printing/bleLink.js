@@ -55,7 +55,8 @@ export async function connectBle(address, onBytes) {
       : 'writeCharacteristicWithResponseForDevice';
     return {
       maxWriteBytes: Math.min(mtu - ATT_HEADER_BYTES, BLE_MAX_WRITE_BYTES),
-      write: (bytes) => ble[method](address, writer.service, writer.uuid, Buffer.from(bytes).toString('base64')),
+      write: (bytes) =>
+        ble[method](address, writer.service, writer.uuid, Buffer.from(bytes).toString('base64')),
       close,
     };
   } catch (error) {

@@ -25,7 +25,10 @@ export async function requireBluetooth() {
 
 // Before Android 12, only looking for new devices needs a permission, and it is location.
 export async function requireScanPermission() {
-  if (Platform.Version < ANDROID_12 && !(await granted([PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION]))) {
+  if (
+    Platform.Version < ANDROID_12 &&
+    !(await granted([PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION]))
+  ) {
     throw new PrintError('locationNeeded');
   }
 }

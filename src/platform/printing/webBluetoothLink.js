@@ -65,7 +65,9 @@ export function createWebBluetoothLink(bluetooth) {
       return {
         maxWriteBytes: acknowledged ? BLE_MAX_WRITE_BYTES : BLE_MIN_WRITE_BYTES,
         write: (bytes) =>
-          acknowledged ? writer.handle.writeValueWithResponse(bytes) : writer.handle.writeValueWithoutResponse(bytes),
+          acknowledged
+            ? writer.handle.writeValueWithResponse(bytes)
+            : writer.handle.writeValueWithoutResponse(bytes),
         async close() {
           notifier?.handle.removeEventListener('characteristicvaluechanged', hear);
           server.disconnect();

@@ -41,7 +41,11 @@ export function createPrintQueue({ settings, printing: { links, documents, loadT
   async function deliver({ title, slip, language, original, takesCash }, chosen) {
     if (chosen.device.id === SYSTEM_PRINTER.id) {
       const rollMm = chosen.paperWidth;
-      await documents.printRoll({ title, rollMm, page: printPage({ title, body: slipHtml(slip), language, rollMm }) });
+      await documents.printRoll({
+        title,
+        rollMm,
+        page: printPage({ title, body: slipHtml(slip), language, rollMm }),
+      });
       return { state: 'handedOver' };
     }
     const { bytes, missing } = encodeSlip(slip, {

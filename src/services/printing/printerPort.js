@@ -1,4 +1,9 @@
-import { ASK_PAPER_STATUS, finishBrokenJob, isStatus, saysPaperIsOut } from '../../core/receipt/escpos/commands.js';
+import {
+  ASK_PAPER_STATUS,
+  finishBrokenJob,
+  isStatus,
+  saysPaperIsOut,
+} from '../../core/receipt/escpos/commands.js';
 import { PACES, createPacer } from '../../core/receipt/escpos/pacer.js';
 import { PrintError } from '../../core/receipt/printers.js';
 

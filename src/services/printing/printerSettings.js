@@ -11,9 +11,14 @@ const DEFAULTS = {
 };
 
 // `printer` and `paperWidth` are the two device settings of these names.
-export const printerSettingsFrom = (printer, paperWidth) => ({ ...DEFAULTS, ...printer, paperWidth: paperWidth ?? 58 });
+export const printerSettingsFrom = (printer, paperWidth) => ({
+  ...DEFAULTS,
+  ...printer,
+  paperWidth: paperWidth ?? 58,
+});
 
-export const readPrinterSettings = (settings) => printerSettingsFrom(settings.get('printer'), settings.get('paperWidth'));
+export const readPrinterSettings = (settings) =>
+  printerSettingsFrom(settings.get('printer'), settings.get('paperWidth'));
 
 export function changePrinterSettings(settings, changes) {
   const { paperWidth, ...printer } = { ...readPrinterSettings(settings), ...changes };

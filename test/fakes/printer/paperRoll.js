@@ -21,7 +21,8 @@ export function createPaperRoll(widthDots) {
     unknown: ({ head }) => check(false, `unknown command ${Buffer.from(head).toString('hex')}`),
     reset: () => (state = { ...FRESH, chinese: true }),
     leaveChinese: () => (state.chinese = false),
-    textMode: ({ head: [, , bits] }) => Object.assign(state, { bold: !!(bits & 8), tall: !!(bits & 16), wide: !!(bits & 32) }),
+    textMode: ({ head: [, , bits] }) =>
+      Object.assign(state, { bold: !!(bits & 8), tall: !!(bits & 16), wide: !!(bits & 32) }),
     defaultSpacing: () => (state.spacing = DEFAULT_SPACING),
     spacing: ({ head }) => (state.spacing = head[2]),
     drawer: () => (roll.drawerPulses += 1),

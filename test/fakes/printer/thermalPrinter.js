@@ -33,7 +33,7 @@ export function createThermalPrinter({
   let link = null;
 
   function work() {
-    for (let command; printer.paperLeftDots > 0 && (command = readCommand(unread)); ) {
+    for (let command; printer.paperLeftDots > 0 && (command = readCommand(unread));) {
       const before = paper.lengthDots;
       paper.carryOut(command);
       const dots = paper.lengthDots - before;

@@ -18,8 +18,19 @@ export const ASK_PAPER_STATUS = [DLE, 0x04, 4];
 
 export const lineSpacing = (dots) => [ESC, code('3'), dots];
 export const feedDots = (dots) => [ESC, code('J'), dots];
-export const textMode = ({ bold, tall, wide }) => [ESC, code('!'), (bold && 0x08) | (tall && 0x10) | (wide && 0x20)];
-export const rasterHeader = (rowBytes, height) => [GS, code('v'), code('0'), 0, ...lowHigh(rowBytes), ...lowHigh(height)];
+export const textMode = ({ bold, tall, wide }) => [
+  ESC,
+  code('!'),
+  (bold && 0x08) | (tall && 0x10) | (wide && 0x20),
+];
+export const rasterHeader = (rowBytes, height) => [
+  GS,
+  code('v'),
+  code('0'),
+  0,
+  ...lowHigh(rowBytes),
+  ...lowHigh(height),
+];
 export const stripeHeader = (widthDots) => [ESC, code('*'), 33, ...lowHigh(widthDots)];
 
 export const STRIPE_DOTS = 24;

@@ -1,3 +1,4 @@
+import { stackImages } from '../paper/bitmap.js';
 import { layOutPaper } from '../paper/layOutPaper.js';
 import { LF, OPEN_DRAWER, PARTIAL_CUT, RESET, STRIPE_DOTS, feedDots, textMode } from './commands.js';
 import { rasterParts, stripeParts } from './encodeImage.js';
@@ -7,7 +8,8 @@ const TEAR_OFF_DOTS = 112;
 const CUT_OFF_DOTS = 160;
 
 // Some 80 mm printers have a head of 42 columns, not 48.
-export const paperDotsFor = ({ paperWidth, narrowHead }) => (paperWidth === 58 ? 384 : narrowHead ? 504 : 576);
+export const paperDotsFor = ({ paperWidth, narrowHead }) =>
+  paperWidth === 58 ? 384 : narrowHead ? 504 : 576;
 
 function joinBytes(parts) {
   const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
@@ -19,6 +21,16 @@ function joinBytes(parts) {
   return bytes;
 }
 
+// Stripes have a fixed height, so lines sent one by one would be unevenly spaced.
+function withNeighboursStacked(lines) {
+  const groups = [];
+  lines.forEach((line, at) => {
+    if (line.kind === 'image' && lines[at - 1]?.kind === 'image') groups[groups.length - 1].push(line);
+    else groups.push([line]);
+  });
+  return groups.map((group) => (group.length > 1 ? stackImages(group) : group[0]));
+}
+
 function lineParts(lines, { olderImages }) {
   const parts = [];
   let mode = textMode({});
@@ -27,7 +39,7 @@ function lineParts(lines, { olderImages }) {
   };
   const feed = (dots) => dots > 0 && parts.push(feedDots(dots));
 
-  for (const line of lines) {
+  for (const line of olderImages ? withNeighboursStacked(lines) : lines) {
     if (line.kind === 'text') {
       setMode(textMode(line));
       parts.push([...Array.from(line.text, (letter) => letter.charCodeAt(0)), LF]);

@@ -31,3 +31,23 @@ export function trimBitmap({ rowBytes, height, bits }) {
   }
   return { top, bitmap };
 }
+
+// Image lines as one, with the gaps between them as blank rows.
+export function stackImages(images) {
+  const tops = [];
+  let height = -images[0].gapAbove;
+  for (const { gapAbove, bitmap, gapBelow } of images) {
+    tops.push(height + gapAbove);
+    height += gapAbove + bitmap.height + gapBelow;
+  }
+  const { gapBelow } = images[images.length - 1];
+  const rowBytes = Math.max(...images.map(({ bitmap }) => bitmap.rowBytes));
+  const stacked = createBitmap(rowBytes * 8, height - gapBelow);
+  images.forEach(({ bitmap }, at) => {
+    for (let y = 0; y < bitmap.height; y++) {
+      const row = bitmap.bits.subarray(y * bitmap.rowBytes, (y + 1) * bitmap.rowBytes);
+      stacked.bits.set(row, (tops[at] + y) * rowBytes);
+    }
+  });
+  return { ...images[0], bitmap: stacked, gapBelow };
+}

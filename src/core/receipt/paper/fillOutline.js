@@ -18,7 +18,8 @@ function toEdges(commands, dotsPerUnit) {
     const from = pen;
     for (let step = 1; step <= CURVE_STEPS; step++) {
       const t = step / CURVE_STEPS;
-      const blend = (axis) => (1 - t) * (1 - t) * from[axis] + 2 * (1 - t) * t * control[axis] + t * t * end[axis];
+      const blend = (axis) =>
+        (1 - t) * (1 - t) * from[axis] + 2 * (1 - t) * t * control[axis] + t * t * end[axis];
       lineTo({ x: blend('x'), y: blend('y') });
     }
   };
@@ -64,7 +65,8 @@ export function fillOutline(commands, dotsPerUnit) {
     const cover = new Float64Array(right - left);
     for (let sample = 0; sample < SAMPLES_PER_DOT; sample++) {
       for (const [from, to] of insideAt(edges, y + (sample + 0.5) / SAMPLES_PER_DOT)) {
-        for (let x = Math.floor(from); x < to; x++) cover[x - left] += Math.min(to, x + 1) - Math.max(from, x);
+        for (let x = Math.floor(from); x < to; x++)
+          cover[x - left] += Math.min(to, x + 1) - Math.max(from, x);
       }
     }
     let run = null;

@@ -51,14 +51,18 @@ function tableLines(row, paper) {
 
   const edges = widths.map((_, at) => sum(widths.slice(0, at + 1)) + Math.floor((spareCells * at) / gaps));
   return rows.map(({ cells, pen }) =>
-    pen.write(cells.map((text, at) => ({ text, x: at === 0 ? 0 : edges[at] * CELL_DOTS - pen.measure(text) }))),
+    pen.write(
+      cells.map((text, at) => ({ text, x: at === 0 ? 0 : edges[at] * CELL_DOTS - pen.measure(text) })),
+    ),
   );
 }
 
 function ruleLines(_, { paperDots, asImage }) {
-  if (!asImage) return [printerPen({ style: 'plain' }).write([{ text: '-'.repeat(paperDots / CELL_DOTS), x: 0 }])];
+  if (!asImage)
+    return [printerPen({ style: 'plain' }).write([{ text: '-'.repeat(paperDots / CELL_DOTS), x: 0 }])];
   const bitmap = createBitmap(paperDots, 2);
-  for (let x = 2; x < paperDots; x += DASH.everyDots) [0, 1].forEach((y) => inkRun(bitmap, x, y, DASH.lengthDots));
+  for (let x = 2; x < paperDots; x += DASH.everyDots)
+    [0, 1].forEach((y) => inkRun(bitmap, x, y, DASH.lengthDots));
   return [{ kind: 'image', bitmap, gapAbove: DASH.gapDots, gapBelow: DASH.gapDots }];
 }
 

@@ -15,6 +15,8 @@ function fill(pieces, joiner, fits) {
 // Breaks at spaces, and inside a word only when the word is wider than the paper.
 export function wrap(text, fits) {
   if (fits(text)) return [text];
-  const words = text.split(' ').flatMap((word) => (fits(word) ? [word] : fill(word.match(SYLLABLES), '', fits)));
+  const words = text
+    .split(' ')
+    .flatMap((word) => (fits(word) ? [word] : fill(word.match(SYLLABLES), '', fits)));
   return fill(words, ' ', fits);
 }
