@@ -90,6 +90,7 @@ export function createPrintQueue({ settings, printing: { links, documents, loadT
     jobs,
     pickerOpen,
     print,
+    changeSettings: (changes) => changePrinterSettings(settings, changes),
     // Resolves once all that is queued has been tried.
     idle: () => tail,
 

@@ -39,7 +39,8 @@ export function createThermalPrinter({
       const dots = paper.lengthDots - before;
       printer.paperLeftDots -= dots;
       busyUntilMs = Math.max(busyUntilMs, Date.now()) + (dots * 1000) / dotsPerSecond;
-      if (bufferBytes < Infinity) printing.push({ length: command.length, doneAtMs: busyUntilMs });
+      if (printing.at(-1)?.doneAtMs === busyUntilMs) printing.at(-1).length += command.length;
+      else printing.push({ length: command.length, doneAtMs: busyUntilMs });
       unread = unread.subarray(command.length);
     }
   }
@@ -64,6 +65,13 @@ export function createThermalPrinter({
     unread = Buffer.concat([unread, bytes.subarray(0, room)]);
     work();
     hearRealTime(bytes);
+  };
+
+  printer.loadPaper = () => {
+    printer.paperLeftDots = Infinity;
+    work();
+    // By the time that the lid is shut and the owner is back at the phone, the buffer has printed.
+    [printing, busyUntilMs] = [[], 0];
   };
 
   printer.isConnected = () => link !== null;

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { GST_SHOP, billFrom, slipFor } from '../../../test/support/receipts.js';
+import { slipText } from './slipText.js';
+
+const SUGAR = { name: 'Sugar 1kg', unitPricePaise: 4800, gstRateBp: 500 };
+const SOAP = { name: 'Soap', unitPricePaise: 11800, gstRateBp: 1800 };
+const sale = (more) => billFrom({ shop: GST_SHOP, lines: [SUGAR], ...more });
+const onCredit = (balancePaise, more) =>
+  sale({ paidBy: 'credit', customer: { name: 'Sunita', balancePaise }, ...more });
+
+const linesOf = (bill, options) => slipText(slipFor(bill, options)).split('\n');
+const qrOf = (bill, options) => slipFor(bill, options).find(({ kind }) => kind === 'qr');
+const amountIn = ({ content }) => new URL(content).searchParams.get('am');
+
+function assertShows(bill, expected, options) {
+  const lines = linesOf(bill, options);
+  for (const line of expected)
+    assert.ok(lines.includes(line), `"${line}" is missing from:\n${lines.join('\n')}`);
+}
+
+test('a cash bill, line by line', () => {
+  const lines = [{ ...SUGAR, hsn: '1701', mrpPaise: 5500 }];
+  assert.deepEqual(linesOf(sale({ lines, payment: { cashPaise: 10000 } })), [
+    '*जय अम्बे प्रोविज़न स्टोर*',
+    '4 Bazaar Peth, Nashik',
+    'Ph. 90000 00002',
+    'GSTIN 27AAPFU0939F1ZV',
+    '',
+    '*Tax Invoice*',
+    'Bill no.: A1-000123',
+    'Date: 06/01/2027 2:05 PM',
+    '',
+    '*Sugar 1kg*',
+    'HSN 1701',
+    '   1 pcs x 48.00 @5% = 48.00',
+    '',
+    'Subtotal (1 item): 48.00',
+    'Taxable value: 45.71',
+    'CGST 2.5%: 1.14',
+    'SGST 2.5%: 1.14',
+    'Round-off: 0.01',
+    '*TOTAL: ₹48.00*',
+    'Cash: 100.00',
+    'Change: 52.00',
+    '',
+    '*You saved ₹7.00 on MRP*',
+    'Thank you. Visit again!',
+  ]);
+});
+
+test('a Hindi bill has Hindi labels', () => {
+  assertShows(sale(), ['*टैक्स इनवॉइस*', 'बिल नं.: A1-000123', '*कुल: ₹48.00*', 'नकद: 48.00'], {
+    language: 'hi',
+  });
+});
+
+test('several rates get a table, after the discount', () => {
+  const lines = [{ ...SUGAR, unitPricePaise: 10500 }, SOAP, { name: 'Dal', unitPricePaise: 7700 }];
+  const bill = sale({ lines, discountPaise: 3000 });
+  assertShows(bill, [
+    '*Invoice-cum-Bill of Supply*',
+    'Discount: -30.00',
+    'Taxable value: 249.30',
+    'CGST: 10.35',
+  ]);
+  assert.deepEqual(slipFor(bill).find(({ kind }) => kind === 'table').rows, [
+    ['0%', '69.30', '0.00', '0.00'],
+    ['5%', '90.00', '2.25', '2.25'],
+    ['18%', '90.00', '8.10', '8.10'],
+  ]);
+});
+
+test('another state pays IGST, and a union territory UTGST', () => {
+  assertShows(sale({ customer: { name: 'Patel Stores', stateCode: '24' } }), [
+    'Place of supply: Gujarat (24)',
+    'IGST 5%: 2.29',
+  ]);
+  assertShows(sale({ shop: { ...GST_SHOP, stateCode: '04' } }), ['UTGST 2.5%: 1.14']);
+});
+
+test('a price without GST shows the rate as added', () => {
+  const lines = [{ ...SOAP, unitPricePaise: 10000, priceIncludesGst: false }];
+  assertShows(sale({ lines }), ['   1 pcs x 100.00 +18% = 100.00', '*TOTAL: ₹118.00*']);
+});
+
+test('a shop that charges no GST prints no tax', () => {
+  const unregistered = sale({ shop: { name: 'Lala', stateCode: '27', footer: 'No returns\nOpen daily' } });
+  assertShows(unregistered, ['*Bill of Supply*', 'No returns', 'Open daily']);
+  assert.doesNotMatch(linesOf(unregistered).join('\n'), /GST|Taxable|%/);
+
+  const composition = sale({ shop: { ...GST_SHOP, composition: true } });
+  assertShows(composition, [
+    'GSTIN 27AAPFU0939F1ZV',
+    'Composition taxable person, not eligible to collect tax on supplies',
+  ]);
+  assert.doesNotMatch(linesOf(composition).join('\n'), /CGST/);
+});
+
+test('a credit bill shows both balances, and asks for its own unpaid share', () => {
+  const bill = onCredit(50000, {
+    paidBy: 'split',
+    payment: { cashPaise: 1000, upiPaise: 800, upiRef: '4051' },
+  });
+  assertShows(bill, [
+    'Cash: 10.00',
+    'UPI: 8.00',
+    'UPI ref.: 4051',
+    'On credit: 30.00',
+    'Previous balance: 500.00',
+    '*Balance due: 530.00*',
+  ]);
+  assert.equal(amountIn(qrOf(bill)), '30.00');
+});
+
+test('an advance is not asked for again', () => {
+  assert.equal(amountIn(qrOf(onCredit(-1000))), '38.00');
+  assertShows(onCredit(-10000), ['Previous advance: 100.00', '*Advance left: 52.00*']);
+  assert.equal(qrOf(onCredit(-10000)), undefined);
+});
+
+test('paid, reprinted and cancelled bills carry no QR, nor does a shop with no UPI id', () => {
+  const cancelled = { ...onCredit(0), status: 'cancelled' };
+  assert.equal(qrOf(sale({ paidBy: 'upi' })), undefined);
+  assert.equal(qrOf(onCredit(0), { reprint: true }), undefined);
+  assert.equal(qrOf(cancelled), undefined);
+  assert.equal(qrOf(onCredit(0, { shop: { ...GST_SHOP, upiId: null } })), undefined);
+  assertShows(onCredit(0), ['*DUPLICATE*'], { reprint: true });
+  assertShows(cancelled, ['*CANCELLED*']);
+  assert.doesNotMatch(linesOf(cancelled).join('\n'), /Balance due/);
+});

@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { encodeSlip } from '../../src/core/receipt/escpos/encodeSlip.js';
+import { rasterParts } from '../../src/core/receipt/escpos/encodeImage.js';
+import { imagePen } from '../../src/core/receipt/paper/pens.js';
+import { wrap } from '../../src/core/receipt/paper/wrap.js';
+import { heading, pair, slip, table, text } from '../../src/core/receipt/slip.js';
+import { testSlip } from '../../src/core/receipt/testSlip.js';
+import { printOnPaper } from '../fakes/printer/thermalPrinter.js';
+import { readQrCodes } from '../support/readQr.js';
+import { readTypeface } from '../support/receiptFont.js';
+import { GST_SHOP, HINDI_NAMES, billFrom, linesNamed, slipFor, wordsIn } from '../support/receipts.js';
+
+const typeface = readTypeface();
+const encode = (rows, options) => encodeSlip(rows, { typeface, paperWidth: 58, ...options });
+const print = (rows, options) => printOnPaper(encode(rows, options).bytes, options);
+const billOf = (lines, more) => billFrom({ shop: GST_SHOP, lines, ...more });
+
+function inkOf(paper) {
+  const dots = [];
+  for (const { width, height, isInked, y: top } of paper.marks) {
+    for (let y = 0; y < height; y++)
+      for (let x = 0; x < width; x++) if (isInked(x, y)) dots.push(`${x},${top + y}`);
+  }
+  return dots;
+}
+
+for (const paperWidth of [58, 80]) {
+  for (const mode of [{}, { asImage: true }, { olderImages: true }]) {
+    test(`the QR on ${paperWidth} mm paper asks for the credit, with ${JSON.stringify(mode)}`, async () => {
+      const shop = { ...GST_SHOP, name: 'श्री सिद्धिविनायक '.repeat(5) };
+      const bill = billOf([{ name: 'घी', unitPricePaise: 10545000 }], {
+        shop,
+        paidBy: 'credit',
+        customerName: 'Sunita',
+      });
+      const paper = print(slipFor(bill, { language: 'hi' }), { paperWidth, ...mode });
+      const [link] = await readQrCodes(paper.toPng(typeface));
+      assert.match(link, /^upi:\/\/pay\?pa=ambe@example&pn=[^&]+&am=105450\.00&cu=INR&tn=A1-000123$/);
+    });
+  }
+}
+
+test('an English bill needs no font, and spells the rupee as Rs.', () => {
+  const bill = billOf([{ name: 'Sugar 1kg', unitPricePaise: 4800 }], {
+    shop: { name: 'Lala', stateCode: '27' },
+  });
+  const paper = print(slipFor(bill), { typeface: null });
+  assert.ok(paper.marks.every((mark) => 'text' in mark));
+  assert.ok(paper.textLines().includes('  1 pcs x 48.00            48.00'));
+  assert.ok(paper.textLines().includes('TOTAL   Rs.48.00'));
+});
+
+test('long names wrap at words, and amounts in crores stay whole', () => {
+  const name = 'Front Load Detergent Powder with Fabric Conditioner 2 kg';
+  const lines = [
+    { name, unitPricePaise: 999999900, qtyMilli: 99000, gstRateBp: 1800 },
+    { name: 'Salt', unitPricePaise: 100, gstRateBp: 500 },
+  ];
+  const printed = print(slipFor(billOf(lines))).textLines();
+  assert.ok(printed.includes('Front Load Detergent Powder with'));
+  assert.ok(printed.includes('Fabric Conditioner 2 kg'));
+  assert.ok(printed.includes('98,99,99,901.00'.padStart(32)));
+  assert.ok(printed.includes('TOTAL         Rs.98,99,99,902.00'));
+  assert.equal(printed[printed.indexOf('GST 18%') + 1], '  Taxable        83,89,82,966.95');
+});
+
+test('a word wider than the paper breaks between syllables', () => {
+  assert.deepEqual(
+    wrap('राष्ट्रीयकृत', (line) => line.length <= 6),
+    ['रा', 'ष्ट्री', 'यकृत'],
+  );
+});
+
+test('a name that holds printer commands prints as text', () => {
+  const name = 'Tea\x1bp\x00\x19\x1dV\x01\x10\x14\nBag\x1b@';
+  const paper = print(slipFor(billOf([{ name, unitPricePaise: 100 }])));
+  assert.ok(paper.textLines().includes('Tea p V Bag @'));
+  assert.deepEqual([paper.cuts, paper.drawerPulses], [0, 0]);
+});
+
+test('dots that spell a real-time command are changed', () => {
+  const [, dots] = rasterParts({
+    rowBytes: 3,
+    height: 2,
+    bits: Uint8Array.of(0x10, 0x14, 0x10, 0x04, 0x10, 0xff),
+  });
+  assert.deepEqual([...dots], [0x18, 0x14, 0x18, 0x04, 0x10, 0xff]);
+});
+
+test('any text at all makes paper that a strict printer accepts', () => {
+  const letters = fc.constantFrom(...'कखगरषटड़ािीुूेैोंँ् \u200d₹Wm1.');
+  const words = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 60 }),
+    fc.string({ unit: letters, size: 'max', maxLength: 80 }),
+  );
+  const options = fc.record({
+    paperWidth: fc.constantFrom(58, 80),
+    asImage: fc.boolean(),
+    olderImages: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(words, words, options, (a, b, chosen) => {
+      const paper = print(slip(heading(a), text(b), pair(a, b), table([a, b], [[b, a]])), chosen);
+      assert.deepEqual([paper.cuts, paper.drawerPulses], [0, 0]);
+    }),
+    { seed: 5, numRuns: 300 },
+  );
+});
+
+test('letters that the font lacks are reported, and print as an ellipsis', () => {
+  assert.deepEqual(encode(slip(text('Tea ચા'))).missing, ['ચ', 'ા']);
+  assert.deepEqual(inkOf(print(slip(text('Tea ચા')))), inkOf(print(slip(text('Tea …')))));
+  assert.deepEqual(encode(slip(text('Café ‘चाय’ – ₹5 × 2'))).missing, []);
+});
+
+test('both encodings of a dotted letter print alike', () => {
+  assert.deepEqual(encode(slip(text('क\u095dी'))).bytes, encode(slip(text('क\u0922\u093cी'))).bytes);
+});
+
+test('marks above and below a line are never clipped', () => {
+  const words = 'र्कीं ट्टू द्धृ हूँ ड्ड्रू';
+  const { bitmap } = imagePen({ style: 'plain', typeface, paperDots: 384 }).write([{ text: words, x: 10 }]);
+  const rows = typeface.draw(words, 25).flatMap(({ runs, y }) => runs.map((run) => y + run.y));
+  assert.equal(bitmap.height, Math.max(...rows) - Math.min(...rows) + 1);
+});
+
+test('the older image command draws the same dots', () => {
+  const rows = slip(HINDI_NAMES.map((name) => pair(name, '₹48.00')));
+  assert.deepEqual(inkOf(print(rows, { olderImages: true })), inkOf(print(rows)));
+});
+
+test('each copy is cut, and the drawer opens once', () => {
+  const paper = print(slipFor(billOf(linesNamed(['Tea']))), { copies: 2, cut: true, openDrawer: true });
+  assert.equal(paper.textLines().filter((line) => line === 'Tea').length, 2);
+  assert.deepEqual([paper.cuts, paper.drawerPulses], [2, 1]);
+});
+
+for (const [columns, options] of [
+  [32, { paperWidth: 58 }],
+  [48, { paperWidth: 80 }],
+  [42, { paperWidth: 80, narrowHead: true, widthDots: 512 }],
+]) {
+  test(`the test page's ruler has ${columns} columns, and its QR scans`, async () => {
+    const paper = print(testSlip({ t: wordsIn('en'), ...options }), options);
+    assert.equal(paper.textLines().find((line) => line.startsWith('|')).length, columns);
+    assert.deepEqual(await readQrCodes(paper.toPng(typeface)), ['Printer test OK']);
+  });
+}
