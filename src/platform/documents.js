@@ -24,4 +24,7 @@ export const documents = {
   },
 
   openLink: (url) => Linking.openURL(url),
+
+  // A phone has no Ctrl+P.
+  onPrintKey: () => () => {},
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as hb from 'harfbuzzjs';
 import { STATES } from '../../src/core/gst/states.js';
-import { printing } from '../../src/locales/hi/printing.js';
+import * as hindi from '../../src/locales/hi/index.js';
 import { readFontBytes, readTypeface } from '../support/receiptFont.js';
 
 const font = new hb.Font(new hb.Face(new hb.Blob(readFontBytes().buffer)));
@@ -49,7 +49,7 @@ test('every two-letter conjunct agrees with HarfBuzz', () => {
 });
 
 test('real words agree with HarfBuzz', () => {
-  const words = JSON.stringify([printing, STATES, 'स्त्री राष्ट्र लक्ष्मी उज्ज्वल मत्स्य ऑर्डर']).match(
+  const words = JSON.stringify([{ ...hindi }, STATES, 'स्त्री राष्ट्र लक्ष्मी उज्ज्वल मत्स्य ऑर्डर']).match(
     /[\u0900-\u097f]+/g,
   );
   assert.ok(words.length > 400);

@@ -1,16 +1,9 @@
-import { createInstance } from 'i18next';
 import { cartLine } from '../../src/core/billing/cart.js';
 import { makeBill } from '../../src/core/billing/makeBill.js';
 import { billSlip } from '../../src/core/receipt/billSlip.js';
-import { printing as en } from '../../src/locales/en/printing.js';
-import { printing as hi } from '../../src/locales/hi/printing.js';
+import { createI18n } from '../../src/locales/createI18n.js';
 
-const i18n = createInstance();
-i18n.init({
-  resources: { en: { translation: en }, hi: { translation: hi } },
-  interpolation: { escapeValue: false },
-  initAsync: false,
-});
+const i18n = createI18n();
 
 export const wordsIn = (language) => i18n.getFixedT(language);
 

@@ -13,3 +13,15 @@ export function qrGrid(content) {
   }
   return { size: modules.size, runs };
 }
+
+const QUIET_MODULES = 3;
+
+// The same code as an SVG path, with its quiet zone.
+export function qrDrawing(content) {
+  const { size, runs } = qrGrid(content);
+  const side = size + 2 * QUIET_MODULES;
+  return {
+    viewBox: `-${QUIET_MODULES} -${QUIET_MODULES} ${side} ${side}`,
+    path: runs.map(({ x, y, length }) => `M${x} ${y}h${length}v1h-${length}z`).join(''),
+  };
+}

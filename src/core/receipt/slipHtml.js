@@ -1,15 +1,9 @@
 import { html } from './html.js';
-import { qrGrid } from './qrGrid.js';
-
-const QUIET_MODULES = 3;
+import { qrDrawing } from './qrGrid.js';
 
 function qrSvg(content) {
-  const { size, runs } = qrGrid(content);
-  const path = runs.map(({ x, y, length }) => `M${x} ${y}h${length}v1h-${length}z`).join('');
-  const side = size + 2 * QUIET_MODULES;
-  return html`<svg viewBox="-${QUIET_MODULES} -${QUIET_MODULES} ${side} ${side}" shape-rendering="crispEdges">
-    <path d="${path}" />
-  </svg>`;
+  const { viewBox, path } = qrDrawing(content);
+  return html`<svg viewBox="${viewBox}" shape-rendering="crispEdges"><path d="${path}" /></svg>`;
 }
 
 const cellClass = (at) => at > 0 && 'amount';

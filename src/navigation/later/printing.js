@@ -1,3 +1,6 @@
-export const printingScreens = {};
+import { PrinterScreen } from '../../screens/printing/PrinterScreen.js';
+import { PrintingHost } from '../../screens/printing/PrintingHost.js';
 
-export const printingBackground = [];
+export const printingScreens = { Printer: () => PrinterScreen };
+
+export const printingBackground = [PrintingHost];

@@ -1,1 +1,1 @@
-export const printingRoutes = [];
+export const printingRoutes = ['Printer'];

@@ -1,83 +1,59 @@
-import { encodeSlip } from '../../core/receipt/escpos/encodeSlip.js';
-import { needsTypeface } from '../../core/receipt/paper/layOutPaper.js';
-import { printPage } from '../../core/receipt/printPage.js';
-import { PrintError, SYSTEM_PRINTER } from '../../core/receipt/printers.js';
-import { slipHtml } from '../../core/receipt/slipHtml.js';
+import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
 import { createObservable } from '../../utils/observable.js';
-import { createPrinterPort } from './printerPort.js';
 import { changePrinterSettings, readPrinterSettings } from './printerSettings.js';
+import { createSlipPrinter } from './slipPrinter.js';
 
 const MAX_FINISHED_JOBS = 20;
+const JUST_SAVED_MS = 60_000;
 
 export const isUnderWay = (job) => job?.state === 'needsPrinter' || job?.state === 'printing';
 
-// A job is { key, title, slip, language }, and for a new bill { original: true, takesCash }.
-// Its state is needsPrinter, printing, sent, handedOver (to the system's dialog) or failed.
-export function createPrintQueue({ settings, printing: { links, documents, loadTypeface } }) {
-  const port = createPrinterPort({ links });
+// A job is { key, title, slip, language }. A bill adds { savedAtMs, original, takesCash }.
+// Its state is needsPrinter, printing, sent, failed (with a reason) or closed (nothing left to say).
+export function createPrintQueue({ settings, clock, links, documents, loadTypeface }) {
+  const printer = createSlipPrinter({ links, documents, loadTypeface });
   const jobs = createObservable([]);
   const pickerOpen = createObservable(false);
   let tail = Promise.resolve();
-  let typeface = null;
   let disposed = false;
 
   const jobFor = (key) => jobs.get().find((job) => job.key === key);
   const waiting = () => jobs.get().filter(({ state }) => state === 'needsPrinter');
 
-  function record(job) {
-    const all = [...jobs.get().filter(({ key }) => key !== job.key), job];
-    const stale = all.filter((held) => !isUnderWay(held)).slice(0, -MAX_FINISHED_JOBS);
-    jobs.set(all.filter((held) => !stale.includes(held)));
+  function record(job, outcome) {
+    const printed = Boolean(jobFor(job.key)?.printed) || outcome.state === 'sent';
+    const others = jobs.get().filter(({ key }) => key !== job.key);
+    const stale = others.filter((other) => !isUnderWay(other)).slice(0, -MAX_FINISHED_JOBS);
+    const recorded = { ...job, reason: null, missing: [], printed, ...outcome };
+    jobs.set([...others.filter((other) => !stale.includes(other)), recorded]);
   }
 
-  function getTypeface() {
-    typeface ??= loadTypeface().catch((error) => {
-      typeface = null;
-      throw new PrintError('noFont', error);
-    });
-    return typeface;
-  }
-
-  async function deliver({ title, slip, language, original, takesCash }, chosen) {
-    if (chosen.device.id === SYSTEM_PRINTER.id) {
-      const rollMm = chosen.paperWidth;
-      await documents.printRoll({
-        title,
-        rollMm,
-        page: printPage({ title, body: slipHtml(slip), language, rollMm }),
-      });
-      return { state: 'handedOver' };
-    }
-    const { bytes, missing } = encodeSlip(slip, {
-      ...chosen,
-      typeface: needsTypeface(slip, chosen) ? await getTypeface() : null,
-      copies: original ? chosen.copies : 1,
-      openDrawer: Boolean(original && takesCash && chosen.cashDrawer),
-    });
-    await port.printBytes(chosen.device.id, bytes, chosen);
-    return { state: 'sent', missing };
+  function askForPrinter(job, reason = null) {
+    record(job, { state: 'needsPrinter', reason });
+    pickerOpen.set(true);
   }
 
   async function run(job) {
     if (disposed) return;
+    const chosen = readPrinterSettings(settings);
     try {
-      record({ ...job, ...(await deliver(job, readPrinterSettings(settings))), printed: true });
+      if (chosen.device.id === SYSTEM_PRINTER.id) {
+        await printer.showDialog(job, chosen);
+        // The dialog doesn't say whether it printed.
+        record(job, { state: 'closed' });
+      } else {
+        record(job, { state: 'sent', missing: await printer.send(job, chosen) });
+      }
     } catch (error) {
       // A browser forgets its Bluetooth printer when the page is closed.
-      if (error.reason === 'forgotten') askForPrinter({ ...job, reason: error.reason });
-      else record({ ...job, state: 'failed', reason: error.reason ?? 'other' });
+      if (error.reason === 'forgotten') askForPrinter(job, error.reason);
+      else record(job, { state: 'failed', reason: error.reason ?? 'other' });
     }
   }
 
-  function askForPrinter(job) {
-    record({ ...job, state: 'needsPrinter' });
-    pickerOpen.set(true);
-  }
-
-  function start(request) {
-    const job = { ...request, reason: null, missing: [], seen: false };
+  function start(job) {
     if (!readPrinterSettings(settings).device) return askForPrinter(job);
-    record({ ...job, state: 'printing' });
+    record(job, { state: 'printing' });
     tail = tail.then(() => run(job));
   }
 
@@ -86,50 +62,51 @@ export function createPrintQueue({ settings, printing: { links, documents, loadT
     if (!isUnderWay(jobFor(job.key))) start(job);
   }
 
+  const changeSettings = (changes) => changePrinterSettings(settings, changes);
+
   return {
     jobs,
     pickerOpen,
+    // The job whose own screen is showing its status.
+    keyOnScreen: createObservable(null),
+    links,
     print,
-    changeSettings: (changes) => changePrinterSettings(settings, changes),
+    changeSettings,
     // Resolves once all that is queued has been tried.
     idle: () => tail,
 
+    // Once for a bill, even if its screen comes back after a reload.
     printAutomatically(job) {
-      const { autoPrint, device } = readPrinterSettings(settings);
-      if (autoPrint && device && !jobFor(job.key)) start(job);
+      const { autoPrint, device, lastAutoPrinted } = readPrinterSettings(settings);
+      const isNew =
+        clock.now() - job.savedAtMs < JUST_SAVED_MS && job.key !== lastAutoPrinted && !jobFor(job.key);
+      if (!autoPrint || !device || !isNew) return;
+      start(job);
+      return changeSettings({ lastAutoPrinted: job.key });
     },
 
-    markSeen: (key) => jobs.set(jobs.get().map((job) => (job.key === key ? { ...job, seen: true } : job))),
+    close: (job) => jobFor(job.key) === job && record(job, { state: 'closed' }),
 
-    // With a failed job, that job goes to the printer which is chosen next.
+    // A failed job that is given goes to the printer which is chosen next.
     openPicker: (job) => (job ? askForPrinter(job) : pickerOpen.set(true)),
 
     closePicker() {
-      for (const job of waiting()) record({ ...job, state: 'failed', reason: 'noPrinter', seen: true });
+      for (const job of waiting()) record(job, { state: 'closed' });
       pickerOpen.set(false);
     },
 
-    async choose({ id, name }) {
-      const saved = changePrinterSettings(settings, { device: { id, name } });
+    choose({ id, name }) {
+      const saving = changeSettings({ device: { id, name } });
       if (waiting().length > 0) pickerOpen.set(false);
       waiting().forEach(start);
-      await saved;
+      return saving;
     },
 
-    // Reading the font takes a cheap phone a moment, which is better spent before the first bill.
-    warmUp() {
-      const { device } = readPrinterSettings(settings);
-      if (device && device.id !== SYSTEM_PRINTER.id) {
-        getTypeface().then(
-          (loaded) => loaded.draw('कुल ₹0', 25),
-          () => {},
-        );
-      }
-    },
+    warmUp: printer.warmUp,
 
     dispose() {
       disposed = true;
-      tail.then(port.close);
+      tail.then(printer.close);
     },
   };
 }

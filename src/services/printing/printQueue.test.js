@@ -12,7 +12,14 @@ import { createPrintQueue } from './printQueue.js';
 import { readPrinterSettings } from './printerSettings.js';
 
 const DEVICE = { id: 'classic:00:11', name: 'MPT-II' };
-const job = (key, more) => ({ key, title: key, slip: slip(text(key)), language: 'en', ...more });
+const job = (key, more) => ({
+  key,
+  title: key,
+  slip: slip(text(key)),
+  language: 'en',
+  savedAtMs: 0,
+  ...more,
+});
 
 async function setUp(t, chosen = { device: DEVICE }, loadTypeface = async () => readTypeface()) {
   const storage = createMemoryStorage();
@@ -22,11 +29,12 @@ async function setUp(t, chosen = { device: DEVICE }, loadTypeface = async () => 
   const links = createFakePrinterLinks([{ ...DEVICE, printer }]);
   const dialogs = [];
   const documents = { printRoll: async (request) => dialogs.push(request) };
-  const queue = createPrintQueue({ settings, printing: { links, documents, loadTypeface } });
+  const open = () => createPrintQueue({ settings, clock: { now: () => 0 }, links, documents, loadTypeface });
+  const queue = open();
   const run = fastForwarder(t);
   const printed = () => run(queue.idle()).then(printer.paper.textLines);
   const states = () => queue.jobs.get().map(({ state, reason }) => reason ?? state);
-  return { queue, printer, links, dialogs, storage, printed, states };
+  return { queue, open, printer, links, dialogs, storage, printed, states };
 }
 
 test('a double tap prints once, and other jobs follow in order', async (t) => {
@@ -68,13 +76,18 @@ test('a failed job is not sent again until asked for', async (t) => {
 });
 
 test('automatic printing needs its setting, and happens once for a bill', async (t) => {
-  const { queue, printed } = await setUp(t);
+  const { queue, open, printed } = await setUp(t);
   queue.printAutomatically(job('off'));
   await queue.changeSettings({ autoPrint: true });
   queue.printAutomatically(job('on'));
   await printed();
   queue.printAutomatically(job('on'));
+  queue.printAutomatically(job('old', { savedAtMs: -120_000 }));
   assert.deepEqual(await printed(), ['on']);
+
+  const reloaded = open();
+  reloaded.printAutomatically(job('on'));
+  assert.deepEqual(reloaded.jobs.get(), []);
 });
 
 test('only a new bill gets copies, and only cash opens the drawer', async (t) => {

@@ -29,7 +29,7 @@ const asPrintError = (error, reason) => (error instanceof PrintError ? error : n
 
 // printBytes() over any link. `links.connect(id, onBytes)` gives { maxWriteBytes, write, close }.
 // The caller waits for one job before it starts the next.
-export function createPrinterPort({ links, now = Date.now }) {
+export function createPrinterPort({ links, now = () => Date.now() }) {
   let open = null;
   let idleTimer;
   // Printers whose last job is known to have ended. Any other may be in mid-image, even from an earlier run.

@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createDocuments } from '../../context/printing.js';
+import { billSlip } from '../../core/receipt/billSlip.js';
+import { slipHtml } from '../../core/receipt/slipHtml.js';
+import { slipText } from '../../core/receipt/slipText.js';
+import { useIsShown } from '../common/useIsShown.js';
+import { useService } from '../common/useService.js';
+import { usePrintJob } from './usePrintJob.js';
+import { useSharePdf } from './useSharePdf.js';
+import { useWhatsApp } from './useWhatsApp.js';
+
+export function useBillActions({ bill, reprint, justSaved }) {
+  const { t, i18n } = useTranslation();
+  const shown = useIsShown();
+  const documents = useService(createDocuments);
+  const printing = usePrintJob(`bill:${bill.id}`, { showsStatus: shown });
+  const whatsApp = useWhatsApp();
+  const pdf = useSharePdf();
+
+  const title = t('printing.billTitle', { billNo: bill.billNo });
+  const slipOf = (marked) => billSlip(bill, { t, language: i18n.language, reprint: marked });
+  // A bill has one original. Whatever follows it onto paper is marked.
+  const isReprint = Boolean(reprint || printing.job?.printed);
+  const request = () => ({
+    title,
+    slip: slipOf(isReprint),
+    savedAtMs: bill.createdAt,
+    original: !isReprint && bill.status !== 'cancelled',
+    takesCash: bill.paidCashPaise > 0,
+  });
+  const print = () => printing.print(request());
+
+  const onSaved = useEffectEvent(() => printing.printAutomatically(request()));
+  useEffect(() => {
+    if (!justSaved) return;
+    // After the screen has been drawn.
+    const timer = setTimeout(() => onSaved(), 0);
+    return () => clearTimeout(timer);
+  }, [justSaved, bill.id]);
+
+  const onPrintKey = useEffectEvent(print);
+  useEffect(() => (shown ? documents.onPrintKey(() => onPrintKey()) : undefined), [documents, shown]);
+
+  return {
+    job: printing.job,
+    printing: printing.busy,
+    makingPdf: pdf.busy,
+    isReprint,
+    print,
+    sendByWhatsApp: () => whatsApp.send({ phone: bill.buyer?.phone, text: slipText(slipOf(reprint)) }),
+    sharePdf: () => pdf.share({ title, html: slipHtml(slipOf(reprint)) }),
+  };
+}
