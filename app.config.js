@@ -1,7 +1,7 @@
 import { withPermissions } from './scripts/android/withPermissions.js';
 import { BRAND } from './scripts/support/brand.js';
 
-const { ANDROID_PACKAGE, ANDROID_VERSION_CODE, GOOGLE_CLIENT_ID, SERVER_URL } = process.env;
+const { ANDROID_PACKAGE, ANDROID_VERSION_CODE, SERVER_URL } = process.env;
 const MARK = './assets/adaptive-icon.png';
 
 export default withPermissions({
@@ -27,5 +27,5 @@ export default withPermissions({
     'expo-speech-recognition',
     ['expo-splash-screen', { image: MARK, imageWidth: 220, backgroundColor: BRAND.color }],
   ],
-  extra: { serverUrl: SERVER_URL || undefined, googleClientId: GOOGLE_CLIENT_ID || undefined },
+  extra: { serverUrl: SERVER_URL || undefined },
 });

@@ -9,7 +9,7 @@ import { OPTIONAL_HARDWARE, PERMISSIONS } from './permissions.js';
 
 const readXml = (path) => configPlugins.XML.readXMLAsync({ path });
 
-const SETTINGS = { SERVER_URL: 'https://shop.example.com', GOOGLE_CLIENT_ID: 'example-client' };
+const SERVER_URL = 'https://shop.example.com';
 const PICTURES = [
   'ic_launcher_foreground',
   'ic_launcher_monochrome',
@@ -86,11 +86,13 @@ function checkApplication(manifest, main) {
   console.log('Backup and plain HTTP are off. The icons and the splash screen are in place.');
 }
 
-async function checkSettings() {
-  const config = await runExpo(['config', '--type', 'public', '--json'], { env: SETTINGS, capture: true });
-  const { serverUrl, googleClientId } = JSON.parse(config).extra;
-  assert.deepEqual({ SERVER_URL: serverUrl, GOOGLE_CLIENT_ID: googleClientId }, SETTINGS);
-  console.log("The server's address and the Google client id reach the app.");
+async function checkServerAddress() {
+  const config = await runExpo(['config', '--type', 'public', '--json'], {
+    env: { SERVER_URL },
+    capture: true,
+  });
+  assert.equal(JSON.parse(config).extra.serverUrl, SERVER_URL);
+  console.log("The server's address reaches the app.");
 }
 
 export const checkProject = () =>
@@ -102,5 +104,5 @@ export const checkProject = () =>
     checkLinking(linked);
     await checkPermissions(manifest, linked);
     checkApplication(manifest, main);
-    await checkSettings();
+    await checkServerAddress();
   });

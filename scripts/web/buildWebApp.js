@@ -9,7 +9,10 @@ import { writeServiceWorker } from './serviceWorker.js';
 export async function buildWebApp(expoArgs = []) {
   const sourcesHash = hashSources();
   const folder = inProject('dist');
-  await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...expoArgs]);
+  // SERVER_URL is for the Android build. The web app talks to the server that it came from.
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...expoArgs], {
+    env: { SERVER_URL: '' },
+  });
   addPreloads(folder);
   await Promise.all([precompress(folder), writeServiceWorker(folder)]);
   markBuilt(sourcesHash);
