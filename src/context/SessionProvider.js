@@ -40,10 +40,17 @@ function createDeviceSession(settings) {
     else session.state.set({ status: 'elsewhere' });
   }
 
+  // The secret of an owner link that the app was opened with, until it is used.
+  const openedLink = createObservable(null);
+
   return {
     ...session,
-    // The secret of an owner link that the app was opened with, until it is used.
-    openedLink: createObservable(null),
+    openedLink,
+    leave(how) {
+      // Or it would sign the owner straight back in.
+      openedLink.set(null);
+      return session.leave(how);
+    },
     canChooseServer: appWindow.canChooseServer,
     forgetScreen: appWindow.forgetScreen,
     launch: () => startIf(appWindow.claim(session.close)),

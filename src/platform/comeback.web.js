@@ -1,4 +1,4 @@
-// NetInfo is no use here: in Chromium it misses the `online` event, and it polls the server.
+// Not NetInfo, which in Chromium follows `navigator.connection` and ignores the `online` event.
 export function watchComeback(listener) {
   const onVisibility = () => document.hidden || listener();
   window.addEventListener('online', listener);

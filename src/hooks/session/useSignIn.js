@@ -27,7 +27,7 @@ function useMethods(serverUrl) {
 
 export function useSignIn() {
   const session = useSession();
-  const { expired } = useSessionState();
+  const { ended } = useSessionState();
   const [serverUrl, setServerUrl] = useState(session.serverUrl);
   const [{ busy, failure }, setProgress] = useState({ busy: false });
   const found = useMethods(serverUrl);
@@ -60,7 +60,7 @@ export function useSignIn() {
     ...found,
     serverUrl,
     canChooseServer: session.canChooseServer,
-    expired,
+    ended,
     busy,
     failure,
     byLink,

@@ -1,1 +1,1 @@
-export const syncRoutes = [];
+export const syncRoutes = ['Settings'];

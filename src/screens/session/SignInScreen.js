@@ -4,6 +4,7 @@ import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Card, Column } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
+import { Text } from '../../components/common/Text.js';
 import { Notice } from '../../components/sync/Notice.js';
 import { useSignIn } from '../../hooks/session/useSignIn.js';
 import { serverProblemText } from '../../utils/serverProblemText.js';
@@ -43,7 +44,7 @@ export function SignInScreen() {
       <View style={styles.centre}>
         <LanguageChips />
       </View>
-      {signIn.expired && <Banner tone="warning" message={t('signIn.expired')} />}
+      {signIn.ended && <Banner message={t(`signIn.${signIn.ended}`)} />}
       {signIn.failure && <Banner tone="danger" message={failureText(t, signIn)} />}
       <Card>
         <Column gap="lg">
@@ -51,6 +52,11 @@ export function SignInScreen() {
           {signIn.serverUrl ? <Methods signIn={signIn} /> : null}
         </Column>
       </Card>
+      {signIn.methods?.ownerLink && !signIn.methods.google && (
+        <Text center variant="caption" tone="neutral">
+          {t('signIn.noGoogle')}
+        </Text>
+      )}
     </Notice>
   );
 }

@@ -7,7 +7,8 @@ import { openSavedSession } from './savedSession.js';
 const databaseName = (accountId) => `shop-${accountId}.db`;
 
 // Who is signed in, and that account's open shop. The state's `status` is one of:
-//   starting, elsewhere (another window has the database), signedOut (with `expired`), failed (with `error`),
+//   starting, elsewhere (another window has the database), failed (with `error`),
+//   signedOut (with `ended`, 'expired' or 'deleted', unless the owner simply left),
 //   open (with `services`, `hasShop`, and `ended` once the server has ended the session),
 //   deleted (with `services`, open only to save unsent bills).
 export function createSession({ storage, secrets, defaultServerUrl, adapter, openShop, deleteDatabase }) {
@@ -71,11 +72,12 @@ export function createSession({ storage, secrets, defaultServerUrl, adapter, ope
     }
   }
 
-  async function start() {
+  async function start(lastEnded) {
     saved ??= await openSavedSession({ storage, secrets });
     await removeDiscarded();
     const { account } = saved.get();
-    if (!account || account.ended === 'expired') state.set({ status: 'signedOut', expired: !!account });
+    if (!account || account.ended === 'expired')
+      state.set({ status: 'signedOut', ended: account?.ended ?? lastEnded });
     else await openAs(account.ended ?? 'open', account);
   }
 
@@ -101,15 +103,18 @@ export function createSession({ storage, secrets, defaultServerUrl, adapter, ope
   }
 
   // Forgets the tokens. A copy that is kept opens again only when its owner signs in.
-  async function leave({ keepCopy }) {
-    const { accountId } = state.get().services.device;
+  async function leave({ keepCopy, ended }) {
+    const { services } = state.get();
+    // A second tap, or a reply that raced the first.
+    if (!services) return;
+    const { accountId } = services.device;
     await close();
     const removal = { held: heldExcept(accountId), discarded: [...saved.get().discarded, accountId] };
     await saved.update({ account: null, ...(!keepCopy && removal) });
     await saved.forgetRefreshToken();
     const next = waitingSignIn ?? start;
     waitingSignIn = null;
-    await next();
+    await next(ended);
   }
 
   return {

@@ -48,10 +48,7 @@ export function createSyncEngine({ store, clock, use, pause = sleep }) {
   return {
     state,
     sync,
-    readFailed: async (reader = store) => [
-      ...(await readFailedGroups(reader)),
-      ...(await readFailedImages(reader)),
-    ],
+    readFailed: async () => [...(await readFailedGroups(store)), ...(await readFailedImages(store))],
     retryFailed: () =>
       store.write(async (tx) => {
         await retryFailedGroups(tx);

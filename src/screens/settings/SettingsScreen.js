@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/common/ListRow.js';
+import { useShop } from '../../hooks/common/useShop.js';
+import { useExports } from '../../hooks/imports/useExports.js';
+import { LanguageChips } from '../common/LanguageChips.js';
+import { Screen } from '../common/Screen.js';
+import { AccountSection } from './AccountSection.js';
+import { Section } from './Section.js';
+import { SyncSection } from './SyncSection.js';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { exportShop, busy } = useExports();
+  return (
+    <Screen width="form" title={t('common.settings')}>
+      <Section flush title={t('account.shopSection')}>
+        <ListRow
+          chevron
+          icon="storefront-outline"
+          title={t('shop.profileTitle')}
+          subtitle={shop.name}
+          onPress={() => navigation.navigate('ShopProfile')}
+        />
+        <ListRow
+          chevron
+          icon="print-outline"
+          title={t('account.printer')}
+          onPress={() => navigation.navigate('Printer')}
+        />
+        <ListRow
+          icon="download-outline"
+          title={t('account.export')}
+          subtitle={t(busy ? 'common.loading' : 'account.exportHint')}
+          disabled={busy}
+          onPress={exportShop}
+        />
+      </Section>
+      <Section title={t('common.language')}>
+        <LanguageChips />
+      </Section>
+      <SyncSection />
+      <AccountSection />
+    </Screen>
+  );
+}

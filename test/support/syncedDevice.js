@@ -1,0 +1,76 @@
+import { v7 } from 'uuid';
+import { createImageSync } from '../../src/services/media/imageSync.js';
+import { openShopServices } from '../../src/services/openShopServices.js';
+import { createSession } from '../../src/services/session/session.js';
+import { openDeviceSettings } from '../../src/services/settings/deviceSettings.js';
+import { createShopProfile } from '../../src/services/shop/shopProfile.js';
+import { countPending } from '../../src/services/sync/pending.js';
+import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
+import { networks } from '../fakes/standInServer.js';
+import { openNodeDatabase } from './nodeDatabase.js';
+import { createMemoryStorage, createTestClock, shopActions } from './testShop.js';
+
+// A device with the real session, services and sync. Its storage and databases outlive `restart()`.
+// `server` is a stand-in, reached through `device.network`, or a listening server with a `url`.
+export async function openSyncedDevice(server, options = {}) {
+  const { clock = createTestClock(), newId = () => v7(), openDatabase = () => openNodeDatabase() } = options;
+  const { wrapDatabase = (database) => database, pause = async () => {} } = options;
+  const serverUrl = server.url ?? 'http://127.0.0.1';
+  const storage = createMemoryStorage();
+  const secrets = createMemoryStorage();
+  const settings = await openDeviceSettings(storage);
+  const databases = new Map();
+
+  function openShop(name, more) {
+    if (!databases.has(name)) databases.set(name, openDatabase(name));
+    const database = wrapDatabase({ ...databases.get(name), close: async () => {} });
+    return openShopServices({ database, clock, newId, settings, pause, ...more });
+  }
+
+  async function deleteDatabase(name) {
+    await databases.get(name)?.close();
+    databases.delete(name);
+  }
+
+  const device = {
+    clock,
+    storage,
+    databases,
+    serverUrl,
+    session: null,
+    network: networks.perfect,
+
+    get state() {
+      return device.session.state.get();
+    },
+    get shop() {
+      return { ...device.state.services, ...shopActions(device.state.services) };
+    },
+
+    async restart() {
+      await device.session?.close();
+      const adapter = server.adapterThrough?.((request, deliver) => device.network(request, deliver));
+      const parts = { storage, secrets, adapter, openShop, deleteDatabase };
+      device.session = createSession({ ...parts, defaultServerUrl: serverUrl });
+      await device.session.start();
+    },
+
+    signIn: (secret = server.ownerSecret()) => device.session.signInByLink(serverUrl, secret),
+    setUpShop: () => device.shop.use(createShopProfile).save({ name: 'Ganesh Kirana', stateCode: '27' }),
+    pending: () => countPending(device.shop.store),
+
+    // Rows and then photos. Resolves to the error that stopped it, or null.
+    async sync() {
+      const { use } = device.shop;
+      return (await use(createSyncEngine).sync()) ?? use(createImageSync).sync();
+    },
+
+    async close() {
+      await device.session.close();
+      for (const name of databases.keys()) await deleteDatabase(name);
+    },
+  };
+
+  await device.restart();
+  return device;
+}
