@@ -40,6 +40,11 @@ const zones = [
 const WHOLE_LIBRARIES = [
   { name: 'lodash', message: 'Import one method, such as lodash/groupBy.js.' },
   { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons: the index brings 19 fonts.' },
+  {
+    name: 'react-native-paper',
+    importNames: ['MD2LightTheme', 'MD2DarkTheme', 'MD3LightTheme', 'MD3DarkTheme'],
+    message: "Import DefaultTheme: Paper's Babel plugin doesn't know these names, and bundles all of Paper.",
+  },
 ];
 const DEVICE_LIBRARIES = {
   regex: '^(node:|@?react($|-)|@?expo($|-|/)|@gorhom)',

@@ -1,5 +1,5 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as MD3LightTheme } from 'react-native-paper';
 import { colors, tones } from './theme.js';
 
 const role = (name, tone) => {
