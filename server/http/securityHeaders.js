@@ -6,7 +6,8 @@ import helmet from '@fastify/helmet';
 
 const SELF = "'self'";
 const MADE_IN_THE_PAGE = [SELF, 'blob:', 'data:'];
-const PERMISSIONS = 'camera=(self), microphone=(self), bluetooth=(self), serial=(self), geolocation=()';
+// Bluetooth is (self) by default, and naming it is a console error in browsers that lack it.
+const PERMISSIONS = 'camera=(self), microphone=(self), serial=(self), geolocation=()';
 
 // The page's own inline scripts may run, and no others.
 function inlineScriptHashes(webRoot) {

@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { API_PREFIXES } from '../../src/core/sync/protocol.js';
 import { ApiError } from '../errors.js';
 
-// A file with a hash of its content in its name never changes. Any other must be checked each time,
+// A file with a hash of its content in its name never changes. Any other must be fetched each time,
 // or a browser would keep an old page or service worker after an update.
 const cacheControlOf = (file) =>
   /[0-9a-f]{16}/.test(basename(file)) ? 'public, max-age=31536000, immutable' : 'no-cache';
@@ -22,6 +22,9 @@ export async function registerWebApp(app, { webRoot }) {
   await app.register(fastifyStatic, {
     root: webRoot,
     preCompressed: true,
+    // Both come from a file's size and time, which two releases' pages can share in a container image.
+    etag: false,
+    lastModified: false,
     suppressWarning: true,
     setHeaders: (reply, file) => reply.header('cache-control', cacheControlOf(file)),
   });

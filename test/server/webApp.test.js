@@ -66,10 +66,7 @@ describe('the web app', () => {
     const hash = createHash('sha256').update('start()').digest('base64');
     assert.ok(policy.includes(`script-src 'self' 'wasm-unsafe-eval' 'sha256-${hash}'`));
     assert.doesNotMatch(policy.join(), /http|\*/);
-    assert.match(
-      headers['permissions-policy'],
-      /camera=\(self\), microphone=\(self\), bluetooth=\(self\), serial=\(self\)/,
-    );
+    assert.match(headers['permissions-policy'], /camera=\(self\), microphone=\(self\), serial=\(self\)/);
     assert.equal(headers['x-content-type-options'], 'nosniff');
     assert.equal(headers['cross-origin-opener-policy'], undefined);
   });
