@@ -1,71 +1,161 @@
 import { barcodeKey } from '../../core/search/barcode.js';
 import { createProductSearch } from '../../core/search/productSearch.js';
+import { isMark, tokenise } from '../../core/search/text/tokens.js';
 import { createObservable } from '../../utils/observable.js';
-import { IN_LIST } from '../database/reader.js';
-import { decodeRow } from '../database/rowCodec.js';
+import { createProductRows } from './productRows.js';
+import { createShelves } from './shelves.js';
 
-const SELECT = `
-  SELECT products.*, categories.name AS category,
-    coalesce(stockMilli, 0) AS stockMilli, coalesce(salesCount, 0) AS salesCount
-  FROM products
-  LEFT JOIN categories ON categories.id = categoryId
-  LEFT JOIN productStock ON productStock.productId = products.id
-  LEFT JOIN productSales ON productSales.productId = products.id`;
+// Products are read and indexed a page at a time. Each read is a trip to the database's thread, and the screen
+// is free to draw and take input in between.
+const PAGE = 400;
+const FIRST_PAGE = 100;
+const PAGES_PER_REDRAW = 12;
+const MOST_WANTED_WORDS = 4;
 
-const bySales = (a, b) => b.salesCount - a.salesCount;
-
-// Every product on sale, in memory, with `category`, `stockMilli` and `salesCount`.
-// A changed product is a new object, so memoised rows redraw only when they must.
+/**
+ * Every product on sale, in memory, with `category`, `stockMilli` and `salesCount`.
+ * A changed product is a new object, so memoised rows redraw only when they must.
+ */
 export function createCatalogue({ store }) {
-  const products = new Map();
-  const index = createProductSearch([]);
-  // `loaded` is false until every product is searchable. The state is a new object after any change.
-  const state = createObservable({ loaded: false, count: 0 });
+  const rows = createProductRows(store);
+  const shelves = createShelves();
+  const index = createProductSearch();
+  // A new object after any change. Until `loaded`, an empty search proves nothing.
+  const state = createObservable({ loaded: false, count: 0, error: null });
+  const staleIds = new Set();
+  let loaded = false;
+  let hasBestSellers = false;
+  let lastRowId = 0;
+  let pageCount = 0;
+  let wanted = { text: '', isFetched: true };
+  let working = null;
+  let isDisposed = false;
 
-  async function load(clause = '', params = []) {
-    const rows = (await store.all(`${SELECT} ${clause}`, params)).map((row) => decodeRow('products', row));
-    const gone = rows.filter((row) => row.deleted).map((row) => row.id);
-    const kept = rows.filter((row) => !row.deleted);
-    for (const id of gone) products.delete(id);
-    for (const product of kept) products.set(product.id, product);
-    index.remove(gone);
+  const announce = (error = null) => state.set({ loaded, count: shelves.count(), error });
+
+  function take(products) {
+    const goneIds = products.filter(({ deleted }) => deleted).map(({ id }) => id);
+    const kept = products.filter(({ deleted }) => !deleted);
+    goneIds.forEach(shelves.drop);
+    kept.forEach(shelves.put);
+    index.remove(goneIds);
     index.upsert(kept);
-    state.set({ loaded: true, count: products.size });
   }
 
-  let pending = load();
-  const dispose = store.subscribe(({ products: edited = [], stockMoves = [], billLines = [] }) => {
-    const ids = [
-      ...edited.map((row) => row.id),
-      ...[...stockMoves, ...billLines].map((row) => row.productId),
-    ];
-    if (ids.length > 0) pending = load(`WHERE products.id ${IN_LIST}`, [JSON.stringify(ids)]);
-  });
-  const all = () => [...products.values()];
+  const takeNew = ({ products }) => take(products.filter(({ id }) => !shelves.get(id)));
 
+  async function refreshStale() {
+    const ids = [];
+    for (const id of staleIds) if (ids.push(id) === PAGE) break;
+    // Cleared first, so that a change during the read marks its product again.
+    ids.forEach((id) => staleIds.delete(id));
+    try {
+      take((await rows.withIds(ids)).products);
+    } catch (error) {
+      ids.forEach((id) => staleIds.add(id));
+      throw error;
+    }
+    if (staleIds.size === 0) announce();
+  }
+
+  async function loadBestSellers() {
+    takeNew(await rows.mostSold(PAGE));
+    hasBestSellers = true;
+    if (shelves.count() > 0) announce();
+  }
+
+  // What is being searched for jumps the queue, so a big shop can bill before it has all loaded.
+  async function loadWanted() {
+    wanted.isFetched = true;
+    const words = tokenise(wanted.text).filter((token) => !isMark(token));
+    if (words.length === 0) return;
+    takeNew(await rows.withWords(words.slice(0, MOST_WANTED_WORDS), FIRST_PAGE));
+    announce();
+  }
+
+  async function loadNextPage() {
+    const size = pageCount === 0 ? FIRST_PAGE : PAGE;
+    const page = await rows.after(lastRowId, size);
+    takeNew(page);
+    lastRowId = page.lastRowId ?? lastRowId;
+    loaded = page.products.length < size;
+    if (loaded || pageCount % PAGES_PER_REDRAW === 0) announce();
+    pageCount += 1;
+  }
+
+  function nextStep() {
+    if (isDisposed) return null;
+    if (staleIds.size > 0) return refreshStale;
+    if (loaded) return null;
+    if (!hasBestSellers) return loadBestSellers;
+    return wanted.isFetched ? loadNextPage : loadWanted;
+  }
+
+  async function work() {
+    try {
+      for (let step = nextStep(); step; step = nextStep()) await step();
+    } catch (error) {
+      announce(error);
+      throw error;
+    } finally {
+      working = null;
+    }
+  }
+
+  function settled() {
+    if (!working && nextStep()) working = work();
+    return working ?? Promise.resolve();
+  }
+
+  // A failure shows in the state, and the next change or call to `settled` tries again.
+  const catchUp = () => settled().catch(() => {});
+
+  const unsubscribe = store.subscribe(
+    ({ products = [], categories = [], stockMoves = [], billLines = [] }) => {
+      for (const { id } of products) staleIds.add(id);
+      for (const { productId } of [...stockMoves, ...billLines]) if (productId) staleIds.add(productId);
+      for (const { id, name } of categories) {
+        for (const product of shelves.inCategory(id)) if (product.category !== name) staleIds.add(product.id);
+      }
+      catchUp();
+    },
+  );
+
+  function search(text, limit) {
+    if (!loaded && text !== wanted.text) wanted = { text, isFetched: false };
+    return index.search(text, limit);
+  }
+
+  async function byBarcode(code) {
+    const key = barcodeKey(code);
+    if (loaded || !/^\d+$/.test(key)) {
+      await settled();
+      return shelves.withBarcode(code);
+    }
+    const { products } = await rows.withBarcodes([key, key.slice(1), key.slice(2)]);
+    take(products);
+    return products.filter((product) => !product.deleted && barcodeKey(product.barcode) === key);
+  }
+
+  catchUp();
   return {
     state,
-    dispose,
-    // Resolves when everything committed so far is in memory.
-    settled: () => pending,
-    get: (id) => products.get(id),
-    all,
-    search: (text, limit) => index.search(text, limit),
-    async byBarcode(code) {
-      await pending;
-      return all().filter((product) => product.barcode && barcodeKey(product.barcode) === barcodeKey(code));
+    /** Resolves when everything committed so far is in memory. */
+    settled,
+    get: shelves.get,
+    all: shelves.all,
+    search,
+    rank: index.rank,
+    /** Every product with this barcode, even one that has not loaded yet. */
+    byBarcode,
+    /** `mostSold(limit, categoryId)`, where the category is optional. */
+    mostSold: shelves.mostSold,
+    /** The categories that hold a product, as `{ id, name }`. */
+    categories: shelves.categories,
+    dispose() {
+      isDisposed = true;
+      unsubscribe();
+      return catchUp();
     },
-    // With a categoryId, only that category's.
-    mostSold: (limit, categoryId) =>
-      all()
-        .filter((product) => !categoryId || product.categoryId === categoryId)
-        .sort(bySales)
-        .slice(0, limit),
-    // Those that hold a product, as { id, name }.
-    categories: () =>
-      [...new Map(all().map((product) => [product.categoryId, product.category]))]
-        .filter(([, name]) => name)
-        .map(([id, name]) => ({ id, name }))
-        .sort((a, b) => (a.name < b.name ? -1 : 1)),
   };
 }

@@ -1,4 +1,4 @@
-import { readNumber } from '../text/numbers.js';
+import { readNumber, startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS, readMeasure } from '../text/sizes.js';
 import { isDigits, wordSet } from '../text/tokens.js';
 
@@ -81,3 +81,6 @@ export function amountsAt(tokens, at) {
       return isPack ? [{ ...read, end: end + 1, namesVariant: true }, read] : read;
     });
 }
+
+export const mayHoldAmount = (token) =>
+  startsNumber(token) || QUARTERS.has(token) || DOZENS.has(token) || MEASURE_WORDS.has(token);

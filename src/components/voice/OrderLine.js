@@ -1,0 +1,112 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatRupeesShort } from '../../core/money/format.js';
+import { colors, size, space } from '../../styles/theme.js';
+import { errorText } from '../../utils/errorText.js';
+import { quantityText, unitText } from '../../utils/quantityText.js';
+import { Button } from '../common/Button.js';
+import { Icon } from '../common/Icon.js';
+import { IconButton } from '../common/IconButton.js';
+import { Row } from '../common/Layout.js';
+import { Text } from '../common/Text.js';
+import { InputBox } from '../common/TextField.js';
+import { Touchable } from '../common/Touchable.js';
+
+function priceText(t, { product, item, isByValue, totalPaise }) {
+  const rate = `${formatRupeesShort(product.salePricePaise)}/${unitText(t, product.unit)}`;
+  if (!item) return rate;
+  return `${rate} · ${isByValue ? quantityText(t, item.qtyMilli, product.unit) : formatRupeesShort(totalPaise)}`;
+}
+
+function RemoveButton({ name, onPress }) {
+  const { t } = useTranslation();
+  return <IconButton icon="close" label={t('order.remove', { name })} onPress={onPress} />;
+}
+
+export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
+  const { t } = useTranslation();
+  const { product, isByValue, error } = line;
+  const unit = (
+    <Text variant="caption" tone="muted" numberOfLines={1} style={styles.unit}>
+      {isByValue ? '₹' : unitText(t, product.unit)}
+    </Text>
+  );
+  return (
+    <View style={styles.line}>
+      <Row gap="xs">
+        <Touchable
+          label={t('order.change', { name: product.name })}
+          onPress={onChoose}
+          style={styles.product}
+        >
+          <View style={styles.words}>
+            <Text numberOfLines={3}>{product.name}</Text>
+            <Text variant="caption" tone="neutral">
+              {priceText(t, line)}
+            </Text>
+          </View>
+          <Icon name="chevron-down" size={18} tone="primary" />
+        </Touchable>
+        <InputBox
+          selectTextOnFocus
+          inputMode="decimal"
+          label={t(isByValue ? 'order.amountOf' : 'order.quantityOf', { name: product.name })}
+          value={line.text}
+          invalid={Boolean(error)}
+          left={isByValue ? unit : null}
+          right={isByValue ? null : unit}
+          onChange={onQuantity}
+          onSubmitEditing={onSubmit}
+          style={styles.quantity}
+        />
+        <RemoveButton name={product.name} onPress={onRemove} />
+      </Row>
+      {error || line.isGuess ? (
+        <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'warning'}>
+          {error ? errorText(t, error) : t('order.checkQuantity')}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function UnmatchedLine({ name, isLoading, onChoose, onAddProduct, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.line}>
+      <Row gap="xs">
+        <Text grow tone={isLoading ? 'neutral' : 'warning'} numberOfLines={3}>
+          {t(isLoading ? 'order.looking' : 'order.noMatch', { name })}
+        </Text>
+        <RemoveButton name={name} onPress={onRemove} />
+      </Row>
+      {isLoading ? null : (
+        <Row wrap>
+          <Button small kind="outlined" icon="search" label={t('order.choose')} onPress={onChoose} />
+          <Button small kind="tinted" icon="add" label={t('order.addProduct')} onPress={onAddProduct} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  product: {
+    flex: 1,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingRight: space.xs,
+  },
+  words: { flexShrink: 1 },
+  quantity: { width: 108, gap: 0, paddingLeft: space.sm },
+  unit: { maxWidth: 52, paddingRight: space.sm },
+});

@@ -1,0 +1,48 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createVoice } from '../../context/voice.js';
+import { useDeviceSetting } from '../common/useDeviceSettings.js';
+import { useIsShown } from '../common/useIsShown.js';
+import { useObservable } from '../common/useObservable.js';
+import { useService } from '../common/useService.js';
+
+/** Everything that MicButton and VoiceStatus need. `onText` gets all the words so far, each time they change. */
+export function useVoiceSearch({ onText }) {
+  const voice = useService(createVoice);
+  const { phase, hint, isDenied } = useObservable(voice.state);
+  const { i18n } = useTranslation();
+  const [language, saveLanguage] = useDeviceSetting('voiceLanguage', i18n.language);
+  const [isDenialSeen, setDenialSeen] = useDeviceSetting('micDenialSeen', false);
+  const isShown = useIsShown();
+
+  const latestOnText = useRef(onText);
+  useEffect(() => {
+    latestOnText.current = onText;
+  });
+
+  // The microphone is never left open behind another screen.
+  useEffect(() => (isShown ? voice.cancel : undefined), [voice, isShown]);
+
+  function listenIn(chosen) {
+    if (isDenialSeen) setDenialSeen(false);
+    return voice.startListening({ language: chosen, onText: (text) => latestOnText.current(text) });
+  }
+
+  return {
+    phase,
+    isActive: phase !== 'idle',
+    isDenied,
+    hint: isDenied ? (isDenialSeen ? null : 'denied') : hint,
+    language,
+    start: () => listenIn(language),
+    stop: voice.stop,
+    cancel: voice.cancel,
+    setLanguage(chosen) {
+      saveLanguage(chosen);
+      listenIn(chosen);
+    },
+    download: () => voice.download(language),
+    dismissHint: () => (isDenied ? setDenialSeen(true) : voice.cancel()),
+    openSettings: voice.openSettings,
+  };
+}

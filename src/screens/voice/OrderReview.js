@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/common/Button.js';
+import { Text } from '../../components/common/Text.js';
+import { OrderLine, UnmatchedLine } from '../../components/voice/OrderLine.js';
+import { formatRupeesShort } from '../../core/money/format.js';
+import { colors, space } from '../../styles/theme.js';
+import { ProductChooser } from './ProductChooser.js';
+
+/** What was understood of an order from `useTypedOrder`. Nothing reaches the cart until `onAdd(items)`. */
+export function OrderReview({ order, onAdd, onAddProduct }) {
+  const { t } = useTranslation();
+  const [choosingKey, setChoosingKey] = useState(null);
+  const choosing = order.lines.find(({ key }) => key === choosingKey);
+  const count = order.items.length;
+  const add = () => count > 0 && onAdd(order.items);
+
+  function choose(product) {
+    order.setProduct(choosingKey, product);
+    setChoosingKey(null);
+  }
+
+  return (
+    <View role="region" aria-label={t('order.title')} style={styles.review}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.lines}>
+        <Text variant="label" tone="neutral" style={styles.title}>
+          {t(order.lines.length > 0 ? 'order.title' : 'order.empty')}
+        </Text>
+        {order.lines.map((line) =>
+          line.product ? (
+            <OrderLine
+              key={line.key}
+              line={line}
+              onChoose={() => setChoosingKey(line.key)}
+              onQuantity={(text) => order.setQuantity(line.key, text)}
+              onRemove={() => order.remove(line.key)}
+              onSubmit={add}
+            />
+          ) : (
+            <UnmatchedLine
+              key={line.key}
+              name={line.name}
+              isLoading={order.isLoading}
+              onChoose={() => setChoosingKey(line.key)}
+              onAddProduct={() => onAddProduct(line.name)}
+              onRemove={() => order.remove(line.key)}
+            />
+          ),
+        )}
+      </ScrollView>
+      <Button
+        icon="cart-outline"
+        label={
+          count > 0
+            ? t('order.add', { count, total: formatRupeesShort(order.totalPaise) })
+            : t('order.addNone')
+        }
+        disabled={count === 0}
+        onPress={add}
+        style={styles.add}
+      />
+      {choosing ? (
+        <ProductChooser line={choosing} onChoose={choose} onClose={() => setChoosingKey(null)} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: { flex: 1, backgroundColor: colors.surface },
+  // The button follows a short order, and stays in view under a long one.
+  lines: { flexGrow: 0, flexShrink: 1 },
+  title: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  add: { marginHorizontal: space.lg, marginVertical: space.md },
+});

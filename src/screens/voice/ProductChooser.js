@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Dialog } from '../../components/common/Dialog.js';
+import { ListRow } from '../../components/common/ListRow.js';
+import { SearchBox } from '../../components/common/SearchBox.js';
+import { Text } from '../../components/common/Text.js';
+import { formatRupeesShort } from '../../core/money/format.js';
+import { useProductChoices } from '../../hooks/voice/useProductChoices.js';
+
+export function ProductChooser({ line, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const { products, isLoading } = useProductChoices(line, text);
+  return (
+    <Dialog title={t('order.chooseFor', { name: line.name })} onClose={onClose}>
+      <SearchBox
+        label={t('order.searchOther')}
+        value={text}
+        autoFocus={line.choices.length === 0}
+        onChange={setText}
+        onSubmitEditing={() => products[0] && onChoose(products[0])}
+      />
+      <View>
+        {products.map((product) => (
+          <ListRow
+            key={product.id}
+            title={product.name}
+            tone={product.id === line.product?.id ? 'primary' : undefined}
+            right={<Text variant="strong">{formatRupeesShort(product.salePricePaise)}</Text>}
+            onPress={() => onChoose(product)}
+          />
+        ))}
+      </View>
+      {products.length === 0 && text.trim() ? (
+        <Text center tone="neutral">
+          {t(isLoading ? 'common.loading' : 'common.noMatch')}
+        </Text>
+      ) : null}
+    </Dialog>
+  );
+}

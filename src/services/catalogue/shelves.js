@@ -1,0 +1,70 @@
+import { barcodeKey } from '../../core/search/barcode.js';
+
+/** Products in memory, arranged so that nothing the counter asks for has to look through them all. */
+export function createShelves() {
+  const products = new Map();
+  const byBarcode = new Map();
+  const byCategory = new Map();
+  const sold = new Map();
+
+  function unfile({ id, barcode, categoryId }, next) {
+    if (barcode) {
+      const others = byBarcode.get(barcodeKey(barcode)).filter((product) => product.id !== id);
+      if (others.length > 0) byBarcode.set(barcodeKey(barcode), others);
+      else byBarcode.delete(barcodeKey(barcode));
+    }
+    // A product that stays in its category keeps its place there, so the grid doesn't shuffle after an edit.
+    if (next?.categoryId !== categoryId) byCategory.get(categoryId).delete(id);
+    if (!next?.salesCount) sold.delete(id);
+  }
+
+  function put(product) {
+    const { id, barcode, categoryId } = product;
+    if (products.has(id)) unfile(products.get(id), product);
+    products.set(id, product);
+    if (barcode) {
+      const key = barcodeKey(barcode);
+      byBarcode.set(key, [...(byBarcode.get(key) ?? []), product]);
+    }
+    if (!byCategory.has(categoryId)) byCategory.set(categoryId, new Map());
+    byCategory.get(categoryId).set(id, product);
+    if (product.salesCount > 0) sold.set(id, product);
+  }
+
+  function drop(id) {
+    if (products.has(id)) unfile(products.get(id), null);
+    products.delete(id);
+  }
+
+  const inCategory = (categoryId) => byCategory.get(categoryId)?.values() ?? [];
+
+  function mostSold(limit = Infinity, categoryId) {
+    const best = [...sold.values()]
+      .filter((product) => !categoryId || product.categoryId === categoryId)
+      .sort((one, other) => other.salesCount - one.salesCount)
+      .slice(0, limit);
+    for (const product of categoryId ? inCategory(categoryId) : products.values()) {
+      if (best.length >= limit) break;
+      if (product.salesCount === 0) best.push(product);
+    }
+    return best;
+  }
+
+  const categories = () =>
+    [...byCategory]
+      .map(([id, held]) => ({ id, name: held.values().next().value?.category }))
+      .filter(({ name }) => name)
+      .sort((one, other) => (one.name < other.name ? -1 : 1));
+
+  return {
+    put,
+    drop,
+    inCategory,
+    mostSold,
+    categories,
+    count: () => products.size,
+    get: (id) => products.get(id),
+    all: () => [...products.values()],
+    withBarcode: (code) => byBarcode.get(barcodeKey(code)) ?? [],
+  };
+}

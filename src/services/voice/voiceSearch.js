@@ -1,0 +1,105 @@
+import { bestTranscript } from '../../core/search/typedOrder.js';
+import { createObservable } from '../../utils/observable.js';
+import { createCatalogue } from '../catalogue/catalogue.js';
+import { listenOnce } from './listening.js';
+
+const LOCALES = { hi: 'hi-IN', en: 'en-IN' };
+const BEST_SELLERS = 50;
+
+// Nobody says the "500 g" at the end of a name.
+const spokenName = ({ name }) => name.replace(/\s+\d.*$/, '');
+
+/**
+ * The microphone of the search box. Its state has:
+ * - `phase`: idle, starting or listening,
+ * - `hint`: why nothing was heard, or how a download went,
+ * - `isDenied`: whether the owner has refused the microphone.
+ */
+export function createVoiceSearch({ speech, use }) {
+  const catalogue = use(createCatalogue);
+  const state = createObservable({ phase: 'idle', hint: null, isDenied: false });
+  const update = (changes) => state.set({ ...state.get(), ...changes });
+  const stopWatching = speech.watchDenial(
+    (isDenied) => isDenied !== state.get().isDenied && update({ isDenied }),
+  );
+  let turn = null;
+
+  function end(problem) {
+    turn = null;
+    update(problem === 'denied' ? { phase: 'idle', isDenied: true } : { phase: 'idle', hint: problem });
+  }
+
+  function cancel() {
+    if (!turn && !state.get().hint) return;
+    turn?.listening?.cancel();
+    end(null);
+  }
+
+  // The microphone is asked for only on a device that can use it without sending audio away.
+  async function findObstacle(locale) {
+    const availability = await speech.availability(locale);
+    if (availability !== 'ready') return availability;
+    return (await speech.askPermission()) ? null : 'denied';
+  }
+
+  /** Resolves to the words heard, or '' if there were none. `onText` gets them as they come, and at the end. */
+  async function startListening({ language, onText }) {
+    turn?.listening?.cancel();
+    const thisTurn = {};
+    turn = thisTurn;
+    update({ phase: 'starting', hint: null });
+
+    const locale = LOCALES[language];
+    const obstacle = await findObstacle(locale).catch(() => 'failed');
+    if (turn !== thisTurn) return '';
+    if (obstacle) {
+      end(obstacle);
+      return '';
+    }
+
+    thisTurn.listening = listenOnce(speech, {
+      locale,
+      phrases: [...new Set(catalogue.mostSold(BEST_SELLERS).map(spokenName))],
+      onStart: () => update({ phase: 'listening' }),
+      onWords: onText,
+    });
+    const { transcripts, problem } = await thisTurn.listening.heard;
+    if (turn !== thisTurn) return '';
+    if (transcripts.length === 0) {
+      end(problem ?? 'silence');
+      return '';
+    }
+    end(null);
+    const text = bestTranscript(transcripts, catalogue);
+    onText(text);
+    return text;
+  }
+
+  async function download(language) {
+    update({ hint: 'downloading' });
+    let hint;
+    try {
+      await speech.download(LOCALES[language]);
+      // Android may only have scheduled it.
+      hint = (await speech.availability(LOCALES[language])) === 'ready' ? 'downloaded' : 'downloading';
+    } catch {
+      hint = 'downloadFailed';
+    }
+    if (!turn) update({ hint });
+  }
+
+  return {
+    state,
+    startListening,
+    /** Ends the turn and keeps what was heard. */
+    stop: () => (turn?.listening ? turn.listening.stop() : cancel()),
+    /** Ends the turn with no more words, and clears any hint. */
+    cancel,
+    download,
+    openSettings: speech.openSettings,
+    dispose() {
+      cancel();
+      stopWatching();
+    },
+  };
+}
