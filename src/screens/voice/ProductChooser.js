@@ -12,15 +12,17 @@ export function ProductChooser({ line, onChoose, onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { products, isLoading } = useProductChoices(line, text);
+  const searchBox = (
+    <SearchBox
+      label={t('order.searchOther')}
+      value={text}
+      autoFocus={line.choices.length === 0}
+      onChange={setText}
+      onSubmitEditing={() => products[0] && onChoose(products[0])}
+    />
+  );
   return (
-    <Dialog title={t('order.chooseFor', { name: line.name })} onClose={onClose}>
-      <SearchBox
-        label={t('order.searchOther')}
-        value={text}
-        autoFocus={line.choices.length === 0}
-        onChange={setText}
-        onSubmitEditing={() => products[0] && onChoose(products[0])}
-      />
+    <Dialog tall title={t('order.chooseFor', { name: line.name })} header={searchBox} onClose={onClose}>
       <View>
         {products.map((product) => (
           <ListRow

@@ -33,3 +33,7 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-sqlite', () => require('./expoSqlite.js'));
+
+jest.mock('expo-speech-recognition', () =>
+  require('../../fakes/androidRecogniser.js').createAndroidRecogniser(),
+);
