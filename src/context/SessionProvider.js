@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, use, useEffect, useState } from 'react';
 import { appWindow } from '../platform/appWindow';
 import { deleteDatabase, openDatabase } from '../platform/database';
 import { googleSignIn } from '../platform/googleSignIn';
 import { newId } from '../platform/ids';
-import { secrets } from '../platform/secrets';
+import { sessionStores } from '../platform/sessionStores';
 import { openShopServices } from '../services/openShopServices.js';
 import { createSession } from '../services/session/session.js';
 import { createObservable } from '../utils/observable.js';
@@ -28,8 +27,7 @@ function createDeviceSession(settings) {
   }
 
   const session = createSession({
-    storage: AsyncStorage,
-    secrets,
+    ...sessionStores,
     defaultServerUrl: appWindow.serverUrl,
     openShop,
     deleteDatabase,

@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 import { singleFlight } from '../../utils/singleFlight.js';
 import { createAccountApi } from '../api/accountApi.js';
 import { hasCode } from '../api/ApiError.js';
+import { createSyncEngine } from '../sync/syncEngine.js';
 import { createImages } from './images.js';
 import { readMissingThumbnailIds, thumbnailId } from './imageUploads.js';
 
@@ -36,6 +37,9 @@ export function createImageSync({ store, use }) {
       if (refused) return;
       throw error;
     }
+    // Only with a mark that covers the upload would a restore that lost it be noticed.
+    const error = await use(createSyncEngine).sync();
+    if (error) throw error;
     await record('DELETE FROM imageUploads WHERE imageId = ?', [imageId]);
   }
 

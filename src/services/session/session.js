@@ -73,7 +73,11 @@ export function createSession({ storage, secrets, defaultServerUrl, adapter, ope
   }
 
   async function start(lastEnded) {
-    saved ??= await openSavedSession({ storage, secrets });
+    try {
+      saved ??= await openSavedSession({ storage, secrets });
+    } catch (error) {
+      return state.set({ status: 'failed', error });
+    }
     await removeDiscarded();
     const { account } = saved.get();
     if (!account || account.ended === 'expired')
