@@ -31,9 +31,9 @@ export const readFailedImages = (reader) =>
 
 export async function readMissingThumbnailIds(reader) {
   const missing = await reader.all(
-    `SELECT DISTINCT imageId || ?1 AS id FROM products
-     WHERE imageId IS NOT NULL AND NOT deleted AND imageId || ?1 NOT IN (SELECT id FROM images)`,
-    [THUMBNAIL],
+    `SELECT DISTINCT imageId || ? AS id FROM products
+     WHERE imageId IS NOT NULL AND NOT deleted AND imageId || ? NOT IN (SELECT id FROM images)`,
+    [THUMBNAIL, THUMBNAIL],
   );
   return missing.map(({ id }) => id);
 }

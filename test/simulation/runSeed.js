@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { withTemporaryFolder } from '../../scripts/support/temporaryFolder.js';
+import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
+import {
+  checkAgainstTally,
+  checkBillsAreWhole,
+  checkOutboxIsEmptyOrFailed,
+  checkSameRows,
+} from './checks.js';
+import * as events from './events.js';
+import { importProducts, WORK, WORK_WEIGHTS } from './shopWork.js';
+import { createWorld, isExpected } from './world.js';
+
+const STEPS = 120;
+const IMPORT_ROWS = 5_000;
+const STEP_WEIGHTS = {
+  work: 50,
+  sync: 32,
+  passTime: 4,
+  jumpClock: 2,
+  deliverLateRequest: 4,
+  retryFailed: 2,
+  restart: 2,
+  leave: 1,
+};
+
+// The slow and rare events go by the seed's number, so that any run of 100 seeds has them all.
+export const planOf = (seed) => ({
+  restores: seed % 4 === 0,
+  deletes: seed % 5 === 0,
+  imports: seed % 100 === 7,
+});
+
+// Takes a device as far towards Billing as the network allows, as its screens would. True if it is there.
+async function reachBilling(world, device) {
+  if (device.state.ended === 'expired' && device.state.status === 'open') {
+    // Faults alone never end a session. Only a restore does.
+    assert.ok(world.wasRestored, 'a device was signed out for no reason');
+    await device.session.acceptEnd();
+  }
+  assert.notEqual(device.state.ended, 'deleted', 'a device believes that the shop was deleted');
+  if (device.state.status === 'signedOut') await device.signIn();
+  const hasShop = async () => (await device.shop.store.rows('shops')).length > 0;
+  if (!(await hasShop())) await events.sync(world, device);
+  return hasShop();
+}
+
+async function step(world) {
+  const { random } = world;
+  const device = random.pick(world.devices);
+  const kind = random.weighted(STEP_WEIGHTS);
+  const work = random.weighted(WORK_WEIGHTS);
+  world.nowMs += random.pick([0, 1, 20_000]);
+  try {
+    if (!(await reachBilling(world, device))) return;
+    // Saving a product reads it back afterwards, and the tally could not tell which of the two had failed.
+    if ((kind === 'sync' || (kind === 'work' && work !== 'addProduct')) && random.chance(0.12)) {
+      device.disk.failAfter(random.below(kind === 'sync' ? 40 : 14), random.pick(['crash', 'full']));
+    }
+    await (kind === 'work' ? WORK[work](world, device.shop) : events[kind](world, device));
+  } catch (error) {
+    if (!isExpected(error)) throw error;
+    if (['crash', 'full'].includes(error.message)) world.saw(error.message === 'full' ? 'fullDisk' : 'crash');
+  } finally {
+    if (device.disk.recover(device.databases.values())) await device.restart();
+  }
+  if (world.bug) throw world.bug;
+  if (kind === 'sync') await checkBillsAreWhole(world, device.shop);
+}
+
+async function syncEveryDevice(world) {
+  for (const device of world.devices) {
+    if (device.state.status === 'open') await device.sync();
+    await reachBilling(world, device);
+    await events.sync(world, device);
+  }
+}
+
+async function settle(world) {
+  world.isCalm = true;
+  await syncEveryDevice(world);
+  for (const device of world.devices) {
+    await checkOutboxIsEmptyOrFailed(device.shop, await device.shop.use(createSyncEngine).readFailed());
+    await events.retryFailed(world, device);
+  }
+  await syncEveryDevice(world);
+  // Some late requests stay in the air, for the deletion to meet.
+  while (world.lateRequests.length > 2) await events.deliverLateRequest(world);
+  for (const device of world.devices) await events.sync(world, device);
+  for (const device of world.devices) {
+    assert.equal(await device.pending(), 0, 'an outbox is not empty after Retry');
+    await checkAgainstTally(world, device.shop);
+  }
+  await checkSameRows(world.devices.map((device) => device.shop));
+}
+
+async function play(world, plan) {
+  const { random, devices } = world;
+  await devices[0].signIn();
+  await devices[0].setUpShop();
+  for (const work of ['addProduct', 'addCustomer']) await WORK[work](world, devices[0].shop);
+  if (random.chance(0.8)) await events.sync(world, devices[0]);
+
+  const backUpAt = random.below(STEPS / 2);
+  const restoreAt = backUpAt + 1 + random.below(STEPS / 2 - 1);
+  if (plan.imports) {
+    world.saw('largeImport');
+    await importProducts(world, devices[0].shop, IMPORT_ROWS);
+  }
+  world.isCalm = false;
+  for (let at = 0; at < STEPS; at += 1) {
+    if (plan.restores && at === backUpAt) await events.backUpServer(world);
+    if (plan.restores && at === restoreAt) {
+      world.wasRestored = true;
+      await events.restoreServer(world);
+    }
+    await step(world);
+  }
+  await settle(world);
+  if (plan.deletes) await events.deleteWithStaleDevice(world, WORK.sell);
+}
+
+// Rejects with the first broken promise. `saw(name)` hears of each fault that the seed went through.
+export function runSeed(seed, saw = () => {}) {
+  const plan = planOf(seed);
+  async function run(folder) {
+    const world = await createWorld(seed, { folder, saw });
+    await play(world, plan).finally(world.close);
+  }
+  return plan.restores ? withTemporaryFolder(run) : run();
+}
