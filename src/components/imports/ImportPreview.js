@@ -30,8 +30,8 @@ export function ImportPreview({ preview, fields, parts, wide, onChooseFile, onCh
   const rows = (
     <>
       <parts.Summary plan={plan} choices={choices} onChoose={onChoose} />
+      <RowErrors errors={plan.errors} />
       <PlannedRows plan={plan} ItemRow={parts.ItemRow} />
-      <RowErrors errors={plan.errors} hint={t('imports.errorsHint')} />
     </>
   );
 

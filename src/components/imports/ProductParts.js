@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatPercent, formatRupeesShort } from '../../core/money/format.js';
-import { quantityText } from '../../utils/quantityText.js';
+import { DEFAULT_UNIT } from '../../core/stock/units.js';
+import { quantityText, unitText } from '../../utils/quantityText.js';
 import { Banner } from '../common/Banner.js';
 import { GstRateField } from '../common/GstRateField.js';
 import { Card, Column } from '../common/Layout.js';
@@ -12,6 +13,8 @@ import { Text } from '../common/Text.js';
 // A product as it will be after the import, with the name and price that it had before.
 export function ProductItemRow({ item: { result, held, patch, openingMilli, countedMilli } }) {
   const { t } = useTranslation();
+  const priceText = ({ salePricePaise, unit }) =>
+    formatRupeesShort(salePricePaise) + (unit === DEFAULT_UNIT ? '' : `/${unitText(t, unit)}`);
   const stockMilli = openingMilli ?? countedMilli;
   const fact = (field, value, show = String) =>
     value != null && `${t(`imports.field.${field}`)} ${show(value)}`;
@@ -27,11 +30,11 @@ export function ProductItemRow({ item: { result, held, patch, openingMilli, coun
   const price = (
     <Column gap="none" style={styles.price}>
       <Text variant="price" tone="primary">
-        {formatRupeesShort(result.salePricePaise)}
+        {priceText(result)}
       </Text>
-      {held && patch.salePricePaise != null ? (
+      {held && priceText(held) !== priceText(result) ? (
         <Text variant="small" tone="warning">
-          {t('imports.was', { before: formatRupeesShort(held.salePricePaise) })}
+          {t('imports.was', { before: priceText(held) })}
         </Text>
       ) : null}
     </Column>

@@ -5,7 +5,7 @@ import { Text } from '../common/Text.js';
 import { Section } from './Section.js';
 import { ShortList } from './ShortList.js';
 
-export function RowErrors({ errors, hint }) {
+export function RowErrors({ errors }) {
   const { t } = useTranslation();
   if (errors.length === 0) return null;
 
@@ -26,7 +26,7 @@ export function RowErrors({ errors, hint }) {
   }
 
   return (
-    <Section title={t('imports.errorCount', { count: errors.length })} hint={hint}>
+    <Section title={t('imports.errorCount', { count: errors.length })} hint={t('imports.errorsHint')}>
       <ShortList rows={errors} renderRow={renderRow} />
     </Section>
   );

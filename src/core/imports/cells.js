@@ -20,7 +20,7 @@ export function readYesNo(text) {
 }
 
 // Saved in a Windows code page, every Hindi letter becomes a question mark.
-export function readWords(text, most) {
+export function readWords(text, most = Infinity) {
   if (/\?\?|\ufffd/.test(text)) throw new InputError('imports.row.lostLetters');
   if (/^#(error|n\/a|ref!|value!|name\?|div\/0!)$/i.test(text))
     throw new InputError('imports.row.formulaError');

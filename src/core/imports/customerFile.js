@@ -1,8 +1,8 @@
-import { MAX_NAME_LENGTH } from '../catalogue/product.js';
 import { parsePhone } from '../contacts/phone.js';
 import { parseGstin } from '../gst/gstin.js';
 import { STATES } from '../gst/states.js';
 import { InputError } from '../InputError.js';
+import { customerRules } from '../ledger/customerRules.js';
 import { readAmount, readCode, readWords } from './cells.js';
 import { customerColumnNotices, customerHeadings, guessCustomerColumns } from './customerColumns.js';
 import { customerIdentity } from './identity.js';
@@ -55,7 +55,7 @@ function readCustomer(cell) {
   const stateCode = cell('state', (text) => oneOf(stateOf, text, 'imports.row.badState'));
   const gstin = cell('gstin', (text) => parseGstin(text, stateCode));
   return {
-    name: readWords(parts.join(' '), MAX_NAME_LENGTH),
+    name: customerRules.name.read(readWords(parts.join(' '))),
     phone: cell('phone', readPhone),
     openingBalancePaise: duePaise + advancePaise,
     creditLimitPaise: cell('creditLimit', readAmount) || null,

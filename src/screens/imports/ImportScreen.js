@@ -60,7 +60,7 @@ function Outcome({ kind, outcome: { counts, errors } }) {
         message={message.filter(Boolean).join(' ') || t('imports.nothingToImport')}
         action={{ label, onPress: navigation.goBack }}
       />
-      <RowErrors errors={errors} hint={t('imports.errorsHint')} />
+      <RowErrors errors={errors} />
     </>
   );
 }
