@@ -15,7 +15,7 @@ export const notices = {
   // Through the service worker, because Chrome on Android refuses `new Notification`.
   async show({ title, body }) {
     const registration = await navigator.serviceWorker.ready;
-    await registration.showNotification(title, { body, tag: TAG, silent: true });
+    await registration.showNotification(title, { body, tag: TAG, icon: '/icons/192.png', silent: true });
   },
 
   onTap(listener) {

@@ -66,6 +66,7 @@ export const productRules = (gstCharged) => ({
     if (level != null && form.stockMilli.trim() === '') throw new InputError('products.levelNeedsStock');
   }),
   imageId: chosen(),
+  photo: chosen(),
 });
 
 // A product as its form shows it: an untracked one has no stock, and so no level.

@@ -1,12 +1,13 @@
 import { DAY_MS } from '../calendar/businessDay.js';
+import { isLoose } from './units.js';
 import { weekNumber, weekStartMs } from './weeks.js';
 
 // Four whole weeks and this one, so that the rush after pay day is always in the picture.
 const WEEKS_BEFORE = 4;
-export const LEAST_DAYS = 7;
-export const LEAST_SALES = 3;
-export const LEVEL_DAYS = 7;
-export const ORDER_DAYS = 14;
+const LEAST_DAYS = 7;
+const LEAST_SALES = 3;
+const LEVEL_DAYS = 7;
+const ORDER_DAYS = 14;
 
 export const recentWeeks = (nowMs) =>
   Array.from({ length: WEEKS_BEFORE + 1 }, (_, back) => weekNumber(nowMs) - back);
@@ -25,7 +26,14 @@ export function salesPace(stockMilli, sales, nowMs) {
 export const daysLeft = (stockMilli, pace) =>
   Math.floor((Math.max(stockMilli, 0) * pace.days) / pace.soldMilli);
 
-export const salesIn = (days, pace) => Math.round((pace.soldMilli * days) / pace.days);
+const salesIn = (days, pace) => Math.round((pace.soldMilli * days) / pace.days);
+
+// For showing: to a tenth when sold loose or slowly, and otherwise whole.
+export function weeklySales({ unit }, pace) {
+  const qtyMilli = salesIn(7, pace);
+  const stepMilli = isLoose(unit) || qtyMilli < 1000 ? 100 : 1000;
+  return Math.round(qtyMilli / stepMilli) * stepMilli || qtyMilli;
+}
 
 // Suppliers sell whole units.
 const roundUpToWhole = (qtyMilli) => Math.ceil(qtyMilli / 1000) * 1000;

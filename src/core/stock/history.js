@@ -10,3 +10,9 @@ export function withRunningStock(moves, stockMilli) {
     return entry;
   });
 }
+
+// A move's reason, with counts and returns to a supplier told apart from the rest.
+export function historyKind({ reason, countedMilli, deltaMilli }) {
+  if (reason === 'correction' && countedMilli !== null) return 'count';
+  return reason === 'purchase' && deltaMilli < 0 ? 'returned' : reason;
+}

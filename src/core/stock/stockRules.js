@@ -21,9 +21,7 @@ export const adjustmentMilli = ({ direction, qtyMilli }) => (direction === 'add'
 
 export const countRules = { countedMilli: required(quantity(), 'stock.quantityRequired') };
 
-export const levelRules = { lowStockMilli: quantity() };
-
-export const orderLineRules = { qtyMilli: someQuantity() };
+export const orderLineRules = { qtyMilli: quantity() };
 
 export const supplierRules = { supplier: text(80), phone: phone() };
 

@@ -7,6 +7,7 @@ import { createLowStockNotices } from '../../services/stock/lowStockNotices.js';
 import { noticeText } from '../../utils/noticeText.js';
 import { useService } from '../common/useService.js';
 import { useToday } from '../common/useToday.js';
+import { useFilling } from '../sync/useFilling.js';
 
 // Long enough for the pages of one sync to make one notice, and to keep the work out of a sale's way.
 const QUIET_MS = 1500;
@@ -18,6 +19,7 @@ export function useLowStockNotices(onTap) {
   const lowStock = useService(createLowStock);
   const lowStockNotices = useService(createLowStockNotices);
   const today = useToday();
+  const isFilling = Boolean(useFilling());
 
   useEffect(() => notifier.onTap(onTap), [notifier, onTap]);
 
@@ -37,5 +39,5 @@ export function useLowStockNotices(onTap) {
     ];
     notifySoon();
     return () => stops.forEach((stop) => stop());
-  }, [notifier, lowStock, lowStockNotices, t, today]);
+  }, [notifier, lowStock, lowStockNotices, t, today, isFilling]);
 }

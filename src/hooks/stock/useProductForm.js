@@ -18,11 +18,11 @@ export function useProductForm({ product, prefill, onSaved }) {
     rules: productRules(gstCharged),
     initial: shown,
     async onSave({ costIncludesGst, ...values }) {
-      const saved = await (product
+      await (product
         ? products.update(product.id, changedFields(shown, values))
         : products.add(values));
-      if (saved?.lowStockMilli != null) askIfNeverAsked();
-      onSaved(saved);
+      if (values.lowStockMilli != null) askIfNeverAsked();
+      onSaved(values.name);
     },
   });
 

@@ -4,6 +4,7 @@ import { createStockValue } from '../../services/stock/stockValue.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 import { useToday } from '../common/useToday.js';
+import { useNoticePermission } from './useNoticePermission.js';
 
 // These figures move with the day as well as with the stock.
 function useStockFigures(key, read) {
@@ -14,9 +15,13 @@ function useStockFigures(key, read) {
 export const useLowStockItems = () =>
   useStockFigures(['lowStock'], useService(createReordering).lowStockItems);
 
-export function useMissingLevels() {
-  const { missingLevels, acceptLevels } = useService(createReordering);
-  return { query: useStockFigures(['missingLevels'], missingLevels), acceptLevels };
+export const useMissingLevels = () => useStockFigures(['missingLevels'], useService(createReordering).missingLevels);
+
+// Takes a list of { product, levelMilli }.
+export function useSetLevels() {
+  const { acceptLevels } = useService(createReordering);
+  const { askIfNeverAsked } = useNoticePermission();
+  return (suggestions) => acceptLevels(suggestions).then(() => void askIfNeverAsked());
 }
 
 // { soldMilli, days }, null with too little history, or undefined while it is read.

@@ -34,6 +34,7 @@ export const products = {
   costHint: 'Without it, profit and stock value leave this product out',
   costIncludesGst: 'This cost includes GST',
   costIncludesGstHint: 'It is saved without the GST',
+  rateUnused: 'Your shop charges no GST, so bills do not use it',
   hsn: 'HSN code',
   stockMilli: 'Stock',
   lowStockMilli: 'Low-stock level',

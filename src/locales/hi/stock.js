@@ -34,6 +34,7 @@ export const products = {
   costHint: 'इसके बिना यह सामान मुनाफ़े और स्टॉक की कीमत में नहीं जुड़ेगा',
   costIncludesGst: 'इस खरीद दाम में GST शामिल है',
   costIncludesGstHint: 'GST घटाकर सेव होगा',
+  rateUnused: 'आपकी दुकान GST नहीं लगाती, इसलिए बिल में यह नहीं लगेगी',
   hsn: 'HSN कोड',
   stockMilli: 'स्टॉक',
   lowStockMilli: 'कम स्टॉक की सीमा',

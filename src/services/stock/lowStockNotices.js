@@ -1,5 +1,6 @@
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { createCatalogue } from '../catalogue/catalogue.js';
+import { FILLING } from '../sync/position.js';
 import { createLowStock } from './lowStock.js';
 
 // More than today is kept, because a clock that is put right goes back to a day that has had its notices.
@@ -27,6 +28,8 @@ export function createLowStockNotices({ store, clock, use }) {
   // The low products that have had no notice today. They are recorded before any notice is shown,
   // so a crash can lose one but never repeat it.
   async function claimDue() {
+    // A new device gets products before their moves, and meanwhile everything looks sold out.
+    if (await store.getLocal(FILLING)) return [];
     await catalogue.settled();
     const day = businessDay(clock.now());
     if (noticed.day !== day) noticed = { day, ids: new Set() };

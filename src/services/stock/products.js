@@ -4,6 +4,7 @@ import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { countMove, openingMove } from '../../core/stock/moves.js';
 import { createCatalogue } from '../catalogue/catalogue.js';
+import { createImages } from '../media/images.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { readStock, saveMoves } from './stockMoves.js';
 
@@ -18,8 +19,8 @@ export async function categoryIdFor(tx, name) {
   return category.id;
 }
 
-// Besides a product's own fields, these take `category` (a name) and `stockMilli` (null for untracked).
-// Each resolves to the product as the catalogue then holds it.
+// Besides a product's own fields, these take `category` (a name), `stockMilli` (null for untracked)
+// and a newly picked `photo`. Each resolves to the product as the catalogue then holds it.
 export function createProducts({ store, clock, newId, use }) {
   const catalogue = use(createCatalogue);
   const shopProfile = use(createShopProfile);
@@ -36,7 +37,7 @@ export function createProducts({ store, clock, newId, use }) {
     return [countMove({ id: newId(), productId, countedMilli: stockMilli, expectedMilli })];
   }
 
-  async function save(id, { category, stockMilli, ...fields }) {
+  async function save(id, { category, stockMilli, photo, ...fields }) {
     if (fields.barcode) await checkBarcodeIsFree(fields.barcode, id);
     await store.write(async (tx) => {
       const held = await tx.row('products', id);
@@ -46,6 +47,7 @@ export function createProducts({ store, clock, newId, use }) {
       }
       if (category !== undefined) product.categoryId = await categoryIdFor(tx, category);
       if (stockMilli !== undefined) product.tracked = stockMilli !== null;
+      if (photo) product.imageId = await use(createImages).saveIn(tx, photo);
       await tx.save('products', [product]);
       await saveMoves(tx, await stockMovesFor(tx, id, stockMilli, !held), clock.now());
     });

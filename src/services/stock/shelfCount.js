@@ -65,6 +65,7 @@ export function createShelfCount({ store, clock, newId, use }) {
 
   return {
     lines,
+    size: async () => (await store.first('SELECT count(*) AS size FROM shelfCount')).size,
     record,
     apply,
     forget: (productId) => change((tx) => tx.run('DELETE FROM shelfCount WHERE productId = ?', [productId])),

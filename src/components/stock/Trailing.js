@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { Column } from '../common/Layout.js';
+
+// The figures at the right of a row. They never take more than their share from the name.
+export const Trailing = ({ children }) => (
+  <Column gap="none" style={styles.trailing}>
+    {children}
+  </Column>
+);
+
+const styles = StyleSheet.create({
+  trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+});

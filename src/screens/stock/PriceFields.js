@@ -1,0 +1,58 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button.js';
+import { FormField } from '../../components/common/FormField.js';
+import { Row } from '../../components/common/Layout.js';
+import { SwitchField } from '../../components/common/SwitchField.js';
+import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
+
+// Two fields side by side, either of which may grow an error.
+export const FieldPair = (props) => <Row gap="md" style={styles.pair} {...props} />;
+
+// The sale price and the MRP. When the first is refused for being above the second, one tap raises the MRP.
+export function PriceFields({ form }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control, name: 'salePricePaise' });
+  const neededMrpPaise = errors.salePricePaise?.cause.values.neededMrpPaise;
+
+  function raiseMrp() {
+    form.set('mrpPaise', plainAmount(neededMrpPaise));
+    form.submit();
+  }
+
+  return (
+    <>
+      <FieldPair>
+        {['salePricePaise', 'mrpPaise'].map((name) => (
+          <FormField grow key={name} form={form} name={name} kind="amount" label={t(`products.${name}`)} />
+        ))}
+      </FieldPair>
+      {neededMrpPaise ? (
+        <Button kind="tinted" label={t('products.raiseMrp', { mrp: formatRupeesShort(neededMrpPaise) })} onPress={raiseMrp} />
+      ) : null}
+    </>
+  );
+}
+
+export function CostFields({ form, gstCharged, hint }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormField form={form} name="costPaise" kind="amount" label={t('products.costPaise')} hint={hint} />
+      {gstCharged && (
+        <FormField
+          form={form}
+          name="costIncludesGst"
+          as={SwitchField}
+          label={t('products.costIncludesGst')}
+          hint={t('products.costIncludesGstHint')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+});

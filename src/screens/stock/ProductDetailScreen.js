@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button.js';
+import { Column, Row } from '../../components/common/Layout.js';
+import { Loading } from '../../components/common/Loading.js';
+import { Text } from '../../components/common/Text.js';
+import { CardList } from '../../components/stock/CardList.js';
+import { HistoryRow } from '../../components/stock/HistoryRow.js';
+import { useStockHistory } from '../../hooks/stock/useStockHistory.js';
+import { Screen } from '../common/Screen.js';
+import { ProductSummary } from './ProductSummary.js';
+import { WithProduct } from './WithProduct.js';
+
+function ProductDetail({ product, navigation }) {
+  const { t } = useTranslation();
+  const { query, showMore } = useStockHistory(product.id);
+  const open = (route) => () => navigation.navigate(route, { productId: product.id });
+  const openBill = (billId) => navigation.navigate('BillDetail', { billId });
+
+  const header = (
+    <Column>
+      <ProductSummary product={product} />
+      <Text role="heading" aria-level={2} variant="section">
+        {t('stock.detail.history')}
+      </Text>
+    </Column>
+  );
+  const footer = (
+    <Row>
+      <Button grow kind="outlined" icon="create-outline" label={t('common.edit')} onPress={open('ProductForm')} />
+      {product.tracked && <Button grow label={t('stock.adjust.title')} onPress={open('StockAdjust')} />}
+    </Row>
+  );
+  return (
+    <Screen title={t('stock.detail.title')} width="form" scroll={false} footer={footer}>
+      <CardList
+        testID="stock-history"
+        initialNumToRender={6}
+        data={query.data?.entries}
+        renderItem={({ item }) => <HistoryRow entry={item} unit={product.unit} onOpenBill={openBill} />}
+        onEndReached={showMore}
+        ListHeaderComponent={header}
+        ListEmptyComponent={query.data ? <Text tone="neutral">{t('stock.detail.noHistory')}</Text> : <Loading query={query} />}
+      />
+    </Screen>
+  );
+}
+
+export function ProductDetailScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  return (
+    <WithProduct productId={route.params?.productId} title={t('stock.detail.title')}>
+      {(product) => <ProductDetail product={product} navigation={navigation} />}
+    </WithProduct>
+  );
+}

@@ -1,0 +1,91 @@
+import union from 'lodash/union.js';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '../../components/common/FormField.js';
+import { GstRateField } from '../../components/common/GstRateField.js';
+import { Card } from '../../components/common/Layout.js';
+import { SwitchField } from '../../components/common/SwitchField.js';
+import { Text } from '../../components/common/Text.js';
+import { PickerField } from '../../components/stock/PickerField.js';
+import { MAX_LABEL_LENGTH, MAX_UNIT_LENGTH } from '../../core/catalogue/productRules.js';
+import { COMMON_UNITS } from '../../core/stock/units.js';
+import { useFormValue } from '../../hooks/common/useForm.js';
+import { useNamesInUse } from '../../hooks/stock/useNamesInUse.js';
+import { unitText } from '../../utils/quantityText.js';
+import { PhotoField } from './PhotoField.js';
+import { CostFields, FieldPair, PriceFields } from './PriceFields.js';
+import { ScanButton } from './ScanButton.js';
+
+function LabelField({ form, name }) {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      form={form}
+      name={name}
+      as={PickerField}
+      label={t(`products.${name}`)}
+      names={useNamesInUse(name)}
+      noneLabel={t('products.none')}
+      maxLength={MAX_LABEL_LENGTH}
+    />
+  );
+}
+
+function StockFields({ form }) {
+  const { t } = useTranslation();
+  const suffix = unitText(t, useFormValue(form, 'unit'));
+  return (
+    <Card>
+      <FieldPair>
+        {['stockMilli', 'lowStockMilli'].map((name) => (
+          <FormField grow key={name} form={form} name={name} kind="number" suffix={suffix} label={t(`products.${name}`)} />
+        ))}
+      </FieldPair>
+      <Text variant="caption" tone="muted">
+        {t('products.stockHint')}
+      </Text>
+      <FormField
+        form={form}
+        name="unit"
+        as={PickerField}
+        label={t('products.unit')}
+        names={union(COMMON_UNITS, useNamesInUse('unit'))}
+        labelOf={(unit) => unitText(t, unit)}
+        maxLength={MAX_UNIT_LENGTH}
+      />
+    </Card>
+  );
+}
+
+export function ProductFields({ form, gstCharged, isNew }) {
+  const { t } = useTranslation();
+  const field = (name) => ({ form, name, label: t(`products.${name}`) });
+  return (
+    <>
+      <Card>
+        <FormField {...field('name')} autoFocus={isNew} autoCapitalize="words" />
+        <PriceFields form={form} />
+        {gstCharged && <FormField form={form} name="gstRateBp" as={GstRateField} />}
+        {gstCharged && <FormField {...field('priceIncludesGst')} as={SwitchField} />}
+        {/* A scanner ends its code with Enter, which must not save a half-filled form. */}
+        <FormField
+          {...field('barcode')}
+          kind="code"
+          onSubmitEditing={undefined}
+          right={<ScanButton onCode={(code) => form.set('barcode', code)} />}
+        />
+      </Card>
+      <StockFields form={form} />
+      <Card>
+        <CostFields form={form} gstCharged={gstCharged} hint={t('products.costHint')} />
+      </Card>
+      <Card>
+        <LabelField form={form} name="category" />
+        <LabelField form={form} name="brand" />
+        <FormField {...field('otherNames')} hint={t('products.otherNamesHint')} />
+        {!gstCharged && <FormField form={form} name="gstRateBp" as={GstRateField} hint={t('products.rateUnused')} />}
+        <FormField {...field('hsn')} inputMode="numeric" />
+        <PhotoField form={form} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/common/Text.js';
+import { CardRow } from '../../components/stock/CardList.js';
+import { StockPill } from '../../components/stock/StockPill.js';
+import { Trailing } from '../../components/stock/Trailing.js';
+import { formatRupeesShort } from '../../core/money/format.js';
+import { quantityText } from '../../utils/quantityText.js';
+import { ProductPicture } from './ProductPicture.js';
+
+export const ProductRow = memo(function ProductRow({ product, onPress }) {
+  const { t } = useTranslation();
+  const subtitle = (
+    <Text variant="caption" tone="neutral" numberOfLines={1}>
+      <Text variant="label" tone="primary">
+        {formatRupeesShort(product.salePricePaise)}
+      </Text>
+      {product.brand ? ` · ${product.brand}` : ''}
+    </Text>
+  );
+  const stock = (
+    <Trailing>
+      {product.tracked && <Text variant="strong">{quantityText(t, product.stockMilli, product.unit)}</Text>}
+      <StockPill product={product} />
+    </Trailing>
+  );
+  return (
+    <CardRow
+      title={product.name}
+      subtitle={subtitle}
+      left={<ProductPicture product={product} />}
+      right={stock}
+      onPress={() => onPress(product)}
+    />
+  );
+});

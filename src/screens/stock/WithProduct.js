@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Loading } from '../../components/common/Loading.js';
+import { useProduct } from '../../hooks/stock/useProduct.js';
+import { Screen } from '../common/Screen.js';
+
+// A screen about one product, which a reload may open before it has loaded or after it was deleted.
+export function WithProduct({ productId, title, children }) {
+  const { t } = useTranslation();
+  const { product, loaded } = useProduct(productId);
+  if (product) return children(product);
+  return (
+    <Screen title={title}>
+      {loaded ? <EmptyState icon="cube-outline" message={t('products.missing')} /> : <Loading />}
+    </Screen>
+  );
+}
