@@ -1,12 +1,17 @@
 // An order and a delivery are both lists with one line per product.
 
-// A new line goes on top, where the owner is looking.
-export const withLine = (lines, line) =>
-  lines.some(({ productId }) => productId === line.productId)
-    ? lines.map((held) => (held.productId === line.productId ? line : held))
-    : [line, ...lines];
+export const lineOf = (lines, productId) => lines.find((line) => line.productId === productId);
 
 export const withoutLine = (lines, productId) => lines.filter((line) => line.productId !== productId);
+
+// The top is where the owner is looking.
+export const withLineOnTop = (lines, line) => [line, ...withoutLine(lines, line.productId)];
+
+// A line that is only edited keeps its place.
+export const withLine = (lines, line) =>
+  lineOf(lines, line.productId)
+    ? lines.map((held) => (held.productId === line.productId ? line : held))
+    : withLineOnTop(lines, line);
 
 // Gives each line its product, and drops those whose product was deleted.
 export const withProducts = (lines, productOf) =>

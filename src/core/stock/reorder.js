@@ -1,5 +1,7 @@
 import { daysLeft, salesPace, suggestedLevel, suggestedOrder } from './demand.js';
 
+export const MAX_ORDER_LINES = 300;
+
 const dailyMilli = ({ pace }) => (pace ? pace.soldMilli / pace.days : 0);
 
 const isOut = ({ product }) => product.stockMilli <= 0;
@@ -46,3 +48,11 @@ export const levelSuggestions = ({ products, sales, nowMs }) =>
       };
     })
     .sort((a, b) => a.daysLeft - b.daysLeft || dailyMilli(b) - dailyMilli(a));
+
+// The lines of a new order: the selected items, or with none selected all that are not on order yet.
+export function linesToOrder(items, selectedIds) {
+  const selected = items.filter(({ product }) => selectedIds.includes(product.id));
+  return (selected.length > 0 ? selected : items.filter(({ onOrderMilli }) => onOrderMilli === 0))
+    .slice(0, MAX_ORDER_LINES)
+    .map(({ product, orderMilli }) => ({ productId: product.id, qtyMilli: orderMilli }));
+}

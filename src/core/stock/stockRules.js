@@ -25,6 +25,9 @@ export const orderLineRules = { qtyMilli: quantity() };
 
 export const supplierRules = { supplier: text(80), phone: phone() };
 
+// The prices that a delivery may change.
+export const PRICE_FIELDS = ['costPaise', 'mrpPaise', 'salePricePaise'];
+
 export const deliveryLineRules = (gstCharged) => ({
   qtyMilli: someQuantity(),
   costPaise: costRule(gstCharged),

@@ -1,1 +1,11 @@
-export const stockRoutes = [];
+export const stockRoutes = [
+  'ProductForm',
+  'ProductDetail',
+  'StockAdjust',
+  'LowStock',
+  'StockOrder',
+  'Delivery',
+  'StockCount',
+  'CountReview',
+  'StockValue',
+];

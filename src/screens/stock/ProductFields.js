@@ -10,6 +10,7 @@ import { MAX_LABEL_LENGTH, MAX_UNIT_LENGTH } from '../../core/catalogue/productR
 import { COMMON_UNITS } from '../../core/stock/units.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useNamesInUse } from '../../hooks/stock/useNamesInUse.js';
+import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
 import { unitText } from '../../utils/quantityText.js';
 import { PhotoField } from './PhotoField.js';
 import { CostFields, FieldPair, PriceFields } from './PriceFields.js';
@@ -58,6 +59,8 @@ function StockFields({ form }) {
 
 export function ProductFields({ form, gstCharged, isNew }) {
   const { t } = useTranslation();
+  const fillBarcode = (code) => form.set('barcode', code);
+  useKeyboardScanner(fillBarcode);
   const field = (name) => ({ form, name, label: t(`products.${name}`) });
   return (
     <>
@@ -71,7 +74,7 @@ export function ProductFields({ form, gstCharged, isNew }) {
           {...field('barcode')}
           kind="code"
           onSubmitEditing={undefined}
-          right={<ScanButton onCode={(code) => form.set('barcode', code)} />}
+          right={<ScanButton onCode={fillBarcode} />}
         />
       </Card>
       <StockFields form={form} />

@@ -58,7 +58,7 @@ export function ProductsScreen({ navigation }) {
   const add = (prefill) => navigation.navigate('ProductForm', prefill);
   const importFile = () => navigation.navigate('ImportProducts');
   const lookUp = useProductScanner({
-    onScan: () => setFilter((held) => ({ ...held, query: '' })),
+    onShared: (query) => setFilter({ ...NO_FILTER, query }),
     onFound: open,
     onUnknown: (barcode) => add({ barcode }),
   });

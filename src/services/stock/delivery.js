@@ -2,7 +2,7 @@ import { checkAgainstMrp } from '../../core/catalogue/productRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { MAX_QTY_MILLI } from '../../core/money/parse.js';
-import { withLine, withoutLine } from '../../core/stock/lines.js';
+import { lineOf, withLine, withLineOnTop, withoutLine } from '../../core/stock/lines.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { closeOrder } from './orders.js';
 import { readStock, saveMoves } from './stockMoves.js';
@@ -39,13 +39,13 @@ export function createDelivery({ store, clock, newId, use }) {
   // One more scan of a product is one more unit of it.
   const addOne = (productId) =>
     change(({ lines }) => {
-      const held = lines.find((line) => line.productId === productId) ?? {
+      const held = lineOf(lines, productId) ?? {
         productId,
         qtyMilli: 0,
         prices: {},
       };
       const qtyMilli = Math.min(held.qtyMilli + 1000, MAX_QTY_MILLI);
-      return { lines: [{ ...held, qtyMilli }, ...withoutLine(lines, productId)] };
+      return { lines: withLineOnTop(lines, { ...held, qtyMilli }) };
     });
 
   const startFromOrder = (order) =>

@@ -1,8 +1,8 @@
 import { InputError } from '../../core/InputError.js';
-import { withLine, withoutLine } from '../../core/stock/lines.js';
+import { lineOf, withLine, withLineOnTop, withoutLine } from '../../core/stock/lines.js';
+import { MAX_ORDER_LINES } from '../../core/stock/reorder.js';
 
 export const OPEN_ORDERS = 'openOrders';
-export const MAX_ORDER_LINES = 300;
 
 export const readOrders = async (reader) => (await reader.getLocal(OPEN_ORDERS)) ?? [];
 
@@ -21,7 +21,7 @@ export function createOrders({ store, clock, newId }) {
         createdAt: clock.now(),
         supplier: null,
         phone: null,
-        lines: lines.slice(0, MAX_ORDER_LINES),
+        lines,
       };
       await tx.setLocal(OPEN_ORDERS, [order, ...(await readOrders(tx))]);
       return order;
@@ -36,9 +36,10 @@ export function createOrders({ store, clock, newId }) {
       await tx.setLocal(OPEN_ORDERS, changed);
     });
 
-  const setLine = (orderId, line) =>
+  // A product that is in the order already comes to the top, with its quantity.
+  const addLine = (orderId, productId) =>
     change(orderId, (order) => {
-      const lines = withLine(order.lines, line);
+      const lines = withLineOnTop(order.lines, lineOf(order.lines, productId) ?? { productId, qtyMilli: null });
       if (lines.length > MAX_ORDER_LINES) throw new InputError('stock.order.full', { most: MAX_ORDER_LINES });
       return { lines };
     });
@@ -46,7 +47,8 @@ export function createOrders({ store, clock, newId }) {
   return {
     list: () => readOrders(store),
     start,
-    setLine,
+    addLine,
+    setQuantity: (orderId, productId, qtyMilli) => change(orderId, ({ lines }) => ({ lines: withLine(lines, { productId, qtyMilli }) })),
     removeLine: (orderId, productId) =>
       change(orderId, ({ lines }) => ({ lines: withoutLine(lines, productId) })),
     setSupplier: (orderId, { supplier, phone }) => change(orderId, () => ({ supplier, phone })),

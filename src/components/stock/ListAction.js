@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/theme.js';
+import { Button } from '../common/Button.js';
+
+// The main button of a list, which stays in view under it.
+export const ListAction = (props) => (
+  <View style={styles.bar}>
+    <Button {...props} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,24 @@
+import pick from 'lodash/pick.js';
+import { changedFields } from '../../core/catalogue/productRules.js';
+import { chargesGst } from '../../core/gst/rates.js';
+import { deliveryLineRules, PRICE_FIELDS } from '../../core/stock/stockRules.js';
+import { createDelivery } from '../../services/stock/delivery.js';
+import { useForm } from '../common/useForm.js';
+import { useService } from '../common/useService.js';
+import { useShop } from '../common/useShop.js';
+
+// `line` is the product's line in the delivery, if it has one.
+export function useDeliveryLineForm({ product, line, onSaved }) {
+  const gstCharged = chargesGst(useShop());
+  const delivery = useService(createDelivery);
+  const form = useForm({
+    rules: deliveryLineRules(gstCharged),
+    initial: { ...product, ...line?.prices, qtyMilli: line?.qtyMilli },
+    async onSave(values) {
+      const prices = changedFields(product, pick(values, PRICE_FIELDS));
+      await delivery.setLine({ productId: product.id, qtyMilli: values.qtyMilli, prices });
+      onSaved();
+    },
+  });
+  return { form, gstCharged };
+}

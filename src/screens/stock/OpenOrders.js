@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Loading } from '../../components/common/Loading.js';
+import { CardList, CardRow } from '../../components/stock/CardList.js';
+import { ListAction } from '../../components/stock/ListAction.js';
+import { formatDateTime } from '../../core/calendar/businessDay.js';
+import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useOrders } from '../../hooks/stock/useOrders.js';
+
+export function OpenOrders({ onOpenOrder }) {
+  const { t } = useTranslation();
+  const { orders, query } = useOrders();
+  const { attempt, busy } = useAttempt();
+  if (!query.data) return <Loading query={query} />;
+
+  const startEmpty = () => attempt(async () => onOpenOrder(await orders.start([])));
+  const renderOrder = ({ item: order }) => (
+    <CardRow
+      chevron
+      icon="cart-outline"
+      title={order.supplier ?? t('stock.order.title')}
+      subtitle={`${t('stock.items', { count: order.lines.length })} · ${formatDateTime(order.createdAt)}`}
+      onPress={() => onOpenOrder(order)}
+    />
+  );
+  return (
+    <>
+      <CardList
+        data={query.data}
+        renderItem={renderOrder}
+        ListEmptyComponent={<EmptyState icon="cart-outline" message={t('stock.order.none')} />}
+      />
+      <ListAction kind="tinted" icon="add" label={t('stock.order.new')} busy={busy} onPress={startEmpty} />
+    </>
+  );
+}

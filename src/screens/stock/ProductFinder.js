@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { IconButton } from '../../components/common/IconButton.js';
+import { Column } from '../../components/common/Layout.js';
+import { SearchBox } from '../../components/common/SearchBox.js';
+import { CardList } from '../../components/stock/CardList.js';
+import { useCatalogue } from '../../hooks/common/useCatalogue.js';
+import { useToast } from '../../hooks/common/useToast.js';
+import { useProductScanner } from '../../hooks/stock/useProductScanner.js';
+import { space } from '../../styles/theme.js';
+import { CameraScanner } from '../scanner/CameraScanner.js';
+import { ProductRow } from './ProductRow.js';
+
+const MOST_SHOWN = 12;
+
+// A search box and scanner over a list, which the matches cover while something is typed.
+// Scans are ignored while `paused`, so that one can't throw away a half-typed quantity.
+export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { catalogue, state } = useCatalogue();
+  const [query, setQuery] = useState('');
+  const [scanning, setScanning] = useState(false);
+  const matches = useMemo(() => (state.count > 0 ? catalogue.search(query, MOST_SHOWN) : []), [catalogue, state, query]);
+
+  const addProduct = (prefill) => navigation.navigate('ProductForm', prefill);
+  const clearAnd = (action) => (product) => {
+    setQuery('');
+    action(product);
+  };
+  const pick = clearAnd(onPick);
+  const lookUp = useProductScanner({
+    paused,
+    onFound: clearAnd(onScan),
+    onShared: setQuery,
+    onUnknown: (barcode) =>
+      toast.show(t('stock.unknownBarcode', { barcode }), {
+        tone: 'warning',
+        action: { label: t('common.add'), onPress: () => addProduct({ barcode }) },
+      }),
+  });
+
+  const name = query.trim();
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      message={t('products.noMatch')}
+      action={{ label: t('products.addNamed', { name }), onPress: () => addProduct({ name }) }}
+    />
+  );
+  return (
+    <>
+      <Column gap="sm" style={styles.top}>
+        <SearchBox
+          label={t('stock.findProduct')}
+          value={query}
+          onChange={setQuery}
+          onSubmitEditing={() => matches[0] && pick(matches[0])}
+          right={
+            <IconButton icon="barcode-outline" tone="primary" label={t('products.scan')} onPress={() => setScanning(!scanning)} />
+          }
+        />
+        {scanning && <CameraScanner paused={paused} onCode={lookUp} onClose={() => setScanning(false)} />}
+      </Column>
+      {name ? (
+        <CardList
+          key="matches"
+          data={matches}
+          renderItem={({ item }) => <ProductRow product={item} onPress={pick} />}
+          ListEmptyComponent={noMatch}
+        />
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+});

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button.js';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { FormDialog } from '../../components/common/FormDialog.js';
+import { FormField } from '../../components/common/FormField.js';
+import { Loading } from '../../components/common/Loading.js';
+import { CardList } from '../../components/stock/CardList.js';
+import { lineOf } from '../../core/stock/lines.js';
+import { countRules } from '../../core/stock/stockRules.js';
+import { useForm } from '../../hooks/common/useForm.js';
+import { useToast } from '../../hooks/common/useToast.js';
+import { useShelfCount } from '../../hooks/stock/useShelfCount.js';
+import { quantityText, unitText } from '../../utils/quantityText.js';
+import { Screen } from '../common/Screen.js';
+import { CountRow } from './CountRow.js';
+import { DiscardButton } from './DiscardButton.js';
+import { ProductFinder } from './ProductFinder.js';
+
+// The box starts empty even for an item counted before: saving dates the count now, so it must be a fresh one.
+function CountDialog({ product, line, count, onClose }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const form = useForm({
+    rules: countRules,
+    onSave: ({ countedMilli }) => count.record(product.id, countedMilli).then(onClose),
+  });
+  const forget = () => count.forget(product.id).then(onClose, toast.fail);
+  const earlier = line && t('stock.count.earlier', { quantity: quantityText(t, line.countedMilli, product.unit) });
+  return (
+    <FormDialog
+      form={form}
+      title={product.name}
+      saveLabel={t('common.done')}
+      action={line && <Button grow kind="tinted" tone="danger" label={t('common.remove')} onPress={forget} />}
+      onClose={onClose}
+    >
+      <FormField
+        autoFocus
+        form={form}
+        name="countedMilli"
+        kind="number"
+        label={t('stock.count.found')}
+        suffix={unitText(t, product.unit)}
+        hint={product.tracked ? earlier : t('stock.startsTracking')}
+      />
+    </FormDialog>
+  );
+}
+
+export function StockCountScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { count, query } = useShelfCount();
+  const [counting, setCounting] = useState(null);
+  const lines = query.data ?? [];
+  const hasLines = lines.length > 0;
+  const review = () => navigation.navigate('CountReview');
+  return (
+    <Screen
+      title={t('stock.count.title')}
+      width="form"
+      scroll={false}
+      actions={hasLines && <DiscardButton section="stock.count" onDiscard={count.discard} />}
+      footer={hasLines && <Button label={t('stock.count.review', { count: lines.length })} onPress={review} />}
+    >
+      <ProductFinder paused={counting !== null} onPick={setCounting}>
+        <CardList
+          data={lines}
+          keyExtractor={({ productId }) => productId}
+          renderItem={({ item }) => <CountRow line={item} onPress={() => setCounting(item.product)} />}
+          ListEmptyComponent={
+            query.data ? <EmptyState icon="clipboard-outline" message={t('stock.count.empty')} /> : <Loading query={query} />
+          }
+        />
+      </ProductFinder>
+      {counting && (
+        <CountDialog
+          product={counting}
+          line={lineOf(lines, counting.id)}
+          count={count}
+          onClose={() => setCounting(null)}
+        />
+      )}
+    </Screen>
+  );
+}
