@@ -16,7 +16,9 @@ export function CardList(props) {
   );
 }
 
-export const CardRow = ({ style, ...props }) => <ListRow {...props} style={[cardStyles.card, styles.row, style]} />;
+export const CardRow = ({ style, ...props }) => (
+  <ListRow {...props} style={[cardStyles.card, styles.row, style]} />
+);
 
 export const cardStyles = StyleSheet.create({
   card: {

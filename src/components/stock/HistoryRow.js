@@ -9,11 +9,13 @@ import { Trailing } from './Trailing.js';
 
 export function HistoryRow({ entry, unit, onOpenBill }) {
   const { t } = useTranslation();
-  const details = [formatDateTime(entry.createdAt), entry.billNo, entry.note].filter(Boolean).map((words, at) => (
-    <Text key={at} variant="caption" tone={words === entry.billNo ? 'primary' : 'neutral'}>
-      {words}
-    </Text>
-  ));
+  const details = [formatDateTime(entry.createdAt), entry.billNo, entry.note]
+    .filter(Boolean)
+    .map((words, at) => (
+      <Text key={at} variant="caption" tone={words === entry.billNo ? 'primary' : 'neutral'}>
+        {words}
+      </Text>
+    ));
   const figures = (
     <Trailing>
       <QuantityChange changeMilli={entry.changeMilli} />

@@ -24,9 +24,23 @@ function Urgency({ item: { product, daysLeft } }) {
 function Advice({ item: { product, orderMilli, onOrderMilli } }) {
   const { t } = useTranslation();
   const quantity = quantityText(t, onOrderMilli || orderMilli || 0, product.unit);
-  if (onOrderMilli > 0) return <Text variant="label" tone="success">{t('stock.low.onOrder', { quantity })}</Text>;
-  if (orderMilli !== null) return <Text variant="label" tone="primary">{t('stock.low.suggestion', { quantity })}</Text>;
-  return <Text variant="caption" tone="muted">{t('stock.low.tooLittleHistory')}</Text>;
+  if (onOrderMilli > 0)
+    return (
+      <Text variant="label" tone="success">
+        {t('stock.low.onOrder', { quantity })}
+      </Text>
+    );
+  if (orderMilli !== null)
+    return (
+      <Text variant="label" tone="primary">
+        {t('stock.low.suggestion', { quantity })}
+      </Text>
+    );
+  return (
+    <Text variant="caption" tone="muted">
+      {t('stock.low.tooLittleHistory')}
+    </Text>
+  );
 }
 
 export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle, onOpen }) {

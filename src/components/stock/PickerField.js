@@ -36,7 +36,9 @@ export function PickerField({ label, names, labelOf = String, noneLabel, maxLeng
       .filter((name) => labelOf(name).toLowerCase().includes(typed.toLowerCase()))
       .slice(0, MOST_SHOWN)
       .map((name) => ({ value: name, label: labelOf(name) })),
-    ...(typed && !named(typed) ? [{ value: typed, label: t('products.addNamed', { name: typed }), isNew: true }] : []),
+    ...(typed && !named(typed)
+      ? [{ value: typed, label: t('products.addNamed', { name: typed }), isNew: true }]
+      : []),
   ];
   const shown = value ? labelOf(value) : noneLabel;
 
@@ -81,7 +83,12 @@ export function PickerField({ label, names, labelOf = String, noneLabel, maxLeng
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: size.target, paddingHorizontal: space.md, borderRadius: radius.input, borderColor: colors.border },
+  box: {
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderRadius: radius.input,
+    borderColor: colors.border,
+  },
   words: { fontSize: type.body.fontSize, color: colors.text },
   muted: { color: colors.muted },
   // In the flow of the form: Android takes no touches on a list that overhangs its card.

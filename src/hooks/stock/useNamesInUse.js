@@ -1,10 +1,9 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { namesInUse } from '../../core/catalogue/productList.js';
-import { createCatalogue } from '../../services/catalogue/catalogue.js';
-import { useService } from '../common/useService.js';
+import { useCatalogue } from '../common/useCatalogue.js';
 
-// The shop's categories, brands or units, as they were when the picker appeared.
+// The shop's categories, brands or units.
 export function useNamesInUse(field) {
-  const catalogue = useService(createCatalogue);
-  return useState(() => namesInUse(catalogue.all(), field))[0];
+  const { catalogue, state } = useCatalogue();
+  return useMemo(() => (state.loaded ? namesInUse(catalogue.all(), field) : []), [catalogue, state, field]);
 }

@@ -18,9 +18,7 @@ export function useProductForm({ product, prefill, onSaved }) {
     rules: productRules(gstCharged),
     initial: shown,
     async onSave({ costIncludesGst, ...values }) {
-      await (product
-        ? products.update(product.id, changedFields(shown, values))
-        : products.add(values));
+      await (product ? products.update(product.id, changedFields(shown, values)) : products.add(values));
       if (values.lowStockMilli != null) askIfNeverAsked();
       onSaved(values.name);
     },

@@ -15,7 +15,8 @@ function useStockFigures(key, read) {
 export const useLowStockItems = () =>
   useStockFigures(['lowStock'], useService(createReordering).lowStockItems);
 
-export const useMissingLevels = () => useStockFigures(['missingLevels'], useService(createReordering).missingLevels);
+export const useMissingLevels = () =>
+  useStockFigures(['missingLevels'], useService(createReordering).missingLevels);
 
 // Takes a list of { product, levelMilli }.
 export function useSetLevels() {

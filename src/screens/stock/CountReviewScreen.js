@@ -53,7 +53,9 @@ export function CountReviewScreen({ navigation }) {
       navigation.popTo('Tabs', { screen: 'Products' });
     });
 
-  const footer = query.data?.length > 0 && <Button label={t('stock.count.apply')} busy={busy} onPress={apply} />;
+  const footer = query.data?.length > 0 && (
+    <Button label={t('stock.count.apply')} busy={busy} onPress={apply} />
+  );
   return (
     <Screen title={t('stock.count.reviewTitle')} width="form" scroll={false} footer={footer}>
       {review ? (

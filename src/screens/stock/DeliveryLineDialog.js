@@ -15,7 +15,9 @@ export function DeliveryLineDialog({ product, line, onRemove, onClose }) {
       form={form}
       title={product.name}
       saveLabel={t(line ? 'common.done' : 'common.add')}
-      action={line && <Button grow kind="tinted" tone="danger" label={t('common.remove')} onPress={onRemove} />}
+      action={
+        line && <Button grow kind="tinted" tone="danger" label={t('common.remove')} onPress={onRemove} />
+      }
       onClose={onClose}
     >
       <FormField

@@ -57,7 +57,13 @@ function DeliveryRow({ line, onPress }) {
     </Trailing>
   );
   return (
-    <CardRow title={product.name} subtitle={subtitle} left={<ProductPicture product={product} />} right={figures} onPress={onPress} />
+    <CardRow
+      title={product.name}
+      subtitle={subtitle}
+      left={<ProductPicture product={product} />}
+      right={figures}
+      onPress={onPress}
+    />
   );
 }
 
@@ -71,7 +77,9 @@ function NoteField({ note, onChange }) {
     onChange(typed.trim() || null);
   }
 
-  return <TextField label={t('stock.delivery.note')} maxLength={MAX_NOTE_LENGTH} value={text} onChange={change} />;
+  return (
+    <TextField label={t('stock.delivery.note')} maxLength={MAX_NOTE_LENGTH} value={text} onChange={change} />
+  );
 }
 
 export function DeliveryScreen({ navigation }) {
@@ -98,7 +106,11 @@ export function DeliveryScreen({ navigation }) {
 
   const footer = hasLines && (
     <>
-      <AmountRow variant="strong" label={t('stock.delivery.total', { count: lines.length })} paise={valuePaise} />
+      <AmountRow
+        variant="strong"
+        label={t('stock.delivery.total', { count: lines.length })}
+        paise={valuePaise}
+      />
       <NoCostNote count={unknownCount} />
       <Button label={t('stock.delivery.save')} busy={busy} onPress={receive} />
     </>
@@ -111,16 +123,29 @@ export function DeliveryScreen({ navigation }) {
       actions={hasLines && <DiscardButton section="stock.delivery" onDiscard={delivery.discard} />}
       footer={footer}
     >
-      <ProductFinder paused={editing !== null} onPick={setEditing} onScan={({ id }) => delivery.addOne(id).catch(toast.fail)}>
+      <ProductFinder
+        paused={editing !== null}
+        onPick={setEditing}
+        onScan={({ id }) => delivery.addOne(id).catch(toast.fail)}
+      >
         <CardList
           data={lines}
           keyExtractor={({ productId }) => productId}
           renderItem={({ item }) => <DeliveryRow line={item} onPress={() => setEditing(item.product)} />}
           ListEmptyComponent={
-            query.data ? <EmptyState icon="download-outline" message={t('stock.delivery.empty')} /> : <Loading query={query} />
+            query.data ? (
+              <EmptyState icon="download-outline" message={t('stock.delivery.empty')} />
+            ) : (
+              <Loading query={query} />
+            )
           }
           ListFooterComponent={
-            hasLines ? <NoteField note={query.data.note} onChange={(note) => delivery.setNote(note).catch(toast.fail)} /> : null
+            hasLines ? (
+              <NoteField
+                note={query.data.note}
+                onChange={(note) => delivery.setNote(note).catch(toast.fail)}
+              />
+            ) : null
           }
         />
       </ProductFinder>

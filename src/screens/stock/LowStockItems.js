@@ -18,7 +18,12 @@ function NoticesBanner() {
   const { permission, ask } = useNoticePermission();
   if (permission === 'denied') return <Banner tone="neutral" message={t('stock.low.noticesOff')} />;
   if (permission !== 'unasked') return null;
-  return <Banner message={t('stock.low.askNotices')} action={{ label: t('stock.low.allowNotices'), onPress: ask }} />;
+  return (
+    <Banner
+      message={t('stock.low.askNotices')}
+      action={{ label: t('stock.low.allowNotices'), onPress: ask }}
+    />
+  );
 }
 
 export function LowStockItems({ onOpenProduct, onOpenOrder, onShowLevels }) {
@@ -52,13 +57,23 @@ export function LowStockItems({ onOpenProduct, onOpenOrder, onShowLevels }) {
         extraData={selectedIds}
         keyExtractor={({ product }) => product.id}
         renderItem={({ item }) => (
-          <LowStockRow item={item} selected={selectedIds.includes(item.product.id)} onToggle={toggle} onOpen={onOpenProduct} />
+          <LowStockRow
+            item={item}
+            selected={selectedIds.includes(item.product.id)}
+            onToggle={toggle}
+            onOpen={onOpenProduct}
+          />
         )}
         ListHeaderComponent={NoticesBanner}
         ListEmptyComponent={empty}
       />
       {lines.length > 0 && (
-        <ListAction icon="cart-outline" label={t('stock.low.orderAll', { count: lines.length })} busy={busy} onPress={startOrder} />
+        <ListAction
+          icon="cart-outline"
+          label={t('stock.low.orderAll', { count: lines.length })}
+          busy={busy}
+          onPress={startOrder}
+        />
       )}
     </>
   );

@@ -24,7 +24,14 @@ export function LowStockScreen({ navigation }) {
   const Shown = VIEWS[view];
   return (
     <Screen title={t('stock.low.title')} width="form" scroll={false}>
-      <Chips scroll label={t('stock.low.title')} options={options} value={view} onChange={setView} style={styles.tabs} />
+      <Chips
+        scroll
+        label={t('stock.low.title')}
+        options={options}
+        value={view}
+        onChange={setView}
+        style={styles.tabs}
+      />
       <Shown
         onOpenProduct={({ id }) => navigation.navigate('ProductDetail', { productId: id })}
         onOpenOrder={({ id }) => navigation.navigate('StockOrder', { orderId: id })}

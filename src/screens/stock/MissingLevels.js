@@ -49,7 +49,11 @@ export function MissingLevels() {
         ListHeaderComponent={<Note>{t('stock.low.levelsIntro')}</Note>}
         ListFooterComponent={unknown ? <Note>{unknown}</Note> : null}
       />
-      <ListAction label={t('stock.low.setAll', { count: suggestions.length })} busy={busy} onPress={() => accept(suggestions)} />
+      <ListAction
+        label={t('stock.low.setAll', { count: suggestions.length })}
+        busy={busy}
+        onPress={() => accept(suggestions)}
+      />
     </>
   );
 }

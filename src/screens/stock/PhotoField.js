@@ -31,8 +31,20 @@ export function PhotoField({ form }) {
         </Row>
       ) : null}
       <Row>
-        <Button grow kind="outlined" icon="camera-outline" label={t('products.camera')} onPress={() => pick('camera')} />
-        <Button grow kind="outlined" icon="image-outline" label={t('products.gallery')} onPress={() => pick('gallery')} />
+        <Button
+          grow
+          kind="outlined"
+          icon="camera-outline"
+          label={t('products.camera')}
+          onPress={() => pick('camera')}
+        />
+        <Button
+          grow
+          kind="outlined"
+          icon="image-outline"
+          label={t('products.gallery')}
+          onPress={() => pick('gallery')}
+        />
       </Row>
     </Field>
   );

@@ -29,7 +29,11 @@ export function PriceFields({ form }) {
         ))}
       </FieldPair>
       {neededMrpPaise ? (
-        <Button kind="tinted" label={t('products.raiseMrp', { mrp: formatRupeesShort(neededMrpPaise) })} onPress={raiseMrp} />
+        <Button
+          kind="tinted"
+          label={t('products.raiseMrp', { mrp: formatRupeesShort(neededMrpPaise) })}
+          onPress={raiseMrp}
+        />
       ) : null}
     </>
   );

@@ -26,7 +26,13 @@ function ProductDetail({ product, navigation }) {
   );
   const footer = (
     <Row>
-      <Button grow kind="outlined" icon="create-outline" label={t('common.edit')} onPress={open('ProductForm')} />
+      <Button
+        grow
+        kind="outlined"
+        icon="create-outline"
+        label={t('common.edit')}
+        onPress={open('ProductForm')}
+      />
       {product.tracked && <Button grow label={t('stock.adjust.title')} onPress={open('StockAdjust')} />}
     </Row>
   );
@@ -39,7 +45,9 @@ function ProductDetail({ product, navigation }) {
         renderItem={({ item }) => <HistoryRow entry={item} unit={product.unit} onOpenBill={openBill} />}
         onEndReached={showMore}
         ListHeaderComponent={header}
-        ListEmptyComponent={query.data ? <Text tone="neutral">{t('stock.detail.noHistory')}</Text> : <Loading query={query} />}
+        ListEmptyComponent={
+          query.data ? <Text tone="neutral">{t('stock.detail.noHistory')}</Text> : <Loading query={query} />
+        }
       />
     </Screen>
   );

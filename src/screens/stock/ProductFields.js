@@ -38,7 +38,15 @@ function StockFields({ form }) {
     <Card>
       <FieldPair>
         {['stockMilli', 'lowStockMilli'].map((name) => (
-          <FormField grow key={name} form={form} name={name} kind="number" suffix={suffix} label={t(`products.${name}`)} />
+          <FormField
+            grow
+            key={name}
+            form={form}
+            name={name}
+            kind="number"
+            suffix={suffix}
+            label={t(`products.${name}`)}
+          />
         ))}
       </FieldPair>
       <Text variant="caption" tone="muted">
@@ -85,7 +93,9 @@ export function ProductFields({ form, gstCharged, isNew }) {
         <LabelField form={form} name="category" />
         <LabelField form={form} name="brand" />
         <FormField {...field('otherNames')} hint={t('products.otherNamesHint')} />
-        {!gstCharged && <FormField form={form} name="gstRateBp" as={GstRateField} hint={t('products.rateUnused')} />}
+        {!gstCharged && (
+          <FormField form={form} name="gstRateBp" as={GstRateField} hint={t('products.rateUnused')} />
+        )}
         <FormField {...field('hsn')} inputMode="numeric" />
         <PhotoField form={form} />
       </Card>

@@ -25,7 +25,10 @@ export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
   const { catalogue, state } = useCatalogue();
   const [query, setQuery] = useState('');
   const [scanning, setScanning] = useState(false);
-  const matches = useMemo(() => (state.count > 0 ? catalogue.search(query, MOST_SHOWN) : []), [catalogue, state, query]);
+  const matches = useMemo(
+    () => (state.count > 0 ? catalogue.search(query, MOST_SHOWN) : []),
+    [catalogue, state, query],
+  );
 
   const addProduct = (prefill) => navigation.navigate('ProductForm', prefill);
   const clearAnd = (action) => (product) => {
@@ -61,7 +64,12 @@ export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
           onChange={setQuery}
           onSubmitEditing={() => matches[0] && pick(matches[0])}
           right={
-            <IconButton icon="barcode-outline" tone="primary" label={t('products.scan')} onPress={() => setScanning(!scanning)} />
+            <IconButton
+              icon="barcode-outline"
+              tone="primary"
+              label={t('products.scan')}
+              onPress={() => setScanning(!scanning)}
+            />
           }
         />
         {scanning && <CameraScanner paused={paused} onCode={lookUp} onClose={() => setScanning(false)} />}

@@ -42,7 +42,15 @@ function ProductForm({ product, prefill, navigation }) {
   return (
     <FormScreen form={form} title={t(product ? 'products.edit' : 'products.add')}>
       <ProductFields form={form} gstCharged={gstCharged} isNew={!product} />
-      {product && <Button kind="tinted" tone="danger" icon="trash-outline" label={t('products.delete')} onPress={remove} />}
+      {product && (
+        <Button
+          kind="tinted"
+          tone="danger"
+          icon="trash-outline"
+          label={t('products.delete')}
+          onPress={remove}
+        />
+      )}
     </FormScreen>
   );
 }

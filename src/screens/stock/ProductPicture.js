@@ -16,7 +16,11 @@ function SavedPhoto({ product, size }) {
 }
 
 export const ProductPicture = ({ product, size = 40 }) =>
-  product.imageId ? <SavedPhoto product={product} size={size} /> : <Initials name={product.name} size={size} />;
+  product.imageId ? (
+    <SavedPhoto product={product} size={size} />
+  ) : (
+    <Initials name={product.name} size={size} />
+  );
 
 const styles = StyleSheet.create({
   photo: { borderRadius: radius.input, backgroundColor: colors.fill },

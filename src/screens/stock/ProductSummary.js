@@ -31,7 +31,11 @@ function Outlook({ product }) {
   return (
     <>
       <Row>
-        <Figure style={styles.half} label={t('stock.detail.sells')} value={quantityText(t, weeklySales(product, pace), product.unit)} />
+        <Figure
+          style={styles.half}
+          label={t('stock.detail.sells')}
+          value={quantityText(t, weeklySales(product, pace), product.unit)}
+        />
         {product.stockMilli > 0 && (
           <Figure
             style={styles.half}
@@ -59,7 +63,13 @@ function Stock({ product }) {
   return (
     <Column style={styles.section}>
       <Row>
-        <Figure style={styles.half} variant="title" testID="stock-now" label={t('products.stockMilli')} value={quantityText(t, stockMilli, unit)} />
+        <Figure
+          style={styles.half}
+          variant="title"
+          testID="stock-now"
+          label={t('products.stockMilli')}
+          value={quantityText(t, stockMilli, unit)}
+        />
         <Figure style={[styles.half, styles.top]} label={t('products.lowStockMilli')} value={level} />
       </Row>
       {stockMilli < 0 && <Banner tone="warning" message={t('stock.detail.negative')} />}

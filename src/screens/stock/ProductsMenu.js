@@ -24,7 +24,11 @@ export function ProductsMenu({ onImport }) {
       {open && (
         <Dialog title={t('tabs.Products')} onClose={() => setOpen(false)}>
           <Card flush>
-            <ListRow icon="document-attach-outline" title={t('products.import')} onPress={closeAnd(onImport)} />
+            <ListRow
+              icon="document-attach-outline"
+              title={t('products.import')}
+              onPress={closeAnd(onImport)}
+            />
             <ListRow icon="share-outline" title={t('products.export')} onPress={closeAnd(exportProducts)} />
             {samples.present && (
               <ListRow

@@ -32,7 +32,11 @@ function EmptyShop({ onAdd, onImport }) {
   const { t } = useTranslation();
   const samples = useSampleCatalogue();
   return (
-    <EmptyState icon="cube-outline" message={t('products.empty')} action={{ label: t('products.add'), onPress: onAdd }}>
+    <EmptyState
+      icon="cube-outline"
+      message={t('products.empty')}
+      action={{ label: t('products.add'), onPress: onAdd }}
+    >
       <Button kind="tinted" label={t('products.import')} onPress={onImport} />
       <Button kind="plain" label={t('products.addSamples')} busy={samples.busy} onPress={samples.add} />
     </EmptyState>
@@ -64,7 +68,8 @@ export function ProductsScreen({ navigation }) {
   });
 
   const renderRow = useCallback(
-    ({ item }) => (item.isHeading ? <CategoryHeading {...item} /> : <ProductRow product={item} onPress={open} />),
+    ({ item }) =>
+      item.isHeading ? <CategoryHeading {...item} /> : <ProductRow product={item} onPress={open} />,
     [open],
   );
 

@@ -16,7 +16,12 @@ export function ScanButton({ onCode }) {
 
   return (
     <>
-      <IconButton icon="barcode-outline" tone="primary" label={t('products.scan')} onPress={() => setOpen(true)} />
+      <IconButton
+        icon="barcode-outline"
+        tone="primary"
+        label={t('products.scan')}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Dialog title={t('products.scan')} onClose={() => setOpen(false)}>
           <CameraScanner onCode={take} />

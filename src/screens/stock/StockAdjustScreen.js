@@ -28,7 +28,11 @@ function Result({ product, deltaMilli }) {
         </Text>
       </Row>
       <Row gap="lg" aria-live="polite">
-        <Figure variant="price" label={t('stock.adjust.now')} value={quantityText(t, product.stockMilli, product.unit)} />
+        <Figure
+          variant="price"
+          label={t('stock.adjust.now')}
+          value={quantityText(t, product.stockMilli, product.unit)}
+        />
         <Icon name="arrow-forward" tone="muted" />
         <Figure
           variant="price"
@@ -50,7 +54,11 @@ function StockAdjust({ product, navigation }) {
     toast.show(t('stock.adjust.saved'), { tone: 'success' });
     navigation.goBack();
   });
-  const directions = Object.keys(ADJUST_REASONS).map((value) => ({ value, icon: value, label: t(`stock.adjust.${value}`) }));
+  const directions = Object.keys(ADJUST_REASONS).map((value) => ({
+    value,
+    icon: value,
+    label: t(`stock.adjust.${value}`),
+  }));
   const reasons = ADJUST_REASONS[direction].map((value) => ({
     value,
     label: t(`stock.reasons.${value === 'purchase' && direction === 'remove' ? 'returned' : value}`),
@@ -59,9 +67,27 @@ function StockAdjust({ product, navigation }) {
     <FormScreen form={form} title={t('stock.adjust.title')}>
       <Result product={product} deltaMilli={deltaMilli} />
       <Card>
-        <ChipsField label={t('stock.adjust.direction')} options={directions} value={direction} onChange={setDirection} />
-        <FormField autoFocus form={form} name="qtyMilli" kind="number" label={t('common.quantity')} suffix={unitText(t, product.unit)} />
-        <FormField form={form} name="reason" as={ChipsField} label={t('stock.adjust.reason')} options={reasons} />
+        <ChipsField
+          label={t('stock.adjust.direction')}
+          options={directions}
+          value={direction}
+          onChange={setDirection}
+        />
+        <FormField
+          autoFocus
+          form={form}
+          name="qtyMilli"
+          kind="number"
+          label={t('common.quantity')}
+          suffix={unitText(t, product.unit)}
+        />
+        <FormField
+          form={form}
+          name="reason"
+          as={ChipsField}
+          label={t('stock.adjust.reason')}
+          options={reasons}
+        />
         <FormField form={form} name="note" label={t('common.note')} />
       </Card>
     </FormScreen>

@@ -26,7 +26,8 @@ function CountDialog({ product, line, count, onClose }) {
     onSave: ({ countedMilli }) => count.record(product.id, countedMilli).then(onClose),
   });
   const forget = () => count.forget(product.id).then(onClose, toast.fail);
-  const earlier = line && t('stock.count.earlier', { quantity: quantityText(t, line.countedMilli, product.unit) });
+  const earlier =
+    line && t('stock.count.earlier', { quantity: quantityText(t, line.countedMilli, product.unit) });
   return (
     <FormDialog
       form={form}
@@ -61,7 +62,9 @@ export function StockCountScreen({ navigation }) {
       width="form"
       scroll={false}
       actions={hasLines && <DiscardButton section="stock.count" onDiscard={count.discard} />}
-      footer={hasLines && <Button label={t('stock.count.review', { count: lines.length })} onPress={review} />}
+      footer={
+        hasLines && <Button label={t('stock.count.review', { count: lines.length })} onPress={review} />
+      }
     >
       <ProductFinder paused={counting !== null} onPick={setCounting}>
         <CardList
@@ -69,7 +72,11 @@ export function StockCountScreen({ navigation }) {
           keyExtractor={({ productId }) => productId}
           renderItem={({ item }) => <CountRow line={item} onPress={() => setCounting(item.product)} />}
           ListEmptyComponent={
-            query.data ? <EmptyState icon="clipboard-outline" message={t('stock.count.empty')} /> : <Loading query={query} />
+            query.data ? (
+              <EmptyState icon="clipboard-outline" message={t('stock.count.empty')} />
+            ) : (
+              <Loading query={query} />
+            )
           }
         />
       </ProductFinder>

@@ -71,8 +71,21 @@ function StockOrder({ order, orders, navigation }) {
   const footer = lines.length > 0 && (
     <>
       <Row>
-        <Button grow tone="success" icon="logo-whatsapp" label={t('stock.order.whatsApp')} onPress={actions.send} />
-        <Button grow kind="outlined" icon="print-outline" label={t('stock.order.print')} busy={actions.printing} onPress={actions.print} />
+        <Button
+          grow
+          tone="success"
+          icon="logo-whatsapp"
+          label={t('stock.order.whatsApp')}
+          onPress={actions.send}
+        />
+        <Button
+          grow
+          kind="outlined"
+          icon="print-outline"
+          label={t('stock.order.print')}
+          busy={actions.printing}
+          onPress={actions.print}
+        />
       </Row>
       <Button kind="tinted" icon="download-outline" label={t('stock.order.receive')} onPress={receive} />
     </>
@@ -82,7 +95,9 @@ function StockOrder({ order, orders, navigation }) {
       title={t('stock.order.title')}
       width="form"
       scroll={false}
-      actions={<IconButton icon="trash-outline" tone="danger" label={t('stock.order.delete')} onPress={remove} />}
+      actions={
+        <IconButton icon="trash-outline" tone="danger" label={t('stock.order.delete')} onPress={remove} />
+      }
       footer={footer}
     >
       <ProductFinder paused={editingSupplier} onPick={add}>
@@ -94,7 +109,9 @@ function StockOrder({ order, orders, navigation }) {
           ListEmptyComponent={<EmptyState icon="cart-outline" message={t('stock.order.empty')} />}
         />
       </ProductFinder>
-      {editingSupplier && <SupplierDialog order={order} orders={orders} onClose={() => setEditingSupplier(false)} />}
+      {editingSupplier && (
+        <SupplierDialog order={order} orders={orders} onClose={() => setEditingSupplier(false)} />
+      )}
     </Screen>
   );
 }
@@ -107,7 +124,11 @@ export function StockOrderScreen({ route, navigation }) {
   const isGone = query.data && !query.isFetching;
   return (
     <Screen title={t('stock.order.title')}>
-      {isGone ? <EmptyState icon="cart-outline" message={t('stock.order.missing')} /> : <Loading query={query} />}
+      {isGone ? (
+        <EmptyState icon="cart-outline" message={t('stock.order.missing')} />
+      ) : (
+        <Loading query={query} />
+      )}
     </Screen>
   );
 }

@@ -45,7 +45,15 @@ function IdleRow({ line: { product, valuePaise, lastSaleAt }, onPress }) {
     ) : (
       <Text variant="strong">{formatRupeesShort(valuePaise)}</Text>
     );
-  return <CardRow title={product.name} subtitle={subtitle} left={<ProductPicture product={product} />} right={value} onPress={onPress} />;
+  return (
+    <CardRow
+      title={product.name}
+      subtitle={subtitle}
+      left={<ProductPicture product={product} />}
+      right={value}
+      onPress={onPress}
+    />
+  );
 }
 
 export function StockValueScreen({ navigation }) {
@@ -62,8 +70,18 @@ export function StockValueScreen({ navigation }) {
           renderItem={({ item }) => <IdleRow line={item} onPress={() => open(item.product)} />}
           ListHeaderComponent={
             <Column style={styles.header}>
-              <ValueCard tone="primary" testID="stock-value" label={t('stock.value.atCost')} value={all} count={all.count} />
-              <ValueCard label={t('stock.value.idle', { days: IDLE_DAYS })} value={idle} count={idle.lines.length} />
+              <ValueCard
+                tone="primary"
+                testID="stock-value"
+                label={t('stock.value.atCost')}
+                value={all}
+                count={all.count}
+              />
+              <ValueCard
+                label={t('stock.value.idle', { days: IDLE_DAYS })}
+                value={idle}
+                count={idle.lines.length}
+              />
             </Column>
           }
           ListEmptyComponent={<Text tone="neutral">{t('stock.value.noneIdle', { days: IDLE_DAYS })}</Text>}

@@ -39,7 +39,10 @@ export function createOrders({ store, clock, newId }) {
   // A product that is in the order already comes to the top, with its quantity.
   const addLine = (orderId, productId) =>
     change(orderId, (order) => {
-      const lines = withLineOnTop(order.lines, lineOf(order.lines, productId) ?? { productId, qtyMilli: null });
+      const lines = withLineOnTop(
+        order.lines,
+        lineOf(order.lines, productId) ?? { productId, qtyMilli: null },
+      );
       if (lines.length > MAX_ORDER_LINES) throw new InputError('stock.order.full', { most: MAX_ORDER_LINES });
       return { lines };
     });
@@ -48,7 +51,8 @@ export function createOrders({ store, clock, newId }) {
     list: () => readOrders(store),
     start,
     addLine,
-    setQuantity: (orderId, productId, qtyMilli) => change(orderId, ({ lines }) => ({ lines: withLine(lines, { productId, qtyMilli }) })),
+    setQuantity: (orderId, productId, qtyMilli) =>
+      change(orderId, ({ lines }) => ({ lines: withLine(lines, { productId, qtyMilli }) })),
     removeLine: (orderId, productId) =>
       change(orderId, ({ lines }) => ({ lines: withoutLine(lines, productId) })),
     setSupplier: (orderId, { supplier, phone }) => change(orderId, () => ({ supplier, phone })),
