@@ -24,7 +24,4 @@ export const documents = {
   },
 
   openLink: (url) => Linking.openURL(url),
-
-  // A phone has no Ctrl+P.
-  onPrintKey: () => () => {},
 };

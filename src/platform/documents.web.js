@@ -38,15 +38,4 @@ export const documents = {
   sharePdf: async ({ title, page }) => printAs(title, await loadFrame(page)),
 
   openLink: async (url) => void window.open(url, '_blank', 'noopener'),
-
-  // Takes Ctrl+P from the browser, which would print the app's own page.
-  onPrintKey(listener) {
-    function onKeyDown(event) {
-      if (!(event.ctrlKey || event.metaKey) || event.code !== 'KeyP') return;
-      event.preventDefault();
-      if (!event.repeat) listener();
-    }
-    window.addEventListener('keydown', onKeyDown, true);
-    return () => window.removeEventListener('keydown', onKeyDown, true);
-  },
 };

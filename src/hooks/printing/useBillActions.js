@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createDocuments } from '../../context/printing.js';
 import { billSlip } from '../../core/receipt/billSlip.js';
 import { slipHtml } from '../../core/receipt/slipHtml.js';
 import { slipText } from '../../core/receipt/slipText.js';
 import { useIsShown } from '../common/useIsShown.js';
-import { useService } from '../common/useService.js';
+import { runShortcut, useKeys } from '../scanner/useKeys.js';
 import { usePrintJob } from './usePrintJob.js';
 import { useSharePdf } from './useSharePdf.js';
 import { useWhatsApp } from './useWhatsApp.js';
@@ -13,7 +12,6 @@ import { useWhatsApp } from './useWhatsApp.js';
 export function useBillActions({ bill, reprint, justSaved }) {
   const { t, i18n } = useTranslation();
   const shown = useIsShown();
-  const documents = useService(createDocuments);
   const printing = usePrintJob(`bill:${bill.id}`, { showsStatus: shown });
   const whatsApp = useWhatsApp();
   const pdf = useSharePdf();
@@ -39,8 +37,7 @@ export function useBillActions({ bill, reprint, justSaved }) {
     return () => clearTimeout(timer);
   }, [justSaved, bill.id]);
 
-  const onPrintKey = useEffectEvent(print);
-  useEffect(() => (shown ? documents.onPrintKey(() => onPrintKey()) : undefined), [documents, shown]);
+  useKeys((press) => runShortcut({ 'Ctrl+p': () => press.repeat || print() }, press));
 
   return {
     job: printing.job,

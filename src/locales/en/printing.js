@@ -108,8 +108,6 @@ export const printing = {
     noneHint: 'Choose once, and this device remembers it.',
     choose: 'Choose printer',
     testPage: 'Print test page',
-    paper: 'Paper width',
-    millimetres: '{{width}} mm',
     copies: 'Copies of a new bill',
     trouble: 'If it prints wrongly',
     autoPrint: { title: 'Print automatically', hint: 'As soon as a bill is confirmed' },

@@ -100,8 +100,6 @@ export const printing = {
     noneHint: 'एक बार चुनें, यह डिवाइस याद रखेगा।',
     choose: 'प्रिंटर चुनें',
     testPage: 'टेस्ट पेज छापें',
-    paper: 'कागज़ की चौड़ाई',
-    millimetres: '{{width}} मिमी',
     copies: 'नए बिल की कॉपी',
     trouble: 'छपाई ठीक न आए तो',
     autoPrint: { title: 'अपने आप प्रिंट करें', hint: 'बिल पक्का होते ही' },

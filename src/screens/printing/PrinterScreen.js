@@ -68,14 +68,14 @@ export function PrinterScreen() {
   );
   const widths = PAPER_WIDTHS.map((value) => ({
     value,
-    label: t('printing.settings.millimetres', { width: value }),
+    label: t('shop.millimetres', { value }),
   }));
 
   return (
     <Screen title={t('printing.settings.title')} width="form">
       <ChosenPrinter device={settings.device} onChoose={openPicker} />
       <Card>
-        <ChipsField label={t('printing.settings.paper')} options={widths} {...field('paperWidth')} />
+        <ChipsField label={t('shop.paperWidth')} options={widths} {...field('paperWidth')} />
         {direct ? (
           <ChipsField label={t('printing.settings.copies')} options={COPIES} {...field('copies')} />
         ) : null}
