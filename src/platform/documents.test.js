@@ -22,7 +22,10 @@ test('a PDF is A4, and is shared under its title with no way out of the cache fo
   const named = 'file:///cache/बिल-RAM-A1-7.pdf';
   expect(Print.printToFileAsync).toHaveBeenCalledWith({ html: '<p>', width: 595, height: 842 });
   expect(mockMoves).toEqual([['file:///cache/Print/1f2e.pdf', named, { overwrite: true }]]);
-  expect(Sharing.shareAsync).toHaveBeenCalledWith(named, expect.objectContaining({ mimeType: 'application/pdf' }));
+  expect(Sharing.shareAsync).toHaveBeenCalledWith(
+    named,
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
 });
 
 test('the system dialog gets the width of the roll, in points', async () => {

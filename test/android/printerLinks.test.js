@@ -18,7 +18,12 @@ const bleDevice = (printer, { service, write } = BLE_CHANNELS[0], more = {}) => 
   name: 'MPT-II',
   mtu: 23,
   printer,
-  services: { [service]: [{ uuid: 'answers', isNotifiable: true }, { uuid: write, isWritableWithoutResponse: true, ...more }] },
+  services: {
+    [service]: [
+      { uuid: 'answers', isNotifiable: true },
+      { uuid: write, isWritableWithoutResponse: true, ...more },
+    ],
+  },
 });
 
 function onPhone(link, devices) {
@@ -120,7 +125,12 @@ describe('on a phone', () => {
     const result = await search(onPhone('classic', { ...devices(), apiLevel }).links);
     expect(phone.asked).toEqual(asked);
     expect(names(result)).toEqual(['RPP02N', 'PT-210', 'MPT-II']);
-    expect(result.found[0]).toEqual({ id: `classic:${ADDRESS}`, name: 'RPP02N', paired: true, imaging: true });
+    expect(result.found[0]).toEqual({
+      id: `classic:${ADDRESS}`,
+      name: 'RPP02N',
+      paired: true,
+      imaging: true,
+    });
   });
 
   test.each(['scan', 'connect'])('Android 12 without %s makes no Bluetooth call', async (refused) => {
@@ -162,7 +172,9 @@ describe('on a phone', () => {
     ['notAPrinter', '0000180d-0000-1000-8000-00805f9b34fb'],
   ])('%s is named, and sent nothing', async (reason, service) => {
     const printer = createThermalPrinter();
-    expect(await printerFor(onPhone('ble', { ble: [bleDevice(printer, { service, write: 'any' })] }))()).toBe(reason);
+    expect(await printerFor(onPhone('ble', { ble: [bleDevice(printer, { service, write: 'any' })] }))()).toBe(
+      reason,
+    );
     expect([printer.receivedBytes, printer.isConnected()]).toEqual([0, false]);
   });
 });

@@ -11,9 +11,11 @@ import { readFontBytes, readTypeface } from '../support/receiptFont.js';
 import { sampleJobs } from './hermes/sampleJobs.js';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-const HERMES = { 'linux-x64': 'linux64-bin/hermes', 'darwin-x64': 'osx-bin/hermes', 'win32-x64': 'win64-bin/hermes.exe' }[
-  `${process.platform}-${process.arch}`
-];
+const HERMES = {
+  'linux-x64': 'linux64-bin/hermes',
+  'darwin-x64': 'osx-bin/hermes',
+  'win32-x64': 'win64-bin/hermes.exe',
+}[`${process.platform}-${process.arch}`];
 
 // Metro picks the same files as for a phone. The only Hermes that runs from npm is older than a phone's,
 // so the bundle is then lowered to ES5.
@@ -24,7 +26,12 @@ async function bundleForHermes() {
     { entry: 'test/receipt/hermes/entry.js', platform: 'android', dev: false, minify: false },
   );
   const presets = [['@babel/preset-env', { targets: 'ie 11', modules: false }]];
-  const lowered = await transformAsync(code, { presets, configFile: false, sourceType: 'script', compact: true });
+  const lowered = await transformAsync(code, {
+    presets,
+    configFile: false,
+    sourceType: 'script',
+    compact: true,
+  });
   return `var FONT_BASE64 = '${Buffer.from(readFontBytes()).toString('base64')}';\n${lowered.code}`;
 }
 

@@ -105,7 +105,10 @@ function bleModule(phone) {
       if (!phone.canSeeNearby()) return phone.emit('ScanEvent', [bleError(101).message, null]);
       phone.bleScanning = true;
       for (const { id, name, services } of phone.ble) {
-        phone.emit('ScanEvent', [null, { id, name: null, localName: name, serviceUUIDs: Object.keys(services) }]);
+        phone.emit('ScanEvent', [
+          null,
+          { id, name: null, localName: name, serviceUUIDs: Object.keys(services) },
+        ]);
       }
     },
     stopDeviceScan: async () => void (phone.bleScanning = false),
@@ -132,7 +135,8 @@ function bleModule(phone) {
     },
     async writeCharacteristicForDevice(id, service, uuid, base64, withResponse) {
       const found = servicesOf(id)[service]?.find((characteristic) => characteristic.uuid === uuid);
-      if (!found?.[withResponse ? 'isWritableWithResponse' : 'isWritableWithoutResponse']) throw bleError(401);
+      if (!found?.[withResponse ? 'isWritableWithResponse' : 'isWritableWithoutResponse'])
+        throw bleError(401);
       // What doesn't fit the MTU is lost without a word.
       const { link, mtu } = connectionOf(id);
       link.write(Buffer.from(base64, 'base64').subarray(0, mtu - 3));
@@ -161,7 +165,8 @@ export function createBluetoothPhone(emit) {
     async requestMultiple(permissions) {
       const answers = permissions.map((permission) => {
         const name = Object.keys(PERMISSIONS).find((key) => PERMISSIONS[key] === permission);
-        const allowed = !phone.refuses.includes(name) && (name === 'location' || phone.apiLevel >= ANDROID_12);
+        const allowed =
+          !phone.refuses.includes(name) && (name === 'location' || phone.apiLevel >= ANDROID_12);
         if (!phone.asked.includes(name)) phone.asked.push(name);
         if (allowed) phone.granted.push(name);
         return [permission, allowed ? 'granted' : 'never_ask_again'];
@@ -179,5 +184,7 @@ export function createBluetoothPhone(emit) {
     canSeeNearby: () => phone.apiLevel >= ANDROID_12 || phone.granted.includes('location'),
   };
   phone.reset();
-  return Object.assign(phone, { modules: { RNBluetoothClassic: classicModule(phone), BlePlx: bleModule(phone) } });
+  return Object.assign(phone, {
+    modules: { RNBluetoothClassic: classicModule(phone), BlePlx: bleModule(phone) },
+  });
 }
