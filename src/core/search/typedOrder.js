@@ -1,6 +1,6 @@
-import { isLoose } from '../stock/units.js';
 import { mayHoldAmount } from './order/amounts.js';
 import { toClauses } from './order/phrasing.js';
+import { isWeighedOut } from './order/quantity.js';
 import { readOrder } from './spokenOrder.js';
 import { isDigits } from './text/tokens.js';
 
@@ -15,7 +15,7 @@ function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, tokens, mat
   // "colgate 10" may be on its way to "colgate 100".
   if (asked.count?.isBare && isDigits(tokens.at(-1)) && match.fit > NUMBER_MATCHED_FIT) return true;
   if (asked.count || amountPaise) return false;
-  return isLoose(product.unit) ? !asked.measure : qtyMilli === 1000;
+  return isWeighedOut(product) ? !asked.measure : qtyMilli === 1000;
 }
 
 /** The items of the text in a search box when it holds a quantity or several items, or null for a plain search. */

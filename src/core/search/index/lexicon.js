@@ -21,7 +21,26 @@ const ALIKE_AT_START = ['aeiou', 'jg', 'kC', 'sC', 'vb', 'fp'];
 const NONE = [];
 
 const mostTypos = (length) => (length < 4 ? 0 : length < 8 ? 1 : 2);
-const mostSoundDistance = (length) => [0, 0, 0, 3, 5, 7, 9, 11][length] ?? 13;
+// By the length of a sound. Another script is a looser guide to spelling than the same one.
+const mostAcrossScripts = (length) => [0, 0, 0, 3, 5, 7, 9, 11][length] ?? 13;
+const mostInOneScript = (length) => [0, 0, 0, 0, 0, 3, 5, 7][length] ?? 9;
+
+export function keepBest(found, entry, quality) {
+  if (!(found.get(entry) >= quality)) found.set(entry, quality);
+}
+
+/** Runs lookups, and gives the best quality offered for each entry. A word that no record holds now is left out. */
+export function collect(find) {
+  const found = new Map();
+  find((entry, quality) => entry.postings?.length !== 0 && keepBest(found, entry, quality));
+  return found;
+}
+
+export function bestOf(found) {
+  let best = 0;
+  for (const quality of found.values()) if (quality > best) best = quality;
+  return best;
+}
 
 function file(shelves, key, entry) {
   const shelf = shelves.get(key);
@@ -48,6 +67,7 @@ export function createLexicon() {
 
   function add(entry) {
     entry.letters = letterBits(entry.text);
+    entry.isHindi = isDevanagari(entry.text);
     entries.push(entry);
     byText.set(entry.text, entry);
     file(byFirstLetter, entry.text[0], entry);
@@ -63,7 +83,7 @@ export function createLexicon() {
     }
     for (const sound of sounds) {
       for (const entry of bySound.get(sound) ?? NONE) {
-        if (isDevanagari(text) || isDevanagari(entry.text)) offer(entry, QUALITY.otherScript);
+        if (isDevanagari(text) || entry.isHindi) offer(entry, QUALITY.otherScript);
         else if (text.length > 2) offer(entry, QUALITY.sameSound);
       }
     }
@@ -78,21 +98,25 @@ export function createLexicon() {
   function findLongerBySound({ text, sounds: [sound] }, offer, inAnyScript) {
     const isHindi = isDevanagari(text);
     for (const entry of (sound && byFirstSound.get(sound[0])) || NONE) {
-      if (!inAnyScript && isHindi === isDevanagari(entry.text)) continue;
+      if (!inAnyScript && isHindi === entry.isHindi) continue;
       if (entry.sounds[0].startsWith(sound) || entry.sounds[1]?.startsWith(sound)) {
         offer(entry, QUALITY.soundPrefix);
       }
     }
   }
 
-  function findNearSounds({ sounds }, offer) {
+  function findNearSounds({ text, sounds }, offer, isLooseAcrossScripts) {
+    const isHindi = isDevanagari(text);
     for (const sound of sounds) {
-      const most = mostSoundDistance(sound.length);
-      if (most === 0) continue;
+      const strictly = mostInOneScript(sound.length);
+      const loosely = isLooseAcrossScripts ? mostAcrossScripts(sound.length) : strictly;
+      if (loosely === 0) continue;
       const consonants = letterBits(sound) & ~VOWEL_BITS;
       const starts = new Set(sound[0] + ALIKE_AT_START.filter((alike) => alike.includes(sound[0])).join(''));
       for (const start of starts) {
         for (const entry of byFirstSound.get(start) ?? NONE) {
+          const most = entry.isHindi === isHindi ? strictly : loosely;
+          if (most === 0) continue;
           entry.consonants ??= entry.sounds.map((each) => letterBits(each) & ~VOWEL_BITS);
           for (let at = 0; at < entry.sounds.length; at++) {
             const longerBy = entry.sounds[at].length - sound.length;

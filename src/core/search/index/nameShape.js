@@ -19,7 +19,7 @@ export function describeName(words, record, popularity) {
   let headRole = 0;
   let things = 0;
   let content = 0;
-  let mainPart = 0;
+  let unknown = 0;
   let isAside = false;
   let place = 0;
   for (let at = 0; at < words.length; at++) {
@@ -38,7 +38,7 @@ export function describeName(words, record, popularity) {
     }
     if (role === ROLE.packaging) continue;
     content |= places;
-    if (!isAside) mainPart |= places;
+    if (!isAside && !word.meaning) unknown |= places;
     if (role === ROLE.description) continue;
     things |= places;
     if (!isAside && role >= headRole && !DISCLAIMERS.has(words[at + 1]?.text)) {
@@ -47,6 +47,6 @@ export function describeName(words, record, popularity) {
     }
   }
   // An unknown word after the head may be the real one: "Aloo Lachha" is less plainly potato than "Pahadi Aloo".
-  const afterHead = head === 0 ? 0 : mainPart & -head & ~head;
+  const afterHead = head === 0 ? 0 : unknown & -head & ~head;
   return { record, popularity, head, flavours: things & ~head, afterHead, content, length: place };
 }

@@ -1,5 +1,6 @@
-import { MEASURE_WORDS, toTerms } from '../text/sizes.js';
+import { MEASURE_WORDS, sizeOfTerm, toTerms } from '../text/sizes.js';
 import { isDigits, isMark, wordSet } from '../text/tokens.js';
+import { getVocabulary, ROLE } from '../vocabulary/vocabulary.js';
 import { addReading, createHits } from './hits.js';
 import { JOINED } from './places.js';
 
@@ -7,11 +8,11 @@ const MOST_TERMS = 10;
 const MOST_TERM_LENGTH = 30;
 const MOST_JOINED_TERMS = 3;
 
-// People say these around a name. They count when the name has them too.
 const LINKING_WORDS = wordSet(`
-  ka ki ke wala wali wale vala vali vale waala waali and n of the x rs
-  का की के वाला वाली वाले एंड एण्ड ऐंड एन
-  packet packets pack pouch bottle dabba loose khula khuli पैकेट पैक पाउच बोतल डिब्बा खुला खुली लूज`);
+  ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले एंड एण्ड ऐंड एन`);
+
+// What a record loses by lacking a term that it may do without.
+const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, number: 30 };
 
 // "1 ki" is on its way to "1 kilo".
 const isUnfinishedUnit = (terms, at) =>
@@ -19,10 +20,16 @@ const isUnfinishedUnit = (terms, at) =>
   isDigits(terms[at - 1]) &&
   [...MEASURE_WORDS.keys()].some((unit) => unit.startsWith(terms[at]));
 
-function isOptional(terms, at) {
+// Null for a term that a record must have.
+function costOfMissing(terms, at) {
+  const term = terms[at];
   // A shop that lacks the size asked for still has the product. A leading number is a name, as in "7 Up".
-  if (isDigits(terms[at])) return at > 0 || !/^[\d.]+$/.test(terms[at]);
-  return LINKING_WORDS.has(terms[at]) || isUnfinishedUnit(terms, at);
+  if (isDigits(term)) return at > 0 || sizeOfTerm(term) ? COST_OF_MISSING.number : null;
+  if (isUnfinishedUnit(terms, at)) return COST_OF_MISSING.linkingWord;
+  // "everest ka" may be on its way to "everest kashmiri".
+  if (LINKING_WORDS.has(term))
+    return COST_OF_MISSING[at === terms.length - 1 ? 'unfinishedWord' : 'linkingWord'];
+  return getVocabulary().get(term)?.role === ROLE.packaging ? COST_OF_MISSING.packaging : null;
 }
 
 export const queryTerms = (text) =>
@@ -31,20 +38,20 @@ export const queryTerms = (text) =>
     .slice(0, MOST_TERMS)
     .map((term) => term.slice(0, MOST_TERM_LENGTH));
 
-/** The hits of each term, with `isNumber`, and `isOptional` where a record may lack it. */
+/** The hits of each term, with the `costOfMissing` it, which is null when a record must have it. */
 export function matchTerms(terms, reader, slotCount, insists) {
   const matched = terms.map((term, at) => {
-    const hits = { ...createHits(slotCount), isNumber: isDigits(term), isOptional: isOptional(terms, at) };
+    const hits = { ...createHits(slotCount), costOfMissing: costOfMissing(terms, at) };
     addReading(hits, reader.read(term, { isLast: at === terms.length - 1, insists }));
     return hits;
   });
   for (let from = 0; from < terms.length; from++) {
     for (let to = from + 2; to <= Math.min(terms.length, from + MOST_JOINED_TERMS); to++) {
-      if (matched[from].isNumber || matched[to - 1].isNumber) break;
+      if (isDigits(terms[from]) || isDigits(terms[to - 1])) break;
       const reading = reader.readJoined(terms.slice(from, to).join(''), insists);
       for (let at = from; at < to; at++) addReading(matched[at], reading, JOINED);
     }
   }
-  if (matched.every((hits) => hits.isOptional)) matched[0].isOptional = false;
+  if (matched.every((hits) => hits.costOfMissing !== null)) matched[0].costOfMissing = null;
   return matched;
 }

@@ -12,13 +12,12 @@ const POINTS = {
   inOrder: 2,
   head: 1,
   eachWord: -0.02,
-  linkingWordMissing: -2,
+
   otherThingNamed: -3,
   partOfHead: -8,
   categoryOnly: -16,
   flavourOnly: -16,
   sameWordTwice: -20,
-  numberMissing: -30,
 };
 
 // A match this far below the best one is noise beside it.
@@ -44,7 +43,7 @@ function keepIfAmongBest(best, match, limit) {
  * `fit` is 0 when each term is matched exactly, and falls with each guess.
  */
 export function rankMatches(terms, documents, limit) {
-  const needed = terms.filter((hits) => !hits.isOptional);
+  const needed = terms.filter((hits) => hits.costOfMissing === null);
   const { slots } = needed.reduce((fewest, hits) =>
     hits.slots.length < fewest.slots.length ? hits : fewest,
   );
@@ -61,17 +60,19 @@ export function rankMatches(terms, documents, limit) {
     let previous = 0;
     let pairsInOrder = 0;
     for (let at = 0; at < terms.length; at++) {
-      const hits = terms[at];
-      const quality = hits.qualities[slot];
-      if (quality === 0 && !hits.isOptional) continue candidates;
-      if (hits.isOptional && !hits.isNumber && quality < QUALITY.sameSound) {
-        score += POINTS.linkingWordMissing;
+      const { qualities, costOfMissing } = terms[at];
+      const cost = QUALITY.exact - qualities[slot];
+      if (costOfMissing !== null && cost > costOfMissing) {
+        fit -= costOfMissing;
         continue;
       }
-      const places = hits.places[slot];
-      fit += quality === 0 ? POINTS.numberMissing : quality - QUALITY.exact;
-      if (quality === 0) continue;
-      if ((places & OUTSIDE_CATEGORY) === 0) score += POINTS.categoryOnly;
+      if (cost === QUALITY.exact) continue candidates;
+      const places = terms[at].places[slot];
+      fit -= cost;
+      if ((places & OUTSIDE_CATEGORY) === 0) {
+        if (qualities[slot] < QUALITY.prefix && terms.length > 1) continue candidates;
+        score += POINTS.categoryOnly;
+      }
       if ((previous << 1) & places || previous & places & JOINED) pairsInOrder += 1;
       else if (places === previous && (places & (places - 1)) === 0) fit += POINTS.sameWordTwice;
       allPlaces |= places;

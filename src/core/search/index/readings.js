@@ -1,33 +1,23 @@
-import { valueOfWord } from '../text/numbers.js';
+import { englishWordFor, valueOfWord } from '../text/numbers.js';
 import { sizeOfTerm } from '../text/sizes.js';
-import { allSounds } from '../text/sounds.js';
+import { toSpoken } from '../text/sounds.js';
 import { isDevanagari, isDigits } from '../text/tokens.js';
 import { getVocabulary, shareMeaning } from '../vocabulary/vocabulary.js';
-import { QUALITY } from './lexicon.js';
+import { bestOf, collect, QUALITY } from './lexicon.js';
+import { createTranslator } from './translation.js';
 
-const COST = { translation: 3, kind: 8, split: 4, otherBase: 8, prefixOfKnownWord: 6 };
-const MOST_CACHED = 500;
+const COST = { split: 4, otherBase: 8, prefixOfKnownWord: 6 };
+const MOST_CACHED = 1000;
 const MOST_JOINED_WORDS = 3;
+const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
+const LEADING_AND = /^(?:and|n|एंड)(?=...)/;
 
-const toSpoken = (text) => ({ text, sounds: allSounds([text])[0] });
-
-function collect(find) {
-  const found = new Map();
-  find((entry, quality) => {
-    if (entry.postings?.length !== 0 && !(found.get(entry) >= quality)) found.set(entry, quality);
-  });
-  return found;
-}
-
-function bestOf(found) {
-  let best = 0;
-  for (const quality of found.values()) if (quality > best) best = quality;
-  return best;
-}
+const atLeast = (least, offer) => (entry, quality) => quality >= least && offer(entry, quality);
 
 /**
  * Finds what a typed term may stand for among the words of one shop. A reading is `words`, a map from a word to
  * its quality, and `phrases`, each `{ parts, quality, mustAdjoin }` with one such map for each part.
+ * `insists` looks further afield, for a query that found nothing.
  */
 export function createReader(lexicon) {
   const cache = new Map();
@@ -38,145 +28,128 @@ export function createReader(lexicon) {
     return cache.get(key);
   }
 
-  // The shop's spellings of a word from the vocabulary. One that sounds the same but means something else is
-  // left out, or "jaggery" would find "Good Day" by way of "gud".
-  const spellingsOf = (text) =>
-    cached(`=${text}`, () => {
-      const listed = getVocabulary().get(text);
-      return collect((offer) =>
-        lexicon.findSame(listed ?? toSpoken(text), (word, quality) => {
-          const isAlike = listed && word.meaning && shareMeaning(listed, word.meaning);
-          if (quality >= QUALITY.plural || isAlike) offer(word, QUALITY.exact);
-        }),
-      );
-    });
+  const translate = createTranslator(lexicon, cached);
+  const isHeld = (text) => lexicon.get(text)?.postings.length > 0;
 
-  function addPhrase(reading, words, quality) {
-    const joined = spellingsOf(words.join(''));
-    for (const word of joined.keys())
-      if (!(reading.words.get(word) >= quality)) reading.words.set(word, quality);
-    if (words.length === 1) return;
-    const parts = words.map(spellingsOf);
-    if (parts.every((part) => part.size > 0)) reading.phrases.push({ parts, quality, mustAdjoin: false });
+  // A bare number may be part of a name or a size in any unit, and the last one typed may be unfinished.
+  function findNumber(text, offer, isLast) {
+    const offerText = (form, quality) => isHeld(form) && offer(lexicon.get(form), quality);
+    offerText(text, QUALITY.exact);
+    const size = sizeOfTerm(text);
+    if (size)
+      return offerText(size.amount + (size.base === 'g' ? 'ml' : 'g'), QUALITY.exact - COST.otherBase);
+    for (const amount of [Number(text), Math.round(text * 1000)]) {
+      for (const base of ['g', 'ml']) offerText(amount + base, QUALITY.plural);
+    }
+    offerText(englishWordFor(Number(text)), QUALITY.sameSound); // "5 Star" may be "Five Star"
+    if (isLast) lexicon.findLonger({ text }, offer);
   }
 
-  function translate(reading, names) {
-    const things = new Map();
-    const best = bestOf(names);
-    for (const [name, quality] of names) {
-      if (quality >= best - 2) name.things.forEach((thing) => things.set(thing, quality));
-    }
-    for (const [thing, quality] of things) {
-      for (const words of thing.names) addPhrase(reading, words, quality - COST.translation);
-      if (quality > QUALITY.prefix)
-        for (const words of thing.kinds) addPhrase(reading, words, quality - COST.kind);
-    }
+  // A word with a meaning of its own is never taken for another that has one: चीनी is not चना.
+  function findListedWord(typed, listed, offer, insists) {
+    const offerIfAlike = (word, quality) =>
+      (quality >= QUALITY.plural || !word.meaning || shareMeaning(listed, word.meaning)) &&
+      offer(word, quality);
+    lexicon.findSame(typed, offerIfAlike);
+    lexicon.findLonger(typed, (word, quality) => offer(word, quality - COST.prefixOfKnownWord));
+    lexicon.findEndings(typed, offer);
+    if (insists && typed.text.length > 4)
+      lexicon.findNearSounds(typed, atLeast(QUALITY.prefix, offerIfAlike), true);
   }
 
-  // "parleg" is "parle" and then "g".
-  function addSplits(reading, text, depth = 1, before = []) {
-    for (let cut = 1; cut < text.length; cut++) {
-      const start = text.slice(0, cut);
-      const rest = text.slice(cut);
-      if (/^[\u0900-\u0903\u093c-\u094d]/.test(rest)) continue; // inside a syllable
-      const left = cached(`<${start}`, () =>
-        collect((offer) => {
-          if (isDevanagari(start) || cut > 3) lexicon.findSame(toSpoken(start), offer);
-          else if (lexicon.get(start)) offer(lexicon.get(start), QUALITY.exact);
-        }),
-      );
-      if (left.size === 0) continue;
-      const right = readWord(rest, { mayGuess: cut > 2 && rest.length > 3, maySplit: false }).words;
-      const mustAdjoin = cut < 3 || rest.length < 3;
-      const parts = [...before, left, right];
-      if (right.size > 0) reading.phrases.push({ parts, quality: QUALITY.exact - COST.split, mustAdjoin });
-      if (cut > 1 && depth + 1 < MOST_JOINED_WORDS) addSplits(reading, rest, depth + 1, [...before, left]);
-    }
+  function findOtherWord(typed, offer, { mayGuess, insists }) {
+    lexicon.findSame(typed, offer);
+    lexicon.findLonger(typed, offer);
+    lexicon.findLongerBySound(typed, offer, insists && typed.text.length > 4);
+    if (!mayGuess) return;
+    lexicon.findEndings(typed, offer);
+    if (isHeld(typed.text) && !insists) return;
+    lexicon.findNearSounds(typed, offer, true);
+    lexicon.findTypos(typed, offer);
   }
 
-  function readWord(text, { mayGuess, maySplit = true, insists = false }) {
-    return cached(`${+mayGuess}${+maySplit}${+insists}${text}`, () => {
-      const vocabulary = getVocabulary();
+  function findNames(typed, offer, { mayGuess, insists }, bestInShop) {
+    const vocabulary = getVocabulary();
+    if (typed.text.length < 3) return;
+    vocabulary.findSame(typed, offer);
+    if (isHeld(typed.text) && !insists) return;
+    vocabulary.findLonger(typed, (name, quality) => name.words.length === 1 && offer(name, quality));
+    if (!mayGuess || (bestInShop >= QUALITY.typo && !insists)) return;
+    vocabulary.findNearSounds(typed, offer, false);
+    vocabulary.findTypos(typed, atLeast(QUALITY.twoTypos, offer));
+  }
+
+  const readWord = (text, effort) =>
+    cached(`word ${effort.mayGuess} ${effort.insists} ${text}`, () => {
       const typed = toSpoken(text);
-      const listed = vocabulary.get(text);
-      const isHeld = lexicon.get(text)?.postings.length > 0;
-      const isPartial = !listed && !isHeld;
+      const listed = getVocabulary().get(text);
       const words = collect((offer) => {
-        // A word with a meaning of its own is never taken for another that has one: चीनी is not चना.
-        const offerIfAlike = (word, quality) => {
-          const isOther = listed && word.meaning && !shareMeaning(listed, word.meaning);
-          if (quality >= QUALITY.plural || !isOther) offer(word, quality);
-        };
-        lexicon.findSame(typed, offerIfAlike);
-        lexicon.findLonger(typed, (word, quality) =>
-          offer(word, quality - (listed ? COST.prefixOfKnownWord : 0)),
-        );
-        if (!listed) lexicon.findLongerBySound(typed, offer, insists && text.length > 3);
-        if (valueOfWord(text))
-          readNumber(String(valueOfWord(text)), false).words.forEach((q, word) => offer(word, q));
-        if (!mayGuess) return;
-        lexicon.findEndings(typed, offer);
-        if (listed && !insists) return;
-        if (isPartial || insists) lexicon.findNearSounds(typed, listed ? offerIfClose(offerIfAlike) : offer);
-        if (!listed && (isPartial || insists)) lexicon.findTypos(typed, offer);
+        if (listed) findListedWord(typed, listed, offer, effort.insists);
+        else findOtherWord(typed, offer, effort);
+        if (valueOfWord(text)) findNumber(String(valueOfWord(text)), offer, false);
       });
+      const names = collect((offer) =>
+        listed ? offer(listed, QUALITY.exact) : findNames(typed, offer, effort, bestOf(words)),
+      );
       const reading = { words, phrases: [] };
-      const names = collect((offer) => {
-        if (listed) return offer(listed, QUALITY.exact);
-        if (text.length < 3) return;
-        vocabulary.findSame(typed, offer);
-        if (isHeld && !insists) return;
-        vocabulary.findLonger(typed, (name, quality) => name.words.length === 1 && offer(name, quality));
-        if (!mayGuess || (bestOf(words) >= QUALITY.prefix && !insists)) return;
-        vocabulary.findNearSounds(typed, offer);
-        vocabulary.findTypos(typed, offer);
-      });
-      translate(reading, names);
-      if (maySplit && text.length > 2 && (!isHeld || text.length > 4)) addSplits(reading, text);
+      translate(reading, names, effort.insists);
       return reading;
     });
+
+  const wholeWordsFor = (text) =>
+    cached(`whole ${text}`, () =>
+      collect((offer) => {
+        if (isDevanagari(text) || text.length > 3) lexicon.findSame(toSpoken(text), offer);
+        else if (isHeld(text)) offer(lexicon.get(text), QUALITY.exact);
+      }),
+    );
+
+  // "parleg" is "parle" and then "g". Short pieces are everywhere, so they must be side by side in the name.
+  function splitsOf(text, before = []) {
+    const phrases = [];
+    for (let cut = 1; cut < text.length; cut++) {
+      if (INSIDE_SYLLABLE.test(text[cut])) continue;
+      const parts = [...before, wholeWordsFor(text.slice(0, cut))];
+      if (parts.at(-1).size === 0) continue;
+      const after = text.slice(cut);
+      for (const rest of new Set([after, after.replace(LEADING_AND, '')])) {
+        const mayGuess = isDevanagari(rest) || (cut > 2 && rest.length > 3);
+        const last = readWord(rest, { mayGuess, insists: false }).words;
+        const mustAdjoin = cut < 4 || rest.length < 3;
+        if (last.size > 0)
+          phrases.push({ parts: [...parts, last], quality: QUALITY.exact - COST.split, mustAdjoin });
+        if (cut > 1 && parts.length + 1 < MOST_JOINED_WORDS) phrases.push(...splitsOf(rest, parts));
+      }
+    }
+    return phrases;
   }
 
-  const offerIfClose = (offer) => (word, quality) => quality > QUALITY.prefix && offer(word, quality);
+  function read(text, { isLast, insists }) {
+    if (isDigits(text)) return { words: collect((offer) => findNumber(text, offer, isLast)), phrases: [] };
+    return cached(`term ${insists} ${text}`, () => {
+      const { words, phrases } = readWord(text, { mayGuess: true, insists });
+      const maySplit = text.length > (isHeld(text) || getVocabulary().get(text) ? 5 : 2);
+      return { words, phrases: maySplit ? [...phrases, ...splitsOf(text)] : phrases };
+    });
+  }
 
   // Several typed words as one: "good day" for "Goodday", or "kali mirch" for "Black Pepper".
-  const readJoined = (text, mayGuess) =>
-    cached(`+${+mayGuess}${text}`, () => {
+  const readJoined = (text, insists) =>
+    cached(`joined ${insists} ${text}`, () => {
       const typed = toSpoken(text);
       const findIn = (source) =>
         collect((offer) => {
           source.findSame(typed, offer);
-          if (text.length > 4) source.findLonger(typed, offer);
-          if (!mayGuess || text.length < 5) return;
-          source.findNearSounds(typed, offerIfClose(offer));
-          source.findTypos(typed, (word, quality) => quality === QUALITY.typo && offer(word, quality));
+          if (text.length < 5) return;
+          source.findLonger(typed, offer);
+          if (!insists) return;
+          source.findNearSounds(typed, atLeast(QUALITY.typo, offer), source === lexicon);
+          source.findTypos(typed, atLeast(QUALITY.typo, offer));
         });
       const reading = { words: findIn(lexicon), phrases: [] };
-      translate(reading, findIn(getVocabulary()));
+      translate(reading, findIn(getVocabulary()), insists);
       return reading;
     });
 
-  // A bare number may be part of a name or a size in any unit, and the last one typed may be unfinished.
-  function readNumber(text, isLast) {
-    const size = sizeOfTerm(text);
-    const words = collect((offer) => {
-      const offerText = (form, quality) => lexicon.get(form) && offer(lexicon.get(form), quality);
-      offerText(text, QUALITY.exact);
-      if (size)
-        return offerText(size.amount + (size.base === 'g' ? 'ml' : 'g'), QUALITY.exact - COST.otherBase);
-      for (const amount of [Number(text), Math.round(text * 1000)]) {
-        for (const base of ['g', 'ml']) offerText(amount + base, QUALITY.plural);
-      }
-      if (isLast) lexicon.findLonger({ text }, offer);
-    });
-    return { words, phrases: [] };
-  }
-
-  return {
-    /** `insists` looks further, for a query that found nothing. */
-    read: (text, { isLast, insists }) =>
-      isDigits(text) ? readNumber(text, isLast) : readWord(text, { mayGuess: true, insists }),
-    readJoined,
-    forget: () => cache.clear(),
-  };
+  return { read, readJoined, forget: () => cache.clear() };
 }

@@ -52,6 +52,7 @@ export function createWordIndex() {
         meaning: null,
         pairs: null,
         letters: 0,
+        isHindi: false,
         consonants: null,
       };
       words.set(text, word);

@@ -1,8 +1,7 @@
-import { isLoose } from '../../stock/units.js';
 import { startsNumber } from '../text/numbers.js';
 import { isDigits } from '../text/tokens.js';
 import { isGive } from './phrasing.js';
-import { quantityFor } from './quantity.js';
+import { isWeighedOut, quantityFor } from './quantity.js';
 
 const MOST_CHOICES = 6;
 const CANDIDATES = 40;
@@ -51,8 +50,11 @@ function scoreNumbersInName(words, match) {
   return startsNumber(last) && numbers === 1 ? POINTS.strayNumber / 2 : POINTS.numberedName;
 }
 
+const isLargeBareCount = (amount) => amount.isBare && amount.value > LARGEST_BARE_COUNT;
+
 function scoreAmounts(amounts, after) {
   if (amounts.length === 0) return POINTS.noAmount;
+  if (amounts.some(isLargeBareCount)) return POINTS.strayNumber;
   return (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
 }
 
@@ -78,7 +80,7 @@ export function readItem(parts, rank) {
         name,
         asked,
         product: null,
-        qtyMilli: quantityFor({ name, unit: 'kg' }, asked).qtyMilli,
+        qtyMilli: quantityFor({ name: '', unit: 'kg' }, asked).qtyMilli,
         choices,
       },
       score: score + POINTS.unknownItem + words.length * POINTS.unknownWord + strays,
@@ -88,8 +90,7 @@ export function readItem(parts, rank) {
 
   const [{ match, misfit, ...quantity }] = choices;
   // A large bare number after a packet's name is a size that this shop lacks, not a count: "Colgate 150".
-  const isSize = asked.count?.isBare && after.includes(asked.count) && asked.count.value > LARGEST_BARE_COUNT;
-  if (isSize && !isLoose(match.record.unit)) return null;
+  if (after.some(isLargeBareCount) && !isWeighedOut(match.record)) return null;
   const products = choices.slice(0, MOST_CHOICES).map((choice) => choice.match.record);
   return {
     item: { name, asked, product: match.record, ...quantity, choices: products },

@@ -5,12 +5,19 @@ import { packSizeOf, toTerms } from '../text/sizes.js';
 import { PIECES } from './amounts.js';
 
 // What it costs, on the scale of a search score, to serve an amount with a product that suits it less.
-const MISFIT = { none: 0, slight: 2, severalPacks: 4, otherForm: 8, wrong: 16 };
+const MISFIT = { weighedOut: -3, none: 0, slight: 2, severalPacks: 4, otherForm: 8, wrong: 16 };
 const MOST_PACKS = 24;
 
 const toMilli = (value) => Math.max(1, Math.round(value * 1000));
 const served = (qty, misfit) => ({ qtyMilli: toMilli(qty), misfit });
 const guessed = (qty, misfit = MISFIT.wrong) => ({ ...served(qty, misfit), isGuess: true });
+
+/** Lists from other apps give packets the unit of their contents: "Dates 500 g", in g, is still a packet. */
+export function isWeighedOut({ name, unit }) {
+  if (!isLoose(unit)) return false;
+  const pack = packSizeOf(name);
+  return !pack || pack.amount === MEASURED_UNITS[unit].size;
+}
 
 function piecesInPack({ name }) {
   const terms = toTerms(name);
@@ -28,7 +35,7 @@ function looseByCount({ unit }, { value, ofPacks, ofPieces }) {
 
 function byCount(product, count) {
   const { value, ofPacks, ofPieces } = count;
-  if (isLoose(product.unit)) return looseByCount(product, count);
+  if (isWeighedOut(product)) return looseByCount(product, count);
   if (product.unit === 'dozen') return served(ofPacks ? value : value / 12, MISFIT.none);
   if (!Number.isInteger(value)) return byMeasure(product, { amount: value * 1000, base: 'g' });
   const pieces = piecesInPack(product);
@@ -39,9 +46,12 @@ function byCount(product, count) {
 
 // Oil, milk and curd are asked for by weight and by volume alike, so the other base costs little.
 function byMeasure(product, { amount, base, namesVariant }, picksPack = namesVariant) {
-  if (isLoose(product.unit)) {
+  if (isWeighedOut(product)) {
     const unit = MEASURED_UNITS[product.unit];
-    return served(amount / unit.size, picksPack ? MISFIT.otherForm : unit.base === base ? 0 : MISFIT.slight);
+    return served(
+      amount / unit.size,
+      picksPack ? MISFIT.otherForm : unit.base === base ? MISFIT.weighedOut : MISFIT.none,
+    );
   }
   const pack = packSizeOf(product.name);
   if (!pack) return guessed(1);
@@ -60,7 +70,7 @@ function byMoney(product, { value, namesVariant }, picksPack = namesVariant) {
   const amountPaise = Math.round(value * 100);
   if (!(amountPaise > 0 && amountPaise <= MAX_PAISE)) return guessed(1);
   const { salePricePaise: pricePaise, mrpPaise } = product;
-  if (isLoose(product.unit)) {
+  if (isWeighedOut(product)) {
     const qtyMilli = pricePaise > 0 ? Math.max(1, scale(amountPaise, 1000, pricePaise)) : 1000;
     return { qtyMilli, amountPaise, misfit: picksPack ? MISFIT.otherForm : MISFIT.none };
   }

@@ -96,6 +96,8 @@ export const startsNumber = (token) => isDigits(token) || NUMBER_WORDS.has(token
 
 export const valueOfWord = (token) => HINDI.get(token) ?? ENGLISH.get(token);
 
+export const englishWordFor = (value) => [...ENGLISH.keys()].find((word) => ENGLISH.get(word) === value);
+
 function readFraction(tokens, at) {
   if (tokens[at + 1] !== '/') return null;
   const value = tokens[at] / tokens[at + 2];

@@ -43,6 +43,8 @@ const HINGLISH_RULES = [
 const ENGLISH_RULES = [
   [/\bkn/g, 'n'],
   [/igh/g, 'I'],
+  [/ohn/g, 'on'],
+  [/al(?=l\b|t)/g, 'ol'],
   [/[ts]ion/g, 'san'],
   [/tu(?=[rn][ae])/g, 'chu'],
   [/tch/g, 'ch'],
@@ -54,13 +56,15 @@ const ENGLISH_RULES = [
   [/\b([^aeiou ]+)y\b/g, '$1I'],
   [/([^aeiou ])le(?=s?\b)/g, '$1al'],
   [/([aeiouEI][^aeiou ]+)e(?=s?\b)/g, '$1'],
-  [/([^aeiou ])u(?=[^aeiou ](?:[^aeiou]|$))/g, '$1a'],
+  [/(\b|[^aeiou ])u(?=[^aeiou ](?:[^aeiou]|$))/g, '$1a'],
   [/([^aeiou ])[eio]r(?=s?\b)|([^aeiou ])[ei]r(?=[^aeiour ])/g, '$1$2ar'],
   [/ea|ie|ey\b/g, 'i'],
   [/oa|ow\b|aw(?![aeiou])|uo/g, 'o'],
   [/ew|ui|ue\b/g, 'u'],
   [/ow/g, 'au'],
   [/[EI]/g, 'e'],
+  // The other way round: English keeps a last "a" that Hindi drops, as in हिमालय and मंत्र.
+  [/(य|्र)(?= |$)/g, '$1ा'],
 ];
 
 const LETTER_NAMES = pairUp(
@@ -80,6 +84,8 @@ export function allSounds(words) {
   const asEnglish = hindiSounds([apply(ENGLISH_RULES, words.join(' '))]);
   return words.map((_, at) => (asEnglish[at] === asHindi[at] ? [asHindi[at]] : [asHindi[at], asEnglish[at]]));
 }
+
+export const toSpoken = (text) => ({ text, sounds: allSounds([text])[0] });
 
 /** The sound of a short word said letter by letter, as "MDH" is एमडीएच, or null. */
 export const soundOfInitials = (word) =>

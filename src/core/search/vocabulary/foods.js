@@ -22,7 +22,7 @@ honey, shahad, shehad, shahed, madhu, शहद, मधु, हनी
 tea, chai, chay, chaha, chai patti, chay patti, tea leaves, tea powder, चाय, टी, चाय पत्ती > red label, taj mahal, wagh bakri
 green tea, ग्रीन टी
 coffee, kofi, कॉफी, काफी, कोफी > nescafe, bru
-chocolate, choco, choclate, चॉकलेट, चाकलेट, चोको > dairy milk, kitkat, munch, perk, 5 star, snickers, milkybar
+chocolate, choco, choclate, चॉकलेट, चाकलेट, चोको > dairy milk, kitkat, munch, perk, 5 star, snickers, milkybar, five star, gems
 cocoa, कोको
 masala, masale, spice, spices, मसाला, मसाले
 garam masala, गरम मसाला, गर्म मसाला
@@ -40,7 +40,7 @@ gulkand, गुलकंद
 `;
 
 export const PREPARED_FOODS = `
-oil, tel, tail, तेल, ऑयल, आयल, ऑइल > mustard oil, sunflower oil, groundnut oil, soyabean oil, rice bran oil
+oil, tel, tail, तेल, ऑयल, आयल, ऑइल > mustard oil, sunflower oil, groundnut oil, soyabean oil, rice bran oil, refined sunflower, saffola gold, saffola active, kachi ghani
 cooking oil, edible oil, khane ka tel, खाने का तेल > refined oil, mustard oil, sunflower oil, groundnut oil, soyabean oil
 mustard oil, sarson tel, sarso tel, kadwa tel, kachi ghani, kachchi ghani, सरसों तेल, कड़वा तेल, कच्ची घानी
 refined oil, refined tel, refine, रिफाइंड तेल, रिफाइन > sunflower oil, soyabean oil, rice bran oil
@@ -49,7 +49,7 @@ bread, double roti, dabal roti, ब्रेड, डबल रोटी
 pav, pao, paav, bun, ladi pav, पाव, बन
 rusk, toast, tost, रस्क, टोस्ट, रस
 khari, puff, खारी, पफ
-biscuit, biskut, biskit, biscut, cookie, cookies, बिस्कुट, बिस्किट, बिस्किट्स, कुकी, कुकीज > parle g, marie, bourbon, oreo, monaco, krackjack, good day, cracker
+biscuit, biskut, biskit, biscut, cookie, cookies, बिस्कुट, बिस्किट, बिस्किट्स, कुकी, कुकीज > parle g, marie, bourbon, oreo, monaco, krackjack, good day, cracker, 50 50, hide seek, jim jam, milk bikis, dark fantasy, digestive, nutri choice
 cracker, क्रैकर
 nankhatai, नानखटाई
 cake, केक > muffin, brownie
@@ -142,7 +142,7 @@ lollipop, लॉलीपॉप
 chewing gum, bubble gum, chingam, च्युइंगम, चिंगम > center fresh, boomer, orbit
 mouth freshener, mukhwas, मुखवास
 churan, churna, चूरन, चूर्ण > hajmola
-juice, ras, जूस, रस > frooti, maaza, tropicana
+juice, ras, जूस, रस > frooti, maaza, tropicana, real fruit, b natural, paper boat, minute maid
 drink, beverage, ड्रिंक
 cold drink, soft drink, cool drink, thanda, कोल्ड ड्रिंक, ठंडा > cola, pepsi, sprite, thums up, fanta, limca, mirinda, 7 up, mountain dew
 coca cola, coke, कोका कोला, कोक

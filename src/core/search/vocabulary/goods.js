@@ -1,5 +1,5 @@
 export const TOILETRIES = `
-soap, sabun, saabun, saban, साबुन, सोप > bathing bar, beauty bar, lux, lifebuoy, santoor, cinthol, medimix, hamam, margo
+soap, sabun, saabun, saban, साबुन, सोप > bathing bar, beauty bar, lux, lifebuoy, santoor, cinthol, medimix, hamam, margo, pears, liril, rexona, vivel, godrej no, mysore sandal
 bath soap, bathing soap, bathing bar, nahane ka sabun, नहाने का साबुन > soap
 body wash, shower gel, बॉडी वॉश
 hand wash, हैंड वॉश, हैंडवाश
@@ -7,14 +7,14 @@ face wash, फेस वॉश, फेसवाश
 face pack, face mask, ubtan, फेस पैक, उबटन
 scrub, स्क्रब
 sanitizer, sanitiser, सैनिटाइजर
-shampoo, shampu, sampoo, शैम्पू, शैंपू, शेम्पू > clinic plus, sunsilk, pantene
+shampoo, shampu, sampoo, शैम्पू, शैंपू, शेम्पू > clinic plus, sunsilk, pantene, head shoulders, chik
 conditioner, कंडीशनर
 hair oil, baal tel, balon ka tel, sir ka tel, बालों का तेल, सिर का तेल, हेयर ऑयल > parachute, navratna
 hair colour, hair color, hair dye, dye, khizab, डाई, हेयर कलर, खिजाब
 henna, mehndi, mehendi, mehandi, heena, मेहंदी, मेंहदी, हिना
 gel, जेल
 serum, सीरम
-toothpaste, tooth paste, manjan, dant manjan, dental cream, टूथपेस्ट, मंजन, दंत मंजन > colgate, pepsodent, closeup, dant kanti, tooth powder
+toothpaste, tooth paste, manjan, dant manjan, dental cream, टूथपेस्ट, मंजन, दंत मंजन > colgate, pepsodent, closeup, dant kanti, sensodyne, babool, meswak, dabur red, tooth powder
 tooth powder, टूथ पाउडर
 toothbrush, tooth brush, टूथब्रश
 brush, burush, ब्रश > toothbrush
@@ -122,7 +122,17 @@ shoe polish, boot polish, जूता पॉलिश
 slippers, chappal, चप्पल
 socks, moje, moze, मोजे
 towel, tauliya, gamcha, तौलिया, गमछा
-handkerchief, hanky, rumal, रुमाल
+blanket, kambal, कंबल
+bedsheet, chadar, चादर
+pillow, takiya, तकिया
+mat, chatai, चटाई
+hanger, हैंगर
+wallet, purse, batua, बटुआ, पर्स
+flask, thermos, थर्मस
+glass, tumbler, gilas, गिलास, ग्लास
+cup, कप
+rubber band, रबर बैंड
+handkerchief, kerchief, hanky, rumal, रुमाल
 balloon, gubbara, गुब्बारा, गुब्बारे
 kite, patang, पतंग
 `;

@@ -1,0 +1,59 @@
+import { toSpoken } from '../text/sounds.js';
+import { getVocabulary, ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
+import { bestOf, collect, keepBest, QUALITY } from './lexicon.js';
+
+const COST = { translation: 3, kind: 8, guessedName: 6 };
+const SHORTEST_MISSPELT = 7;
+
+/** Extends a reading with the shop's words for the same things: "cheeni" gains "Sugar" and "शक्कर". */
+export function createTranslator(lexicon, cached) {
+  // The shop's spellings of a word from the vocabulary. One that sounds the same but means something else is
+  // left out, or "jaggery" would find "Good Day" by way of "gud".
+  const spellingsOf = (text, insists) =>
+    cached(`spellings ${insists} ${text}`, () =>
+      collect((offer) => {
+        const listed = getVocabulary().get(text);
+        const spoken = listed ?? toSpoken(text);
+        lexicon.findSame(spoken, (word, quality) => {
+          const isAlike = listed && word.meaning && shareMeaning(listed, word.meaning);
+          if (quality >= QUALITY.plural || isAlike) offer(word, QUALITY.exact);
+        });
+        if (!insists || text.length < SHORTEST_MISSPELT) return;
+        // The shop's own list may be misspelt: "Pumkin".
+        lexicon.findTypos(
+          spoken,
+          (word, quality) => quality === QUALITY.typo && !word.meaning && offer(word, quality),
+        );
+      }),
+    );
+
+  function addName(reading, words, quality, insists) {
+    for (const [word, spelling] of spellingsOf(words.join(''), insists)) {
+      keepBest(reading.words, word, quality - (QUALITY.exact - spelling));
+    }
+    if (words.length === 1) return;
+    const parts = [];
+    for (const word of words) {
+      const spellings = spellingsOf(word, insists);
+      if (spellings.size === 0) return;
+      parts.push(spellings);
+    }
+    reading.phrases.push({ parts, quality, mustAdjoin: false });
+  }
+
+  /** `names` maps the vocabulary's entries to how well each matched what was typed. */
+  return function translate(reading, names, insists) {
+    const best = bestOf(names);
+    const isGuess = best < QUALITY.sameSound;
+    const things = new Set();
+    for (const [name, quality] of names) {
+      if (quality < best - 2 || (isGuess && name.role <= ROLE.description)) continue;
+      name.things.forEach((thing) => things.add(thing));
+    }
+    const quality = isGuess ? best - COST.guessedName : best;
+    for (const thing of things) {
+      for (const words of thing.names) addName(reading, words, quality - COST.translation, insists);
+      if (!isGuess) for (const words of thing.kinds) addName(reading, words, quality - COST.kind, insists);
+    }
+  };
+}
