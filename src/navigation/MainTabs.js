@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon.js';
+import { formatCount } from '../core/money/format.js';
+import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
 import { BillingScreen } from '../screens/billing/BillingScreen.js';
 import { colors, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';
@@ -15,9 +17,12 @@ const BAR_HEIGHT = 58;
 export function MainTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const lowCount = useLowStockCount();
   const optionsFor = ({ route: { name } }) => ({
     title: t(`tabs.${name}`),
     headerShown: false,
+    tabBarBadge: name === 'Products' && lowCount > 0 ? formatCount(lowCount) : undefined,
+    tabBarBadgeStyle: styles.badge,
     tabBarHideOnKeyboard: true,
     tabBarInactiveTintColor: colors.muted,
     tabBarStyle: { height: BAR_HEIGHT + bottom },
@@ -37,4 +42,5 @@ export function MainTabs() {
 
 const styles = StyleSheet.create({
   label: type.small,
+  badge: { fontSize: type.small.fontSize },
 });

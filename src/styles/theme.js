@@ -25,7 +25,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { input: 8, card: 12, chip: 16, dialog: 20, round: 999 };
 
-export const size = { target: 48, wide: 900, form: 560, list: 840, dialog: 440 };
+export const size = { target: 48, wide: 900, form: 560, list: 840, dialog: 440, cart: 440 };
 
 // The line heights leave room for Devanagari marks above and below.
 export const type = {

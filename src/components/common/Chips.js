@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: tones.primary.solid, borderColor: tones.primary.solid },
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
-  scroll: { flexGrow: 0, flexShrink: 0 },
+  scroll: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
 });

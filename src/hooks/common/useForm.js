@@ -46,10 +46,15 @@ export function useForm({ rules, initial, onSave }) {
     busy: isSubmitting,
     isSaving: () => saving.current,
     focus: form.setFocus,
+    // Starts again from values as they would be typed, with no errors.
+    reset(typed) {
+      setFailure(null);
+      form.reset(typed);
+    },
     // Takes the value as it would be typed.
     set: (name, typed) => form.setValue(name, typed, { shouldDirty: true, shouldValidate: true }),
   };
 }
 
-// A field as it is typed now.
+// A field as it is typed now, or with no `name` the whole form.
 export const useFormValue = (form, name) => useWatch({ control: form.control, name });

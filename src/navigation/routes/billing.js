@@ -1,1 +1,1 @@
-export const billingRoutes = ['ShopProfile'];
+export const billingRoutes = ['Payment', 'BillDone', 'BillDetail', 'ShopProfile'];

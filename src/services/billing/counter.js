@@ -84,7 +84,7 @@ export function createCounter({ clock, newId, use }) {
   // `shown` is the cart whose total the owner saw.
   function confirm(shown, payment) {
     const saving = bills.confirm(shown, payment).then((bill) => {
-      if (cart().id === bill.id) open(emptyCart(newId()));
+      if (cart().id === bill.id) open(emptyCart(newId()), { lastBill: bill });
       return bill;
     });
     busy = Promise.allSettled([saving]).then(() => (busy = null));

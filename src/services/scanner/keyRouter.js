@@ -6,6 +6,7 @@ import { createObservable } from '../../utils/observable.js';
 export function createKeyRouter({ keyboard }) {
   const burst = createScanBurst();
   const handlers = createObservable([]);
+  const passedOn = [];
 
   function route(press) {
     const scan = press.repeat ? null : burst.feed(press);
@@ -26,7 +27,10 @@ export function createKeyRouter({ keyboard }) {
     keyboard,
     handlers,
     dispose: keyboard.subscribe(route),
+    // Keeps a code for the screen that is about to be shown.
+    passOn: (code) => passedOn.push(code),
     listen(handler) {
+      if (handler.onCode) passedOn.splice(0).forEach((code) => handler.onCode(code));
       handlers.set([handler, ...handlers.get()]);
       return () => handlers.set(handlers.get().filter((other) => other !== handler));
     },

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatRupees } from '../../core/money/format.js';
+import { colors, radius, shadow, size, space } from '../../styles/theme.js';
+import { Button } from '../common/Button.js';
+import { Row } from '../common/Layout.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+
+// The charcoal bar. `children` are lesser buttons, before Pay.
+export function CartBar({ count, totalPaise, keys, onPress, onPay, children }) {
+  const { t } = useTranslation();
+  const total = formatRupees(totalPaise);
+  return (
+    <Row style={styles.bar}>
+      <Touchable onPress={onPress} style={styles.figures}>
+        <Text variant="small" tone="onSolid">
+          {t('billing.items', { count })}
+        </Text>
+        <Text
+          testID="cart-total"
+          aria-live="polite"
+          variant={total.length > 10 ? 'strong' : 'title'}
+          tone="onSolid"
+        >
+          {total}
+        </Text>
+      </Touchable>
+      {children}
+      <Button
+        kind="outlined"
+        tone="success"
+        label={t('billing.pay')}
+        keys={keys}
+        onPress={onPay}
+        style={styles.pay}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    margin: space.sm,
+    paddingVertical: 6,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.chip,
+    backgroundColor: colors.charcoal,
+    ...shadow.raised,
+  },
+  figures: { flex: 1, minHeight: size.target + space.xs, justifyContent: 'center' },
+  pay: { minWidth: 112, borderColor: colors.surface },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatPercent, formatRupees } from '../../core/money/format.js';
+import { space } from '../../styles/theme.js';
+import { Text } from '../common/Text.js';
+
+// The parts of the total, two to a row. `taxName` is SGST or UTGST.
+export function CartTotals({ priced, discountBp, taxMode, taxName }) {
+  const { t } = useTranslation();
+  const parts = [
+    [t('billing.subtotal'), priced.subtotalPaise],
+    [`${t('billing.discount')}${discountBp ? ` ${formatPercent(discountBp)}` : ''}`, -priced.discountPaise],
+    taxMode === 'intra' && ['CGST', priced.cgstPaise],
+    taxMode === 'intra' && [taxName, priced.sgstPaise],
+    taxMode === 'inter' && ['IGST', priced.igstPaise],
+    taxMode !== 'none' && [t('billing.taxable'), priced.taxablePaise],
+    [t('billing.roundOff'), priced.roundOffPaise],
+  ].filter(Boolean);
+  return (
+    <View testID="cart-totals" style={styles.grid}>
+      {parts.map(([label, paise]) => (
+        <View key={label} style={styles.part}>
+          <Text variant="caption" tone="neutral">
+            {label}
+          </Text>
+          <Text variant="caption">{formatRupees(paise)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
+  part: { width: '47%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

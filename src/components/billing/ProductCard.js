@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatQty } from '../../core/money/format.js';
+import { colors, radius, shadow, size, space, tones, type } from '../../styles/theme.js';
+import { Pill } from '../common/Pill.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+import { priceText } from './priceText.js';
+import { StockLeft } from './StockLeft.js';
+
+// `compact` is the one-line form for the most-sold row. The keyboard reaches products by search, not by Tab.
+export const ProductCard = memo(function ProductCard({ product, inCartMilli, compact, Picture, onPress }) {
+  const { t } = useTranslation();
+  const price = priceText(t, product.salePricePaise, product.unit);
+  const inCart = inCartMilli ? formatQty(inCartMilli) : null;
+  return (
+    <Touchable
+      testID="product-card"
+      label={[product.name, price, inCart && t('billing.inCart', { quantity: inCart })]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(product)}
+      style={[styles.card, compact ? styles.compact : styles.full, inCart && styles.inCart]}
+    >
+      {!compact && <Picture product={product} size={32} />}
+      <Text variant="small" center={!compact} numberOfLines={compact ? 1 : 2} style={!compact && styles.name}>
+        {product.name}
+      </Text>
+      <View style={!compact && styles.foot}>
+        <Text variant={compact ? 'label' : 'strong'} tone="primary" numberOfLines={1}>
+          {price}
+        </Text>
+        {!compact && <StockLeft product={product} />}
+      </View>
+      {inCart && (
+        <Pill solid tone="danger" label={inCart} style={[styles.count, compact && styles.countLow]} />
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+    ...shadow.faint,
+  },
+  full: { flex: 1, alignItems: 'center', padding: 6, gap: 2 },
+  compact: { width: 128, minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.sm },
+  inCart: { borderColor: tones.primary.border, backgroundColor: tones.primary.tint },
+  name: { minHeight: type.small.lineHeight * 2 },
+  foot: { alignItems: 'center', maxWidth: '100%' },
+  count: { position: 'absolute', top: space.xs, right: space.xs },
+  countLow: { top: 24 },
+});

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, size, space, tones } from '../../styles/theme.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+import { priceText } from './priceText.js';
+import { StockLeft } from './StockLeft.js';
+
+export const SUGGESTION_HEIGHT = size.target + space.xs;
+
+// `highlighted` is the one that Enter adds.
+export const SuggestionRow = memo(function SuggestionRow({ product, highlighted, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      testID="suggestion"
+      onPress={() => onPress(product)}
+      style={[styles.row, highlighted && styles.highlighted]}
+    >
+      <Text grow numberOfLines={2}>
+        {product.name}
+      </Text>
+      <StockLeft product={product} />
+      <Text variant="strong" tone="primary">
+        {priceText(t, product.salePricePaise, product.unit)}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SUGGESTION_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+    outlineOffset: -2,
+  },
+  highlighted: { backgroundColor: tones.primary.tint },
+});

@@ -1,0 +1,80 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, size, space } from '../../styles/theme.js';
+
+const SNAP_POINTS = ['100%'];
+const TALLEST = 680;
+
+// The library's own background and handle announce themselves as sliders, in English.
+const Background = ({ style }) => <View style={[style, styles.background]} />;
+const Handle = () => <View style={styles.handle} />;
+
+// A bottom sheet in a modal, which keeps the focus inside and closes on Back or Escape.
+// It shrinks with the keyboard, so its foot stays in view. It opens with no animation: there is a queue.
+export function Sheet({ label, onClose, children }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            role="button"
+            tabIndex={-1}
+            aria-label={t('common.back')}
+            onPress={onClose}
+            style={[styles.above, { minHeight: top + space.sm }]}
+          />
+          <View style={styles.frame}>
+            <BottomSheet
+              enablePanDownToClose
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              animateOnMount={false}
+              enableDynamicSizing={false}
+              enableContentPanningGesture={false}
+              enableOverDrag={false}
+              android_keyboardInputMode="adjustResize"
+              snapPoints={SNAP_POINTS}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              onClose={onClose}
+            >
+              <View style={[styles.fill, { paddingBottom: bottom }]}>{children}</View>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  above: { flexGrow: 1 },
+  frame: { flexShrink: 1, height: TALLEST, width: '100%', maxWidth: size.form, alignSelf: 'center' },
+  background: {
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: space.sm,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+});

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createFeedback } from '../../context/counterDevices.js';
+import { lineProblem } from '../../core/billing/cart.js';
+import { chargesGst } from '../../core/gst/rates.js';
+import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { useServices } from '../common/useService.js';
+import { useShop } from '../common/useShop.js';
+import { useToast } from '../common/useToast.js';
+import { useCounter } from './useCounter.js';
+
+// What the counter's buttons, keys and scanners do. `openDialog({ name, ...props })` asks the owner.
+export function useCartActions(openDialog) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const shop = useShop();
+  const counter = useCounter();
+  const services = useServices();
+
+  return useMemo(() => {
+    const feedback = services.use(createFeedback);
+    const catalogue = services.use(createCatalogue);
+    const cart = () => counter.state.get().cart;
+    const edit = (line, soldBy) => openDialog({ name: 'line', line, soldBy });
+
+    const guarded =
+      (action) =>
+      async (...args) => {
+        try {
+          await action(...args);
+        } catch (error) {
+          feedback.refused();
+          toast.fail(error);
+        }
+      };
+
+    function add(items) {
+      feedback.tapped();
+      return counter.add(items);
+    }
+
+    function removeWithUndo(lines, message) {
+      if (lines.length === 0) return;
+      counter.remove(lines.map((line) => line.id));
+      toast.show(message, { action: { label: t('common.undo'), onPress: guarded(counter.undo) } });
+    }
+
+    const remove = (line) => removeWithUndo([line], t('billing.removed', { name: line.name }));
+
+    function step(line, direction) {
+      feedback.tapped();
+      const qtyMilli = line.qtyMilli + direction * 1000;
+      if (line.amountPaise !== null) return direction > 0 ? edit(line) : remove(line);
+      return qtyMilli > 0 ? counter.changeLine(line.id, { qtyMilli }) : remove(line);
+    }
+
+    // A lookup takes a moment. Turns keep the lines in order, and Pay from opening before the last is in.
+    let lastTurn = Promise.resolve();
+    const inTurn = (action) => (arg) => (lastTurn = lastTurn.then(() => guarded(action)(arg)));
+
+    async function addFound({ found, productName }) {
+      const product = await found;
+      return product ? add([{ product }]) : openDialog({ name: 'newProduct', productName });
+    }
+
+    async function takeCode(code) {
+      const products = await catalogue.byBarcode(code);
+      if (products.length === 1) return add([{ product: products[0] }]);
+      feedback.refused();
+      const asked =
+        products.length > 1 ? { name: 'sharedCode', code, products } : { name: 'newProduct', barcode: code };
+      if (!openDialog(asked)) toast.show(t('billing.scanAgain', { code }), { tone: 'danger' });
+    }
+
+    function hold() {
+      if (cart().lines.length === 0) return;
+      counter.hold();
+      toast.show(t('billing.onHold'));
+    }
+
+    function pay() {
+      const unsettled = cart().lines.find((line) => lineProblem(line, chargesGst(shop)));
+      if (unsettled) edit(unsettled);
+      else if (cart().lines.length > 0) navigation.navigate('Payment');
+    }
+
+    return {
+      edit,
+      remove,
+      pay: inTurn(pay),
+      open: (name, props) => openDialog({ name, ...props }),
+      add: guarded(add),
+      addProduct: guarded((product) => add([{ product }])),
+      addFound: inTurn(addFound),
+      scan: inTurn(takeCode),
+      step: guarded(step),
+      weigh: guarded((line, qtyMilli) => counter.changeLine(line.id, { qtyMilli, amountPaise: null })),
+      hold: guarded(hold),
+      undo: guarded(counter.undo),
+      clear: () => removeWithUndo(cart().lines, t('billing.cleared')),
+    };
+  }, [t, navigation, toast, shop, counter, services, openDialog]);
+}

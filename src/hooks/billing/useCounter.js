@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { priceCart } from '../../core/billing/priceCart.js';
+import { chargesGst } from '../../core/gst/rates.js';
+import { createCounter } from '../../services/billing/counter.js';
+import { createSearchText } from '../../services/billing/searchText.js';
+import { useObservable } from '../common/useObservable.js';
+import { useService } from '../common/useService.js';
+import { useShop } from '../common/useShop.js';
+import { useCustomer } from '../ledger/useCustomer.js';
+
+// These two don't redraw their caller.
+export const useCounter = () => useService(createCounter);
+export const useSearchText = () => useService(createSearchText);
+
+export const useCounterState = () => useObservable(useCounter().state);
+
+export function usePricedCart(cart) {
+  const shop = useShop();
+  const customer = useCustomer(cart.customerId);
+  const priced = useMemo(() => priceCart(cart, shop, customer), [cart, shop, customer]);
+  return { priced, customer, shop, gstCharged: chargesGst(shop) };
+}

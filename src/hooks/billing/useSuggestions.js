@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useCatalogue } from '../common/useCatalogue.js';
+
+const PAGE = 8;
+// Digits may be a scanner's, and drawing a list for each would hold up the scan.
+const DIGITS_PAUSE_MS = 90;
+
+function useTextToSearch(text) {
+  const [pausedOn, setPausedOn] = useState('');
+  const mayBeScan = /^\d+$/.test(text);
+  useEffect(() => {
+    if (!mayBeScan) return undefined;
+    const timer = setTimeout(() => setPausedOn(text), DIGITS_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text, mayBeScan]);
+  if (!mayBeScan) return text;
+  return text.startsWith(pausedOn) ? pausedOn : '';
+}
+
+export function useSuggestions(typed) {
+  const { catalogue, state } = useCatalogue();
+  const text = useTextToSearch(typed.trim());
+  const [chosen, setChosen] = useState({});
+  const { highlight, limit } = chosen.text === text ? chosen : { highlight: 0, limit: PAGE };
+  const found = useMemo(
+    () => (text && state ? catalogue.search(text, limit + 1) : []),
+    [catalogue, state, text, limit],
+  );
+
+  return {
+    text,
+    loaded: state.loaded,
+    loading: { error: state.error, refetch: catalogue.settled },
+    products: found.slice(0, limit),
+    hasMore: found.length > limit,
+    highlight,
+    showMore: () => setChosen({ text, highlight, limit: limit + 3 * PAGE }),
+    move(step) {
+      const next = Math.max(0, Math.min(highlight + step, found.length - 1));
+      setChosen({ text, highlight: next, limit: next < limit ? limit : limit + PAGE });
+    },
+    // What Enter means for this text. Unless the owner has moved the highlight, it waits for a full index.
+    async pick(wanted) {
+      if (wanted === text && (state.loaded || highlight > 0)) return found[highlight];
+      await catalogue.settled();
+      return catalogue.search(wanted, 1)[0];
+    },
+  };
+}

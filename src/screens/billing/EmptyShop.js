@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/common/Button.js';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
+
+export function EmptyShop() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const samples = useSampleCatalogue();
+  return (
+    <ScrollView>
+      <EmptyState
+        icon="storefront-outline"
+        message={t('billing.noProducts')}
+        action={{ label: t('billing.addProduct'), onPress: () => navigation.navigate('ProductForm') }}
+      >
+        <Button
+          kind="outlined"
+          label={t('billing.importProducts')}
+          onPress={() => navigation.navigate('ImportProducts')}
+        />
+        <Button kind="plain" label={t('billing.trySample')} busy={samples.busy} onPress={samples.add} />
+      </EmptyState>
+    </ScrollView>
+  );
+}

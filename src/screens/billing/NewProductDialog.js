@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { FormDialog } from '../../components/common/FormDialog.js';
+import { FormField } from '../../components/common/FormField.js';
+import { GstRateField } from '../../components/common/GstRateField.js';
+import { Text } from '../../components/common/Text.js';
+import { shortProductRules } from '../../core/catalogue/productRules.js';
+import { chargesGst } from '../../core/gst/rates.js';
+import { useForm } from '../../hooks/common/useForm.js';
+import { useShop } from '../../hooks/common/useShop.js';
+import { useProductActions } from '../../hooks/stock/useProductActions.js';
+
+export function NewProductDialog({ barcode, productName, onAdd, onClose }) {
+  const { t } = useTranslation();
+  const products = useProductActions();
+  const gstCharged = chargesGst(useShop());
+  const form = useForm({
+    rules: shortProductRules(gstCharged),
+    initial: { barcode, name: productName },
+    onSave: async (values) => onAdd({ product: await products.add(values) }),
+  });
+  return (
+    <FormDialog form={form} title={t('billing.addNew')} saveLabel={t('billing.addToBill')} onClose={onClose}>
+      {barcode && <Text tone="neutral">{t('billing.unknownCode', { code: barcode })}</Text>}
+      <FormField
+        autoFocus
+        form={form}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        onSubmitEditing={() => form.focus('salePricePaise')}
+      />
+      <FormField form={form} name="salePricePaise" kind="amount" label={t('billing.price')} />
+      {gstCharged && <FormField form={form} name="gstRateBp" as={GstRateField} />}
+      <FormField form={form} name="barcode" kind="code" label={t('billing.barcode')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,48 @@
+import chunk from 'lodash/chunk.js';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ProductCard } from '../../components/billing/ProductCard.js';
+import { size, space } from '../../styles/theme.js';
+import { ProductPicture } from '../stock/ProductPicture.js';
+
+const CARD_WIDTH = 136;
+const FEWEST_COLUMNS = 3;
+
+export function ProductGrid({ wide, products, inCart, onPress, onEnd }) {
+  const width = useWindowDimensions().width - (wide ? size.cart : 0);
+  const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / CARD_WIDTH));
+  const rows = useMemo(() => chunk(products, columns), [products, columns]);
+  const renderRow = ({ item }) => (
+    <View style={styles.row}>
+      {item.map((product) => (
+        <View key={product.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <ProductCard
+            product={product}
+            inCartMilli={inCart.get(product.id)}
+            Picture={ProductPicture}
+            onPress={onPress}
+          />
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(_, at) => String(at)}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
+      keyboardShouldPersistTaps="always"
+      onEndReached={onEnd}
+      contentContainerStyle={styles.grid}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { padding: space.sm },
+  row: { flexDirection: 'row' },
+  cell: { padding: space.xs },
+});

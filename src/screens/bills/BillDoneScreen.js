@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button.js';
+import { Icon } from '../../components/common/Icon.js';
+import { Row } from '../../components/common/Layout.js';
+import { Text } from '../../components/common/Text.js';
+import { formatRupees } from '../../core/money/format.js';
+import { useBackToBilling } from '../../hooks/billing/useBackToBilling.js';
+import { useCounterState, useSearchText } from '../../hooks/billing/useCounter.js';
+import { useBill } from '../../hooks/bills/useBill.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
+import { runShortcut, useKeys } from '../../hooks/scanner/useKeys.js';
+import { radius, space, tones } from '../../styles/theme.js';
+import { Screen } from '../common/Screen.js';
+import { BillActions } from '../printing/BillActions.js';
+import { BillPreview } from '../printing/BillPreview.js';
+import { NoBill } from './NoBill.js';
+
+function Outcome({ bill }) {
+  const { t } = useTranslation();
+  const [key, paise] = [
+    ['giveChange', bill.changePaise],
+    ['owed', bill.creditPaise],
+  ].find(([, amount]) => amount > 0) ?? ['paid', bill.totalPaise];
+  return (
+    <Row role="status" style={styles.outcome}>
+      <Icon name="checkmark-circle" size={28} tone="success" />
+      <Text testID="bill-outcome" variant="title" tone="success" style={styles.words}>
+        {t(`bills.${key}`, { amount: formatRupees(paise) })}
+      </Text>
+    </Row>
+  );
+}
+
+// A bill that was saved before a reload is a reprint, and must not print by itself again.
+function BillDone({ bill, justSaved }) {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const searchText = useSearchText();
+  const toBilling = useBackToBilling();
+
+  useKeys((press) => {
+    const startsSearch = press.key.length === 1 && press.key !== ' ';
+    if (startsSearch) searchText.set(searchText.get() + press.key);
+    return runShortcut(
+      { Enter: !press.onControl && toBilling, ...(startsSearch && { [press.key]: toBilling }) },
+      press,
+    );
+  });
+
+  const footer = (
+    <>
+      <BillActions bill={bill} justSaved={justSaved} reprint={!justSaved} />
+      <Button icon="add" label={t('bills.newBill')} keys={wide && 'Enter'} onPress={toBilling} />
+    </>
+  );
+  return (
+    <Screen width="form" title={t('bills.saved')} footer={footer}>
+      <Outcome bill={bill} />
+      <BillPreview bill={bill} reprint={!justSaved} />
+    </Screen>
+  );
+}
+
+function ReopenedBill({ billId }) {
+  const query = useBill(billId);
+  return query.data ? <BillDone bill={query.data} justSaved={false} /> : <NoBill query={query} />;
+}
+
+export function BillDoneScreen({ route }) {
+  const { lastBill } = useCounterState();
+  const billId = route.params?.billId;
+  return lastBill && lastBill.id === billId ? (
+    <BillDone justSaved bill={lastBill} />
+  ) : (
+    <ReopenedBill billId={billId} />
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: {
+    justifyContent: 'center',
+    padding: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: tones.success.tint,
+  },
+  words: { flexShrink: 1 },
+});

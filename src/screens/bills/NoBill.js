@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Loading } from '../../components/common/Loading.js';
+import { Screen } from '../common/Screen.js';
+
+export function NoBill({ query }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('bills.bill')}>
+      {query.data === null ? (
+        <EmptyState icon="receipt-outline" message={t('bills.notFound')} />
+      ) : (
+        <Loading query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../components/payment/Sheet.js';
+import { useCounterState } from '../../hooks/billing/useCounter.js';
+import { useBackToBilling } from '../../hooks/billing/useBackToBilling.js';
+import { useIsShown } from '../../hooks/common/useIsShown.js';
+import { ScannerInput } from '../scanner/ScannerInput.js';
+import { PaymentForm } from './PaymentForm.js';
+
+export function PaymentScreen({ navigation }) {
+  const { t } = useTranslation();
+  const shown = useIsShown();
+  const { cart, loaded } = useCounterState();
+  const toBilling = useBackToBilling();
+  // Confirm empties the counter a moment before Bill Done opens. Until then this shows the cart that was paid.
+  const [paying, setPaying] = useState(null);
+  if (cart.lines.length > 0 && cart !== paying) setPaying(cart);
+
+  const nothingToPay = loaded && cart.lines.length === 0 && !paying;
+  useEffect(() => {
+    if (nothingToPay) toBilling();
+  }, [nothingToPay, toBilling]);
+
+  if (!paying || !shown) return null;
+  return (
+    <Sheet label={t('payment.title')} onClose={toBilling}>
+      <ScannerInput>
+        <PaymentForm
+          cart={paying}
+          onPaid={(bill) => navigation.replace('BillDone', { billId: bill.id })}
+          onAddUpiId={() => navigation.navigate('ShopProfile')}
+          onClose={toBilling}
+        />
+      </ScannerInput>
+    </Sheet>
+  );
+}
