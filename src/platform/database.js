@@ -1,10 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
-// FULL, so that a confirmed bill survives a dead battery. This is the only connection, so it keeps the
-// lock, which also lets SQLite keep its page cache between transactions.
-const PRAGMAS = `
-  PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;`;
+import { PRAGMAS } from '../config/pragmas.js';
 
 export async function openDatabase(name) {
   const database = await openDatabaseAsync(name);

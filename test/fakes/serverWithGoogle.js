@@ -6,6 +6,10 @@ const google = process.env.TEST_ISSUER ? JSON.parse(process.env.TEST_ISSUER) : u
 const server = await startServer({ ...optionsFromEnv(process.env), google });
 console.log(server.ownerLink ?? server.url);
 
-// A benchmark that forked this process asks for its peak memory.
-process.on('message', () => process.send({ url: server.url, peakKb: process.resourceUsage().maxRSS }));
-process.send?.({ url: server.url });
+// For a benchmark that forked this process. Linux's own peak would be the parent's, inherited at the fork.
+if (process.send) {
+  let peakBytes = 0;
+  setInterval(() => (peakBytes = Math.max(peakBytes, process.memoryUsage.rss())), 50);
+  process.on('message', () => process.send({ peakBytes }));
+  process.send({ url: server.url });
+}

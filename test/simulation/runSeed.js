@@ -26,7 +26,7 @@ const STEP_WEIGHTS = {
 };
 
 // The slow and rare events go by the seed's number, so that any run of 100 seeds has them all.
-export const planOf = (seed) => ({
+const planOf = (seed) => ({
   restores: seed % 4 === 0,
   deletes: seed % 5 === 0,
   imports: seed % 100 === 7,

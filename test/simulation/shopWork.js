@@ -21,7 +21,7 @@ async function addProduct(world, shop) {
   const stockMilli = random.below(50) * 1000;
   const product = await shop.use(createProducts).add({
     name: `Item ${random.below(1e6)}`,
-    barcode: random.chance(0.3) ? SHARED_BARCODE : null,
+    barcode: random.chance(0.6) ? SHARED_BARCODE : null,
     salePricePaise: (1 + random.below(200)) * 100,
     stockMilli,
   });

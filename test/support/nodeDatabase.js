@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import memoize from 'lodash/memoize.js';
 
 // better-sqlite3 would bind whole numbers as floats, and refuses booleans, unlike expo-sqlite.
 const bind = (params) =>
@@ -7,11 +8,13 @@ const bind = (params) =>
 // The interface of src/platform/database.js, on real SQLite in Node.
 export function openNodeDatabase(file = ':memory:') {
   const sqlite = new Database(file);
+  // A statement's memory waits for the garbage collector, which in a long run means gigabytes.
+  const prepare = memoize((sql) => sqlite.prepare(sql));
   return {
     sqlite,
     exec: async (sql) => void sqlite.exec(sql),
-    run: async (sql, params) => sqlite.prepare(sql).run(bind(params)),
-    all: async (sql, params) => sqlite.prepare(sql).all(bind(params)),
+    run: async (sql, params) => prepare(sql).run(bind(params)),
+    all: async (sql, params) => prepare(sql).all(bind(params)),
     close: async () => void sqlite.close(),
   };
 }

@@ -29,12 +29,12 @@ async function savePage({ store, pause }, tables, finish) {
   }
 }
 
-// The next page downloads while this one is saved.
-async function eachPage(api, start, save) {
+// The next page downloads while this one is saved. The pause lets that request out, and any key press in.
+async function eachPage({ api, pause }, start, save) {
   let page = await api.pull({ ...start, limit: PAGE_ROWS });
   while (page.more) {
     const next = api.pull({ ...start, mark: page.mark, cursor: page.cursor, limit: PAGE_ROWS });
-    const [fetched, saved] = await Promise.allSettled([next, save(page)]);
+    const [fetched, saved] = await Promise.allSettled([next, pause(0).then(() => save(page))]);
     if (saved.status === 'rejected') throw saved.reason;
     if (fetched.status === 'rejected') throw fetched.reason;
     page = fetched.value;
@@ -46,7 +46,7 @@ async function eachPage(api, start, save) {
 export async function pullProductsFirst(parts) {
   let shops = [];
   const { mark } = await readPosition(parts.store);
-  await eachPage(parts.api, { mark, tables: FIRST_TABLES }, async (page) => {
+  await eachPage(parts, { mark, tables: FIRST_TABLES }, async (page) => {
     const { shops: pulledShops = shops, ...tables } = page.tables;
     shops = pulledShops;
     const filling = page.more ? { stage: 'products', share: page.progress } : { stage: 'history', share: 0 };
@@ -58,9 +58,9 @@ export async function pullProductsFirst(parts) {
 }
 
 export async function pullChanges(parts) {
-  const { store, api, clock } = parts;
+  const { store, clock } = parts;
   const isFilling = (await store.getLocal(FILLING)) !== null;
-  await eachPage(api, await readPosition(store), ({ tables, mark, cursor, more, progress }) =>
+  await eachPage(parts, await readPosition(store), ({ tables, mark, cursor, more, progress }) =>
     savePage(parts, tables, async (tx) => {
       await savePosition(tx, { mark, cursor, ...(!more && { syncedAt: clock.now() }) });
       if (isFilling) await tx.setLocal(FILLING, more ? { stage: 'history', share: progress } : null);

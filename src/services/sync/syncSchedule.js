@@ -8,7 +8,7 @@ const INTERVAL_MS = 15_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 300_000;
 
-export const retryDelayMs = (failures) => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+const retryDelayMs = (failures) => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
 
 // Syncs soon after each write, on reconnecting, on return to the app and at intervals.
 // It waits longer after each failure.
