@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { MAX_NAME_LENGTH } from '../catalogue/product.js';
 import { parseBarcode } from '../catalogue/productRules.js';
 import { InputError } from '../InputError.js';
@@ -28,12 +30,12 @@ function readName(cell) {
 }
 
 // Null stands for what the file doesn't say. Other apps write 0 for an MRP, cost or code never typed.
-function readProduct(cell, { hasPrice, excludesGst }) {
+function readProduct(cell, { hasPrice, excludesGst, unitOf, gstRateOf }) {
   const name = readName(cell);
   const pricePaise = cell('price', readAmount);
   if (hasPrice && pricePaise == null) throw new InputError('imports.row.missingPrice');
   const mrpPaise = cell('mrp', readAmount) || null;
-  const ownUnit = cell('unit', readUnit);
+  const ownUnit = cell('unit', unitOf);
   const stock = cell('stock', (text) => readQuantity(text, { unit: ownUnit, signed: true }));
   const unit = stock?.unit ?? ownUnit;
   const scanned = cell('barcode', barcode);
@@ -44,7 +46,7 @@ function readProduct(cell, { hasPrice, excludesGst }) {
     sellsAtMrp: !hasPrice,
     mrpPaise,
     costPaise: cell('cost', (text) => readAmount(text, { roundFrom: 3 })) || null,
-    gstRateBp: cell('gstRate', readGstRate),
+    gstRateBp: cell('gstRate', gstRateOf),
     priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? (excludesGst ? false : null),
     unit,
     stockMilli: stock?.qtyMilli ?? null,
@@ -63,6 +65,9 @@ export function readProductRows(table, columns) {
   const options = {
     hasPrice: columns.price != null,
     excludesGst: headingExcludesGst(table.headings[columns.price]),
+    // A few spellings recur over thousands of rows.
+    unitOf: memoize(readUnit),
+    gstRateOf: memoize(readGstRate),
   };
   const read = readRecords(table, columns, {
     numberFields: NUMBER_FIELDS,

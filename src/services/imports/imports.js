@@ -18,14 +18,25 @@ const ROWS_PER_STEP = 1000;
 const rowToSave = ({ id, held, patch }, nowMs) => ({ ...patch, id, createdAt: held?.createdAt ?? nowMs });
 
 // Each kind has `preview(reading, choices)`, which gives a plan, and `run(reading, choices, onProgress)`.
-function createImporter({ store, clock }, { plan, save, afterSave }) {
-  return {
-    preview: (reading, choices) => store.read((reader) => plan(reader, reading, choices)),
+function createImporter({ store, clock }, { watch, plan, save, afterSave }) {
+  // The previewed plan holds until a table that it rests on changes, as it may through sync.
+  let previewed = null;
+  const dispose = store.subscribe((changes) => {
+    if (watch.some((table) => table in changes)) previewed = null;
+  });
 
-    // Planned again inside the transaction, since a sync may have landed after the preview.
+  return {
+    dispose,
+    preview: (reading, choices) =>
+      store.read(async (reader) => {
+        previewed = { reading, choices, plan: await plan(reader, reading, choices) };
+        return previewed.plan;
+      }),
+
     async run(reading, choices, onProgress = () => {}) {
       const done = await store.write(async (tx) => {
-        const planned = await plan(tx, reading, choices);
+        const holds = previewed?.reading === reading && previewed.choices === choices;
+        const planned = holds ? previewed.plan : await plan(tx, reading, choices);
         if (planned.needsRate) throw new InputError('imports.rateNeeded');
         const nowMs = clock.now();
         const steps = chunk(
@@ -62,6 +73,7 @@ export function createProductImport(services) {
   }
 
   return createImporter(services, {
+    watch: ['shops', 'products', 'stockMoves'],
     async plan(reader, reading, choices) {
       const gstCharged = chargesGst(await use(createShopProfile).read(reader));
       return planProductImport(reading, { products: await readProducts(reader), gstCharged }, choices);
@@ -80,6 +92,7 @@ export function createProductImport(services) {
 
 export function createCustomerImport(services) {
   return createImporter(services, {
+    watch: ['customers'],
     plan: async (reader, reading) => planCustomerImport(reading, { customers: await readCustomers(reader) }),
     async save(tx, items, nowMs) {
       await tx.save(

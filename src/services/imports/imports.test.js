@@ -122,6 +122,18 @@ test('a shop that charges GST is asked for the missing rates', async () => {
   assert.equal((await importProducts(shop, 'Name,Price\nPen,160')).counts.changed, 1);
 });
 
+test('a product that arrives between the preview and the import is not doubled', async () => {
+  const shop = await openTestShop();
+  const reading = await readProductFile(Buffer.from(ITEMS), 'items.csv');
+  const importer = shop.use(createProductImport);
+  assert.equal((await importer.preview(reading)).counts.added, 2);
+  const [, done] = await Promise.all([
+    shop.addProduct({ name: 'Salt', salePricePaise: 1 }),
+    importer.run(reading),
+  ]);
+  assert.deepEqual(done.counts, { added: 1, changed: 1, unchanged: 0 });
+});
+
 test('a failure part of the way through leaves nothing behind', async () => {
   const shop = await openTestShop();
   const fail = () => assert.fail('disk full');
