@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon.js';
 import { formatCount } from '../core/money/format.js';
+import { useIsWide } from '../hooks/common/useIsWide.js';
 import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
 import { BillingScreen } from '../screens/billing/BillingScreen.js';
-import { colors, type } from '../styles/theme.js';
+import { colors, space, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';
 import { TAB_ICONS } from './routes/index.js';
 import { screenLayout } from './screenLayout.js';
@@ -17,6 +18,7 @@ const BAR_HEIGHT = 58;
 export function MainTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const wide = useIsWide();
   const lowCount = useLowStockCount();
   const optionsFor = ({ route: { name } }) => ({
     title: t(`tabs.${name}`),
@@ -26,7 +28,8 @@ export function MainTabs() {
     tabBarHideOnKeyboard: true,
     tabBarInactiveTintColor: colors.muted,
     tabBarStyle: { height: BAR_HEIGHT + bottom },
-    tabBarLabelStyle: styles.label,
+    tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
+ tabBarLabelStyle: [styles.label, !wide && styles.labelBelow],
     tabBarIcon: ({ focused, color }) => (
       <Icon name={`${TAB_ICONS[name]}${focused ? '' : '-outline'}`} color={color} />
     ),
@@ -41,6 +44,8 @@ export function MainTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: type.small,
+  label: { ...type.small, fontFamily: 'System' },
+  // The negative margin takes back the tab's padding, which would cut "Dashboard" short on a small phone.
+  labelBelow: { maxWidth: 80, marginHorizontal: -space.xs },
   badge: { fontSize: type.small.fontSize },
 });

@@ -7,8 +7,7 @@ import { Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
-// The charcoal bar. `children` are lesser buttons, before Pay.
-export function CartBar({ count, totalPaise, keys, onPress, onPay, children }) {
+export function CartBar({ count, gstPaise, totalPaise, keys, onPress, onPay }) {
   const { t } = useTranslation();
   const total = formatRupees(totalPaise);
   return (
@@ -16,6 +15,7 @@ export function CartBar({ count, totalPaise, keys, onPress, onPay, children }) {
       <Touchable onPress={onPress} style={styles.figures}>
         <Text variant="small" tone="onSolid">
           {t('billing.items', { count })}
+{gstPaise > 0 && ` · GST ${formatRupees(gstPaise)}`}
         </Text>
         <Text
           testID="cart-total"
@@ -26,7 +26,6 @@ export function CartBar({ count, totalPaise, keys, onPress, onPay, children }) {
           {total}
         </Text>
       </Touchable>
-      {children}
       <Button
         kind="outlined"
         tone="success"

@@ -36,6 +36,8 @@ export function Sheet({ label, onClose, children }) {
           />
           <View style={styles.frame}>
             <BottomSheet
+              // Attached, it clips its content, and a field that takes the focus early scrolls it askew.
+              detached
               enablePanDownToClose
               accessible={false}
               accessibilityRole={null}

@@ -32,7 +32,7 @@ export function likelyNotesPaise(totalPaise) {
   return [...new Set(roundedUp)]
     .filter((paise) => paise > totalPaise)
     .sort((a, b) => a - b)
-    .slice(-4);
+    .slice(-3);
 }
 
 export function modeOf({ paidCashPaise, paidUpiPaise, creditPaise }) {

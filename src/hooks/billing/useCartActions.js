@@ -5,6 +5,7 @@ import { createFeedback } from '../../context/counterDevices.js';
 import { lineProblem } from '../../core/billing/cart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { createTurns } from '../../utils/turns.js';
 import { useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
 import { useToast } from '../common/useToast.js';
@@ -57,8 +58,8 @@ export function useCartActions(openDialog) {
     }
 
     // A lookup takes a moment. Turns keep the lines in order, and Pay from opening before the last is in.
-    let lastTurn = Promise.resolve();
-    const inTurn = (action) => (arg) => (lastTurn = lastTurn.then(() => guarded(action)(arg)));
+    const takeTurn = createTurns();
+    const inTurn = (action) => (arg) => takeTurn(() => guarded(action)(arg));
 
     async function addFound({ found, productName }) {
       const product = await found;

@@ -41,6 +41,11 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
     if (ready && isPhysical) input.current.focus();
   }, [ready, isPhysical]);
 
+  function type(typed) {
+    voice.cancel();
+    searchText.set(typed);
+  }
+
   const take = (action) => (found) => {
     type('');
     onFound();
@@ -59,11 +64,6 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
     if (order) return order.items.length > 0 && addOrder(order.items);
     if (WHOLE_BARCODE.test(wanted)) return scan(wanted);
     if (wanted) take(actions.addFound)({ found: suggestions.pick(wanted), productName: wanted });
-  }
-
-  function type(typed) {
-    voice.cancel();
-    searchText.set(typed);
   }
 
   useKeyboardScanner(scan);
