@@ -2,7 +2,7 @@ import { mayHoldAmount } from './order/amounts.js';
 import { toClauses } from './order/phrasing.js';
 import { isWeighedOut } from './order/quantity.js';
 import { readOrder } from './spokenOrder.js';
-import { isDigits } from './text/tokens.js';
+import { isDigits, tokenise } from './text/tokens.js';
 
 // A recogniser lists its likeliest transcript first, so a later one must fit the catalogue clearly better.
 const POINTS_PER_PLACE = 3;
@@ -22,7 +22,7 @@ function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, tokens, mat
 export function readTypedOrder(text, productSearch) {
   const clauses = toClauses(text);
   const tokens = clauses.flat();
-  if (tokens.every(isDigits)) return null;
+  if (tokenise(text).length < 2 || tokens.every(isDigits)) return null;
   const [match] = productSearch.rank(text, 1);
   if (match && clauses.length === 1 && !tokens.some(mayHoldAmount)) return null;
   const { items } = readOrder(text, productSearch);

@@ -82,7 +82,12 @@ export const hindiSounds = (words) => apply(HINGLISH_RULES, romanise(words.join(
 export function allSounds(words) {
   const asHindi = hindiSounds(words);
   const asEnglish = hindiSounds([apply(ENGLISH_RULES, words.join(' '))]);
-  return words.map((_, at) => (asEnglish[at] === asHindi[at] ? [asHindi[at]] : [asHindi[at], asEnglish[at]]));
+  return words.map((word, at) => {
+    const sounds = asEnglish[at] === asHindi[at] ? [asHindi[at]] : [asHindi[at], asEnglish[at]];
+    // Nobody says the last letter of "Johnson's".
+    if (word.length > 5 && word.endsWith('s')) sounds.push(asEnglish[at].replace(/s$/, ''));
+    return sounds;
+  });
 }
 
 export const toSpoken = (text) => ({ text, sounds: allSounds([text])[0] });
