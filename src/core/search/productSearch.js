@@ -1,9 +1,10 @@
 import { toAsciiDigits } from '../money/parse.js';
+import { barcodeKey } from './barcode.js';
 import { matchTerms, queryTerms } from './index/query.js';
 import { rankMatches } from './index/ranking.js';
 import { createReader } from './index/readings.js';
 import { createWordIndex } from './index/wordIndex.js';
-import { barcodeKey } from './barcode.js';
+import { groceryVocabulary } from './vocabulary/vocabulary.js';
 
 const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
 
@@ -12,9 +13,9 @@ const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
  * A product is `{ id, name }`, and may have `brand`, `category`, `otherNames`, `barcode` and `salesCount`.
  * Products are treated as immutable: pass a changed one to `upsert` as a new object.
  */
-export function createProductSearch(products = []) {
-  const index = createWordIndex();
-  const reader = createReader(index.lexicon);
+export function createProductSearch(products = [], getVocabulary = groceryVocabulary) {
+  const index = createWordIndex(getVocabulary);
+  const reader = createReader(index.lexicon, getVocabulary);
 
   /** Matches on words alone, best first, each with its `record` and how well it fits. */
   function rank(text, limit) {

@@ -11,6 +11,7 @@ export const QUALITY = {
   prefix: 84,
   soundPrefix: 78,
   typo: 80,
+  nearSpelling: 79, // the most for a near sound typed in English letters
   ending: 78,
   twoTypos: 68,
   typoInPrefix: 66,
@@ -107,6 +108,7 @@ export function createLexicon() {
 
   function findNearSounds({ text, sounds }, offer, isLooseAcrossScripts) {
     const isHindi = isDevanagari(text);
+    const ceiling = isHindi ? QUALITY.nearSound : QUALITY.nearSpelling;
     for (const sound of sounds) {
       const strictly = mostInOneScript(sound.length);
       const loosely = isLooseAcrossScripts ? mostAcrossScripts(sound.length) : strictly;
@@ -123,7 +125,7 @@ export function createLexicon() {
             if (longerBy > 2 || longerBy < -2 || !hasAtMostBits(entry.consonants[at] ^ consonants, 2))
               continue;
             const distance = soundDistance(sound, entry.sounds[at], most);
-            if (distance <= most) offer(entry, QUALITY.nearSound - distance * 1.5);
+            if (distance <= most) offer(entry, Math.min(ceiling, QUALITY.nearSound - distance * 1.5));
           }
         }
       }

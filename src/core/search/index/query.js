@@ -1,12 +1,11 @@
 import { MEASURE_WORDS, sizeOfTerm, toTerms } from '../text/sizes.js';
 import { isDigits, isMark, wordSet } from '../text/tokens.js';
-import { getVocabulary, ROLE } from '../vocabulary/vocabulary.js';
 import { addReading, createHits } from './hits.js';
 import { JOINED } from './places.js';
 
 const MOST_TERMS = 10;
 const MOST_TERM_LENGTH = 30;
-const MOST_JOINED_TERMS = 3;
+const MOST_JOINED_TERMS = 4;
 
 const LINKING_WORDS = wordSet(`
   ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले एंड एण्ड ऐंड एन`);
@@ -21,7 +20,7 @@ const isUnfinishedUnit = (terms, at) =>
   [...MEASURE_WORDS.keys()].some((unit) => unit.startsWith(terms[at]));
 
 // Null for a term that a record must have.
-function costOfMissing(terms, at) {
+function costOfMissing(terms, at, reader) {
   const term = terms[at];
   // A shop that lacks the size asked for still has the product. A leading number is a name, as in "7 Up".
   if (isDigits(term)) return at > 0 || sizeOfTerm(term) ? COST_OF_MISSING.number : null;
@@ -29,7 +28,16 @@ function costOfMissing(terms, at) {
   // "everest ka" may be on its way to "everest kashmiri".
   if (LINKING_WORDS.has(term))
     return COST_OF_MISSING[at === terms.length - 1 ? 'unfinishedWord' : 'linkingWord'];
-  return getVocabulary().get(term)?.role === ROLE.packaging ? COST_OF_MISSING.packaging : null;
+  return reader.isPackaging(term) ? COST_OF_MISSING.packaging : null;
+}
+
+// "sarson ka tel" is also "sarson tel".
+function joinedForms(terms) {
+  const isInner = (at) => at > 0 && at < terms.length - 1;
+  return new Set([
+    terms.join(''),
+    terms.filter((term, at) => !isInner(at) || !LINKING_WORDS.has(term)).join(''),
+  ]);
 }
 
 export const queryTerms = (text) =>
@@ -41,15 +49,17 @@ export const queryTerms = (text) =>
 /** The hits of each term, with the `costOfMissing` it, which is null when a record must have it. */
 export function matchTerms(terms, reader, slotCount, insists) {
   const matched = terms.map((term, at) => {
-    const hits = { ...createHits(slotCount), costOfMissing: costOfMissing(terms, at) };
+    const hits = { ...createHits(slotCount), costOfMissing: costOfMissing(terms, at, reader) };
     addReading(hits, reader.read(term, { isLast: at === terms.length - 1, insists }));
     return hits;
   });
   for (let from = 0; from < terms.length; from++) {
     for (let to = from + 2; to <= Math.min(terms.length, from + MOST_JOINED_TERMS); to++) {
       if (isDigits(terms[from]) || isDigits(terms[to - 1])) break;
-      const reading = reader.readJoined(terms.slice(from, to).join(''), insists);
-      for (let at = from; at < to; at++) addReading(matched[at], reading, JOINED);
+      for (const text of joinedForms(terms.slice(from, to))) {
+        const reading = reader.readJoined(text, insists);
+        for (let at = from; at < to; at++) addReading(matched[at], reading, JOINED);
+      }
     }
   }
   if (matched.every((hits) => hits.costOfMissing !== null)) matched[0].costOfMissing = null;

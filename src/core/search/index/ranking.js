@@ -23,6 +23,8 @@ const POINTS = {
 // A match this far below the best one is noise beside it.
 const NOISE_MARGIN = 23;
 
+const ROUGH_FIT = -12;
+
 function scoreShape({ head, flavours, afterHead, content }, places) {
   if (places & OTHER_NAMES) return POINTS.wholeName + POINTS.firstWord + POINTS.head;
   let score = places & 1 ? POINTS.firstWord : 0;
@@ -81,7 +83,8 @@ export function rankMatches(terms, documents, limit) {
     if (fit > bestFit) bestFit = fit;
     const document = documents[slot];
     score += fit + pairsInOrder * POINTS.inOrder + document.popularity + document.length * POINTS.eachWord;
-    score += scoreShape(document, allPlaces);
+    // With several unfinished words, which words match says more than what the product is.
+    score += scoreShape(document, allPlaces) * (terms.length > 1 && fit < ROUGH_FIT ? 0.4 : 1);
     if (score <= lowestKept) continue;
 
     const isWholeName = (document.content & ~allPlaces) === 0 || (allPlaces & OTHER_NAMES) !== 0;

@@ -2,11 +2,11 @@ import { englishWordFor, valueOfWord } from '../text/numbers.js';
 import { sizeOfTerm } from '../text/sizes.js';
 import { toSpoken } from '../text/sounds.js';
 import { isDevanagari, isDigits } from '../text/tokens.js';
-import { getVocabulary, shareMeaning } from '../vocabulary/vocabulary.js';
+import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
 import { bestOf, collect, QUALITY } from './lexicon.js';
 import { createTranslator } from './translation.js';
 
-const COST = { split: 4, otherBase: 8, prefixOfKnownWord: 6 };
+const COST = { split: 4, typoOfPrefix: 8, joinedBySound: 14, otherBase: 8 };
 const MOST_CACHED = 1000;
 const MOST_JOINED_WORDS = 3;
 const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
@@ -19,7 +19,7 @@ const atLeast = (least, offer) => (entry, quality) => quality >= least && offer(
  * its quality, and `phrases`, each `{ parts, quality, mustAdjoin }` with one such map for each part.
  * `insists` looks further afield, for a query that found nothing.
  */
-export function createReader(lexicon) {
+export function createReader(lexicon, getVocabulary) {
   const cache = new Map();
 
   function cached(key, work) {
@@ -28,7 +28,7 @@ export function createReader(lexicon) {
     return cache.get(key);
   }
 
-  const translate = createTranslator(lexicon, cached);
+  const translate = createTranslator(lexicon, getVocabulary, cached);
   const isHeld = (text) => lexicon.get(text)?.postings.length > 0;
 
   // A bare number may be part of a name or a size in any unit, and the last one typed may be unfinished.
@@ -51,21 +51,26 @@ export function createReader(lexicon) {
       (quality >= QUALITY.plural || !word.meaning || shareMeaning(listed, word.meaning)) &&
       offer(word, quality);
     lexicon.findSame(typed, offerIfAlike);
-    lexicon.findLonger(typed, (word, quality) => offer(word, quality - COST.prefixOfKnownWord));
+    lexicon.findLonger(typed, offer);
     lexicon.findEndings(typed, offer);
     if (insists && typed.text.length > 4)
-      lexicon.findNearSounds(typed, atLeast(QUALITY.prefix, offerIfAlike), true);
+      lexicon.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offerIfAlike), true);
   }
 
   function findOtherWord(typed, offer, { mayGuess, insists }) {
     lexicon.findSame(typed, offer);
-    lexicon.findLonger(typed, offer);
-    lexicon.findLongerBySound(typed, offer, insists && typed.text.length > 4);
+    let guessCost = 0; // An unfinished word is likelier than a mistyped one.
+    lexicon.findLonger(typed, (word, quality) => {
+      if (word.postings.length > 0) guessCost = COST.typoOfPrefix;
+      offer(word, quality);
+    });
+    lexicon.findLongerBySound(typed, offer, insists && typed.text.length > 5);
     if (!mayGuess) return;
     lexicon.findEndings(typed, offer);
     if (isHeld(typed.text) && !insists) return;
-    lexicon.findNearSounds(typed, offer, true);
-    lexicon.findTypos(typed, offer);
+    const offerGuess = (word, quality) => offer(word, quality - guessCost);
+    lexicon.findNearSounds(typed, offerGuess, true);
+    lexicon.findTypos(typed, offerGuess);
   }
 
   function findNames(typed, offer, { mayGuess, insists }, bestInShop) {
@@ -139,11 +144,17 @@ export function createReader(lexicon) {
       const typed = toSpoken(text);
       const findIn = (source) =>
         collect((offer) => {
-          source.findSame(typed, offer);
+          // The starts of two words often sound like a third by chance: "moon chi" is not "Munchy".
+          source.findSame(typed, (entry, quality) =>
+            offer(
+              entry,
+              source === lexicon && quality === QUALITY.sameSound ? quality - COST.joinedBySound : quality,
+            ),
+          );
           if (text.length < 5) return;
           source.findLonger(typed, offer);
           if (!insists) return;
-          source.findNearSounds(typed, atLeast(QUALITY.typo, offer), source === lexicon);
+          source.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offer), source === lexicon);
           source.findTypos(typed, atLeast(QUALITY.typo, offer));
         });
       const reading = { words: findIn(lexicon), phrases: [] };
@@ -151,5 +162,10 @@ export function createReader(lexicon) {
       return reading;
     });
 
-  return { read, readJoined, forget: () => cache.clear() };
+  return {
+    read,
+    readJoined,
+    isPackaging: (text) => getVocabulary().get(text)?.role === ROLE.packaging,
+    forget: () => cache.clear(),
+  };
 }

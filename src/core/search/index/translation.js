@@ -1,12 +1,12 @@
 import { toSpoken } from '../text/sounds.js';
-import { getVocabulary, ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
+import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
 import { bestOf, collect, keepBest, QUALITY } from './lexicon.js';
 
-const COST = { translation: 3, kind: 8, guessedName: 6 };
+const COST = { translation: 3, kind: 8, guessedName: 9 };
 const SHORTEST_MISSPELT = 7;
 
 /** Extends a reading with the shop's words for the same things: "cheeni" gains "Sugar" and "शक्कर". */
-export function createTranslator(lexicon, cached) {
+export function createTranslator(lexicon, getVocabulary, cached) {
   // The shop's spellings of a word from the vocabulary. One that sounds the same but means something else is
   // left out, or "jaggery" would find "Good Day" by way of "gud".
   const spellingsOf = (text, insists) =>

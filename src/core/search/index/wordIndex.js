@@ -1,7 +1,7 @@
 import { toTerms } from '../text/sizes.js';
 import { allSounds, soundOfInitials } from '../text/sounds.js';
 import { isDevanagari, isDigits, isMark } from '../text/tokens.js';
-import { getVocabulary, ROLE } from '../vocabulary/vocabulary.js';
+import { ROLE } from '../vocabulary/vocabulary.js';
 import { createLexicon } from './lexicon.js';
 import { describeName } from './nameShape.js';
 import { FIELDS, PLACES_PER_SLOT } from './places.js';
@@ -19,8 +19,7 @@ const hasSameText = (one, other) =>
 const popularityOf = ({ salesCount }) =>
   salesCount > 0 ? 3 + Math.min(8, 0.8 * Math.log2(salesCount)) + salesCount / 1e7 : 0;
 
-function meaningOf({ text, sounds }) {
-  const vocabulary = getVocabulary();
+function meaningOf({ text, sounds }, vocabulary) {
   const listed = vocabulary.get(text) ?? (text.endsWith('s') ? vocabulary.get(text.slice(0, -1)) : null);
   if (listed) return listed;
   // Short English words sound like Hindi ones by chance.
@@ -31,7 +30,7 @@ function meaningOf({ text, sounds }) {
  * Records by the words in them. Each record has a slot in `documents`, and each word a list of postings: a slot
  * and the word's place in that record, in one integer.
  */
-export function createWordIndex() {
+export function createWordIndex(getVocabulary) {
   const lexicon = createLexicon();
   const words = new Map();
   const labels = new Map(); // brands and categories repeat, so each is read once
@@ -74,7 +73,7 @@ export function createWordIndex() {
       const word = spoken[at];
       const initials = soundOfInitials(word.text);
       word.sounds = initials ? [...sounds, initials] : sounds;
-      word.meaning = meaningOf(word);
+      word.meaning = meaningOf(word, getVocabulary());
       word.role = word.meaning?.role ?? ROLE.description;
       word.pairs = getVocabulary().pairsEndingIn(word.text) ?? null;
     });

@@ -1,11 +1,18 @@
 import { startsNumber } from '../text/numbers.js';
-import { isDigits } from '../text/tokens.js';
+import { packSizeOf } from '../text/sizes.js';
+import { isDigits, wordMap } from '../text/tokens.js';
 import { isGive } from './phrasing.js';
 import { isWeighedOut, quantityFor } from './quantity.js';
 
 const MOST_CHOICES = 6;
 const CANDIDATES = 40;
 const LARGEST_BARE_COUNT = 24;
+const SAME_THING_MARGIN = 12;
+
+const SIZE_WORDS = wordMap([
+  [-1, 'small chhota chota chhoti choti chhote chote छोटा छोटी छोटे स्मॉल'],
+  [1, 'big large bada badi bade बड़ा बड़ी बड़े लार्ज'],
+]);
 
 // An order takes the reading whose items score most.
 const POINTS = {
@@ -58,6 +65,19 @@ function scoreAmounts(amounts, after) {
   return (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
 }
 
+// "chhota Colgate" is the smallest one, unless the word is part of a name, as in "chhoti elaichi".
+function findMatches(words, rank) {
+  const matches = rank(words.join(' '), CANDIDATES);
+  const direction = words.map((word) => SIZE_WORDS.get(word)).find(Boolean);
+  if (matches.length > 0 || !direction) return matches;
+  const sizeOf = ({ record }) => record.salePricePaise ?? packSizeOf(record.name)?.amount ?? 0;
+  const all = rank(words.filter((word) => !SIZE_WORDS.has(word)).join(' '), CANDIDATES);
+  return all
+    .filter(({ score }) => score >= all[0].score - SAME_THING_MARGIN)
+    .sort((one, other) => direction * (sizeOf(other) - sizeOf(one)))
+    .map((match, place) => ({ ...match, score: -place }));
+}
+
 /**
  * Reads one item from its name's `words` and the amounts said `before` and `after` them.
  * Gives `{ item, score, isWholeName }`, or null when the amounts can't belong together.
@@ -70,7 +90,7 @@ export function readItem(parts, rank) {
 
   const name = words.join(' ');
   const score = POINTS.item + scoreAmounts(amounts, after);
-  const choices = rank(name, CANDIDATES)
+  const choices = findMatches(words, rank)
     .map((match) => ({ match, ...quantityFor(match.record, asked) }))
     .sort((one, other) => other.match.score - other.misfit - (one.match.score - one.misfit));
   if (choices.length === 0) {

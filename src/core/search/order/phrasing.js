@@ -8,9 +8,9 @@ const BREAKS = new Set([...wordSet('aur or phir fir then also tatha और फ�
 
 const COURTESIES = wordSet(`
   bhaiya bhaiyya bhai bhaisahab uncle please plz mujhe humko hame hamein zara jara bhi bas chahiye chaiye chahie
-  dena dedo dijiye dijie dijiyega deejiye dedena give me want need add some of thoda thodi
+  dena dedo dijiye dijie dijiyega deejiye dedena haan han ok okay accha achha get give me want need add some of thoda thodi
   भैया भइया भाई भाईसाहब अंकल प्लीज मुझे हमको हमें जरा भी बस चाहिए चाहिये देना देदो दीजिए दीजिये दीजिएगा ऐड ऑफ
-  थोड़ा थोड़ी`);
+  थोड़ा थोड़ी हां अच्छा ओके`);
 // The "do" after one of these means "give", not "two".
 const VERB_STEMS = wordSet('de kar likh rakh tol bhej nikal jod दे डाल कर लिख रख तोल तौल भेज निकाल जोड़');
 const VERB_ENDINGS = wordSet('do dena dijiye dijie dein den दो देना दीजिए दीजिये दें');
@@ -23,6 +23,10 @@ export const isSoftBreak = (token) => SOFT_BREAKS.has(token);
 
 export const isGive = (token) => token === 'do' || token === 'दो';
 
+// "cheeni daal do" ends in "put it in", and "chana dal do" in lentils.
+const withoutPutItIn = (clause) =>
+  clause.at(-1) === 'do' && clause.at(-2) === 'daal' && clause.length > 2 ? clause.slice(0, -2) : clause;
+
 /** An order as runs of tokens, cut where the speaker surely moved to the next item, and without courtesies. */
 export function toClauses(text) {
   const tokens = tokenise(text).slice(0, MOST_TOKENS);
@@ -32,5 +36,5 @@ export function toClauses(text) {
     if (BREAKS.has(token)) clauses.push([]);
     else if (isMark(token) ? '&/₹'.includes(token) : !COURTESIES.has(token)) clauses.at(-1).push(token);
   });
-  return clauses.filter((clause) => clause.length > 0);
+  return clauses.map(withoutPutItIn).filter((clause) => clause.length > 0);
 }

@@ -48,6 +48,8 @@ const ENGLISH_RULES = [
   [/[ts]ion/g, 'san'],
   [/tu(?=[rn][ae])/g, 'chu'],
   [/tch/g, 'ch'],
+  [/sch/g, 'sh'],
+  [/ther/g, 'der'],
   [/c(?=[eiy])/g, 's'],
   [/d?g(?=e\b|es\b|e[lnr]|in)/g, 'j'],
   [/qu/g, 'kv'],

@@ -19,7 +19,13 @@ export function fold(text) {
 }
 
 /** Words, numbers and the marks that part them. */
-export const tokenise = (text) => fold(text).match(TOKEN) ?? [];
+export function tokenise(text) {
+  let folded = fold(text);
+  // ".5 kg" must not become 5 kg, nor "1,000 g" 1 and 000 g.
+  if (folded.includes('.')) folded = folded.replace(/(^|\s)\.(?=\d)/g, (_, space) => `${space}0.`);
+  if (folded.includes(',000')) folded = folded.replace(/(\d),000/g, (_, digit) => `${digit}000`);
+  return folded.match(TOKEN) ?? [];
+}
 
 export const isDigits = (token) => token >= '0' && token < ':';
 

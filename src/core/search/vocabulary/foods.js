@@ -44,6 +44,7 @@ oil, tel, tail, तेल, ऑयल, आयल, ऑइल > mustard oil, sunflo
 cooking oil, edible oil, khane ka tel, खाने का तेल > refined oil, mustard oil, sunflower oil, groundnut oil, soyabean oil
 mustard oil, sarson tel, sarso tel, kadwa tel, kachi ghani, kachchi ghani, सरसों तेल, कड़वा तेल, कच्ची घानी
 refined oil, refined tel, refine, रिफाइंड तेल, रिफाइन > sunflower oil, soyabean oil, rice bran oil
+coconut oil, nariyal tel, khopra tel, gari tel, नारियल तेल, खोपरा तेल, गरी तेल > parachute
 vanaspati, dalda, वनस्पति, डालडा
 bread, double roti, dabal roti, ब्रेड, डबल रोटी
 pav, pao, paav, bun, ladi pav, पाव, बन

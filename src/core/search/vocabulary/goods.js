@@ -16,7 +16,7 @@ gel, जेल
 serum, सीरम
 toothpaste, tooth paste, manjan, dant manjan, dental cream, टूथपेस्ट, मंजन, दंत मंजन > colgate, pepsodent, closeup, dant kanti, sensodyne, babool, meswak, dabur red, tooth powder
 tooth powder, टूथ पाउडर
-toothbrush, tooth brush, टूथब्रश
+toothbrush, tooth brush, dant brush, दांत ब्रश, टूथब्रश
 brush, burush, ब्रश > toothbrush
 tongue cleaner, jibhi, जीभी
 mouthwash, माउथवॉश

@@ -5,6 +5,7 @@ import { fold } from '../text/tokens.js';
 import { DESCRIPTIONS, PACKAGING } from './descriptions.js';
 import { FLAVOURING_FOODS, PREPARED_FOODS } from './foods.js';
 import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js';
+import { HONORIFICS, SHORT_FORMS } from './people.js';
 import { FRUIT, HERBS, VEGETABLES } from './produce.js';
 import { DRY_FRUIT, GRAINS, MILLED_GOODS, PULSES, SEASONINGS } from './staples.js';
 
@@ -13,7 +14,7 @@ export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 
 
 // One thing to a line: its names, parted by commas. After ">" come kinds and brands of it, which a search
 // for the thing also finds, though not the other way round.
-const LISTS = [
+const GROCERY = [
   [ROLE.packaging, [PACKAGING]],
   [ROLE.description, [DESCRIPTIONS]],
   [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, VEGETABLES, FRUIT, HERBS]],
@@ -21,10 +22,15 @@ const LISTS = [
   [ROLE.goods, [PREPARED_FOODS, TOILETRIES, HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY]],
 ];
 
+const PEOPLE = [
+  [ROLE.packaging, [HONORIFICS]],
+  [ROLE.description, [SHORT_FORMS]],
+];
+
 const toPhrases = (list) => (list ? list.split(', ').map((phrase) => phrase.split(' ')) : []);
 
-function readThings() {
-  return LISTS.flatMap(([role, lists]) =>
+function readThings(sections) {
+  return sections.flatMap(([role, lists]) =>
     fold(lists.map((list) => list.trim()).join('\n'))
       .split('\n')
       .map((line) => {
@@ -34,9 +40,9 @@ function readThings() {
   );
 }
 
-function buildVocabulary() {
+function buildVocabulary(sections) {
   const entries = new Map();
-  for (const thing of readThings()) {
+  for (const thing of readThings(sections)) {
     for (const words of thing.names) {
       const text = words.join(''); // so that "kali mirch" and "kalimirch" are one name
       if (!entries.has(text)) entries.set(text, { text, words, things: [], role: thing.role, sounds: null });
@@ -59,6 +65,9 @@ function buildVocabulary() {
 }
 
 /** The grocery vocabulary as a lexicon, built on first use so that it costs nothing as the app loads. */
-export const getVocabulary = once(buildVocabulary);
+export const groceryVocabulary = once(() => buildVocabulary(GROCERY));
+
+/** For customers, where Madhu is not Honey. */
+export const peopleVocabulary = once(() => buildVocabulary(PEOPLE));
 
 export const shareMeaning = (one, other) => one.things.some((thing) => other.things.includes(thing));
