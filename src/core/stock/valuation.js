@@ -5,9 +5,14 @@ export const IDLE_DAYS = 60;
 
 export const isOnShelf = ({ tracked, stockMilli }) => tracked && stockMilli > 0;
 
+// Ten thousand crore rupees of one product is a typing mistake, and would overflow the sums.
+const MOST_VALUE_PAISE = 1e13;
+
 // Null when the cost is unknown, which is not the same as free.
-export const valueAtCost = ({ costPaise }, qtyMilli) =>
-  costPaise == null ? null : amountFor(costPaise, qtyMilli);
+export function valueAtCost({ costPaise }, qtyMilli) {
+  if (costPaise == null || Math.abs(costPaise * qtyMilli) > MOST_VALUE_PAISE * 1000) return null;
+  return amountFor(costPaise, qtyMilli);
+}
 
 // Sums the `valuePaise` of some lines, and counts those that have none.
 export const totalValue = (lines) => ({

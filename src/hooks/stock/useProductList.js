@@ -12,7 +12,7 @@ export function useProductList({ query, stock, category, brand }) {
   const limit = paging.view === view ? paging.limit : PAGE;
 
   const products = useMemo(
-    () => (state.count > 0 ? narrowed(catalogue.all(), { category, brand }) : []),
+    () => (state.loaded ? narrowed(catalogue.all(), { category, brand }) : []),
     [catalogue, state, category, brand],
   );
   const counts = useMemo(() => countByStock(products), [products]);

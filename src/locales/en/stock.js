@@ -76,7 +76,7 @@ export const stock = {
   removeLine: 'Remove {{name}}',
   levels: { untracked: 'Not tracked', ok: 'In stock', low: 'Low', out: 'Out', negative: 'Below 0' },
   filters: { all: 'All', low: 'Low', out: 'Out', negative: 'Negative' },
-  tools: { LowStock: 'Order', Delivery: 'Receive', StockCount: 'Count', StockValue: 'Value' },
+  tools: { LowStock: 'To order', Delivery: 'Receive', StockCount: 'Count', StockValue: 'Value' },
   reasons: {
     opening: 'Opening stock',
     sale: 'Sale',
@@ -124,7 +124,7 @@ export const stock = {
     endsToday: 'Ends today',
     suggestion: 'Order {{quantity}}',
     onOrder: '{{quantity}} on order',
-    tooLittleHistory: 'Too few sales to estimate',
+    tooLittleHistory: 'Too little history to estimate',
     select: 'Select {{name}}',
     orderAll_one: 'Make an order of {{count, grouped}} item',
     orderAll_other: 'Make an order of {{count, grouped}} items',
@@ -137,8 +137,8 @@ export const stock = {
     setAll_one: 'Set {{count, grouped}} level',
     setAll_other: 'Set all {{count, grouped}} levels',
     allHaveLevels: 'Every tracked product has a level.',
-    noSuggestion_one: '{{count, grouped}} product with no level has too few sales for a suggestion.',
-    noSuggestion_other: '{{count, grouped}} products with no level have too few sales for a suggestion.',
+    noSuggestion_one: '{{count, grouped}} product with no level has too little history for a suggestion.',
+    noSuggestion_other: '{{count, grouped}} products with no level have too little history for a suggestion.',
   },
   notice: {
     low: '{{name}} is running low',

@@ -123,7 +123,7 @@ export const stock = {
     endsToday: 'आज खत्म होगा',
     suggestion: '{{quantity}} मँगाएँ',
     onOrder: '{{quantity}} ऑर्डर में',
-    tooLittleHistory: 'अंदाज़े लायक बिक्री नहीं हुई',
+    tooLittleHistory: 'अंदाज़े के लिए अभी हिसाब कम है',
     select: '{{name}} चुनें',
     orderAll_one: '{{count, grouped}} सामान का ऑर्डर बनाएँ',
     orderAll_other: '{{count, grouped}} सामान का ऑर्डर बनाएँ',

@@ -22,10 +22,14 @@ export function CountRow({ line, onPress }) {
   return (
     <CardRow
       title={product.name}
-      subtitle={t('stock.count.expected', {
-        expected: formatQty(expectedMilli),
-        found: quantityText(t, countedMilli, product.unit),
-      })}
+      subtitle={
+        <Text variant="caption" tone="neutral">
+          {t('stock.count.expected', {
+            expected: formatQty(expectedMilli),
+            found: quantityText(t, countedMilli, product.unit),
+          })}
+        </Text>
+      }
       left={<ProductPicture product={product} />}
       right={differenceMilli === 0 ? <Pill tone="success" label={t('stock.count.matches')} /> : difference}
       onPress={onPress}

@@ -31,6 +31,21 @@ function LabelField({ form, name }) {
   );
 }
 
+function GstFields({ form, hint }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormField form={form} name="gstRateBp" as={GstRateField} hint={hint} />
+      <FormField
+        form={form}
+        name="priceIncludesGst"
+        as={SwitchField}
+        label={t('products.priceIncludesGst')}
+      />
+    </>
+  );
+}
+
 function StockFields({ form }) {
   const { t } = useTranslation();
   const suffix = unitText(t, useFormValue(form, 'unit'));
@@ -75,8 +90,7 @@ export function ProductFields({ form, gstCharged, isNew }) {
       <Card>
         <FormField {...field('name')} autoFocus={isNew} autoCapitalize="words" />
         <PriceFields form={form} />
-        {gstCharged && <FormField form={form} name="gstRateBp" as={GstRateField} />}
-        {gstCharged && <FormField {...field('priceIncludesGst')} as={SwitchField} />}
+        {gstCharged && <GstFields form={form} />}
         {/* A scanner ends its code with Enter, which must not save a half-filled form. */}
         <FormField
           {...field('barcode')}
@@ -93,9 +107,7 @@ export function ProductFields({ form, gstCharged, isNew }) {
         <LabelField form={form} name="category" />
         <LabelField form={form} name="brand" />
         <FormField {...field('otherNames')} hint={t('products.otherNamesHint')} />
-        {!gstCharged && (
-          <FormField form={form} name="gstRateBp" as={GstRateField} hint={t('products.rateUnused')} />
-        )}
+        {!gstCharged && <GstFields form={form} hint={t('products.rateUnused')} />}
         <FormField {...field('hsn')} inputMode="numeric" />
         <PhotoField form={form} />
       </Card>

@@ -12,6 +12,7 @@ import { useToast } from '../../hooks/common/useToast.js';
 import { useProductScanner } from '../../hooks/stock/useProductScanner.js';
 import { space } from '../../styles/theme.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
+import { CatalogueLoading } from './CatalogueLoading.js';
 import { ProductRow } from './ProductRow.js';
 
 const MOST_SHOWN = 12;
@@ -46,6 +47,8 @@ export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
         action: { label: t('common.add'), onPress: () => addProduct({ barcode }) },
       }),
   });
+
+  if (!state.loaded) return <CatalogueLoading />;
 
   const name = query.trim();
   const noMatch = (

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
-import { Loading } from '../../components/common/Loading.js';
 import { Text } from '../../components/common/Text.js';
 import { CardList } from '../../components/stock/CardList.js';
 import { StockTools } from '../../components/stock/StockTools.js';
@@ -15,6 +14,7 @@ import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
 import { useUnfinishedWork } from '../../hooks/stock/useUnfinishedWork.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
+import { CatalogueLoading } from './CatalogueLoading.js';
 import { NO_FILTER, ProductFilters } from './ProductFilters.js';
 import { ProductRow } from './ProductRow.js';
 import { ProductsMenu } from './ProductsMenu.js';
@@ -74,7 +74,7 @@ export function ProductsScreen({ navigation }) {
   );
 
   function body() {
-    if (!list.loaded) return <Loading />;
+    if (!list.loaded) return <CatalogueLoading />;
     if (list.isEmptyShop) return <EmptyShop onAdd={() => add()} onImport={importFile} />;
     return (
       <>

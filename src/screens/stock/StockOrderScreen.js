@@ -38,10 +38,10 @@ function SupplierDialog({ order, orders, onClose }) {
 function StockOrder({ order, orders, navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { catalogue } = useCatalogue();
+  const { catalogue, state } = useCatalogue();
   const [editingSupplier, setEditingSupplier] = useState(false);
   const [addedId, setAddedId] = useState(null);
-  const lines = withProducts(order.lines, catalogue.get);
+  const lines = state.loaded ? withProducts(order.lines, catalogue.get) : [];
   const actions = useOrderActions(order, lines);
 
   function add({ id }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState.js';
-import { Loading } from '../../components/common/Loading.js';
 import { useProduct } from '../../hooks/stock/useProduct.js';
 import { Screen } from '../common/Screen.js';
+import { CatalogueLoading } from './CatalogueLoading.js';
 
 // A screen about one product, which a reload may open before it has loaded or after it was deleted.
 export function WithProduct({ productId, title, children }) {
@@ -11,7 +11,7 @@ export function WithProduct({ productId, title, children }) {
   if (product) return children(product);
   return (
     <Screen title={title}>
-      {loaded ? <EmptyState icon="cube-outline" message={t('products.missing')} /> : <Loading />}
+      {loaded ? <EmptyState icon="cube-outline" message={t('products.missing')} /> : <CatalogueLoading />}
     </Screen>
   );
 }
