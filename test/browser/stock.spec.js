@@ -1,0 +1,115 @@
+import { DAY_MS } from '../../src/core/calendar/businessDay.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { button, field, openProducts, pickProduct, productRow } from './support/stockScreens.js';
+
+const RICE = { name: 'Rice', unit: 'kg', salePricePaise: 6000, costPaise: 5000, stockMilli: 10_000 };
+const SOAP = { name: 'Soap', barcode: '8901234567890', salePricePaise: 3600, stockMilli: 4000 };
+
+test('an adjustment shows its result first, and then in the history', async ({ page, openShop }) => {
+  await openShop({ products: [RICE] });
+  await openProducts(page);
+  await productRow(page, 'Rice').click();
+  await button(page, 'Adjust stock').click();
+  await page.getByRole('radio', { name: 'Take out' }).click();
+  await field(page, 'Quantity').fill('2kg');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Type a quantity in digits')).toBeVisible();
+  await field(page, 'Quantity').fill('10.25');
+  await field(page, 'Note').fill('Got wet');
+  await expect(page.getByTestId('stock-after')).toHaveText('-0.25 kg');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+
+  await expect(page.getByTestId('stock-history')).toContainText(
+    /Damage.*Got wet−10.25Left -0.25 kg.*Left 10 kg/,
+  );
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Negative 1' }).click();
+  await expect(productRow(page, 'Rice')).toContainText('-0.25 kg');
+});
+
+test('the low-stock list becomes an order, which is sent and then received', async ({ page, openShop }) => {
+  await openShop({
+    products: [{ ...SOAP, lowStockMilli: 5000 }],
+    async fill(shop) {
+      shop.clock.advance(-10 * DAY_MS);
+      const product = await shop.addProduct({ ...RICE, stockMilli: 24_000, lowStockMilli: 5000 });
+      for (let day = 0; day < 10; day++) {
+        await shop.sell([{ product, qtyMilli: 2000 }]);
+        shop.clock.advance(DAY_MS);
+      }
+    },
+  });
+  await openProducts(page);
+  await button(page, 'To order').click();
+  await expect(page.getByTestId('low-stock-list')).toContainText(
+    /Rice2 days left.*Order 29 kg.*Soap.*Too little history/,
+  );
+  await expectAccessible(page);
+  await button(page, 'Make an order of 2 items').click();
+
+  await field(page, 'Quantity of Soap').fill('24');
+  await button(page, /Add the supplier/).click();
+  await field(page, 'Name').fill('Gupta & Sons');
+  await field(page, 'Phone').fill('98765 43210');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Gupta & Sons/)).toBeVisible();
+  await expectAccessible(page);
+  await page.evaluate(() => void (window.open = (url) => void (window.openedUrl = url)));
+  await button(page, 'WhatsApp').click();
+  const link = new URL(await (await page.waitForFunction(() => window.openedUrl)).jsonValue());
+  expect(link.pathname).toBe('/919876543210');
+  expect(link.searchParams.get('text')).toMatch(/Gupta & Sons[^]*Rice.*29 kg\n.*Soap.*24 pcs/);
+
+  await page.goto('/low-stock');
+  await expect(page.getByText('29 kg on order')).toBeVisible();
+  await page.getByRole('radio', { name: 'Orders 1' }).click();
+  await button(page, /^Gupta & Sons/).click();
+  await button(page, 'Receive as a delivery').click();
+  await productRow(page, 'Rice').click();
+  await field(page, 'Quantity received').fill('25');
+  await field(page, 'Cost price').fill('52');
+  await expectAccessible(page);
+  await button(page, 'Done').click();
+  await expect(page.getByText('₹1,300.00')).toBeVisible();
+  await page.keyboard.type(`${SOAP.barcode}\n`);
+  await expect(productRow(page, 'Soap')).toContainText('Stock 4 → 29 pcs');
+  await expectAccessible(page);
+  await button(page, 'Save delivery').click();
+  await expect(page.getByText('No order is waiting')).toBeVisible();
+
+  await page.goto('/stock-value');
+  await expect(page.getByTestId('stock-value')).toHaveText('₹1,508.00');
+  await expectAccessible(page);
+});
+
+test('an unfinished count survives the browser being killed, and is reviewed before it applies', async ({
+  page,
+  device,
+  openShop,
+}) => {
+  await openShop({ products: [RICE, SOAP] });
+  await openProducts(page);
+  await button(page, 'Count').click();
+  await pickProduct(page, 'Rice');
+  await field(page, 'On the shelf now').fill('8.5');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Review 1 item')).toBeVisible();
+  await page.keyboard.type(`${SOAP.barcode}\n`);
+  await field(page, 'On the shelf now').fill('4');
+  await button(page, 'Done').click();
+  await expect(button(page, 'Review 2 items')).toBeVisible();
+  await expectAccessible(page);
+
+  await device.kill();
+  const reopened = await device.reopen();
+  await openProducts(reopened);
+  await expect(productRow(reopened, 'Rice')).toContainText('10 kg');
+  await button(reopened, 'Count (2)').click();
+  await button(reopened, 'Review 2 items').click();
+  await expect(reopened.getByTestId('count-difference')).toHaveText('-₹75.00');
+  await expectAccessible(reopened);
+  await button(reopened, 'Apply the count').click();
+  await expect(productRow(reopened, 'Rice')).toContainText('8.5 kg');
+});
