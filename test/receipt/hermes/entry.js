@@ -1,4 +1,4 @@
-/* global FONT_BASE64, print */
+/* global FONT_BASE64 */
 import './phoneGlobals.js';
 import '../../../src/platform/printing/asciiDecoder.js';
 import { Buffer } from 'buffer';
