@@ -7,3 +7,8 @@ export const printerName = (t, device) => device.name ?? linkName(t, device);
 
 export const remedyLabel = (t, reason) =>
   t(reason === 'bluetoothOff' ? 'printing.turnOnBluetooth' : 'common.openSettings');
+
+export function failureText(t, reason, job) {
+  const why = t(`printing.failures.${reason}`);
+  return job?.savedAtMs == null ? why : `${why} ${t('printing.billIsSaved')}`;
+}

@@ -48,6 +48,7 @@ export function usePrinterPicker() {
   return {
     canSearch: links.canSearch,
     choosers: links.choosers,
+    waiting,
     devices: rankPrinters(found),
     searching: round.searching,
     failure: round.failure,

@@ -52,6 +52,8 @@ export const printing = {
   billIsSaved: 'The bill is saved.',
   printAgain: 'Print again',
   dismiss: 'Dismiss',
+  notPrinted: 'Not printed: {{title}}',
+  seeWhy: 'See why',
   otherPrinter: 'Change printer',
   pdfFailed: 'The PDF could not be made. Check that the device has free space, then try again.',
   whatsAppFailed: 'WhatsApp could not be opened. Check that it is installed.',
@@ -63,7 +65,7 @@ export const printing = {
     locationNeeded:
       'Android needs the Location permission to find new printers. Paired ones work without it.',
     browserBlocked: 'The browser has blocked Bluetooth and serial ports. Allow them in this site’s settings.',
-    nothingChosen: 'No printer was chosen. If the list was empty, Bluetooth or the printer may be off.',
+    nothingChosen: 'No printer was chosen. An empty list means that Bluetooth is off, or the printer is.',
     forgotten: 'The browser needs you to choose the printer again.',
     unreachable:
       'The printer did not answer. Check that it is on and nearby, that Bluetooth is on, and that no other phone is using it.',

@@ -5,7 +5,7 @@ import { Button } from '../../components/common/Button.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
-import { remedyLabel } from '../../components/printing/printerWords.js';
+import { failureText, remedyLabel } from '../../components/printing/printerWords.js';
 import { usePrintActions } from '../../hooks/printing/usePrintQueue.js';
 import { usePrintRemedy } from '../../hooks/printing/usePrintRemedy.js';
 import { radius, space, tones } from '../../styles/theme.js';
@@ -18,7 +18,6 @@ function PrintFailure({ job, named, onRetry }) {
   const queue = usePrintActions();
   const retry = onRetry ?? (() => queue.print(job));
   const remedy = usePrintRemedy(job.reason, retry);
-  const message = [t(`printing.failures.${job.reason}`), job.savedAtMs != null && t('printing.billIsSaved')];
   return (
     <View style={styles.failure}>
       <Row gap="none" style={styles.top}>
@@ -29,7 +28,7 @@ function PrintFailure({ job, named, onRetry }) {
             </Text>
           ) : null}
           <Text variant="caption" tone="danger">
-            {message.filter(Boolean).join(' ')}
+            {failureText(t, job.reason, job)}
           </Text>
         </View>
         <IconButton

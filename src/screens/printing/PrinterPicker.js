@@ -7,7 +7,7 @@ import { Dialog } from '../../components/common/Dialog.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { PrinterRow } from '../../components/printing/PrinterRow.js';
-import { linkName, printerName, remedyLabel } from '../../components/printing/printerWords.js';
+import { failureText, linkName, printerName, remedyLabel } from '../../components/printing/printerWords.js';
 import { SYSTEM_PRINTER, linkOf, looksLikePrinter } from '../../core/receipt/printers.js';
 import { usePrinterPicker } from '../../hooks/printing/usePrinterPicker.js';
 import { usePrinterSettings, useTestPage } from '../../hooks/printing/usePrinterSettings.js';
@@ -88,7 +88,7 @@ export function PrinterPicker() {
   const header = picker.failure ? (
     <Banner
       tone="warning"
-      message={t(`printing.failures.${picker.failure}`)}
+      message={failureText(t, picker.failure, picker.waiting)}
       action={remedy && { label: remedyLabel(t, picker.failure), onPress: remedy }}
     />
   ) : (

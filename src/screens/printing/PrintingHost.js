@@ -1,9 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/common/Banner.js';
 import { usePrintQueue } from '../../hooks/printing/usePrintQueue.js';
 import { radius, shadow, size, space } from '../../styles/theme.js';
 import { PrinterPicker } from './PrinterPicker.js';
 import { PrintStatus } from './PrintStatus.js';
+
+// A failure starts as one line over the header, so that it hides nothing that the next sale needs.
+function News({ job }) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState(null);
+  if (job.state !== 'failed' || opened === job.key) return <PrintStatus named job={job} />;
+  return (
+    <Banner
+      tone="danger"
+      message={t('printing.notPrinted', { title: job.title })}
+      action={{ label: t('printing.seeWhy'), onPress: () => setOpened(job.key) }}
+    />
+  );
+}
 
 // Over any screen: the picker, and news of a job whose own screen has gone. The news never takes the focus.
 export function PrintingHost() {
@@ -14,7 +31,7 @@ export function PrintingHost() {
   return (
     <View style={[styles.lane, { top: top + space.xs }]}>
       <View style={styles.card}>
-        <PrintStatus named job={unattended[unattended.length - 1]} />
+        <News job={unattended[unattended.length - 1]} />
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { createThermalPrinter } from '../../fakes/printer/thermalPrinter.js';
 const ADDRESS = '66:22:B3:0A:1C:7E';
 const NAME = 'MPT-II';
 const PAGE_TIMEOUT = 0x04;
+const UNLIKELY_ERROR = 0x0e;
 
 // Puts the strict fake printer behind Chromium's own Web Bluetooth, through DevTools.
 // Chromium must start with --enable-features=WebBluetooth. The emulator can't send notifications,
@@ -15,7 +16,12 @@ export async function emulatePrinter(page, { state = 'powered-on' } = {}) {
   const [{ service, write }] = BLE_CHANNELS;
 
   await radio('enable', { state, leSupported: true });
-  await radio('simulatePreconnectedPeripheral', { address: ADDRESS, name: NAME, manufacturerData: [], knownServiceUuids: [] });
+  await radio('simulatePreconnectedPeripheral', {
+    address: ADDRESS,
+    name: NAME,
+    manufacturerData: [],
+    knownServiceUuids: [],
+  });
 
   // The emulator forgets a device's services when it disconnects.
   async function addChannel() {
@@ -29,14 +35,22 @@ export async function emulatePrinter(page, { state = 'powered-on' } = {}) {
     if (type === 'discovery') await addChannel();
     answer('simulateGATTOperationResponse', { address, type, code: printer.inRange ? 0 : PAGE_TIMEOUT });
   });
-  browser.on('BluetoothEmulation.characteristicOperationReceived', ({ characteristicId, type, data }) => {
-    const bytes = Buffer.from(data, 'base64');
-    printer.receive(bytes);
-    printer.breakLinkAfterBytes -= bytes.length;
-    if (printer.breakLinkAfterBytes >= 0) return answer('simulateCharacteristicOperationResponse', { characteristicId, type, code: 0 });
-    printer.breakLinkAfterBytes = Infinity;
-    return answer('simulateGATTDisconnection', { address: ADDRESS });
-  });
+  browser.on(
+    'BluetoothEmulation.characteristicOperationReceived',
+    async ({ characteristicId, type, data }) => {
+      const bytes = Buffer.from(data, 'base64');
+      printer.receive(bytes);
+      printer.breakLinkAfterBytes -= bytes.length;
+      const breaks = printer.breakLinkAfterBytes < 0;
+      if (breaks) printer.breakLinkAfterBytes = Infinity;
+      await answer('simulateCharacteristicOperationResponse', {
+        characteristicId,
+        type,
+        code: breaks ? UNLIKELY_ERROR : 0,
+      });
+      if (breaks) await answer('simulateGATTDisconnection', { address: ADDRESS });
+    },
+  );
 
   const tab = await page.context().newCDPSession(page);
   await tab.send('DeviceAccess.enable');
