@@ -1,0 +1,145 @@
+import { readQr } from '../support/readQr.js';
+import { addBySearch, button, choice, confirmPayment, expectTotal, field, payCash } from './support/counter.js';
+import { COUNTER_SHOP } from './support/counterShop.js';
+import { expect, expectAccessible, SMALL_PHONE, test } from './support/fixtures.js';
+import { openShop as openShopOn } from './support/openShop.js';
+
+async function payFor(page, ...searches) {
+  for (const text of searches) await addBySearch(page, text);
+  await button(page, 'Pay').click();
+}
+
+async function openBills(page) {
+  await button(page, 'New bill').click();
+  await page.getByRole('tab', { name: 'Bills' }).click();
+}
+
+test('check 2: a cart of ₹200 on credit with no customer is blocked with "Select a customer"', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'tea', 'tea');
+  await choice(page, 'Credit').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('alert')).toHaveText(/Select a customer/);
+  await expectAccessible(page);
+  await page.goBack();
+  await expectTotal(page, '₹200.00');
+  await expect(button(page, "Today's sales ₹0")).toBeVisible();
+});
+
+test('a bill of 70 paid with 100 gives 30 in change, and a double tap saves it once', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'soap', 'soap');
+  for (const [typed, message] of [['12abc', /Type an amount in digits/], ['50', /₹20\.00 is short/]]) {
+    await field(page, 'Cash received').fill(typed);
+    await button(page, 'Confirm').click();
+    await expect(page.getByRole('alert')).toHaveText(message);
+    await expect(field(page, 'Cash received')).toHaveValue(typed);
+  }
+  await choice(page, '₹100').click();
+  await expect(page.getByTestId('change-due')).toHaveText('₹30.00');
+  await expectAccessible(page);
+  await button(page, 'Confirm').dblclick();
+  await expect(page.getByTestId('bill-outcome')).toHaveText('Give back ₹30.00');
+  await openBills(page);
+  await expect(page.getByTestId('bill-row')).toHaveText([/₹70\.00Cash/]);
+});
+
+test("a split's QR holds only the UPI share, and the bill is found by its reference", async ({ page, context, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'sugar');
+  await choice(page, 'UPI').click();
+  const qr = page.getByRole('img', { name: /UPI QR/ });
+  expect(await readQr(await qr.screenshot())).toEqual(['upi://pay?pa=ganesh@example&pn=Ganesh%20Kirana&am=48.00&cu=INR']);
+  await choice(page, 'Split').click();
+  await field(page, 'Cash received').fill('20');
+  await button(page, 'Rest by UPI').click();
+  expect(await readQr(await qr.screenshot())).toEqual([expect.stringContaining('&am=28.00&')]);
+  await field(page, 'UPI reference (optional)').fill('AXI4471');
+  await expectAccessible(page);
+  await confirmPayment(page);
+  await context.setOffline(true);
+
+  await openBills(page);
+  await choice(page, 'Credit').click();
+  await expect(page.getByText('No bill matches.')).toBeVisible();
+  await choice(page, 'UPI').click();
+  await field(page, 'Bill number, customer or UPI reference').fill('axi44');
+  await expect(page.getByTestId('bill-row')).toHaveText([/AXI4471₹48\.00Split/]);
+  await expectAccessible(page);
+});
+
+test('going over a credit limit warns, and the owner can override', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'tea', 'tea');
+  await choice(page, 'Credit').click();
+  await field(page, 'Name or phone').fill('00002');
+  await page.getByRole('button', { name: /Ramesh/ }).click();
+  await expect(page.getByText('This takes Ramesh ₹50.00 over the credit limit of ₹150.00.')).toBeVisible();
+  await button(page, 'Confirm').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Confirm').click();
+  await button(page, 'Give credit anyway').click();
+  await expect(page.getByTestId('bill-outcome')).toHaveText('₹200.00 on credit');
+});
+
+test('a customer is added on the spot, and cancelling says what to hand back', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'sugar');
+  await choice(page, 'Split').click();
+  await field(page, 'Cash received').fill('18');
+  await button(page, 'Select a customer').click();
+  await field(page, 'Name or phone').fill('Sunita');
+  await button(page, 'New customer').click();
+  await field(page, 'Phone').fill('98765');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Type a 10-digit phone number');
+  await field(page, 'Phone').fill('90000 00003');
+  await button(page, 'Save').click();
+  await expect(page.getByText('After this bill: ₹30 due')).toBeVisible();
+  await confirmPayment(page);
+
+  await openBills(page);
+  await page.getByTestId('bill-row').click();
+  await button(page, 'Cancel bill').click();
+  await expect(page.getByRole('dialog')).toContainText(/Hand back ₹18\.00 in cash\.\s₹30\.00 comes off Sunita's khata/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel bill' }).click();
+  await expect(page.getByText(/This bill is cancelled/)).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: /^Sugar 1kg, / })).toContainText('10 left');
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  test('Confirm stays in view above a keyboard, and a reload keeps the sheet and then the bill', async ({ page, openShop }) => {
+    await openShop(COUNTER_SHOP);
+    await payFor(page, 'sugar');
+    await page.reload();
+    await expect(page.getByTestId('payment-total')).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize({ width: 360, height: 340 });
+    await expect(button(page, 'Confirm')).toBeInViewport({ ratio: 1 });
+    await confirmPayment(page);
+    await page.reload();
+    await expect(page.getByTestId('bill-outcome')).toHaveText('₹48.00 received');
+  });
+
+  test('bills at 23:59 and 00:01 in India fall on different days, even in California', async ({ newDevice, server, folder }) => {
+ const device = await newDevice({ timezoneId: 'America/Los_Angeles' });
+ const { page } = device;
+ await openShopOn({ device, server, folder }, COUNTER_SHOP);
+    for (const [time, item] of [['2027-03-01T23:59:00+05:30', 'sugar'], ['2027-03-02T00:01:00+05:30', 'soap']]) {
+      await page.clock.setSystemTime(new Date(time));
+      await page.goto('/');
+      await addBySearch(page, item);
+      await payCash(page);
+    }
+    await openBills(page);
+    await expect(page.getByTestId('bill-row')).toHaveText([/02\/03\/2027 12:01 AM₹35\.00/]);
+    await button(page, 'Previous day').click();
+    await expect(page.getByTestId('bill-row')).toHaveText([/01\/03\/2027 11:59 PM₹48\.00/]);
+    await page.getByTestId('bill-row').click();
+    await expect(page.getByText('A bill can be cancelled only on the day it was made.')).toBeVisible();
+    await expect(button(page, 'Cancel bill')).toHaveCount(0);
+  });
+});
