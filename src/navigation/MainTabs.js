@@ -10,7 +10,7 @@ import { BillingScreen } from '../screens/billing/BillingScreen.js';
 import { colors, space, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';
 import { TAB_ICONS } from './routes/index.js';
-import { screenLayout } from './screenLayout.js';
+import { tabLayout } from './screenLayout.js';
 
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
@@ -29,13 +29,13 @@ export function MainTabs() {
     tabBarInactiveTintColor: colors.muted,
     tabBarStyle: { height: BAR_HEIGHT + bottom },
     tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
- tabBarLabelStyle: [styles.label, !wide && styles.labelBelow],
+    tabBarLabelStyle: [styles.label, !wide && styles.labelBelow],
     tabBarIcon: ({ focused, color }) => (
       <Icon name={`${TAB_ICONS[name]}${focused ? '' : '-outline'}`} color={color} />
     ),
   });
   return (
-    <Tabs.Navigator screenOptions={optionsFor} screenLayout={screenLayout}>
+    <Tabs.Navigator screenOptions={optionsFor} screenLayout={tabLayout}>
       {Object.keys(TAB_ICONS).map((name) => (
         <Tabs.Screen key={name} name={name} component={name === 'Billing' ? BillingScreen : LaterScreen} />
       ))}

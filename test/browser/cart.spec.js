@@ -1,5 +1,16 @@
 import { generateCatalogue } from '../support/generatedCatalogue.js';
-import { addBySearch, button, cartLines, choice, confirmPayment, expectTotal, field, payCash, searchBox, typeKeys } from './support/counter.js';
+import {
+  addBySearch,
+  button,
+  cartLines,
+  choice,
+  confirmPayment,
+  expectTotal,
+  field,
+  payCash,
+  searchBox,
+  typeKeys,
+} from './support/counter.js';
 import { COUNTER_SHOP, SUGAR } from './support/counterShop.js';
 import { expect, expectAccessible, LAPTOP, test } from './support/fixtures.js';
 
@@ -19,7 +30,10 @@ test('a three-item cash bill takes six taps', async ({ page, openShop }) => {
   await expectAccessible(page);
 });
 
-test('cards add with one tap and show their count, and selling past zero only warns', async ({ page, openShop }) => {
+test('cards add with one tap and show their count, and selling past zero only warns', async ({
+  page,
+  openShop,
+}) => {
   await openShop(COUNTER_SHOP);
   const soap = page.getByRole('button', { name: /^Neem Soap, / });
   await soap.click();
@@ -67,7 +81,10 @@ test('a price above the MRP is refused, with one tap to raise the MRP', async ({
   await expectTotal(page, '₹48.00');
 });
 
-test('a product with no GST rate asks for one before it is sold, and keeps it', async ({ page, openShop }) => {
+test('a product with no GST rate asks for one before it is sold, and keeps it', async ({
+  page,
+  openShop,
+}) => {
   await openShop({ ...COUNTER_SHOP, products: [{ ...SUGAR, gstRateBp: null }] });
   await addBySearch(page, 'sugar');
   await button(page, 'Pay').click();
@@ -79,7 +96,10 @@ test('a product with no GST rate asks for one before it is sold, and keeps it', 
   await expect(page.getByTestId('cart-totals')).toContainText('CGST₹1.14');
 });
 
-test('a quick item, a discount, and removal with undo keep the totals current', async ({ page, openShop }) => {
+test('a quick item, a discount, and removal with undo keep the totals current', async ({
+  page,
+  openShop,
+}) => {
   await openShop(COUNTER_SHOP);
   await button(page, 'Quick item').click();
   await field(page, 'Price').fill('118');
@@ -119,7 +139,10 @@ test('held bills and the open cart survive a killed browser', async ({ page, dev
   await expectTotal(reopened, '₹35.00');
   await button(reopened, 'Held (1)').click();
   await expectAccessible(reopened);
-  await reopened.getByRole('dialog').getByRole('button', { name: /Sugar 1kg/ }).click();
+  await reopened
+    .getByRole('dialog')
+    .getByRole('button', { name: /Sugar 1kg/ })
+    .click();
   await expectTotal(reopened, '₹48.00');
   await expect(button(reopened, 'Held (1)')).toBeVisible();
 });
@@ -140,7 +163,10 @@ test('a 200-line bill draws only the lines in view, and saves whole', async ({ p
 test.describe('on a PC', () => {
   test.use({ viewport: LAPTOP });
 
-  test('a whole sale needs no mouse, and a letter on Bill Done starts the next', async ({ page, openShop }) => {
+  test('a whole sale needs no mouse, and a letter on Bill Done starts the next', async ({
+    page,
+    openShop,
+  }) => {
     await openShop(COUNTER_SHOP);
     await expect(searchBox(page)).toBeFocused();
     await typeKeys(page, 'sugar\ntea\n++-');

@@ -1,5 +1,13 @@
 import { catalogueCsv, generateCatalogue } from '../support/generatedCatalogue.js';
-import { addBySearch, button, choice, confirmPayment, expectTotal, field, payCash } from './support/counter.js';
+import {
+  addBySearch,
+  button,
+  choice,
+  confirmPayment,
+  expectTotal,
+  field,
+  payCash,
+} from './support/counter.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 
 async function chooseState(page, name) {
@@ -8,8 +16,15 @@ async function chooseState(page, name) {
   await page.keyboard.press('Enter');
 }
 
-test('from the owner link to a first bill, then with the server stopped and the browser killed', async ({ page, device, server }) => {
-  const products = [{ name: 'Sugar 1kg', salePricePaise: 4800, gstRateBp: 500, stockMilli: 9000 }, ...generateCatalogue(4785)];
+test('from the owner link to a first bill, then with the server stopped and the browser killed', async ({
+  page,
+  device,
+  server,
+}) => {
+  const products = [
+    { name: 'Sugar 1kg', salePricePaise: 4800, gstRateBp: 500, stockMilli: 9000 },
+    ...generateCatalogue(4785),
+  ];
   await page.goto(server.ownerLink);
   await field(page, 'Shop name').fill('Sharma Kirana');
   await chooseState(page, 'maha');
@@ -18,7 +33,9 @@ test('from the owner link to a first bill, then with the server stopped and the 
   await button(page, 'Import a list').click();
   const opening = page.waitForEvent('filechooser');
   await button(page, 'Choose a file').click();
-  await (await opening).setFiles({ name: 'items.csv', mimeType: 'text/csv', buffer: Buffer.from(catalogueCsv(products)) });
+  await (
+    await opening
+  ).setFiles({ name: 'items.csv', mimeType: 'text/csv', buffer: Buffer.from(catalogueCsv(products)) });
   await button(page, 'Import 4,786 products').click();
   await button(page, 'Back to Billing').click();
 

@@ -1,5 +1,13 @@
-import { readQr } from '../support/readQr.js';
-import { addBySearch, button, choice, confirmPayment, expectTotal, field, payCash } from './support/counter.js';
+import { readQrCodes } from '../support/readQr.js';
+import {
+  addBySearch,
+  button,
+  choice,
+  confirmPayment,
+  expectTotal,
+  field,
+  payCash,
+} from './support/counter.js';
 import { COUNTER_SHOP } from './support/counterShop.js';
 import { expect, expectAccessible, SMALL_PHONE, test } from './support/fixtures.js';
 import { openShop as openShopOn } from './support/openShop.js';
@@ -14,7 +22,10 @@ async function openBills(page) {
   await page.getByRole('tab', { name: 'Bills' }).click();
 }
 
-test('check 2: a cart of ₹200 on credit with no customer is blocked with "Select a customer"', async ({ page, openShop }) => {
+test('check 2: a cart of ₹200 on credit with no customer is blocked with "Select a customer"', async ({
+  page,
+  openShop,
+}) => {
   await openShop(COUNTER_SHOP);
   await payFor(page, 'tea', 'tea');
   await choice(page, 'Credit').click();
@@ -26,10 +37,16 @@ test('check 2: a cart of ₹200 on credit with no customer is blocked with "Sele
   await expect(button(page, "Today's sales ₹0")).toBeVisible();
 });
 
-test('a bill of 70 paid with 100 gives 30 in change, and a double tap saves it once', async ({ page, openShop }) => {
+test('a bill of 70 paid with 100 gives 30 in change, and a double tap saves it once', async ({
+  page,
+  openShop,
+}) => {
   await openShop(COUNTER_SHOP);
   await payFor(page, 'soap', 'soap');
-  for (const [typed, message] of [['12abc', /Type an amount in digits/], ['50', /₹20\.00 is short/]]) {
+  for (const [typed, message] of [
+    ['12abc', /Type an amount in digits/],
+    ['50', /₹20\.00 is short/],
+  ]) {
     await field(page, 'Cash received').fill(typed);
     await button(page, 'Confirm').click();
     await expect(page.getByRole('alert')).toHaveText(message);
@@ -44,16 +61,22 @@ test('a bill of 70 paid with 100 gives 30 in change, and a double tap saves it o
   await expect(page.getByTestId('bill-row')).toHaveText([/₹70\.00Cash/]);
 });
 
-test("a split's QR holds only the UPI share, and the bill is found by its reference", async ({ page, context, openShop }) => {
+test("a split's QR holds only the UPI share, and the bill is found by its reference", async ({
+  page,
+  context,
+  openShop,
+}) => {
   await openShop(COUNTER_SHOP);
   await payFor(page, 'sugar');
   await choice(page, 'UPI').click();
   const qr = page.getByRole('img', { name: /UPI QR/ });
-  expect(await readQr(await qr.screenshot())).toEqual(['upi://pay?pa=ganesh@example&pn=Ganesh%20Kirana&am=48.00&cu=INR']);
+  expect(await readQrCodes(await qr.screenshot())).toEqual([
+    'upi://pay?pa=ganesh@example&pn=Ganesh%20Kirana&am=48.00&cu=INR',
+  ]);
   await choice(page, 'Split').click();
   await field(page, 'Cash received').fill('20');
   await button(page, 'Rest by UPI').click();
-  expect(await readQr(await qr.screenshot())).toEqual([expect.stringContaining('&am=28.00&')]);
+  expect(await readQrCodes(await qr.screenshot())).toEqual([expect.stringContaining('&am=28.00&')]);
   await field(page, 'UPI reference (optional)').fill('AXI4471');
   await expectAccessible(page);
   await confirmPayment(page);
@@ -101,7 +124,9 @@ test('a customer is added on the spot, and cancelling says what to hand back', a
   await openBills(page);
   await page.getByTestId('bill-row').click();
   await button(page, 'Cancel bill').click();
-  await expect(page.getByRole('dialog')).toContainText(/Hand back ₹18\.00 in cash\.\s₹30\.00 comes off Sunita's khata/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Hand back ₹18\.00 in cash\.\s₹30\.00 comes off Sunita's khata/,
+  );
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel bill' }).click();
   await expect(page.getByText(/This bill is cancelled/)).toBeVisible();
   await expectAccessible(page);
@@ -112,7 +137,10 @@ test('a customer is added on the spot, and cancelling says what to hand back', a
 test.describe('on a small phone', () => {
   test.use({ viewport: SMALL_PHONE });
 
-  test('Confirm stays in view above a keyboard, and a reload keeps the sheet and then the bill', async ({ page, openShop }) => {
+  test('Confirm stays in view above a keyboard, and a reload keeps the sheet and then the bill', async ({
+    page,
+    openShop,
+  }) => {
     await openShop(COUNTER_SHOP);
     await payFor(page, 'sugar');
     await page.reload();
@@ -124,11 +152,18 @@ test.describe('on a small phone', () => {
     await expect(page.getByTestId('bill-outcome')).toHaveText('₹48.00 received');
   });
 
-  test('bills at 23:59 and 00:01 in India fall on different days, even in California', async ({ newDevice, server, folder }) => {
- const device = await newDevice({ timezoneId: 'America/Los_Angeles' });
- const { page } = device;
- await openShopOn({ device, server, folder }, COUNTER_SHOP);
-    for (const [time, item] of [['2027-03-01T23:59:00+05:30', 'sugar'], ['2027-03-02T00:01:00+05:30', 'soap']]) {
+  test('bills at 23:59 and 00:01 in India fall on different days, even in California', async ({
+    newDevice,
+    server,
+    folder,
+  }) => {
+    const device = await newDevice({ timezoneId: 'America/Los_Angeles' });
+    const { page } = device;
+    await openShopOn({ device, server, folder }, COUNTER_SHOP);
+    for (const [time, item] of [
+      ['2027-03-01T23:59:00+05:30', 'sugar'],
+      ['2027-03-02T00:01:00+05:30', 'soap'],
+    ]) {
       await page.clock.setSystemTime(new Date(time));
       await page.goto('/');
       await addBySearch(page, item);

@@ -1,6 +1,16 @@
 import { join } from 'node:path';
 import { filmBarcodes } from '../fakes/barcodeVideo.js';
-import { addBySearch, button, cartLines, choice, expectTotal, field, payCash, scanByKeyboard, searchBox } from './support/counter.js';
+import {
+  addBySearch,
+  button,
+  cartLines,
+  choice,
+  expectTotal,
+  field,
+  payCash,
+  scanByKeyboard,
+  searchBox,
+} from './support/counter.js';
 import { COUNTER_SHOP, SOAP, SUGAR, TEA } from './support/counterShop.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 import { openShop as openShopOn } from './support/openShop.js';
@@ -12,7 +22,11 @@ async function openWithCamera({ newDevice, server, folder }, scenes, contents) {
   return device.page;
 }
 
-test('check 1: Sugar 1kg at ₹48 with 5% GST is added, scanned and saved with the right tax', async ({ newDevice, server, folder }) => {
+test('check 1: Sugar 1kg at ₹48 with 5% GST is added, scanned and saved with the right tax', async ({
+  newDevice,
+  server,
+  folder,
+}) => {
   const scenes = [{ code: SUGAR.barcode, format: 'EAN13', seconds: 1 }];
   const page = await openWithCamera({ newDevice, server, folder }, scenes, { shop: COUNTER_SHOP.shop });
   await button(page, 'Add a product').click();
@@ -32,7 +46,11 @@ test('check 1: Sugar 1kg at ₹48 with 5% GST is added, scanned and saved with t
   await expect(page.getByLabel('Bill preview')).toContainText(/45\.71.*1\.14.*1\.14.*0\.01.*48\.00/);
 });
 
-test('offline, the camera reads EAN-8, UPC and Code 128 one after another', async ({ newDevice, server, folder }) => {
+test('offline, the camera reads EAN-8, UPC and Code 128 one after another', async ({
+  newDevice,
+  server,
+  folder,
+}) => {
   const scenes = [
     { code: '96385074', format: 'EAN8', seconds: 2 },
     { code: SOAP.barcode, format: 'UPCA', seconds: 2 },
@@ -61,7 +79,10 @@ test('with the camera denied there is a hint, and typing still works', async ({ 
   await expectTotal(page, '₹48.00');
 });
 
-test('a keyboard scanner works wherever the focus is, and never lands in an amount', async ({ page, openShop }) => {
+test('a keyboard scanner works wherever the focus is, and never lands in an amount', async ({
+  page,
+  openShop,
+}) => {
   await openShop(COUNTER_SHOP);
   await scanByKeyboard(page, SUGAR.barcode);
   await searchBox(page).blur();
@@ -89,7 +110,10 @@ test('a keyboard scanner works wherever the focus is, and never lands in an amou
   await expect(searchBox(page)).toHaveValue('');
 });
 
-test('an unknown code becomes a product in the cart, and a shared code asks which', async ({ page, openShop }) => {
+test('an unknown code becomes a product in the cart, and a shared code asks which', async ({
+  page,
+  openShop,
+}) => {
   await openShop({ ...COUNTER_SHOP, products: [SUGAR, { ...TEA, barcode: SUGAR.barcode }] });
   await scanByKeyboard(page, '8901234567890');
   await expect(page.getByRole('heading', { name: 'Add new product' })).toBeVisible();

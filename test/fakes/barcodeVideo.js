@@ -8,7 +8,9 @@ const MODULE_PIXELS = 4;
 const [WHITE, BLACK, NO_COLOUR] = [235, 16, 128];
 
 async function barsOf({ code, format }) {
-  const wasmBinary = await readFile(createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm'));
+  const wasmBinary = await readFile(
+    createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm'),
+  );
   prepareZXingModule({ overrides: { wasmBinary } });
   const { symbol } = await writeBarcode(code, { format });
   return [...symbol.data.subarray(0, symbol.width)].map((shade) => shade === 0);
@@ -17,7 +19,9 @@ async function barsOf({ code, format }) {
 function frameOf(bars) {
   const row = Buffer.alloc(WIDTH, WHITE);
   const left = (WIDTH - bars.length * MODULE_PIXELS) / 2;
-  bars.forEach((dark, at) => dark && row.fill(BLACK, left + at * MODULE_PIXELS, left + (at + 1) * MODULE_PIXELS));
+  bars.forEach(
+    (dark, at) => dark && row.fill(BLACK, left + at * MODULE_PIXELS, left + (at + 1) * MODULE_PIXELS),
+  );
   return [Buffer.from('FRAME\n'), ...Array(HEIGHT).fill(row), Buffer.alloc((WIDTH * HEIGHT) / 2, NO_COLOUR)];
 }
 

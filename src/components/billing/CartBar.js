@@ -15,7 +15,7 @@ export function CartBar({ count, gstPaise, totalPaise, keys, onPress, onPay }) {
       <Touchable onPress={onPress} style={styles.figures}>
         <Text variant="small" tone="onSolid">
           {t('billing.items', { count })}
-{gstPaise > 0 && ` · GST ${formatRupees(gstPaise)}`}
+          {gstPaise > 0 && ` · GST ${formatRupees(gstPaise)}`}
         </Text>
         <Text
           testID="cart-total"

@@ -23,7 +23,8 @@ export function PayBar({ wide, actions, onShowCart }) {
         />
       )}
       <CartBar
-        count={cart.lines.length} gstPaise={priced.cgstPaise + priced.sgstPaise + priced.igstPaise}
+        count={cart.lines.length}
+        gstPaise={priced.cgstPaise + priced.sgstPaise + priced.igstPaise}
         totalPaise={priced.totalPaise}
         keys={wide && 'Enter'}
         onPress={onShowCart}

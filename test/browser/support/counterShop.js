@@ -1,5 +1,18 @@
-export const SUGAR = { name: 'Sugar 1kg', salePricePaise: 4800, mrpPaise: 5000, gstRateBp: 500, stockMilli: 10_000, barcode: '8901030865275' };
-export const SOAP = { name: 'Neem Soap', salePricePaise: 3500, gstRateBp: 1800, stockMilli: 1000, barcode: '036000291452' };
+export const SUGAR = {
+  name: 'Sugar 1kg',
+  salePricePaise: 4800,
+  mrpPaise: 5000,
+  gstRateBp: 500,
+  stockMilli: 10_000,
+  barcode: '8901030865275',
+};
+export const SOAP = {
+  name: 'Neem Soap',
+  salePricePaise: 3500,
+  gstRateBp: 1800,
+  stockMilli: 1000,
+  barcode: '036000291452',
+};
 export const TEA = { name: 'Leaf Tea 250g', salePricePaise: 10_000, gstRateBp: 500 };
 export const JEERA = { name: 'Jeera', unit: 'kg', salePricePaise: 40_000, gstRateBp: 500, stockMilli: 5000 };
 
