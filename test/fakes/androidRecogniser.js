@@ -20,6 +20,7 @@ export function createAndroidRecogniser() {
         installedLocales: ['en-IN', 'hi-IN'],
         permission: 'undetermined',
         answer: 'granted',
+        beginsAtOnce: true,
         isMicOpen: false,
         starts: [],
       });
@@ -59,6 +60,7 @@ export function createAndroidRecogniser() {
       phone.starts.push(options);
       if (options.requiresOnDeviceRecognition !== true) throw new Error('Audio would have left the phone');
       phone.isMicOpen = true;
+      if (!phone.beginsAtOnce) return;
       emit('audiostart');
       emit('start');
     },

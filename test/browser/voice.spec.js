@@ -1,0 +1,157 @@
+import { installBrowserRecogniser } from '../fakes/browserRecogniser.js';
+import { expect, expectAccessible, test as base } from './support/fixtures.js';
+
+const PRODUCTS = [
+  { name: 'Maggi 2-Minute Noodles 70 g', salePricePaise: 1400 },
+  { name: 'Sugar', unit: 'kg', salePricePaise: 4800 },
+  { name: 'Sugar Free Biscuits 100 g', salePricePaise: 3000 },
+  { name: 'धनिया', unit: 'kg', salePricePaise: 16000 },
+  { name: 'Colgate Strong Teeth Toothpaste 100 g', salePricePaise: 6500 },
+  { name: 'Colgate Max Fresh Toothpaste 150 g', salePricePaise: 11000 },
+];
+
+const test = base.extend({
+  /** Opens the counter with a stand-in recogniser. A start without the on-device flag fails the test. */
+  openCounter: async ({ page, context, openShop }, use) => {
+    await use(async ({ recogniser, settings } = {}) => {
+      await context.addInitScript(installBrowserRecogniser, recogniser);
+      await context.grantPermissions(['microphone']);
+      await openShop({ products: PRODUCTS, settings });
+    });
+    expect((await starts(page)).filter(({ isOnDevice }) => !isOnDevice)).toEqual([]);
+  },
+});
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const searchBox = (page) => page.getByRole('textbox', { name: 'Search products' });
+const cartLines = (page) => page.getByTestId('cart-line');
+const starts = (page) => page.evaluate(() => globalThis.recogniser.starts);
+const isMicOpen = (page) => page.evaluate(() => globalThis.recogniser.isMicOpen);
+const hear = (page, transcripts, isFinal = true) =>
+  page.evaluate((args) => globalThis.recogniser.hear(...args), [transcripts, isFinal]);
+
+async function tapMic(page) {
+  await button(page, 'Search by voice').click();
+  await expect(page.getByText('Listening…')).toBeVisible();
+}
+
+test('a spoken order is shown as it is heard, and enters the cart only when asked', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter();
+  await tapMic(page);
+  await expectAccessible(page);
+  await hear(page, ['do packet'], false);
+  await hear(page, ['do packet Maggi'], false);
+  await expect(searchBox(page)).toHaveValue('do packet Maggi');
+  await hear(page, ['do packet Maggi aur aadha kilo cheeni aur bees rupaye ka dhaniya']);
+
+  await expect(page.getByLabel('Quantity of Maggi 2-Minute Noodles 70 g')).toHaveValue('2');
+  await expect(page.getByLabel('Quantity of Sugar')).toHaveValue('0.5');
+  await expect(page.getByLabel('Rupees’ worth of धनिया')).toHaveValue('20');
+  await expect(cartLines(page)).toHaveCount(0);
+  expect(await isMicOpen(page)).toBe(false);
+  await expectAccessible(page);
+
+  await button(page, 'Add 3 items · ₹72').click();
+  await expect(cartLines(page)).toHaveCount(3);
+  await expect(cartLines(page).filter({ hasText: 'धनिया' })).toContainText('₹20.00');
+  await expect(searchBox(page)).toHaveValue('');
+  expect(await starts(page)).toMatchObject([{ lang: 'en-IN', maxAlternatives: 5, interimResults: true }]);
+});
+
+test('Hindi is chosen apart from the interface, and the alternative that the shop stocks wins', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter();
+  await tapMic(page);
+  await page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await expect.poll(async () => (await starts(page)).map(({ lang }) => lang)).toEqual(['en-IN', 'hi-IN']);
+  await hear(page, ['कॉलेज गए', 'कोलगेट']);
+  await expect(searchBox(page)).toHaveValue('कोलगेट');
+  await expect(page.getByText('Colgate Strong Teeth Toothpaste 100 g').last()).toBeVisible();
+
+  await page.reload();
+  await tapMic(page);
+  expect(await starts(page)).toMatchObject([{ lang: 'hi-IN' }]);
+});
+
+test('each line of a typed order can be changed or left out, and Enter adds the rest', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter();
+  await searchBox(page).fill('2 colgate, 1 kg cheeni, 3 maggi, 2 cement');
+  await expect(page.getByText('No match for “cement”')).toBeVisible();
+  await page.getByRole('button', { name: /^Change Colgate/ }).click();
+  await expectAccessible(page);
+  await page.getByRole('dialog').getByText('Colgate Max Fresh Toothpaste 150 g').click();
+  await button(page, 'Leave out Maggi 2-Minute Noodles 70 g').click();
+
+  await page.getByLabel('Quantity of Sugar').fill('1.2.');
+  await expect(page.getByText('Type a quantity in digits')).toBeVisible();
+  await searchBox(page).press('Enter');
+  await expect(cartLines(page)).toHaveCount(0);
+
+  await page.getByLabel('Quantity of Sugar').fill('1.25');
+  await expect(button(page, 'Add 2 items · ₹280')).toBeVisible();
+  await searchBox(page).press('Enter');
+  await expect(cartLines(page)).toHaveCount(2);
+  await expect(cartLines(page).filter({ hasText: 'Max Fresh' })).toContainText('₹220.00');
+});
+
+test('a language that is missing is offered as a download before any listening', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter({ recogniser: { languages: { 'hi-IN': 'downloadable' } }, settings: { language: 'hi' } });
+  await button(page, 'बोलकर खोजें').click();
+  await button(page, 'डाउनलोड करें').waitFor();
+  await expectAccessible(page);
+  expect(await starts(page)).toEqual([]);
+  await button(page, 'डाउनलोड करें').click();
+  await button(page, 'अब बोलें').click();
+  await expect(page.getByText('अब बोलिए…')).toBeVisible();
+});
+
+test('a browser that would send audio away never listens, and points to the keyboard', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter({ recogniser: { canProcessLocally: false } });
+  await button(page, 'Search by voice').click();
+  await expect(page.getByText('use the mic on your keyboard')).toBeVisible();
+  expect(await starts(page)).toEqual([]);
+});
+
+test('a denied microphone hides the mic and shows the hint, and typing still works', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter();
+  await tapMic(page);
+  await page.evaluate(() => globalThis.recogniser.fail('not-allowed'));
+  await expect(page.getByText('Voice search needs the microphone')).toBeVisible();
+  await expect(button(page, 'Search by voice')).toHaveCount(0);
+  await searchBox(page).fill('चीनी');
+  await searchBox(page).press('Enter');
+  await expect(page.getByText('Sugar', { exact: true }).last()).toBeVisible();
+});
+
+test('silence, typing and leaving the screen each free the microphone', async ({ page, openCounter }) => {
+  await openCounter();
+  await tapMic(page);
+  await page.evaluate(() => globalThis.recogniser.fail('no-speech'));
+  await expect(page.getByText('Nothing was heard')).toBeVisible();
+
+  await tapMic(page);
+  await searchBox(page).fill('mag');
+  await hear(page, ['late words']);
+  await expect(searchBox(page)).toHaveValue('mag');
+
+  await tapMic(page);
+  await page.getByRole('tab', { name: 'Customers' }).click();
+  await expect.poll(() => isMicOpen(page)).toBe(false);
+});
