@@ -1,0 +1,65 @@
+import { expect } from '@playwright/test';
+
+export const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true }).last();
+
+export const searchBox = (page) => page.getByLabel('Search products').filter({ visible: true }).first();
+
+export async function addToCart(page, name) {
+  await searchBox(page).fill(name);
+  await button(page, new RegExp(name)).waitFor();
+  await searchBox(page).press('Enter');
+}
+
+export async function payCash(page) {
+  await button(page, /^Pay/).click();
+  await button(page, /^Confirm/).click();
+  await expect(page.getByText('Bill saved').first()).toBeVisible();
+}
+
+export async function sell(page, name) {
+  await addToCart(page, name);
+  await payCash(page);
+  await button(page, /^New bill/).click();
+}
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const openSettings = (page) => button(page, /^Settings$/).click();
+export const goBack = (page) => button(page, /^Back$/).click();
+export const expectPending = (page, count) =>
+  expect(page.getByTestId('pending-count')).toHaveText(String(count));
+
+export async function waitUntilSynced(page) {
+  await openSettings(page);
+  await expect(page.getByText('Everything is backed up')).toBeVisible();
+  await goBack(page);
+}
+
+export async function syncNow(page) {
+  await openSettings(page);
+  const pulled = page.waitForResponse('**/sync/pull?*');
+  await button(page, 'Sync now').click();
+  await pulled;
+  await expectPending(page, 0);
+  await goBack(page);
+}
+
+export async function signOut(page) {
+  await button(page, /^Sign out$/).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+export async function deleteAllData(page) {
+  await button(page, 'Delete all data').click();
+  await page.getByLabel('Type DELETE to confirm').fill('delete');
+  await button(page, /^Delete$/).click();
+}
+
+// Whether any file that the browser keeps for the app holds this text.
+export const storedFilesHold = (page, text) =>
+  page.evaluate(async (wanted) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of folder.values()) {
+      if ((await (await handle.getFile()).text()).includes(wanted)) return true;
+    }
+    return false;
+  }, text);
