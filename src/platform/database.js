@@ -12,4 +12,10 @@ export async function openDatabase(name) {
   };
 }
 
-export const deleteDatabase = (name) => deleteDatabaseAsync(name);
+// An app that was killed leaves a journal full of old rows beside the database, and deleting would miss it.
+// Any write made without PRAGMAS ends by removing that journal.
+export async function deleteDatabase(name) {
+  const database = await openDatabaseAsync(name);
+  await database.execAsync('PRAGMA application_id = 1').finally(() => database.closeAsync());
+  await deleteDatabaseAsync(name);
+}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createAccountApi } from '../../services/api/accountApi.js';
-import { deleteAllData, signOut } from '../../services/session/accountActions.js';
+import { deleteAllData } from '../../services/session/accountActions.js';
+import { countPending } from '../../services/sync/pending.js';
 import { useServices } from '../common/useService.js';
 import { useSession } from './useSession.js';
 
@@ -31,7 +32,7 @@ export function useAccount() {
       await attachable.refetch();
       return true;
     },
-    signOut: () => signOut(session),
+    countPending: () => countPending(services.store),
     signOutOthers: api.signOutOthers,
     deleteAllData: () => deleteAllData(session),
   };

@@ -4,7 +4,8 @@ import { Button } from '../../components/common/Button.js';
 import { Notice } from '../../components/sync/Notice.js';
 import { Progress } from '../../components/sync/Progress.js';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
-import { useSession, useSessionState } from '../../hooks/session/useSession.js';
+import { useSessionState } from '../../hooks/session/useSession.js';
+import { useSignOut } from '../../hooks/session/useSignOut.js';
 import { useFilling } from '../../hooks/sync/useFilling.js';
 import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
 import { useSyncState } from '../../hooks/sync/useSyncState.js';
@@ -13,9 +14,15 @@ import { ShopSetupScreen } from '../shop/ShopSetupScreen.js';
 
 const neverBusy = () => false;
 
+// For an owner who chose the wrong Google account, or can't reach the server.
+function SignOutButton() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return <Button small kind="plain" label={t('account.signOut')} onPress={signOut} />;
+}
+
 function FirstSync() {
   const { t } = useTranslation();
-  const session = useSession();
   const filling = useFilling();
   const { problem, busy, syncNow } = useSyncState();
   return (
@@ -25,11 +32,7 @@ function FirstSync() {
         <>
           <Banner tone="danger" message={problemText(t, problem)} />
           <Button label={t('common.retry')} busy={busy} onPress={syncNow} />
-          <Button
-            kind="plain"
-            label={t('account.signOut')}
-            onPress={() => session.leave({ keepCopy: false })}
-          />
+          <SignOutButton />
         </>
       )}
     </Notice>
@@ -41,5 +44,5 @@ export function NoShopScreen() {
   const { hasShop } = useSessionState();
   useSyncRunner();
   useSessionEnd(neverBusy);
-  return hasShop ? <FirstSync /> : <ShopSetupScreen />;
+  return hasShop ? <FirstSync /> : <ShopSetupScreen actions={<SignOutButton />} />;
 }

@@ -5,7 +5,7 @@ import { Text } from '../../components/common/Text.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useAccount } from '../../hooks/session/useAccount.js';
-import { usePendingCount } from '../../hooks/sync/usePendingCount.js';
+import { useSignOut } from '../../hooks/session/useSignOut.js';
 import { serverProblemText } from '../../utils/serverProblemText.js';
 import { DeleteAllDialog } from './DeleteAllDialog.js';
 import { Section } from './Section.js';
@@ -15,7 +15,7 @@ export function AccountSection() {
   const toast = useToast();
   const confirm = useConfirm();
   const account = useAccount();
-  const pendingCount = usePendingCount();
+  const leaveShop = useSignOut();
   const [busy, setBusy] = useState(false);
   const [isDeleting, setDeleting] = useState(false);
 
@@ -41,6 +41,7 @@ export function AccountSection() {
   }
 
   async function signOut() {
+    const pendingCount = await account.countPending();
     const question =
       pendingCount > 0
         ? { message: t('account.signOutPending', { count: pendingCount }), tone: 'warning' }
@@ -48,7 +49,7 @@ export function AccountSection() {
     if (
       await confirm({ ...question, title: t('account.signOutTitle'), confirmLabel: t('account.signOut') })
     ) {
-      await account.signOut();
+      await leaveShop();
     }
   }
 

@@ -4,6 +4,7 @@ import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Icon } from '../../components/common/Icon.js';
 import { Column, Row } from '../../components/common/Layout.js';
+import { Loading } from '../../components/common/Loading.js';
 import { Text } from '../../components/common/Text.js';
 import { FailedChanges } from '../../components/sync/FailedChanges.js';
 import { formatDateTime } from '../../core/calendar/businessDay.js';
@@ -13,7 +14,7 @@ import { useSyncDetails } from '../../hooks/sync/useSyncDetails.js';
 import { problemText, serverProblemText } from '../../utils/serverProblemText.js';
 import { Section } from './Section.js';
 
-function summaryOf({ pendingCount, problem }) {
+function summaryOf(pendingCount, problem) {
   if (pendingCount > 0) return { key: 'sync.waiting', icon: 'cloud-upload', tone: 'warning' };
   if (problem) return { key: 'sync.notReached', icon: 'cloud-offline', tone: 'neutral' };
   return { key: 'sync.upToDate', icon: 'cloud-done', tone: 'success' };
@@ -40,7 +41,9 @@ export function SyncSection() {
   const sync = useSyncDetails();
   // Only a sync that the owner asked for spins the button, or it would flicker at every interval.
   const [isAsked, setAsked] = useState(false);
-  const summary = summaryOf(sync);
+  if (!sync.query.data) return <Loading query={sync.query} />;
+  const { pendingCount, syncedAt, failed } = sync.query.data;
+  const summary = summaryOf(pendingCount, sync.problem);
 
   async function syncNow() {
     setAsked(true);
@@ -61,17 +64,14 @@ export function SyncSection() {
         <Column gap="xs">
           <Fact
             label={t('sync.pending')}
-            value={t('sync.count', { value: sync.pendingCount })}
+            value={t('sync.count', { value: pendingCount })}
             testID="pending-count"
           />
-          <Fact
-            label={t('sync.lastSynced')}
-            value={sync.syncedAt ? formatDateTime(sync.syncedAt) : t('sync.never')}
-          />
+          <Fact label={t('sync.lastSynced')} value={syncedAt ? formatDateTime(syncedAt) : t('sync.never')} />
         </Column>
         {sync.problem && <Banner tone="warning" message={problemText(t, sync.problem)} />}
-        {sync.failed.length > 0 && (
-          <FailedChanges changes={sync.failed} onRetry={() => sync.retryFailed().catch(toast.fail)} />
+        {failed.length > 0 && (
+          <FailedChanges changes={failed} onRetry={() => sync.retryFailed().catch(toast.fail)} />
         )}
         {ended ? (
           <Button label={t('account.signInAgain')} onPress={session.acceptEnd} />

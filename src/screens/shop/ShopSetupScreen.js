@@ -5,13 +5,14 @@ import { FormFooter } from '../common/FormScreen.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { ShopFields } from './ShopFields.js';
 
-export function ShopSetupScreen() {
+export function ShopSetupScreen({ actions }) {
   const { t } = useTranslation();
   const form = useShopForm();
   return (
     <Page
       width="form"
       title={t('shop.setupTitle')}
+      actions={actions}
       footer={<FormFooter form={form} saveLabel={t('shop.start')} />}
     >
       <LanguageChips />
