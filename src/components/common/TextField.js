@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, size, space, tones, type } from '../../styles/theme.js';
 import { Field } from './Field.js';
 import { Text } from './Text.js';
 import { useTyping } from './useTyping.js';
+
+const IS_WEB = Platform.OS === 'web';
 
 const KINDS = {
   amount: { inputMode: 'decimal', prefix: '₹', selectTextOnFocus: true },
@@ -29,8 +31,11 @@ export function InputBox({ label, invalid, left, right, onChange, style, ...prop
         blurOnSubmit={false}
         {...props}
         {...typing}
+        selectTextOnFocus={props.selectTextOnFocus && !IS_WEB}
         onFocus={(event) => {
           setFocused(true);
+          // react-native-web selects a moment later, by when a quick first digit is there to be overwritten.
+          if (props.selectTextOnFocus && IS_WEB) event.target.select();
           props.onFocus?.(event);
         }}
         onBlur={(event) => {

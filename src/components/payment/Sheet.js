@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../styles/theme.js';
 
@@ -43,6 +44,7 @@ export function Sheet({ label, onClose, children }) {
               accessibilityRole={null}
               accessibilityLabel={null}
               animateOnMount={false}
+              overrideReduceMotion={ReduceMotion.Always}
               enableDynamicSizing={false}
               enableContentPanningGesture={false}
               enableOverDrag={false}
