@@ -109,11 +109,11 @@ test('a quick item, a discount, and removal with undo keep the totals current', 
   await button(page, 'Add').click();
 
   await button(page, 'Discount').click();
-  await field(page, 'Discount').fill('119');
+  await field(page, 'Discount amount').fill('119');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('The discount can be at most ₹118.00');
   await choice(page, 'Percent').click();
-  await field(page, 'Discount').fill('50');
+  await field(page, 'Discount amount').fill('50');
   await button(page, 'Save').click();
   await expect(page.getByTestId('cart-totals')).toHaveText(
     'Subtotal₹118.00Discount 50%-₹59.00CGST₹4.50SGST₹4.50Taxable value₹50.00Round-off₹0.00',

@@ -94,9 +94,9 @@ test('a keyboard scanner works wherever the focus is, and never lands in an amou
   await expect(searchBox(page)).toHaveValue('');
 
   await button(page, 'Discount').click();
-  await field(page, 'Discount').fill('9');
+  await field(page, 'Discount amount').fill('9');
   await scanByKeyboard(page, SUGAR.barcode);
-  await expect(field(page, 'Discount')).toHaveValue('9');
+  await expect(field(page, 'Discount amount')).toHaveValue('9');
   await button(page, 'Save').click();
   await expectTotal(page, '₹170.00');
 

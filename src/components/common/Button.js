@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { KeyHint } from './KeyHint.js';

@@ -62,6 +62,7 @@ export const billing = {
   quickItemName: 'Item',
   quickItemHint: 'For this bill only. It is not added to your products.',
   discount: 'Discount',
+  discountAmount: 'Discount amount',
   discountIn: 'Discount in',
   rupees: 'Rupees',
   percent: 'Percent',

@@ -61,6 +61,7 @@ export const billing = {
   quickItemName: 'सामान',
   quickItemHint: 'सिर्फ़ इस बिल के लिए। यह आपकी सूची में नहीं जुड़ेगा।',
   discount: 'छूट',
+  discountAmount: 'कितनी छूट',
   discountIn: 'छूट किसमें',
   rupees: 'रुपये',
   percent: 'प्रतिशत',

@@ -27,7 +27,7 @@ export function DiscountDialog({ onClose }) {
         autoFocus
         form={form}
         name="discount"
-        label={t('billing.discount')}
+        label={t('billing.discountAmount')}
         kind={inPercent ? 'number' : 'amount'}
         suffix={inPercent && '%'}
       />

@@ -9,17 +9,27 @@ import { useForm } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useProductActions } from '../../hooks/stock/useProductActions.js';
 
-export function NewProductDialog({ barcode, productName, onAdd, onClose }) {
+// `forOrder` only saves it: the order under review then finds it, and adds the quantity asked for.
+export function NewProductDialog({ barcode, productName, forOrder, onAdd, onClose }) {
   const { t } = useTranslation();
   const products = useProductActions();
   const gstCharged = chargesGst(useShop());
   const form = useForm({
     rules: shortProductRules(gstCharged),
     initial: { barcode, name: productName },
-    onSave: async (values) => onAdd({ product: await products.add(values) }),
+    async onSave(values) {
+      const product = await products.add(values);
+      if (forOrder) onClose();
+      else onAdd({ product });
+    },
   });
   return (
-    <FormDialog form={form} title={t('billing.addNew')} saveLabel={t('billing.addToBill')} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={t('billing.addNew')}
+      saveLabel={t(forOrder ? 'common.save' : 'billing.addToBill')}
+      onClose={onClose}
+    >
       {barcode && <Text tone="neutral">{t('billing.unknownCode', { code: barcode })}</Text>}
       <FormField
         autoFocus

@@ -81,7 +81,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
     <OrderReview
       order={order}
       onAdd={addOrder}
-      onAddProduct={(productName) => actions.open('newProduct', { productName })}
+      onAddProduct={(productName) => actions.open('newProduct', { productName, forOrder: true })}
     />
   ) : (
     <Suggestions
