@@ -7,6 +7,8 @@ const UNITS = { day: 'day', week: 'isoWeek', month: 'month' };
 const dateOf = (day) => moment.utc(day);
 const dayOf = (date) => date.format('YYYY-MM-DD');
 
+export const isDay = (text) => moment.utc(text, 'YYYY-MM-DD', true).isValid();
+
 export const periodOf = (kind, day) => ({
   kind,
   from: dayOf(dateOf(day).startOf(UNITS[kind])),

@@ -1,4 +1,4 @@
-import { aboveZero, amount, chosen, required, text } from '../forms/rules.js';
+import { aboveZero, amount, chosen, readForm, required, text } from '../forms/rules.js';
 
 export const MONEY_MODES = ['cash', 'upi'];
 
@@ -8,3 +8,7 @@ export const udharRules = {
 };
 
 export const repaymentRules = { ...udharRules, mode: chosen('cash') };
+
+// For a preview while typing: 0 until the text is an amount.
+export const typedAmountPaise = (typed) =>
+  readForm({ amountPaise: udharRules.amountPaise }, { amountPaise: typed }).values.amountPaise ?? 0;

@@ -19,12 +19,13 @@ function byCategory(rows) {
 export const expenseFigures = (rows) => ({ ...byMode(rows), categories: byCategory(rows) });
 
 // The money that moved. `entrySums` are the khata's entries without a bill, summed by type and mode.
-export function moneyFigures({ sales, entrySums, expenseSums }) {
+export function moneyFigures({ period, sales, entrySums, expenseSums }) {
   const payments = entrySums.filter(({ type }) => type === 'payment');
   const collected = byMode(payments.map(({ mode, amountPaise }) => ({ mode, amountPaise: -amountPaise })));
   const udharPaise = sumWhere(entrySums, ({ type }) => type === 'credit_sale');
   const expenses = expenseFigures(expenseSums);
   return {
+    period,
     sales,
     collected,
     expenses,

@@ -8,7 +8,7 @@ export function useCustomerQuery(customerId) {
     key: ['customer', customerId],
     watch: ['customers', 'ledgerEntries'],
     read: () => customers.get(customerId),
-    enabled: Boolean(customerId),
+    enabled: customerId != null,
   });
 }
 

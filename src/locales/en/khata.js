@@ -138,7 +138,6 @@ export const expenses = {
   saved: 'Expense saved for {{day}}',
   missing: 'This expense is not on this device.',
   empty: 'No expenses in {{month}}. Add rent, wages and bills to see your net profit.',
-  monthTotal: 'Spent this month',
   category: 'Category',
   categoryRequired: 'Choose a category',
   notStock:
@@ -201,18 +200,16 @@ export const reports = {
   rankings: { quantity: 'Quantity', revenue: 'Revenue' },
   rankedBy: { quantity: 'Top sellers by quantity', revenue: 'Top sellers by revenue' },
   product: 'Product',
-  noSales: 'Nothing sold yet.',
   withoutCancelled: 'Cancelled bills are left out.',
   madeAt: 'Made on {{time}}',
 };
 
 export const dashboard = {
   openSummary: 'Today: open the daily summary',
-  lowStock_one: '{{count, grouped}} product is low on stock',
-  lowStock_other: '{{count, grouped}} products are low on stock',
+  lowStock: 'Low on stock',
   stockFine: 'Nothing is low on stock',
   week: 'Last 7 days',
-  topProducts: 'Top products',
+  topProducts: 'Top products in 7 days',
   firstSale: 'No sales in the last 7 days. Make a bill, and it shows here.',
   startBilling: 'Make a bill',
   thousands: '{{number}}k',

@@ -128,7 +128,6 @@ export const expenses = {
   saved: '{{day}} का खर्च सेव हुआ',
   missing: 'यह खर्च इस डिवाइस पर नहीं है।',
   empty: '{{month}} में कोई खर्च नहीं है। किराया, तनख़्वाह और बिजली का बिल जोड़ें, तो शुद्ध मुनाफ़ा दिखेगा।',
-  monthTotal: 'इस महीने का खर्च',
   category: 'किस चीज़ का',
   categoryRequired: 'चुनें कि खर्च किस चीज़ का है',
   notStock: 'बेचने के लिए ख़रीदा माल “सामान” में स्टॉक पर चढ़ाएँ। यहाँ भी लिखा तो मुनाफ़े से दो बार कटेगा।',
@@ -190,18 +189,16 @@ export const reports = {
   rankings: { quantity: 'मात्रा', revenue: 'रकम' },
   rankedBy: { quantity: 'सबसे ज़्यादा बिका, मात्रा से', revenue: 'सबसे ज़्यादा बिका, रकम से' },
   product: 'सामान',
-  noSales: 'अभी कुछ नहीं बिका।',
   withoutCancelled: 'रद्द बिल इसमें शामिल नहीं हैं।',
   madeAt: '{{time}} पर बनाया गया',
 };
 
 export const dashboard = {
   openSummary: 'आज: दिन का हिसाब खोलें',
-  lowStock_one: '{{count, grouped}} सामान का स्टॉक कम है',
-  lowStock_other: '{{count, grouped}} सामानों का स्टॉक कम है',
+  lowStock: 'स्टॉक कम है',
   stockFine: 'किसी सामान का स्टॉक कम नहीं है',
   week: 'पिछले 7 दिन',
-  topProducts: 'सबसे ज़्यादा बिका',
+  topProducts: '7 दिन में सबसे ज़्यादा बिका',
   firstSale: 'पिछले 7 दिन में कोई बिक्री नहीं हुई। बिल बनाते ही यहाँ दिखेगी।',
   startBilling: 'बिल बनाएँ',
   thousands: '{{number}} ह॰',

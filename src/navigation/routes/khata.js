@@ -1,1 +1,8 @@
-export const khataRoutes = [];
+export const khataRoutes = [
+  'CustomerDetail',
+  'CustomerForm',
+  'DailySummary',
+  'Reports',
+  'Expenses',
+  'ExpenseForm',
+];

@@ -58,17 +58,17 @@ export function createKhata({ store, clock, newId }) {
       [customerId, limit],
     );
 
-  const statement = (customerId, { from, to }) =>
+  const statement = (customerId, period) =>
     store.read(async (reader) => {
       const { openingPaise } = await reader.first(
         `SELECT coalesce(sum(amountPaise), 0) AS openingPaise FROM ledgerEntries
          WHERE customerId = ? AND +day < ?`,
-        [customerId, from],
+        [customerId, period.from],
       );
-      const entries = withRunningBalance(await readEntries(reader, customerId, { from, to }), openingPaise);
+      const entries = withRunningBalance(await readEntries(reader, customerId, period), openingPaise);
       const { upPaise, downPaise } = splitBySign(entries.map((entry) => entry.amountPaise));
       const closingPaise = openingPaise + upPaise - downPaise;
-      return { openingPaise, entries, upPaise, downPaise, closingPaise };
+      return { period, openingPaise, entries, upPaise, downPaise, closingPaise };
     });
 
   return { receivePayment, giveUdhar, reverse, latestEntries, latestBills, statement };

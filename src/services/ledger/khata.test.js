@@ -82,7 +82,7 @@ test("a statement opens with the balance before its first day, by India's midnig
   await khata.giveUdhar(id, { amountPaise: 2500 });
   clock.set('2027-01-01T00:00:00+05:30');
   await pay(7000);
-  const { entries, ...totals } = await khata.statement(id, { from: '2026-12-01', to: '2026-12-31' });
+  const { period, entries, ...totals } = await khata.statement(id, { from: '2026-12-01', to: '2026-12-31' });
   assert.deepEqual(totals, { openingPaise: 30000, upPaise: 2500, downPaise: 10000, closingPaise: 22500 });
   assert.deepEqual(
     entries.map((entry) => entry.balanceAfterPaise),

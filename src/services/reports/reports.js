@@ -11,6 +11,7 @@ const DASHBOARD_DAYS = 7;
 async function readMoney(reader, period) {
   const days = [period.from, period.to];
   return moneyFigures({
+    period,
     sales: sumSales(await readDailySales(reader, period)),
     // A bill's credit is read from the bill, so that a cancelled one counts on no day.
     entrySums: await reader.all(
@@ -40,7 +41,6 @@ export function createReports({ store }) {
       const rates = await readRateSums(reader, period);
       return {
         ...money,
-        period,
         gst: gstFigures(rates),
         profit: profitFigures(rates, money.expenses.totalPaise),
         topSellers: await readTopSellers(reader, period, REPORT_TOP),

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { modeOf } from '../../core/billing/payment.js';
+import { formatTime } from '../../core/calendar/businessDay.js';
+import { dayText } from '../../core/calendar/dateText.js';
+import { entryText } from '../../core/ledger/ledgerText.js';
+import { formatRupees } from '../../core/money/format.js';
+import { ListRow } from '../common/ListRow.js';
+import { Pill } from '../common/Pill.js';
+import { Text } from '../common/Text.js';
+
+export const whenText = (t, { day, createdAt }) => `${dayText(t, day)}, ${formatTime(createdAt)}`;
+
+function Details({ row, more }) {
+  const { t } = useTranslation();
+  return [whenText(t, row), more].filter(Boolean).map((line, at) => (
+    <Text key={at} variant="caption" tone="muted" numberOfLines={2}>
+      {line}
+    </Text>
+  ));
+}
+
+export function EntryRow({ entry, onPress }) {
+  const { t } = useTranslation();
+  const { amountPaise, balanceAfterPaise, reversed } = entry;
+  const tone = amountPaise > 0 ? 'danger' : 'success';
+  const amounts = (
+    <View style={styles.amounts}>
+      <Text variant="strong" tone={reversed ? 'muted' : tone} style={reversed && styles.undone}>
+        {`${amountPaise > 0 ? '+' : ''}${formatRupees(amountPaise)}`}
+      </Text>
+      <Text variant="small" tone="neutral" testID="runningBalance">
+        {t(balanceAfterPaise < 0 ? 'khata.advanceAfter' : 'khata.balanceAfter', {
+          amount: formatRupees(Math.abs(balanceAfterPaise)),
+        })}
+      </Text>
+    </View>
+  );
+  return (
+    <ListRow
+      title={entryText(t, entry)}
+      subtitle={<Details row={entry} more={entry.note} />}
+      right={amounts}
+      onPress={onPress}
+    />
+  );
+}
+
+export function PurchaseRow({ bill, onPress }) {
+  const { t } = useTranslation();
+  const cancelled = bill.status === 'cancelled';
+  const amounts = (
+    <View style={styles.amounts}>
+      <Text variant="strong" tone={cancelled ? 'muted' : 'text'} style={cancelled && styles.undone}>
+        {formatRupees(bill.totalPaise)}
+      </Text>
+      <Pill
+        label={t(cancelled ? 'khata.cancelled' : `modes.${modeOf(bill)}`)}
+        tone={cancelled ? 'danger' : 'neutral'}
+      />
+    </View>
+  );
+  return (
+    <ListRow
+      title={bill.billNo}
+      subtitle={<Details row={bill} more={bill.items} />}
+      right={amounts}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-end' },
+  undone: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { MONEY_MODES } from '../../core/ledger/entryRules.js';
+import { Field } from '../common/Field.js';
+import { Segments } from '../common/Segments.js';
+
+export function MoneyModeField({ value, onChange }) {
+  const { t } = useTranslation();
+  const options = MONEY_MODES.map((mode) => ({ value: mode, label: t(`modes.${mode}`) }));
+  return (
+    <Field label={t('khata.mode')}>
+      <Segments label={t('khata.mode')} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}

@@ -1,0 +1,46 @@
+import chunk from 'lodash/chunk.js';
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles/theme.js';
+import { Card, Column, Row } from '../common/Layout.js';
+import { Text } from '../common/Text.js';
+
+// The largest type in which a value fits half of a small phone.
+function variantFor(value) {
+  if (value.length <= 9) return 'title';
+  return value.length <= 12 ? 'price' : 'label';
+}
+
+// `tiles` are { id, label, value, tone }, two to a row, or all in one when `wide`.
+export function FigureTiles({ tiles, wide }) {
+  return (
+    <Column>
+      {chunk(tiles, wide ? tiles.length : 2).map((row) => (
+        <Row key={row[0].id} gap="md" style={styles.row}>
+          {row.map(({ id, label, value, tone }) => (
+            <Card key={id} style={styles.tile}>
+              <Text variant="caption" tone="neutral">
+                {label}
+              </Text>
+              <Text
+                variant={variantFor(value)}
+                tone={tone}
+                testID={`tile-${id}`}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.value}
+              >
+                {value}
+              </Text>
+            </Card>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  tile: { flex: 1, gap: 0, padding: space.md },
+  value: { lineHeight: 34, fontWeight: '700' },
+});

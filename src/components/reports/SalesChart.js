@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { weekdayText } from '../../core/calendar/dateText.js';
+import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
+import { sumOf } from '../../core/money/integers.js';
+import { compactAmount } from '../../core/reports/compactAmount.js';
+import { colors, space, tones, type } from '../../styles/theme.js';
+import { Card, Row } from '../common/Layout.js';
+import { Text } from '../common/Text.js';
+import { SectionTitle } from './SectionCard.js';
+
+const HEIGHT = 200;
+
+const THEME = {
+  background: colors.surface,
+  plotBackground: colors.surface,
+  text: colors.text,
+  mutedText: tones.neutral.text,
+  series: [tones.primary.main],
+  typography: { axisLabelSize: type.small.fontSize },
+};
+
+// `days` are { day, totalPaise }, oldest first.
+export function SalesChart({ title, days }) {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const spoken = days.map(({ day, totalPaise }) => `${weekdayText(t, day)} ${formatRupees(totalPaise)}`);
+  // The room above the tallest bar is for its figure.
+  const topPaise = Math.max(...days.map(({ totalPaise }) => totalPaise), 100) * 1.1;
+  return (
+    <Card>
+      <Row>
+        <SectionTitle grow>{title}</SectionTitle>
+        <Text variant="price" tone="primary">
+          {formatRupeesShort(sumOf(days, 'totalPaise'))}
+        </Text>
+      </Row>
+      <View
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth((held) => nativeEvent.layout.width || held)}
+      >
+        {width > 0 && (
+          <BarChart
+            testID="salesChart"
+            accessibilityLabel={`${title}: ${spoken.join(', ')}`}
+            data={days}
+            xKey="day"
+            yKey="totalPaise"
+            yDomain={[0, topPaise]}
+            width={width}
+            height={HEIGHT}
+            theme={THEME}
+            labelStrategy="show"
+            showValuesOnTopOfBars
+            showYAxisLabels={false}
+            showHorizontalGridLines={false}
+            formatXLabel={(day) => weekdayText(t, day)}
+            formatYLabel={(paise) => compactAmount(t, Math.round(paise))}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT, marginHorizontal: -space.lg, overflow: 'hidden' },
+});

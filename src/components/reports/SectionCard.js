@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { formatRupees } from '../../core/money/format.js';
+import { colors, space } from '../../styles/theme.js';
+import { Card, Column, Row } from '../common/Layout.js';
+import { Text } from '../common/Text.js';
+
+export const resultTone = (paise) => (paise < 0 ? 'danger' : 'success');
+
+export function SectionTitle(props) {
+  return <Text role="heading" aria-level={2} variant="section" {...props} />;
+}
+
+function FigureRow({ row: { id, label, detail, paise, kind }, isFirst }) {
+  const plain = kind === 'plain';
+  return (
+    <View style={!plain && !isFirst && styles.ruled}>
+      <Row style={styles.row}>
+        <Text grow variant={plain ? 'body' : 'strong'} tone={plain ? 'neutral' : 'text'}>
+          {label}
+        </Text>
+        <Text
+          variant={plain ? 'body' : 'price'}
+          tone={kind === 'result' ? resultTone(paise) : 'text'}
+          testID={`figure-${id}`}
+        >
+          {formatRupees(paise)}
+        </Text>
+      </Row>
+      {detail ? (
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+// Draws a section of core/reports/sections.js.
+export function SectionCard({ section: { title, rows, note } }) {
+  return (
+    <Card>
+      <SectionTitle>{title}</SectionTitle>
+      <Column gap="sm">
+        {rows.map((row, at) => (
+          <FigureRow key={row.id} row={row} isFirst={at === 0} />
+        ))}
+      </Column>
+      {note ? (
+        <Text variant="caption" tone="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'baseline' },
+  ruled: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.hairline },
+});

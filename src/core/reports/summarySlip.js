@@ -1,0 +1,22 @@
+import { dayText } from '../calendar/dateText.js';
+import { formatRupees } from '../money/format.js';
+import { centred, heading, pair, rule, slip, text } from '../receipt/slip.js';
+import { summarySections } from './sections.js';
+
+const sectionRows = ({ title, rows, note }) => [
+  rule(),
+  text(title, { style: 'strong' }),
+  rows.map(({ label, detail, paise, kind }) => [
+    pair(label, formatRupees(paise), { style: kind === 'plain' ? 'plain' : 'strong' }),
+    detail && text(`(${detail})`),
+  ]),
+  note && text(note),
+];
+
+export const summarySlip = (t, shop, summary) =>
+  slip(
+    heading(shop.name),
+    centred(t('reports.summaryTitle'), 'strong'),
+    centred(dayText(t, summary.period.from)),
+    summarySections(t, summary).map(sectionRows),
+  );

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { customerRules } from '../../core/ledger/customerRules.js';
+import { createCustomers } from '../../services/ledger/customers.js';
+import { useConfirm } from '../common/useConfirm.js';
+import { useForm } from '../common/useForm.js';
+import { useService } from '../common/useService.js';
+import { useStoreQuery } from '../common/useStoreQuery.js';
+import { useToast } from '../common/useToast.js';
+
+// What the form starts from: a customer with `hasOpeningBalance`, or null if there is none with this id.
+export function useCustomerToEdit(customerId) {
+  const customers = useService(createCustomers);
+  return useStoreQuery({
+    key: ['customerToEdit', customerId],
+    watch: ['customers', 'ledgerEntries'],
+    async read() {
+      const customer = await customers.get(customerId);
+      return customer && { ...customer, hasOpeningBalance: await customers.hasOpeningBalance(customerId) };
+    },
+  });
+}
+
+// `phoneHolder` is { customerId, name } after a save that met someone else's phone number.
+export function useCustomerForm(customer, onSaved) {
+  const customers = useService(createCustomers);
+  const [phoneHolder, setPhoneHolder] = useState(null);
+  const form = useForm({
+    rules: customerRules,
+    initial: customer,
+    async onSave(values) {
+      try {
+        onSaved(await customers.save({ ...values, id: customer.id }));
+      } catch (error) {
+        setPhoneHolder(error.field === 'phone' ? error.values : null);
+        throw error;
+      }
+    },
+  });
+  return { form, phoneHolder };
+}
+
+export function useDeleteCustomer(customer, onDeleted) {
+  const { t } = useTranslation();
+  const customers = useService(createCustomers);
+  const confirm = useConfirm();
+  const toast = useToast();
+  const ask = () =>
+    confirm({
+      title: t('customers.delete'),
+      message: t('customers.deleteQuestion', { name: customer.name }),
+      confirmLabel: t('common.delete'),
+      tone: 'danger',
+    });
+  return async () => {
+    // With a balance the service refuses and says why, so there is nothing to ask.
+    if (customer.balancePaise !== 0 || (await ask()))
+      customers.remove(customer.id).then(onDeleted, toast.fail);
+  };
+}

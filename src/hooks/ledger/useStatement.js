@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { statementDocument } from '../../core/ledger/statementDocument.js';
+import { createKhata } from '../../services/ledger/khata.js';
+import { useService, useServices } from '../common/useService.js';
+import { useShop } from '../common/useShop.js';
+import { useStoreQuery } from '../common/useStoreQuery.js';
+import { useSharePdf } from '../printing/useSharePdf.js';
+
+export function useStatement(customer, period) {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { clock } = useServices();
+  const khata = useService(createKhata);
+  const { share } = useSharePdf();
+  const query = useStoreQuery({
+    key: ['statement', customer.id, period],
+    watch: ['ledgerEntries', 'bills'],
+    read: () => khata.statement(customer.id, period),
+  });
+  return {
+    query,
+    share: () => share(statementDocument(t, { shop, customer, statement: query.data, nowMs: clock.now() })),
+  };
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { reportDocument } from '../../core/reports/reportDocument.js';
+import { quantityText } from '../../utils/quantityText.js';
+import { useServices } from '../common/useService.js';
+import { useShop } from '../common/useShop.js';
+import { useSharePdf } from '../printing/useSharePdf.js';
+
+export function useShareReport() {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { clock } = useServices();
+  const { share } = useSharePdf();
+  const quantityOf = ({ qtyMilli, unit }) => quantityText(t, qtyMilli, unit);
+  return (report, ranking) =>
+    share(reportDocument(t, { shop, report, ranking, quantityOf, nowMs: clock.now() }));
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/common/Button.js';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Icon } from '../../components/common/Icon.js';
+import { Card, Column, Row } from '../../components/common/Layout.js';
+import { ListRow } from '../../components/common/ListRow.js';
+import { Loading } from '../../components/common/Loading.js';
+import { Pill } from '../../components/common/Pill.js';
+import { Text } from '../../components/common/Text.js';
+import { Touchable } from '../../components/common/Touchable.js';
+import { CardColumns } from '../../components/reports/CardColumns.js';
+import { FigureTiles } from '../../components/reports/FigureTiles.js';
+import { SalesChart } from '../../components/reports/SalesChart.js';
+import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
+import { formatCount, formatRupeesShort } from '../../core/money/format.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
+import { useDashboard } from '../../hooks/reports/useReports.js';
+import { useLowStockCount } from '../../hooks/stock/useLowStockCount.js';
+import { size, space } from '../../styles/theme.js';
+import { Screen } from '../common/Screen.js';
+
+function Today({ figures: { sales, creditGivenPaise, collected }, wide, onPress }) {
+  const { t } = useTranslation();
+  const tile = (id, value, tone) => ({ id, label: t(`reports.${id}`), value, tone });
+  const tiles = [
+    tile('sales', formatRupeesShort(sales.totalPaise), 'primary'),
+    tile('bills', formatCount(sales.billCount)),
+    tile('creditGiven', formatRupeesShort(creditGivenPaise), creditGivenPaise > 0 ? 'danger' : 'text'),
+    tile('collected', formatRupeesShort(collected.totalPaise), collected.totalPaise > 0 ? 'success' : 'text'),
+  ];
+  return (
+    <Column gap="none">
+      <Touchable label={t('dashboard.openSummary')} onPress={onPress} style={styles.today}>
+        <Text grow variant="section">
+          {t('common.today')}
+        </Text>
+        <Text variant="label" tone="primary">
+          {t('reports.summaryTitle')}
+        </Text>
+        <Icon name="chevron-forward" size={18} tone="primary" />
+      </Touchable>
+      <FigureTiles tiles={tiles} wide={wide} />
+    </Column>
+  );
+}
+
+function LowStockCard({ onPress }) {
+  const { t } = useTranslation();
+  const count = useLowStockCount();
+  return (
+    <Card flush>
+      <ListRow
+        chevron
+        left={
+          <Icon
+            name={count > 0 ? 'warning-outline' : 'checkmark-circle-outline'}
+            tone={count > 0 ? 'warning' : 'success'}
+          />
+        }
+        title={t(count > 0 ? 'dashboard.lowStock' : 'dashboard.stockFine')}
+        right={count > 0 && <Pill solid tone="danger" label={formatCount(count)} />}
+        testID="lowStockCard"
+        onPress={onPress}
+        style={styles.onlyRow}
+      />
+    </Card>
+  );
+}
+
+function LastWeek({ dashboard: { days, topSellers }, wide, onBill }) {
+  const { t } = useTranslation();
+  const [ranking, setRanking] = useState('quantity');
+  if (topSellers.quantity.length === 0) {
+    return (
+      <Card flush>
+        <EmptyState
+          icon="bar-chart-outline"
+          message={t('dashboard.firstSale')}
+          action={{ label: t('dashboard.startBilling'), onPress: onBill }}
+        />
+      </Card>
+    );
+  }
+  return (
+    <CardColumns wide={wide}>
+      <SalesChart title={t('dashboard.week')} days={days} />
+      <TopSellersCard
+        title={t('dashboard.topProducts')}
+        topSellers={topSellers}
+        ranking={ranking}
+        onRank={setRanking}
+      />
+    </CardColumns>
+  );
+}
+
+export function DashboardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const query = useDashboard();
+  const open = (name) => () => navigation.navigate(name);
+  return (
+    <Screen title={t('tabs.Dashboard')}>
+      {query.data ? (
+        <Column style={styles.body}>
+          <Today figures={query.data.today} wide={wide} onPress={open('DailySummary')} />
+          <CardColumns wide={wide}>
+            <Row gap="md">
+              <Button
+                grow
+                kind="tinted"
+                icon="document-text-outline"
+                label={t('reports.title')}
+                onPress={open('Reports')}
+              />
+              <Button
+                grow
+                kind="tinted"
+                icon="wallet-outline"
+                label={t('expenses.title')}
+                onPress={open('Expenses')}
+              />
+            </Row>
+            <LowStockCard onPress={open('LowStock')} />
+          </CardColumns>
+          <LastWeek dashboard={query.data} wide={wide} onBill={open('Billing')} />
+        </Column>
+      ) : (
+        <Loading query={query} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The "Today" row brings its own space.
+  body: { marginTop: -space.md },
+  today: { minHeight: size.target, flexDirection: 'row', alignItems: 'center' },
+  onlyRow: { minHeight: size.target, borderBottomWidth: 0 },
+});

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common/Banner.js';
+import { Button } from '../../components/common/Button.js';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Column } from '../../components/common/Layout.js';
+import { Loading } from '../../components/common/Loading.js';
+import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
+import { CardColumns } from '../../components/reports/CardColumns.js';
+import { FigureTiles } from '../../components/reports/FigureTiles.js';
+import { resultTone, SectionCard } from '../../components/reports/SectionCard.js';
+import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
+import { formatRupeesShort } from '../../core/money/format.js';
+import { hasActivity } from '../../core/reports/figures.js';
+import { profitLabel, reportSections, uncostedNote } from '../../core/reports/sections.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
+import { useShop } from '../../hooks/common/useShop.js';
+import { usePeriod } from '../../hooks/dates/usePeriod.js';
+import { useReport } from '../../hooks/reports/useReports.js';
+import { useShareReport } from '../../hooks/reports/useShareReport.js';
+import { Screen } from '../common/Screen.js';
+
+const KINDS = ['day', 'week', 'month', 'range'];
+
+function tilesOf(t, { sales, profit: { grossPaise, netPaise }, expenses }) {
+  const tile = (id, label, paise, tone) => ({ id, label, value: formatRupeesShort(paise), tone });
+  return [
+    tile('totalSales', t('reports.sales'), sales.totalPaise, 'primary'),
+    tile('gross', profitLabel(t, 'gross', grossPaise), grossPaise),
+    tile('expenses', t('expenses.title'), expenses.totalPaise),
+    tile('net', profitLabel(t, 'net', netPaise), netPaise, resultTone(netPaise)),
+  ];
+}
+
+function Report({ report, ranking, onRank }) {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const wide = useIsWide();
+  if (!hasActivity(report)) return <EmptyState icon="document-text-outline" message={t('reports.empty')} />;
+  return (
+    <Column>
+      <FigureTiles tiles={tilesOf(t, report)} wide={wide} />
+      {report.profit.uncostedPaise > 0 && <Banner tone="warning" message={uncostedNote(t, report.profit)} />}
+      <CardColumns wide={wide}>
+        {reportSections(t, report, shop).map((section) => (
+          <SectionCard key={section.id} section={section} />
+        ))}
+        {report.sales.billCount > 0 && (
+          <TopSellersCard
+            title={t('reports.topSellers')}
+            topSellers={report.topSellers}
+            ranking={ranking}
+            onRank={onRank}
+          />
+        )}
+      </CardColumns>
+    </Column>
+  );
+}
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const picker = usePeriod('day');
+  const query = useReport(picker.period);
+  const [ranking, setRanking] = useState('quantity');
+  const share = useShareReport();
+  const footer = (
+    <Button
+      icon="share-outline"
+      label={t('reports.sharePdf')}
+      disabled={!query.data || query.isPlaceholderData}
+      onPress={() => share(query.data, ranking)}
+    />
+  );
+  return (
+    <Screen title={t('reports.title')} footer={footer}>
+      <PeriodPicker {...picker} kinds={KINDS} />
+      {query.data ? (
+        <Report report={query.data} ranking={ranking} onRank={setRanking} />
+      ) : (
+        <Loading query={query} />
+      )}
+    </Screen>
+  );
+}
