@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { delimiter } from 'node:path';
+import { packagedNode } from './modernNode.js';
 import { inProject } from './project.js';
 import { CommandError, run } from './run.js';
 
@@ -26,18 +27,25 @@ export function runNpm(args, options) {
   });
 }
 
+async function install(count) {
+  console.log(`Installing ${count} packages. The first time takes a few minutes…`);
+  // Not `npm ci`: it empties node_modules, and Windows won't delete the Node that is running this script.
+  // No scripts: npm would start a compiler for better-sqlite3, which comes built, and a shop's PC has none.
+  await runNpm(['install', '--no-save', '--include=dev', '--ignore-scripts', '--loglevel=error']).catch(
+    () => {
+      throw new CommandError('The packages could not be installed. Check the connection, and try again.');
+    },
+  );
+}
+
 export async function ensurePackages() {
   const missing = missingPackages(
     packagesIn(inProject('package-lock.json')),
     packagesIn(inProject('node_modules/.package-lock.json')),
   );
-  if (missing.length === 0) return;
+  if (missing.length > 0) await install(missing.length);
+  if (packagedNode()) return;
 
-  console.log(`Installing ${missing.length} packages. The first time takes a few minutes…`);
-  // Not `npm ci`: it empties node_modules, and Windows won't delete the Node that is running this script.
-  await runNpm(['install', '--no-save', '--include=dev', '--foreground-scripts', '--loglevel=error']).catch(
-    () => {
-      throw new CommandError('The packages could not be installed. Check the connection, then run "npm ci".');
-    },
-  );
+  console.log('Fetching the Node version that the app runs on…');
+  await runNpm(['rebuild', 'node', '--loglevel=error']);
 }
