@@ -23,7 +23,7 @@ test('check 8: a CSV with 3 valid rows and 1 missing name flags 1 error and adds
   openShop,
 }) => {
   await openShop();
-  await page.goto('/import-products');
+  await page.getByRole('button', { name: /^Import/ }).click();
   await button(page, 'Choose a file').waitFor();
   await expectAccessible(page);
   await chooseFile(page, 'items.csv', 'NAME,Price,Stock\nSugar 1kg,48,10\n,30,1\nSalt,20,5\nचाय,125.50,2');
@@ -39,7 +39,8 @@ test('check 8: a CSV with 3 valid rows and 1 missing name flags 1 error and adds
 
   await page.getByRole('tab', { name: 'Products' }).click();
   await expect(page.getByText('₹125.50').last()).toBeVisible();
-  const exported = await download(page, () => page.getByRole('button', { name: /export/i }).click());
+  await page.getByRole('button', { name: /^More/ }).click();
+  const exported = await download(page, () => page.getByRole('button', { name: 'Export as CSV' }).click());
   expect(exported.toString().trim().split('\r\n').slice(1)).toEqual([
     'Salt,20,,,5,pcs,,,,,Yes,,,',
     'Sugar 1kg,48,,,10,pcs,,,,,Yes,,,',

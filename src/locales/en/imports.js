@@ -31,7 +31,7 @@ export const imports = {
   totalDues: 'Total dues',
   totalAdvance: 'Total advance',
   nothingToImport: 'Nothing to import',
-  saving: 'Importing',
+  saving: 'Importing. Keep the app open.',
   backTo: 'Back to {{place}}',
   readFailed: 'Could not read the file ({{cause}}). Choose it again.',
   exportFailed: 'Could not make the file ({{cause}}). Try again.',

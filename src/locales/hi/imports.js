@@ -31,7 +31,7 @@ export const imports = {
   totalDues: 'कुल बकाया',
   totalAdvance: 'कुल एडवांस',
   nothingToImport: 'इम्पोर्ट करने को कुछ नहीं',
-  saving: 'इम्पोर्ट हो रहा है',
+  saving: 'इम्पोर्ट हो रहा है। ऐप खुला रखें।',
   backTo: '{{place}} पर लौटें',
   readFailed: 'फ़ाइल पढ़ी नहीं जा सकी ({{cause}})। उसे फिर से चुनें।',
   exportFailed: 'फ़ाइल नहीं बन पाई ({{cause}})। फिर कोशिश करें।',

@@ -7,6 +7,7 @@ import { Text } from '../../components/common/Text.js';
 import { CustomerItemRow, CustomerTotals } from '../../components/imports/CustomerParts.js';
 import { ImportFooter } from '../../components/imports/ImportFooter.js';
 import { ImportPreview } from '../../components/imports/ImportPreview.js';
+import { ImportProgress } from '../../components/imports/ImportProgress.js';
 import { ProductItemRow, ProductQuestions } from '../../components/imports/ProductParts.js';
 import { RowErrors } from '../../components/imports/RowErrors.js';
 import { MAX_FILE_MB, MAX_ROWS } from '../../core/imports/limits.js';
@@ -75,6 +76,14 @@ function ImportScreen({ kind }) {
     <Banner tone="danger" message={errorText(t, failure.error, failure.fallbackKey)} />
   );
 
+  if (work === 'saving') {
+    return (
+      <Screen title={title} width="form">
+        <ImportProgress progress={progress} />
+      </Screen>
+    );
+  }
+
   if (!preview) {
     return (
       <Screen title={title} width="form">
@@ -91,10 +100,9 @@ function ImportScreen({ kind }) {
   const footer = (
     <>
       {failed}
-      <ImportFooter kind={kind} plan={preview.plan} work={work} progress={progress} onImport={run} />
+      <ImportFooter kind={kind} plan={preview.plan} busy={work === 'planning'} onImport={run} />
     </>
   );
-  const unlessSaving = (action) => (work === 'saving' ? () => {} : action);
   return (
     <Screen title={title} footer={footer}>
       <ImportPreview
@@ -102,9 +110,9 @@ function ImportScreen({ kind }) {
         fields={fields}
         parts={PARTS[kind]}
         wide={wide}
-        onChooseFile={unlessSaving(chooseFile)}
-        onChoose={unlessSaving(choose)}
-        onAssign={unlessSaving(assign)}
+        onChooseFile={chooseFile}
+        onChoose={choose}
+        onAssign={assign}
       />
     </Screen>
   );

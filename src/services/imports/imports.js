@@ -13,7 +13,7 @@ import { saveMoves } from '../stock/stockMoves.js';
 import { readCustomers, readProducts } from './records.js';
 
 // Large enough for few trips to the database, small enough to move a progress bar.
-const ROWS_PER_STEP = 1000;
+const ROWS_PER_STEP = 1250;
 
 const rowToSave = ({ id, held, patch }, nowMs) => ({ ...patch, id, createdAt: held?.createdAt ?? nowMs });
 
