@@ -41,7 +41,7 @@ export function readRecords(table, columns, { numberFields, readRecord }) {
       rows.push({ row: line.row, ...readRecord(cell) });
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
-      const name = textOf(line, 'name') || line.cells.find(Boolean);
+      const name = textOf(line, 'name');
       errors.push({ ...rowError({ row: line.row, name }, error.key, error.values), ...reading });
     }
   }

@@ -32,7 +32,7 @@ function ChooseFile({ kind, busy, onChooseFile }) {
       action={{ label: t('imports.chooseFile'), busy, onPress: onChooseFile }}
     >
       <Button
-        kind="plain"
+        kind="outlined"
         icon="download-outline"
         label={t('imports.template')}
         onPress={() => saveTemplate(kind)}
