@@ -4,7 +4,8 @@ import { generateCatalogue } from '../support/generatedCatalogue.js';
 import { expect, expectAccessible, test as base } from './support/fixtures.js';
 import { waitForShopSetup } from './support/openShop.js';
 import { startServerProcess } from './support/serverProcess.js';
-import { button, openSettings, searchBox, sell, signOut, waitUntilSynced } from './support/syncSteps.js';
+import { button, searchBox } from './support/counter.js';
+import { openSettings, sell, signOut, waitUntilSynced } from './support/syncSteps.js';
 
 const test = base.extend({
   server: async ({ folder }, use) => {
@@ -78,7 +79,7 @@ test('a shop begun by link attaches Google, and another account on the device se
   await page.context().route('**/sync/push', (route) => route.abort());
   await sell(page, 'Sugar');
   await openSettings(page);
-  await answerGoogle(page, 'Attach a Google account', 'asha');
+  await answerGoogle(page, /^Attach a Google account/, 'asha');
   await expect(page.getByText('Google account attached')).toBeVisible();
   await signOut(page);
 

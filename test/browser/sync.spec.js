@@ -2,15 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { createImages } from '../../src/services/media/images.js';
 import { waitForShopSetup } from './support/openShop.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
+import { addBySearch, button, payCash, searchBox } from './support/counter.js';
 import {
-  addToCart,
-  button,
   deleteAllData,
   expectPending,
   openSettings,
   openTab,
-  payCash,
-  searchBox,
   sell,
   signOut,
   storedFilesHold,
@@ -87,16 +84,16 @@ test('check 12: after Delete all data, signing in again opens Shop Setup with no
   expect(await storedFilesHold(page, SUGAR.name)).toBe(true);
   await openSettings(page);
   await button(page, 'Delete all data').click();
-  await button(page, /^Delete$/).click();
+  await button(page, 'Delete').click();
   await expect(page.getByText('Type the word DELETE')).toBeVisible();
   await expectAccessible(page);
 
   await device.context.setOffline(true);
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await button(page, /^Delete$/).click();
+  await button(page, 'Delete').click();
   await expect(page.getByRole('dialog').getByText('The server cannot be reached')).toBeVisible();
   await device.context.setOffline(false);
-  await button(page, /^Delete$/).click();
+  await button(page, 'Delete').click();
   await expect(page.getByText('This shop’s data has been deleted.')).toBeVisible();
   expect(await storedFilesHold(page, SUGAR.name)).toBe(false);
 
@@ -146,9 +143,9 @@ test('a device that is signed out from elsewhere finishes its sale, and sends it
   newDevice,
 }) => {
   const { page: lost } = await openTwoDevices({ device, server, openShop, newDevice });
-  await addToCart(lost, 'Sugar');
+  await addBySearch(lost, 'Sugar');
   await openSettings(page);
-  await button(page, 'Sign out other devices').click();
+  await button(page, /^Sign out other devices/).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Other devices are signed out')).toBeVisible();
 
@@ -157,10 +154,10 @@ test('a device that is signed out from elsewhere finishes its sale, and sends it
   await lost.waitForTimeout(1500);
   await payCash(lost);
   await lost.waitForTimeout(1500);
-  await button(lost, /^New bill/).click();
+  await button(lost, 'New bill').click();
 
   await lost.getByLabel('Owner link').fill(server.ownerLink);
-  await button(lost, /^Sign in$/).click();
+  await button(lost, 'Sign in').click();
   await waitUntilSynced(lost);
   await openTab(lost, 'Bills');
   await expect(lost.getByText('A2-000001')).toBeVisible();
@@ -176,7 +173,7 @@ test('signing out with a pending bill warns first, and keeps the bill for its ow
   await page.context().route('**/sync/push', (route) => route.abort());
   await sell(page, 'Sugar');
   await openSettings(page);
-  await button(page, /^Sign out$/).click();
+  await button(page, 'Sign out').click();
   await expect(page.getByText('1 change is not backed up yet')).toBeVisible();
   await button(page, 'Cancel').click();
   await signOut(page);
@@ -226,7 +223,7 @@ test('a photo taken on one device shows on another, offline', async ({
 
 test('a second window says so, and takes over with the cart', async ({ page, context, openShop }) => {
   await openShop({ products: [SUGAR] });
-  await addToCart(page, 'Sugar');
+  await addBySearch(page, 'Sugar');
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText('Open in another window')).toBeVisible();

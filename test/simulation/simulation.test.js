@@ -17,6 +17,11 @@ test('a quick batch of seeds meets every fault and loses nothing', async (t) => 
   assert.deepEqual([...seen].sort(), EVERY_FAULT);
 });
 
+// A resend once split a bill from its stock moves (288), and left out a rejected bill's cancellation (808).
+test('seeds that once failed', async () => {
+  for (const seed of [288, 808]) await runSeed(seed);
+});
+
 test('a seed plays out the same way every time', async () => {
   const [first, second] = [[], []];
   for (const faults of [first, second]) await runSeed(4, (fault) => faults.push(fault));

@@ -90,6 +90,7 @@ export const account = {
   shopSection: 'Shop',
   device: 'This device’s bills carry the code {{deviceCode}}',
   printer: 'Printer',
+  noPrinter: 'None chosen',
   export: 'Export all data',
   exportHint: 'An Excel file of bills, khata, stock and expenses',
   attachGoogle: 'Attach a Google account',

@@ -1,5 +1,5 @@
 export const signIn = {
-  tagline: 'आपकी दुकान का बिल, स्टॉक और खाता, इंटरनेट हो या न हो',
+  tagline: 'बिल, स्टॉक और खाता, इंटरनेट हो या न हो',
   withGoogle: 'Google से साइन इन करें',
   withLink: 'साइन इन करें',
   ownerLink: 'मालिक का लिंक',
@@ -88,6 +88,7 @@ export const account = {
   shopSection: 'दुकान',
   device: 'इस डिवाइस के बिलों पर कोड {{deviceCode}} आता है',
   printer: 'प्रिंटर',
+  noPrinter: 'कोई नहीं चुना',
   export: 'सारा डेटा निकालें',
   exportHint: 'बिल, खाता, स्टॉक और खर्च की Excel फ़ाइल',
   attachGoogle: 'Google खाता जोड़ें',

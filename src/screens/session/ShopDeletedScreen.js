@@ -49,7 +49,7 @@ export function ShopDeletedScreen() {
       message={t('session.deletedMessage', { count: bills.length })}
     >
       <Button icon="download-outline" label={t('session.saveUnsent')} busy={busy} onPress={save} />
-      <Button kind="outlined" tone="danger" label={t('session.removeCopy')} onPress={remove} />
+      <Button kind="outlined" tone="danger" label={t('session.removeCopy')} onPress={() => void remove()} />
     </Notice>
   );
 }

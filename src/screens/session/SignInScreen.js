@@ -13,8 +13,8 @@ import { OwnerLinkForm } from './OwnerLinkForm.js';
 import { ServerForm } from './ServerForm.js';
 
 function failureText(t, { failure, methods }) {
-  if (failure.code !== 'sign_in_failed') return `${t('signIn.failed')}. ${serverProblemText(t, failure)}`;
-  return methods?.ownerLink ? `${t('signIn.failed')}. ${t('signIn.oldLink')}` : t('signIn.failed');
+  if (failure.code !== 'sign_in_failed') return `${t('signIn.failed')}\n${serverProblemText(t, failure)}`;
+  return methods?.ownerLink ? `${t('signIn.failed')}\n${t('signIn.oldLink')}` : t('signIn.failed');
 }
 
 function Methods({ signIn }) {

@@ -3,11 +3,14 @@ import { use, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Pill } from '../../components/common/Pill.js';
+import { Row } from '../../components/common/Layout.js';
+import { Text } from '../../components/common/Text.js';
+import { Progress } from '../../components/sync/Progress.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
 import { useFilling } from '../../hooks/sync/useFilling.js';
 import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
+import { space, tones } from '../../styles/theme.js';
 
 // After Billing has loaded its products.
 const FIRST_DELAY_MS = 800;
@@ -15,10 +18,10 @@ const FIRST_DELAY_MS = 800;
 // Any other screen may hold a form, or a bill that is still to be printed.
 const RESTING_ROUTES = ['Tabs', 'Settings'];
 
-// Mounted while a shop is open. It shows only while a new device is still fetching its history.
+// Mounted while a shop is open. It shows, under the screen, only while a new device is still fetching its history.
 export function SyncWork() {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const { show } = useToast();
   const navigation = use(NavigationContainerRefContext);
   const filling = useFilling();
@@ -33,13 +36,20 @@ export function SyncWork() {
   }, [ended]);
 
   if (!filling) return null;
+  const label = t('sync.filling', { percent: Math.round(filling.share * 100) });
   return (
-    <View role="status" style={[styles.strip, { top }]}>
-      <Pill solid tone="primary" label={t('sync.filling', { percent: Math.round(filling.share * 100) })} />
-    </View>
+    <Row role="status" style={[styles.strip, { paddingBottom: space.xs + bottom }]}>
+      <Text variant="small" tone="primary">
+        {label}
+      </Text>
+      <View style={styles.bar}>
+        <Progress label={label} share={filling.share} />
+      </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
+  strip: { paddingTop: space.xs, paddingHorizontal: space.lg, backgroundColor: tones.primary.tint },
+  bar: { flex: 1 },
 });

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow.js';
+import { printerName } from '../../components/printing/printerWords.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useExports } from '../../hooks/imports/useExports.js';
+import { usePrinterSettings } from '../../hooks/printing/usePrinterSettings.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { Screen } from '../common/Screen.js';
 import { AccountSection } from './AccountSection.js';
@@ -11,6 +13,7 @@ import { SyncSection } from './SyncSection.js';
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const shop = useShop();
+  const printer = usePrinterSettings().settings.device;
   const { exportShop, busy } = useExports();
   return (
     <Screen width="form" title={t('common.settings')}>
@@ -26,6 +29,7 @@ export function SettingsScreen({ navigation }) {
           chevron
           icon="print-outline"
           title={t('account.printer')}
+          subtitle={printer ? printerName(t, printer) : t('account.noPrinter')}
           onPress={() => navigation.navigate('Printer')}
         />
         <ListRow

@@ -1,4 +1,5 @@
 import { createListeners } from '../../utils/listeners.js';
+import { createTurns } from '../../utils/turns.js';
 import { migrate } from './migrate.js';
 import { createReader } from './reader.js';
 import { inTransaction } from './transaction.js';
@@ -9,14 +10,8 @@ import { createWriter } from './writer.js';
 export async function openStore({ database, clock, newId, deviceCode }) {
   await migrate(database);
   const listeners = createListeners();
-  let tail = Promise.resolve();
+  const enqueue = createTurns();
   let waitingWrites = 0;
-
-  function enqueue(work) {
-    const result = tail.then(work);
-    tail = result.catch(() => {});
-    return result;
-  }
 
   return {
     ...createReader((sql, params) => enqueue(() => database.all(sql, params))),

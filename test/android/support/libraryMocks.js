@@ -37,3 +37,12 @@ jest.mock('expo-sqlite', () => require('./expoSqlite.js'));
 jest.mock('expo-speech-recognition', () =>
   require('../../fakes/androidRecogniser.js').createAndroidRecogniser(),
 );
+
+jest.mock('react-native-nitro-google-signin', () => ({
+  isCancelledResponse: ({ type }) => type === 'cancelled',
+  GoogleOneTapSignIn: {
+    configure: jest.fn(),
+    checkPlayServices: jest.fn(),
+    presentExplicitSignIn: jest.fn(),
+  },
+}));

@@ -1,30 +1,15 @@
 import { expect } from '@playwright/test';
-
-export const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true }).last();
-
-export const searchBox = (page) => page.getByLabel('Search products').filter({ visible: true }).first();
-
-export async function addToCart(page, name) {
-  await searchBox(page).fill(name);
-  await button(page, new RegExp(name)).waitFor();
-  await searchBox(page).press('Enter');
-}
-
-export async function payCash(page) {
-  await button(page, /^Pay/).click();
-  await button(page, /^Confirm/).click();
-  await expect(page.getByText('Bill saved').first()).toBeVisible();
-}
+import { addBySearch, button, payCash } from './counter.js';
 
 export async function sell(page, name) {
-  await addToCart(page, name);
+  await addBySearch(page, name);
   await payCash(page);
-  await button(page, /^New bill/).click();
+  await button(page, 'New bill').click();
 }
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-export const openSettings = (page) => button(page, /^Settings$/).click();
-export const goBack = (page) => button(page, /^Back$/).click();
+export const openSettings = (page) => button(page, 'Settings').click();
+export const goBack = (page) => button(page, 'Back').click();
 export const expectPending = (page, count) =>
   expect(page.getByTestId('pending-count')).toHaveText(String(count));
 
@@ -44,14 +29,14 @@ export async function syncNow(page) {
 }
 
 export async function signOut(page) {
-  await button(page, /^Sign out$/).click();
+  await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
 export async function deleteAllData(page) {
   await button(page, 'Delete all data').click();
   await page.getByLabel('Type DELETE to confirm').fill('delete');
-  await button(page, /^Delete$/).click();
+  await button(page, 'Delete').click();
 }
 
 // Whether any file that the browser keeps for the app holds this text.
