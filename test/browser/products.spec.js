@@ -1,6 +1,7 @@
 import { PNG } from 'pngjs';
+import { button, choice, field, scanByKeyboard } from './support/counter.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, field, openProducts, productRow } from './support/stockScreens.js';
+import { openProducts, productRow } from './support/stockScreens.js';
 
 const SUGAR = { name: 'Sugar 1kg', salePricePaise: 4800, barcode: '8901234567890', stockMilli: 10_000 };
 
@@ -43,7 +44,7 @@ test('a product is added with every field, found by its filters, edited and dele
     'HSN code': '0713',
   };
   for (const [label, text] of Object.entries(typed)) await field(page, label).fill(text);
-  await page.getByRole('radio', { name: '5%', exact: true }).click();
+  await choice(page, '5%').click();
   await page.getByRole('switch', { name: 'This cost includes GST' }).click();
   await button(page, /^Unit/).click();
   await button(page, 'kg').click();
@@ -65,7 +66,7 @@ test('a product is added with every field, found by its filters, edited and dele
   await expect(page.getByRole('heading', { name: 'Dal and pulses · 1' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Filter by category or brand').click();
-  await page.getByRole('radio', { name: 'Brand' }).click();
+  await choice(page, 'Brand').click();
   await button(page, 'Desi Farm').click();
   await expect(productRow(page, 'Sugar')).toHaveCount(0);
   await button(page, 'Remove the filter Desi Farm').click();
@@ -84,7 +85,7 @@ test('a product is added with every field, found by its filters, edited and dele
   await field(page, 'Sale price').fill('1');
   await button(page, 'Delete product').click();
   await button(page, 'Delete').click();
-  await expect(page.getByRole('radio', { name: 'All 1' })).toBeVisible();
+  await expect(choice(page, 'All 1')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -116,7 +117,7 @@ test('an empty shop can try the sample products, and remove them', async ({ page
   await openShop();
   await openProducts(page);
   await button(page, 'Try sample products').click();
-  await expect(page.getByRole('radio', { name: 'All 30' })).toBeVisible();
+  await expect(choice(page, 'All 30')).toBeVisible();
   await button(page, 'More for products').click();
   await button(page, 'Remove the sample products').click();
   await button(page, 'Remove').click();
@@ -128,9 +129,9 @@ test('a scan opens its product, and an unknown one starts a new product', async 
   await openShop({ products: [SUGAR] });
   await openProducts(page);
   await productRow(page, 'Sugar').waitFor();
-  await page.keyboard.type(`${SUGAR.barcode}\n`);
+  await scanByKeyboard(page, SUGAR.barcode);
   await expect(page.getByTestId('stock-now')).toHaveText('10 pcs');
   await button(page, 'Back').click();
-  await page.keyboard.type('8900000000012\n');
+  await scanByKeyboard(page, '8900000000012');
   await expect(field(page, 'Barcode')).toHaveValue('8900000000012');
 });

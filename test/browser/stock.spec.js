@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../src/core/calendar/businessDay.js';
+import { button, choice, field, scanByKeyboard } from './support/counter.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { button, field, openProducts, pickProduct, productRow } from './support/stockScreens.js';
+import { openProducts, pickProduct, productRow } from './support/stockScreens.js';
 
 const RICE = { name: 'Rice', unit: 'kg', salePricePaise: 6000, costPaise: 5000, stockMilli: 10_000 };
 const SOAP = { name: 'Soap', barcode: '8901234567890', salePricePaise: 3600, stockMilli: 4000 };
@@ -10,7 +11,7 @@ test('an adjustment shows its result first, and then in the history', async ({ p
   await openProducts(page);
   await productRow(page, 'Rice').click();
   await button(page, 'Adjust stock').click();
-  await page.getByRole('radio', { name: 'Take out' }).click();
+  await choice(page, 'Take out').click();
   await field(page, 'Quantity').fill('2kg');
   await button(page, 'Save').click();
   await expect(page.getByText('Type a quantity in digits')).toBeVisible();
@@ -25,7 +26,7 @@ test('an adjustment shows its result first, and then in the history', async ({ p
   );
   await expectAccessible(page);
   await button(page, 'Back').click();
-  await page.getByRole('radio', { name: 'Negative 1' }).click();
+  await choice(page, 'Negative 1').click();
   await expect(productRow(page, 'Rice')).toContainText('-0.25 kg');
 });
 
@@ -64,7 +65,7 @@ test('the low-stock list becomes an order, which is sent and then received', asy
 
   await page.goto('/low-stock');
   await expect(page.getByText('29 kg on order')).toBeVisible();
-  await page.getByRole('radio', { name: 'Orders 1' }).click();
+  await choice(page, 'Orders 1').click();
   await button(page, /^Gupta & Sons/).click();
   await button(page, 'Receive as a delivery').click();
   await productRow(page, 'Rice').click();
@@ -73,7 +74,7 @@ test('the low-stock list becomes an order, which is sent and then received', asy
   await expectAccessible(page);
   await button(page, 'Done').click();
   await expect(page.getByText('₹1,300.00')).toBeVisible();
-  await page.keyboard.type(`${SOAP.barcode}\n`);
+  await scanByKeyboard(page, SOAP.barcode);
   await expect(productRow(page, 'Soap')).toContainText('Stock 4 → 29 pcs');
   await expectAccessible(page);
   await button(page, 'Save delivery').click();
@@ -96,7 +97,7 @@ test('an unfinished count survives the browser being killed, and is reviewed bef
   await field(page, 'On the shelf now').fill('8.5');
   await page.keyboard.press('Enter');
   await expect(button(page, 'Review 1 item')).toBeVisible();
-  await page.keyboard.type(`${SOAP.barcode}\n`);
+  await scanByKeyboard(page, SOAP.barcode);
   await field(page, 'On the shelf now').fill('4');
   await button(page, 'Done').click();
   await expect(button(page, 'Review 2 items')).toBeVisible();

@@ -6,9 +6,10 @@ const dailyMilli = ({ pace }) => (pace ? pace.soldMilli / pace.days : 0);
 
 const isOut = ({ product }) => product.stockMilli <= 0;
 
-const shareOfLevel = ({ product }) => (isOut({ product }) ? 0 : product.stockMilli / product.lowStockMilli);
+const shareOfLevel = ({ product }) => (product.stockMilli > 0 ? product.stockMilli / product.lowStockMilli : 0);
 
-const NEVER = Number.MAX_SAFE_INTEGER;
+// Finite, so that two unknowns differ by zero.
+const NEVER = 1e9;
 
 // Empty shelves first, then the fewest days left, then the furthest below its level, then the best seller.
 const byUrgency = (a, b) =>

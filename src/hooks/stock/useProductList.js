@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { countByStock, narrowed, rowsByCategory, STOCK_FILTERS } from '../../core/catalogue/productList.js';
 import { useCatalogue } from '../common/useCatalogue.js';
 
@@ -25,12 +25,15 @@ export function useProductList({ query, stock, category, brand }) {
     return narrowed(found, { category, brand }).filter(matches).slice(0, limit);
   }, [catalogue, products, query, stock, category, brand, limit]);
 
+  const isFull = rows.length >= limit;
+  const showMore = useCallback(() => isFull && setPaging({ view, limit: limit * 2 }), [isFull, view, limit]);
+
   return {
     view,
     rows,
     counts,
     loaded: state.loaded,
     isEmptyShop: state.loaded && state.count === 0,
-    showMore: () => rows.length >= limit && setPaging({ view, limit: limit * 2 }),
+    showMore,
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/common/Chips.js';
@@ -21,6 +21,7 @@ export function LowStockScreen({ navigation }) {
     value,
     label: `${t(`stock.low.tabs.${value}`)}${counts[value] ? ` ${formatCount(counts[value])}` : ''}`,
   }));
+  const openProduct = useCallback(({ id }) => navigation.navigate('ProductDetail', { productId: id }), [navigation]);
   const Shown = VIEWS[view];
   return (
     <Screen title={t('stock.low.title')} width="form" scroll={false}>
@@ -33,7 +34,7 @@ export function LowStockScreen({ navigation }) {
         style={styles.tabs}
       />
       <Shown
-        onOpenProduct={({ id }) => navigation.navigate('ProductDetail', { productId: id })}
+        onOpenProduct={openProduct}
         onOpenOrder={({ id }) => navigation.navigate('StockOrder', { orderId: id })}
         onShowLevels={() => setView('levels')}
       />

@@ -4,7 +4,7 @@ import { MAX_ORDER_LINES } from '../../core/stock/reorder.js';
 
 export const OPEN_ORDERS = 'openOrders';
 
-export const readOrders = async (reader) => (await reader.getLocal(OPEN_ORDERS)) ?? [];
+const readOrders = async (reader) => (await reader.getLocal(OPEN_ORDERS)) ?? [];
 
 export async function closeOrder(tx, orderId) {
   const others = (await readOrders(tx)).filter(({ id }) => id !== orderId);
@@ -14,6 +14,11 @@ export async function closeOrder(tx, orderId) {
 // Orders to suppliers that have not been received yet: { id, createdAt, supplier, phone, lines }.
 // A line is { productId, qtyMilli }, with a null quantity until the owner gives one. They stay on this device.
 export function createOrders({ store, clock, newId }) {
+  // Kept between changes, because the low-stock list waits for it, and on the web each read is several trips.
+  let known = null;
+  const dispose = store.subscribe((changes) => OPEN_ORDERS in changes && (known = null));
+  const list = async () => (known ??= await readOrders(store));
+
   const start = (lines) =>
     store.write(async (tx) => {
       const order = {
@@ -48,7 +53,8 @@ export function createOrders({ store, clock, newId }) {
     });
 
   return {
-    list: () => readOrders(store),
+    dispose,
+    list,
     start,
     addLine,
     setQuantity: (orderId, productId, qtyMilli) =>

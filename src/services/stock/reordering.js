@@ -4,7 +4,7 @@ import { levelSuggestions, lowStockList } from '../../core/stock/reorder.js';
 import { createCatalogue } from '../catalogue/catalogue.js';
 import { IN_LIST } from '../database/reader.js';
 import { createLowStock } from './lowStock.js';
-import { readOrders } from './orders.js';
+import { createOrders } from './orders.js';
 
 // One JSON value, because thousands of rows cross from the database far more slowly.
 const RECENT_SALES = `
@@ -33,8 +33,9 @@ export function createReordering({ store, clock, use }) {
     await catalogue.settled();
     const nowMs = clock.now();
     const products = lowStock.products();
-    const onOrderMilli = quantitiesByProduct((await readOrders(store)).flatMap(({ lines }) => lines));
-    return lowStockList({ products, sales: await recentSales(products, nowMs), onOrderMilli, nowMs });
+    const [sales, orders] = await Promise.all([recentSales(products, nowMs), use(createOrders).list()]);
+    const onOrderMilli = quantitiesByProduct(orders.flatMap(({ lines }) => lines));
+    return lowStockList({ products, sales, onOrderMilli, nowMs });
   }
 
   // `unknownCount` products have no level either, but too little history to suggest one.

@@ -46,3 +46,7 @@ jest.mock('react-native-nitro-google-signin', () => ({
     presentExplicitSignIn: jest.fn(),
   },
 }));
+
+jest.mock('expo-notifications', () =>
+  require('../../fakes/androidNotifications.js').createAndroidNotifications(),
+);
