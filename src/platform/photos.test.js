@@ -3,7 +3,10 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { pickPhoto } from './photos';
 
 jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({ SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: jest.fn() } }));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
 
 test('a photo is bounded to 1280 px, with a thumbnail', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });

@@ -20,7 +20,10 @@ const shownNotices = (page) =>
 
 const expectNotices = (page, notices) => expect.poll(() => shownNotices(page)).toEqual(notices);
 
-test('check 4: stock 3 with a level of 3, less one sale, is in the low-stock filter and the Dashboard badge', async ({ page, openShop }) => {
+test('check 4: stock 3 with a level of 3, less one sale, is in the low-stock filter and the Dashboard badge', async ({
+  page,
+  openShop,
+}) => {
   await openShop({ products: [{ ...SUGAR, stockMilli: 3000 }, SALT] });
   await sellOne(page, 'Sugar');
 
@@ -34,7 +37,10 @@ test('check 4: stock 3 with a level of 3, less one sale, is in the low-stock fil
   await expect(page.getByTestId('low-stock-list')).toContainText('2 pcs left');
 });
 
-test('with notices not allowed, going from 4 to 3 raises the badge, and cancelling the sale clears it', async ({ page, openShop }) => {
+test('with notices not allowed, going from 4 to 3 raises the badge, and cancelling the sale clears it', async ({
+  page,
+  openShop,
+}) => {
   await openShop({ products: [SUGAR] });
   await expect(productsTab(page)).not.toContainText('1');
   await sellOne(page, 'Sugar');
@@ -52,7 +58,11 @@ test('with notices not allowed, going from 4 to 3 raises the badge, and cancelli
   await expect(productsTab(page)).not.toContainText('1');
 });
 
-test('a product gets one notice a day, across a restart, and the notice opens the list', async ({ page, context, openShop }) => {
+test('a product gets one notice a day, across a restart, and the notice opens the list', async ({
+  page,
+  context,
+  openShop,
+}) => {
   await context.grantPermissions(['notifications']);
   await openShop({ products: [SUGAR, SALT] });
   await sellOne(page, 'Sugar');
@@ -86,10 +96,18 @@ test('thousands of low products make one notice', async ({ page, context, openSh
   });
   const products = generateCatalogue(5000).map((product) => ({ ...product, lowStockMilli: 500_000 }));
   await openShop({ products, pushes: false });
-  await expect.poll(() => page.evaluate(() => window.noticeTitles)).toEqual(['5,000 products are running low']);
+  await expect
+    .poll(() => page.evaluate(() => window.noticeTitles))
+    .toEqual(['5,000 products are running low']);
 });
 
-test('a sale on an offline device, then a count on another, leaves both at the count', async ({ page, context, server, newDevice, openShop }) => {
+test('a sale on an offline device, then a count on another, leaves both at the count', async ({
+  page,
+  context,
+  server,
+  newDevice,
+  openShop,
+}) => {
   await openShop({ products: [{ ...SUGAR, stockMilli: 10_000 }] });
   const other = await newDevice();
   await other.page.goto(server.ownerLink);
@@ -110,7 +128,9 @@ test('a sale on an offline device, then a count on another, leaves both at the c
   for (const device of [page, other.page]) {
     await expect(async () => {
       await device.reload();
-      await expect(device.getByTestId('stock-history')).toContainText(/Counted.*Left 8 pcsSale.*Left 8 pcs/, { timeout: 5000 });
+      await expect(device.getByTestId('stock-history')).toContainText(/Counted.*Left 8 pcsSale.*Left 8 pcs/, {
+        timeout: 5000,
+      });
     }).toPass();
     await expect(device.getByTestId('stock-now')).toHaveText('8 pcs');
   }

@@ -6,7 +6,8 @@ const dailyMilli = ({ pace }) => (pace ? pace.soldMilli / pace.days : 0);
 
 const isOut = ({ product }) => product.stockMilli <= 0;
 
-const shareOfLevel = ({ product }) => (product.stockMilli > 0 ? product.stockMilli / product.lowStockMilli : 0);
+const shareOfLevel = ({ product }) =>
+  product.stockMilli > 0 ? product.stockMilli / product.lowStockMilli : 0;
 
 // Finite, so that two unknowns differ by zero.
 const NEVER = 1e9;

@@ -21,7 +21,10 @@ export function LowStockScreen({ navigation }) {
     value,
     label: `${t(`stock.low.tabs.${value}`)}${counts[value] ? ` ${formatCount(counts[value])}` : ''}`,
   }));
-  const openProduct = useCallback(({ id }) => navigation.navigate('ProductDetail', { productId: id }), [navigation]);
+  const openProduct = useCallback(
+    ({ id }) => navigation.navigate('ProductDetail', { productId: id }),
+    [navigation],
+  );
   const Shown = VIEWS[view];
   return (
     <Screen title={t('stock.low.title')} width="form" scroll={false}>

@@ -45,7 +45,9 @@ export const ProductList = memo(function ProductList({ rows, filter, onFilter, o
     <CardList
       testID="product-list"
       data={rows}
-      renderItem={({ item }) => (item.isHeading ? <CategoryHeading row={item} /> : <ProductRow product={item} onPress={open} />)}
+      renderItem={({ item }) =>
+        item.isHeading ? <CategoryHeading row={item} /> : <ProductRow product={item} onPress={open} />
+      }
       onEndReached={onEnd}
       ListHeaderComponent={filter.query ? null : Tools}
       ListEmptyComponent={<NoMatch filter={filter} onFilter={onFilter} />}

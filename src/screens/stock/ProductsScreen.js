@@ -16,7 +16,11 @@ function EmptyShop({ onAdd, onImport }) {
   const { t } = useTranslation();
   const samples = useSampleCatalogue();
   return (
-    <EmptyState icon="cube-outline" message={t('products.empty')} action={{ label: t('products.add'), onPress: onAdd }}>
+    <EmptyState
+      icon="cube-outline"
+      message={t('products.empty')}
+      action={{ label: t('products.add'), onPress: onAdd }}
+    >
       <Button kind="tinted" label={t('products.import')} onPress={onImport} />
       <Button kind="plain" label={t('products.addSamples')} busy={samples.busy} onPress={samples.add} />
     </EmptyState>
@@ -38,7 +42,9 @@ export function ProductsScreen({ navigation }) {
 
   const actions = (
     <>
-      {!isEmptyShop && <IconButton tinted tone="primary" icon="add" label={t('products.add')} onPress={add} />}
+      {!isEmptyShop && (
+        <IconButton tinted tone="primary" icon="add" label={t('products.add')} onPress={add} />
+      )}
       <ProductsMenu onImport={importFile} />
     </>
   );

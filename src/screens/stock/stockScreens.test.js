@@ -7,8 +7,17 @@ import { DAY_MS } from '../../core/calendar/businessDay.js';
 import { stockScreens } from '../../navigation/later/stock.js';
 import { LowStockWatcher } from './LowStockWatcher.js';
 
-const RICE = { name: 'Rice', unit: 'kg', salePricePaise: 6000, costPaise: 5000, stockMilli: 4000, lowStockMilli: 5000 };
-const SCREENS = Object.fromEntries(Object.entries(stockScreens).map(([name, screenOf]) => [name, screenOf()]));
+const RICE = {
+  name: 'Rice',
+  unit: 'kg',
+  salePricePaise: 6000,
+  costPaise: 5000,
+  stockMilli: 4000,
+  lowStockMilli: 5000,
+};
+const SCREENS = Object.fromEntries(
+  Object.entries(stockScreens).map(([name, screenOf]) => [name, screenOf()]),
+);
 const NOTICE_WAIT = { timeout: 10_000 };
 
 // Opens `route` for the shop's one product, with the watcher running as it does in the app.
@@ -32,7 +41,7 @@ beforeEach(() => phone.reset());
 
 test('a product is opened from the list and adjusted', async () => {
   const { shop, product } = await open('Products');
-  await press(/^Rice/);
+  await press(/Rice/);
   await press('Adjust stock');
   await fill('Quantity', '2.5');
   expect(screen.getByTestId('stock-after')).toHaveTextContent('6.5 kg');
@@ -49,7 +58,11 @@ test('setting a level asks for notices, and a quiet notice then opens the list',
   await press('Save');
   await waitFor(() => expect(phone.tray.size).toBe(1), NOTICE_WAIT);
   expect([...phone.tray.values()]).toEqual([
-    { title: 'Rice is running low', body: '4 kg left', channel: { name: 'Low stock', importance: AndroidImportance.LOW } },
+    {
+      title: 'Rice is running low',
+      body: '4 kg left',
+      channel: { name: 'Low stock', importance: AndroidImportance.LOW },
+    },
   ]);
   await act(phone.tap);
   await screen.findByText('4 kg left · level 4');
@@ -91,7 +104,7 @@ test('a suggested level is set with one tap', async () => {
 test('the shelves are counted in Hindi', async () => {
   const { shop, product } = await open('StockCount', { language: 'hi' });
   await fill('सामान खोजें या स्कैन करें', 'ric');
-  await press(/^Rice/);
+  await press(/Rice/);
   await fill('अभी कितना रखा है', '३');
   await press('हो गया');
   await press('1 सामान जाँचें');

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { FILLING } from '../sync/position.js';
 import { createLowStock } from './lowStock.js';
 import { createLowStockNotices } from './lowStockNotices.js';
 
@@ -45,4 +46,13 @@ test('a clock that jumps ahead and is put right repeats nothing, and old days ar
     assert.deepEqual(await dueNames(shop), ['Sugar']);
   }
   assert.ok((await shop.store.all('SELECT * FROM stockNotices')).length < 10);
+});
+
+test('a new device gives no notice until its stock moves have all arrived', async () => {
+  const shop = await openTestShop();
+  await shop.store.write((tx) => tx.setLocal(FILLING, { share: 0.5 }));
+  await shop.addProduct({ ...SUGAR, stockMilli: 0 });
+  assert.deepEqual(await dueNames(shop), []);
+  await shop.store.write((tx) => tx.setLocal(FILLING, null));
+  assert.deepEqual(await dueNames(shop), ['Sugar']);
 });
