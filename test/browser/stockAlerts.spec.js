@@ -33,7 +33,8 @@ test('check 4: stock 3 with a level of 3, less one sale, is in the low-stock fil
   await expect(productRow(page, 'Salt')).toHaveCount(0);
 
   await page.getByRole('tab', { name: 'Dashboard' }).click();
-  await page.getByRole('button', { name: /1 product is low on stock/ }).click();
+  await expect(page.getByTestId('lowStockCard')).toContainText('Low on stock1');
+  await page.getByTestId('lowStockCard').click();
   await expect(page.getByTestId('low-stock-list')).toContainText('2 pcs left');
 });
 
