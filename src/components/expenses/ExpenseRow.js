@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { dayAndMonthText } from '../../core/calendar/dateText.js';
 import { categoryName } from '../../core/expenses/expenseRules.js';
 import { formatRupees } from '../../core/money/format.js';
-import { ListRow } from '../common/ListRow.js';
+import { ListCard } from '../common/ListCard.js';
 import { Text } from '../common/Text.js';
 
 const ICONS = {
@@ -21,7 +21,7 @@ export const categoryIcon = (category) => ICONS[category] ?? 'wallet-outline';
 export function ExpenseRow({ expense: { category, day, mode, note, amountPaise }, onPress }) {
   const { t } = useTranslation();
   return (
-    <ListRow
+    <ListCard
       icon={categoryIcon(category)}
       title={categoryName(category, t)}
       subtitle={[dayAndMonthText(t, day), t(`modes.${mode}`), note].filter(Boolean).join(' · ')}

@@ -5,7 +5,7 @@ import { formatTime } from '../../core/calendar/businessDay.js';
 import { dayText } from '../../core/calendar/dateText.js';
 import { entryText } from '../../core/ledger/ledgerText.js';
 import { formatRupees } from '../../core/money/format.js';
-import { ListRow } from '../common/ListRow.js';
+import { ListCard } from '../common/ListCard.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
 
@@ -37,7 +37,7 @@ export function EntryRow({ entry, onPress }) {
     </View>
   );
   return (
-    <ListRow
+    <ListCard
       title={entryText(t, entry)}
       subtitle={<Details row={entry} more={entry.note} />}
       right={amounts}
@@ -61,7 +61,7 @@ export function PurchaseRow({ bill, onPress }) {
     </View>
   );
   return (
-    <ListRow
+    <ListCard
       title={bill.billNo}
       subtitle={<Details row={bill} more={bill.items} />}
       right={amounts}

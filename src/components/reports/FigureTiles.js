@@ -4,14 +4,17 @@ import { space } from '../../styles/theme.js';
 import { Card, Column, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 
-// The largest type in which a value fits half of a small phone.
-function variantFor(value) {
-  if (value.length <= 9) return 'title';
-  return value.length <= 12 ? 'price' : 'label';
+// The largest type in which every value fits half of a small phone.
+function variantFor(tiles) {
+  const longest = Math.max(...tiles.map(({ value }) => value.length));
+  if (longest <= 9) return 'title';
+  if (longest <= 12) return 'price';
+  return longest <= 14 ? 'strong' : 'label';
 }
 
 // `tiles` are { id, label, value, tone }, two to a row, or all in one when `wide`.
 export function FigureTiles({ tiles, wide }) {
+  const variant = variantFor(tiles);
   return (
     <Column>
       {chunk(tiles, wide ? tiles.length : 2).map((row) => (
@@ -22,7 +25,7 @@ export function FigureTiles({ tiles, wide }) {
                 {label}
               </Text>
               <Text
-                variant={variantFor(value)}
+                variant={variant}
                 tone={tone}
                 testID={`tile-${id}`}
                 numberOfLines={1}

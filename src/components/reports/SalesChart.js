@@ -19,7 +19,8 @@ const THEME = {
   text: colors.text,
   mutedText: tones.neutral.text,
   series: [tones.primary.main],
-  typography: { axisLabelSize: type.small.fontSize },
+  // Left unnamed, text in a browser's SVG is a serif.
+  typography: { fontFamily: 'sans-serif', axisLabelSize: type.small.fontSize },
 };
 
 // `days` are { day, totalPaise }, oldest first.
@@ -66,5 +67,6 @@ export function SalesChart({ title, days }) {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT, marginHorizontal: -space.lg, overflow: 'hidden' },
+  // The chart keeps room on its left for the axis that is hidden here.
+  plot: { height: HEIGHT, marginLeft: -(space.xxl + space.sm), marginRight: -space.lg, overflow: 'hidden' },
 });

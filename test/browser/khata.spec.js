@@ -1,0 +1,178 @@
+import { DAY_MS } from '../../src/core/calendar/businessDay.js';
+import { createKhata } from '../../src/services/ledger/khata.js';
+import { addBySearch, button, choice, confirmPayment, field } from './support/counter.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { openTab } from './support/syncSteps.js';
+
+const ATTA = { name: 'Atta 5kg', salePricePaise: 30000, stockMilli: 10_000 };
+const RAMESH = { name: 'Ramesh', phone: '+919876543210' };
+
+const row = (page, name) => page.getByRole('button', { name });
+const balance = (page) => page.getByTestId('customerBalance');
+const runningBalances = (page) => page.getByTestId('runningBalance');
+
+async function openCustomer(page, name) {
+  await openTab(page, 'Customers');
+  await row(page, name).click();
+}
+
+async function sellAttaOnCredit(page) {
+  await addBySearch(page, 'atta');
+  await button(page, 'Pay').click();
+  await choice(page, 'Credit').click();
+  await row(page, 'Ramesh').click();
+  await confirmPayment(page);
+  await button(page, 'New bill').click();
+}
+
+async function receive(page, amount, mode) {
+  await button(page, 'Receive payment').click();
+  await field(page, 'Amount').fill(amount);
+  await choice(page, mode).click();
+  await button(page, 'Save').click();
+}
+
+test('check 3: a bill of ₹300 on credit and ₹100 received by UPI show balances of 300 and then 200', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ products: [ATTA], customers: [RAMESH] });
+  await sellAttaOnCredit(page);
+  await openCustomer(page, 'Ramesh');
+  await receive(page, '100', 'UPI');
+  // Newest first.
+  await expect(runningBalances(page)).toHaveText(['Balance ₹200.00', 'Balance ₹300.00']);
+  await expect(row(page, 'Payment · UPI')).toContainText('-₹100.00');
+  await expect(balance(page)).toContainText('Due₹200.00');
+  await expectAccessible(page);
+});
+
+test("check 7: cancelling today's credit bill of ₹300 restores the balance and stock, and leaves the report", async ({
+  page,
+  openShop,
+}) => {
+  await openShop({
+    products: [ATTA],
+    customers: [RAMESH],
+    fill: (shop, { products: [product] }) => shop.sell([{ product, qtyMilli: 2000 }]),
+  });
+  await sellAttaOnCredit(page);
+  await expect(page.getByTestId('product-card')).toContainText('7 left');
+  await button(page, "Today's sales ₹900").click();
+  await expect(page.getByTestId('figure-credit')).toHaveText('₹300.00');
+  await button(page, 'Back').click();
+
+  await openCustomer(page, 'Ramesh');
+  await expect(balance(page)).toContainText('Due₹300.00');
+  await row(page, /^Bill A1/).click();
+  await button(page, 'Cancel bill').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel bill' }).click();
+  await expect(page.getByText('This bill is cancelled.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(runningBalances(page)).toHaveText(['Balance ₹0.00', 'Balance ₹300.00']);
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Billing');
+  await expect(page.getByTestId('product-card')).toContainText('8 left');
+  await button(page, "Today's sales ₹600").click();
+  await expect(page.getByTestId('figure-totalSales')).toHaveText('₹600.00');
+  await expect(page.getByTestId('figure-credit')).toHaveText('₹0.00');
+  await expectAccessible(page);
+});
+
+test('offline, an overpayment leaves an advance, and reversing it brings the dues back', async ({
+  page,
+  context,
+  openShop,
+}) => {
+  await openShop({ customers: [RAMESH] });
+  await openCustomer(page, 'Ramesh');
+  await context.setOffline(true);
+  await button(page, 'Give udhar').click();
+  await field(page, 'Amount').fill('12abc');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/Type an amount in digits/);
+  await expectAccessible(page);
+  await field(page, 'Amount').fill('500');
+  await button(page, 'Save').click();
+
+  await receive(page, '5000', 'Cash');
+  await expect(balance(page)).toContainText('Advance₹4,500.00');
+  await row(page, 'Payment · Cash').click();
+  await button(page, 'Reverse entry').click();
+  await expect(runningBalances(page)).toHaveText(['Balance ₹500.00', 'Advance ₹4,500.00', 'Balance ₹500.00']);
+
+  await button(page, 'Edit customer').click();
+  await button(page, 'Delete customer').click();
+  await expect(page.getByText('This khata has a balance of ₹500.00')).toBeVisible();
+});
+
+test('a customer is added, found, sorted by dues and deleted, and a repeated phone points to its holder', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ customers: [RAMESH] });
+  await openTab(page, 'Customers');
+  await field(page, 'Search name or phone').fill('Sunita');
+  await button(page, 'Add customer').first().click();
+  await expect(field(page, 'Name')).toHaveValue('Sunita');
+  await field(page, 'Phone').fill('98765 43210');
+  await field(page, 'Opening balance').fill('1,250');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Ramesh already has this number');
+  await expectAccessible(page);
+  await button(page, 'Open Ramesh').click();
+  await expect(page.getByRole('heading', { name: 'Ramesh' })).toBeVisible();
+  await button(page, 'Back').click();
+  await field(page, 'Phone').fill('90000 00001');
+  await button(page, 'Save').click();
+  await expect(balance(page)).toContainText('Due₹1,250.00');
+  await button(page, 'Back').click();
+
+  await expect(page.getByTestId('totalDue')).toHaveText('₹1,250.00');
+  await choice(page, 'Largest dues').click();
+  await expect(row(page, /Ramesh|Sunita/)).toContainText(['Sunita', 'Ramesh']);
+  await expectAccessible(page);
+  await field(page, 'Search name or phone').fill('43210');
+  await expect(row(page, 'Sunita')).toBeHidden();
+  await row(page, 'Ramesh').click();
+  await button(page, 'Edit customer').click();
+  await button(page, 'Delete customer').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No customer matches “43210”.')).toBeVisible();
+});
+
+test.describe('sharing', () => {
+  test.use({ expectedHosts: ['wa.me'] });
+
+  test('the statement and the reminder carry the dues, and the name as typed', async ({
+    page,
+    context,
+    openShop,
+  }) => {
+    await openShop({
+      customers: [{ ...RAMESH, name: '<b>Ram & Sons' }],
+      async fill({ use, clock }, { customers: [{ id }] }) {
+        clock.advance(-40 * DAY_MS);
+        await use(createKhata).giveUdhar(id, { amountPaise: 1_00_00_000_00 });
+        clock.advance(40 * DAY_MS);
+        await use(createKhata).receivePayment(id, { amountPaise: 10000, mode: 'cash' });
+      },
+    });
+    await openCustomer(page, '<b>Ram & Sons');
+    const opened = context.waitForEvent('request', (request) => request.url().includes('wa.me'));
+    await button(page, 'Remind').click();
+    const link = new URL((await opened).url());
+    expect(link.pathname).toBe('/919876543210');
+    expect(link.searchParams.get('text')).toContain('<b>Ram & Sons, ₹99,99,900.00 is due');
+
+    await page.bringToFront();
+    await button(page, 'Statement').click();
+    await expectAccessible(page);
+    await button(page, 'Share PDF').click();
+    const pdf = page.frameLocator('#print-frame').locator('body');
+    await expect(pdf).toContainText('<b>Ram & Sons');
+    await expect(pdf).toContainText(/Balance at the start\s*₹1,00,00,000\.00 due/);
+    await expect(pdf).toContainText(/Balance at the end.*₹99,99,900\.00 due/s);
+  });
+});
