@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { utils, write } from 'xlsx';
+import { button } from './support/counter.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function chooseFile(page, name, content, label = 'Choose a file') {
   const opening = page.waitForEvent('filechooser');

@@ -1,11 +1,6 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
-import { ShopProvider } from '../../context/ShopProvider.js';
-import { createI18n } from '../../locales/createI18n.js';
 import { files } from '../../platform/files';
 import { ImportCustomersScreen, ImportProductsScreen } from './ImportScreen.js';
 
@@ -13,29 +8,13 @@ jest.mock('../../platform/files', () => ({
   files: require('../../../test/fakes/files.js').createFakeFiles(),
 }));
 
-const Stack = createStackNavigator();
-
 async function openWith(component, text) {
   const shop = await openTestShop();
-  await render(
-    <SafeAreaProvider>
-      <I18nextProvider i18n={createI18n('en')}>
-        <ShopProvider services={shop}>
-          <NavigationContainer>
-            <Stack.Navigator>
-              <Stack.Screen name="Import" component={component} />
-            </Stack.Navigator>
-          </NavigationContainer>
-        </ShopProvider>
-      </I18nextProvider>
-    </SafeAreaProvider>,
-  );
+  await renderScreens(shop, { Import: component });
   files.offer('list.csv', Buffer.from(text));
   await press('Choose a file');
   return shop;
 }
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a failed save keeps the preview, and the next try imports the valid rows', async () => {
   const shop = await openWith(ImportProductsScreen, 'Name,Price\nSugar,48\nSalt,2o');
