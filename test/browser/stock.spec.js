@@ -114,3 +114,16 @@ test('an unfinished count survives the browser being killed, and is reviewed bef
   await button(reopened, 'Apply the count').click();
   await expect(productRow(reopened, 'Rice')).toContainText('8.5 kg');
 });
+
+test('only the ticked products are ordered, and the order prints', async ({ page, openShop }) => {
+  await openShop({ products: [RICE, SOAP].map((product) => ({ ...product, lowStockMilli: 20_000 })) });
+  await page.goto('/low-stock');
+  await page.getByRole('checkbox', { name: 'Select Soap' }).click();
+  await button(page, 'Make an order of 1 item').click();
+  await field(page, 'Quantity of Soap').fill('12');
+  await button(page, 'Print').click();
+  await page.getByRole('button', { name: /System print dialog/ }).click();
+  const paper = page.frameLocator('#print-frame').locator('body');
+  await expect(paper).toContainText(/Order.*1\. Soap\s*12 pcs/s);
+  await expect(paper).not.toContainText('Rice');
+});

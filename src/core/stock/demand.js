@@ -5,7 +5,7 @@ import { weekNumber, weekStartMs } from './weeks.js';
 // Four whole weeks and this one, so that the rush after pay day is always in the picture.
 const WEEKS_BEFORE = 4;
 const LEAST_DAYS = 7;
-const LEAST_SALES = 3;
+export const LEAST_SALES = 3;
 const LEVEL_DAYS = 7;
 const ORDER_DAYS = 14;
 

@@ -9,7 +9,7 @@ export function useUnfinishedWork() {
   const count = useService(createShelfCount);
   const { data } = useStoreQuery({
     key: ['unfinishedStockWork'],
-    watch: [OPEN_DELIVERY, SHELF_COUNT],
+    watch: [OPEN_DELIVERY, SHELF_COUNT, 'products'],
     read: async () => ({ Delivery: (await delivery.draft()).lines.length, StockCount: await count.size() }),
   });
   return data ?? {};

@@ -52,7 +52,7 @@ export function LowStockItems({ onOpenProduct, onOpenOrder, onShowLevels }) {
     <>
       <CardList
         testID="low-stock-list"
-        initialNumToRender={8}
+        initialNumToRender={7}
         data={query.data}
         extraData={selectedIds}
         keyExtractor={({ product }) => product.id}

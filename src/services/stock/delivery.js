@@ -3,6 +3,7 @@ import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { MAX_QTY_MILLI } from '../../core/money/parse.js';
 import { lineOf, withLine, withLineOnTop, withoutLine } from '../../core/stock/lines.js';
+import { IN_LIST } from '../database/reader.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { closeOrder } from './orders.js';
 import { readStock, saveMoves } from './stockMoves.js';
@@ -11,7 +12,15 @@ export const OPEN_DELIVERY = 'openDelivery';
 
 const EMPTY = { orderId: null, note: null, lines: [] };
 
-const readDraft = async (reader) => (await reader.getLocal(OPEN_DELIVERY)) ?? EMPTY;
+// Without the lines of deleted products, which no screen shows and so nobody could remove.
+async function readDraft(reader) {
+  const draft = await reader.getLocal(OPEN_DELIVERY);
+  if (!draft) return EMPTY;
+  const deleted = await reader.all(`SELECT id FROM products WHERE deleted AND id ${IN_LIST}`, [
+    JSON.stringify(draft.lines.map(({ productId }) => productId)),
+  ]);
+  return { ...draft, lines: deleted.reduce((lines, { id }) => withoutLine(lines, id), draft.lines) };
+}
 
 // The delivery being received. A line is { productId, qtyMilli, prices }, where `prices` holds those of
 // costPaise, mrpPaise and salePricePaise that are to change.
@@ -72,18 +81,17 @@ export function createDelivery({ store, clock, newId, use }) {
       const ids = lines.map(({ productId }) => productId);
       const products = new Map((await tx.rowsById('products', ids)).map((product) => [product.id, product]));
       const stock = await readStock(tx, ids);
-      const received = lines.filter(({ productId }) => !products.get(productId).deleted);
-      const patches = received
+      const patches = lines
         .filter(({ productId, prices }) => !products.get(productId).tracked || Object.keys(prices).length > 0)
         .map(({ productId, prices }) => ({ id: productId, tracked: true, ...prices }));
-      const moves = received.map((line) =>
+      const moves = lines.map((line) =>
         purchaseMove(line, products.get(line.productId), stock.get(line.productId), note),
       );
       await tx.save('products', patches);
       await saveMoves(tx, moves, clock.now());
       if (orderId) await closeOrder(tx, orderId);
       await tx.setLocal(OPEN_DELIVERY, null);
-      return received.length;
+      return lines.length;
     });
 
   return {

@@ -72,3 +72,11 @@ test('an untracked product starts from what arrived, and a deleted one is left o
   const { tracked, stockMilli } = await shownProduct(shop, oil.id);
   assert.deepEqual([tracked, stockMilli], [true, 5000]);
 });
+
+test('a draft whose only product was deleted does not block the next delivery', async () => {
+  const { shop, oil, salt, delivery, orders } = await openStoreroom();
+  await delivery.addOne(salt.id);
+  await shop.use(createProducts).remove(salt.id);
+  await delivery.startFromOrder(await orders.start([{ productId: oil.id, qtyMilli: 6000 }]));
+  assert.equal(await delivery.receive(), 1);
+});

@@ -1,4 +1,4 @@
-import { recentWeeks, salesPace } from '../../core/stock/demand.js';
+import { LEAST_SALES, recentWeeks, salesPace } from '../../core/stock/demand.js';
 import { quantitiesByProduct } from '../../core/stock/lines.js';
 import { levelSuggestions, lowStockList } from '../../core/stock/reorder.js';
 import { createCatalogue } from '../catalogue/catalogue.js';
@@ -11,7 +11,8 @@ const RECENT_SALES = `
   SELECT json_group_array(json_array(productId, soldMilli, saleCount, firstMoveAt, lastSaleAt)) AS list
   FROM (
     SELECT productId, sum(soldMilli) AS soldMilli, sum(saleCount) AS saleCount FROM weeklySales
-    WHERE week ${IN_LIST} AND productId ${IN_LIST} GROUP BY productId)
+    WHERE week ${IN_LIST} AND productId ${IN_LIST}
+    GROUP BY productId HAVING sum(saleCount) >= ${LEAST_SALES})
   JOIN productStock USING (productId)`;
 
 export function createReordering({ store, clock, use }) {

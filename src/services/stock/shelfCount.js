@@ -13,6 +13,9 @@ const LINES = `
   SELECT line.*, ${stockBeforeSql('line.productId', 'line.countedAt', 'line.moveId')} AS expectedMilli
   FROM shelfCount AS line ORDER BY countedAt DESC, moveId DESC`;
 
+const SIZE =
+  'SELECT count(*) AS size FROM shelfCount JOIN products ON products.id = productId WHERE NOT deleted';
+
 function withDifference(line) {
   const differenceMilli = line.countedMilli - line.expectedMilli;
   const valuePaise = differenceMilli === 0 ? 0 : valueAtCost(line.product, differenceMilli);
@@ -65,7 +68,7 @@ export function createShelfCount({ store, clock, newId, use }) {
 
   return {
     lines,
-    size: async () => (await store.first('SELECT count(*) AS size FROM shelfCount')).size,
+    size: async () => (await store.first(SIZE)).size,
     record,
     apply,
     forget: (productId) => change((tx) => tx.run('DELETE FROM shelfCount WHERE productId = ?', [productId])),
