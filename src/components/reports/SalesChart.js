@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { weekdayText } from '../../core/calendar/dateText.js';
 import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
 import { sumOf } from '../../core/money/integers.js';
 import { compactAmount } from '../../core/reports/compactAmount.js';
-import { colors, space, tones, type } from '../../styles/theme.js';
+import { colors, size, space, tones, type } from '../../styles/theme.js';
 import { Card, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 import { SectionTitle } from './SectionCard.js';
 
 const HEIGHT = 200;
+// The chart keeps this much room on its left for an axis that is hidden here.
+const AXIS_ROOM = space.xl;
+const CARD_INSET = space.lg + 1;
 
 const THEME = {
   background: colors.surface,
@@ -26,7 +29,11 @@ const THEME = {
 // `days` are { day, totalPaise }, oldest first.
 export function SalesChart({ title, days }) {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
+  // On a phone the card spans the window, so the chart need not wait a frame to be measured.
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(
+    window.width < size.list ? window.width - 2 * CARD_INSET + AXIS_ROOM : 0,
+  );
   const spoken = days.map(({ day, totalPaise }) => `${weekdayText(t, day)} ${formatRupees(totalPaise)}`);
   // The room above the tallest bar is for its figure.
   const topPaise = Math.max(...days.map(({ totalPaise }) => totalPaise), 100) * 1.1;
@@ -67,6 +74,5 @@ export function SalesChart({ title, days }) {
 }
 
 const styles = StyleSheet.create({
-  // The chart keeps room on its left for the axis that is hidden here.
-  plot: { height: HEIGHT, marginLeft: -(space.xxl + space.sm), marginRight: -space.lg, overflow: 'hidden' },
+  plot: { height: HEIGHT, marginLeft: -space.lg - AXIS_ROOM, marginRight: -space.lg, overflow: 'hidden' },
 });

@@ -18,12 +18,12 @@ function byCategory(rows) {
 // Rows are { category, mode, amountPaise }: single expenses, or sums of them.
 export const expenseFigures = (rows) => ({ ...byMode(rows), categories: byCategory(rows) });
 
-// The money that moved. `entrySums` are the khata's entries without a bill, summed by type and mode.
-export function moneyFigures({ period, sales, entrySums, expenseSums }) {
-  const payments = entrySums.filter(({ type }) => type === 'payment');
+// The money that moved. `otherSums` are expenses and the khata's entries without a bill, by type and mode.
+export function moneyFigures({ period, sales, otherSums }) {
+  const payments = otherSums.filter(({ type }) => type === 'payment');
   const collected = byMode(payments.map(({ mode, amountPaise }) => ({ mode, amountPaise: -amountPaise })));
-  const udharPaise = sumWhere(entrySums, ({ type }) => type === 'credit_sale');
-  const expenses = expenseFigures(expenseSums);
+  const udharPaise = sumWhere(otherSums, ({ type }) => type === 'credit_sale');
+  const expenses = expenseFigures(otherSums.filter(({ type }) => type === 'expense'));
   return {
     period,
     sales,

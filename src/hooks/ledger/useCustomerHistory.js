@@ -3,7 +3,7 @@ import { createKhata } from '../../services/ledger/khata.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 
-const PAGE = 30;
+const PAGE = 20;
 
 // A customer's `entries` or `bills`, newest first. `rows` is undefined until that view has loaded.
 export function useCustomerHistory(customerId, view) {

@@ -21,6 +21,7 @@ import { EntryDialog, RepaymentDialog, UdharDialog } from './EntryDialogs.js';
 import { StatementDialog } from './StatementDialog.js';
 
 const VIEWS = ['entries', 'bills'];
+const ROWS_IN_SIGHT = 6;
 
 const EMPTY = {
   entries: { icon: 'book-outline', key: 'khata.noEntries' },
@@ -87,6 +88,7 @@ function CustomerDetail({ customer, history, view, onView, navigation }) {
       <FlatList
         data={history.rows}
         renderItem={renderRow}
+        initialNumToRender={ROWS_IN_SIGHT}
         windowSize={5}
         onEndReached={history.loadMore}
         ListHeaderComponent={header}
@@ -111,8 +113,10 @@ export function CustomerDetailScreen({ navigation, route }) {
   const [view, setView] = useState('entries');
   const query = useCustomerQuery(customerId);
   const history = useCustomerHistory(customerId, view);
+  // Waiting for the history too draws the screen once, not twice.
+  const awaited = history.query.isPending ? history.query : query;
   return (
-    <RecordGate query={query} title={t('tabs.Customers')} missing={t('customers.missing')}>
+    <RecordGate query={awaited} title={t('tabs.Customers')} missing={t('customers.missing')}>
       {(customer) => (
         <CustomerDetail
           customer={customer}

@@ -5,17 +5,17 @@ import { sumOf } from '../../core/money/integers.js';
 import { readBalancePaise } from './balances.js';
 
 // The order depends on nothing but the rows, so every device shows the same running balance.
+// `+day` keeps SQLite on the customer's index, and off the one of every entry by day.
 async function readEntries(reader, customerId, { from = '', to = '9999', limit = -1 }) {
   const newestFirst = await reader.all(
-    `SELECT entry.*, billNo, entry.id IN (
-       SELECT reversesId FROM ledgerEntries WHERE customerId = ? AND reversesId IS NOT NULL) AS reversed
+    `SELECT entry.*, billNo, EXISTS (SELECT 1 FROM ledgerEntries WHERE reversesId = entry.id) AS reversed
      FROM (
        SELECT id, type, amountPaise, mode, billId, reversesId, note, createdAt, day FROM ledgerEntries
        WHERE customerId = ? AND +day BETWEEN ? AND ?
        ORDER BY createdAt DESC, amountPaise, id DESC LIMIT ?) AS entry
      LEFT JOIN bills ON bills.id = billId
      ORDER BY entry.createdAt DESC, amountPaise, entry.id DESC`,
-    [customerId, customerId, from, to, limit],
+    [customerId, from, to, limit],
   );
   return newestFirst.map((entry) => ({ ...entry, reversed: entry.reversed === 1 })).reverse();
 }

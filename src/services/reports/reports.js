@@ -8,28 +8,20 @@ const REPORT_TOP = 10;
 const DASHBOARD_TOP = 5;
 const DASHBOARD_DAYS = 7;
 
-async function readMoney(reader, period) {
-  const days = [period.from, period.to];
-  return moneyFigures({
-    period,
-    sales: sumSales(await readDailySales(reader, period)),
-    // A bill's credit is read from the bill, so that a cancelled one counts on no day.
-    entrySums: await reader.all(
-      `SELECT type, mode, sum(amountPaise) AS amountPaise FROM ledgerEntries
-       WHERE day BETWEEN ? AND ? AND billId IS NULL GROUP BY type, mode`,
-      days,
-    ),
-    expenseSums: await reader.all(
-      `SELECT category, mode, sum(amountPaise) AS amountPaise FROM expenses
-       WHERE day BETWEEN ? AND ? AND NOT deleted GROUP BY category, mode`,
-      days,
-    ),
-  });
-}
+// One statement, since each is several trips to the browser's worker.
+// A bill's credit is read from the bill and not from here, so that a cancelled one counts on no day.
+const readOtherSums = (reader, { from, to }) =>
+  reader.all(
+    `SELECT type, NULL AS category, mode, sum(amountPaise) AS amountPaise FROM ledgerEntries
+     WHERE day BETWEEN ? AND ? AND billId IS NULL GROUP BY type, mode
+     UNION ALL SELECT 'expense', category, mode, sum(amountPaise) FROM expenses
+     WHERE day BETWEEN ? AND ? AND NOT deleted GROUP BY category, mode`,
+    [from, to, from, to],
+  );
 
-async function readEveryDay(reader, period) {
-  const totals = new Map((await readDailySales(reader, period)).map((row) => [row.day, row.totalPaise]));
-  return daysOf(period).map((day) => ({ day, totalPaise: totals.get(day) ?? 0 }));
+async function readMoney(reader, period, dailySales) {
+  const sales = sumSales(dailySales ?? (await readDailySales(reader, period)));
+  return moneyFigures({ period, sales, otherSums: await readOtherSums(reader, period) });
 }
 
 export function createReports({ store }) {
@@ -50,9 +42,11 @@ export function createReports({ store }) {
   const dashboard = (today) =>
     store.read(async (reader) => {
       const week = rangeOf(addDays(today, 1 - DASHBOARD_DAYS), today);
+      const dailySales = await readDailySales(reader, week);
+      const salesOn = (day) => dailySales.filter((row) => row.day === day);
       return {
-        today: await readMoney(reader, periodOf('day', today)),
-        days: await readEveryDay(reader, week),
+        today: await readMoney(reader, periodOf('day', today), salesOn(today)),
+        days: daysOf(week).map((day) => ({ day, totalPaise: sumSales(salesOn(day)).totalPaise })),
         topSellers: await readTopSellers(reader, week, DASHBOARD_TOP),
       };
     });
