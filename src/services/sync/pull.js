@@ -4,7 +4,8 @@ import { FILLING, readPosition, savePosition } from './position.js';
 
 const PAGE_ROWS = 1_000;
 const SLICE_ROWS = 250;
-const GIVE_WAY_MS = 500;
+// Long enough for a slow phone to draw Bill Done.
+const GIVE_WAY_MS = 1_500;
 const GAVE_WAY = new Error('A write of the owner’s was waiting.');
 
 // A page is saved whole or not at all, yet one commit can hold a whole import. So between slices it
