@@ -4,6 +4,7 @@ import { formatRupeesShort } from '../../core/money/format.js';
 import { colors, size, space } from '../../styles/theme.js';
 import { errorText } from '../../utils/errorText.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
+import { priceText } from '../billing/priceText.js';
 import { Button } from '../common/Button.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
@@ -12,9 +13,9 @@ import { Text } from '../common/Text.js';
 import { InputBox } from '../common/TextField.js';
 import { Touchable } from '../common/Touchable.js';
 
-function priceText(t, { product, item, isByValue, totalPaise }) {
-  const rate = `${formatRupeesShort(product.salePricePaise)}/${unitText(t, product.unit)}`;
-  if (!item) return rate;
+function figuresText(t, { product, item, isByValue, totalPaise }) {
+  const rate = priceText(t, product.salePricePaise, product.unit);
+  if (!item || (item.qtyMilli === 1000 && !isByValue)) return rate;
   return `${rate} · ${isByValue ? quantityText(t, item.qtyMilli, product.unit) : formatRupeesShort(totalPaise)}`;
 }
 
@@ -40,9 +41,9 @@ export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
           style={styles.product}
         >
           <View style={styles.words}>
-            <Text numberOfLines={3}>{product.name}</Text>
+            <Text>{product.name}</Text>
             <Text variant="caption" tone="neutral">
-              {priceText(t, line)}
+              {figuresText(t, line)}
             </Text>
           </View>
           <Icon name="chevron-down" size={18} tone="primary" />
@@ -106,7 +107,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingRight: space.xs,
   },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
   quantity: { width: 108, gap: 0, paddingLeft: space.sm },
   unit: { maxWidth: 52, paddingRight: space.sm },
 });

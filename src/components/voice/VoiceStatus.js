@@ -56,7 +56,8 @@ function Listening({ voice, style }) {
         <LanguageChoice voice={voice} />
       </Row>
       <Text variant="caption" tone="neutral" style={styles.example}>
-        {t('voice.example', { order: t('voice.exampleOrder', { lng: voice.language }) })}
+        {/* The search box is too narrow for a whole order. */}
+        {voice.words || t('voice.example', { order: t('voice.exampleOrder', { lng: voice.language }) })}
       </Text>
     </Panel>
   );

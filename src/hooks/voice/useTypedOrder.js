@@ -28,7 +28,10 @@ export function useTypedOrder(text) {
   return {
     lines,
     items: isWaiting || lines.some(({ error }) => error) ? [] : lines.flatMap(({ item }) => item ?? []),
-    totalPaise: lines.reduce((sum, { totalPaise = 0 }) => sum + totalPaise, 0),
+    // Null when tax may be added to a price, since the bill would then show another figure.
+    totalPaise: lines.some(({ product }) => product?.priceIncludesGst === false)
+      ? null
+      : lines.reduce((sum, { totalPaise = 0 }) => sum + totalPaise, 0),
     isLoading: !state.loaded,
     setProduct: (key, product) => edit(key, { productId: product.id, typed: undefined }),
     setQuantity: (key, typed) => edit(key, { typed }),

@@ -9,7 +9,7 @@ import { useService } from '../common/useService.js';
 /** Everything that MicButton and VoiceStatus need. `onText` gets all the words so far, each time they change. */
 export function useVoiceSearch({ onText }) {
   const voice = useService(createVoice);
-  const { phase, hint, isDenied } = useObservable(voice.state);
+  const { phase, words, hint, isDenied } = useObservable(voice.state);
   const { i18n } = useTranslation();
   const [language, saveLanguage] = useDeviceSetting('voiceLanguage', i18n.language);
   const [isDenialSeen, setDenialSeen] = useDeviceSetting('micDenialSeen', false);
@@ -25,11 +25,12 @@ export function useVoiceSearch({ onText }) {
 
   function listenIn(chosen) {
     if (isDenialSeen) setDenialSeen(false);
-    return voice.startListening({ language: chosen, onText: (text) => latestOnText.current(text) });
+    voice.startListening({ language: chosen, onText: (text) => latestOnText.current(text) });
   }
 
   return {
     phase,
+    words,
     isActive: phase !== 'idle',
     isDenied,
     hint: isDenied ? (isDenialSeen ? null : 'denied') : hint,

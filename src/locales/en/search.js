@@ -31,8 +31,8 @@ export const voice = {
 export const order = {
   title: 'Check this order',
   empty: 'Every item was removed. Type or say the order again.',
-  add_one: 'Add {{count}} item · {{total}}',
-  add_other: 'Add {{count}} items · {{total}}',
+  add_one: 'Add {{count}} item',
+  add_other: 'Add {{count}} items',
   addNone: 'Add to bill',
   change: 'Change {{name}}',
   remove: 'Leave out {{name}}',

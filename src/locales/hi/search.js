@@ -29,8 +29,8 @@ export const voice = {
 export const order = {
   title: 'ऑर्डर जाँच लें',
   empty: 'सारा सामान हट गया। ऑर्डर फिर से बोलें या लिखें।',
-  add_one: '{{count}} सामान जोड़ें · {{total}}',
-  add_other: '{{count}} सामान जोड़ें · {{total}}',
+  add_one: '{{count}} सामान जोड़ें',
+  add_other: '{{count}} सामान जोड़ें',
   addNone: 'बिल में जोड़ें',
   change: '{{name}} बदलें',
   remove: '{{name}} रहने दें',

@@ -8,6 +8,12 @@ import { formatRupeesShort } from '../../core/money/format.js';
 import { colors, space } from '../../styles/theme.js';
 import { ProductChooser } from './ProductChooser.js';
 
+function addLabel(t, { items, totalPaise }) {
+  if (items.length === 0) return t('order.addNone');
+  const label = t('order.add', { count: items.length });
+  return totalPaise === null ? label : `${label} · ${formatRupeesShort(totalPaise)}`;
+}
+
 /** What was understood of an order from `useTypedOrder`. Nothing reaches the cart until `onAdd(items)`. */
 export function OrderReview({ order, onAdd, onAddProduct }) {
   const { t } = useTranslation();
@@ -51,11 +57,7 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
       </ScrollView>
       <Button
         icon="cart-outline"
-        label={
-          count > 0
-            ? t('order.add', { count, total: formatRupeesShort(order.totalPaise) })
-            : t('order.addNone')
-        }
+        label={addLabel(t, order)}
         disabled={count === 0}
         onPress={add}
         style={styles.add}

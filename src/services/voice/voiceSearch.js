@@ -12,12 +12,13 @@ const spokenName = ({ name }) => name.replace(/\s+\d.*$/, '');
 /**
  * The microphone of the search box. Its state has:
  * - `phase`: idle, starting or listening,
+ * - `words`: those heard so far in this turn,
  * - `hint`: why nothing was heard, or how a download went,
  * - `isDenied`: whether the owner has refused the microphone.
  */
 export function createVoiceSearch({ speech, use }) {
   const catalogue = use(createCatalogue);
-  const state = createObservable({ phase: 'idle', hint: null, isDenied: false });
+  const state = createObservable({ phase: 'idle', words: '', hint: null, isDenied: false });
   const update = (changes) => state.set({ ...state.get(), ...changes });
   const stopWatching = speech.watchDenial(
     (isDenied) => isDenied !== state.get().isDenied && update({ isDenied }),
@@ -35,6 +36,12 @@ export function createVoiceSearch({ speech, use }) {
     end(null);
   }
 
+  function stop() {
+    if (!turn?.listening) return cancel();
+    turn.isStopped = true;
+    turn.listening.stop();
+  }
+
   // The microphone is asked for only on a device that can use it without sending audio away.
   async function findObstacle(locale) {
     const availability = await speech.availability(locale);
@@ -47,7 +54,7 @@ export function createVoiceSearch({ speech, use }) {
     turn?.listening?.cancel();
     const thisTurn = {};
     turn = thisTurn;
-    update({ phase: 'starting', hint: null });
+    update({ phase: 'starting', words: '', hint: null });
 
     const locale = LOCALES[language];
     const obstacle = await findObstacle(locale).catch(() => 'failed');
@@ -61,12 +68,15 @@ export function createVoiceSearch({ speech, use }) {
       locale,
       phrases: [...new Set(catalogue.mostSold(BEST_SELLERS).map(spokenName))],
       onStart: () => update({ phase: 'listening' }),
-      onWords: onText,
+      onWords(words) {
+        update({ words });
+        onText(words);
+      },
     });
     const { transcripts, problem } = await thisTurn.listening.heard;
     if (turn !== thisTurn) return '';
     if (transcripts.length === 0) {
-      end(problem ?? 'silence');
+      end(thisTurn.isStopped ? null : (problem ?? 'silence'));
       return '';
     }
     end(null);
@@ -92,7 +102,7 @@ export function createVoiceSearch({ speech, use }) {
     state,
     startListening,
     /** Ends the turn and keeps what was heard. */
-    stop: () => (turn?.listening ? turn.listening.stop() : cancel()),
+    stop,
     /** Ends the turn with no more words, and clears any hint. */
     cancel,
     download,

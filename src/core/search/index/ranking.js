@@ -42,7 +42,8 @@ function keepIfAmongBest(best, match, limit) {
 
 /**
  * The records that match every needed term, best first, as `{ record, score, fit, isWholeName, … }`.
- * `fit` is 0 when each term is matched exactly, and falls with each guess.
+ * `fit` is 0 when each term is matched exactly, and falls with each guess. `termsInOrder` has a bit for each term
+ * that matched the word right after the one that the term before it matched.
  */
 export function rankMatches(terms, documents, limit) {
   const needed = terms.filter((hits) => hits.costOfMissing === null);
@@ -60,7 +61,7 @@ export function rankMatches(terms, documents, limit) {
     let score = 0;
     let allPlaces = 0;
     let previous = 0;
-    let pairsInOrder = 0;
+    let termsInOrder = 0;
     for (let at = 0; at < terms.length; at++) {
       const { qualities, costOfMissing } = terms[at];
       const cost = QUALITY.exact - qualities[slot];
@@ -75,20 +76,24 @@ export function rankMatches(terms, documents, limit) {
         if (qualities[slot] < QUALITY.prefix && terms.length > 1) continue candidates;
         score += POINTS.categoryOnly;
       }
-      if ((previous << 1) & places || previous & places & JOINED) pairsInOrder += 1;
-      else if (places === previous && (places & (places - 1)) === 0) fit += POINTS.sameWordTwice;
+      if ((previous << 1) & places || previous & places & JOINED) {
+        termsInOrder |= 1 << at;
+        score += POINTS.inOrder;
+      } else if ((places & ~allPlaces) === 0 && (places & (places - 1)) === 0) {
+        fit += POINTS.sameWordTwice;
+      }
       allPlaces |= places;
       previous = places;
     }
     if (fit > bestFit) bestFit = fit;
     const document = documents[slot];
-    score += fit + pairsInOrder * POINTS.inOrder + document.popularity + document.length * POINTS.eachWord;
+    score += fit + document.popularity + document.length * POINTS.eachWord;
     // With several unfinished words, which words match says more than what the product is.
     score += scoreShape(document, allPlaces) * (terms.length > 1 && fit < ROUGH_FIT ? 0.4 : 1);
     if (score <= lowestKept) continue;
 
     const isWholeName = (document.content & ~allPlaces) === 0 || (allPlaces & OTHER_NAMES) !== 0;
-    const match = { record: document.record, score, fit, isWholeName, pairsInOrder };
+    const match = { record: document.record, score, fit, isWholeName, termsInOrder };
     if (sortsAtEnd) best.push(match);
     else keepIfAmongBest(best, match, limit);
     if (!sortsAtEnd && best.length === limit) lowestKept = best[limit - 1].score;

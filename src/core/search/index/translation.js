@@ -15,7 +15,7 @@ export function createTranslator(lexicon, getVocabulary, cached) {
         const listed = getVocabulary().get(text);
         const spoken = listed ?? toSpoken(text);
         lexicon.findSame(spoken, (word, quality) => {
-          const isAlike = listed && word.meaning && shareMeaning(listed, word.meaning);
+          const isAlike = listed?.things.length === 1 && word.meaning && shareMeaning(listed, word.meaning);
           if (quality >= QUALITY.plural || isAlike) offer(word, QUALITY.exact);
         });
         if (!insists || text.length < SHORTEST_MISSPELT) return;

@@ -1,6 +1,7 @@
+import { queryTerms } from '../index/query.js';
 import { startsNumber } from '../text/numbers.js';
-import { packSizeOf } from '../text/sizes.js';
-import { isDigits, wordMap } from '../text/tokens.js';
+import { packSizeOf, sizeOfTerm } from '../text/sizes.js';
+import { wordMap } from '../text/tokens.js';
 import { isGive } from './phrasing.js';
 import { isWeighedOut, quantityFor } from './quantity.js';
 
@@ -21,7 +22,9 @@ const POINTS = {
   secondAmount: -2,
   amountAfterName: -1,
   strayNumber: -14,
-  numberedName: 3,
+  numberedName: 7,
+  bareSize: 3,
+  sizeInName: -3,
   unknownItem: -45,
   unknownWord: -6,
 };
@@ -48,13 +51,19 @@ function withoutGive({ before, after, tokens }) {
 }
 
 // "5 Star" and "Seven Up" hold a number, and show it by matching word for word. "Colgate 100" ends in a size.
-function scoreNumbersInName(words, match) {
-  const numbers = words.filter(startsNumber).length;
-  if (numbers === 0) return 0;
-  const last = words.at(-1);
-  if (words.length > 1 && isDigits(last) && last > LARGEST_BARE_COUNT) return POINTS.numberedName;
-  if (match.pairsInOrder === 0 || match.fit < POINTS.strayNumber) return numbers * POINTS.strayNumber;
-  return startsNumber(last) && numbers === 1 ? POINTS.strayNumber / 2 : POINTS.numberedName;
+function scoreNumbersInName(name, { termsInOrder }) {
+  const terms = queryTerms(name);
+  const followsInName = (at) => (termsInOrder & (1 << at)) !== 0;
+  const points = terms.map((term, at) => {
+    const isLast = at === terms.length - 1;
+    if (!startsNumber(term)) return 0;
+    if (sizeOfTerm(term)) return POINTS.sizeInName;
+    if (followsInName(at + 1)) return POINTS.numberedName;
+    if (at > 0 && isLast && term > LARGEST_BARE_COUNT) return POINTS.bareSize;
+    if (followsInName(at)) return isLast ? POINTS.strayNumber / 2 : 0;
+    return POINTS.strayNumber;
+  });
+  return points.reduce((sum, each) => sum + each, 0);
 }
 
 const isLargeBareCount = (amount) => amount.isBare && amount.value > LARGEST_BARE_COUNT;
@@ -114,7 +123,7 @@ export function readItem(parts, rank) {
   const products = choices.slice(0, MOST_CHOICES).map((choice) => choice.match.record);
   return {
     item: { name, asked, product: match.record, ...quantity, choices: products },
-    score: score + match.fit - misfit / 2 + scoreNumbersInName(words, match),
+    score: score + match.fit - misfit / 2 + scoreNumbersInName(name, match),
     isWholeName: match.isWholeName,
   };
 }

@@ -1,0 +1,230 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { generateCatalogue } from '../../../test/support/generatedCatalogue.js';
+import { KIRANA_PRODUCTS } from '../../../test/support/kiranaProducts.js';
+import { createCustomerSearch } from './customerSearch.js';
+import { createProductSearch } from './productSearch.js';
+
+const shop = createProductSearch(KIRANA_PRODUCTS);
+const names = (index, text, limit) => index.search(text, limit).map(({ name }) => name);
+const indexOf = (...products) => createProductSearch(products.map((product, id) => ({ id, ...product })));
+const SEED = { seed: 4 };
+
+const FIRST_RESULTS = {
+  'partial words in any order': {
+    'am coo': 'Amul Butter Cookies 200 g',
+    'gold tat': 'Tata Tea Gold 250 g',
+    'mas gar': 'MDH Garam Masala 100 g',
+    haldiram: 'Aloo Bhujia 200 g',
+  },
+  typos: {
+    'ashirwad ata': 'Aashirvaad Atta 5 kg',
+    nescaffe: 'Nescafé Classic Coffee 50 g',
+    'dvoe shampoo': 'Dove Shampoo 180 ml',
+    lifebuoy: 'Lifeboy Soap 125 g',
+    'xolgate 200': 'Colgate Strong Teeth 200 g',
+  },
+  'joined and split words': {
+    'parleg 100': 'Parle-G 100 g',
+    goodday: 'Britannia Good Day Cookies 100 g',
+    'kit kat': 'KitKat 18 g',
+    hideandseek: 'Hide & Seek 120 g',
+    surfexel: 'Surf Excel Bar 250 g',
+    'five star': 'Cadbury 5 Star 22 g',
+  },
+  'pack sizes': {
+    'amul butter 500g': 'Amul Butter 500 gm',
+    'amul butter half kg': 'Amul Butter 500 gm',
+    'amul butter .5 kg': 'Amul Butter 500 gm',
+    'अमूल बटर १०० ग्राम': 'Amul Butter 100 g',
+    'colgat 100': 'Colgate Strong Teeth 100 g',
+    'bisleri 5 litre': 'Bisleri 5 Ltr',
+    'bisleri 1000ml': 'Bisleri 1 L',
+    'tata salt 2 kg': 'Tata Salt 1 kg',
+  },
+  'either script, by sound': {
+    'कोलगेट 200': 'Colgate Strong Teeth 200 g',
+    टाइड: 'Tide Detergent Powder 1 kg',
+    'डव शैम्पू': 'Dove Shampoo 180 ml',
+    एमडीएच: 'MDH Garam Masala 100 g',
+    'पारले जी 50': 'Parle-G 50 g',
+    'गुड डे': 'Britannia Good Day Cookies 100 g',
+    haldi: 'हल्दी',
+    hal: 'हल्दी',
+    fevicol: 'फेविकोल',
+    'प्या\u095b': 'प्याज़',
+  },
+  'the vocabulary': {
+    cheeni: 'Sugar',
+    chini: 'Sugar',
+    शक्कर: 'Sugar',
+    jaggery: 'गुड़',
+    onions: 'प्याज़',
+    'kali mirch': 'Black Pepper Powder 50 g',
+    'sarson ka tel': 'Mustard Oil',
+    'tata namak': 'Tata Salt 1 kg',
+    'lux sabun': 'Lux 100 g',
+    'pani ki botal 5 l': 'Bisleri 5 Ltr',
+  },
+  'the plain thing before its flavours': {
+    sugar: 'Sugar',
+    aloo: 'आलू',
+    chana: 'चना',
+    doodh: 'Amul Taaza Milk 500 ml',
+    makkhan: 'Amul Butter 100 g',
+    pav: 'Ladi Pav',
+  },
+};
+
+for (const [kind, cases] of Object.entries(FIRST_RESULTS)) {
+  test(`finds by ${kind}`, () => {
+    const found = Object.fromEntries(Object.keys(cases).map((text) => [text, names(shop, text)[0]]));
+    assert.deepEqual(found, cases);
+  });
+}
+
+test('close words stay apart', () => {
+  assert.deepEqual(names(indexOf({ name: 'चना' }, { name: 'Chana Dal' }), 'चीनी'), []);
+  assert.deepEqual(names(indexOf({ name: 'Tata Salt' }), 'आटा'), []);
+  assert.deepEqual(names(indexOf({ name: 'Tata Salt' }), 'atta'), []);
+  assert.deepEqual(names(indexOf({ name: 'Good Day' }), 'jaggery'), []);
+});
+
+test('what the shop does not stock finds nothing', () => {
+  for (const text of ['cement', 'पेप्सी', 'paneer', 'amul shampoo', 'patanjali biscuit', '7 up', '', ' - ']) {
+    assert.deepEqual(names(shop, text), [], text);
+  }
+});
+
+test('the best seller leads among equal matches, but not ahead of the plain thing', () => {
+  const index = indexOf(
+    { name: 'Tata Salt 1 kg', salesCount: 5 },
+    { name: 'Aashirvaad Iodised Salt 1 kg', salesCount: 60 },
+    { name: 'Salt and Pepper Chips', salesCount: 90000 },
+    { name: 'Catch Salt 1 kg', salesCount: 0 },
+  );
+  assert.deepEqual(names(index, 'namak'), [
+    'Aashirvaad Iodised Salt 1 kg',
+    'Tata Salt 1 kg',
+    'Catch Salt 1 kg',
+    'Salt and Pepper Chips',
+  ]);
+});
+
+test("the owner's other names come first, and a category after names", () => {
+  const index = indexOf(
+    { name: 'Bhujia', category: 'Snacks' },
+    { name: 'Party Snacks' },
+    { name: 'Gold Flake', otherNames: 'chhoti wali, पीली डिब्बी' },
+  );
+  assert.deepEqual(names(index, 'snacks'), ['Party Snacks', 'Bhujia']);
+  assert.deepEqual(names(index, 'pili dibbi'), ['Gold Flake']);
+});
+
+test('a barcode is found whole, with or without its leading zero, or by either end', () => {
+  const index = indexOf({ name: 'Cola', barcode: '049000028911' }, { name: 'Tea', barcode: '8901234567890' });
+  assert.deepEqual(names(index, '0049000028911'), ['Cola']);
+  assert.deepEqual(names(index, '7890'), ['Tea']);
+  assert.deepEqual(names(index, '89012'), ['Tea']);
+  assert.deepEqual(names(index, '8901234567891'), []);
+});
+
+describe('for any catalogue', () => {
+  const anyProduct = fc.record({
+    id: fc.nat(12),
+    name: fc.constantFrom(...KIRANA_PRODUCTS.map(({ name }) => name)),
+    category: fc.constantFrom(null, 'Snacks', 'Masala'),
+    salesCount: fc.nat(50),
+  });
+  const anyQuery = fc.constantFrom(...Object.values(FIRST_RESULTS).flatMap(Object.keys), 'a', 'masala');
+
+  test('an index that was edited answers as one built afresh', () => {
+    const anyEdit = fc.oneof(fc.array(anyProduct, { maxLength: 5 }), fc.nat(12));
+    const scores = (index, text) =>
+      Object.fromEntries(
+        index.rank(text, Infinity).map(({ record, score }) => [record.id, { record, score }]),
+      );
+    fc.assert(
+      fc.property(fc.array(anyEdit, { maxLength: 25, size: 'max' }), anyQuery, (edits, query) => {
+        const edited = createProductSearch();
+        const held = new Map();
+        for (const edit of edits) {
+          if (Array.isArray(edit)) edit.forEach((product) => held.set(product.id, product));
+          else held.delete(edit);
+          if (Array.isArray(edit)) edited.upsert(edit);
+          else edited.remove([edit]);
+          edited.search(query);
+        }
+        assert.deepEqual(scores(edited, query), scores(createProductSearch([...held.values()]), query));
+      }),
+      { ...SEED, numRuns: 150 },
+    );
+  });
+
+  test('a product is found first by its whole name, and at every key on the way', () => {
+    const products = generateCatalogue(1000);
+    const index = createProductSearch(products);
+    fc.assert(
+      fc.property(fc.constantFrom(...products), ({ name }) => {
+        assert.equal(names(index, name)[0], name);
+        for (let end = 1; end <= name.search(/ \d/); end++) {
+          assert.ok(names(index, name.slice(0, end), Infinity).includes(name), name.slice(0, end));
+        }
+      }),
+      SEED,
+    );
+  });
+
+  test('a shorter list is the start of a longer one', () => {
+    fc.assert(
+      fc.property(anyQuery, fc.integer({ min: 1, max: 8 }), (query, limit) => {
+        assert.deepEqual(names(shop, query, limit), names(shop, query, Infinity).slice(0, limit));
+      }),
+      SEED,
+    );
+  });
+
+  test('any text can be a name or a query', () => {
+    const anyText = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: fc.constantFrom(...'कड़ािं्ँ ०x1.-(&ेaऽॐ', 'constructor', ' kg') }),
+    );
+    fc.assert(
+      fc.property(fc.array(anyText, { maxLength: 5 }), anyText, (texts, query) => {
+        const index = indexOf(...texts.map((name) => ({ name })), { name: 'Zebra Pen' });
+        assert.ok(index.search(query, 3).length <= 3);
+        assert.ok(names(index, 'ज़ेब्रा').includes('Zebra Pen'));
+      }),
+      { ...SEED, numRuns: 500 },
+    );
+  });
+});
+
+test('customers are found by name in either script, or by any part of a phone number', () => {
+  const customers = createCustomerSearch([
+    { id: 1, name: 'Lakshmi Devi', phone: '+919876501234' },
+    { id: 2, name: 'सुरेश गुप्ता', phone: '+917000091000' },
+    { id: 3, name: 'Madhu Sharma', phone: null },
+    { id: 4, name: 'Honey Flat 204', phone: null },
+  ]);
+  const expected = {
+    laxmi: [1],
+    लक्ष्मी: [1],
+    'gupta sur': [2],
+    'sharma ji': [3],
+    madhu: [3],
+    204: [4],
+    '0123': [1],
+    '+91 98765': [1],
+    '09876501234': [1],
+    91: [2],
+  };
+  for (const [text, ids] of Object.entries(expected)) {
+    assert.deepEqual(
+      customers.search(text).map(({ id }) => id),
+      ids,
+      text,
+    );
+  }
+});

@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { KIRANA_PRODUCTS } from '../../../test/support/kiranaProducts.js';
+import { MAX_QTY_MILLI } from '../money/parse.js';
+import { reviewLine } from './order/review.js';
+import { createProductSearch } from './productSearch.js';
+import { parseSpokenOrder } from './spokenOrder.js';
+import { bestTranscript, readTypedOrder } from './typedOrder.js';
+
+const shop = createProductSearch(KIRANA_PRODUCTS);
+const MAGGI = 'Maggi 2-Minute Noodles 70 g';
+
+const describeItem = ({ product, name, qtyMilli, amountPaise, isGuess }) =>
+  [qtyMilli / 1000, product?.name ?? `<${name}>`, amountPaise && `for ₹${amountPaise / 100}`, isGuess && '?']
+    .filter(Boolean)
+    .join(' ');
+const understood = (text) => parseSpokenOrder(text, shop).map(describeItem).join('; ');
+
+const ORDERS = {
+  'fractions and number words': {
+    'डेढ़ सौ ग्राम जीरा': '0.15 Jeera',
+    'डे\u095d किलो आलू': '1.5 आलू',
+    'sawa kilo gud': '1.25 गुड़',
+    'पौने दो किलो चीनी': '1.75 Sugar',
+    'साढ़े सात सौ ग्राम चना': '0.75 चना',
+    'do sau pachas gram haldi': '0.25 हल्दी',
+    'ek kilo do sau gram pyaz': '1.2 प्याज़',
+    'one and a half kilo sugar': '1.5 Sugar',
+    'two fifty grams jeera': '0.25 Jeera',
+    '१½ किलो चीनी': '1.5 Sugar',
+    '.5 kg sugar': '0.5 Sugar',
+    '1,000 g sugar': '1 Sugar',
+  },
+  "the product's own unit": {
+    'pachas gram laung': '50 Laung',
+    'aadha litre sarson ka tel': '0.5 Mustard Oil',
+    'डेढ़ दर्जन अंडे': '18 Eggs',
+    'aadha darjan kele': '0.5 Banana',
+    'ek kilo khajur': '2 Dates 500gms',
+  },
+  'pack sizes apart from quantities': {
+    'amul butter 100 gram ke teen packet': '3 Amul Butter 100 g',
+    'aadha kilo amul butter': '1 Amul Butter 500 gm',
+    'do kilo tata namak': '2 Tata Salt 1 kg',
+    'bisleri 5 litre wali do': '2 Bisleri 5 Ltr',
+    'do colgate 200': '2 Colgate Strong Teeth 200 g',
+    'ek bada colgate': '1 Colgate Strong Teeth 200 g',
+    'aadha kilo tata namak': '1 Tata Salt 1 kg ?',
+  },
+  money: {
+    'bees rupaye ka dhaniya': '0.125 Dhaniya for ₹20',
+    'जीरा ₹50 का': '0.125 Jeera for ₹50',
+    'das wale teen parle g': '3 Parle-G 100 g',
+    'paanch wala parle g': '1 Parle-G 50 g',
+  },
+  'words that are numbers only sometimes': {
+    '5 star': '1 Cadbury 5 Star 22 g',
+    '5 aashirvaad atta': '5 Aashirvaad Atta 5 kg',
+    'teen five star': '3 Cadbury 5 Star 22 g',
+    'maggi do': `2 ${MAGGI}`,
+    'ek kilo cheeni do': '1 Sugar',
+    'bhaiya ek maggi de do': `1 ${MAGGI}`,
+    'do pav': '2 Ladi Pav',
+    'ek pav jeera': '0.25 Jeera',
+    'ek pav bhaji masala': '1 Everest Pav Bhaji Masala 100 g',
+  },
+  'several items': {
+    'do packet Maggi aur aadha kilo cheeni': `2 ${MAGGI}; 0.5 Sugar`,
+    'do kilo aloo ek kilo pyaz': '2 आलू; 1 प्याज़',
+    'aloo do kilo pyaz ek kilo': '2 आलू; 1 प्याज़',
+    'cheeni, do kilo, teen lux': '2 Sugar; 3 Lux 100 g',
+    'aloo pyaz': '1 आलू; 1 प्याज़',
+    'one hide and seek and two kitkat': '1 Hide & Seek 120 g; 2 KitKat 18 g',
+  },
+  'what the shop lacks': {
+    'do kilo cement ek maggi': `2 <cement>; 1 ${MAGGI}`,
+    'ek dove biscuit': '1 <dove biscuit>',
+  },
+};
+
+for (const [kind, cases] of Object.entries(ORDERS)) {
+  test(`understands ${kind}`, () => {
+    assert.deepEqual(Object.fromEntries(Object.keys(cases).map((text) => [text, understood(text)])), cases);
+  });
+}
+
+test('items said together are understood as each is alone', () => {
+  const anyItem = fc.oneof(
+    fc.tuple(
+      fc.constantFrom('aadha kilo', 'डेढ़ किलो', '250 gram', 'two kg', 'dhai sau gram', 'bees rupaye ka'),
+      fc.constantFrom('cheeni', 'आलू', 'chana dal', 'jeera', 'gud'),
+    ),
+    fc.tuple(
+      fc.constantFrom('ek', 'तीन', '4', 'do packet', 'five'),
+      fc.constantFrom('maggi', 'लक्स', 'good day', 'dairy milk', 'tata namak'),
+    ),
+  );
+  const anyBreak = fc.constantFrom(' aur ', ', ', ' and ', ' और ', ' ');
+  fc.assert(
+    fc.property(fc.array(anyItem, { minLength: 1, maxLength: 5 }), anyBreak, (items, between) => {
+      const phrases = items.map((words) => words.join(' '));
+      assert.equal(understood(phrases.join(between)), phrases.map(understood).join('; '));
+    }),
+    { seed: 4, numRuns: 400 },
+  );
+});
+
+test('any words give whole, positive quantities that a bill can take', () => {
+  const words =
+    'do 0 99999999999999999999 0.0001 sau sawa paune kilo gram pav ₹ ka wala and a x / , dozen packet';
+  const anyWord = fc.constantFrom(...words.split(' '), 'cheeni', 'maggi', 'laung', 'kele', 'xyz');
+  fc.assert(
+    fc.property(fc.array(anyWord, { maxLength: 9 }), (said) => {
+      readTypedOrder(said.join(' '), shop);
+      for (const item of parseSpokenOrder(said.join(' '), shop)) {
+        assert.ok(Number.isInteger(item.qtyMilli) && item.qtyMilli > 0 && item.qtyMilli <= MAX_QTY_MILLI);
+        assert.ok(!item.product || Number.isSafeInteger(reviewLine(item).totalPaise));
+      }
+    }),
+    { seed: 4, numRuns: 1500 },
+  );
+});
+
+test('text is an order only when it holds a quantity or several items', () => {
+  const searches = [
+    'maggi',
+    'amul butter 500g',
+    'colgate 10',
+    '5 star',
+    'hide and seek',
+    'dove biscuit',
+    '8901 2',
+  ];
+  const orders = ['2 maggi', 'cheeni 2 kg', 'lux, maggi', 'aloo pyaz', 'maggi dena', '2 cement', 'lux x 3'];
+  const isOrder = (text) => readTypedOrder(text, shop) !== null;
+  assert.deepEqual([...searches, ...orders].filter(isOrder), orders);
+});
+
+test("the recogniser's first transcript stands unless another fits the shop better", () => {
+  assert.equal(bestTranscript(['दो किलो चीन ही', 'दो किलो चीनी'], shop), 'दो किलो चीनी');
+  assert.equal(bestTranscript(['दो किलो चना', 'दो किलो चीनी'], shop), 'दो किलो चना');
+  assert.equal(bestTranscript(['do maggi ek lux', 'do maggi'], shop), 'do maggi ek lux');
+  assert.equal(bestTranscript(['cement', 'payment'], shop), 'cement');
+});
+
+test('a corrected line keeps the amount asked for, or takes the one typed', () => {
+  const product = (name) => KIRANA_PRODUCTS.find((each) => each.name === name);
+  const [butter, coriander] = parseSpokenOrder('aadha kilo amul butter aur bees ka dhaniya', shop);
+  assert.equal(reviewLine(butter, { product: product('Amul Butter 100 g') }).item.qtyMilli, 5000);
+  assert.deepEqual(reviewLine(coriander, { typed: '40' }).item, {
+    product: product('Dhaniya'),
+    qtyMilli: 250,
+    amountPaise: 4000,
+  });
+  const refused = reviewLine(butter, { typed: '0' });
+  assert.deepEqual([refused.item, refused.error.key], [undefined, 'errors.zero']);
+});

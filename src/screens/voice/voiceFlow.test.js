@@ -1,0 +1,56 @@
+import { act, screen } from '@testing-library/react-native';
+import { phone } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
+import { openTestShop } from '../../../test/support/testShop.js';
+import { BillingScreen } from '../billing/BillingScreen.js';
+
+async function openCounter({ androidVersion = 34, ...device } = {}) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(androidVersion);
+  phone.reset();
+  Object.assign(phone, device);
+  const shop = await openTestShop();
+  await shop.addProducts([
+    { name: 'Maggi Noodles 70 g', salePricePaise: 1400 },
+    { name: 'Sugar', unit: 'kg', salePricePaise: 4800 },
+  ]);
+  await renderScreens(shop, { Billing: BillingScreen });
+  await press('Search by voice');
+}
+
+afterEach(() => {
+  expect(phone.starts.filter((options) => options.requiresOnDeviceRecognition !== true)).toEqual([]);
+  expect(phone.isMicOpen).toBe(false);
+  jest.restoreAllMocks();
+});
+
+test('a Hindi order is heard on the phone, corrected, and added with one tap', async () => {
+  await openCounter({ installedLocales: ['en-IN'] });
+  await press('हिन्दी', 'radio');
+  await press('Download');
+  await press('Speak now');
+  await screen.findByText('Listening…');
+  expect(phone.starts.map(({ lang }) => lang)).toEqual(['en-IN', 'hi-IN']);
+
+  await act(() => phone.hear(['दो मैगी'], false));
+  expect(screen.getByLabelText('Search products').props.value).toBe('दो मैगी');
+  await act(() => phone.hear(['दो मैगी और आधा किलो चीनी'], true));
+  await fill('Quantity of Sugar', '0.75');
+  expect(screen.queryAllByTestId('cart-line')).toHaveLength(0);
+  await press('Add 2 items · ₹64');
+  expect(await screen.findAllByTestId('cart-line')).toHaveLength(2);
+});
+
+test('Android 12 is never listened to, and is pointed to the keyboard', async () => {
+  await openCounter({ androidVersion: 32 });
+  await screen.findByText(/use the mic on your keyboard/);
+  expect([phone.starts, phone.permission]).toEqual([[], 'undetermined']);
+});
+
+test('a refused microphone hides the mic and offers the settings', async () => {
+  await openCounter({ answer: 'denied' });
+  await screen.findByRole('button', { name: 'Open settings' });
+  expect(screen.queryByRole('button', { name: 'Search by voice' })).toBeNull();
+  await press('Hide this hint');
+  expect(screen.queryByText(/needs the microphone/)).toBeNull();
+});
