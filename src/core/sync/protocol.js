@@ -21,6 +21,23 @@ export const FIRST_TABLES = ['shops', 'categories', 'products'];
 // The paths that belong to the API, and never to a screen.
 export const API_PREFIXES = ['/auth', '/sync', '/media', '/account', '/health'];
 
+// Each error code of the API, with the one status that it comes with.
+export const ERROR_STATUS = {
+  bad_request: 400,
+  unauthorized: 401,
+  sign_in_failed: 401,
+  wrong_account: 403,
+  https_required: 403,
+  not_found: 404,
+  server_restored: 409,
+  google_in_use: 409,
+  account_deleted: 410,
+  too_large: 413,
+  unsupported_type: 415,
+  too_many_requests: 429,
+  server_error: 500,
+};
+
 // The secret is in the fragment, which a browser never sends, so no proxy can log it.
 export const ownerLink = (origin, secret) => `${origin}/#owner=${secret}`;
 
