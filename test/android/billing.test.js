@@ -65,7 +65,7 @@ test('a sale by search and UPI is saved, listed and cancelled', async () => {
   expect(await store.rows('bills')).toMatchObject([{ paidUpiPaise: 4800, taxablePaise: 4571 }]);
 
   await press('New bill');
-  await press('Bills', 'tab');
+  await press(/Bills/, 'tab');
   await fireEvent.press(await screen.findByTestId('bill-row'));
   await press('Cancel bill');
   await screen.findByText(/Send back ₹48.00 by UPI/);
