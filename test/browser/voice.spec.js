@@ -1,5 +1,5 @@
 import { installBrowserRecogniser } from '../fakes/browserRecogniser.js';
-import { button, cartLines, searchBox } from './support/counter.js';
+import { button, cartLines, expectTotal, searchBox } from './support/counter.js';
 import { expect, expectAccessible, test as base } from './support/fixtures.js';
 
 const PRODUCTS = [
@@ -152,4 +152,15 @@ test('silence, typing and leaving the screen each free the microphone', async ({
   await tapMic(page);
   await page.getByRole('tab', { name: 'Customers' }).click();
   await expect.poll(() => isMicOpen(page)).toBe(false);
+});
+
+test('a product made for an unmatched line is added once, with the order', async ({ page, openCounter }) => {
+  await openCounter();
+  await searchBox(page).fill('do cement aur ek maggi');
+  await button(page, 'Add product').click();
+  await page.getByRole('dialog').getByRole('textbox', { name: /Price/i }).fill('350');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Quantity of cement')).toHaveValue('2');
+  await button(page, 'Add 2 items · ₹714').click();
+  await expectTotal(page, /714/);
 });
