@@ -44,6 +44,7 @@ const ENGLISH_RULES = [
   [/\bkn/g, 'n'],
   [/igh/g, 'I'],
   [/ohn/g, 'on'],
+  [/alm/g, 'am'],
   [/al(?=l\b|t)/g, 'ol'],
   [/[ts]ion/g, 'san'],
   [/tu(?=[rn][ae])/g, 'chu'],
