@@ -23,7 +23,7 @@ export function useBillActions({ bill, reprint, justSaved }) {
   const request = () => ({
     title,
     slip: slipOf(isReprint),
-    savedAtMs: bill.createdAt,
+    isBill: true,
     original: !isReprint && bill.status !== 'cancelled',
     takesCash: bill.paidCashPaise > 0,
   });

@@ -33,8 +33,8 @@ export function usePrintQueue() {
   }, [queue, jobs]);
 
   // A bill that prints while the next sale begins needs no word unless something goes wrong.
-  const needsTelling = ({ state, missing, savedAtMs }) =>
-    state === 'failed' || missing.length > 0 || (savedAtMs == null && ['printing', 'sent'].includes(state));
+  const needsTelling = ({ state, missing, isBill }) =>
+    state === 'failed' || missing.length > 0 || (!isBill && ['printing', 'sent'].includes(state));
 
   return {
     pickerOpen: useObservable(queue.pickerOpen),

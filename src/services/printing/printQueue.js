@@ -4,13 +4,12 @@ import { changePrinterSettings, readPrinterSettings } from './printerSettings.js
 import { createSlipPrinter } from './slipPrinter.js';
 
 const MAX_FINISHED_JOBS = 20;
-const JUST_SAVED_MS = 60_000;
 
 export const isUnderWay = (job) => job?.state === 'needsPrinter' || job?.state === 'printing';
 
-// A job is { key, title, slip, language }. A bill adds { savedAtMs, original, takesCash }.
+// A job is { key, title, slip, language }. A bill adds { isBill, original, takesCash }.
 // Its state is needsPrinter, printing, sent, failed (with a reason) or closed (nothing left to say).
-export function createPrintQueue({ settings, clock, links, documents, loadTypeface }) {
+export function createPrintQueue({ settings, links, documents, loadTypeface }) {
   const printer = createSlipPrinter({ links, documents, loadTypeface });
   const jobs = createObservable([]);
   const pickerOpen = createObservable(false);
@@ -75,14 +74,10 @@ export function createPrintQueue({ settings, clock, links, documents, loadTypefa
     // Resolves once all that is queued has been tried.
     idle: () => tail,
 
-    // Once for a bill, even if its screen comes back after a reload.
+    // Once for a bill, however often its screen is drawn.
     printAutomatically(job) {
-      const { autoPrint, device, lastAutoPrinted } = readPrinterSettings(settings);
-      const isNew =
-        clock.now() - job.savedAtMs < JUST_SAVED_MS && job.key !== lastAutoPrinted && !jobFor(job.key);
-      if (!autoPrint || !device || !isNew) return;
-      start(job);
-      return changeSettings({ lastAutoPrinted: job.key });
+      const { autoPrint, device } = readPrinterSettings(settings);
+      if (autoPrint && device && !jobFor(job.key)) start(job);
     },
 
     close: (job) => jobFor(job.key) === job && record(job, { state: 'closed' }),

@@ -1,0 +1,135 @@
+import { phone } from '../../../test/android/support/bluetooth.js';
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Linking } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createThermalPrinter } from '../../../test/fakes/printer/thermalPrinter.js';
+import { openTestShop } from '../../../test/support/testShop.js';
+import { DeviceContext } from '../../context/DeviceProvider.js';
+import { ShopProvider } from '../../context/ShopProvider.js';
+import { createI18n } from '../../locales/createI18n.js';
+import { BillActions } from './BillActions.js';
+import { BillPreview } from './BillPreview.js';
+import { PrinterScreen } from './PrinterScreen.js';
+import { PrintingHost } from './PrintingHost.js';
+
+const Stack = createStackNavigator();
+const ADDRESS = '66:22:B3:0A:1C:7E';
+const DEVICE = { id: `classic:${ADDRESS}`, name: 'RPP02N' };
+const PATIENT = { timeout: 20_000 };
+
+let shop, printer, bill, navigation;
+
+const BillScreen = () => (
+  <>
+    <BillPreview bill={bill} />
+    <BillActions justSaved bill={bill} />
+  </>
+);
+
+async function open({ chosen, phoneState, language = 'en', route = 'Bill' } = {}) {
+  printer = createThermalPrinter();
+  phone.reset({
+    classic: [
+      { address: 'AA:01', name: 'Airdopes', bonded: true },
+      { address: ADDRESS, name: DEVICE.name, bonded: true, printer },
+    ],
+    ...phoneState,
+  });
+  shop = await openTestShop({ shop: { upiId: 'ganesh@example' } });
+  await shop.settings.set({ printer: chosen });
+  const product = await shop.addProduct({ name: 'Sugar 1kg', salePricePaise: 4800 });
+  const customer = await shop.addCustomer({ name: 'Sunita', phone: '+919000000003' });
+  bill = await shop.sell([{ product }], { customerId: customer.id, payment: { mode: language === 'hi' ? 'credit' : 'cash' } });
+  await render(
+    <SafeAreaProvider>
+      <DeviceContext value={{ settings: shop.settings }}>
+        <I18nextProvider i18n={createI18n(language)}>
+          <ShopProvider services={shop}>
+            <NavigationContainer ref={(ref) => void (navigation = ref)}>
+              <Stack.Navigator initialRouteName={route} screenOptions={{ animation: 'none' }}>
+                <Stack.Screen name="Bill" component={BillScreen} />
+                <Stack.Screen name="Printer" component={PrinterScreen} />
+              </Stack.Navigator>
+              <PrintingHost />
+            </NavigationContainer>
+          </ShopProvider>
+        </I18nextProvider>
+      </DeviceContext>
+    </SafeAreaProvider>,
+  );
+}
+
+afterEach(async () => {
+  await screen.unmount();
+  await shop.close();
+});
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
+const sent = () => screen.findByText('Sent to printer', {}, PATIENT);
+const timesPrinted = (line) => printer.paper.textLines().filter((printed) => printed.trim() === line).length;
+
+test('check 9: Print opens the picker, Bluetooth off is named, and the bill stays saved', async () => {
+  await open({ phoneState: { enabled: false } });
+  await press('Print');
+  expect(await screen.findByText('Choose a printer')).toBeTruthy();
+  expect(await screen.findByText(/^Bluetooth is off\..* The bill is saved\.$/)).toBeTruthy();
+  expect(await shop.store.row('bills', bill.id)).toMatchObject({ status: 'active', totalPaise: 4800 });
+
+  await press('Turn on Bluetooth');
+  const listed = await screen.findAllByText(/RPP02N|Airdopes/);
+  expect(listed.map(({ props }) => props.children)).toEqual(['RPP02N', 'Airdopes']);
+  await press(/RPP02N/);
+  await sent();
+  expect(timesPrinted('Sugar 1kg')).toBe(1);
+  expect(shop.settings.get('printer').device).toEqual(DEVICE);
+});
+
+test('a double tap prints once, and a later tap prints a marked duplicate', async () => {
+  await open({ chosen: { device: DEVICE } });
+  await press('Print');
+  await press('Print');
+  await sent();
+  expect([timesPrinted('Sugar 1kg'), timesPrinted('DUPLICATE')]).toEqual([1, 0]);
+  await press('Reprint');
+  await waitFor(() => expect(timesPrinted('DUPLICATE')).toBe(1), PATIENT);
+  await sent();
+});
+
+test('a refused permission leads to the settings of the app', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await open({ chosen: { device: DEVICE }, phoneState: { refuses: ['connect'] } });
+  await press('Print');
+  await press('Open settings');
+  expect(screen.getByText(/Nearby devices/)).toBeTruthy();
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('an automatic print that fails is still told on the next screen, and can be tried again', async () => {
+  await open({ chosen: { device: DEVICE, autoPrint: true }, phoneState: { enabled: false } });
+  await screen.findByText(/Bluetooth is off/);
+  await act(() => navigation.reset({ routes: [{ name: 'Printer' }] }));
+  expect(await screen.findByText(`Not printed: Bill ${bill.billNo}`)).toBeTruthy();
+  await press('See why');
+  await press('Turn on Bluetooth');
+  await waitFor(() => expect(timesPrinted('Thank you. Visit again!')).toBe(1), PATIENT);
+});
+
+test('a Hindi credit bill shows its QR, and goes to the customer’s chat', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await open({ language: 'hi' });
+  expect(await screen.findByRole('img', { name: 'UPI से ₹48.00 भेजें: ganesh@example' })).toBeTruthy();
+  await press('WhatsApp');
+  expect(decodeURIComponent(openURL.mock.calls[0][0])).toMatch(/^https:\/\/wa\.me\/919000000003\?text=[^]*कुल: ₹48\.00/);
+});
+
+test('the Printer screen keeps each setting', async () => {
+  await open({ chosen: { device: DEVICE }, route: 'Printer' });
+  await fireEvent.press(await screen.findByRole('radio', { name: '80 mm' }));
+  await fireEvent.press(screen.getByRole('radio', { name: '2' }));
+  await fireEvent(screen.getByLabelText('Slow printer'), 'valueChange', true);
+  expect(shop.settings.get('paperWidth')).toBe(80);
+  expect(shop.settings.get('printer')).toMatchObject({ device: DEVICE, copies: 2, slow: true, cut: false });
+});
