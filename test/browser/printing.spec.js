@@ -6,6 +6,7 @@ import { centred, heading } from '../../src/core/receipt/slip.js';
 import { createI18n } from '../../src/locales/createI18n.js';
 import { paperPicture } from '../fakes/printer/paperPicture.js';
 import { printOnPaper } from '../fakes/printer/thermalPrinter.js';
+import { button, choice, field } from './support/counter.js';
 import { emulatePrinter } from './support/emulatedPrinter.js';
 import { LAPTOP, expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 
@@ -24,24 +25,27 @@ const SYSTEM_DIALOG = { device: { id: 'system:dialog', name: null } };
 const withBill = (more) => ({
   ...SHOP,
   fill: (shop, { products, customers: [{ id }] }) =>
-    shop.sell(products.map((product) => ({ product })), { customerId: id, payment: { mode: 'credit' } }),
+    shop.sell(
+      products.map((product) => ({ product })),
+      { customerId: id, payment: { mode: 'credit' } },
+    ),
   ...more,
 });
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const chooseNearby = (page, t = createI18n().t) => button(page, new RegExp(t('printing.picker.choosers.ble.title'))).click();
-const expectSent = (page, t = createI18n().t) => expect(page.getByText(t('printing.sent'))).toBeVisible({ timeout: 60_000 });
+const chooseNearby = (page, t = createI18n().t) =>
+  button(page, new RegExp(t('printing.picker.choosers.ble.title'))).click();
+const expectSent = (page, t = createI18n().t) =>
+  expect(page.getByText(t('printing.sent'))).toBeVisible({ timeout: 60_000 });
 
 async function sellSugar(page, { t = createI18n().t, creditTo } = {}) {
-  await page.getByLabel(t('billing.search')).fill('Sugar');
-  await page.getByLabel(t('billing.search')).press('Enter');
-  await button(page, new RegExp(`^${t('billing.pay')}`)).click();
+  await field(page, t('billing.search')).fill('Sugar');
+  await page.getByTestId('suggestion').first().click();
+  await button(page, t('billing.pay')).click();
   if (creditTo) {
-    await page.getByRole('radio', { name: t('modes.credit') }).click();
-    await button(page, new RegExp(t('payment.selectCustomer'))).click();
+    await choice(page, t('modes.credit')).click();
     await button(page, new RegExp(creditTo)).click();
   }
-  await button(page, new RegExp(`^${t('payment.confirm')}`)).click();
+  await button(page, t('payment.confirm')).click();
   await expect(page.getByRole('group', { name: t('printing.preview') })).toBeVisible();
 }
 
@@ -50,14 +54,21 @@ async function savedAsPdf(page) {
   const body = page.frameLocator('#print-frame').locator('body');
   await expect(body).toContainText('TOTAL');
   const copy = await page.context().newPage();
-  await copy.setContent(await body.evaluate(({ ownerDocument }) => `<!doctype html>${ownerDocument.documentElement.outerHTML}`));
+  await copy.setContent(
+    await body.evaluate(({ ownerDocument }) => `<!doctype html>${ownerDocument.documentElement.outerHTML}`),
+  );
   const pdf = (await copy.pdf({ preferCSSPageSize: true })).toString('latin1');
   await copy.close();
-  const widthsMm = [...pdf.matchAll(/MediaBox \[0 0 ([\d.]+)/g)].map(([, points]) => Math.round((points * 25.4) / 72));
+  const widthsMm = [...pdf.matchAll(/MediaBox \[0 0 ([\d.]+)/g)].map(([, points]) =>
+    Math.round((points * 25.4) / 72),
+  );
   return { text: await body.innerText(), widthsMm };
 }
 
-test('check 9: Print with no printer opens the picker; with Bluetooth off the bill stays saved', async ({ page, openShop }) => {
+test('check 9: Print with no printer opens the picker; with Bluetooth off the bill stays saved', async ({
+  page,
+  openShop,
+}) => {
   await openShop(SHOP);
   const printer = await emulatePrinter(page, { state: 'powered-off' });
   await sellSugar(page);
@@ -73,11 +84,15 @@ test('check 9: Print with no printer opens the picker; with Bluetooth off the bi
   await expect(page.getByRole('group', { name: 'Bill preview' })).toContainText('TOTAL₹48.00');
 });
 
-test('check 10: in Hindi, Billing and the printed header are Hindi, with no server', async ({ page, openShop, server }) => {
+test('check 10: in Hindi, Billing and the printed header are Hindi, with no server', async ({
+  page,
+  openShop,
+  server,
+}) => {
   const { t } = createI18n('hi');
   await openShop(SHOP);
   await button(page, 'Settings').click();
-  await page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await choice(page, 'हिन्दी').click();
   await waitUntilInstalled(page);
   await server.stop();
   await page.goto('/');
@@ -97,13 +112,20 @@ test('check 10: in Hindi, Billing and the printed header are Hindi, with no serv
   expect(onPaper).toContain(dotsOf(heading(GST_SHOP.name)));
   expect(onPaper).toContain(dotsOf(centred('टैक्स इनवॉइस', 'strong')));
   expect([printer.paper.faults, printer.droppedBytes]).toEqual([[], 0]);
-  expect(await readQrCodes(paperPicture(printer.paper, typeface))).toEqual([expect.stringContaining('&am=48.00&')]);
+  expect(await readQrCodes(paperPicture(printer.paper, typeface))).toEqual([
+    expect.stringContaining('&am=48.00&'),
+  ]);
 });
 
-test('a bill goes through Web Bluetooth once for a double tap, and whole after a broken link', async ({ page, openShop }) => {
+test('a bill goes through Web Bluetooth once for a double tap, and whole after a broken link', async ({
+  page,
+  openShop,
+}) => {
   const { filled: bill } = await openShop(withBill());
   const printer = await emulatePrinter(page);
-  const expected = printOnPaper(encodeSlip(slipFor(bill, { reprint: true }), { typeface: readTypeface(), paperWidth: 58 }).bytes).looks();
+  const expected = printOnPaper(
+    encodeSlip(slipFor(bill, { reprint: true }), { typeface: readTypeface(), paperWidth: 58 }).bytes,
+  ).looks();
   await page.goto(`/bill-detail?billId=${bill.id}`);
   await button(page, 'Reprint').click();
   await chooseNearby(page);
@@ -142,7 +164,11 @@ test('a printer out of range never holds up the next sale', async ({ page, openS
   printer.inRange = true;
   await sellSugar(page);
   await expectSent(page);
-  const numbersPrinted = () => printer.paper.textLines().filter((line) => line.startsWith('Bill no.')).map((line) => line.at(-1));
+  const numbersPrinted = () =>
+    printer.paper
+      .textLines()
+      .filter((line) => line.startsWith('Bill no.'))
+      .map((line) => line.at(-1));
   expect(numbersPrinted()).toEqual(['2']);
 
   await button(page, 'See why').click();
@@ -160,7 +186,11 @@ for (const paperWidth of [58, 80]) {
   });
 }
 
-test('from the Bills list, PDF shows the bill alone, and WhatsApp opens the customer’s chat', async ({ page, context, openShop }) => {
+test('from the Bills list, PDF shows the bill alone, and WhatsApp opens the customer’s chat', async ({
+  page,
+  context,
+  openShop,
+}) => {
   const { filled: bill } = await openShop(withBill());
   await page.getByRole('tab', { name: /Bills/ }).click();
   await page.getByText(bill.billNo).click();

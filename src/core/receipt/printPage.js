@@ -92,7 +92,7 @@ const STYLES = html`<style>
     text-align: center;
   }
   figure svg {
-    width: 36mm;
+    width: 44mm;
   }
 </style>`;
 

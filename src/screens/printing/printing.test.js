@@ -1,35 +1,32 @@
 import { phone } from '../../../test/android/support/bluetooth.js';
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { createThermalPrinter } from '../../../test/fakes/printer/thermalPrinter.js';
 import { openTestShop } from '../../../test/support/testShop.js';
-import { DeviceContext } from '../../context/DeviceProvider.js';
-import { ShopProvider } from '../../context/ShopProvider.js';
-import { createI18n } from '../../locales/createI18n.js';
+import { Button } from '../../components/common/Button.js';
+import { createPrinting } from '../../context/printing.js';
 import { BillActions } from './BillActions.js';
 import { BillPreview } from './BillPreview.js';
 import { PrinterScreen } from './PrinterScreen.js';
 import { PrintingHost } from './PrintingHost.js';
 
-const Stack = createStackNavigator();
 const ADDRESS = '66:22:B3:0A:1C:7E';
 const DEVICE = { id: `classic:${ADDRESS}`, name: 'RPP02N' };
 const PATIENT = { timeout: 20_000 };
 
-let shop, printer, bill, navigation;
+let shop, printer, bill;
 
-const BillScreen = () => (
+const BillScreen = ({ navigation }) => (
   <>
     <BillPreview bill={bill} />
     <BillActions justSaved bill={bill} />
+    <Button label="Leave" onPress={() => navigation.replace('Next')} />
+    <PrintingHost />
   </>
 );
 
-async function open({ chosen, phoneState, language = 'en', route = 'Bill' } = {}) {
+async function open({ chosen, phoneState, language = 'en', first = BillScreen } = {}) {
   printer = createThermalPrinter();
   phone.reset({
     classic: [
@@ -42,32 +39,18 @@ async function open({ chosen, phoneState, language = 'en', route = 'Bill' } = {}
   await shop.settings.set({ printer: chosen });
   const product = await shop.addProduct({ name: 'Sugar 1kg', salePricePaise: 4800 });
   const customer = await shop.addCustomer({ name: 'Sunita', phone: '+919000000003' });
-  bill = await shop.sell([{ product }], { customerId: customer.id, payment: { mode: language === 'hi' ? 'credit' : 'cash' } });
-  await render(
-    <SafeAreaProvider>
-      <DeviceContext value={{ settings: shop.settings }}>
-        <I18nextProvider i18n={createI18n(language)}>
-          <ShopProvider services={shop}>
-            <NavigationContainer ref={(ref) => void (navigation = ref)}>
-              <Stack.Navigator initialRouteName={route} screenOptions={{ animation: 'none' }}>
-                <Stack.Screen name="Bill" component={BillScreen} />
-                <Stack.Screen name="Printer" component={PrinterScreen} />
-              </Stack.Navigator>
-              <PrintingHost />
-            </NavigationContainer>
-          </ShopProvider>
-        </I18nextProvider>
-      </DeviceContext>
-    </SafeAreaProvider>,
-  );
+  bill = await shop.sell([{ product }], {
+    customerId: customer.id,
+    payment: { mode: language === 'hi' ? 'credit' : 'cash' },
+  });
+  await renderScreens(shop, { First: first, Next: PrintingHost }, { language });
 }
 
 afterEach(async () => {
-  await screen.unmount();
+  await shop.use(createPrinting).idle();
   await shop.close();
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
 const sent = () => screen.findByText('Sent to printer', {}, PATIENT);
 const timesPrinted = (line) => printer.paper.textLines().filter((printed) => printed.trim() === line).length;
 
@@ -110,7 +93,7 @@ test('a refused permission leads to the settings of the app', async () => {
 test('an automatic print that fails is still told on the next screen, and can be tried again', async () => {
   await open({ chosen: { device: DEVICE, autoPrint: true }, phoneState: { enabled: false } });
   await screen.findByText(/Bluetooth is off/);
-  await act(() => navigation.reset({ routes: [{ name: 'Printer' }] }));
+  await press('Leave');
   expect(await screen.findByText(`Not printed: Bill ${bill.billNo}`)).toBeTruthy();
   await press('See why');
   await press('Turn on Bluetooth');
@@ -122,13 +105,15 @@ test('a Hindi credit bill shows its QR, and goes to the customer’s chat', asyn
   await open({ language: 'hi' });
   expect(await screen.findByRole('img', { name: 'UPI से ₹48.00 भेजें: ganesh@example' })).toBeTruthy();
   await press('WhatsApp');
-  expect(decodeURIComponent(openURL.mock.calls[0][0])).toMatch(/^https:\/\/wa\.me\/919000000003\?text=[^]*कुल: ₹48\.00/);
+  expect(decodeURIComponent(openURL.mock.calls[0][0])).toMatch(
+    /^https:\/\/wa\.me\/919000000003\?text=[^]*कुल: ₹48\.00/,
+  );
 });
 
 test('the Printer screen keeps each setting', async () => {
-  await open({ chosen: { device: DEVICE }, route: 'Printer' });
-  await fireEvent.press(await screen.findByRole('radio', { name: '80 mm' }));
-  await fireEvent.press(screen.getByRole('radio', { name: '2' }));
+  await open({ chosen: { device: DEVICE }, first: PrinterScreen });
+  await press('80 mm', 'radio');
+  await press('2', 'radio');
   await fireEvent(screen.getByLabelText('Slow printer'), 'valueChange', true);
   expect(shop.settings.get('paperWidth')).toBe(80);
   expect(shop.settings.get('printer')).toMatchObject({ device: DEVICE, copies: 2, slow: true, cut: false });

@@ -1,5 +1,6 @@
 import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
 import { createObservable } from '../../utils/observable.js';
+import { createTurns } from '../../utils/turns.js';
 import { changePrinterSettings, readPrinterSettings } from './printerSettings.js';
 import { createSlipPrinter } from './slipPrinter.js';
 
@@ -13,7 +14,7 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
   const printer = createSlipPrinter({ links, documents, loadTypeface });
   const jobs = createObservable([]);
   const pickerOpen = createObservable(false);
-  let tail = Promise.resolve();
+  const inTurn = createTurns();
   let disposed = false;
 
   const jobFor = (key) => jobs.get().find((job) => job.key === key);
@@ -53,7 +54,7 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
   function start(job) {
     if (!readPrinterSettings(settings).device) return askForPrinter(job);
     record(job, { state: 'printing' });
-    tail = tail.then(() => run(job));
+    inTurn(() => run(job));
   }
 
   // A second tap while the job is under way does nothing.
@@ -72,7 +73,7 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
     print,
     changeSettings,
     // Resolves once all that is queued has been tried.
-    idle: () => tail,
+    idle: () => inTurn(() => {}),
 
     // Once for a bill, however often its screen is drawn.
     printAutomatically(job) {
@@ -101,7 +102,7 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
 
     dispose() {
       disposed = true;
-      tail.then(printer.close);
+      inTurn(printer.close);
     },
   };
 }

@@ -17,7 +17,7 @@ const job = (key, more) => ({
   title: key,
   slip: slip(text(key)),
   language: 'en',
- 
+
   ...more,
 });
 
