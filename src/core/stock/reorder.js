@@ -4,37 +4,33 @@ export const MAX_ORDER_LINES = 300;
 
 const dailyMilli = ({ pace }) => (pace ? pace.soldMilli / pace.days : 0);
 
-const isOut = ({ product }) => product.stockMilli <= 0;
+const UNKNOWN_DAYS = 1e6;
 
-const shareOfLevel = ({ product }) =>
-  product.stockMilli > 0 ? product.stockMilli / product.lowStockMilli : 0;
-
-// Finite, so that two unknowns differ by zero.
-const NEVER = 1e9;
-
-// Empty shelves first, then the fewest days left, then the furthest below its level, then the best seller.
-const byUrgency = (a, b) =>
-  isOut(b) - isOut(a) ||
-  (a.daysLeft ?? NEVER) - (b.daysLeft ?? NEVER) ||
-  shareOfLevel(a) - shareOfLevel(b) ||
-  dailyMilli(b) - dailyMilli(a) ||
-  (a.product.name < b.product.name ? -1 : 1);
+// Lower is more urgent: empty shelves, the best seller first; then the fewest days left, with the share of
+// the level that remains as its fraction. One number, because thousands of items are sorted by it.
+function urgencyOf(item) {
+  const { stockMilli, lowStockMilli } = item.product;
+  if (stockMilli <= 0) return -dailyMilli(item);
+  return (item.daysLeft ?? UNKNOWN_DAYS) + stockMilli / lowStockMilli;
+}
 
 // `sales` and `onOrderMilli` are maps by product id. With too little history, pace, daysLeft and
 // orderMilli are null.
-export const lowStockList = ({ products, sales, onOrderMilli, nowMs }) =>
-  products
-    .map((product) => {
-      const pace = salesPace(product.stockMilli, sales.get(product.id), nowMs);
-      return {
-        product,
-        pace,
-        daysLeft: pace && daysLeft(product.stockMilli, pace),
-        orderMilli: pace && suggestedOrder(product, pace),
-        onOrderMilli: onOrderMilli.get(product.id) ?? 0,
-      };
-    })
-    .sort(byUrgency);
+export function lowStockList({ products, sales, onOrderMilli, nowMs }) {
+  const items = products.map((product) => {
+    const pace = salesPace(product.stockMilli, sales.get(product.id), nowMs);
+    const item = {
+      product,
+      pace,
+      daysLeft: pace && daysLeft(product.stockMilli, pace),
+      orderMilli: pace && suggestedOrder(product, pace),
+      onOrderMilli: onOrderMilli.get(product.id) ?? 0,
+    };
+    item.urgency = urgencyOf(item);
+    return item;
+  });
+  return items.sort((a, b) => a.urgency - b.urgency || (a.product.name < b.product.name ? -1 : 1));
+}
 
 // For products with no level. Those that will run out soonest come first.
 export const levelSuggestions = ({ products, sales, nowMs }) =>
@@ -53,7 +49,8 @@ export const levelSuggestions = ({ products, sales, nowMs }) =>
 
 // The lines of a new order: the selected items, or with none selected all that are not on order yet.
 export function linesToOrder(items, selectedIds) {
-  const selected = items.filter(({ product }) => selectedIds.includes(product.id));
+  const selected =
+    selectedIds.length > 0 ? items.filter(({ product }) => selectedIds.includes(product.id)) : [];
   return (selected.length > 0 ? selected : items.filter(({ onOrderMilli }) => onOrderMilli === 0))
     .slice(0, MAX_ORDER_LINES)
     .map(({ product, orderMilli }) => ({ productId: product.id, qtyMilli: orderMilli }));
