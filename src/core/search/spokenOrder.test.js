@@ -126,7 +126,8 @@ test('text is an order only when it holds a quantity or several items', () => {
   const searches = [
     'maggi',
     'amul butter 500g',
-    'colgate 10',
+    'colgat 10',
+    'amul butter 1 k',
     '5 star',
     'hide and seek',
     'dove biscuit',

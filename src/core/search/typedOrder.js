@@ -1,3 +1,4 @@
+import { isUnfinishedUnit, queryTerms } from './index/query.js';
 import { mayHoldAmount } from './order/amounts.js';
 import { toClauses } from './order/phrasing.js';
 import { isWeighedOut } from './order/quantity.js';
@@ -6,14 +7,20 @@ import { isDigits, tokenise } from './text/tokens.js';
 
 // A recogniser lists its likeliest transcript first, so a later one must fit the catalogue clearly better.
 const POINTS_PER_PLACE = 3;
-// Below this, a number in the text matched nothing in the product's name.
-const NUMBER_MATCHED_FIT = -25;
 
-function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, tokens, match) {
+// Most keys end here, without the cost of reading an order. "colgate 10" may be on its way to "colgate 100".
+function isNameAndSize(text, { record, hasLastTerm }) {
+  const terms = queryTerms(text);
+  if (isUnfinishedUnit(terms, terms.length - 1)) return !terms.slice(0, -2).some(mayHoldAmount);
+  if (terms.slice(0, -1).some(mayHoldAmount)) return false;
+  const last = terms.at(-1);
+  return !mayHoldAmount(last) || (isDigits(last) && hasLastTerm && !isWeighedOut(record));
+}
+
+function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, match) {
   if (!product) return Object.keys(asked).length === 0;
   if (!match) return false;
-  // "colgate 10" may be on its way to "colgate 100".
-  if (asked.count?.isBare && isDigits(tokens.at(-1)) && match.fit > NUMBER_MATCHED_FIT) return true;
+
   if (asked.count || amountPaise) return false;
   return isWeighedOut(product) ? !asked.measure : qtyMilli === 1000;
 }
@@ -24,9 +31,9 @@ export function readTypedOrder(text, productSearch) {
   const tokens = clauses.flat();
   if (tokenise(text).length < 2 || tokens.every(isDigits)) return null;
   const [match] = productSearch.rank(text, 1);
-  if (match && clauses.length === 1 && !tokens.some(mayHoldAmount)) return null;
+  if (match && clauses.length === 1 && isNameAndSize(text, match)) return null;
   const { items } = readOrder(text, productSearch);
-  if (items.length === 0 || (items.length === 1 && isBetterAsSearch(items[0], tokens, match))) return null;
+  if (items.length === 0 || (items.length === 1 && isBetterAsSearch(items[0], match))) return null;
   return items;
 }
 

@@ -14,7 +14,7 @@ const LINKING_WORDS = wordSet(`
 const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, number: 30 };
 
 // "1 ki" is on its way to "1 kilo".
-const isUnfinishedUnit = (terms, at) =>
+export const isUnfinishedUnit = (terms, at) =>
   at === terms.length - 1 &&
   isDigits(terms[at - 1]) &&
   [...MEASURE_WORDS.keys()].some((unit) => unit.startsWith(terms[at]));

@@ -93,7 +93,8 @@ export function rankMatches(terms, documents, limit) {
     if (score <= lowestKept) continue;
 
     const isWholeName = (document.content & ~allPlaces) === 0 || (allPlaces & OTHER_NAMES) !== 0;
-    const match = { record: document.record, score, fit, isWholeName, termsInOrder };
+    const hasLastTerm = terms[terms.length - 1].qualities[slot] > 0;
+    const match = { record: document.record, score, fit, isWholeName, hasLastTerm, termsInOrder };
     if (sortsAtEnd) best.push(match);
     else keepIfAmongBest(best, match, limit);
     if (!sortsAtEnd && best.length === limit) lowestKept = best[limit - 1].score;

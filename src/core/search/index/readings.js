@@ -6,7 +6,7 @@ import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
 import { bestOf, collect, QUALITY } from './lexicon.js';
 import { createTranslator } from './translation.js';
 
-const COST = { split: 4, typoOfPrefix: 8, joinedBySound: 14, otherBase: 8 };
+const COST = { split: 4, typoOfPrefix: 8, joinedBySound: 14, otherBase: 8, unfinishedNumber: 10 };
 const MOST_CACHED = 1000;
 const MOST_JOINED_WORDS = 3;
 const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
@@ -42,7 +42,7 @@ export function createReader(lexicon, getVocabulary) {
       for (const base of ['g', 'ml']) offerText(amount + base, QUALITY.plural);
     }
     offerText(englishWordFor(Number(text)), QUALITY.sameSound); // "5 Star" may be "Five Star"
-    if (isLast) lexicon.findLonger({ text }, offer);
+    if (isLast) lexicon.findLonger({ text }, (word, quality) => offer(word, quality - COST.unfinishedNumber));
   }
 
   // A word with a meaning of its own is never taken for another that has one: चीनी is not चना.
