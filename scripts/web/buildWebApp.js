@@ -12,6 +12,8 @@ export async function buildWebApp(expoArgs = []) {
   // SERVER_URL is for the Android build. The web app talks to the server that it came from.
   await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...expoArgs], {
     env: { SERVER_URL: '' },
+    // Expo lists every file that it writes. Its errors still show, since they go to standard error.
+    capture: true,
   });
   addPreloads(folder);
   await Promise.all([precompress(folder), writeServiceWorker(folder)]);
