@@ -142,6 +142,32 @@ test('a customer is added, found, sorted by dues and deleted, and a repeated pho
   await expect(page.getByText('No customer matches “43210”.')).toBeVisible();
 });
 
+test('a long khata scrolls back to its first entry, and purchases list a cash bill', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({
+    products: [ATTA],
+    customers: [RAMESH],
+    async fill({ use, clock, sell }, { products: [product], customers: [{ id }] }) {
+      await sell([{ product }], { customerId: id });
+      for (let count = 0; count < 60; count += 1) {
+        clock.advance(1);
+        await use(createKhata).giveUdhar(id, { amountPaise: 100 });
+      }
+    },
+  });
+  await openCustomer(page, 'Ramesh');
+  await choice(page, 'Purchases').click();
+  await expect(row(page, /^A1-/)).toContainText(/Atta 5kg.*₹300\.00Cash/);
+  await choice(page, 'Khata').click();
+  await runningBalances(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText('Balance ₹1.00')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 test.describe('sharing', () => {
   test.use({ expectedHosts: ['wa.me'] });
 
