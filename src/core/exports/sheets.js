@@ -1,5 +1,8 @@
+import countBy from 'lodash/countBy.js';
+
 import { businessDay, formatTime } from '../calendar/businessDay.js';
 import { stateByCode } from '../gst/states.js';
+import { productIdentity } from '../imports/identity.js';
 import { amountCell, codeCell, percentCell, qtyCell, yesNoCell } from './cells.js';
 
 // A sheet is { heading: cellOf(record) }. Headings are English in both languages, for other programs' sake.
@@ -44,6 +47,15 @@ export const PRODUCT_SHEET = {
   'Low stock level': quantity('lowStockMilli'),
   'Other names': text('otherNames'),
 };
+
+// Products that an import could not tell apart get their ids, in a column that is there only for them.
+export function productRows(products) {
+  const { keyOf } = productIdentity;
+  const counts = countBy(products, keyOf);
+  const namesakeId = (product) => (counts[keyOf(product)] > 1 ? product.id : null);
+  const sheet = products.some(namesakeId) ? { ...PRODUCT_SHEET, 'Namesake ID': namesakeId } : PRODUCT_SHEET;
+  return sheetRows(sheet, products);
+}
 
 export const CUSTOMER_SHEET = {
   Name: text('name'),

@@ -19,9 +19,12 @@ export function readYesNo(text) {
   return answer === 'yes';
 }
 
-// Saved in a Windows code page, every Hindi letter becomes a question mark.
+// Saved in a Windows code page, every Hindi letter becomes a question mark. Opened in one, it becomes à¤ and
+// a third character. UTF-16 with no byte-order mark passes for UTF-8, with a null beside each letter.
+export const hasLostLetters = (text) => /\?\?|\ufffd|à[¤¥]|\0/.test(text);
+
 export function readWords(text, most = Infinity) {
-  if (/\?\?|\ufffd/.test(text)) throw new InputError('imports.row.lostLetters');
+  if (hasLostLetters(text)) throw new InputError('imports.row.lostLetters');
   if (/^#(error|n\/a|ref!|value!|name\?|div\/0!)$/i.test(text))
     throw new InputError('imports.row.formulaError');
   if (text.length > most) throw new InputError('errors.tooLong', { most });

@@ -1,4 +1,4 @@
-import { createHeadings } from './headings.js';
+import { createHeadings, withoutBrackets } from './headings.js';
 import { wordKey } from './text.js';
 
 export const customerHeadings = createHeadings(
@@ -15,7 +15,8 @@ export const customerHeadings = createHeadings(
       balance due, due, dues, due amount, amount due, outstanding, outstanding amount, outstanding balance,
       pending, pending amount, udhar, udhaar, baki, baaki, you will get, बकाया, बकाया राशि, उधार, बाकी, बैलेंस,
       शेष, opening balance, debit, dr, amount, राशि, रकम`,
-    advance: 'payable balance, payable, advance, you will give, एडवांस, credit, cr, जमा',
+    advance: `payable balance, payable, advance, you will give, एडवांस, closing balance cr, balance cr, amount cr,
+      credit, cr, जमा`,
     side: 'balance type, opening balance type, dr cr, cr dr',
     creditLimit: 'credit limit, limit, उधार सीमा, उधार की सीमा',
     gstin: 'gstin, gstin uin, gstin no, gst no, gst number, gst',
@@ -24,7 +25,7 @@ export const customerHeadings = createHeadings(
   { balance: /\b(paid|paise|days|date)\b/i },
 );
 
-const isOneOf = (keys, heading = '') => keys.includes(wordKey(heading));
+const isOneOf = (keys, heading = '') => keys.includes(wordKey(withoutBrackets(heading)));
 
 export function guessCustomerColumns({ headings }) {
   const columns = customerHeadings.matchColumns(headings);

@@ -10,7 +10,7 @@ import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './r
 import { readTable } from './table.js';
 import { keywords } from './text.js';
 
-const NUMBER_FIELDS = ['balance', 'advance', 'creditLimit'];
+const BALANCE_FIELDS = ['balance', 'advance'];
 
 // A ruled line, or a ditto mark, in place of a name.
 const ONLY_MARKS = /^[-–—_=*.,`'" ]+$/;
@@ -67,7 +67,11 @@ function readCustomer(cell) {
 // Reads a table again whenever the owner changes which column is which field.
 export function readCustomerRows(table, columns) {
   if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
-  const read = readRecords(table, columns, { numberFields: NUMBER_FIELDS, readRecord: readCustomer });
+  const read = readRecords(table, columns, {
+    numberFields: [...BALANCE_FIELDS, 'creditLimit'],
+    exactFields: BALANCE_FIELDS,
+    readRecord: readCustomer,
+  });
   const notices = [...customerColumnNotices(table, columns), ...totalNotices(table)];
   return { table, columns, notices, ...refuseRepeats(read, customerIdentity) };
 }

@@ -51,6 +51,7 @@ test('the side of a balance, however it is written', async () => {
     [500, -500],
   );
   assert.deepEqual(balances(await readCsv('Particulars,Debit,Credit', 'A,5,', 'B,,5')), [500, -500]);
+  assert.deepEqual(balances(await readCsv('Name,Balance (Dr),Balance (Cr)', 'A,5,', 'B,,5')), [500, -500]);
   assert.deepEqual(balances(await readCsv('Name,Credit', 'A,5')), [500]);
   assert.deepEqual(balances(await readCsv('Name,Debit,Credit,Balance', 'A,9,4,5')), [500]);
 });
@@ -82,4 +83,32 @@ test('bad and repeated rows are errors, while namesakes with their own phones ar
     reading.errors.map(({ row, key }) => `${row} ${key.split('.').pop()}`),
     ['4 repeatedPhone', '5 badPhone', '6 shortenedCode', '8 repeatedCustomer', '9 missingName'],
   );
+});
+
+test('a balance that is not known is an error, and never 0', async () => {
+  const reading = await readCsv('Name,Phone,Balance', 'A,,n/a', 'B,,NULL', 'C,n/a,-');
+  assert.deepEqual(brief(reading), [['C', null, 0]]);
+  assert.deepEqual(
+    reading.errors.map(({ value }) => value),
+    ['n/a', 'NULL'],
+  );
+});
+
+test('a total row does not become a customer who owes it all again', async () => {
+  for (const total of ['कुल बकाया', 'Total Outstanding', 'G. Total', 'Total 1 customers', 'Total dues :-']) {
+    assert.deepEqual(balances(await readCsv('Name,Balance', 'Total Gas,5', `${total},5`)), [500], total);
+  }
+});
+
+test("of Tally's opening and closing balances, the closing ones are read", async () => {
+  const bySide = ['Particulars,Opening Balance,,Closing Balance,', ',Debit,Credit,Debit,Credit'];
+  const reading = await readCsv(...bySide, 'A,1,,4,', 'B,1,,,3');
+  assert.deepEqual([balances(reading), reading.errors], [[400, -300], []]);
+  const withMoves = [
+    'Particulars,Debtors',
+    ',Opening,Transactions,,Closing',
+    ',Balance,Debit,Credit,Balance',
+  ];
+  assert.deepEqual(balances(await readCsv(...withMoves, 'A,1,5,2,4')), [400]);
+  assert.deepEqual(balances(await readCsv('Name,Debit (Rs),Credit (Rs),Balance (Rs)', 'A,9,4,5')), [500]);
 });

@@ -2,6 +2,12 @@ import { wordKey } from './text.js';
 
 const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
 
+// "Quantity (Opening Balance)" is read only where the file has no later figure.
+const EARLIER_FIGURE = /[([](opening|outwards|transactions)/i;
+const LAST_RANK = 1000;
+
+export const withoutBrackets = (heading) => heading.replace(BRACKETS, '');
+
 // `namesByField` lists each field's usual headings, the surest first. Only whole names match, with or
 // without their brackets. `rulesOut` holds, by field, the bracketed words that make it something else.
 export function createHeadings(namesByField, rulesOut = {}) {
@@ -12,8 +18,14 @@ export function createHeadings(namesByField, rulesOut = {}) {
   );
 
   function lookUp(heading) {
-    const match = known.get(wordKey(heading)) ?? known.get(wordKey(heading.replace(BRACKETS, '')));
-    return match && !rulesOut[match.field]?.test(heading) ? match : undefined;
+    const bare = withoutBrackets(heading);
+    const plain = known.get(wordKey(bare));
+    // "Rate (Purchase)" is the purchase rate, but "Name (Hindi)" may be the only name that there is.
+    const turned =
+      plain?.field === 'name' ? undefined : known.get(wordKey((heading.match(BRACKETS)?.[0] ?? '') + bare));
+    const match = known.get(wordKey(heading)) ?? turned ?? plain;
+    if (!match || rulesOut[match.field]?.test(heading.normalize('NFD'))) return undefined;
+    return EARLIER_FIGURE.test(heading) ? { ...match, rank: LAST_RANK + match.rank } : match;
   }
 
   // The column of each field that has one, as { name: 0, price: 3 }.

@@ -5,7 +5,12 @@ import { nameKey } from './text.js';
 // What makes two rows, or a row and a record, the same thing: a code, or else a name and its details.
 function createIdentity({ codeOf, detailOf = () => '', ...rest }) {
   const labelOf = (record) => `${nameKey(record.name)}|${detailOf(record)}`;
-  const keyOf = (record) => (codeOf(record) ? `code:${codeOf(record)}` : `name:${labelOf(record)}`);
+  function keyOf(record) {
+    // An export gives this to the products that nothing else tells apart.
+    if (record.namesakeId) return `id:${record.namesakeId}`;
+    const code = codeOf(record);
+    return code ? `code:${code}` : `name:${labelOf(record)}`;
+  }
   return { codeOf, labelOf, keyOf, ...rest };
 }
 

@@ -25,6 +25,13 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
     candidates.filter((record) => !taken.has(record) && !clash(row, record));
   const pair = (row, record) => heldByRow.set(row, record) && taken.add(record);
 
+  const byId = new Map(records.map((record) => [record.id, record]));
+  const idOf = (row, generation) => derivedId(purpose, `${generation}:${keyOf(row)}`);
+  for (const row of rows.filter(({ namesakeId }) => namesakeId)) {
+    const record = byId.get(row.namesakeId) ?? byId.get(idOf(row, 0));
+    if (record && !record.deleted && !taken.has(record)) pair(row, record);
+  }
+
   // From the surest likeness to the loosest, and only where one row meets one record.
   const byCode = indexBy(live, codeOf);
   const byName = indexBy(live, nameOf);
@@ -42,13 +49,12 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
 
   // An id follows from its row, so two devices that import one file offline make the same records. It also
   // finds a record that was renamed since. A deleted one keeps its id, and its moves or entries with it.
-  const byId = new Map(records.map((record) => [record.id, record]));
   return rows.map((row) => {
     if (heldByRow.has(row)) return { row, held: heldByRow.get(row) };
     if (openTo(row, [...byCode(codeOf(row)), ...byName(nameOf(row))]).length > 0)
       return { row, ambiguous: true };
     for (let generation = 0; ; generation += 1) {
-      const id = derivedId(purpose, `${generation}:${keyOf(row)}`);
+      const id = idOf(row, generation);
       const record = byId.get(id);
       if (!record) return { row, id };
       if (!record.deleted && !taken.has(record))
@@ -58,8 +64,11 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
 }
 
 // What the row says of a record. A missing column or a blank cell says nothing.
-export const statedFields = (row, names) =>
-  Object.fromEntries(names.filter((name) => row[name] != null).map((name) => [name, row[name]]));
+export function statedFields(row, names) {
+  const fields = {};
+  for (const name of names) if (row[name] != null) fields[name] = row[name];
+  return fields;
+}
 
 // The fields that differ. Spelling a name or a code another way is no change, nor is undoing a rename.
 export function changedFields(fields, { held, renamed }, { codeOf }, codeField) {

@@ -1,9 +1,10 @@
-import { createHeadings } from './headings.js';
+import { createHeadings, withoutBrackets } from './headings.js';
 import { nameKey, wordKey } from './text.js';
 
 const OFFER_PRICES = 'discounted price, offer price, our price';
 const PLAIN_PRICES = 'price, rate, कीमत, दाम, भाव, मूल्य, रेट, दर';
 const PLAIN_QUANTITIES = 'quantity, qty, मात्रा';
+const WITH_UNIT = /^\d.*[a-z\u0900-\u0963]\.?$/i;
 
 export const productHeadings = createHeadings(
   {
@@ -12,11 +13,13 @@ export const productHeadings = createHeadings(
       वस्तु, उत्पाद, आइटम, विवरण`,
     packSize: 'pack size, size, packing, net weight, weight, variant, option 1 value, पैक, वज़न',
     price: `sale price, sales price, selling price, sell price, sale rate, sales rate, selling rate, sp,
-      बिक्री मूल्य, बिक्री कीमत, बिक्री भाव, बिक्री दर, विक्रय मूल्य, ${OFFER_PRICES}, retail price, unit price,
+      बिक्री मूल्य, बिक्री कीमत, बिक्री भाव, बिक्री दर, बिक्री रेट, विक्रय मूल्य, विक्रय दर, बेचने का भाव, सेल रेट,
+      ${OFFER_PRICES}, retail price, unit price,
       price per unit, default price, price rs, rate rs, price inr, price incl gst, price excl gst, ${PLAIN_PRICES}`,
-    mrp: 'mrp, default mrp, maximum retail price, mrp rs, price mrp, एमआरपी, अधिकतम खुदरा मूल्य',
+    mrp: 'mrp, default mrp, maximum retail price, mrp rs, price mrp, rate mrp, एमआरपी, अधिकतम खुदरा मूल्य',
     cost: `cost price, purchase price, purchase rate, buying price, buy price, purchase cost, unit cost, cost,
-      cp, price purchase, price cost, rate purchase, खरीद मूल्य, खरीद कीमत, खरीद भाव, खरीद दर, क्रय मूल्य, लागत`,
+      cp, price purchase, price cost, rate purchase, खरीद मूल्य, खरीद कीमत, खरीद भाव, खरीद दर, खरीद रेट,
+      क्रय मूल्य, क्रय दर, लागत मूल्य, लागत`,
     stock: `current stock quantity, current stock, closing stock, in stock, stock, stock quantity, stock qty,
       available quantity, available stock, on hand, opening stock quantity, opening stock, स्टॉक, स्टाक,
       ${PLAIN_QUANTITIES}`,
@@ -34,10 +37,12 @@ export const productHeadings = createHeadings(
       low stock alert quantity, reorder level, न्यूनतम स्टॉक, कम स्टॉक`,
     tracked: 'track stock',
     otherNames: 'other names, alias, local name, hindi name, दूसरे नाम',
+    namesakeId: 'namesake id',
   },
   {
-    price: /%|\$|\b(purchase|cost|buy|buying|wholesale|old|paise|usd|dozen|case)\b|खरीद|थोक|पैसे/i,
-    stock: /\b(min|minimum|max|maximum|value|sold|rs)\b|₹/i,
+    price:
+      /%|\$|\b(pur|purch|purchases?|inwards|cost|cp|landing|buy|buying|wholesale|old|paise|usd|dozen|case)\b|ख\u093c?रीद|[([ ]क्रय|लागत|थोक|पैसे/i,
+    stock: /\b(min|minimum|max|maximum|value|sold|sales?|purchases?|inwards|outwards|rs)\b|₹/i,
     gstRate: /\b(amount|amt|rs)\b|₹/i,
   },
 );
@@ -47,8 +52,7 @@ const isAmong = (names, heading = '') => names.split(',').some((name) => wordKey
 // "Quantity" may be the stock, or the 500 gm of a pack. Packs come in grams, or several to one name.
 function holdsPackSizes({ lines }, columns) {
   const cells = lines.map((line) => line.cells[columns.stock]).filter(Boolean);
-  if (cells.filter((cell) => /^\d.*[a-z\u0900-\u0963]\.?$/i.test(cell)).length * 2 <= cells.length)
-    return false;
+  if (cells.filter((cell) => WITH_UNIT.test(cell)).length * 2 <= cells.length) return false;
   const names = new Set(lines.map((line) => nameKey(line.cells[columns.name] ?? '')));
   return names.size < lines.length || cells.some((cell) => /\d ?(g|gms?|grams?|ml|ग्राम)$/i.test(cell));
 }
@@ -72,17 +76,23 @@ export function guessProductColumns(table) {
 }
 
 // What the owner should check about the columns before importing.
-export function productColumnNotices({ headings }, columns) {
-  const [name, price, mrp, packSize] = ['name', 'price', 'mrp', 'packSize'].map(
+export function productColumnNotices({ headings, lines }, columns) {
+  const [name, price, mrp, packSize, stock] = ['name', 'price', 'mrp', 'packSize', 'stock'].map(
     (field) => headings[columns[field]],
   );
   const notice = (applies, key) =>
-    applies ? [{ key: `imports.notice.${key}`, values: { price, mrp, packSize } }] : [];
+    applies ? [{ key: `imports.notice.${key}`, values: { price, mrp, packSize, stock } }] : [];
+  const fromTally = isAmong('particulars', name) && isAmong('rate', withoutBrackets(price ?? ''));
+  const mayBePacks =
+    !fromTally &&
+    isAmong(PLAIN_QUANTITIES, stock) &&
+    lines.some(({ cells }) => WITH_UNIT.test(cells[columns.stock] ?? ''));
   return [
     ...notice(price == null, mrp == null ? 'noPriceColumn' : 'sellsAtMrp'),
     ...notice(price != null && isAmong(PLAIN_PRICES, mrp), 'priceIsMrp'),
     ...notice(packSize != null, 'packSize'),
-    ...notice(isAmong('particulars', name) && isAmong('rate', price), 'tallyRate'),
+    ...notice(mayBePacks, 'quantityIsStock'),
+    ...notice(fromTally, 'tallyRate'),
     ...productHeadings.rivalNotices(headings, columns, 'price'),
     ...productHeadings.rivalNotices(headings, columns, 'stock'),
   ];

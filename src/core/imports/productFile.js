@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize.js';
 
 import { MAX_NAME_LENGTH } from '../catalogue/product.js';
 import { parseBarcode } from '../catalogue/productRules.js';
+import { PRODUCT_SHEET } from '../exports/sheets.js';
 import { InputError } from '../InputError.js';
 import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
 import { productIdentity } from './identity.js';
@@ -29,12 +30,12 @@ function readName(cell) {
   return size && !` ${nameKey(name)} `.includes(` ${nameKey(size)} `) ? words(`${name} ${size}`) : name;
 }
 
-// Null stands for what the file doesn't say. Other apps write 0 for an MRP, cost or code never typed.
-function readProduct(cell, { hasPrice, excludesGst, unitOf, gstRateOf }) {
+// Null stands for what the file doesn't say.
+function readProduct(cell, { hasPrice, excludesGst, known, amountOf, unitOf, gstRateOf }) {
   const name = readName(cell);
-  const pricePaise = cell('price', readAmount);
+  const pricePaise = cell('price', amountOf);
   if (hasPrice && pricePaise == null) throw new InputError('imports.row.missingPrice');
-  const mrpPaise = cell('mrp', readAmount) || null;
+  const mrpPaise = known(cell('mrp', amountOf));
   const ownUnit = cell('unit', unitOf);
   const stock = cell('stock', (text) => readQuantity(text, { unit: ownUnit, signed: true }));
   const unit = stock?.unit ?? ownUnit;
@@ -45,7 +46,7 @@ function readProduct(cell, { hasPrice, excludesGst, unitOf, gstRateOf }) {
     salePricePaise: pricePaise ?? mrpPaise,
     sellsAtMrp: !hasPrice,
     mrpPaise,
-    costPaise: cell('cost', (text) => readAmount(text, { roundFrom: 3 })) || null,
+    costPaise: known(cell('cost', (text) => readAmount(text, { roundFrom: 3 }))),
     gstRateBp: cell('gstRate', gstRateOf),
     priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? (excludesGst ? false : null),
     unit,
@@ -56,18 +57,23 @@ function readProduct(cell, { hasPrice, excludesGst, unitOf, gstRateOf }) {
     brand: cell('brand', words),
     hsn: cell('hsn', code),
     otherNames: cell('otherNames', words),
+    namesakeId: cell('namesakeId', words),
   };
 }
 
 // Reads a table again whenever the owner changes which column is which field.
 export function readProductRows(table, columns) {
   if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
+  const isOwnSheet = Object.keys(PRODUCT_SHEET).every((heading) => table.headings.includes(heading));
   const options = {
+    // Other apps write 0 for an MRP or cost never typed. Our own export leaves it blank.
+    known: (paise) => (paise === 0 && !isOwnSheet ? null : paise),
     hasPrice: columns.price != null,
     excludesGst: headingExcludesGst(table.headings[columns.price]),
-    // A few spellings recur over thousands of rows.
+    // A few spellings and prices recur over thousands of rows.
     unitOf: memoize(readUnit),
     gstRateOf: memoize(readGstRate),
+    amountOf: memoize(readAmount),
   };
   const read = readRecords(table, columns, {
     numberFields: NUMBER_FIELDS,

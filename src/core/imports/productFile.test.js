@@ -76,6 +76,10 @@ test('no other price becomes the sale price', async () => {
     'Wholesale price',
     'Rate (%)',
     'Price (paise)',
+    'Rate (Pur.)',
+    'मूल्य (क्रय)',
+    'कीमत (लागत)',
+    'कीमत (\u0959रीद)',
   ]) {
     const reading = await readCsv(`Name,${heading}`, 'Sugar,40');
     assert.deepEqual(pick(reading, 'salePricePaise'), [[null]], heading);
@@ -112,6 +116,50 @@ test("Tally's headings span rows, and its rate is flagged", async () => {
   );
   assert.deepEqual(pick(reading, 'name', 'stockMilli', 'unit'), [['Sugar', 50000, 'kg']]);
   assert.deepEqual(notices(reading), ['tallyRate']);
+});
+
+test('a heading that recurs is told apart by its brackets, or by the group above it', async () => {
+  for (const lines of [
+    ['नाम,मूल्य (क्रय),मूल्य (विक्रय)', 'Sugar,40,48'],
+    ['Item,Purchase,Selling', 'Name,Price,Price', 'Sugar,40,48'],
+    ['Item,Purchase,,Sale,', ',Qty,Rate,Qty,Rate', 'Sugar,10,40,3,48'],
+  ]) {
+    assert.deepEqual(pick(await readCsv(...lines), 'costPaise', 'salePricePaise'), [[4000, 4800]], lines[0]);
+  }
+});
+
+test("Tally's closing stock is read, in the unit that its format shows", async () => {
+  const kg = (v) => ({ t: 'n', v, z: '""0.000" Kgs"' });
+  const bytes = workbook([
+    ['Particulars', 'Opening Balance', '', 'Closing Balance'],
+    ['', 'Quantity', 'Rate', 'Quantity', 'Rate'],
+    ['Sugar', kg(5), 40, kg(7.5), 41],
+  ]);
+  const reading = await readProductFile(bytes, 'stock.xlsx');
+  assert.deepEqual(pick(reading, 'stockMilli', 'unit', 'salePricePaise'), [[7500, 'kg', 4100]]);
+  assert.ok(notices(reading).includes('tallyRate'));
+});
+
+test('a quantity that may be the pack size is pointed out', async () => {
+  assert.deepEqual(notices(await readCsv('Name,Price,Qty', 'Rice,300,5 kg')), ['quantityIsStock']);
+});
+
+test('Hindi that went through a Windows code page is refused with that cause', async () => {
+  const garbled = Buffer.from('चीनी').toString('latin1');
+  assert.deepEqual(causes(await readCsv('Name,Price', `${garbled},48`)), ['2 lostLetters']);
+  await assert.rejects(readCsv('???,????', '????,48'), { key: 'imports.row.lostLetters' });
+});
+
+test('a workbook that understates its unpacked size is refused all the same', async () => {
+  const bytes = workbook(Array(1100).fill(['a'.repeat(30000)]));
+  for (const [mark, sizeAt] of [
+    ['PK\x01\x02', 24],
+    ['PK\x03\x04', 22],
+  ]) {
+    for (let at = bytes.indexOf(mark); at >= 0; at = bytes.indexOf(mark, at + 1))
+      bytes.writeUInt32LE(0, at + sizeAt);
+  }
+  await assert.rejects(readProductFile(bytes, 'items.xlsx'), { key: 'imports.file.unpacksTooLarge' });
 });
 
 test('a price that excludes GST says so in its heading or a column', async () => {

@@ -1,6 +1,7 @@
 import { InputError } from '../InputError.js';
 
-const NOTHING = /^([-–—]+|n\/?a|null)$/i;
+const DASH = /^[-–—]+$/;
+const NOT_KNOWN = /^(n\/?a|null)$/i;
 const DECIMAL_COMMA = /^\D*\d[\d.]*,\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
@@ -10,10 +11,12 @@ export const rowError = ({ row, name }, key, values = {}) => ({ row, name, key, 
 
 // Reads each line with `readRecord(cell)`, where `cell(field, parse)` gives the parsed cell, or null for a
 // blank one. The first InputError of a line becomes its one error, which names the column and the value.
-export function readRecords(table, columns, { numberFields, readRecord }) {
+// A dash is a blank. So is "n/a", except in `exactFields`, where a blank would be taken for 0.
+export function readRecords(table, columns, { numberFields, exactFields = [], readRecord }) {
   const textOf = (line, field) => {
     const text = line.cells[columns[field]] ?? '';
-    return field !== 'name' && NOTHING.test(text) ? '' : text;
+    if (text === '' || field === 'name') return text;
+    return DASH.test(text) || (NOT_KNOWN.test(text) && !exactFields.includes(field)) ? '' : text;
   };
   // Beside a 48,50 nobody can tell what 1,250 means.
   const hasDecimalCommas = table.lines.some((line) =>

@@ -2,17 +2,25 @@ import countBy from 'lodash/countBy.js';
 import maxBy from 'lodash/maxBy.js';
 
 import { InputError } from '../InputError.js';
+import { hasLostLetters } from './cells.js';
 import { readCsvLines } from './csv.js';
-import { checkFileSize, checkUnpackedSize, HEADING_ROWS, MAX_ROWS, tooManyRows } from './limits.js';
+import { countHeadings, findHeadings } from './headingRow.js';
+import { checkFileSize, HEADING_ROWS, MAX_ROWS, tooManyRows } from './limits.js';
 import { readWorkbookLines } from './workbook.js';
-import { unpackedSize } from './zipSize.js';
+import { checkZipSize } from './zipSize.js';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 const LIST_FILE = /\.(csv|tsv|txt|xlsx?)$|^[^.]*$/i;
 
-const TOTAL =
-  /^((grand|sub|net)[ -]?)?totals?( (amount|balance|dues?|items?|stock|value))?[ :]*(\(.*\)|: ?\d.*)?$|^(कुल( योग| जोड़)?|योग|जोड़|टोटल)[ :]*$/i;
+// Only the words of accounts may follow "Total", or a product such as Total Care would be skipped.
+const TOTAL_OF =
+  'amount|amt|balance|dues?|outstanding|pending|receivables?|payables?|udhaa?r|stock|qty|quantity|value|' +
+  '(\\d+ )?(items?|products|customers|parties)|योग|जोड़|बकाया|बाकी|उधार|राशि|रकम|सामान|स्टॉक';
+const TOTAL = new RegExp(
+  `^((grand|sub|net|g\\.?)[ -]?)?(totals?|कुल|योग|महायोग|जोड़|टोटल)( (${TOTAL_OF}))*[ :-]*(\\(.*\\)|: ?\\d.*)?$`,
+  'i',
+);
 
 const startsWith = (bytes, mark) => mark.every((byte, at) => bytes[at] === byte);
 
@@ -24,9 +32,9 @@ function decode(bytes, fileName) {
   }
 }
 
-function checkZip(bytes) {
+async function checkZip(bytes) {
   try {
-    checkUnpackedSize(unpackedSize(bytes));
+    await checkZipSize(bytes);
   } catch (error) {
     throw error instanceof RangeError ? new InputError('imports.file.damaged') : error;
   }
@@ -42,21 +50,13 @@ function markOverflow(lines, headingCount) {
 }
 
 // The content decides how a file is read, since apps save CSV as .xls and pickers drop extensions.
-async function readLines(bytes, fileName, countHeadings) {
-  if (startsWith(bytes, ZIP)) checkZip(bytes);
+async function readLines(bytes, fileName, fieldOfHeading) {
+  if (startsWith(bytes, ZIP)) await checkZip(bytes);
   if (startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL))
     return { lines: await readWorkbookLines(bytes) };
   const text = decode(bytes, fileName);
   if (/^\s*<(\?xml|!doctype|html|table)/i.test(text)) return { lines: await readWorkbookLines(text.trim()) };
-  return { lines: readCsvLines(text, countHeadings), delimited: true };
-}
-
-// -1 for a list that starts with no headings at all.
-function findHeadingLine(top, countHeadings) {
-  const best = maxBy(top, ({ cells }) => countHeadings(cells));
-  if (countHeadings(best.cells) > 0) return top.indexOf(best);
-  const widest = maxBy(top, ({ cells }) => cells.filter(Boolean).length);
-  return widest.cells.some((cell) => /^[\d.,+ ]+$/.test(cell)) ? -1 : top.indexOf(widest);
+  return { lines: readCsvLines(text, (cells) => countHeadings(cells, fieldOfHeading)), delimited: true };
 }
 
 // The total rows, and the "Printed on…" lines under the last of them. A product called Total has a unit or
@@ -76,20 +76,14 @@ function findTotals(lines, nameAt) {
 export async function readTable(file, fileName, fieldOfHeading) {
   const bytes = new Uint8Array(file);
   checkFileSize(bytes.length);
-  const countHeadings = (cells) => new Set(cells.map(fieldOfHeading).filter(Boolean)).size;
-  const { lines, delimited } = await readLines(bytes, fileName ?? '', countHeadings);
+  const { lines, delimited } = await readLines(bytes, fileName ?? '', fieldOfHeading);
   if (lines.length === 0) throw new InputError('imports.file.empty');
 
   const top = lines.slice(0, HEADING_ROWS);
-  const headingAt = findHeadingLine(top, countHeadings);
-  const written = top[headingAt]?.cells ?? [];
-  const width = Math.max(...top.slice(Math.max(headingAt, 0)).map(({ cells }) => cells.length));
-  // Tally spreads its headings over several rows, with "Particulars" on the first.
-  const above = (at) => top.slice(0, Math.max(headingAt, 0)).map(({ cells }) => cells[at] ?? '');
-  const headings = Array.from(
-    { length: width },
-    (_, at) => written[at] || above(at).find(fieldOfHeading) || '',
-  );
+  const { headingAt, written, headings } = findHeadings(top, fieldOfHeading);
+  if (!headings.some(fieldOfHeading) && headings.some(hasLostLetters)) {
+    throw new InputError('imports.row.lostLetters');
+  }
 
   const nameAt = headings.findIndex((heading) => fieldOfHeading(heading) === 'name');
   const repeatsHeadings = ({ cells }) => headingAt >= 0 && written.every((text, at) => text === cells[at]);
@@ -102,7 +96,7 @@ export async function readTable(file, fileName, fieldOfHeading) {
   return {
     headings,
     headingRow: top[headingAt]?.row ?? 1,
-    lines: delimited ? markOverflow(records, written.length || width) : records,
+    lines: delimited ? markOverflow(records, written.length || headings.length) : records,
     totalRows: [...totals].map(({ row }) => row),
   };
 }

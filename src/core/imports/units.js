@@ -5,7 +5,7 @@ import { keywords } from './text.js';
 
 const MAX_UNIT_LENGTH = 20;
 
-const knownUnit = keywords({
+export const knownUnit = keywords({
   pcs: 'pcs, pc, piece, pieces, no, nos, number, numbers, unit, units, each, नग, पीस',
   kg: 'kg, kgs, kilo, kilogram, kilograms, किलो, किग्रा',
   g: 'g, gm, gms, gram, grams, grammes, ग्राम',

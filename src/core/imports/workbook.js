@@ -1,6 +1,10 @@
 import { InputError } from '../InputError.js';
 import { MAX_FILLED_ROWS, tooManyRows } from './limits.js';
 import { tidy } from './text.js';
+import { knownUnit } from './units.js';
+
+// As many as an XLS has. One stray cell in Excel's last column would otherwise fill 16,384 in its row.
+const MAX_COLUMNS = 256;
 
 const OPTIONS = {
   sheets: 0,
@@ -24,7 +28,9 @@ function numberText({ v: value, z: format = 'General' }, SSF) {
   if (/^0+$/.test(format) && Number.isInteger(value) && value >= 0) {
     return digitsOf(value).padStart(format.length, '0');
   }
-  // Tally keeps a balance's side in the format alone.
+  // Tally keeps a quantity's unit, and a balance's side, in the format alone.
+  const unit = /" ([a-z]+)\.?"$/i.exec(format)?.[1];
+  if (unit && knownUnit(unit)) return `${digitsOf(value)} ${unit}`;
   const side = /[DC]\\?r/.test(format) && /[DC]r/.exec(SSF.format(format, value));
   return side ? `${digitsOf(Math.abs(value))} ${side[0]}` : digitsOf(value);
 }
@@ -40,7 +46,7 @@ function cellText(cell, SSF) {
 function filledLines(sheet, SSF) {
   const lines = [];
   sheet['!data']?.forEach((cellsOfRow, at) => {
-    const cells = Array.from(cellsOfRow ?? [], (cell) => cellText(cell, SSF));
+    const cells = Array.from(cellsOfRow?.slice(0, MAX_COLUMNS) ?? [], (cell) => cellText(cell, SSF));
     if (cells.some(Boolean)) lines.push({ row: at + 1, cells });
   });
   if (lines.length > MAX_FILLED_ROWS) throw tooManyRows();

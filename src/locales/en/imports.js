@@ -75,6 +75,7 @@ export const imports = {
     lowStock: 'Low-stock level',
     tracked: 'Track stock',
     otherNames: 'Other names',
+    namesakeId: 'Namesake ID',
     middleName: 'Middle name',
     lastName: 'Last name',
     phone: 'Phone',
@@ -92,6 +93,8 @@ export const imports = {
     priceIsMrp:
       '“{{mrp}}” is read as the MRP, and “{{price}}” as the sale price. You can change this under Columns.',
     packSize: '“{{packSize}}” is read as the pack size, not as stock, and is added to each name.',
+    quantityIsStock:
+      '“{{stock}}” is read as stock, so each price is for one kg, litre or piece. If it is the pack size, change this under Columns.',
     tallyRate:
       '“{{price}}” is read as the sale price. In a Tally stock summary it is usually the cost: check it.',
     rivalColumn: '“{{used}}” is used and “{{rival}}” is left out. You can change this under Columns.',
@@ -130,7 +133,7 @@ export const imports = {
     ambiguousProduct: 'More than one product has this name or barcode. Give each its own barcode',
     ambiguousCustomer: 'More than one customer has this name or phone. Give each their own phone number',
     shortenedCode: 'A spreadsheet has cut off its last digits. Format the column as Text and type it again',
-    lostLetters: 'Its letters were lost when the file was saved. Save the original as “CSV UTF-8” or XLSX',
+    lostLetters: 'The letters were lost when the file was saved. Save the original as “CSV UTF-8” or XLSX',
     formulaError: 'The formula in this cell failed',
     decimalComma: 'This file has commas before decimals. Use a point, as in 48.50, and no mark for thousands',
     overflows: 'It has more cells than there are headings. Take the comma out of its name or amount',

@@ -7,6 +7,7 @@ import {
   EXPENSE_SHEET,
   LEDGER_SHEET,
   PRODUCT_SHEET,
+  productRows,
   sheetRows,
   STOCK_MOVE_SHEET,
 } from '../../core/exports/sheets.js';
@@ -30,15 +31,12 @@ const STOCK_MOVES = `
 
 const TEMPLATES = { products: PRODUCT_SHEET, customers: CUSTOMER_SHEET };
 
-const productRows = async (reader) =>
-  sheetRows(
-    PRODUCT_SHEET,
-    (await readProducts(reader)).filter((product) => !product.deleted),
-  );
+const catalogueRows = async (reader) =>
+  productRows((await readProducts(reader)).filter((product) => !product.deleted));
 
 // Products come first, so the workbook can be imported as it is.
 const shopSheets = async (reader) => ({
-  Products: await productRows(reader),
+  Products: await catalogueRows(reader),
   Customers: sheetRows(
     CUSTOMER_SHEET,
     (await readCustomers(reader)).filter((customer) => !customer.deleted || customer.balancePaise !== 0),
@@ -57,7 +55,7 @@ const shopSheets = async (reader) => ({
 export function createExports({ store, clock }) {
   const dated = (baseName) => `${baseName}-${businessDay(clock.now())}`;
   return {
-    products: async () => csvFile(dated('products'), await productRows(store)),
+    products: async () => csvFile(dated('products'), await catalogueRows(store)),
     shop: async () => workbookFile(dated('shop'), await store.read(shopSheets)),
     template: (kind) => csvFile(`${kind}-template`, sheetRows(TEMPLATES[kind], [])),
     csv: (baseName, rows) => csvFile(dated(baseName), rows),

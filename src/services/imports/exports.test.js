@@ -6,7 +6,6 @@ import { read, utils } from 'xlsx';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
-import { productIdentity } from '../../core/imports/identity.js';
 import { readProductFile } from '../../core/imports/productFile.js';
 import { COMMON_UNITS } from '../../core/stock/units.js';
 import { createExports } from './exports.js';
@@ -44,7 +43,7 @@ const product = fc.record({
   unit: fc.constantFrom(...COMMON_UNITS, 'bori'),
   salePricePaise: fc.nat(99_99_999),
   mrpPaise: fc.option(fc.integer({ min: 1_00_00_000, max: 99_99_99_999_99 })),
-  costPaise: fc.option(fc.integer({ min: 1, max: 99_99_999 })),
+  costPaise: fc.option(fc.nat(99_99_999)),
   gstRateBp: fc.option(fc.constantFrom(...GST_RATES_BP)),
   priceIncludesGst: fc.boolean(),
   stockMilli: fc.option(fc.integer({ min: -9_999_999, max: 9_999_999 })),
@@ -58,7 +57,7 @@ async function contents({ store }) {
 
 for (const format of ['products', 'shop']) {
   test(`any catalogue comes back the same from the ${format} export`, async () => {
-    const catalogues = fc.uniqueArray(product, { minLength: 1, selector: productIdentity.keyOf });
+    const catalogues = fc.array(product, { minLength: 1 });
     const comesBack = fc.asyncProperty(catalogues, async (products) => {
       const [shop, fresh] = [await openTestShop(), await openTestShop()];
       await shop.addProducts(products);
@@ -67,9 +66,17 @@ for (const format of ['products', 'shop']) {
 
       assert.deepEqual((await fresh.use(createProductImport).run(reading)).errors, []);
       assert.deepEqual(await contents(fresh), await contents(shop));
-      assert.equal((await shop.use(createProductImport).preview(reading)).counts.unchanged, products.length);
+      for (const { use } of [shop, fresh]) {
+        assert.equal((await use(createProductImport).preview(reading)).counts.unchanged, products.length);
+      }
     });
-    await fc.assert(comesBack, { seed: 9, numRuns: 40 });
+    const namesakes = [
+      { name: 'Rice', salePricePaise: 6000, costPaise: 0 },
+      { name: 'rice', salePricePaise: 9000 },
+      { name: 'Tea', salePricePaise: 100, barcode: '77' },
+      { name: 'Jam', salePricePaise: 200, barcode: '77' },
+    ];
+    await fc.assert(comesBack, { seed: 9, numRuns: 40, examples: [[namesakes]] });
   });
 }
 

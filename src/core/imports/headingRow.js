@@ -1,0 +1,40 @@
+import findLast from 'lodash/findLast.js';
+import maxBy from 'lodash/maxBy.js';
+
+import { wordKey } from './text.js';
+
+export const countHeadings = (cells, fieldOf) => new Set(cells.map(fieldOf).filter(Boolean)).size;
+
+// The last row of headings, or -1 for a list that starts with none at all.
+function findHeadingLine(top, fieldOf) {
+  const best = maxBy(top, ({ cells }) => countHeadings(cells, fieldOf));
+  if (countHeadings(best.cells, fieldOf) === 0) {
+    const widest = maxBy(top, ({ cells }) => cells.filter(Boolean).length);
+    return widest.cells.some((cell) => /^[\d.,+ ]+$/.test(cell)) ? -1 : top.indexOf(widest);
+  }
+  const at = top.indexOf(best);
+  const nameAt = best.cells.findIndex((cell) => fieldOf(cell) === 'name');
+  const next = top[at + 1]?.cells ?? [];
+  const continues = !next[nameAt] && countHeadings(next, fieldOf) > 0 && !/\d/.test(next.join());
+  return continues ? at + 1 : at;
+}
+
+// Headings may span rows, as Tally's do. A blank one is looked for above. One that recurs, as Rate does under
+// both Purchase and Sale, takes the name of its group: "Rate (Purchase)".
+export function findHeadings(top, fieldOf) {
+  const headingAt = findHeadingLine(top, fieldOf);
+  const written = top[headingAt]?.cells ?? [];
+  const above = top.slice(0, Math.max(headingAt, 0));
+  const groups = above[above.length - 1]?.cells ?? [];
+  const keys = written.map(wordKey);
+
+  function headingOf(at) {
+    if (!written[at]) return above.map(({ cells }) => cells[at] ?? '').find(fieldOf) ?? '';
+    const recurs = keys.indexOf(keys[at]) !== keys.lastIndexOf(keys[at]);
+    const group = recurs && findLast(groups.slice(1, at + 1), Boolean);
+    return group ? `${written[at]} (${group})` : written[at];
+  }
+
+  const width = Math.max(...top.slice(above.length).map(({ cells }) => cells.length));
+  return { headingAt, written, headings: Array.from({ length: width }, (_, at) => headingOf(at)) };
+}
