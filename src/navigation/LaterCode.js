@@ -1,29 +1,40 @@
-import { createContext, createElement, use, useEffect, useState } from 'react';
+import { createContext, createElement, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { Loading } from '../components/common/Loading.js';
 
 const LaterContext = createContext(null);
 
-// Billing is in the first bundle. Every other screen is in one chunk, fetched once Billing has been drawn.
+// Long enough for the first products to be drawn, and shorter than anyone takes to reach Pay.
+const HEAD_START_MS = 500;
+
+// Billing is in the first bundle. Every other screen is in one chunk, fetched soon after or when wanted.
 // React.lazy would hold each screen's first showing back for 300 ms.
 export function LaterCodeProvider({ children }) {
-  const [later, setLater] = useState({});
-  useEffect(() => {
-    const refetch = () =>
+  const [loaded, setLoaded] = useState({});
+  const refetch = useCallback(
+    () =>
       import('./later/index.js').then(
-        (code) => setLater({ code }),
-        (error) => setLater({ error, refetch }),
-      );
-    refetch();
-  }, []);
+        (code) => setLoaded((held) => (held.code ? held : { code })),
+        (error) => setLoaded({ error }),
+      ),
+    [],
+  );
+  useEffect(() => {
+    const timer = setTimeout(refetch, HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [refetch]);
+  const later = useMemo(() => ({ ...loaded, refetch }), [loaded, refetch]);
   return <LaterContext value={later}>{children}</LaterContext>;
 }
 
 export function LaterScreen(props) {
-  const later = use(LaterContext);
-  return later.code ? (
-    createElement(later.code.screens[props.route.name](), props)
+  const { code, error, refetch } = use(LaterContext);
+  useEffect(() => {
+    if (!code) refetch();
+  }, [code, refetch]);
+  return code ? (
+    createElement(code.screens[props.route.name](), props)
   ) : (
-    <Loading query={later} />
+    <Loading query={{ error, refetch }} />
   );
 }
 

@@ -35,6 +35,7 @@ test('check 1: Sugar 1kg at ₹48 with 5% GST is added, scanned and saved with t
   await field(page, 'Barcode').fill(SUGAR.barcode);
   await choice(page, '5%').click();
   await button(page, 'Save').click();
+  await expect(page.getByTestId('product-card')).toBeVisible();
 
   await button(page, 'Scan a barcode').click();
   await expect(cartLines(page)).toHaveText([/Sugar 1kg₹48₹48\.00/]);

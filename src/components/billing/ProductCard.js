@@ -9,7 +9,7 @@ import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
 import { StockLeft } from './StockLeft.js';
 
-// `compact` is the one-line form for the most-sold row. The keyboard reaches products by search, not by Tab.
+// `compact` is the one-line form for the most-sold row.
 export const ProductCard = memo(function ProductCard({ product, inCartMilli, compact, Picture, onPress }) {
   const { t } = useTranslation();
   const price = priceText(t, product.salePricePaise, product.unit);
@@ -31,7 +31,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
         <Text variant={compact ? 'label' : 'strong'} tone="primary" numberOfLines={1}>
           {price}
         </Text>
-        {!compact && <StockLeft product={product} />}
+        {!compact && <StockLeft t={t} product={product} />}
       </View>
       {inCart && (
         <Pill solid tone="danger" label={inCart} style={[styles.count, compact && styles.countLow]} />

@@ -21,7 +21,7 @@ export const SuggestionRow = memo(function SuggestionRow({ product, highlighted,
       <Text grow numberOfLines={2}>
         {product.name}
       </Text>
-      <StockLeft product={product} />
+      <StockLeft t={t} product={product} />
       <Text variant="strong" tone="primary">
         {priceText(t, product.salePricePaise, product.unit)}
       </Text>

@@ -6,6 +6,9 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../styles/theme.js';
 
+// Naming an import is what first runs its module.
+export const SHEET_LIBRARIES = [() => ReduceMotion, () => GestureHandlerRootView, () => BottomSheet];
+
 const SNAP_POINTS = ['100%'];
 const TALLEST = 680;
 

@@ -2,6 +2,7 @@ import { BillDetailScreen } from '../../screens/bills/BillDetailScreen.js';
 import { BillDoneScreen } from '../../screens/bills/BillDoneScreen.js';
 import { BillsScreen } from '../../screens/bills/BillsScreen.js';
 import { PaymentScreen } from '../../screens/payment/PaymentScreen.js';
+import { SheetWarmUp } from '../../screens/payment/SheetWarmUp.js';
 import { ShopProfileScreen } from '../../screens/shop/ShopProfileScreen.js';
 
 export const billingScreens = {
@@ -12,4 +13,4 @@ export const billingScreens = {
   ShopProfile: () => ShopProfileScreen,
 };
 
-export const billingBackground = [];
+export const billingBackground = [SheetWarmUp];

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { Activity, startTransition, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyLegend } from '../../components/billing/KeyLegend.js';
@@ -13,6 +13,7 @@ import { Screen } from '../common/Screen.js';
 import { BillingStatus } from './BillingStatus.js';
 import { CartPanel } from './CartPanel.js';
 import { CounterDialog } from './CounterDialog.js';
+import { MostSoldRow } from './MostSoldRow.js';
 import { PayBar } from './PayBar.js';
 import { ProductShelf } from './ProductShelf.js';
 import { SearchPanel } from './SearchPanel.js';
@@ -25,8 +26,11 @@ function useGridOpen() {
   useEffect(() => {
     let cartId;
     function follow({ cart, loaded }) {
-      if (loaded && (cart.id !== cartId || cart.lines.length === 0)) setOpen(cart.lines.length === 0);
-      if (loaded) cartId = cart.id;
+      if (!loaded) return;
+      // Not urgent: after Confirm, Bill Done is drawn first.
+      if (cart.lines.length === 0) startTransition(() => setOpen(true));
+      else if (cart.id !== cartId) setOpen(false);
+      cartId = cart.id;
     }
     follow(counter.state.get());
     return counter.state.subscribe(follow);
@@ -54,7 +58,7 @@ export function BillingScreen() {
   const { dialog, open, close } = useCounterDialog();
   const actions = useCartActions(open);
   const [gridOpen, setGridOpen] = useGridOpen();
-  const showCart = () => setGridOpen(false);
+  const showCart = useCallback(() => setGridOpen(false), [setGridOpen]);
   useCartKeys(actions);
 
   const cart = <CartPanel wide={wide} actions={actions} />;
@@ -64,8 +68,15 @@ export function BillingScreen() {
       <View style={styles.columns}>
         <View style={styles.fill}>
           <SearchPanel wide={wide} actions={actions} covered={dialog !== null} onFound={showCart}>
-            <ProductShelf wide={wide} open={wide || gridOpen} actions={actions} onOpen={setGridOpen} />
-            {!wide && !gridOpen && cart}
+            <Activity mode={wide || gridOpen ? 'visible' : 'hidden'}>
+              <ProductShelf wide={wide} actions={actions} onShowCart={showCart} />
+            </Activity>
+            {!wide && (
+              <Activity mode={gridOpen ? 'hidden' : 'visible'}>
+                <MostSoldRow actions={actions} onOpenGrid={() => setGridOpen(true)} />
+                {cart}
+              </Activity>
+            )}
           </SearchPanel>
           {wide ? <Legend /> : payBar}
         </View>

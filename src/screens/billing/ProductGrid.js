@@ -1,21 +1,25 @@
 import chunk from 'lodash/chunk.js';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
+import { useMostSold } from '../../hooks/billing/useMostSold.js';
 import { size, space } from '../../styles/theme.js';
 import { ProductPicture } from '../stock/ProductPicture.js';
 
 const CARD_WIDTH = 136;
 const FEWEST_COLUMNS = 3;
+const PAGE = 60;
 
-export function ProductGrid({ wide, products, inCart, onPress, onEnd }) {
+export function ProductGrid({ wide, categoryId, onPress }) {
+  const [limit, setLimit] = useState(PAGE);
+  const { products, inCart } = useMostSold(limit, categoryId);
   const width = useWindowDimensions().width - (wide ? size.cart : 0);
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / CARD_WIDTH));
   const rows = useMemo(() => chunk(products, columns), [products, columns]);
   const renderRow = ({ item }) => (
     <View style={styles.row}>
-      {item.map((product) => (
-        <View key={product.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+      {item.map((product, at) => (
+        <View key={at} style={[styles.cell, { width: `${100 / columns}%` }]}>
           <ProductCard
             product={product}
             inCartMilli={inCart.get(product.id)}
@@ -35,7 +39,7 @@ export function ProductGrid({ wide, products, inCart, onPress, onEnd }) {
       maxToRenderPerBatch={2}
       windowSize={3}
       keyboardShouldPersistTaps="always"
-      onEndReached={onEnd}
+      onEndReached={() => products.length === limit && setLimit(limit + PAGE)}
       contentContainerStyle={styles.grid}
     />
   );
