@@ -16,6 +16,7 @@ import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './r
 import { readTable } from './table.js';
 import { nameKey } from './text.js';
 import { readQuantity, readUnit } from './units.js';
+import { withVariantsNamed } from './variants.js';
 
 const NUMBER_FIELDS = ['price', 'mrp', 'cost', 'stock', 'lowStock'];
 
@@ -75,7 +76,7 @@ export function readProductRows(table, columns) {
     gstRateOf: memoize(readGstRate),
     amountOf: memoize(readAmount),
   };
-  const read = readRecords(table, columns, {
+  const read = readRecords(withVariantsNamed(table, columns), columns, {
     numberFields: NUMBER_FIELDS,
     readRecord: (cell) => readProduct(cell, options),
   });

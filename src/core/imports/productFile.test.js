@@ -107,6 +107,20 @@ test('the headings of Vyapar, myBillBook and Loyverse', async () => {
   }
 });
 
+test("Loyverse's variants take their item's name and category, and nothing else", async () => {
+  const reading = await readCsv(
+    'Handle,Name,Category,Option 1 value,Price [Main],In stock [Main]',
+    'tea,Tea,Drinks,250 g,120,3',
+    'tea,,,1 kg,450,',
+    'salt,,,1 kg,20,1',
+  );
+  assert.deepEqual(pick(reading, 'name', 'category', 'salePricePaise', 'stockMilli'), [
+    ['Tea 250 g', 'Drinks', 12000, 3000],
+    ['Tea 1 kg', 'Drinks', 45000, null],
+  ]);
+  assert.deepEqual(causes(reading), ['4 missingName']);
+});
+
 test("Tally's headings span rows, and its rate is flagged", async () => {
   const reading = await readCsv(
     'Particulars,Ganesh Kirana',
