@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
@@ -67,7 +67,8 @@ test('a sale by search and UPI is saved, listed and cancelled', async () => {
   await press('New bill');
   await press(/Bills/, 'tab');
   await fireEvent.press(await screen.findByTestId('bill-row'));
-  await press('Cancel bill');
+  // Unlike fireEvent, this doesn't wait for the question to be answered.
+  await userEvent.press(await screen.findByRole('button', { name: 'Cancel bill' }));
   await screen.findByText(/Send back ₹48.00 by UPI/);
   await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel bill' }).at(-1));
   await screen.findByText(/This bill is cancelled/);
