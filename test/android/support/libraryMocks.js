@@ -50,3 +50,7 @@ jest.mock('react-native-nitro-google-signin', () => ({
 jest.mock('expo-notifications', () =>
   require('../../fakes/androidNotifications.js').createAndroidNotifications(),
 );
+
+// React Native has these on a phone, but its Jest preset leaves them out.
+globalThis.requestIdleCallback = (work) => setTimeout(work, 0);
+globalThis.cancelIdleCallback = (id) => clearTimeout(id);
