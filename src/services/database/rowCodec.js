@@ -11,13 +11,18 @@ export function decodeRow(table, record) {
 }
 
 // The known fields alone, with null for those left out.
-export const knownFields = (table, row) =>
-  Object.fromEntries(fieldsOf(table).map(({ name }) => [name, row[name] ?? null]));
+export function knownFields(table, row) {
+  const known = {};
+  for (const { name } of fieldsOf(table)) known[name] = row[name] ?? null;
+  return known;
+}
 
 function encodeRow(table, row) {
   const unknown = Object.keys(row).filter((name) => !Object.hasOwn(SYNCED_TABLES[table], name));
   const extra = unknown.length ? Object.fromEntries(unknown.map((name) => [name, row[name]])) : null;
-  return [...fieldsOf(table).map(({ name }) => row[name]), extra];
+  const values = fieldsOf(table).map(({ name }) => row[name]);
+  values.push(extra);
+  return values;
 }
 
 // One statement for any number of rows: on the web each statement is a trip to a worker.
