@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
+// On the web this starts SQLite's worker, which then loads while the rest of the app does.
+import 'expo-sqlite';
 import { App } from './App.js';
 
 registerRootComponent(App);

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
+import { createCounter } from '../services/billing/counter.js';
 import { createShopProfile } from '../services/shop/shopProfile.js';
 
 export const ServicesContext = createContext(null);
@@ -26,6 +27,8 @@ export function ShopProvider({ services, children }) {
   useEffect(() => {
     const readShop = () => services.use(createShopProfile).read().then(setShop);
     readShop();
+    // Asked for now, the first products and the saved cart are here by the time Billing is drawn.
+    services.use(createCounter);
     return services.store.subscribe((changes) => {
       if (changes.shops) readShop();
       refreshQueries(queryClient, changes);

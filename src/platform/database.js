@@ -4,11 +4,31 @@ import { PRAGMAS } from '../config/pragmas.js';
 export async function openDatabase(name) {
   const database = await openDatabaseAsync(name);
   await database.execAsync(PRAGMAS);
+  const statements = new Map();
+
+  // Each call to the library is a trip to another thread, and keeping a statement saves two of them.
+  // The app's SQL texts are few and fixed, and the store runs one at a time.
+  async function execute(sql, params, finish) {
+    if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
+    const statement = statements.get(sql);
+    try {
+      return await finish(await statement.executeAsync(params));
+    } catch (error) {
+      statements.delete(sql);
+      // On the web it is this call that names the cause, such as a full disk.
+      await statement.finalizeAsync();
+      throw error;
+    }
+  }
+
   return {
     exec: (sql) => database.execAsync(sql),
-    run: (sql, params) => database.runAsync(sql, params),
-    all: (sql, params) => database.getAllAsync(sql, params),
-    close: () => database.closeAsync(),
+    run: (sql, params) => execute(sql, params, () => {}),
+    all: (sql, params) => execute(sql, params, (result) => result.getAllAsync()),
+    async close() {
+      for (const statement of statements.values()) await statement.finalizeAsync();
+      await database.closeAsync();
+    },
   };
 }
 

@@ -134,7 +134,7 @@ test('a deleted shop offers its unsent bill, and asks before removing it unsaved
   await press('Remove from this device');
   await press('Remove');
   await screen.findByText('This shop’s data has been deleted.');
-  expect(await (await openDatabaseAsync(DATABASE)).getAllAsync('SELECT name FROM sqlite_master')).toEqual([]);
+  expect(await (await openDatabase(DATABASE)).all('SELECT name FROM sqlite_master', [])).toEqual([]);
 });
 
 test('a database from a newer app is not opened, and the screen says why', async () => {

@@ -9,10 +9,15 @@ export async function openDatabaseAsync(name) {
   const database = databases.get(name);
   return {
     execAsync: database.exec,
-    runAsync: (sql, params = []) => database.run(sql, params),
-    // The native module makes rows in another realm, which Jest's strict matchers tell apart.
-    getAllAsync: async (sql, params = []) =>
-      Array.from(await database.all(sql, params), (row) => ({ ...row })),
+    prepareAsync: async (sql) => ({
+      async executeAsync(params) {
+        if (!database.sqlite.prepare(sql).reader) return database.run(sql, params);
+        // The native module makes rows in another realm, which Jest's strict matchers tell apart.
+        const rows = Array.from(await database.all(sql, params), (row) => ({ ...row }));
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    }),
     closeAsync: async () => {},
   };
 }
