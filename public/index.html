@@ -30,6 +30,9 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #fff;
       }
+      [data-touchable]:active {
+        opacity: 0.6;
+      }
       #root:empty {
         background: url('/icons/192.png') center / 96px no-repeat;
       }

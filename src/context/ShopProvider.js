@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
 import { createCounter } from '../services/billing/counter.js';
+import { createCatalogue } from '../services/catalogue/catalogue.js';
 import { createShopProfile } from '../services/shop/shopProfile.js';
 
 export const ServicesContext = createContext(null);
@@ -23,19 +24,24 @@ async function refreshQueries(queryClient, changes) {
 export function ShopProvider({ services, children }) {
   const [queryClient] = useState(createQueryClient);
   const [shop, setShop] = useState(undefined);
+  const [started, setStarted] = useState(false);
 
   useEffect(() => {
     const readShop = () => services.use(createShopProfile).read().then(setShop);
-    readShop();
-    // Asked for now, the first products and the saved cart are here by the time Billing is drawn.
-    services.use(createCounter);
+    // Billing is drawn once, with its products and cart, which is quicker than drawing it as each arrives.
+    const firstReads = [
+      readShop(),
+      services.use(createCatalogue).started(),
+      services.use(createCounter).ready(),
+    ];
+    Promise.allSettled(firstReads).then(() => setStarted(true));
     return services.store.subscribe((changes) => {
       if (changes.shops) readShop();
       refreshQueries(queryClient, changes);
     });
   }, [services, queryClient]);
 
-  if (shop === undefined) return null;
+  if (!started || shop === undefined) return null;
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>

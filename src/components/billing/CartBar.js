@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatRupees } from '../../core/money/format.js';
@@ -6,6 +7,11 @@ import { Button } from '../common/Button.js';
 import { Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+
+const PayButton = memo(function PayButton(props) {
+  const { t } = useTranslation();
+  return <Button kind="outlined" tone="success" label={t('billing.pay')} style={styles.pay} {...props} />;
+});
 
 export function CartBar({ count, gstPaise, totalPaise, keys, onPress, onPay }) {
   const { t } = useTranslation();
@@ -26,14 +32,7 @@ export function CartBar({ count, gstPaise, totalPaise, keys, onPress, onPay }) {
           {total}
         </Text>
       </Touchable>
-      <Button
-        kind="outlined"
-        tone="success"
-        label={t('billing.pay')}
-        keys={keys}
-        onPress={onPay}
-        style={styles.pay}
-      />
+      <PayButton keys={keys} onPress={onPay} />
     </Row>
   );
 }

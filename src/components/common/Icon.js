@@ -1,6 +1,24 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { memo } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { inkOf } from './Text.js';
 
-export function Icon({ name, size = 22, tone, color = inkOf(tone) }) {
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+// Whether icons may be drawn. A browser draws them by itself once their font arrives.
+export function useIconFont() {
+  const [loaded, error] = useFonts(Ionicons.font);
+  return Platform.OS === 'web' || loaded || error !== null;
 }
+
+// Plain text in the icon font, since the library's component checks on its font for every icon.
+export const Icon = memo(function Icon({ name, size = 22, tone, color = inkOf(tone) }) {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
+      {String.fromCharCode(Ionicons.glyphMap[name])}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -50,7 +50,10 @@ export function useCartActions(openDialog) {
 
     const remove = (line) => removeWithUndo([line], t('billing.removed', { name: line.name }));
 
-    function step(line, direction) {
+    function step(shown, direction) {
+      // The row that was tapped may be a frame behind the cart.
+      const line = cart().lines.find(({ id }) => id === shown.id);
+      if (!line) return;
       feedback.tapped();
       const qtyMilli = line.qtyMilli + direction * 1000;
       if (line.amountPaise !== null) return direction > 0 ? edit(line) : remove(line);

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { priceCart } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { createCounter } from '../../services/billing/counter.js';
@@ -13,6 +13,9 @@ export const useCounter = () => useService(createCounter);
 export const useSearchText = () => useService(createSearchText);
 
 export const useCounterState = () => useObservable(useCounter().state);
+
+// For lists, which may follow a frame behind so that the total never waits for them.
+export const useSettledCounterState = () => useDeferredValue(useCounterState());
 
 export function usePricedCart(cart) {
   const shop = useShop();

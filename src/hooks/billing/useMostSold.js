@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { quantitiesByProduct } from '../../core/billing/cart.js';
 import { useCatalogue } from '../common/useCatalogue.js';
-import { useCounterState } from './useCounter.js';
+import { useSettledCounterState } from './useCounter.js';
 
 // The products, and how much of each is in the cart.
 export function useMostSold(limit, categoryId) {
   const { catalogue, state } = useCatalogue();
-  const { cart } = useCounterState();
+  const { cart } = useSettledCounterState();
   return {
     products: useMemo(
       () => state && catalogue.mostSold(limit, categoryId),

@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { CartLine } from '../../components/billing/CartLine.js';
 import { CartTotals } from '../../components/billing/CartTotals.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -8,7 +8,7 @@ import { Column } from '../../components/common/Layout.js';
 import { lineProblem, quantitiesByProduct } from '../../core/billing/cart.js';
 import { taxModeFor } from '../../core/gst/rates.js';
 import { stateTaxName } from '../../core/gst/states.js';
-import { useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
+import { usePricedCart, useSettledCounterState } from '../../hooks/billing/useCounter.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { colors, space } from '../../styles/theme.js';
 import { CartButtons } from './CartButtons.js';
@@ -31,9 +31,8 @@ function useActiveInView(position) {
 }
 
 // The newest line is on top, where a phone's keyboard doesn't hide it.
-export function CartPanel({ wide, actions }) {
+const CartList = memo(function CartList({ wide, actions, cart, held, activeLineId }) {
   const { t } = useTranslation();
-  const { cart, held, activeLineId } = useCounterState();
   const { priced, customer, shop, gstCharged } = usePricedCart(cart);
   const { catalogue } = useCatalogue();
   const lines = useMemo(() => [...cart.lines].reverse(), [cart]);
@@ -84,6 +83,7 @@ export function CartPanel({ wide, actions }) {
         initialNumToRender={10}
         maxToRenderPerBatch={5}
         windowSize={3}
+        style={styles.list}
         keyboardShouldPersistTaps="always"
         ListEmptyComponent={<EmptyState icon="cart-outline" message={t('billing.emptyCart')} />}
         ListFooterComponent={wide ? null : summary}
@@ -91,8 +91,15 @@ export function CartPanel({ wide, actions }) {
       {wide && summary}
     </>
   );
+});
+
+export function CartPanel(props) {
+  const { cart, held, activeLineId } = useSettledCounterState();
+  return <CartList {...props} cart={cart} held={held} activeLineId={activeLineId} />;
 }
 
 const styles = StyleSheet.create({
+  // A browser would otherwise scroll to keep the old top line in place, hiding the new one.
+  list: Platform.select({ web: { overflowAnchor: 'none' }, default: {} }),
   summary: { padding: space.md, paddingBottom: space.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
@@ -8,9 +9,8 @@ import { colors, space } from '../../styles/theme.js';
 
 const LENGTH = 8;
 
-export function MostSoldRow({ actions, onOpenGrid }) {
+const Cards = memo(function Cards({ products, inCart, actions, onOpenGrid }) {
   const { t } = useTranslation();
-  const { products, inCart } = useMostSold(LENGTH);
   return (
     <Row gap="none" style={styles.row}>
       <IconButton icon="grid-outline" tone="primary" label={t('billing.allProducts')} onPress={onOpenGrid} />
@@ -32,6 +32,10 @@ export function MostSoldRow({ actions, onOpenGrid }) {
       </ScrollView>
     </Row>
   );
+});
+
+export function MostSoldRow(props) {
+  return <Cards {...props} {...useMostSold(LENGTH)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk.js';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
 import { useMostSold } from '../../hooks/billing/useMostSold.js';
+import { useNewest } from '../../hooks/common/useNewest.js';
 import { size, space } from '../../styles/theme.js';
 import { ProductPicture } from '../stock/ProductPicture.js';
 
@@ -10,9 +11,7 @@ const CARD_WIDTH = 136;
 const FEWEST_COLUMNS = 3;
 const PAGE = 60;
 
-export function ProductGrid({ wide, categoryId, onPress }) {
-  const [limit, setLimit] = useState(PAGE);
-  const { products, inCart } = useMostSold(limit, categoryId);
+const Grid = memo(function Grid({ wide, products, inCart, onPress, onEnd }) {
   const width = useWindowDimensions().width - (wide ? size.cart : 0);
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / CARD_WIDTH));
   const rows = useMemo(() => chunk(products, columns), [products, columns]);
@@ -39,10 +38,17 @@ export function ProductGrid({ wide, categoryId, onPress }) {
       maxToRenderPerBatch={2}
       windowSize={3}
       keyboardShouldPersistTaps="always"
-      onEndReached={() => products.length === limit && setLimit(limit + PAGE)}
+      onEndReached={onEnd}
       contentContainerStyle={styles.grid}
     />
   );
+});
+
+export function ProductGrid({ categoryId, ...props }) {
+  const [limit, setLimit] = useState(PAGE);
+  const { products, inCart } = useMostSold(limit, categoryId);
+  const showMore = useNewest(() => products.length === limit && setLimit(limit + PAGE));
+  return <Grid {...props} products={products} inCart={inCart} onEnd={showMore} />;
 }
 
 const styles = StyleSheet.create({

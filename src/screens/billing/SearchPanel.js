@@ -59,6 +59,8 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
     input.current.focus();
   });
 
+  const toggleCamera = useNewest(() => setCameraOpen(!cameraOpen));
+
   function submit() {
     const wanted = searchText.get().trim();
     if (order) return order.items.length > 0 && addOrder(order.items);
@@ -110,7 +112,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
           tone="primary"
           icon={cameraOpen ? 'close' : 'barcode-outline'}
           label={t(cameraOpen ? 'scanner.close' : 'scanner.open')}
-          onPress={() => setCameraOpen(!cameraOpen)}
+          onPress={toggleCamera}
         />
       </Row>
       <VoiceStatus voice={voice} style={styles.under} />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
@@ -38,6 +39,8 @@ function BillDone({ bill, justSaved }) {
   const wide = useIsWide();
   const searchText = useSearchText();
   const toBilling = useBackToBilling();
+  // The change to give is what the owner waits for, so the paper follows a frame later.
+  const drawn = useDeferredValue(true, false);
 
   useKeys((press) => {
     const startsSearch = press.key.length === 1 && press.key !== ' ';
@@ -57,7 +60,7 @@ function BillDone({ bill, justSaved }) {
   return (
     <Screen width="form" title={t('bills.saved')} footer={footer}>
       <Outcome bill={bill} />
-      <BillPreview bill={bill} reprint={!justSaved} />
+      {drawn && <BillPreview bill={bill} reprint={!justSaved} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { PaperProvider } from 'react-native-paper';
 import { ToastProvider } from 'react-native-toast-notifications';
-import { Icon } from '../../components/common/Icon.js';
+import { Icon, useIconFont } from '../../components/common/Icon.js';
 import { Toast } from '../../components/common/Toast.js';
 import { paperTheme } from '../../styles/libraryThemes.js';
 import { space } from '../../styles/theme.js';
@@ -13,6 +13,7 @@ const renderToast = ({ message, data, onHide }) => <Toast message={message} {...
 
 // The theme, toasts and questions that every screen shares.
 export function LookProvider({ children }) {
+  if (!useIconFont()) return null;
   return (
     <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
       <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>

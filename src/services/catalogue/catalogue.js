@@ -137,9 +137,15 @@ export function createCatalogue({ store }) {
     return products.filter((product) => !product.deleted && barcodeKey(product.barcode) === key);
   }
 
+  const started = new Promise((resolve) => {
+    const stop = state.subscribe(() => resolve(stop()));
+  });
+
   catchUp();
   return {
     state,
+    /** Resolves once there are products to show, or it is known that there are none. */
+    started: () => started,
     /** Resolves when everything committed so far is in memory. */
     settled,
     get: shelves.get,
