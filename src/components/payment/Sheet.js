@@ -9,7 +9,8 @@ import { colors, radius, size, space } from '../../styles/theme.js';
 // Naming an import is what first runs its module.
 export const SHEET_LIBRARIES = [() => ReduceMotion, () => GestureHandlerRootView, () => BottomSheet];
 
-const SNAP_POINTS = ['100%'];
+// Not 100%: the library takes a position of 0 for none, and would leave the sheet off the screen.
+const SNAP_POINTS = ['99%'];
 const TALLEST = 680;
 
 // The library's own background and handle announce themselves as sliders, in English.
