@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { radius, tones } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
-import { Card, Row } from '../common/Layout.js';
+import { Card, Column, Row } from '../common/Layout.js';
 import { Segments } from '../common/Segments.js';
 import { Text } from '../common/Text.js';
+import { Figures } from './Figures.js';
 import { SectionTitle } from './SectionCard.js';
 
 const RANKINGS = ['quantity', 'revenue'];
@@ -34,17 +35,23 @@ function SellerRow({ seller, rank, ranking }) {
   );
 }
 
-// `topSellers` holds a list for each ranking.
-export function TopSellersCard({ title, topSellers, ranking, onRank }) {
+// `sellers` is a query whose data holds a list for each ranking.
+export function TopSellersCard({ title, sellers, ranking, onRank }) {
   const { t } = useTranslation();
   const options = RANKINGS.map((value) => ({ value, label: t(`reports.rankings.${value}`) }));
   return (
     <Card>
       <SectionTitle>{title}</SectionTitle>
       <Segments label={t('reports.rankBy')} options={options} value={ranking} onChange={onRank} />
-      {topSellers[ranking].map((seller, at) => (
-        <SellerRow key={at} seller={seller} rank={at + 1} ranking={ranking} />
-      ))}
+      <Figures query={sellers}>
+        {(lists) => (
+          <Column>
+            {lists[ranking].map((seller, at) => (
+              <SellerRow key={at} seller={seller} rank={at + 1} ranking={ranking} />
+            ))}
+          </Column>
+        )}
+      </Figures>
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { sumOf } from '../money/integers.js';
 import { slipText } from '../receipt/slipText.js';
 import { compactAmount } from './compactAmount.js';
 import { reportDocument } from './reportDocument.js';
-import { reportSections } from './sections.js';
+import { reportSections, uncostedNote } from './sections.js';
 import { summarySlip } from './summarySlip.js';
 
 const SHOP = { name: '<b>Ram & Sons', stateCode: '04', gstRegistered: true };
@@ -23,7 +23,9 @@ async function reportOn(day) {
     { product: { name: 'Sugar', salePricePaise: 4790, gstRateBp: 500 } },
   ]);
   await use(createExpenses).save({ day: TODAY, category: 'rent', mode: 'cash', amountPaise: 100000 });
-  return use(createReports).report(periodOf('day', day));
+  const { report, topSellers } = use(createReports);
+  const period = periodOf('day', day);
+  return { ...(await report(period)), topSellers: await topSellers(period) };
 }
 
 function pageOf(t, report) {
@@ -73,4 +75,10 @@ test("a chart's figures are in thousands, lakhs and crores", () => {
     [0, 95000, 154900, 4560000, 12500000, 1_00_00_000_00].map((paise) => compactAmount(t, paise)),
     ['0', '950', '1.5k', '46k', '1.3L', '1Cr'],
   );
+});
+
+test('the share of sales with no cost is never overstated, nor shown as nothing', () => {
+  const shareOf = (uncostedPaise) =>
+    uncostedNote((key, { share }) => share, { uncostedPaise, taxablePaise: 1_00_000_00 });
+  assert.deepEqual([100, 100_00, 25_000_00].map(shareOf), ['<0.1%', '0.1%', '25%']);
 });

@@ -61,9 +61,10 @@ const cashSection = (t, { sales, collected, expenses, netCashPaise, netUpiPaise 
 export const profitLabel = (t, stage, paise) => t(`reports.${stage}${paise < 0 ? 'Loss' : 'Profit'}`);
 
 export function uncostedNote(t, { uncostedPaise, taxablePaise }) {
-  // Some sales are left out, so the share never rounds down to nothing.
-  const shareBp = Math.max(10, scale(uncostedPaise, 1000, taxablePaise) * 10);
-  return t('reports.uncostedNote', { share: formatPercent(shareBp) });
+  const shareBp = scale(uncostedPaise, 1000, taxablePaise) * 10;
+  // Some sales are left out, so the share never reads as nothing.
+  const share = shareBp > 0 ? formatPercent(shareBp) : `<${formatPercent(10)}`;
+  return t('reports.uncostedNote', { share });
 }
 
 // From the till's total down to the profit, so that each step can be checked by hand.

@@ -11,7 +11,7 @@ export function useStatement(customer, period) {
   const shop = useShop();
   const { clock } = useServices();
   const khata = useService(createKhata);
-  const { share } = useSharePdf();
+  const { share, busy } = useSharePdf();
   const query = useStoreQuery({
     key: ['statement', customer.id, period],
     watch: ['ledgerEntries', 'bills'],
@@ -19,6 +19,7 @@ export function useStatement(customer, period) {
   });
   return {
     query,
+    busy,
     share: () => share(statementDocument(t, { shop, customer, statement: query.data, nowMs: clock.now() })),
   };
 }

@@ -9,8 +9,11 @@ export function useShareReport() {
   const { t } = useTranslation();
   const shop = useShop();
   const { clock } = useServices();
-  const { share } = useSharePdf();
+  const { share, busy } = useSharePdf();
   const quantityOf = ({ qtyMilli, unit }) => quantityText(t, qtyMilli, unit);
-  return (report, ranking) =>
-    share(reportDocument(t, { shop, report, ranking, quantityOf, nowMs: clock.now() }));
+  return {
+    busy,
+    share: (report, ranking) =>
+      share(reportDocument(t, { shop, report, ranking, quantityOf, nowMs: clock.now() })),
+  };
 }

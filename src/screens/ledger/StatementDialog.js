@@ -9,6 +9,7 @@ import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
 import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useStatement } from '../../hooks/ledger/useStatement.js';
+import { isCurrent } from '../../utils/isCurrent.js';
 
 const KINDS = ['month', 'range'];
 
@@ -24,14 +25,20 @@ function BalanceRow({ label, balancePaise }) {
 export function StatementDialog({ customer, onClose }) {
   const { t } = useTranslation();
   const picker = usePeriod('month');
-  const { query, share } = useStatement(customer, picker.period);
+  const { query, share, busy } = useStatement(customer, picker.period);
   const statement = query.data;
-  const ready = statement && !query.isPlaceholderData;
   return (
     <Dialog
       title={t('khata.statementTitle')}
       actions={
-        <Button grow icon="share-outline" label={t('reports.sharePdf')} disabled={!ready} onPress={share} />
+        <Button
+          grow
+          icon="share-outline"
+          label={t('reports.sharePdf')}
+          busy={busy}
+          disabled={!isCurrent(query)}
+          onPress={share}
+        />
       }
       onClose={onClose}
     >

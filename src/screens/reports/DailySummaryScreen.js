@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
-import { Loading } from '../../components/common/Loading.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
 import { CardColumns } from '../../components/reports/CardColumns.js';
+import { Figures } from '../../components/reports/Figures.js';
 import { SectionCard } from '../../components/reports/SectionCard.js';
 import { hasActivity } from '../../core/reports/figures.js';
 import { summarySections } from '../../core/reports/sections.js';
@@ -13,6 +13,7 @@ import { useShop } from '../../hooks/common/useShop.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { usePrintSlip } from '../../hooks/printing/usePrintSlip.js';
 import { useSummary } from '../../hooks/reports/useReports.js';
+import { isCurrent } from '../../utils/isCurrent.js';
 import { Screen } from '../common/Screen.js';
 
 function Summary({ summary }) {
@@ -40,14 +41,14 @@ export function DailySummaryScreen() {
       icon="print-outline"
       label={t('reports.print')}
       busy={busy}
-      disabled={!query.data || query.isPlaceholderData}
+      disabled={!isCurrent(query)}
       onPress={() => print({ title, slip: summarySlip(t, shop, query.data) })}
     />
   );
   return (
     <Screen title={title} footer={footer}>
       <PeriodPicker {...picker} />
-      {query.data ? <Summary summary={query.data} /> : <Loading query={query} />}
+      <Figures query={query}>{(summary) => <Summary summary={summary} />}</Figures>
     </Screen>
   );
 }

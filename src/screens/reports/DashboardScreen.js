@@ -69,10 +69,10 @@ function LowStockCard({ onPress }) {
   );
 }
 
-function LastWeek({ dashboard: { days, topSellers }, wide, onBill }) {
+function LastWeek({ days, sellers, wide, onBill }) {
   const { t } = useTranslation();
   const [ranking, setRanking] = useState('quantity');
-  if (topSellers.quantity.length === 0) {
+  if (days.every(({ billCount }) => billCount === 0)) {
     return (
       <Card flush>
         <EmptyState
@@ -88,7 +88,7 @@ function LastWeek({ dashboard: { days, topSellers }, wide, onBill }) {
       <SalesChart title={t('dashboard.week')} days={days} />
       <TopSellersCard
         title={t('dashboard.topProducts')}
-        topSellers={topSellers}
+        sellers={sellers}
         ranking={ranking}
         onRank={setRanking}
       />
@@ -99,13 +99,13 @@ function LastWeek({ dashboard: { days, topSellers }, wide, onBill }) {
 export function DashboardScreen({ navigation }) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const query = useDashboard();
+  const { figures, sellers } = useDashboard();
   const open = (name) => () => navigation.navigate(name);
   return (
     <Screen title={t('tabs.Dashboard')}>
-      {query.data ? (
+      {figures.data ? (
         <Column style={styles.body}>
-          <Today figures={query.data.today} wide={wide} onPress={open('DailySummary')} />
+          <Today figures={figures.data.today} wide={wide} onPress={open('DailySummary')} />
           <CardColumns wide={wide}>
             <Row gap="md">
               <Button
@@ -125,10 +125,10 @@ export function DashboardScreen({ navigation }) {
             </Row>
             <LowStockCard onPress={open('LowStock')} />
           </CardColumns>
-          <LastWeek dashboard={query.data} wide={wide} onBill={open('Billing')} />
+          <LastWeek days={figures.data.days} sellers={sellers} wide={wide} onBill={open('Billing')} />
         </Column>
       ) : (
-        <Loading query={query} />
+        <Loading query={figures} />
       )}
     </Screen>
   );

@@ -4,9 +4,9 @@ import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Column } from '../../components/common/Layout.js';
-import { Loading } from '../../components/common/Loading.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
 import { CardColumns } from '../../components/reports/CardColumns.js';
+import { Figures } from '../../components/reports/Figures.js';
 import { FigureTiles } from '../../components/reports/FigureTiles.js';
 import { resultTone, SectionCard } from '../../components/reports/SectionCard.js';
 import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
@@ -18,6 +18,7 @@ import { useShop } from '../../hooks/common/useShop.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useReport } from '../../hooks/reports/useReports.js';
 import { useShareReport } from '../../hooks/reports/useShareReport.js';
+import { isCurrent } from '../../utils/isCurrent.js';
 import { Screen } from '../common/Screen.js';
 
 const KINDS = ['day', 'week', 'month', 'range'];
@@ -32,7 +33,7 @@ function tilesOf(t, { sales, profit: { grossPaise, netPaise }, expenses }) {
   ];
 }
 
-function Report({ report, ranking, onRank }) {
+function Report({ report, sellers, ranking, onRank }) {
   const { t } = useTranslation();
   const shop = useShop();
   const wide = useIsWide();
@@ -48,7 +49,7 @@ function Report({ report, ranking, onRank }) {
         {report.sales.billCount > 0 && (
           <TopSellersCard
             title={t('reports.topSellers')}
-            topSellers={report.topSellers}
+            sellers={sellers}
             ranking={ranking}
             onRank={onRank}
           />
@@ -61,25 +62,24 @@ function Report({ report, ranking, onRank }) {
 export function ReportsScreen() {
   const { t } = useTranslation();
   const picker = usePeriod('day');
-  const query = useReport(picker.period);
+  const { figures, sellers } = useReport(picker.period);
   const [ranking, setRanking] = useState('quantity');
-  const share = useShareReport();
+  const { share, busy } = useShareReport();
   const footer = (
     <Button
       icon="share-outline"
       label={t('reports.sharePdf')}
-      disabled={!query.data || query.isPlaceholderData}
-      onPress={() => share(query.data, ranking)}
+      busy={busy}
+      disabled={!isCurrent(figures) || !isCurrent(sellers)}
+      onPress={() => share({ ...figures.data, topSellers: sellers.data }, ranking)}
     />
   );
   return (
     <Screen title={t('reports.title')} footer={footer}>
       <PeriodPicker {...picker} kinds={KINDS} />
-      {query.data ? (
-        <Report report={query.data} ranking={ranking} onRank={setRanking} />
-      ) : (
-        <Loading query={query} />
-      )}
+      <Figures query={figures}>
+        {(report) => <Report report={report} sellers={sellers} ranking={ranking} onRank={setRanking} />}
+      </Figures>
     </Screen>
   );
 }

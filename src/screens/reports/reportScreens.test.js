@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { DailySummaryScreen } from './DailySummaryScreen.js';
@@ -15,12 +15,13 @@ async function openDashboard(options) {
   ]);
   await shop.sell([{ product: toffee, qtyMilli: 10_000 }, { product: ghee }]);
   await renderScreens(shop, SCREENS, options);
+  return shop;
 }
 
 test('the Dashboard ranks products both ways, and opens the daily summary', async () => {
   await openDashboard();
   expect(await screen.findByTestId('tile-sales')).toHaveTextContent('₹610');
-  expect(screen.getAllByTestId('topSeller')[0]).toHaveTextContent(/Toffee/);
+  expect((await screen.findAllByTestId('topSeller'))[0]).toHaveTextContent(/Toffee/);
   await press('Revenue', 'radio');
   expect(screen.getAllByTestId('topSeller')[0]).toHaveTextContent(/Ghee/);
   await press('Today: open the daily summary');
@@ -37,4 +38,19 @@ test('a month report in Hindi names a loss, and an earlier month is empty', asyn
   await press('पिछला साल');
   await press('मार्च 2026');
   expect(await screen.findByText('इस अवधि में कोई बिक्री, जमा या खर्च नहीं है।')).toBeOnTheScreen();
+});
+
+test("a day's figures fade, and can't be shared, while another day's are being read", async () => {
+  const { store } = await openDashboard();
+  await press('Reports');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled());
+  const slowRead = Promise.withResolvers();
+  store.read(() => slowRead.promise);
+  await press('Previous day');
+  expect(screen.getByTestId('tile-totalSales')).toHaveTextContent('₹610');
+  expect(screen.getAllByTestId('staleFigures')[0]).toHaveStyle({ opacity: 0.4 });
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
+  slowRead.resolve();
+  expect(await screen.findByText('No sales, payments or expenses in this period.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('staleFigures')).toBeNull();
 });

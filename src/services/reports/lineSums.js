@@ -11,12 +11,13 @@ export const readRateSums = (reader, { from, to }) =>
     [from, to],
   );
 
+// Beside max(), SQLite takes `name` from that same row, so a renamed product shows its latest name.
 export async function readTopSellers(reader, { from, to }, limit) {
   const ranked = (ranking, order) => `
     SELECT * FROM (SELECT '${ranking}' AS ranking, * FROM items ORDER BY ${order}, item, unit LIMIT ${limit})`;
   const rows = await reader.all(
     `WITH items AS MATERIALIZED (
-       SELECT coalesce(productId, name) AS item, unit, max(name) AS name,
+       SELECT coalesce(productId, name) AS item, unit, name, max(bills.createdAt) AS lastSoldAt,
          sum(qtyMilli) AS qtyMilli, sum(payablePaise) AS revenuePaise
        FROM ${SOLD_LINES} GROUP BY item, unit)
      ${ranked('quantity', `qtyMilli * iif(unit IN ('g', 'ml'), 1, 1000) DESC, revenuePaise DESC`)}

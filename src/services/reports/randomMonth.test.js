@@ -142,7 +142,10 @@ async function assertBalances(shop, kept) {
 async function assertShop(shop, kept) {
   const days = daysOf(MONTH).map((day) => periodOf('day', day));
   const periods = [MONTH, periodOf('week', '2027-03-17'), periodOf('week', '2027-03-31'), ...days];
-  const reports = await Promise.all(periods.map(shop.use(createReports).report));
+  const { report: figuresOf, topSellers } = shop.use(createReports);
+  const reports = await Promise.all(
+    periods.map(async (period) => ({ ...(await figuresOf(period)), topSellers: await topSellers(period) })),
+  );
   for (const report of reports) assertReport(report, kept);
   for (const figure of [(r) => r.sales.totalPaise, (r) => r.gst.taxPaise, (r) => r.profit.netPaise]) {
     assert.equal(add(reports.slice(-days.length), figure), figure(reports[0]));

@@ -1,5 +1,4 @@
 import { addDays } from '../../core/calendar/businessDay.js';
-import { daysOf, periodOf, rangeOf } from '../../core/calendar/periods.js';
 import { gstFigures, moneyFigures, profitFigures } from '../../core/reports/figures.js';
 import { readRateSums, readTopSellers } from './lineSums.js';
 import { readDailySales, sumSales } from './sales.js';
@@ -7,6 +6,11 @@ import { readDailySales, sumSales } from './sales.js';
 const REPORT_TOP = 10;
 const DASHBOARD_TOP = 5;
 const DASHBOARD_DAYS = 7;
+
+// Not from core/calendar/periods.js, so that the Dashboard opens without loading moment.
+const daysEnding = (today) =>
+  Array.from({ length: DASHBOARD_DAYS }, (_, at) => addDays(today, at + 1 - DASHBOARD_DAYS));
+const weekEnding = (today) => ({ from: daysEnding(today)[0], to: today });
 
 // One statement, since each is several trips to the browser's worker.
 // A bill's credit is read from the bill and not from here, so that a cancelled one counts on no day.
@@ -35,21 +39,22 @@ export function createReports({ store }) {
         ...money,
         gst: gstFigures(rates),
         profit: profitFigures(rates, money.expenses.totalPaise),
-        topSellers: await readTopSellers(reader, period, REPORT_TOP),
       };
     });
 
   const dashboard = (today) =>
     store.read(async (reader) => {
-      const week = rangeOf(addDays(today, 1 - DASHBOARD_DAYS), today);
-      const dailySales = await readDailySales(reader, week);
+      const dailySales = await readDailySales(reader, weekEnding(today));
       const salesOn = (day) => dailySales.filter((row) => row.day === day);
       return {
-        today: await readMoney(reader, periodOf('day', today), salesOn(today)),
-        days: daysOf(week).map((day) => ({ day, totalPaise: sumSales(salesOn(day)).totalPaise })),
-        topSellers: await readTopSellers(reader, week, DASHBOARD_TOP),
+        today: await readMoney(reader, { kind: 'day', from: today, to: today }, salesOn(today)),
+        days: daysEnding(today).map((day) => ({ day, ...sumSales(salesOn(day)) })),
       };
     });
 
-  return { summary, report, dashboard };
+  // Rankings are read apart from the figures: they take longest, and are drawn last on the page.
+  const topSellers = (period) => readTopSellers(store, period, REPORT_TOP);
+  const dashboardTopSellers = (today) => readTopSellers(store, weekEnding(today), DASHBOARD_TOP);
+
+  return { summary, report, dashboard, topSellers, dashboardTopSellers };
 }

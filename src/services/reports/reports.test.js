@@ -16,6 +16,7 @@ async function open(profile = { gstRegistered: true }) {
   return {
     ...shop,
     report: (kind = 'day', day = TODAY) => shop.use(createReports).report(periodOf(kind, day)),
+    topSellers: () => shop.use(createReports).topSellers(periodOf('day', TODAY)),
     spend: (fields) =>
       shop.use(createExpenses).save({ day: TODAY, category: 'rent', mode: 'cash', ...fields }),
   };
@@ -86,18 +87,30 @@ test('an edited expense moves with its date, and a deleted one goes', async () =
 });
 
 test('top sellers are ten, by quantity or by revenue, and grams rank as parts of a kilo', async () => {
-  const { sell, report } = await open();
+  const { sell, topSellers } = await open();
   const many = Array.from({ length: 12 }, (_, at) => ({
     product: item(`Item ${at + 1}`, 100),
     qtyMilli: (at + 1) * 1000,
   }));
   await sell([...many, { product: item('Saffron', 500, { unit: 'g' }), qtyMilli: 500_000 }]);
-  const { quantity, revenue } = (await report()).topSellers;
+  const { quantity, revenue } = await topSellers();
   assert.deepEqual(
     quantity.map(({ name }) => name),
     [12, 11, 10, 9, 8, 7, 6, 5, 4, 3].map((number) => `Item ${number}`),
   );
   assert.deepEqual([revenue.length, revenue[0].name, revenue[0].revenuePaise], [10, 'Saffron', 250000]);
+});
+
+test('a renamed product ranks once, under the name it was last sold by', async () => {
+  const { sell, topSellers, addProducts, clock } = await open();
+  const [product] = await addProducts([item('Suger', 4800)]);
+  await sell([{ product }]);
+  clock.advance(1000);
+  await sell([{ product: { ...product, name: 'Sugar' } }]);
+  assert.deepEqual(
+    (await topSellers()).quantity.map(({ name, qtyMilli }) => [name, qtyMilli]),
+    [['Sugar', 2000]],
+  );
 });
 
 test("the header, Dashboard, summary and report agree on a day that ends at India's midnight", async () => {
