@@ -10,6 +10,7 @@ const RAMESH = { name: 'Ramesh', phone: '+919876543210' };
 const row = (page, name) => page.getByRole('button', { name });
 const balance = (page) => page.getByTestId('customerBalance');
 const runningBalances = (page) => page.getByTestId('runningBalance');
+const shownCard = (page) => page.getByTestId('product-card').filter({ visible: true });
 
 async function openCustomer(page, name) {
   await openTab(page, 'Customers');
@@ -57,7 +58,7 @@ test("check 7: cancelling today's credit bill of ₹300 restores the balance and
     fill: (shop, { products: [product] }) => shop.sell([{ product, qtyMilli: 2000 }]),
   });
   await sellAttaOnCredit(page);
-  await expect(page.getByTestId('product-card')).toContainText('7 left');
+  await expect(shownCard(page)).toContainText('7 left');
   await button(page, "Today's sales ₹900").click();
   await expect(page.getByTestId('figure-credit')).toHaveText('₹300.00');
   await button(page, 'Back').click();
@@ -73,7 +74,7 @@ test("check 7: cancelling today's credit bill of ₹300 restores the balance and
   await button(page, 'Back').click();
 
   await openTab(page, 'Billing');
-  await expect(page.getByTestId('product-card')).toContainText('8 left');
+  await expect(shownCard(page)).toContainText('8 left');
   await button(page, "Today's sales ₹600").click();
   await expect(page.getByTestId('figure-totalSales')).toHaveText('₹600.00');
   await expect(page.getByTestId('figure-credit')).toHaveText('₹0.00');
