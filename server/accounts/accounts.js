@@ -1,6 +1,6 @@
 import { lockAccount } from '../database/locks.js';
 import { newWrappedKey } from '../encryption/accountKeys.js';
-import { LINK_IDENTITY } from './identity.js';
+import { identityAfterDeletion, LINK_IDENTITY } from './identity.js';
 
 // The tables that hold a shop's data, each with an accountId.
 export const SHOP_DATA_TABLES = ['syncedRows', 'commits', 'images'];
@@ -28,15 +28,15 @@ export async function describeAccount(db, { id, identity }) {
 }
 
 // The account's token hashes stay, so that its other devices are told 410 and wipe their copies.
-export async function eraseAccount(tx, id, deletedAt) {
+export async function eraseAccount(tx, { id, identity, deletedAt }) {
   for (const table of SHOP_DATA_TABLES) await tx.deleteFrom(table).where('accountId', '=', id).execute();
-  await updateAccount(tx, id, { identity: null, wrappedKey: null, deletedAt });
+  await updateAccount(tx, id, { identity, wrappedKey: null, deletedAt });
 }
 
 export async function deleteAccount({ db, clock, forgetDeleted }, id) {
   await db.transaction().execute(async (tx) => {
-    await lockAccount(tx, id);
-    await eraseAccount(tx, id, clock());
+    const account = await lockAccount(tx, id);
+    await eraseAccount(tx, { id, identity: identityAfterDeletion(account), deletedAt: clock() });
   });
   await forgetDeleted();
 }

@@ -21,3 +21,15 @@ export function wasMadeFor(accountId, identity) {
   const salt = Buffer.from(accountId.replaceAll('-', ''), 'hex').subarray(0, SALT_BYTES);
   return accountIdFrom(salt, identity) === accountId;
 }
+
+const traceOf = (accountId, identity) =>
+  `former:${createHash('sha256').update(accountId).update(identity).digest('base64url')}`;
+
+// What a deleted account keeps in place of its identity. The id of a shop begun by link says nothing of a
+// Google account attached later, so such a shop keeps a hash that nobody can sign in with.
+export const identityAfterDeletion = ({ id, identity }) =>
+  identity === LINK_IDENTITY || wasMadeFor(id, identity) ? null : traceOf(id, identity);
+
+export const wasDeletedBy = (account, identity) =>
+  account.deletedAt !== null &&
+  (wasMadeFor(account.id, identity) || account.identity === traceOf(account.id, identity));

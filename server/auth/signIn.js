@@ -1,6 +1,6 @@
 import { createAccount, describeAccount, findAccount, updateAccount } from '../accounts/accounts.js';
 import { deviceCodeOf, deviceNoOf, FORGOTTEN_CODES } from '../accounts/deviceCodes.js';
-import { LINK_IDENTITY, newAccountId, wasMadeFor } from '../accounts/identity.js';
+import { LINK_IDENTITY, newAccountId, wasDeletedBy, wasMadeFor } from '../accounts/identity.js';
 import { lockAccount, lockServer } from '../database/locks.js';
 import { ApiError } from '../errors.js';
 import { isOwnerLinkOn, setOwnerSecret } from './ownerLink.js';
@@ -33,10 +33,9 @@ async function deviceCodeFor(tx, account, held) {
 async function signIn(tx, { masterKey, clock }, identity, held) {
   let account = await lockAccountOf(tx, identity);
   // Another person on the owner's device can neither claim the held account nor learn what became of it.
-  const isHeldByOwner = Boolean(held) && wasMadeFor(held.accountId, identity);
-  const heldAccount = isHeldByOwner ? await findAccount(tx, 'id', held.accountId) : undefined;
+  const heldAccount = held && (await findAccount(tx, 'id', held.accountId));
   if (!account) {
-    const wasLost = isHeldByOwner && !heldAccount;
+    const wasLost = held && !heldAccount && wasMadeFor(held.accountId, identity);
     account = await createAccount(tx, masterKey, {
       id: wasLost ? held.accountId : newAccountId(identity),
       identity,
@@ -46,7 +45,7 @@ async function signIn(tx, { masterKey, clock }, identity, held) {
     ...(await startSession(tx, clock(), account.id)),
     deviceCode: await deviceCodeFor(tx, account, held),
     account: await describeAccount(tx, account),
-    heldAccountDeleted: heldAccount?.deletedAt != null,
+    heldAccountDeleted: Boolean(heldAccount) && wasDeletedBy(heldAccount, identity),
   };
 }
 

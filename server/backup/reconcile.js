@@ -3,13 +3,13 @@ import { createAccount, eraseAccount, findAccount, updateAccount } from '../acco
 import { FORGOTTEN_CODES } from '../accounts/deviceCodes.js';
 import { LINK_IDENTITY } from '../accounts/identity.js';
 
-async function deleteAgain(tx, { id, deletedAt }) {
+async function deleteAgain(tx, account) {
   await tx
     .insertInto('accounts')
-    .values({ id, devicesIssued: 0, lastCommitNo: 0 })
+    .values({ id: account.id, devicesIssued: 0, lastCommitNo: 0 })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .execute();
-  await eraseAccount(tx, id, deletedAt);
+  await eraseAccount(tx, account);
 }
 
 async function keepOwner(tx, masterKey, { id, identity, devicesIssued }) {

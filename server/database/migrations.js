@@ -15,7 +15,7 @@ async function createTables(db, bytes) {
     .execute();
   await db.insertInto('server').values({ id: 1 }).execute();
 
-  // A deleted account keeps its row, with no identity and no key, so that its id stays retired.
+  // A deleted account keeps its row, with no usable identity and no key, so that its id stays retired.
   await schema
     .createTable('accounts')
     .addColumn('id', 'text', primary)

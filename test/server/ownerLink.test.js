@@ -98,6 +98,17 @@ describeOnEachEngine('the owner link', (newStorage) => {
     assert.equal((await openServer(t, storage)).ownerSecret, null);
   });
 
+  it('tells the attached Google user, and nobody else, that a held shop was deleted', async (t) => {
+    const { server, owner } = await shopAwaitingGoogle(t);
+    bodyOf(await attach(server, owner, 'asha'));
+    bodyOf(await owner.call('DELETE', '/account'));
+
+    assert.equal((await server.user('bala', owner.held)).heldAccountDeleted, false);
+    const fresh = await server.user('asha', owner.held);
+    assert.equal(fresh.heldAccountDeleted, true);
+    assert.notEqual(fresh.account.id, owner.account.id);
+  });
+
   it("won't attach a Google account that has a shop, or replace an attached one", async (t) => {
     const { server, owner } = await shopAwaitingGoogle(t);
     const other = await server.user('bala');
