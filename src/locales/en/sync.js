@@ -100,7 +100,7 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage:
-    'Everything is backed up. The shop will be removed from this device until you sign in again. The open cart and held bills are not kept.',
+    'If the server confirms its backup, the shop is removed from this device until you sign in again. The open cart and held bills are not backed up, and go with it.',
   signOutPending_one:
     '{{count, grouped}} change is not backed up yet. It stays on this device, and is sent when you sign in here again.',
   signOutPending_other:

@@ -3,6 +3,8 @@ import { hasText, isEmpty } from './http.js';
 
 // Long enough for an import or a photo on a 2G link.
 const TRANSFER_TIMEOUT_MS = 180_000;
+// The owner is waiting, and signing out goes ahead without an answer.
+const SIGN_OUT_TIMEOUT_MS = 5_000;
 const QUICK_BYTES = 100_000;
 
 const isPage = (response) => hasText('mark', 'cursor')(response) && response.data.tables !== undefined;
@@ -30,6 +32,16 @@ export function createAccountApi({ authorizedHttp: http, device: { accountId } }
       });
     },
 
+    // An empty push, which is refused unless the server still has the commit at `mark`.
+    checkMark: (mark) =>
+      json({
+        method: 'post',
+        url: '/sync/push',
+        data: { accountId, mark, groups: [] },
+        timeout: SIGN_OUT_TIMEOUT_MS,
+        expect: hasText('mark'),
+      }),
+
     pull: ({ mark, cursor, tables, limit }) =>
       json({
         url: '/sync/pull',
@@ -54,7 +66,14 @@ export function createAccountApi({ authorizedHttp: http, device: { accountId } }
     describe: () => json({ url: '/account', expect: hasText('id', 'signIn') }),
     attachGoogle: (idToken) =>
       json({ method: 'post', url: '/auth/attach-google', data: { idToken }, expect: hasText('signIn') }),
-    signOut: () => json({ method: 'post', url: '/auth/sign-out', data: {}, timeout: 5_000, expect: isEmpty }),
+    signOut: () =>
+      json({
+        method: 'post',
+        url: '/auth/sign-out',
+        data: {},
+        timeout: SIGN_OUT_TIMEOUT_MS,
+        expect: isEmpty,
+      }),
     signOutOthers: () => json({ method: 'post', url: '/auth/sign-out-others', data: {}, expect: isEmpty }),
     deleteAccount: () => json({ method: 'delete', url: '/account', expect: isEmpty }),
   };

@@ -67,6 +67,21 @@ test('signing out with nothing pending revokes the token and removes the copy an
   assert.equal(device.shop.device.deviceCode, 'A2');
 });
 
+for (const [trouble, network] of Object.entries({
+  'is down': networks.dropRequest,
+  'was restored without its rows': onCalls('/sync/', networks.refuse(409, 'server_restored')),
+})) {
+  test(`signing out keeps the copy when the server ${trouble}, though nothing is pending`, async (t) => {
+    const { device } = await openSyncedShop(t);
+    device.network = network;
+    await signOut(device.session);
+    assert.equal(device.state.status, 'signedOut');
+    device.network = networks.perfect;
+    await device.signIn();
+    assert.equal(await rowCount(device, 'products'), 1);
+  });
+}
+
 test('signing out with a bill pending keeps it, closed to another owner', async (t) => {
   const issuer = await startGoogleIssuer();
   t.after(issuer.close);
