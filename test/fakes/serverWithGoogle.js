@@ -11,5 +11,6 @@ if (process.send) {
   let peakBytes = 0;
   setInterval(() => (peakBytes = Math.max(peakBytes, process.memoryUsage.rss())), 50);
   process.on('message', () => process.send({ peakBytes }));
+  process.on('disconnect', () => process.exit());
   process.send({ url: server.url });
 }
