@@ -10,7 +10,7 @@ import { BillingScreen } from '../screens/billing/BillingScreen.js';
 import { colors, space, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';
 import { TAB_ICONS } from './routes/index.js';
-import { tabLayout } from './screenLayout.js';
+import { screenLayout } from './screenLayout.js';
 
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
@@ -35,7 +35,7 @@ export function MainTabs() {
     ),
   });
   return (
-    <Tabs.Navigator screenOptions={optionsFor} screenLayout={tabLayout}>
+    <Tabs.Navigator screenOptions={optionsFor} screenLayout={screenLayout}>
       {Object.keys(TAB_ICONS).map((name) => (
         <Tabs.Screen key={name} name={name} component={name === 'Billing' ? BillingScreen : LaterScreen} />
       ))}

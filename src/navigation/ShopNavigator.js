@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useShop } from '../hooks/common/useShop.js';
 import { ScannerInput } from '../screens/scanner/ScannerInput.js';
 import { navigationTheme } from '../styles/libraryThemes.js';
@@ -7,12 +8,17 @@ import { BackgroundWork, LaterCodeProvider, LaterScreen } from './LaterCode.js';
 import { linking } from './linking.js';
 import { MainTabs } from './MainTabs.js';
 import { STACK_ROUTES } from './routes/index.js';
-import { screenLayout } from './screenLayout.js';
+import { screenLayout, SEE_THROUGH_ROUTE } from './screenLayout.js';
 
 const Stack = createStackNavigator();
 
 // Without the flex, a card on the web grows past the window and takes its footer with it.
-const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// There screenLayout hides a covered screen, more cheaply than the stack would.
+const OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  ...Platform.select({ web: { detachPreviousScreen: false } }),
+};
 
 const OVER_BILLING = { presentation: 'transparentModal', animation: 'none' };
 
@@ -33,7 +39,7 @@ export function ShopNavigator() {
                 key={name}
                 name={name}
                 component={LaterScreen}
-                options={name === 'Payment' ? OVER_BILLING : undefined}
+                options={name === SEE_THROUGH_ROUTE ? OVER_BILLING : undefined}
               />
             ))}
           </Stack.Navigator>
