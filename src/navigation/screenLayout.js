@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../screens/common/CrashBoundary.js';
 
@@ -9,14 +10,17 @@ function isInView({ routes, index, type }, key) {
   return type === 'stack' && routes[index].name === SEE_THROUGH_ROUTE && routes[index - 1]?.key === key;
 }
 
-export function screenLayout({ navigation, route, children }) {
+function ScreenFrame({ navigation, route, children }) {
+  const inView = useNavigationState((state) => isInView(state, route.key));
   const toBilling = () => navigation.navigate('Tabs', { screen: 'Billing' }, { pop: true });
   return (
-    <View style={[styles.fill, !isInView(navigation.getState(), route.key) && styles.covered]}>
+    <View style={[styles.fill, !inView && styles.covered]}>
       <CrashBoundary onRecover={toBilling}>{children}</CrashBoundary>
     </View>
   );
 }
+
+export const screenLayout = (props) => <ScreenFrame {...props} />;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
