@@ -15,6 +15,9 @@ const MIN_SAVING_PAISE = 100;
 // A Hindi letter takes nine characters in a link, and a long name would make the QR too dense for 58 mm.
 const MAX_PAYEE_LENGTH = 200;
 
+// The GST rules prescribe these words, so they are not translated.
+const COMPOSITION_WORDS = 'Composition taxable person, not eligible to collect tax on supplies';
+
 const payeeNameOf = ({ name }) =>
   wrap(name, (part) => encodeURIComponent(part).length <= MAX_PAYEE_LENGTH)[0];
 const amountRow = (label, paise, options) => pair(label, formatAmount(paise), options);
@@ -30,7 +33,7 @@ function headerRows({ seller, title, status }, { t, reprint }) {
     seller.gstin && centred(`GSTIN ${seller.gstin}`),
     rule(),
     centred(t(`receipt.titles.${title}`), 'strong'),
-    seller.composition && centred(t('receipt.composition')),
+    seller.composition && centred(COMPOSITION_WORDS),
     status === 'cancelled'
       ? heading(t('receipt.cancelled'))
       : reprint && centred(t('receipt.reprint'), 'strong'),
@@ -40,8 +43,9 @@ function headerRows({ seller, title, status }, { t, reprint }) {
 function partyRows({ billNo, createdAt, buyer, taxMode }, { t, language }) {
   const state = taxMode === 'inter' && stateByCode(buyer.stateCode);
   return [
-    pair(t('receipt.billNo'), billNo),
-    pair(t('receipt.date'), formatDateTime(createdAt)),
+    // Not pairs: in Hindi these are images, and the gap before a right-aligned value is sent as dots.
+    text(t('receipt.billNo', { billNo })),
+    text(t('receipt.date', { date: formatDateTime(createdAt) })),
     buyer && text(t('receipt.customer', { name: buyer.name })),
     buyer?.phone && text(t('receipt.phone', { phone: formatPhone(buyer.phone) })),
     buyer?.gstin && text(`GSTIN ${buyer.gstin}`),
@@ -69,10 +73,12 @@ function taxesOf({ taxMode, seller }) {
 }
 
 // With one rate the labels name it. With more, a table follows the total.
+// The rule starts a new sum: the figures under it add up to the total.
 function taxRows(bill, rates, t) {
   const taxes = taxesOf(bill);
   const rate = rates.length === 1 ? ` ${formatPercent(rates[0].gstRateBp / taxes.length)}` : '';
   return [
+    rule(),
     amountRow(t('receipt.taxable'), bill.taxablePaise),
     taxes.map(({ name, field }) => amountRow(name + rate, bill[field])),
   ];

@@ -28,7 +28,7 @@ test('a cash bill, line by line', () => {
     'GSTIN 27AAPFU0939F1ZV',
     '',
     '*Tax Invoice*',
-    'Bill no.: A1-000123',
+    'Bill no. A1-000123',
     'Date: 06/01/2027 2:05 PM',
     '',
     '*Sugar 1kg*',
@@ -36,6 +36,7 @@ test('a cash bill, line by line', () => {
     '   1 pcs x 48.00 @5% = 48.00',
     '',
     'Subtotal (1 item): 48.00',
+    '',
     'Taxable value: 45.71',
     'CGST 2.5%: 1.14',
     'SGST 2.5%: 1.14',
@@ -50,9 +51,14 @@ test('a cash bill, line by line', () => {
 });
 
 test('a Hindi bill has Hindi labels', () => {
-  assertShows(sale(), ['*टैक्स इनवॉइस*', 'बिल नं.: A1-000123', '*कुल: ₹48.00*', 'नकद: 48.00'], {
+  assertShows(sale(), ['*टैक्स इनवॉइस*', 'बिल नं. A1-000123', '*कुल: ₹48.00*', 'नकद: 48.00'], {
     language: 'hi',
   });
+});
+
+test('a composition shop makes its declaration in the prescribed words, in Hindi too', () => {
+  const words = 'Composition taxable person, not eligible to collect tax on supplies';
+  assertShows(sale({ shop: { ...GST_SHOP, composition: true } }), [words], { language: 'hi' });
 });
 
 test('several rates get a table, after the discount', () => {

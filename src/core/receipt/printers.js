@@ -9,6 +9,9 @@ export class PrintError extends Error {
   }
 }
 
+// After these failures, some or all of the job is on paper.
+export const isPartPrinted = (reason) => reason === 'linkLost' || reason === 'paperRanOut';
+
 // An id names the link and the address on it: classic:00:11:22:33:44:55, ble:… or serial:port.
 export const printerId = (link, address) => `${link}:${address}`;
 export const linkOf = (id) => id.split(':')[0];

@@ -24,6 +24,7 @@ export function useBillActions({ bill, reprint, justSaved }) {
     title,
     slip: slipOf(isReprint),
     isBill: true,
+    billStatus: bill.status,
     original: !isReprint && bill.status !== 'cancelled',
     takesCash: bill.paidCashPaise > 0,
   });
@@ -36,6 +37,13 @@ export function useBillActions({ bill, reprint, justSaved }) {
     const timer = setTimeout(() => onSaved(), 0);
     return () => clearTimeout(timer);
   }, [justSaved, bill.id]);
+
+  // A job that failed before the bill was cancelled would print it unmarked, and with its QR.
+  const outdated = printing.job?.state === 'failed' && printing.job.billStatus !== bill.status;
+  const onOutdated = useEffectEvent(() => printing.close());
+  useEffect(() => {
+    if (outdated) onOutdated();
+  }, [outdated]);
 
   useKeys((press) => runShortcut({ 'Ctrl+p': () => press.repeat || print() }, press));
 

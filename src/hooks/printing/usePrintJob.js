@@ -23,6 +23,7 @@ export function usePrintJob(key, { showsStatus = false } = {}) {
     job,
     busy: isUnderWay(job),
     print: (request) => queue.print(asJob(request)),
+    close: () => queue.close(job),
     printAutomatically: (request) => queue.printAutomatically(asJob(request)),
   };
 }

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { createPrinting } from '../../context/printing.js';
 import { testSlip } from '../../core/receipt/testSlip.js';
 import { printerSettingsFrom } from '../../services/printing/printerSettings.js';
-import { useTranslation } from 'react-i18next';
 import { useDeviceSetting } from '../common/useDeviceSettings.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';

@@ -6,11 +6,11 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { failureText, remedyLabel } from '../../components/printing/printerWords.js';
+import { isPartPrinted } from '../../core/receipt/printers.js';
 import { usePrintActions } from '../../hooks/printing/usePrintQueue.js';
 import { usePrintRemedy } from '../../hooks/printing/usePrintRemedy.js';
 import { radius, space, tones } from '../../styles/theme.js';
 
-const PART_PRINTED = ['linkLost', 'paperRanOut'];
 const MAX_LETTERS_SHOWN = 8;
 
 function PrintFailure({ job, named, onRetry }) {
@@ -47,7 +47,7 @@ function PrintFailure({ job, named, onRetry }) {
             small
             kind="plain"
             tone="danger"
-            label={t(PART_PRINTED.includes(job.reason) ? 'printing.printAgain' : 'common.retry')}
+            label={t(isPartPrinted(job.reason) ? 'printing.printAgain' : 'common.retry')}
             onPress={retry}
           />
         )}

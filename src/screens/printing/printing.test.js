@@ -1,5 +1,6 @@
 import { phone } from '../../../test/android/support/bluetooth.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Linking } from 'react-native';
 import { press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { createThermalPrinter } from '../../../test/fakes/printer/thermalPrinter.js';
@@ -98,6 +99,25 @@ test('an automatic print that fails is still told on the next screen, and can be
   await press('See why');
   await press('Turn on Bluetooth');
   await waitFor(() => expect(timesPrinted('Thank you. Visit again!')).toBe(1), PATIENT);
+});
+
+test('cancelling a bill drops its failed job, which would print it unmarked', async () => {
+  const Cancellable = () => {
+    const [status, setStatus] = useState('active');
+    return (
+      <>
+        <BillActions bill={{ ...bill, status }} />
+        <Button label="Cancel bill" onPress={() => setStatus('cancelled')} />
+      </>
+    );
+  };
+  await open({ chosen: { device: DEVICE }, phoneState: { enabled: false }, first: Cancellable });
+  await press('Print');
+  await screen.findByText(/Bluetooth is off/);
+  await press('Cancel bill');
+  expect(screen.queryByText(/Bluetooth is off/)).toBeNull();
+  await press('Print');
+  expect(await screen.findByText(/Bluetooth is off/)).toBeTruthy();
 });
 
 test('a Hindi credit bill shows its QR, and goes to the customer’s chat', async () => {

@@ -1,4 +1,4 @@
-import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
+import { SYSTEM_PRINTER, isPartPrinted } from '../../core/receipt/printers.js';
 import { createObservable } from '../../utils/observable.js';
 import { createTurns } from '../../utils/turns.js';
 import { changePrinterSettings, readPrinterSettings } from './printerSettings.js';
@@ -8,7 +8,7 @@ const MAX_FINISHED_JOBS = 20;
 
 export const isUnderWay = (job) => job?.state === 'needsPrinter' || job?.state === 'printing';
 
-// A job is { key, title, slip, language }. A bill adds { isBill, original, takesCash }.
+// A job is { key, title, slip, language }. A bill adds { isBill, billStatus, original, takesCash }.
 // Its state is needsPrinter, printing, sent, failed (with a reason) or closed (nothing left to say).
 export function createPrintQueue({ settings, links, documents, loadTypeface }) {
   const printer = createSlipPrinter({ links, documents, loadTypeface });
@@ -21,10 +21,12 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
   const waiting = () => jobs.get().filter(({ state }) => state === 'needsPrinter');
 
   function record(job, outcome) {
-    const printed = Boolean(jobFor(job.key)?.printed) || outcome.state === 'sent';
+    const last = jobFor(job.key);
+    const printed = Boolean(last?.printed) || outcome.state === 'sent';
+    const begun = Boolean(last?.begun) || printed || isPartPrinted(outcome.reason);
     const others = jobs.get().filter(({ key }) => key !== job.key);
     const stale = others.filter((other) => !isUnderWay(other)).slice(0, -MAX_FINISHED_JOBS);
-    const recorded = { ...job, reason: null, missing: [], printed, ...outcome };
+    const recorded = { ...job, reason: null, missing: [], printed, begun, ...outcome };
     jobs.set([...others.filter((other) => !stale.includes(other)), recorded]);
   }
 
@@ -42,7 +44,9 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
         // The dialog doesn't say whether it printed.
         record(job, { state: 'closed' });
       } else {
-        record(job, { state: 'sent', missing: await printer.send(job, chosen) });
+        // The drawer opens at the start of a job, so a job that broke later has opened it already.
+        const takesCash = job.takesCash && !jobFor(job.key).begun;
+        record(job, { state: 'sent', missing: await printer.send({ ...job, takesCash }, chosen) });
       }
     } catch (error) {
       // A browser forgets its Bluetooth printer when the page is closed.

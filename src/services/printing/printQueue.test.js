@@ -17,7 +17,6 @@ const job = (key, more) => ({
   title: key,
   slip: slip(text(key)),
   language: 'en',
-
   ...more,
 });
 
@@ -91,6 +90,20 @@ test('only a new bill gets copies, and only cash opens the drawer', async (t) =>
   queue.print(job('again', { original: false, takesCash: true }));
   assert.deepEqual(await printed(), ['cash', 'cash', 'upi', 'upi', 'again']);
   assert.equal(printer.paper.drawerPulses, 1);
+});
+
+test('printing a broken job again leaves the drawer shut', async (t) => {
+  const { queue, printer, printed, states } = await setUp(t, { device: DEVICE, cashDrawer: true });
+  queue.print(job('first'));
+  await printed();
+  const long = job('cash', { original: true, takesCash: true, slip: Array(100).fill(text('Sugar 1kg')) });
+  printer.breakLinkAfterBytes = 500;
+  queue.print(long);
+  await printed();
+  assert.deepEqual([states(), printer.paper.drawerPulses], [['sent', 'linkLost'], 1]);
+  queue.print(long);
+  await printed();
+  assert.deepEqual([states(), printer.paper.drawerPulses], [['sent', 'sent'], 1]);
 });
 
 test('a font that fails to load stops only Hindi, and is tried again', async (t) => {
