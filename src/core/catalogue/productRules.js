@@ -5,7 +5,7 @@ import { formatRupeesShort } from '../money/format.js';
 import { toAsciiDigits } from '../money/parse.js';
 import { isAboveMrp, MAX_NAME_LENGTH, priceWithGst } from './product.js';
 
-export const MAX_BARCODE_LENGTH = 64;
+const MAX_BARCODE_LENGTH = 64;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_UNIT_LENGTH = 12;
 
@@ -17,7 +17,7 @@ export function parseBarcode(typedCode) {
   return code;
 }
 
-export function parseHsn(typedCode) {
+function parseHsn(typedCode) {
   const code = toAsciiDigits(typedCode).replace(/[ .]/g, '');
   if (!/^(\d\d){2,4}$/.test(code)) throw new InputError('products.badHsn');
   return code;

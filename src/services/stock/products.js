@@ -8,7 +8,8 @@ import { createImages } from '../media/images.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { readStock, saveMoves } from './stockMoves.js';
 
-const PRICE_FIELDS = ['salePricePaise', 'mrpPaise', 'priceIncludesGst'];
+// A change to any of these can take the price above the MRP.
+const MRP_FIELDS = ['salePricePaise', 'mrpPaise', 'priceIncludesGst', 'gstRateBp'];
 
 // Finds or makes the category of that name.
 export async function categoryIdFor(tx, name) {
@@ -42,7 +43,7 @@ export function createProducts({ store, clock, newId, use }) {
     await store.write(async (tx) => {
       const held = await tx.row('products', id);
       const product = { ...(held ?? newProduct({}, clock.now())), ...fields, id };
-      if (PRICE_FIELDS.some((name) => name in fields)) {
+      if (MRP_FIELDS.some((name) => name in fields)) {
         checkAgainstMrp(product, chargesGst(await shopProfile.read(tx)));
       }
       if (category !== undefined) product.categoryId = await categoryIdFor(tx, category);

@@ -38,6 +38,14 @@ test("a price edit never undoes another device's sale", async () => {
   }
 });
 
+test('a higher GST rate is refused when it takes the price above the MRP', async () => {
+  const { products, product } = await openShopWith(
+    { salePricePaise: 10_000, priceIncludesGst: false, mrpPaise: 10_500 },
+    { shop: { gstRegistered: true } },
+  );
+  await assert.rejects(products.update(product.id, { gstRateBp: 1800 }), { key: 'products.aboveMrp' });
+});
+
 test('selling 0.1 kg ten times from 1 kg leaves exactly 0', async () => {
   const { shop, product } = await openShopWith({ unit: 'kg', stockMilli: 1000 });
   for (let sale = 0; sale < 10; sale++) await shop.sell([{ product, qtyMilli: 100 }]);
