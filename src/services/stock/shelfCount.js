@@ -16,6 +16,18 @@ const LINES = `
 const SIZE =
   'SELECT count(*) AS size FROM shelfCount JOIN products ON products.id = productId WHERE NOT deleted';
 
+const RECORD = `
+  INSERT INTO shelfCount VALUES (?, ?, ?, ?, ?)
+  ON CONFLICT (productId) DO UPDATE SET moveId = excluded.moveId, countedMilli = excluded.countedMilli,
+    countedAt = excluded.countedAt, trackedAt = coalesce(trackedAt, excluded.trackedAt)`;
+
+// With a null parameter these take every line, and otherwise that product's.
+const OF_PRODUCT = 'line.productId = coalesce(?, line.productId)';
+const TRACKED_BY_COUNT_ALONE = `
+  SELECT productId FROM shelfCount AS line WHERE ${OF_PRODUCT} AND trackedAt IS NOT NULL AND NOT EXISTS (
+    SELECT 1 FROM stockMoves AS move
+    WHERE move.productId = line.productId AND createdAt >= trackedAt AND reason NOT IN ('sale', 'cancel'))`;
+
 function withDifference(line) {
   const differenceMilli = line.countedMilli - line.expectedMilli;
   const valuePaise = differenceMilli === 0 ? 0 : valueAtCost(line.product, differenceMilli);
@@ -35,16 +47,22 @@ export function createShelfCount({ store, clock, newId, use }) {
   const record = (productId, countedMilli) =>
     change(async (tx) => {
       // Tracking starts now and not at the end, or the sales in between would leave no moves.
-      if (!(await tx.row('products', productId)).tracked) {
-        await tx.save('products', [{ id: productId, tracked: true }]);
-      }
+      const { tracked } = await tx.row('products', productId);
+      if (!tracked) await tx.save('products', [{ id: productId, tracked: true }]);
       const known = (await readKnownTimes(tx, [productId])).get(productId);
-      await tx.run('INSERT OR REPLACE INTO shelfCount VALUES (?, ?, ?, ?)', [
-        productId,
-        newId(),
-        countedMilli,
-        dateMove({ countedMilli }, known, clock.now()),
-      ]);
+      const countedAt = dateMove({ countedMilli }, known, clock.now());
+      await tx.run(RECORD, [productId, newId(), countedMilli, countedAt, tracked ? null : countedAt]);
+    });
+
+  // Tea that was counted by mistake is untracked again, and not left out of stock for good.
+  const forget = (productId) =>
+    change(async (tx) => {
+      const mistaken = await tx.all(TRACKED_BY_COUNT_ALONE, [productId]);
+      await tx.save(
+        'products',
+        mistaken.map((line) => ({ id: line.productId, tracked: false })),
+      );
+      await tx.run(`DELETE FROM shelfCount AS line WHERE ${OF_PRODUCT}`, [productId]);
     });
 
   async function lines() {
@@ -71,7 +89,7 @@ export function createShelfCount({ store, clock, newId, use }) {
     size: async () => (await store.first(SIZE)).size,
     record,
     apply,
-    forget: (productId) => change((tx) => tx.run('DELETE FROM shelfCount WHERE productId = ?', [productId])),
-    discard: () => change((tx) => tx.run('DELETE FROM shelfCount')),
+    forget,
+    discard: () => forget(null),
   };
 }

@@ -82,9 +82,10 @@ BEGIN
 END;
 
 -- This device's unfinished count of the shelves. moveId is that of the move which a line will become.
+-- trackedAt is set if the product was not tracked until this count.
 CREATE TABLE shelfCount (
   productId TEXT PRIMARY KEY, moveId TEXT NOT NULL, countedMilli INTEGER NOT NULL,
-  countedAt INTEGER NOT NULL) WITHOUT ROWID;
+  countedAt INTEGER NOT NULL, trackedAt INTEGER) WITHOUT ROWID;
 
 -- The products that this device has given a low-stock notice for, by business day.
 CREATE TABLE stockNotices (
