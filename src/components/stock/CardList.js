@@ -8,7 +8,8 @@ export function CardList(props) {
     <FlatList
       tabIndex={0}
       initialNumToRender={9}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       {...props}

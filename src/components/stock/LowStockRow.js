@@ -10,37 +10,26 @@ import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { cardStyles } from './CardList.js';
-import { StockPill } from './StockPill.js';
+import { stockPillProps } from './stockLevels.js';
 
 const URGENT_DAYS = 2;
 
-function Urgency({ item: { product, daysLeft } }) {
-  const { t } = useTranslation();
-  if (product.stockMilli <= 0 || daysLeft === null) return <StockPill product={product} />;
+// These give the props of a Pill and a Text. As components, each would cost every row another useTranslation.
+function urgencyOf(t, { product, daysLeft }) {
+  if (product.stockMilli <= 0 || daysLeft === null) return stockPillProps(t, product);
   const label = daysLeft === 0 ? t('stock.low.endsToday') : t('stock.low.daysLeft', { count: daysLeft });
-  return <Pill label={label} tone={daysLeft <= URGENT_DAYS ? 'danger' : 'warning'} />;
+  return { label, tone: daysLeft <= URGENT_DAYS ? 'danger' : 'warning' };
 }
 
-function Advice({ item: { product, orderMilli, onOrderMilli } }) {
-  const { t } = useTranslation();
-  const quantity = quantityText(t, onOrderMilli || orderMilli || 0, product.unit);
-  if (onOrderMilli > 0)
-    return (
-      <Text variant="label" tone="success">
-        {t('stock.low.onOrder', { quantity })}
-      </Text>
-    );
-  if (orderMilli !== null)
-    return (
-      <Text variant="label" tone="primary">
-        {t('stock.low.suggestion', { quantity })}
-      </Text>
-    );
-  return (
-    <Text variant="caption" tone="muted">
-      {t('stock.low.tooLittleHistory')}
-    </Text>
-  );
+function adviceOf(t, { product, orderMilli, onOrderMilli }) {
+  const advise = (tone, key, qtyMilli) => ({
+    variant: 'label',
+    tone,
+    children: t(key, { quantity: quantityText(t, qtyMilli, product.unit) }),
+  });
+  if (onOrderMilli > 0) return advise('success', 'stock.low.onOrder', onOrderMilli);
+  if (orderMilli !== null) return advise('primary', 'stock.low.suggestion', orderMilli);
+  return { variant: 'caption', tone: 'muted', children: t('stock.low.tooLittleHistory') };
 }
 
 export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle, onOpen }) {
@@ -61,7 +50,7 @@ export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle,
           <Text grow numberOfLines={2}>
             {product.name}
           </Text>
-          <Urgency item={item} />
+          <Pill {...urgencyOf(t, item)} />
         </Row>
         <Text variant="caption" tone="neutral">
           {t('stock.low.stockAndLevel', {
@@ -69,7 +58,7 @@ export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle,
             level: formatQty(product.lowStockMilli),
           })}
         </Text>
-        <Advice item={item} />
+        <Text {...adviceOf(t, item)} />
       </Touchable>
     </Row>
   );

@@ -1,4 +1,5 @@
 import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { useNewest } from '../common/useNewest.js';
 import { useService } from '../common/useService.js';
 import { useKeyboardScanner } from '../scanner/useKeyboardScanner.js';
 
@@ -16,5 +17,5 @@ export function useProductScanner({ onFound, onUnknown, onShared, paused }) {
   }
 
   useKeyboardScanner(lookUp);
-  return lookUp;
+  return useNewest(lookUp);
 }

@@ -40,7 +40,7 @@ function ProductDetail({ product, navigation }) {
     <Screen title={t('stock.detail.title')} width="form" scroll={false} footer={footer}>
       <CardList
         testID="stock-history"
-        initialNumToRender={6}
+        initialNumToRender={4}
         data={query.data?.entries}
         renderItem={({ item }) => <HistoryRow entry={item} unit={product.unit} onOpenBill={openBill} />}
         onEndReached={showMore}

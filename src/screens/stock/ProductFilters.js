@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Chips } from '../../components/common/Chips.js';
@@ -46,7 +46,8 @@ function FilterDialog({ onPick, onClose }) {
   );
 }
 
-export function ProductFilters({ filter, counts, onChange, onCode }) {
+// Memoised, because the screen is drawn again each time another opens over it.
+export const ProductFilters = memo(function ProductFilters({ filter, counts, onChange, onCode }) {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const change = (changes) => onChange((held) => ({ ...held, ...changes }));
@@ -96,7 +97,7 @@ export function ProductFilters({ filter, counts, onChange, onCode }) {
       {choosing && <FilterDialog onPick={pick} onClose={() => setChoosing(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg, paddingTop: space.md },

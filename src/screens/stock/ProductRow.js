@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/common/Pill.js';
 import { Text } from '../../components/common/Text.js';
 import { CardRow } from '../../components/stock/CardList.js';
-import { StockPill } from '../../components/stock/StockPill.js';
+import { stockPillProps } from '../../components/stock/stockLevels.js';
 import { Trailing } from '../../components/stock/Trailing.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { quantityText } from '../../utils/quantityText.js';
@@ -21,7 +22,7 @@ export const ProductRow = memo(function ProductRow({ product, onPress }) {
   const stock = (
     <Trailing>
       {product.tracked && <Text variant="strong">{quantityText(t, product.stockMilli, product.unit)}</Text>}
-      <StockPill product={product} />
+      <Pill {...stockPillProps(t, product)} />
     </Trailing>
   );
   return (

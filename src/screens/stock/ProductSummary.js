@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Card, Column, Row } from '../../components/common/Layout.js';
+import { Pill } from '../../components/common/Pill.js';
 import { Text } from '../../components/common/Text.js';
 import { Figure } from '../../components/stock/Figure.js';
-import { StockPill } from '../../components/stock/StockPill.js';
+import { stockPillProps } from '../../components/stock/stockLevels.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { daysLeft, suggestedLevel, weeklySales } from '../../core/stock/demand.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
@@ -78,7 +80,7 @@ function Stock({ product }) {
   );
 }
 
-export function ProductSummary({ product }) {
+export const ProductSummary = memo(function ProductSummary({ product }) {
   const { t } = useTranslation();
   const labels = [product.category, product.brand, product.barcode].filter(Boolean).join(' · ');
   const prices = ['salePricePaise', 'mrpPaise', 'costPaise'].filter((name) => product[name] != null);
@@ -93,7 +95,7 @@ export function ProductSummary({ product }) {
               {labels}
             </Text>
           ) : null}
-          <StockPill product={product} />
+          <Pill {...stockPillProps(t, product)} />
         </Column>
       </Row>
       <Row wrap>
@@ -109,7 +111,7 @@ export function ProductSummary({ product }) {
       {product.tracked ? <Stock product={product} /> : <Banner message={t('stock.detail.untracked')} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginTop: space.sm },

@@ -6,7 +6,7 @@ import { Icon } from '../../components/common/Icon.js';
 import { Card, Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { Figure } from '../../components/stock/Figure.js';
-import { LEVEL_TONES } from '../../components/stock/StockPill.js';
+import { LEVEL_TONES } from '../../components/stock/stockLevels.js';
 import { stockLevel } from '../../core/stock/level.js';
 import { ADJUST_REASONS } from '../../core/stock/stockRules.js';
 import { useToast } from '../../hooks/common/useToast.js';

@@ -52,6 +52,17 @@ test('the list is by urgency, with days left and an order for two weeks', async 
   ]);
 });
 
+test('a list that was read before follows a new sale, and forgets sales as they grow old', async () => {
+  const shop = await openTestShop();
+  const [rice] = await shop.addProducts([item('Rice', 30, 30)]);
+  await sellDaily(shop, 10, [[rice, 1]]);
+  assert.deepEqual(await summary(shop), [['Rice', 20, 24_000]]);
+  await shop.sell([{ product: rice, qtyMilli: 10_000 }]);
+  assert.deepEqual(await summary(shop), [['Rice', 5, 48_000]]);
+  shop.clock.advance(42 * DAY_MS);
+  assert.deepEqual(await summary(shop), [['Rice', null, null]]);
+});
+
 test('under a week of history, or under three sales, gives no guess', async () => {
   const shop = await openTestShop();
   const [busy, rare] = await shop.addProducts([item('Busy', 14, 10), item('Rare', 4, 5)]);

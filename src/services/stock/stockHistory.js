@@ -1,5 +1,4 @@
 import { withRunningStock } from '../../core/stock/history.js';
-import { readStock } from './stockMoves.js';
 
 export const HISTORY_PAGE = 30;
 
@@ -25,9 +24,10 @@ export const stockBeforeSql = (productId, time, id) => `(
       AND ${isBefore('earlier', time, id)}
     ORDER BY earlier.createdAt DESC, earlier.id DESC LIMIT 1))`;
 
-// The opening stock is the oldest entry, whatever its date.
+// The opening stock is the oldest entry, whatever its date. Each row also has the stock now, which saves
+// a second trip to the database.
 const LATEST_MOVES = `
-  SELECT move.id, deltaMilli, countedMilli, reason, refId, note, move.createdAt, billNo,
+  SELECT move.id, deltaMilli, countedMilli, reason, refId, note, move.createdAt, billNo, stockMilli,
     iif(move.countedMilli IS NULL, NULL, ${stockBeforeSql('move.productId', 'move.createdAt', 'move.id')})
       AS beforeMilli
   FROM (
@@ -35,20 +35,19 @@ const LATEST_MOVES = `
       SELECT * FROM stockMoves WHERE productId = ? AND reason != 'opening'
       ORDER BY createdAt DESC, id DESC LIMIT ?)
     UNION ALL SELECT * FROM stockMoves WHERE productId = ? AND reason = 'opening') AS move
+  JOIN productStock USING (productId)
   LEFT JOIN bills ON bills.id = move.refId
   ORDER BY reason = 'opening', move.createdAt DESC, move.id DESC`;
 
 export function createStockHistory({ store }) {
   // The newest `limit` moves, each with its changeMilli and the stock after it.
-  const latest = (productId, limit = HISTORY_PAGE) =>
-    store.read(async (reader) => {
-      const stock = (await readStock(reader, [productId])).get(productId);
-      const moves = await reader.all(LATEST_MOVES, [productId, limit + 1, productId]);
-      return {
-        entries: withRunningStock(moves.slice(0, limit), stock?.stockMilli),
-        hasMore: moves.length > limit,
-      };
-    });
+  async function latest(productId, limit = HISTORY_PAGE) {
+    const moves = await store.all(LATEST_MOVES, [productId, limit + 1, productId]);
+    return {
+      entries: withRunningStock(moves.slice(0, limit), moves[0]?.stockMilli),
+      hasMore: moves.length > limit,
+    };
+  }
 
   return { latest };
 }
