@@ -4,6 +4,7 @@ import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { KeyHint } from './KeyHint.js';
 import { inkOf, Text } from './Text.js';
+import { useGuardedPress } from './useGuardedPress.js';
 
 const SKINS = {
   solid: (tone) => ({ backgroundColor: tone.solid }),
@@ -15,6 +16,7 @@ const SKINS = {
 // `kind` is solid, tinted, outlined or plain. `keys` shows a keyboard shortcut. A long label wraps.
 export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', small, grow, busy, ...props }) {
   const ink = kind === 'solid' ? 'onSolid' : tone;
+  const onPress = useGuardedPress((event) => busy || props.onPress(event));
   return (
     <TouchableRipple
       borderless
@@ -23,7 +25,7 @@ export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', sm
       aria-busy={busy}
       rippleColor={colors.ripple}
       {...props}
-      onPress={(event) => busy || props.onPress(event)}
+      onPress={onPress}
       style={[
         styles.button,
         SKINS[kind](tones[tone]),

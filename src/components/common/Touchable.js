@@ -1,4 +1,5 @@
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useGuardedPress } from './useGuardedPress.js';
 
 // A click doesn't take the focus from the field in use, so typing goes on and a phone's keyboard stays up.
 const keepFocus = (event) => event.preventDefault();
@@ -9,6 +10,7 @@ const PRESS_SHOWN_BY_CSS = { touchable: true };
 // The lightest thing that shows a press, for rows and cards that are drawn by the hundred.
 // A browser's own button takes clicks and keys already, at a fraction of a Pressable's cost.
 export function Touchable({ label, role = 'button', style, onPress, disabled, ...props }) {
+  const press = useGuardedPress(onPress);
   const shared = { role, 'aria-label': label, onMouseDown: keepFocus, ...props };
   if (Platform.OS === 'web' && role === 'button') {
     return (
@@ -18,7 +20,7 @@ export function Touchable({ label, role = 'button', style, onPress, disabled, ..
         dataSet={PRESS_SHOWN_BY_CSS}
         onClick={(event) => {
           event.stopPropagation();
-          onPress(event);
+          press(event);
         }}
         style={[styles.button, style, disabled && styles.disabled]}
       />
@@ -28,7 +30,7 @@ export function Touchable({ label, role = 'button', style, onPress, disabled, ..
     <Pressable
       {...shared}
       disabled={disabled}
-      onPress={onPress}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

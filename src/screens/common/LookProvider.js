@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { Icon, useIconFont } from '../../components/common/Icon.js';
 import { Toast } from '../../components/common/Toast.js';
+import { TapGuardContext } from '../../components/common/useGuardedPress.js';
+import { createTapGuard } from '../../core/forms/tapGuard.js';
 import { paperTheme } from '../../styles/libraryThemes.js';
 import { space } from '../../styles/theme.js';
 import { CrashBoundary } from './CrashBoundary.js';
@@ -13,13 +16,17 @@ const renderToast = ({ message, data, onHide }) => <Toast message={message} {...
 
 // The theme, toasts and questions that every screen shares.
 export function LookProvider({ children }) {
+  const [tapGuard] = useState(createTapGuard);
   if (!useIconFont()) return null;
   return (
-    <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-      <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
-        <CrashBoundary>{children}</CrashBoundary>
-        <QuestionDialog />
-      </ToastProvider>
-    </PaperProvider>
+    <TapGuardContext value={tapGuard}>
+      {' '}
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
+          <CrashBoundary>{children}</CrashBoundary>
+          <QuestionDialog />
+        </ToastProvider>
+      </PaperProvider>
+    </TapGuardContext>
   );
 }
