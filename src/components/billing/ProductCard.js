@@ -9,10 +9,14 @@ import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
 import { StockLeft } from './StockLeft.js';
 
+// Characters. A longer price is drawn smaller, and never cut.
+const LONG_PRICE = 9;
+
 // `compact` is the one-line form for the most-sold row.
 export const ProductCard = memo(function ProductCard({ product, inCartMilli, compact, Picture, onPress }) {
   const { t } = useTranslation();
   const price = priceText(t, product.salePricePaise, product.unit);
+  const priceVariant = compact ? 'label' : 'strong';
   const inCart = inCartMilli ? formatQty(inCartMilli) : null;
   return (
     <Touchable
@@ -28,7 +32,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
         {product.name}
       </Text>
       <View style={!compact && styles.foot}>
-        <Text variant={compact ? 'label' : 'strong'} tone="primary" numberOfLines={1}>
+        <Text center={!compact} variant={price.length > LONG_PRICE ? 'small' : priceVariant} tone="primary">
           {price}
         </Text>
         {!compact && <StockLeft t={t} product={product} />}
