@@ -14,6 +14,10 @@ export const priceCart = (cart, shop, customer) =>
     taxMode: taxModeFor(shop, customer),
   });
 
+// Removing lines can leave a discount in rupees larger than the bill, which would then be free.
+export const isDiscountTooLarge = (cart, shop) =>
+  cart.discountPaise > 0 && cart.discountPaise > priceCart(cart, shop, null).subtotalPaise;
+
 // Checked in floats before any pricing, since a sum past these limits may not fit an integer.
 export function assertWithinLimits({ lines }) {
   if (lines.length > MAX_LINES) throw new InputError('billing.tooManyLines', { most: MAX_LINES });

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFeedback } from '../../context/counterDevices.js';
 import { lineProblem } from '../../core/billing/cart.js';
+import { isDiscountTooLarge } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { createCatalogue } from '../../services/catalogue/catalogue.js';
 import { createTurns } from '../../utils/turns.js';
@@ -87,6 +88,7 @@ export function useCartActions(openDialog) {
     function pay() {
       const unsettled = cart().lines.find((line) => lineProblem(line, chargesGst(shop)));
       if (unsettled) edit(unsettled);
+      else if (isDiscountTooLarge(cart(), shop)) openDialog({ name: 'discount', refused: true });
       else if (cart().lines.length > 0) navigation.navigate('Payment');
     }
 

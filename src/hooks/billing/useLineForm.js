@@ -21,16 +21,13 @@ export function useLineForm({ line, soldBy, onDone }) {
   const form = useForm({
     rules,
     initial: { ...line, soldBy: soldBy ?? (line.amountPaise === null ? 'quantity' : 'value') },
-    async onSave({ qtyMilli, amountPaise, unitPricePaise, gstRateBp }) {
+    async onSave(values, edited) {
       const now = counter.state.get().cart.lines.find(({ id }) => id === line.id);
+      // A scan or a sync may have changed the line since, and a field left alone must not undo that.
+      const newest = (name) => (edited[name] ? values[name] : null) ?? now[name];
+      const [qtyMilli, unitPricePaise, gstRateBp] = ['qtyMilli', 'unitPricePaise', 'gstRateBp'].map(newest);
       const ownPrice = now.ownPrice || unitPricePaise !== now.unitPricePaise;
-      const changes = {
-        qtyMilli: qtyMilli ?? line.qtyMilli,
-        amountPaise,
-        unitPricePaise,
-        gstRateBp,
-        ownPrice,
-      };
+      const changes = { qtyMilli, amountPaise: values.amountPaise, unitPricePaise, gstRateBp, ownPrice };
       if (lineProblem({ ...now, ...changes }, gstCharged) === 'mrp') {
         throw new InputError('billing.aboveMrp', { mrp: formatRupeesShort(now.mrpPaise) }, 'unitPricePaise');
       }

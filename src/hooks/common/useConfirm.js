@@ -1,4 +1,4 @@
-import { use, useCallback } from 'react';
+import { use, useCallback, useEffect } from 'react';
 import { DeviceContext } from '../../context/DeviceProvider.js';
 import { useObservable } from './useObservable.js';
 
@@ -20,6 +20,13 @@ export function useConfirm() {
       }),
     [question],
   );
+}
+
+// For a question that means nothing once its screen has gone: leaving answers no.
+export function useConfirmWhileMounted() {
+  const { question } = use(DeviceContext);
+  useEffect(() => () => question.get()?.answer(false), [question]);
+  return useConfirm();
 }
 
 export const useOpenQuestion = () => useObservable(use(DeviceContext).question);

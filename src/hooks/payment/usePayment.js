@@ -6,7 +6,7 @@ import { readForm } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useCounter, usePricedCart } from '../billing/useCounter.js';
-import { useConfirm } from '../common/useConfirm.js';
+import { useConfirmWhileMounted } from '../common/useConfirm.js';
 import { useForm, useFormValue } from '../common/useForm.js';
 import { useService } from '../common/useService.js';
 
@@ -24,7 +24,7 @@ function sharesSoFar(totalPaise, typed) {
 export function usePayment({ cart, onPaid }) {
   const { t } = useTranslation();
   const counter = useCounter();
-  const confirm = useConfirm();
+  const confirm = useConfirmWhileMounted();
   const feedback = useService(createFeedback);
   const { priced, customer, shop } = usePricedCart(cart);
   const { totalPaise } = priced;

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
@@ -6,7 +7,8 @@ import { discountRules } from '../../core/billing/counterRules.js';
 import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
 import { useForm, useFormValue } from '../../hooks/common/useForm.js';
 
-export function DiscountDialog({ onClose }) {
+// `refused` says that Pay found the discount too large, so the dialog opens with the reason showing.
+export function DiscountDialog({ refused, onClose }) {
   const { t } = useTranslation();
   const counter = useCounter();
   const { cart } = useCounterState();
@@ -18,6 +20,10 @@ export function DiscountDialog({ onClose }) {
       onClose();
     },
   });
+  const showReason = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (refused) showReason();
+  }, [refused]);
   const inPercent = useFormValue(form, 'kind') === 'percent';
   const kinds = ['rupees', 'percent'].map((value) => ({ value, label: t(`billing.${value}`) }));
   return (

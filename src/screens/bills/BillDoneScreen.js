@@ -7,10 +7,11 @@ import { Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useBackToBilling } from '../../hooks/billing/useBackToBilling.js';
-import { useCounterState, useSearchText } from '../../hooks/billing/useCounter.js';
+import { useCounterState } from '../../hooks/billing/useCounter.js';
+import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
 import { useBill } from '../../hooks/bills/useBill.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
-import { runShortcut, useKeys } from '../../hooks/scanner/useKeys.js';
+import { useKeys } from '../../hooks/scanner/useKeys.js';
 import { radius, space, tones } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 import { BillActions } from '../printing/BillActions.js';
@@ -37,18 +38,15 @@ function Outcome({ bill }) {
 function BillDone({ bill, justSaved }) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const searchText = useSearchText();
+  const typeAhead = useTypeAhead();
   const toBilling = useBackToBilling();
   // The change to give is what the owner waits for, so the paper follows a frame later.
   const drawn = useDeferredValue(true, false);
 
   useKeys((press) => {
-    const startsSearch = press.key.length === 1 && press.key !== ' ';
-    if (startsSearch) searchText.set(searchText.get() + press.key);
-    return runShortcut(
-      { Enter: !press.onControl && toBilling, ...(startsSearch && { [press.key]: toBilling }) },
-      press,
-    );
+    const leaves = typeAhead(press) || (press.key === 'Enter' && !press.onControl);
+    if (leaves) toBilling();
+    return leaves;
   });
 
   const footer = (

@@ -10,6 +10,7 @@ import { Text } from '../../components/common/Text.js';
 import { modeKey, ModeTiles } from '../../components/payment/ModeTiles.js';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { usePayment } from '../../hooks/payment/usePayment.js';
 import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.js';
@@ -24,6 +25,7 @@ export function PaymentForm({ cart, onPaid, onAddUpiId, onClose }) {
   const { isPhysical } = useKeyRouter().keyboard;
   const payment = usePayment({ cart, onPaid });
   const { form, typed, customer, shares } = payment;
+  const typeAhead = useTypeAhead();
   const [pickerOpen, setPickerOpen] = useState(false);
   const picking = cart.customerId === null && (pickerOpen || typed.mode === 'credit');
 
@@ -50,6 +52,8 @@ export function PaymentForm({ cart, onPaid, onAddUpiId, onClose }) {
 
   useKeys(
     (press) => {
+      // A quick hand starts on the next bill while this one is being saved.
+      if (form.isSaving()) return typeAhead(press);
       const modes = Object.fromEntries(PAYMENT_MODES.map((mode) => [modeKey(mode), () => setMode(mode)]));
       return runShortcut(
         { ...modes, F7: openPicker, Enter: !press.inField && !press.onControl && confirm },
