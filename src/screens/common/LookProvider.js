@@ -20,7 +20,6 @@ export function LookProvider({ children }) {
   if (!useIconFont()) return null;
   return (
     <TapGuardContext value={tapGuard}>
-      {' '}
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
           <CrashBoundary>{children}</CrashBoundary>

@@ -53,7 +53,7 @@ export function PaymentForm({ cart, onPaid, onAddUpiId, onClose }) {
   useKeys(
     (press) => {
       // A quick hand starts on the next bill while this one is being saved.
-      if (form.isSaving()) return typeAhead(press);
+      if (form.isSaving() && !picking) return typeAhead(press);
       const modes = Object.fromEntries(PAYMENT_MODES.map((mode) => [modeKey(mode), () => setMode(mode)]));
       return runShortcut(
         { ...modes, F7: openPicker, Enter: !press.inField && !press.onControl && confirm },
