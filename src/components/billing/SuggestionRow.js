@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, size, space, tones } from '../../styles/theme.js';
 import { Text } from '../common/Text.js';
@@ -10,8 +9,7 @@ import { StockLeft } from './StockLeft.js';
 export const SUGGESTION_HEIGHT = size.target + space.xs;
 
 // `highlighted` is the one that Enter adds.
-export const SuggestionRow = memo(function SuggestionRow({ product, highlighted, onPress }) {
-  const { t } = useTranslation();
+export const SuggestionRow = memo(function SuggestionRow({ t, product, highlighted, onPress }) {
   return (
     <Touchable
       testID="suggestion"

@@ -16,7 +16,7 @@ function resolve(typed, rules) {
 export function useForm({ rules, initial, onSave }) {
   const [defaultValues] = useState(() => showForm(rules, initial));
   const form = useHookForm({ defaultValues, context: rules, resolver: resolve });
-  const { isDirty, isSubmitting, dirtyFields } = form.formState;
+  const { dirtyFields } = form.formState;
   const [failure, setFailure] = useState(null);
   const saving = useRef(false);
 
@@ -42,8 +42,13 @@ export function useForm({ rules, initial, onSave }) {
     control: form.control,
     submit,
     failure,
-    dirty: isDirty,
-    busy: isSubmitting,
+    // Getters, because the library redraws a form for each of these that has been read.
+    get dirty() {
+      return form.formState.isDirty;
+    },
+    get busy() {
+      return form.formState.isSubmitting;
+    },
     isSaving: () => saving.current,
     focus: form.setFocus,
     // Starts again from values as they would be typed, with no errors.

@@ -15,6 +15,7 @@ export function SharedCodeDialog({ code, products, onAdd, onClose }) {
       <Card flush>
         {products.map((product) => (
           <SuggestionRow
+            t={t}
             key={product.id}
             product={product}
             highlighted={product === highlighted}

@@ -40,7 +40,7 @@ export function Suggestions({
     >
       {/* Keyed by place, so that each key press reuses the rows instead of making new ones. */}
       {products.map((product, at) => (
-        <SuggestionRow key={at} product={product} highlighted={at === highlight} onPress={onPress} />
+        <SuggestionRow t={t} key={at} product={product} highlighted={at === highlight} onPress={onPress} />
       ))}
       {hasMore && <Button kind="plain" label={t('billing.showMore')} onPress={showMore} />}
       {products.length === 0 && !loaded && <Loading query={loading} />}

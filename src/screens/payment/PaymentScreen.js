@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/payment/Sheet.js';
 import { useCounterState } from '../../hooks/billing/useCounter.js';
@@ -7,8 +7,23 @@ import { useIsShown } from '../../hooks/common/useIsShown.js';
 import { ScannerInput } from '../scanner/ScannerInput.js';
 import { PaymentForm } from './PaymentForm.js';
 
-export function PaymentScreen({ navigation }) {
+const PaymentSheet = memo(function PaymentSheet({ cart, navigation, onClose }) {
   const { t } = useTranslation();
+  return (
+    <Sheet label={t('payment.title')} onClose={onClose}>
+      <ScannerInput>
+        <PaymentForm
+          cart={cart}
+          onPaid={(bill) => navigation.replace('BillDone', { billId: bill.id })}
+          onAddUpiId={() => navigation.navigate('ShopProfile')}
+          onClose={onClose}
+        />
+      </ScannerInput>
+    </Sheet>
+  );
+});
+
+export function PaymentScreen({ navigation }) {
   const shown = useIsShown();
   const { cart, loaded } = useCounterState();
   const toBilling = useBackToBilling();
@@ -21,17 +36,5 @@ export function PaymentScreen({ navigation }) {
     if (nothingToPay) toBilling();
   }, [nothingToPay, toBilling]);
 
-  if (!paying || !shown) return null;
-  return (
-    <Sheet label={t('payment.title')} onClose={toBilling}>
-      <ScannerInput>
-        <PaymentForm
-          cart={paying}
-          onPaid={(bill) => navigation.replace('BillDone', { billId: bill.id })}
-          onAddUpiId={() => navigation.navigate('ShopProfile')}
-          onClose={toBilling}
-        />
-      </ScannerInput>
-    </Sheet>
-  );
+  return paying && shown ? <PaymentSheet cart={paying} navigation={navigation} onClose={toBilling} /> : null;
 }
