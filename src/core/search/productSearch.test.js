@@ -20,6 +20,7 @@ const FIRST_RESULTS = {
   },
   typos: {
     'ashirwad ata': 'Aashirvaad Atta 5 kg',
+    'evrst masala': 'Everest Pav Bhaji Masala 100 g',
     nescaffe: 'Nescafé Classic Coffee 50 g',
     'dvoe shampoo': 'Dove Shampoo 180 ml',
     lifebuoy: 'Lifeboy Soap 125 g',
@@ -95,6 +96,25 @@ test('what the shop does not stock finds nothing', () => {
   for (const text of ['cement', 'पेप्सी', 'paneer', 'amul shampoo', 'patanjali biscuit', '7 up', '', ' - ']) {
     assert.deepEqual(names(shop, text), [], text);
   }
+});
+
+test('a word for goods of another trade finds those goods, and no near spelling', () => {
+  const lookalikes = ['Rich Lather Soap', 'Masala Chai', 'Pain Balm', 'Kubal Masala', 'Tic Tac', 'Kathal'];
+  const index = indexOf(...lookalikes.map((name) => ({ name })));
+  for (const text of ['ladder', 'chair', 'paint', 'cable', 'ticket', 'kettle']) {
+    assert.deepEqual(names(index, text), [], text);
+  }
+  assert.deepEqual(names(indexOf({ name: 'Plastic Chair' }), 'कुर्सी'), ['Plastic Chair']);
+});
+
+test('English spellings are found as a Hindi recogniser writes them', () => {
+  const index = indexOf({ name: 'Magic Masala' }, { name: 'Ginger Ale' });
+  assert.deepEqual(names(index, 'मैजिक'), ['Magic Masala']);
+  assert.deepEqual(names(index, 'जिंजर एल'), ['Ginger Ale']);
+});
+
+test('a doubled number is found when typed as one', () => {
+  assert.deepEqual(names(indexOf({ name: 'Britannia 50-50' }), '5050'), ['Britannia 50-50']);
 });
 
 test('the best seller leads among equal matches, but not ahead of the plain thing', () => {

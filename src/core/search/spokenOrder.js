@@ -2,10 +2,13 @@ import memoize from 'lodash/memoize.js';
 import { amountsAt, QUARTERS } from './order/amounts.js';
 import { readItem } from './order/item.js';
 import { isSoftBreak, toClauses } from './order/phrasing.js';
+import { quantityFor } from './order/quantity.js';
 import { startsNumber } from './text/numbers.js';
 import { MEASURE_WORDS } from './text/sizes.js';
+import { groceryVocabulary, ROLE } from './vocabulary/vocabulary.js';
 
 const MOST_NAME_WORDS = 8;
+const MOST_BRAND_WORDS = 3;
 
 // No amount, one, or two in a row, as in "do packet 500 gram wala".
 function amountRuns(amounts, at) {
@@ -39,6 +42,32 @@ function itemsAt({ tokens, amounts, isInsideNumber }, start, rank) {
   return readings;
 }
 
+const mayBeInBrand = (word) =>
+  !startsNumber(word) && !isSoftBreak(word) && !(groceryVocabulary().get(word)?.role > ROLE.description);
+
+// A quantity may part a brand from its product: "Amul ke do packet butter". It never joins two things, as in
+// "aloo do kilo pyaz".
+function brandFirstItemsAt({ tokens, amounts, isInsideNumber }, start, rank) {
+  const readings = [];
+  for (
+    let brandEnd = start + 1;
+    brandEnd < tokens.length && brandEnd <= start + MOST_BRAND_WORDS;
+    brandEnd++
+  ) {
+    if (!mayBeInBrand(tokens[brandEnd - 1])) break;
+    for (const { run, end: restStart } of amountRuns(amounts, brandEnd).slice(1)) {
+      for (let end = restStart + 1; end <= Math.min(tokens.length, restStart + MOST_BRAND_WORDS); end++) {
+        if (startsNumber(tokens[end - 1]) || isSoftBreak(tokens[end - 1])) break;
+        if (isInsideNumber[end]) continue;
+        const words = [...tokens.slice(start, brandEnd), ...tokens.slice(restStart, end)];
+        const reading = readItem({ words, before: [], after: run, tokens }, rank);
+        if (reading?.item.product) readings.push({ ...reading, end, opens: false, closes: false });
+      }
+    }
+  }
+  return readings;
+}
+
 // Two names run together are two items only when each is a product's whole name. Otherwise a "Patanjali
 // biscuit" that the shop lacks would become something by Patanjali and somebody else's biscuit.
 const mayFollow = (one, next) => one.closes || next.opens || (one.isWholeName && next.isWholeName);
@@ -62,7 +91,11 @@ function readClause(tokens, rank) {
       plansAt[start] = plans.map((plan) => ({ ...plan, first: { opens: true } }));
       continue;
     }
-    const readings = isInsideNumber[start] ? [] : itemsAt({ tokens, amounts, isInsideNumber }, start, rank);
+    const readings = isInsideNumber[start]
+      ? []
+      : [itemsAt, brandFirstItemsAt].flatMap((read) =>
+          read({ tokens, amounts, isInsideNumber }, start, rank),
+        );
     plansAt[start] = readings
       .flatMap((first) => {
         const rest =
@@ -87,12 +120,23 @@ function joinLoneAmounts(clauses) {
   return joined;
 }
 
+// "aloo aur pyaz do do kilo"
+function shareAmountOfEach(items) {
+  const { asked } = items.find((item) => item.asked.measure?.isEach) ?? {};
+  if (!asked) return items;
+  return items.map((item) => {
+    if (!item.product || Object.keys(item.asked).length > 0) return item;
+    const { qtyMilli, isGuess } = quantityFor(item.product, asked);
+    return { ...item, asked, qtyMilli, isGuess };
+  });
+}
+
 /** The items of an order, with a `score` that is higher the better the words fit the catalogue. */
 export function readOrder(text, productSearch) {
   const rank = memoize(productSearch.rank);
   const plans = joinLoneAmounts(toClauses(text)).map((clause) => readClause(clause, rank));
   return {
-    items: plans.flatMap(({ items }) => items),
+    items: shareAmountOfEach(plans.flatMap(({ items }) => items)),
     score: plans.reduce((sum, { score }) => sum + score, 0),
   };
 }

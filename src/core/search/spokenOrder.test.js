@@ -73,6 +73,27 @@ const ORDERS = {
     'aloo pyaz': '1 आलू; 1 प्याज़',
     'one hide and seek and two kitkat': '1 Hide & Seek 120 g; 2 KitKat 18 g',
   },
+  'what recognisers write': {
+    'छत्तीस अंडे': '36 Eggs',
+    '2:30 किलो आलू': '2.5 आलू',
+    '1:30 सौ ग्राम जीरा': '0.15 Jeera',
+    '2 के जी प्याज': '2 प्याज़',
+    '250 कि.ग्रा. आलू': '250 आलू',
+    'एक काम करो दो बिसलेरी की बोतलें': '2 Bisleri 1 L',
+    'can you add a couple of kitkat': '2 KitKat 18 g',
+    'to kg onion': '2 प्याज़',
+    'do so gram haldi': '0.2 हल्दी',
+    'मेरे को एक किलो चीनी उसके बाद दो लक्स लेना है': '1 Sugar; 2 Lux 100 g',
+  },
+  'a quantity inside a name': {
+    'टाटा दो पैकेट नमक': '2 Tata Salt 1 kg',
+    'amul ke teen packet doodh ek maggi': `3 Amul Taaza Milk 500 ml; 1 ${MAGGI}`,
+  },
+  'one amount for each thing': {
+    'aloo pyaz do do kilo': '2 आलू; 2 प्याज़',
+    'आधा-आधा किलो चीनी और गुड़': '0.5 Sugar; 0.5 गुड़',
+    'maggi do do kilo cheeni': `2 ${MAGGI}; 2 Sugar`,
+  },
   'what the shop lacks': {
     'do kilo cement ek maggi': `2 <cement>; 1 ${MAGGI}`,
     'ek dove biscuit': '1 <dove biscuit>',

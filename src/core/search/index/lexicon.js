@@ -20,6 +20,10 @@ export const QUALITY = {
 const VOWEL_BITS = letterBits('aeiouh');
 const ALIKE_AT_START = ['aeiou', 'jg', 'kC', 'sC', 'vb', 'fp'];
 const NONE = [];
+// मोमबत्तियां, अंडों, बोतलें
+const HINDI_PLURAL = /(?:ियां|ियों|ों|ें|iyaa?n|iyon)$/;
+const HINDI_SINGULARS = ['', 'ी', 'ा', 'i'];
+const VOWELS = /[aeiou]/g;
 
 const mostTypos = (length) => (length < 4 ? 0 : length < 8 ? 1 : 2);
 // By the length of a sound. Another script is a looser guide to spelling than the same one.
@@ -51,6 +55,7 @@ function file(shelves, key, entry) {
 
 function otherNumbers(text) {
   if (text.length < 3) return NONE;
+  if (HINDI_PLURAL.test(text)) return HINDI_SINGULARS.map((ending) => text.replace(HINDI_PLURAL, ending));
   const singulars = text.endsWith('s') ? [text.slice(0, -1), text.replace(/es$/, '')] : NONE;
   return [`${text}s`, `${text}es`, text.replace(/y$/, 'ies'), text.replace(/ies$/, 'y'), ...singulars];
 }
@@ -158,6 +163,17 @@ export function createLexicon() {
     }
   }
 
+  // "evrst" for "everest"
+  function findWithMoreVowels({ text }, offer) {
+    const consonants = text.replace(VOWELS, '');
+    if (consonants.length < 4 || text.length > consonants.length + 1) return;
+    const letters = letterBits(text);
+    for (const entry of byFirstLetter.get(text[0]) ?? NONE) {
+      if ((letters & ~entry.letters) !== 0 || entry.text.length <= text.length) continue;
+      if (entry.text.replace(VOWELS, '') === consonants) offer(entry, QUALITY.twoTypos);
+    }
+  }
+
   // "wash" in "handwash"
   function findEndings({ text }, offer) {
     if (text.length < 4) return;
@@ -178,6 +194,7 @@ export function createLexicon() {
     findLongerBySound,
     findNearSounds,
     findTypos,
+    findWithMoreVowels,
     findEndings,
   };
 }

@@ -94,7 +94,16 @@ export function rankMatches(terms, documents, limit) {
 
     const isWholeName = (document.content & ~allPlaces) === 0 || (allPlaces & OTHER_NAMES) !== 0;
     const hasLastTerm = terms[terms.length - 1].qualities[slot] > 0;
-    const match = { record: document.record, score, fit, isWholeName, hasLastTerm, termsInOrder };
+    const isFlavoursOnly = !isWholeName && (allPlaces & OUTSIDE_CATEGORY & ~document.flavours) === 0;
+    const match = {
+      record: document.record,
+      score,
+      fit,
+      isWholeName,
+      isFlavoursOnly,
+      hasLastTerm,
+      termsInOrder,
+    };
     if (sortsAtEnd) best.push(match);
     else keepIfAmongBest(best, match, limit);
     if (!sortsAtEnd && best.length === limit) lowestKept = best[limit - 1].score;

@@ -10,6 +10,7 @@ const COST = { split: 4, typoOfPrefix: 8, joinedBySound: 14, otherBase: 8, unfin
 const MOST_CACHED = 1000;
 const MOST_JOINED_WORDS = 3;
 const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
+const DOUBLED_NUMBER = /^(\d\d)\1$/; // "5050" for "50-50"
 const LEADING_AND = /^(?:and|n|एंड)(?=...)/;
 
 const atLeast = (least, offer) => (entry, quality) => quality >= least && offer(entry, quality);
@@ -41,6 +42,7 @@ export function createReader(lexicon, getVocabulary) {
     for (const amount of [Number(text), Math.round(text * 1000)]) {
       for (const base of ['g', 'ml']) offerText(amount + base, QUALITY.plural);
     }
+    offerText(DOUBLED_NUMBER.exec(text)?.[1], QUALITY.sameSound);
     offerText(englishWordFor(Number(text)), QUALITY.sameSound); // "5 Star" may be "Five Star"
     if (isLast) lexicon.findLonger({ text }, (word, quality) => offer(word, quality - COST.unfinishedNumber));
   }
@@ -50,10 +52,13 @@ export function createReader(lexicon, getVocabulary) {
     const offerIfAlike = (word, quality) =>
       (quality >= QUALITY.plural || !word.meaning || shareMeaning(listed, word.meaning)) &&
       offer(word, quality);
-    lexicon.findSame(typed, offerIfAlike);
+    lexicon.findSame(
+      typed,
+      listed.isSeldomStocked ? atLeast(QUALITY.otherScript, offerIfAlike) : offerIfAlike,
+    );
     lexicon.findLonger(typed, offer);
     lexicon.findEndings(typed, offer);
-    if (insists && typed.text.length > 4)
+    if (insists && typed.text.length > 4 && !listed.isSeldomStocked)
       lexicon.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offerIfAlike), true);
   }
 
@@ -71,6 +76,7 @@ export function createReader(lexicon, getVocabulary) {
     const offerGuess = (word, quality) => offer(word, quality - guessCost);
     lexicon.findNearSounds(typed, offerGuess, true);
     lexicon.findTypos(typed, offerGuess);
+    if (insists) lexicon.findWithMoreVowels(typed, offerGuess);
   }
 
   function findNames(typed, offer, { mayGuess, insists }, bestInShop) {
@@ -133,7 +139,8 @@ export function createReader(lexicon, getVocabulary) {
     if (isDigits(text)) return { words: collect((offer) => findNumber(text, offer, isLast)), phrases: [] };
     return cached(`term ${insists} ${text}`, () => {
       const { words, phrases } = readWord(text, { mayGuess: true, insists });
-      const maySplit = text.length > (isHeld(text) || getVocabulary().get(text) ? 5 : 2);
+      const listed = getVocabulary().get(text);
+      const maySplit = !listed?.isSeldomStocked && text.length > (isHeld(text) || listed ? 5 : 2);
       return { words, phrases: maySplit ? [...phrases, ...splitsOf(text)] : phrases };
     });
   }

@@ -15,10 +15,11 @@ export function createTranslator(lexicon, getVocabulary, cached) {
         const listed = getVocabulary().get(text);
         const spoken = listed ?? toSpoken(text);
         lexicon.findSame(spoken, (word, quality) => {
+          if (listed?.isSeldomStocked && quality < QUALITY.otherScript) return;
           const isAlike = listed?.things.length === 1 && word.meaning && shareMeaning(listed, word.meaning);
           if (quality >= QUALITY.plural || isAlike) offer(word, QUALITY.exact);
         });
-        if (!insists || text.length < SHORTEST_MISSPELT) return;
+        if (!insists || listed?.isSeldomStocked || text.length < SHORTEST_MISSPELT) return;
         // The shop's own list may be misspelt: "Pumkin".
         lexicon.findTypos(
           spoken,

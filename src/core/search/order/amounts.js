@@ -5,9 +5,9 @@ import { isDigits, wordSet } from '../text/tokens.js';
 const PACKS = wordSet(`
   packet packets paket pkt pack packs pouch pouches sachet sachets bottle bottles botal dabba dabbe dibba dibbe
   dabbi dibbi box boxes bag bags bori thaili tin tins can cans jar jars tube tubes tikiya tikki batti gaddi bunch
-  bundle tray peti patta strip pudiya
+  bundle tray peti patta strip pudiya shishi sheeshi katta katte carton cartons roll rolls packit paiket
   पैकेट पैकेट्स पेकेट पैकिट पैक पाउच बोतल बोतलें बॉटल डिब्बा डिब्बे डब्बा डब्बे डिब्बी डब्बी बॉक्स बैग बोरी थैली
-  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल ट्रे पेटी पत्ता पुड़िया`);
+  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल ट्रे पेटी पत्ता पुड़िया शीशी कट्टा कट्टे कार्टन रोल थैलियां बोरियां`);
 export const PIECES = wordSet('piece pieces pc pcs nag nos u unit units x tho पीस नग ठो');
 const DOZENS = wordSet('dozen dozens darjan darzan drjan दर्जन डजन');
 export const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
@@ -48,6 +48,12 @@ function readUnit(tokens, at, { value, end }) {
   return OF.has(unit) || WALA.has(unit) ? [{ kind: 'money', value, end }] : bare;
 }
 
+// "do do kilo" is two kilos of each thing named.
+function readEach(tokens, at) {
+  const measure = tokens[at] === tokens[at + 1] && !isDigits(tokens[at]) && readMeasure(tokens, at + 1);
+  return measure ? [{ kind: 'measure', ...measure, isEach: true }] : [];
+}
+
 function readAmounts(tokens, at) {
   const measure = readMeasure(tokens, at);
   if (measure) return withSmallerPart(measure, tokens).map((each) => ({ kind: 'measure', ...each }));
@@ -68,7 +74,7 @@ function readAmounts(tokens, at) {
  * `namesVariant` marks one that picks a pack instead of saying how much: "500 gram wala", "das rupaye wala".
  */
 export function amountsAt(tokens, at) {
-  return readAmounts(tokens, at)
+  return [...readAmounts(tokens, at), ...readEach(tokens, at)]
     .filter((amount) => (amount.value ?? amount.amount) > 0)
     .flatMap((amount) => {
       let { end } = amount;

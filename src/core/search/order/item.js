@@ -21,6 +21,8 @@ const POINTS = {
   noAmount: -5,
   secondAmount: -2,
   amountAfterName: -1,
+  amountOfEach: -3,
+  flavoursOnly: -16,
   strayNumber: -14,
   numberedName: 7,
   bareSize: 3,
@@ -71,6 +73,7 @@ const isLargeBareCount = (amount) => amount.isBare && amount.value > LARGEST_BAR
 function scoreAmounts(amounts, after) {
   if (amounts.length === 0) return POINTS.noAmount;
   if (amounts.some(isLargeBareCount)) return POINTS.strayNumber;
+  if (amounts.some(({ isEach }) => isEach)) return POINTS.amountOfEach * amounts.length;
   return (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
 }
 
@@ -121,9 +124,11 @@ export function readItem(parts, rank) {
   // A large bare number after a packet's name is a size that this shop lacks, not a count: "Colgate 150".
   if (after.some(isLargeBareCount) && !isWeighedOut(match.record)) return null;
   const products = choices.slice(0, MOST_CHOICES).map((choice) => choice.match.record);
+  // "aloo pyaz" is two things sooner than "Potato Crackers, Cream and Onion".
+  const shape = words.length > 1 && match.isFlavoursOnly ? POINTS.flavoursOnly : 0;
   return {
     item: { name, asked, product: match.record, ...quantity, choices: products },
-    score: score + match.fit - misfit / 2 + scoreNumbersInName(name, match),
+    score: score + shape + match.fit - misfit / 2 + scoreNumbersInName(name, match),
     isWholeName: match.isWholeName,
   };
 }

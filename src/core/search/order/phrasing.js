@@ -1,4 +1,5 @@
-import { isMark, tokenise, wordSet } from '../text/tokens.js';
+import { MEASURE_WORDS } from '../text/sizes.js';
+import { isMark, tokenise, wordMap, wordSet } from '../text/tokens.js';
 
 const MOST_TOKENS = 80;
 
@@ -10,11 +11,42 @@ const COURTESIES = wordSet(`
   bhaiya bhaiyya bhai bhaisahab uncle please plz mujhe humko hame hamein zara jara bhi bas chahiye chaiye chahie
   dena dedo dijiye dijie dijiyega deejiye dedena haan han ok okay accha achha get give me want need add some of thoda thodi
   भैया भइया भाई भाईसाहब अंकल प्लीज मुझे हमको हमें जरा भी बस चाहिए चाहिये देना देदो दीजिए दीजिये दीजिएगा ऐड ऑफ
-  थोड़ा थोड़ी हां अच्छा ओके`);
+  थोड़ा थोड़ी हां अच्छा ओके
+  hello sir madam didi bhaiyaji mereko muje hume yaar dijiyo dijiega kardo karo dalo daalo likho jodo lena lene hai hain
+  tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव`);
 // The "do" after one of these means "give", not "two".
-const VERB_STEMS = wordSet('de kar likh rakh tol bhej nikal jod दे डाल कर लिख रख तोल तौल भेज निकाल जोड़');
-const VERB_ENDINGS = wordSet('do dena dijiye dijie dein den दो देना दीजिए दीजिये दें');
-const SET_PHRASES = new Set(['i want', 'i need', 'saath me', 'saath mein', 'साथ में', 'pack kar', 'पैक कर']);
+const VERB_STEMS = wordSet(
+  'de kar likh rakh tol bhej nikal jod laga लगा दे डाल कर लिख रख तोल तौल भेज निकाल जोड़',
+);
+const VERB_ENDINGS = wordSet(
+  'do dena dijiye dijie dijiyega dein den dijiyo दीजिएगा दियो दो देना दीजिए दीजिये दें',
+);
+const phraseSet = (phrases) => new Set(phrases.split(', '));
+const SET_PHRASES = phraseSet(
+  'i want, i need, id like, ill take, can i, can you, could you, i have, i would, would like, i will, will take, thank you, mere ko, mere liye, pack kar, ' +
+    'मेरे को, मेरे लिए, पैक कर, भैया जी, bhaiya ji',
+);
+const TWO_WORD_BREAKS = phraseSet(
+  'uske baad, uske bad, iske baad, iske bad, saath me, saath mein, sath me, sath mein, after that, ' +
+    'उसके बाद, इसके बाद, साथ में, इसके अलावा',
+);
+
+// Recognisers write डेढ़, ढाई and सवा दो as times of day.
+const CLOCK_TIME = /\b(\d{1,2}):(00|15|30|45)\b/g;
+const withoutClockTimes = (text) =>
+  text.replace(CLOCK_TIME, (_, hours, minutes) => Number(hours) + minutes / 60);
+
+const LEAD_INS = /\bek kaa?m (?:karo|karna|kijiye)|एक काम (?:करो|करना|कीजिए|कीजिये)/gi;
+
+// Before a unit, these are numbers misheard: "to kg onion".
+const MISHEARD_NUMBERS = wordMap([
+  ['two', 'to too tu'],
+  ['four', 'for फॉर'],
+  ['sau', 'so'],
+  ['do', 'तो'],
+]);
+const asNumberBeforeUnit = (token, at, tokens) =>
+  (MEASURE_WORDS.has(tokens[at + 1]) && MISHEARD_NUMBERS.get(token)) || token;
 
 const isTwoWordCourtesy = (first, second) =>
   (VERB_STEMS.has(first) && VERB_ENDINGS.has(second)) || SET_PHRASES.has(`${first} ${second}`);
@@ -29,11 +61,14 @@ const withoutPutItIn = (clause) =>
 
 /** An order as runs of tokens, cut where the speaker surely moved to the next item, and without courtesies. */
 export function toClauses(text) {
-  const tokens = tokenise(text).slice(0, MOST_TOKENS);
+  const tokens = tokenise(withoutClockTimes(text).replace(LEAD_INS, ''))
+    .slice(0, MOST_TOKENS)
+    .map(asNumberBeforeUnit);
   const clauses = [[]];
   tokens.forEach((token, at) => {
     if (isTwoWordCourtesy(token, tokens[at + 1]) || isTwoWordCourtesy(tokens[at - 1], token)) return;
-    if (BREAKS.has(token)) clauses.push([]);
+    if (TWO_WORD_BREAKS.has(`${token} ${tokens[at + 1]}`)) return;
+    if (BREAKS.has(token) || TWO_WORD_BREAKS.has(`${tokens[at - 1]} ${token}`)) clauses.push([]);
     else if (isMark(token) ? '&/₹'.includes(token) : !COURTESIES.has(token)) clauses.at(-1).push(token);
   });
   return clauses.map(withoutPutItIn).filter((clause) => clause.length > 0);

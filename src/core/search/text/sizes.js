@@ -3,10 +3,16 @@ import { readNumber, startsNumber } from './numbers.js';
 import { isDigits, tokenise, wordMap } from './tokens.js';
 
 export const MEASURE_WORDS = wordMap([
-  [MEASURED_UNITS.kg, 'kg kgs kilo kilos killo kilogram kilograms किलो किलोग्राम केजी किग्रा कीलो'],
+  [
+    MEASURED_UNITS.kg,
+    'kg kgs kilo kilos killo kilogram kilograms किलो किलोग्राम केजी किग्रा कीलो kilogramme keelo',
+  ],
   [MEASURED_UNITS.g, 'g gm gms gr grm grms gram grams gramme graam ग्राम ग्रा'],
   [MEASURED_UNITS.l, 'l lt ltr ltrs lit litre litres liter liters litar leetar लीटर लिटर ली'],
-  [MEASURED_UNITS.ml, 'ml mls mili milli millilitre millilitres milliliter एमएल मिली मिलीलीटर'],
+  [
+    MEASURED_UNITS.ml,
+    'ml mls mili milli millilitre millilitres milliliter mililiter mililitre एमएल मिली मिलीलीटर',
+  ],
 ]);
 
 const SIZE_TERM = /^([\d.]+)(g|ml)$/;
@@ -16,9 +22,11 @@ export function readMeasure(tokens, at) {
   const number = readNumber(tokens, at);
   if (!number) return null;
   const unitAt = tokens[number.end] === 'a' ? number.end + 1 : number.end; // "half a kilo"
-  const unit = MEASURE_WORDS.get(tokens[unitAt]);
+  const spelledOut = MEASURE_WORDS.get(tokens[unitAt] + tokens[unitAt + 1]); // "के जी", "kilo gram"
+  const unit = spelledOut ?? MEASURE_WORDS.get(tokens[unitAt]);
   if (!unit) return null;
-  return { amount: Math.round(number.value * unit.size * 1000) / 1000, base: unit.base, end: unitAt + 1 };
+  const end = unitAt + (spelledOut ? 2 : 1);
+  return { amount: Math.round(number.value * unit.size * 1000) / 1000, base: unit.base, end };
 }
 
 /** Tokens, with each pack size in one spelling: "half kg", "500 gm" and "0.5kg" are all the term "500g". */

@@ -1,10 +1,10 @@
 // Words that leave a product the plain thing: "Fresh Potato Loose" is potato.
 export const PACKAGING = `
 loose, khula, khuli, khulla, खुला, खुली, लूज
-packet, pack, pkt, पैकेट, पैक
-pouch, sachet, पाउच
-bottle, botal, बोतल, बॉटल
-box, dabba, dibba, carton, डिब्बा, डब्बा, बॉक्स
+packet, packets, pack, packs, pkt, पैकेट, पैक
+pouch, sachet, thaili, pudiya, थैली, पुड़िया, पाउच
+bottle, botal, shishi, शीशी, बोतल, बोतलें, bottles, बॉटल
+box, dabba, dibba, dabbe, dibbe, dabbi, dibbi, carton, डिब्बे, डब्बे, डिब्बी, डब्बी, डिब्बा, डब्बा, बॉक्स
 jar, जार
 tin, can, टिन, कैन
 bag, bori, katta, बोरी, कट्टा, बैग
@@ -15,6 +15,7 @@ rs, mrp
 x
 fresh, taza, taja, ताजा, ताजी, फ्रेश
 pure, shudh, shuddh, शुद्ध, प्योर
+desi, deshi, देसी, देशी
 plain, sada, saada, सादा, सादी, प्लेन
 regular, रेगुलर
 premium, प्रीमियम
@@ -52,7 +53,6 @@ salted, salty, सॉल्टेड
 hot, garam, गरम, गर्म, हॉट
 cold, thanda, ठंडा, कोल्ड
 refined, रिफाइंड
-desi, deshi, देसी, देशी
 organic, jaivik, जैविक, ऑर्गेनिक
 liquid, लिक्विड
 bar, tikiya, tikia, टिकिया, बट्टी, बार

@@ -16,7 +16,7 @@ barnyard millet, sama, samak, samo, bhagar, varai, moraiya, समा, साम
 foxtail millet, kangni, कंगनी
 amaranth, rajgira, ramdana, राजगिरा, रामदाना
 buckwheat, kuttu, कुट्टू
-quinoa, क्विनोआ
+quinoa, kinoa, kinwa, क्विनोआ
 sago, sabudana, saboodana, sabodana, tapioca, साबूदाना, साबुदाना
 sugar, cheeni, chini, shakkar, shakar, sakhar, चीनी, शक्कर, शकर, शुगर
 powdered sugar, icing sugar, castor sugar, bura, boora, pisi cheeni, pithi sakhar, बूरा, पिसी चीनी
@@ -93,7 +93,7 @@ mace, javitri, javantri, जावित्री
 star anise, chakra phool, chakri phool, badiyan, star phool, चक्र फूल
 stone flower, dagad phool, patthar phool, दगड़ फूल, पत्थर फूल
 saffron, kesar, keshar, zafran, केसर
-nigella, kalonji, mangrail, onion seeds, कलौंजी, मंगरैल
+nigella, kalvanji, mangrail, मंगरैल, kalonji, mangrail, onion seeds, कलौंजी, मंगरैल
 sesame, til, gingelly, तिल
 poppy seeds, khus khus, khas khas, posto, खसखस, पोस्ता
 dry mango, amchur, amchoor, aamchur, khatai, अमचूर, आमचूर, खटाई
@@ -108,7 +108,7 @@ baking soda, meetha soda, mitha soda, khane ka soda, khana soda, cooking soda, e
 baking powder, बेकिंग पाउडर
 yeast, khamir, खमीर, यीस्ट
 citric acid, nimbu sat, nimbu phool, tatri, नींबू सत, टाटरी
-ajinomoto, msg, अजीनोमोटो
+ajinomoto, monosodium glutamate, msg, अजीनोमोटो
 edible gum, gond, gondh, dink, गोंद
 betel nut, supari, areca nut, सुपारी
 catechu, kattha, कत्था
@@ -132,6 +132,7 @@ fox nut, foxnut, makhana, makhane, lotus seeds, मखाना, मखाने
 chironji, charoli, चिरौंजी
 pine nut, chilgoza, चिलगोजा
 dry coconut, copra, khopra, kopra, gari, gola, sukha nariyal, खोपरा, गरी, गोला, सूखा नारियल
+coconut powder, desiccated coconut, grated coconut, nariyal burada, nariyal bura, नारियल बुरादा, नारियल बूरा
 melon seeds, magaj, magaz, मगज
 flax, flaxseed, linseed, alsi, jawas, अलसी
 chia, चिया

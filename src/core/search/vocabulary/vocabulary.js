@@ -5,6 +5,7 @@ import { fold } from '../text/tokens.js';
 import { DESCRIPTIONS, PACKAGING } from './descriptions.js';
 import { FLAVOURING_FOODS, PREPARED_FOODS } from './foods.js';
 import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js';
+import { OTHER_TRADES } from './otherTrades.js';
 import { HONORIFICS, SHORT_FORMS } from './people.js';
 import { FRUIT, HERBS, VEGETABLES } from './produce.js';
 import { DRY_FRUIT, GRAINS, MILLED_GOODS, PULSES, SEASONINGS } from './staples.js';
@@ -20,6 +21,7 @@ const GROCERY = [
   [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, VEGETABLES, FRUIT, HERBS]],
   [ROLE.flavouring, [MILLED_GOODS, FLAVOURING_FOODS]],
   [ROLE.goods, [PREPARED_FOODS, TOILETRIES, HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY]],
+  [ROLE.description, [OTHER_TRADES], { isSeldomStocked: true }],
 ];
 
 const PEOPLE = [
@@ -30,12 +32,12 @@ const PEOPLE = [
 const toPhrases = (list) => (list ? list.split(', ').map((phrase) => phrase.split(' ')) : []);
 
 function readThings(sections) {
-  return sections.flatMap(([role, lists]) =>
+  return sections.flatMap(([role, lists, traits]) =>
     fold(lists.map((list) => list.trim()).join('\n'))
       .split('\n')
       .map((line) => {
         const [names, kinds] = line.split(' > ');
-        return { role, names: toPhrases(names), kinds: toPhrases(kinds) };
+        return { role, ...traits, names: toPhrases(names), kinds: toPhrases(kinds) };
       }),
   );
 }
@@ -45,7 +47,9 @@ function buildVocabulary(sections) {
   for (const thing of readThings(sections)) {
     for (const words of thing.names) {
       const text = words.join(''); // so that "kali mirch" and "kalimirch" are one name
-      if (!entries.has(text)) entries.set(text, { text, words, things: [], role: thing.role, sounds: null });
+      const { role, isSeldomStocked = false } = thing;
+      if (!entries.has(text))
+        entries.set(text, { text, words, things: [], role, isSeldomStocked, sounds: null });
       entries.get(text).things.push(thing);
     }
   }

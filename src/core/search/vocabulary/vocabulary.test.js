@@ -4,10 +4,11 @@ import { createProductSearch } from '../productSearch.js';
 import { fold } from '../text/tokens.js';
 import * as foods from './foods.js';
 import * as goods from './goods.js';
+import * as otherTrades from './otherTrades.js';
 import * as produce from './produce.js';
 import * as staples from './staples.js';
 
-const LINES = [foods, goods, produce, staples]
+const LINES = [foods, goods, otherTrades, produce, staples]
   .flatMap(Object.values)
   .flatMap((list) => list.trim().split('\n'));
 
