@@ -7,6 +7,7 @@ import { Text } from '../../components/common/Text.js';
 import { checked, typed } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { useForm } from '../../hooks/common/useForm.js';
+import { useExports } from '../../hooks/imports/useExports.js';
 import { serverProblemText } from '../../utils/serverProblemText.js';
 
 const RULES = {
@@ -18,6 +19,7 @@ const RULES = {
 export function DeleteAllDialog({ onDelete, onClose }) {
   const { t } = useTranslation();
   const form = useForm({ rules: RULES, onSave: onDelete });
+  const { exportShop, busy } = useExports();
   const actions = (
     <>
       <Button grow kind="outlined" tone="neutral" label={t('common.cancel')} onPress={onClose} />
@@ -27,6 +29,13 @@ export function DeleteAllDialog({ onDelete, onClose }) {
   return (
     <Dialog title={t('account.delete')} actions={actions} onClose={onClose}>
       <Text>{t('account.deleteMessage')}</Text>
+      <Button
+        kind="tinted"
+        icon="download-outline"
+        label={t('account.export')}
+        busy={busy}
+        onPress={exportShop}
+      />
       <FormField form={form} name="word" kind="code" label={t('account.deleteLabel')} />
       {form.failure && <Banner tone="danger" message={serverProblemText(t, form.failure)} />}
     </Dialog>
