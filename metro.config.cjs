@@ -1,4 +1,6 @@
+const { globSync } = require('node:fs');
 const { request } = require('node:http');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { API_PREFIXES } = require('./src/core/sync/protocol.js');
 
@@ -14,8 +16,12 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // A module runs when it is first used rather than at start, which gets Billing on screen sooner.
+// The later screens' files import at once instead, so that naming a screen in an idle moment readies all of it.
+const LATER_AREAS = 'bills,dates,expenses,imports,ledger,payment,printing,reports,settings,stock';
+const laterFiles = globSync(`src/{screens,components,hooks}/{${LATER_AREAS}}/*.js`, { cwd: __dirname });
+const blockList = Object.fromEntries(laterFiles.map((file) => [join(__dirname, file), true]));
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // Under `npm run dev` the API answers on the app's own origin, as it does in production.

@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { KeyHint } from './KeyHint.js';
 import { inkOf, Text } from './Text.js';
+import { Touchable } from './Touchable.js';
 import { useGuardedPress } from './useGuardedPress.js';
 
 const SKINS = {
@@ -13,19 +14,31 @@ const SKINS = {
   plain: () => null,
 };
 
-// `kind` is solid, tinted, outlined or plain. `keys` shows a keyboard shortcut. A long label wraps.
-export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', small, grow, busy, ...props }) {
-  const ink = kind === 'solid' ? 'onSolid' : tone;
-  const onPress = useGuardedPress((event) => busy || props.onPress(event));
+function Ripple({ label, onPress, ...props }) {
   return (
     <TouchableRipple
       borderless
       role="button"
       aria-label={label}
-      aria-busy={busy}
       rippleColor={colors.ripple}
       {...props}
-      onPress={onPress}
+      onPress={useGuardedPress(onPress)}
+    />
+  );
+}
+
+// Android draws a ripple by itself. On the web Paper builds one from elements, which slows every press.
+const Surface = Platform.OS === 'web' ? Touchable : Ripple;
+
+// `kind` is solid, tinted, outlined or plain. `keys` shows a keyboard shortcut. A long label wraps.
+export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', small, grow, busy, ...props }) {
+  const ink = kind === 'solid' ? 'onSolid' : tone;
+  return (
+    <Surface
+      label={label}
+      aria-busy={busy}
+      {...props}
+      onPress={(event) => busy || props.onPress(event)}
       style={[
         styles.button,
         SKINS[kind](tones[tone]),
@@ -43,7 +56,7 @@ export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', sm
         </Text>
         {keys ? <KeyHint keys={keys} /> : null}
       </View>
-    </TouchableRipple>
+    </Surface>
   );
 }
 

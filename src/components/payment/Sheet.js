@@ -6,9 +6,6 @@ import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../styles/theme.js';
 
-// Naming an import is what first runs its module.
-export const SHEET_LIBRARIES = [() => ReduceMotion, () => GestureHandlerRootView, () => BottomSheet];
-
 // Not 100%: the library takes a position of 0 for none, and would leave the sheet off the screen.
 const SNAP_POINTS = ['99%'];
 const TALLEST = 680;

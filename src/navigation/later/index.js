@@ -1,3 +1,4 @@
+import { useIdleSteps } from '../../hooks/common/useIdleSteps.js';
 import { billingBackground, billingScreens } from './billing.js';
 import { importsBackground, importsScreens } from './imports.js';
 import { khataBackground, khataScreens } from './khata.js';
@@ -15,8 +16,17 @@ export const screens = {
   ...syncScreens,
 };
 
+const SCREEN_LOADERS = Object.values(screens);
+
+// Runs each screen's modules ahead of its first opening, Payment's first.
+function WarmUp() {
+  useIdleSteps(SCREEN_LOADERS);
+  return null;
+}
+
 // Components that stay mounted while a shop is open.
 export const background = [
+  WarmUp,
   ...billingBackground,
   ...importsBackground,
   ...khataBackground,
