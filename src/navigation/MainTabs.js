@@ -9,7 +9,7 @@ import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
 import { BillingScreen } from '../screens/billing/BillingScreen.js';
 import { colors, space, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';
-import { TAB_ICONS } from './routes/index.js';
+import { TAB_ICONS } from './routes.js';
 import { screenLayout } from './screenLayout.js';
 
 const Tabs = createBottomTabNavigator();

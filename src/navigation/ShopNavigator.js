@@ -7,7 +7,7 @@ import { navigationTheme } from '../styles/libraryThemes.js';
 import { BackgroundWork, LaterCodeProvider, LaterScreen } from './LaterCode.js';
 import { linking } from './linking.js';
 import { MainTabs } from './MainTabs.js';
-import { STACK_ROUTES } from './routes/index.js';
+import { STACK_ROUTES } from './routes.js';
 import { screenLayout, SEE_THROUGH_ROUTE } from './screenLayout.js';
 
 const Stack = createStackNavigator();

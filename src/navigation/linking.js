@@ -1,4 +1,4 @@
-import { STACK_ROUTES, TAB_ICONS } from './routes/index.js';
+import { STACK_ROUTES, TAB_ICONS } from './routes.js';
 
 // BillDetail lives at /bill-detail, with its params in the query.
 const pathsOf = (names) =>

@@ -6,7 +6,7 @@ import { App } from '../../App.js';
 import { createI18n } from '../../src/locales/createI18n.js';
 import { screens } from '../../src/navigation/later/index.js';
 import { linking } from '../../src/navigation/linking.js';
-import { STACK_ROUTES, TAB_ICONS } from '../../src/navigation/routes/index.js';
+import { STACK_ROUTES, TAB_ICONS } from '../../src/navigation/routes.js';
 import { openDatabase } from '../../src/platform/database.js';
 import { openTestShop } from '../support/testShop.js';
 

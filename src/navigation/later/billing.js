@@ -11,5 +11,3 @@ export const billingScreens = {
   BillDone: () => BillDoneScreen,
   ShopProfile: () => ShopProfileScreen,
 };
-
-export const billingBackground = [];

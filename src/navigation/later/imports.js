@@ -4,5 +4,3 @@ export const importsScreens = {
   ImportProducts: () => ImportProductsScreen,
   ImportCustomers: () => ImportCustomersScreen,
 };
-
-export const importsBackground = [];

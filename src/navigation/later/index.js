@@ -1,7 +1,7 @@
 import { useIdleSteps } from '../../hooks/common/useIdleSteps.js';
-import { billingBackground, billingScreens } from './billing.js';
-import { importsBackground, importsScreens } from './imports.js';
-import { khataBackground, khataScreens } from './khata.js';
+import { billingScreens } from './billing.js';
+import { importsScreens } from './imports.js';
+import { khataScreens } from './khata.js';
 import { printingBackground, printingScreens } from './printing.js';
 import { stockBackground, stockScreens } from './stock.js';
 import { syncBackground, syncScreens } from './sync.js';
@@ -25,12 +25,4 @@ function WarmUp() {
 }
 
 // Components that stay mounted while a shop is open.
-export const background = [
-  WarmUp,
-  ...billingBackground,
-  ...importsBackground,
-  ...khataBackground,
-  ...printingBackground,
-  ...stockBackground,
-  ...syncBackground,
-];
+export const background = [WarmUp, ...printingBackground, ...stockBackground, ...syncBackground];

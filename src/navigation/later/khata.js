@@ -17,5 +17,3 @@ export const khataScreens = {
   Expenses: () => ExpensesScreen,
   ExpenseForm: () => ExpenseFormScreen,
 };
-
-export const khataBackground = [];

@@ -1,1 +1,0 @@
-export const billingRoutes = ['Payment', 'BillDone', 'BillDetail', 'ShopProfile'];

@@ -1,8 +1,0 @@
-export const khataRoutes = [
-  'CustomerDetail',
-  'CustomerForm',
-  'DailySummary',
-  'Reports',
-  'Expenses',
-  'ExpenseForm',
-];
