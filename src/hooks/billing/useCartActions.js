@@ -86,6 +86,8 @@ export function useCartActions(openDialog) {
     }
 
     function pay() {
+      // An Undo on offer must not outlive its bill.
+      toast.hide();
       const unsettled = cart().lines.find((line) => lineProblem(line, chargesGst(shop)));
       if (unsettled) edit(unsettled);
       else if (isDiscountTooLarge(cart(), shop)) openDialog({ name: 'discount', refused: true });

@@ -6,7 +6,7 @@ import { errorText } from '../../utils/errorText.js';
 const BRIEF_MS = 2500;
 const LONG_MS = 6000;
 
-// show(message, { tone, action: { label, onPress } }) and fail(error). A new toast replaces the last.
+// show(message, { tone, action: { label, onPress } }), fail(error) and hide(). A new toast replaces the last.
 export function useToast() {
   const toasts = useToastList();
   const { t } = useTranslation();
@@ -15,6 +15,10 @@ export function useToast() {
       toasts.hideAll?.();
       toasts.show?.(message, { data, duration: data.action || data.tone === 'danger' ? LONG_MS : BRIEF_MS });
     }
-    return { show, fail: (error, fallbackKey) => show(errorText(t, error, fallbackKey), { tone: 'danger' }) };
+    return {
+      show,
+      hide: () => toasts.hideAll?.(),
+      fail: (error, fallbackKey) => show(errorText(t, error, fallbackKey), { tone: 'danger' }),
+    };
   }, [toasts, t]);
 }

@@ -5,6 +5,7 @@ import { overLimitPaise, sharePayment } from '../../core/billing/payment.js';
 import { readForm } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupees } from '../../core/money/format.js';
+import { createCustomers } from '../../services/ledger/customers.js';
 import { useCounter, usePricedCart } from '../billing/useCounter.js';
 import { useConfirmWhileMounted } from '../common/useConfirm.js';
 import { useForm, useFormValue } from '../common/useForm.js';
@@ -24,22 +25,25 @@ function sharesSoFar(totalPaise, typed) {
 export function usePayment({ cart, onPaid }) {
   const { t } = useTranslation();
   const counter = useCounter();
+  const customers = useService(createCustomers);
   const confirm = useConfirmWhileMounted();
   const feedback = useService(createFeedback);
   const { priced, customer, shop } = usePricedCart(cart);
   const { totalPaise } = priced;
 
-  function limitWarning(creditPaise) {
-    const overPaise = customer ? overLimitPaise(customer, creditPaise) : 0;
+  function limitWarning(buyer, creditPaise) {
+    const overPaise = buyer ? overLimitPaise(buyer, creditPaise) : 0;
     if (overPaise === 0) return null;
-    const [amount, limit] = [overPaise, customer.creditLimitPaise].map(formatRupees);
-    return t('payment.overLimit', { name: customer.name, amount, limit });
+    const [amount, limit] = [overPaise, buyer.creditLimitPaise].map(formatRupees);
+    return t('payment.overLimit', { name: buyer.name, amount, limit });
   }
 
   const form = useForm({
     rules: paymentRules,
     async onSave(payment) {
-      const message = limitWarning(sharePayment(totalPaise, payment).creditPaise);
+      // Read afresh: Confirm can come before a customer who was just chosen has reached the screen.
+      const buyer = cart.customerId && (await customers.get(cart.customerId));
+      const message = limitWarning(buyer, sharePayment(totalPaise, payment).creditPaise);
       const question = { title: t('payment.overLimitTitle'), message, confirmLabel: t('payment.giveAnyway') };
       if (message && !(await confirm({ ...question, tone: 'warning' }))) return;
       const bill = await counter.confirm(cart, payment);
@@ -57,9 +61,7 @@ export function usePayment({ cart, onPaid }) {
     customer,
     totalPaise,
     shares,
-    limitWarning: shares && limitWarning(shares.creditPaise),
-    // Until the chosen customer has loaded, their limit can't be checked.
-    isReady: cart.customerId === null || customer !== null,
+    limitWarning: shares && limitWarning(customer, shares.creditPaise),
     setCustomer: counter.setCustomer,
   };
 }

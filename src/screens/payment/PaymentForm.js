@@ -47,7 +47,7 @@ export function PaymentForm({ cart, onPaid, onAddUpiId, onClose }) {
 
   function confirm() {
     if (shares?.creditPaise > 0 && cart.customerId === null) setPickerOpen(true);
-    if (payment.isReady) form.submit();
+    form.submit();
   }
 
   useKeys(
