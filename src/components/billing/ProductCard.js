@@ -20,7 +20,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
   const inCart = inCartMilli ? formatQty(inCartMilli) : null;
   return (
     <Touchable
-      testID="product-card"
+      testID={compact ? 'most-sold-card' : 'product-card'}
       label={[product.name, price, inCart && t('billing.inCart', { quantity: inCart })]
         .filter(Boolean)
         .join(', ')}

@@ -7,9 +7,9 @@ export function dateMove(move, stock, nowMs) {
   return Math.max(nowMs, (knownAt ?? -1) + 1);
 }
 
-// A product has one opening move, whichever device writes it.
+// A product has one opening move, whichever device writes it, so the move shares its id.
 export const openingMove = (productId, qtyMilli) => ({
-  id: derivedId('opening-stock', productId),
+  id: productId,
   productId,
   deltaMilli: qtyMilli,
   reason: 'opening',
@@ -24,8 +24,9 @@ export const countMove = ({ id, productId, countedMilli, expectedMilli }) => ({
   reason: 'correction',
 });
 
+// It shares its line's id, which is how a cancel finds it.
 export const saleMove = (line) => ({
-  id: derivedId('sale', line.id),
+  id: line.id,
   productId: line.productId,
   deltaMilli: -line.qtyMilli,
   reason: 'sale',

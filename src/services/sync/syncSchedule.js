@@ -4,6 +4,9 @@ import { createSyncEngine } from './syncEngine.js';
 
 // Long enough for the screen that follows a save to draw first.
 const AFTER_WRITE_MS = 600;
+// And for an import's products to become searchable.
+const AFTER_IMPORT_MS = 4000;
+const IMPORT_ROWS = 500;
 const INTERVAL_MS = 15_000;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 300_000;
@@ -49,7 +52,9 @@ export function createSyncSchedule({ store, use, watchComeback }) {
     // Sync's own bookkeeping names these topics too, but brings no rows.
     if (hasNewWrite || !PENDING_TOPICS.some((topic) => changes[topic]?.length > 0)) return;
     hasNewWrite = true;
-    if (failures === 0 && !latestRound) runIn(AFTER_WRITE_MS);
+    if (failures === 0 && !latestRound) {
+      runIn(changes.products?.length > IMPORT_ROWS ? AFTER_IMPORT_MS : AFTER_WRITE_MS);
+    }
   }
 
   function stop() {
