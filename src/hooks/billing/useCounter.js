@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { priceCart } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { createCounter } from '../../services/billing/counter.js';
@@ -15,7 +15,14 @@ export const useSearchText = () => useService(createSearchText);
 export const useCounterState = () => useObservable(useCounter().state);
 
 // For lists, which may follow a frame behind so that the total never waits for them.
-export const useSettledCounterState = () => useDeferredValue(useCounterState());
+export function useSettledCounterState() {
+  const { state } = useCounter();
+  const subscribe = useCallback(
+    (listener) => state.subscribe(() => requestAnimationFrame(() => setTimeout(listener))),
+    [state],
+  );
+  return useSyncExternalStore(subscribe, state.get);
+}
 
 export function usePricedCart(cart) {
   const shop = useShop();

@@ -1,8 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createVoice } from '../../context/voice.js';
 import { useDeviceSetting } from '../common/useDeviceSettings.js';
 import { useIsShown } from '../common/useIsShown.js';
+import { useNewest } from '../common/useNewest.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 
@@ -15,17 +16,14 @@ export function useVoiceSearch({ onText }) {
   const [isDenialSeen, setDenialSeen] = useDeviceSetting('micDenialSeen', false);
   const isShown = useIsShown();
 
-  const latestOnText = useRef(onText);
-  useEffect(() => {
-    latestOnText.current = onText;
-  });
+  const newestOnText = useNewest(onText);
 
   // The microphone is never left open behind another screen.
   useEffect(() => (isShown ? voice.cancel : undefined), [voice, isShown]);
 
   function listenIn(chosen) {
     if (isDenialSeen) setDenialSeen(false);
-    voice.startListening({ language: chosen, onText: (text) => latestOnText.current(text) });
+    voice.startListening({ language: chosen, onText: newestOnText });
   }
 
   return {
@@ -35,7 +33,7 @@ export function useVoiceSearch({ onText }) {
     isDenied,
     hint: isDenied ? (isDenialSeen ? null : 'denied') : hint,
     language,
-    start: () => listenIn(language),
+    start: useNewest(() => listenIn(language)),
     stop: voice.stop,
     cancel: voice.cancel,
     setLanguage(chosen) {

@@ -31,8 +31,9 @@ function useActiveInView(position) {
 }
 
 // The newest line is on top, where a phone's keyboard doesn't hide it.
-const CartList = memo(function CartList({ wide, actions, cart, held, activeLineId }) {
+export const CartPanel = memo(function CartPanel({ wide, actions }) {
   const { t } = useTranslation();
+  const { cart, held, activeLineId } = useSettledCounterState();
   const { priced, customer, shop, gstCharged } = usePricedCart(cart);
   const { catalogue } = useCatalogue();
   const lines = useMemo(() => [...cart.lines].reverse(), [cart]);
@@ -92,11 +93,6 @@ const CartList = memo(function CartList({ wide, actions, cart, held, activeLineI
     </>
   );
 });
-
-export function CartPanel(props) {
-  const { cart, held, activeLineId } = useSettledCounterState();
-  return <CartList {...props} cart={cart} held={held} activeLineId={activeLineId} />;
-}
 
 const styles = StyleSheet.create({
   // A browser would otherwise scroll to keep the old top line in place, hiding the new one.

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/common/Chips.js';
 import { Row } from '../../components/common/Layout.js';
-import { useCounterState } from '../../hooks/billing/useCounter.js';
+import { useSettledCounterState } from '../../hooks/billing/useCounter.js';
 import { space } from '../../styles/theme.js';
 
 // What a phone needs from the cart while the grid hides it.
 export function CounterExtras({ actions, onShowCart }) {
   const { t } = useTranslation();
-  const { cart, held } = useCounterState();
+  const { cart, held } = useSettledCounterState();
   const count = cart.lines.length;
   return (
     <Row style={styles.extras}>

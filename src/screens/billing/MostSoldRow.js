@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
@@ -9,8 +8,9 @@ import { colors, space } from '../../styles/theme.js';
 
 const LENGTH = 8;
 
-const Cards = memo(function Cards({ products, inCart, actions, onOpenGrid }) {
+export function MostSoldRow({ actions, onOpenGrid }) {
   const { t } = useTranslation();
+  const { products, inCart } = useMostSold(LENGTH);
   return (
     <Row gap="none" style={styles.row}>
       <IconButton icon="grid-outline" tone="primary" label={t('billing.allProducts')} onPress={onOpenGrid} />
@@ -32,10 +32,6 @@ const Cards = memo(function Cards({ products, inCart, actions, onOpenGrid }) {
       </ScrollView>
     </Row>
   );
-});
-
-export function MostSoldRow(props) {
-  return <Cards {...props} {...useMostSold(LENGTH)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,8 @@
 import chunk from 'lodash/chunk.js';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
 import { useMostSold } from '../../hooks/billing/useMostSold.js';
-import { useNewest } from '../../hooks/common/useNewest.js';
 import { size, space } from '../../styles/theme.js';
 import { ProductPicture } from '../stock/ProductPicture.js';
 
@@ -11,7 +10,9 @@ const CARD_WIDTH = 136;
 const FEWEST_COLUMNS = 3;
 const PAGE = 60;
 
-const Grid = memo(function Grid({ wide, products, inCart, onPress, onEnd }) {
+export function ProductGrid({ wide, categoryId, onPress }) {
+  const [limit, setLimit] = useState(PAGE);
+  const { products, inCart } = useMostSold(limit, categoryId);
   const width = useWindowDimensions().width - (wide ? size.cart : 0);
   const columns = Math.max(FEWEST_COLUMNS, Math.floor(width / CARD_WIDTH));
   const rows = useMemo(() => chunk(products, columns), [products, columns]);
@@ -38,17 +39,10 @@ const Grid = memo(function Grid({ wide, products, inCart, onPress, onEnd }) {
       maxToRenderPerBatch={2}
       windowSize={3}
       keyboardShouldPersistTaps="always"
-      onEndReached={onEnd}
+      onEndReached={() => products.length === limit && setLimit(limit + PAGE)}
       contentContainerStyle={styles.grid}
     />
   );
-});
-
-export function ProductGrid({ categoryId, ...props }) {
-  const [limit, setLimit] = useState(PAGE);
-  const { products, inCart } = useMostSold(limit, categoryId);
-  const showMore = useNewest(() => products.length === limit && setLimit(limit + PAGE));
-  return <Grid {...props} products={products} inCart={inCart} onEnd={showMore} />;
 }
 
 const styles = StyleSheet.create({
