@@ -67,7 +67,7 @@ export const imports = {
     gstRate: 'GST दर',
     priceIncludesGst: 'दाम में GST शामिल',
     unit: 'इकाई',
-    category: 'श्रेणी',
+    category: 'कैटेगरी',
     brand: 'ब्रांड',
     hsn: 'HSN',
     lowStock: 'कम स्टॉक की सीमा',

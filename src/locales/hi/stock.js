@@ -14,7 +14,7 @@ export const products = {
   noMatch: 'ऐसा कोई सामान नहीं मिला।',
   addNamed: '“{{name}}” जोड़ें',
   missing: 'यह सामान अब दुकान में नहीं है।',
-  addSamples: 'नमूने के सामान से आज़माएँ',
+  addSamples: 'नमूने का सामान आज़माएँ',
   removeSamples: 'नमूने का सामान हटाएँ',
   removeSamplesTitle: 'नमूने का सामान हटाएँ?',
   removeSamplesMessage: 'सारे नमूने हटेंगे, जो आपने बदले वे भी। आपका अपना सामान और बिल बने रहेंगे।',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Notice } from '../../components/sync/Notice.js';
-import { Progress } from '../../components/sync/Progress.js';
+import { Progress } from '../../components/common/Progress.js';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
 import { useSessionState } from '../../hooks/session/useSession.js';
 import { useSignOut } from '../../hooks/session/useSignOut.js';

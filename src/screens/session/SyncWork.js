@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
-import { Progress } from '../../components/sync/Progress.js';
+import { Progress } from '../../components/common/Progress.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
 import { useFilling } from '../../hooks/sync/useFilling.js';
