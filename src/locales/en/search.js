@@ -33,6 +33,7 @@ export const order = {
   empty: 'Every item was removed. Type or say the order again.',
   add_one: 'Add {{count}} item',
   add_other: 'Add {{count}} items',
+  leftOut: 'Not found, and left out: {{names}}',
   addNone: 'Add to bill',
   change: 'Change {{name}}',
   remove: 'Leave out {{name}}',

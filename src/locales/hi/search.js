@@ -31,6 +31,7 @@ export const order = {
   empty: 'सारा सामान हट गया। ऑर्डर फिर से बोलें या लिखें।',
   add_one: '{{count}} सामान जोड़ें',
   add_other: '{{count}} सामान जोड़ें',
+  leftOut: 'ये नहीं मिले, बिल में नहीं जुड़ेंगे: {{names}}',
   addNone: 'बिल में जोड़ें',
   change: '{{name}} बदलें',
   remove: '{{name}} रहने दें',

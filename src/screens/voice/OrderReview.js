@@ -20,6 +20,8 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
   const [choosingKey, setChoosingKey] = useState(null);
   const choosing = order.lines.find(({ key }) => key === choosingKey);
   const count = order.items.length;
+  // Named beside the button, since their own lines may be scrolled out of sight.
+  const unmatched = order.lines.filter(({ product }) => !product).map(({ name }) => name);
   const add = () => count > 0 && onAdd(order.items);
 
   function choose(product) {
@@ -55,6 +57,11 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
           ),
         )}
       </ScrollView>
+      {count > 0 && unmatched.length > 0 && (
+        <Text center variant="caption" tone="danger" numberOfLines={2}>
+          {t('order.leftOut', { names: unmatched.join(', ') })}
+        </Text>
+      )}
       <Button
         icon="cart-outline"
         label={addLabel(t, order)}
