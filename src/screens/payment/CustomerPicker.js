@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
-import { FormDialog } from '../../components/common/FormDialog.js';
-import { FormField } from '../../components/common/FormField.js';
-import { Card } from '../../components/common/Layout.js';
+import { FormFailure, FormField } from '../../components/common/FormField.js';
+import { Card, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
@@ -16,15 +15,21 @@ import { tones } from '../../styles/theme.js';
 
 const MOST_SHOWN = 20;
 
-function NewCustomerDialog({ typed, onSaved, onClose }) {
+// In the sheet itself: on the web, a dialog over the sheet would lose its focus to it.
+function NewCustomerForm({ typed, onSaved, onClose }) {
   const { t } = useTranslation();
   const form = useNewCustomerForm(typed, onSaved);
   return (
-    <FormDialog form={form} title={t('payment.newCustomer')} onClose={onClose}>
+    <>
       <FormField autoFocus form={form} name="name" label={t('common.name')} autoCapitalize="words" />
       <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
       <FormField form={form} name="creditLimitPaise" kind="amount" label={t('payment.creditLimit')} />
-    </FormDialog>
+      <FormFailure form={form} />
+      <Row>
+        <Button grow kind="outlined" tone="neutral" label={t('common.cancel')} onPress={onClose} />
+        <Button grow label={t('common.save')} busy={form.busy} onPress={form.submit} />
+      </Row>
+    </>
   );
 }
 
@@ -47,6 +52,15 @@ export function CustomerPicker({ autoFocus, onChoose, onNothingTyped }) {
     else if (query.data) setAdding(true);
   }
 
+  if (adding) {
+    return (
+      <NewCustomerForm
+        typed={text.trim()}
+        onSaved={({ id }) => onChoose(id)}
+        onClose={() => setAdding(false)}
+      />
+    );
+  }
   return (
     <>
       <SearchBox
@@ -75,13 +89,6 @@ export function CustomerPicker({ autoFocus, onChoose, onNothingTyped }) {
             />
           ))}
         </Card>
-      )}
-      {adding && (
-        <NewCustomerDialog
-          typed={text.trim()}
-          onSaved={({ id }) => onChoose(id)}
-          onClose={() => setAdding(false)}
-        />
       )}
     </>
   );
