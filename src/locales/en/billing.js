@@ -21,7 +21,6 @@ export const billing = {
   noProducts: 'Add what you sell to start billing.',
   addProduct: 'Add a product',
   importProducts: 'Import a list',
-  trySample: 'Try sample products',
   addNamed: 'Add product',
   addNew: 'Add new product',
   addToBill: 'Save and add to bill',

@@ -20,7 +20,6 @@ export const billing = {
   noProducts: 'बिल बनाने के लिए अपना सामान जोड़ें।',
   addProduct: 'सामान जोड़ें',
   importProducts: 'सूची इम्पोर्ट करें',
-  trySample: 'नमूने का सामान आज़माएँ',
   addNamed: 'सामान जोड़ें',
   addNew: 'नया सामान जोड़ें',
   addToBill: 'सेव करके बिल में डालें',

@@ -21,7 +21,7 @@ export function EmptyShop() {
           label={t('billing.importProducts')}
           onPress={() => navigation.navigate('ImportProducts')}
         />
-        <Button kind="plain" label={t('billing.trySample')} busy={samples.busy} onPress={samples.add} />
+        <Button kind="plain" label={t('products.addSamples')} busy={samples.busy} onPress={samples.add} />
       </EmptyState>
     </ScrollView>
   );
