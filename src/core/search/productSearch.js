@@ -7,20 +7,32 @@ import { createWordIndex } from './index/wordIndex.js';
 import { groceryVocabulary } from './vocabulary/vocabulary.js';
 
 const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
+const MOST_WAITING = 1000;
 
 /**
  * Finds products by name, other names, brand, category or barcode, however they are spelt and in either script.
  * A product is `{ id, name }`, and may have `brand`, `category`, `otherNames`, `barcode` and `salesCount`.
  * Products are treated as immutable: pass a changed one to `upsert` as a new object.
+ * The first thousand are only queued, so that an app can draw them before it pays for the vocabulary and the index.
+ * `warmUp` pays at a quiet moment, or else the first search does.
  */
 export function createProductSearch(products = [], getVocabulary = groceryVocabulary) {
   const index = createWordIndex(getVocabulary);
   const reader = createReader(index.lexicon, getVocabulary);
+  let waiting = [];
+
+  function warmUp() {
+    if (!waiting) return;
+    getVocabulary();
+    index.upsert(waiting);
+    waiting = null;
+  }
 
   /** Matches on words alone, best first, each with its `record` and how well it fits. */
   function rank(text, limit) {
     const terms = queryTerms(text);
     if (terms.length === 0 || limit < 1) return [];
+    warmUp();
     const attempt = (insists) =>
       rankMatches(matchTerms(terms, reader, index.documents.length, insists), index.documents, limit);
     const matches = attempt(false);
@@ -51,13 +63,16 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   }
 
   function upsert(changed) {
-    if (index.upsert(changed)) reader.forget();
+    if (waiting?.length + changed.length > MOST_WAITING) warmUp();
+    if (waiting) waiting.push(...changed);
+    else if (index.upsert(changed)) reader.forget();
   }
 
   function remove(ids) {
-    if (index.remove(ids)) reader.forget();
+    if (waiting) waiting = waiting.filter(({ id }) => !ids.includes(id));
+    else if (index.remove(ids)) reader.forget();
   }
 
   upsert(products);
-  return { search, rank, upsert, remove };
+  return { search, rank, upsert, remove, warmUp };
 }

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { describe, mock, test } from 'node:test';
 import fc from 'fast-check';
 import { generateCatalogue } from '../../../test/support/generatedCatalogue.js';
 import { KIRANA_PRODUCTS } from '../../../test/support/kiranaProducts.js';
 import { createCustomerSearch } from './customerSearch.js';
 import { createProductSearch } from './productSearch.js';
+import { groceryVocabulary } from './vocabulary/vocabulary.js';
 
 const shop = createProductSearch(KIRANA_PRODUCTS);
 const names = (index, text, limit) => index.search(text, limit).map(({ name }) => name);
@@ -148,6 +149,19 @@ test('a barcode is found whole, with or without its leading zero, or by either e
   assert.deepEqual(names(index, '7890'), ['Tea']);
   assert.deepEqual(names(index, '89012'), ['Tea']);
   assert.deepEqual(names(index, '8901234567891'), []);
+});
+
+test('the vocabulary is not built until it is needed, and edits made before then count', () => {
+  const getVocabulary = mock.fn(groceryVocabulary);
+  const index = createProductSearch([{ id: 1, name: 'Sugar' }], getVocabulary);
+  index.upsert([
+    { id: 1, name: 'Brown Sugar' },
+    { id: 2, name: 'Sugar Cubes' },
+  ]);
+  index.remove([2]);
+  index.search('');
+  assert.equal(getVocabulary.mock.callCount(), 0);
+  assert.deepEqual(names(index, 'cheeni'), ['Brown Sugar']);
 });
 
 describe('for any catalogue', () => {
