@@ -30,7 +30,57 @@
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #fff;
       }
-      [data-touchable]:active {
+      /* For src/components/common/primitives.web.js. With :where, any style of the app's own wins. */
+      :where(.view, .text) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+      }
+      :where(.view) {
+        display: flex;
+        flex-flow: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.text) {
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.lines-1) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      :where(.lines-2, .lines-3) {
+        display: -webkit-box;
+        max-width: 100%;
+        overflow: clip;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: 2;
+      }
+      :where(.lines-3) {
+        -webkit-line-clamp: 3;
+      }
+      button.view:enabled {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      button.view:enabled:active {
         opacity: 0.6;
       }
       #root:empty {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { createI18n } from '../locales/createI18n.js';
+import { TranslationProvider } from '../locales/useTranslation.js';
 import { openDeviceSettings } from '../services/settings/deviceSettings.js';
 import { createObservable } from '../utils/observable.js';
 
@@ -23,7 +23,7 @@ export function DeviceProvider({ children }) {
   if (!device) return null;
   return (
     <DeviceContext value={device}>
-      <I18nextProvider i18n={device.i18n}>{children}</I18nextProvider>
+      <TranslationProvider i18n={device.i18n}>{children}</TranslationProvider>
     </DeviceContext>
   );
 }

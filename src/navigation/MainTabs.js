@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon.js';
 import { formatCount } from '../core/money/format.js';
 import { useIsWide } from '../hooks/common/useIsWide.js';
 import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
+import { useTranslation } from '../locales/useTranslation.js';
 import { BillingScreen } from '../screens/billing/BillingScreen.js';
 import { colors, space, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';

@@ -17,7 +17,7 @@ const Stack = createStackNavigator();
 const OPTIONS = {
   headerShown: false,
   cardStyle: { flex: 1 },
-  ...Platform.select({ web: { detachPreviousScreen: false } }),
+  ...Platform.select({ web: { detachPreviousScreen: false, keyboardHandlingEnabled: false } }),
 };
 
 const OVER_BILLING = { presentation: 'transparentModal', animation: 'none' };

@@ -1,5 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { View } from '../components/common/primitives';
 import { CrashBoundary } from '../screens/common/CrashBoundary.js';
 
 // The one screen that lets the screen under it show.

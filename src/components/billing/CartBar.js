@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
 import { Button } from '../common/Button.js';
 import { Row } from '../common/Layout.js';

@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatQty, formatRupees, formatRupeesShort } from '../../core/money/format.js';
 import { isLoose } from '../../core/stock/units.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Icon } from '../common/Icon.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';

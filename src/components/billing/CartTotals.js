@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatPercent, formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 // The parts of the total, two to a row. `taxName` is SGST or UTGST.

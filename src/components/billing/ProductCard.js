@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatQty } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, shadow, size, space, tones, type } from '../../styles/theme.js';
 import { Pill } from '../common/Pill.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
@@ -35,7 +36,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
         <Text center={!compact} variant={price.length > LONG_PRICE ? 'small' : priceVariant} tone="primary">
           {price}
         </Text>
-        {!compact && <StockLeft t={t} product={product} />}
+        {!compact && <StockLeft product={product} />}
       </View>
       {inCart && (
         <Pill solid tone="danger" label={inCart} style={[styles.count, compact && styles.countLow]} />
@@ -46,6 +47,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
 
 const styles = StyleSheet.create({
   card: {
+    position: 'relative',
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.hairline,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { quickWeights } from '../../core/billing/counterRules.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Chips } from '../common/Chips.js';
 

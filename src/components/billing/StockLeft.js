@@ -1,11 +1,12 @@
 import { formatQty } from '../../core/money/format.js';
 import { stockLevel } from '../../core/stock/level.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Pill } from '../common/Pill.js';
 
 const TONES = { ok: 'neutral', low: 'warning', out: 'danger', negative: 'danger' };
 
-// It takes its row's `t`, since each useTranslation is slow to mount.
-export function StockLeft({ product, t }) {
+export function StockLeft({ product }) {
+  const { t } = useTranslation();
   if (!product.tracked) return null;
   const label =
     product.stockMilli > 0

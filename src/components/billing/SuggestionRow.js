@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space, tones } from '../../styles/theme.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
@@ -9,7 +10,8 @@ import { StockLeft } from './StockLeft.js';
 export const SUGGESTION_HEIGHT = size.target + space.xs;
 
 // `highlighted` is the one that Enter adds.
-export const SuggestionRow = memo(function SuggestionRow({ t, product, highlighted, onPress }) {
+export const SuggestionRow = memo(function SuggestionRow({ product, highlighted, onPress }) {
+  const { t } = useTranslation();
   return (
     <Touchable
       testID="suggestion"
@@ -19,7 +21,7 @@ export const SuggestionRow = memo(function SuggestionRow({ t, product, highlight
       <Text grow numberOfLines={2}>
         {product.name}
       </Text>
-      <StockLeft t={t} product={product} />
+      <StockLeft product={product} />
       <Text variant="strong" tone="primary">
         {priceText(t, product.salePricePaise, product.unit)}
       </Text>

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { modeOf } from '../../core/billing/payment.js';
 import { formatDateTime } from '../../core/calendar/businessDay.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Column } from '../common/Layout.js';
 import { ListRow } from '../common/ListRow.js';
 import { Pill } from '../common/Pill.js';

@@ -1,8 +1,9 @@
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { KeyHint } from './KeyHint.js';
+import { View } from './primitives';
 import { inkOf, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useGuardedPress } from './useGuardedPress.js';

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, tones } from '../../styles/theme.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Column } from './Layout.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 
 // One sentence and one action, { label, onPress }. Children are any lesser actions.

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Column } from './Layout.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 
 // A label, a control, and its error or hint.

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Button } from './Button.js';
 import { Dialog } from './Dialog.js';
 import { FormFailure } from './FormField.js';

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { memo } from 'react';
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { BareText } from './primitives';
 import { inkOf } from './Text.js';
 
 // Whether icons may be drawn. A browser draws them by itself once their font arrives.
@@ -13,9 +14,9 @@ export function useIconFont() {
 // Plain text in the icon font, since the library's component checks on its font for every icon.
 export const Icon = memo(function Icon({ name, size = 22, tone, color = inkOf(tone) }) {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
+    <BareText aria-hidden allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]}>
       {String.fromCharCode(Ionicons.glyphMap[name])}
-    </Text>
+    </BareText>
   );
 });
 

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, tones } from '../../styles/theme.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 
 const TINTS = ['primary', 'success', 'warning', 'neutral'];

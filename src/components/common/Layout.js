@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, shadow, space } from '../../styles/theme.js';
+import { View } from './primitives';
 
 // `gap` is a key of the theme's space, or 'none'.
 export function Row({ gap = 'sm', wrap, grow, style, ...props }) {

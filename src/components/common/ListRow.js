@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 

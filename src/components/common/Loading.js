@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space, tones } from '../../styles/theme.js';
 import { errorText } from '../../utils/errorText.js';
 import { EmptyState } from './EmptyState.js';

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, tones } from '../../styles/theme.js';
+import { View } from './primitives';
 
 // `share` runs from 0 to 1.
 export function Progress({ label, share }) {

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { InputBox } from './TextField.js';

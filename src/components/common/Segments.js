@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 

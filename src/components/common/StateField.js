@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { stateByCode, STATES } from '../../core/gst/states.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Dialog } from './Dialog.js';
 import { Field } from './Field.js';

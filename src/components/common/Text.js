@@ -1,12 +1,13 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, tones, type } from '../../styles/theme.js';
+import { BareText } from './primitives';
 
 // `tone` is one of the theme's tones, 'muted' or 'onSolid'.
 export const inkOf = (tone) => tones[tone]?.text ?? colors[tone] ?? colors.text;
 
 export function Text({ variant = 'body', tone = 'text', center, grow, style, ...props }) {
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={1.5}
       {...props}
       style={[variants[variant], inks[tone], center && styles.center, grow && styles.grow, style]}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { colors, radius, size, space, tones, type } from '../../styles/theme.js';
 import { Field } from './Field.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 import { useTyping } from './useTyping.js';
 

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, size, space, tones } from '../../styles/theme.js';
 import { Row } from './Layout.js';
+import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 

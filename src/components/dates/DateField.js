@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dayText } from '../../core/calendar/dateText.js';
 import { periodOf } from '../../core/calendar/periods.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { Field } from '../common/Field.js';
 import { PeriodDialog } from './PeriodDialog.js';

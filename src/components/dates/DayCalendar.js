@@ -1,11 +1,12 @@
 import { createContext, use, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar/index.js';
 import { dayText, monthText } from '../../core/calendar/dateText.js';
 import { periodOf, shiftPeriod } from '../../core/calendar/periods.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Row } from '../common/Layout.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { CalendarCell } from './CalendarCell.js';
 import { Stepper } from './Stepper.js';

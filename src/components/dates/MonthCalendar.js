@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { monthText } from '../../core/calendar/dateText.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Row } from '../common/Layout.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { CalendarCell } from './CalendarCell.js';
 import { Stepper } from './Stepper.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { periodOf, rangeOf } from '../../core/calendar/periods.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Dialog } from '../common/Dialog.js';
 import { DayCalendar } from './DayCalendar.js';
 import { MonthCalendar } from './MonthCalendar.js';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { periodText } from '../../core/calendar/dateText.js';
 import { asKind, shiftPeriod } from '../../core/calendar/periods.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space } from '../../styles/theme.js';
 import { Icon } from '../common/Icon.js';
 import { Column } from '../common/Layout.js';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { dayAndMonthText } from '../../core/calendar/dateText.js';
 import { categoryName } from '../../core/expenses/expenseRules.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { ListCard } from '../common/ListCard.js';
 import { Text } from '../common/Text.js';
 

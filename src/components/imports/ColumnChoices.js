@@ -1,8 +1,8 @@
 import findKey from 'lodash/findKey.js';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { columnLetter } from '../../core/imports/headings.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Chips } from '../common/Chips.js';
 import { Dialog } from '../common/Dialog.js';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../core/contacts/phone.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { AmountRow } from '../common/AmountRow.js';
 import { Banner } from '../common/Banner.js';
 import { Card } from '../common/Layout.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { Text } from '../common/Text.js';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
 import { Card, Column, Row } from '../common/Layout.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { Progress } from '../common/Progress.js';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, space, tones } from '../../styles/theme.js';
 import { Column, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';

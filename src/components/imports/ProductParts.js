@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatPercent, formatRupeesShort } from '../../core/money/format.js';
 import { DEFAULT_UNIT } from '../../core/stock/units.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { Banner } from '../common/Banner.js';
 import { GstRateField } from '../common/GstRateField.js';

@@ -1,5 +1,5 @@
 import truncate from 'lodash/truncate.js';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { ListRow } from '../common/ListRow.js';
 import { Text } from '../common/Text.js';
 import { Section } from './Section.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Layout.js';
 

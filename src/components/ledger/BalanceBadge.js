@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { balanceSide } from '../../core/ledger/balance.js';
 import { balanceText } from '../../core/ledger/ledgerText.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Pill } from '../common/Pill.js';
 
 const TONES = { due: 'danger', advance: 'success', settled: 'neutral' };

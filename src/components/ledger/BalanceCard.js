@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../core/contacts/phone.js';
 import { balanceSide } from '../../core/ledger/balance.js';
 import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
 import { Card, Column, Row } from '../common/Layout.js';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { splitBySign } from '../../core/ledger/balance.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Card, Column } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 

@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { modeOf } from '../../core/billing/payment.js';
 import { formatTime } from '../../core/calendar/businessDay.js';
 import { dayText } from '../../core/calendar/dateText.js';
 import { entryText } from '../../core/ledger/ledgerText.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { ListCard } from '../common/ListCard.js';
 import { Pill } from '../common/Pill.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 export const whenText = (t, { day, createdAt }) => `${dayText(t, day)}, ${formatTime(createdAt)}`;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { MONEY_MODES } from '../../core/ledger/entryRules.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Field } from '../common/Field.js';
 import { Segments } from '../common/Segments.js';
 

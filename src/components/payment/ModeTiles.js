@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, space, tones } from '../../styles/theme.js';
 import { Icon } from '../common/Icon.js';
 import { KeyHint } from '../common/KeyHint.js';

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { upiLink } from '../../core/billing/upiLink.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Banner } from '../common/Banner.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 export function UpiQr({ shop, amountPaise, onAddUpiId }) {

@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { qrDrawing } from '../../core/receipt/qrGrid.js';
 import { tableAsPairs } from '../../core/receipt/slip.js';
 import { colors, shadow, space } from '../../styles/theme.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 const VARIANTS = { plain: 'caption', strong: 'label', large: 'price' };

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isCurrent } from '../../utils/isCurrent.js';
 import { Loading } from '../common/Loading.js';
+import { View } from '../common/primitives';
 
 // Draws `children(data)`. The last period's figures fade while the next are read, so that they can't be
 // taken for those of the dates now shown.

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { weekdayText } from '../../core/calendar/dateText.js';
 import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
 import { sumOf } from '../../core/money/integers.js';
 import { compactAmount } from '../../core/reports/compactAmount.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space, tones, type } from '../../styles/theme.js';
 import { Card, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatRupees } from '../../core/money/format.js';
 import { colors, space } from '../../styles/theme.js';
 import { Card, Column, Row } from '../common/Layout.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 export const resultTone = (paise) => (paise < 0 ? 'danger' : 'success');

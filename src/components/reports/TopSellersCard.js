@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatRupeesShort } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, tones } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Card, Column, Row } from '../common/Layout.js';
+import { View } from '../common/primitives';
 import { Segments } from '../common/Segments.js';
 import { Text } from '../common/Text.js';
 import { Figures } from './Figures.js';

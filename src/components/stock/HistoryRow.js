@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../core/calendar/businessDay.js';
 import { historyKind } from '../../core/stock/history.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Text } from '../common/Text.js';
 import { CardRow } from './CardList.js';

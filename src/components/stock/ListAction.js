@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../styles/theme.js';
 import { Button } from '../common/Button.js';
+import { View } from '../common/primitives';
 
 // The main button of a list, which stays in view under it.
 export const ListAction = (props) => (

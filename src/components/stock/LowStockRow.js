@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatQty } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { IconButton } from '../common/IconButton.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Text } from '../common/Text.js';
 
 // Under a figure at cost: how many items it had to leave out.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space, type } from '../../styles/theme.js';
 import { Field } from '../common/Field.js';
 import { Icon } from '../common/Icon.js';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, space, tones } from '../../styles/theme.js';
 import { Icon } from '../common/Icon.js';
 import { Row } from '../common/Layout.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Banner } from '../common/Banner.js';
 import { Column } from '../common/Layout.js';
 import { Text } from '../common/Text.js';

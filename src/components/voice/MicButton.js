@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { IconButton } from '../common/IconButton.js';
 
 export function MicButton({ voice }) {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatRupeesShort } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space } from '../../styles/theme.js';
 import { errorText } from '../../utils/errorText.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
@@ -9,6 +9,7 @@ import { Button } from '../common/Button.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Layout.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { InputBox } from '../common/TextField.js';
 import { Touchable } from '../common/Touchable.js';

@@ -1,11 +1,12 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, size, space, tones } from '../../styles/theme.js';
 import { Button } from '../common/Button.js';
 import { Chips } from '../common/Chips.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Layout.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 const LANGUAGES = [

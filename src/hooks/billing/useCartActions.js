@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createFeedback } from '../../context/counterDevices.js';
 import { lineProblem } from '../../core/billing/cart.js';
 import { isDiscountTooLarge } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createCatalogue } from '../../services/catalogue/catalogue.js';
 import { createTurns } from '../../utils/turns.js';
 import { useServices } from '../common/useService.js';

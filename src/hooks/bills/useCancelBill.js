@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createBills } from '../../services/billing/bills.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useService } from '../common/useService.js';

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { useConfirm } from './useConfirm.js';
 
 // Asks before a screen with unsaved typing is left, unless it is leaving from the form's own save.

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast as useToastList } from 'react-native-toast-notifications';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 
 const BRIEF_MS = 2500;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { dayText } from '../../core/calendar/dateText.js';
 import { expenseRules } from '../../core/expenses/expenseRules.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createExpenses } from '../../services/expenses/expenses.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useForm } from '../common/useForm.js';

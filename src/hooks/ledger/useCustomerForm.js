@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { customerRules } from '../../core/ledger/customerRules.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createCustomers } from '../../services/ledger/customers.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useForm } from '../common/useForm.js';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { repaymentRules, udharRules } from '../../core/ledger/entryRules.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createKhata } from '../../services/ledger/khata.js';
 import { useForm } from '../common/useForm.js';
 import { useService } from '../common/useService.js';

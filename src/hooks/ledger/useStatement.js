@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { statementDocument } from '../../core/ledger/statementDocument.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createKhata } from '../../services/ledger/khata.js';
 import { useService, useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { createFeedback } from '../../context/counterDevices.js';
 import { paymentRules } from '../../core/billing/counterRules.js';
 import { overLimitPaise, sharePayment } from '../../core/billing/payment.js';
 import { readForm } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupees } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createCustomers } from '../../services/ledger/customers.js';
 import { useCounter, usePricedCart } from '../billing/useCounter.js';
 import { useConfirmWhileMounted } from '../common/useConfirm.js';

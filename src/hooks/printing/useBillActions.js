@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { billSlip } from '../../core/receipt/billSlip.js';
 import { slipHtml } from '../../core/receipt/slipHtml.js';
 import { slipText } from '../../core/receipt/slipText.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { useIsShown } from '../common/useIsShown.js';
 import { runShortcut, useKeys } from '../scanner/useKeys.js';
 import { usePrintJob } from './usePrintJob.js';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { createPrinting } from '../../context/printing.js';
 import { testSlip } from '../../core/receipt/testSlip.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { printerSettingsFrom } from '../../services/printing/printerSettings.js';
 import { useDeviceSetting } from '../common/useDeviceSettings.js';
 import { useService } from '../common/useService.js';

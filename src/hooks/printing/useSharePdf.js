@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createDocuments } from '../../context/printing.js';
 import { printPage } from '../../core/receipt/printPage.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { createDocuments } from '../../context/printing.js';
 import { whatsAppLink } from '../../core/receipt/whatsAppLink.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
 

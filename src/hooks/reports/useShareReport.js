@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { reportDocument } from '../../core/reports/reportDocument.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';

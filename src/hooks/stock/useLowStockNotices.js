@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce.js';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createNotifier } from '../../context/stock.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createLowStock } from '../../services/stock/lowStock.js';
 import { createLowStockNotices } from '../../services/stock/lowStockNotices.js';
 import { noticeText } from '../../utils/noticeText.js';

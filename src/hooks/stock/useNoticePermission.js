@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createNotifier } from '../../context/stock.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 

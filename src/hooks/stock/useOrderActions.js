@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { slipText } from '../../core/receipt/slipText.js';
 import { orderSlip } from '../../core/stock/orderSlip.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createDelivery } from '../../services/stock/delivery.js';
 import { createOrders } from '../../services/stock/orders.js';
 import { quantityText } from '../../utils/quantityText.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createSampleCatalogue } from '../../services/stock/sampleCatalogue.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useService } from '../common/useService.js';

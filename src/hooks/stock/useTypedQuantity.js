@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { readForm, showForm } from '../../core/forms/rules.js';
 import { orderLineRules } from '../../core/stock/stockRules.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 
 // A quantity that is saved as it is typed: `onChange` gets thousandths, or null while it is blank or wrong.

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createVoice } from '../../context/voice.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { useDeviceSetting } from '../common/useDeviceSettings.js';
 import { useIsShown } from '../common/useIsShown.js';
 import { useNewest } from '../common/useNewest.js';

@@ -1,13 +1,14 @@
 import { Activity, startTransition, useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyLegend } from '../../components/billing/KeyLegend.js';
+import { View } from '../../components/common/primitives';
 import { useCartActions } from '../../hooks/billing/useCartActions.js';
 import { useCartKeys } from '../../hooks/billing/useCartKeys.js';
 import { useCounter } from '../../hooks/billing/useCounter.js';
 import { useCounterDialog } from '../../hooks/billing/useCounterDialog.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useShop } from '../../hooks/common/useShop.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 import { BillingStatus } from './BillingStatus.js';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/common/Icon.js';
 import { Text } from '../../components/common/Text.js';
@@ -8,6 +7,7 @@ import { Touchable } from '../../components/common/Touchable.js';
 import { formatCount, formatRupeesShort } from '../../core/money/format.js';
 import { useTodaySales } from '../../hooks/reports/useTodaySales.js';
 import { usePendingCount } from '../../hooks/sync/usePendingCount.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, size, space, tones } from '../../styles/theme.js';
 
 export const BillingStatus = memo(function BillingStatus() {

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Row } from '../../components/common/Layout.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export const CartButtons = memo(function CartButtons({ wide, hasLines, heldCount, actions }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { memo, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import { CartLine } from '../../components/billing/CartLine.js';
 import { CartTotals } from '../../components/billing/CartTotals.js';
@@ -10,6 +9,7 @@ import { taxModeFor } from '../../core/gst/rates.js';
 import { stateTaxName } from '../../core/gst/states.js';
 import { usePricedCart, useSettledCounterState } from '../../hooks/billing/useCounter.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { CartButtons } from './CartButtons.js';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/common/Chips.js';
 import { Row } from '../../components/common/Layout.js';
 import { useSettledCounterState } from '../../hooks/billing/useCounter.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 
 // What a phone needs from the cart while the grid hides it.

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Segments } from '../../components/common/Segments.js';
 import { discountRules } from '../../core/billing/counterRules.js';
 import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
 import { useForm, useFormValue } from '../../hooks/common/useForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 // `refused` says that Pay found the discount too large, so the dialog opens with the reason showing.
 export function DiscountDialog({ refused, onClose }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function EmptyShop() {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dialog } from '../../components/common/Dialog.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -10,6 +9,7 @@ import { formatRupees } from '../../core/money/format.js';
 import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useListKeys } from '../../hooks/scanner/useListKeys.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { tones } from '../../styles/theme.js';
 
 function HeldBill({ cart, highlighted, onResume }) {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { QuickWeights } from '../../components/billing/QuickWeights.js';
 import { Button } from '../../components/common/Button.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
@@ -9,6 +8,7 @@ import { formatRupeesShort, plainQty } from '../../core/money/format.js';
 import { isLoose } from '../../core/stock/units.js';
 import { useLineForm } from '../../hooks/billing/useLineForm.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { unitText } from '../../utils/quantityText.js';
 
 export function LineDialog({ line, soldBy, actions, onClose }) {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
 import { useMostSold } from '../../hooks/billing/useMostSold.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 
 const LENGTH = 8;

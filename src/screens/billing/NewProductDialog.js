@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
 import { GstRateField } from '../../components/common/GstRateField.js';
@@ -8,6 +7,7 @@ import { chargesGst } from '../../core/gst/rates.js';
 import { useForm } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useProductActions } from '../../hooks/stock/useProductActions.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 // `forOrder` only saves it: the order under review then finds it, and adds the quantity asked for.
 export function NewProductDialog({ barcode, productName, forOrder, onAdd, onClose }) {

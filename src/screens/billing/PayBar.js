@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CartBar } from '../../components/billing/CartBar.js';
 import { Banner } from '../../components/common/Banner.js';
 import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
 import { useObservable } from '../../hooks/common/useObservable.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { UpdateBanner } from '../common/UpdateBanner.js';
 

@@ -1,7 +1,8 @@
 import chunk from 'lodash/chunk.js';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
+import { View } from '../../components/common/primitives';
 import { useMostSold } from '../../hooks/billing/useMostSold.js';
 import { size, space } from '../../styles/theme.js';
 import { ProductPicture } from '../stock/ProductPicture.js';

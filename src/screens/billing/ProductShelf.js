@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/common/Chips.js';
 import { Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { CounterExtras } from './CounterExtras.js';
 import { EmptyShop } from './EmptyShop.js';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
 import { GstRateField } from '../../components/common/GstRateField.js';
@@ -6,6 +5,7 @@ import { quickItemRules } from '../../core/billing/counterRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { useForm } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function QuickItemDialog({ itemName, onAdd, onClose }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
+import { View } from '../../components/common/primitives';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { MicButton } from '../../components/voice/MicButton.js';
 import { VoiceStatus } from '../../components/voice/VoiceStatus.js';
@@ -15,6 +15,7 @@ import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
 import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.js';
 import { useTypedOrder } from '../../hooks/voice/useTypedOrder.js';
 import { useVoiceSearch } from '../../hooks/voice/useVoiceSearch.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 import { OrderReview } from '../voice/OrderReview.js';
@@ -117,7 +118,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
       </Row>
       <VoiceStatus voice={voice} style={styles.under} />
       {cameraOpen && <CameraScanner paused={covered} onCode={scan} style={styles.under} />}
-      <View style={styles.fill}>
+      <View style={styles.stage}>
         {children}
         {suggestions.text !== '' && <View style={styles.results}>{results}</View>}
       </View>
@@ -129,5 +130,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { paddingHorizontal: space.md, paddingVertical: 6, backgroundColor: colors.surface },
   under: { marginHorizontal: space.md, marginTop: space.xs },
+  stage: { flex: 1, position: 'relative' },
   results: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
 });

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { SuggestionRow } from '../../components/billing/SuggestionRow.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { Card } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { useListKeys } from '../../hooks/scanner/useListKeys.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function SharedCodeDialog({ code, products, onAdd, onClose }) {
   const { t } = useTranslation();
@@ -15,7 +15,6 @@ export function SharedCodeDialog({ code, products, onAdd, onClose }) {
       <Card flush>
         {products.map((product) => (
           <SuggestionRow
-            t={t}
             key={product.id}
             product={product}
             highlighted={product === highlighted}

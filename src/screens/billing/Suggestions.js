@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SUGGESTION_HEIGHT, SuggestionRow } from '../../components/billing/SuggestionRow.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 const ROWS_ABOVE_HIGHLIGHT = 4;
 
@@ -40,7 +40,7 @@ export function Suggestions({
     >
       {/* Keyed by place, so that each key press reuses the rows instead of making new ones. */}
       {products.map((product, at) => (
-        <SuggestionRow t={t} key={at} product={product} highlighted={at === highlight} onPress={onPress} />
+        <SuggestionRow key={at} product={product} highlighted={at === highlight} onPress={onPress} />
       ))}
       {hasMore && <Button kind="plain" label={t('billing.showMore')} onPress={showMore} />}
       {products.length === 0 && !loaded && <Loading query={loading} />}

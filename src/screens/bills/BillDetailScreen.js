@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Text } from '../../components/common/Text.js';
 import { useBill } from '../../hooks/bills/useBill.js';
 import { useCancelBill } from '../../hooks/bills/useCancelBill.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { BillActions } from '../printing/BillActions.js';
 import { BillPreview } from '../printing/BillPreview.js';

@@ -1,5 +1,4 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Icon } from '../../components/common/Icon.js';
@@ -12,6 +11,7 @@ import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
 import { useBill } from '../../hooks/bills/useBill.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useKeys } from '../../hooks/scanner/useKeys.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, space, tones } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 import { BillActions } from '../printing/BillActions.js';

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { BillRow } from '../../components/bills/BillRow.js';
 import { Chips } from '../../components/common/Chips.js';
@@ -12,6 +11,7 @@ import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';
 import { useBillList } from '../../hooks/bills/useBillList.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 

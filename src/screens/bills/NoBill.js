@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 
 export function NoBill({ query }) {

@@ -1,7 +1,7 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Page } from '../../components/common/Page.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 function CrashPage({ error, onRecover }) {
   const { t } = useTranslation();

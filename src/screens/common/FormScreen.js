@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { FormFailure } from '../../components/common/FormField.js';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from './Screen.js';
 
 export function FormFooter({ form, saveLabel }) {

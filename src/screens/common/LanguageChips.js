@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Chips } from '../../components/common/Chips.js';
 import { useDeviceSettings } from '../../hooks/common/useDeviceSettings.js';
 import { LANGUAGES } from '../../locales/createI18n.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function LanguageChips() {
   const { t, i18n } = useTranslation();

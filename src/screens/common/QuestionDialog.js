@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { Text } from '../../components/common/Text.js';
 import { useOpenQuestion } from '../../hooks/common/useConfirm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function QuestionDialog() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Page } from '../../components/common/Page.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 // A Page in the navigator: a tab gets the Settings button, and any other screen the Back button.
 export function Screen({ actions, ...props }) {

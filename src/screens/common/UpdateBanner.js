@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { useAppUpdate } from '../../hooks/common/useAppUpdate.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 // Updating restarts the app, so this belongs only where no bill is in hand.
 export function UpdateBanner({ style }) {

@@ -1,13 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { AppUpdateContext, AppUpdateProvider } from '../../context/AppUpdateProvider.js';
 import { createI18n } from '../../locales/createI18n.js';
+import { TranslationProvider } from '../../locales/useTranslation.js';
 import { UpdateBanner } from './UpdateBanner.js';
 
 const banner = (language) => (
-  <I18nextProvider i18n={createI18n(language)}>
+  <TranslationProvider i18n={createI18n(language)}>
     <UpdateBanner />
-  </I18nextProvider>
+  </TranslationProvider>
 );
 
 test('Android has no update to offer', async () => {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
@@ -13,6 +12,7 @@ import { categoryName, EXPENSE_CATEGORIES } from '../../core/expenses/expenseRul
 import { useToday } from '../../hooks/common/useToday.js';
 import { useDateField } from '../../hooks/dates/useDateField.js';
 import { useDeleteExpense, useExpense, useExpenseForm } from '../../hooks/expenses/useExpenses.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { RecordGate } from '../common/RecordGate.js';
 

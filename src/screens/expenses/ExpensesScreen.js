@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Button } from '../../components/common/Button.js';
@@ -11,6 +10,7 @@ import { periodText } from '../../core/calendar/dateText.js';
 import { expenseFigures } from '../../core/reports/figures.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useExpenses } from '../../hooks/expenses/useExpenses.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 

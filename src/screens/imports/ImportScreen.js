@@ -1,5 +1,4 @@
 import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -14,6 +13,7 @@ import { MAX_FILE_MB, MAX_ROWS } from '../../core/imports/limits.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useExports } from '../../hooks/imports/useExports.js';
 import { useImport } from '../../hooks/imports/useImport.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 import { Screen } from '../common/Screen.js';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -14,6 +13,7 @@ import { useShop } from '../../hooks/common/useShop.js';
 import { useCustomerQuery } from '../../hooks/ledger/useCustomer.js';
 import { useCustomerHistory } from '../../hooks/ledger/useCustomerHistory.js';
 import { useWhatsApp } from '../../hooks/printing/useWhatsApp.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { RecordGate } from '../common/RecordGate.js';
 import { Screen } from '../common/Screen.js';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
@@ -10,6 +9,7 @@ import { chargesGst } from '../../core/gst/rates.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useCustomerForm, useCustomerToEdit, useDeleteCustomer } from '../../hooks/ledger/useCustomerForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { RecordGate } from '../common/RecordGate.js';
 

@@ -1,6 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Chips } from '../../components/common/Chips.js';
@@ -12,6 +11,7 @@ import { SearchBox } from '../../components/common/SearchBox.js';
 import { CustomerRow } from '../../components/ledger/CustomerRow.js';
 import { DuesCard } from '../../components/ledger/DuesCard.js';
 import { useCustomerSearch } from '../../hooks/ledger/useCustomerSearch.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 

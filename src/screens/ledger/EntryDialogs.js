@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
@@ -18,6 +17,7 @@ import { entryText } from '../../core/ledger/ledgerText.js';
 import { formatRupees, formatRupeesShort, plainAmount } from '../../core/money/format.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useRepaymentForm, useReversalForm, useUdharForm } from '../../hooks/ledger/useEntryForms.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 function BalanceAfter({ balancePaise }) {
   const { t } = useTranslation();

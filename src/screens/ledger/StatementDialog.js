@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
@@ -9,6 +8,7 @@ import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
 import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useStatement } from '../../hooks/ledger/useStatement.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
 
 const KINDS = ['month', 'range'];

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
@@ -6,6 +5,7 @@ import { ListRow } from '../../components/common/ListRow.js';
 import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
 import { Text } from '../../components/common/Text.js';
 import { balanceText } from '../../core/ledger/ledgerText.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function ChosenCustomer({ customer, creditPaise, keys, onPick, onRemove }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { FormFailure, FormField } from '../../components/common/FormField.js';
@@ -11,6 +10,7 @@ import { formatPhone } from '../../core/contacts/phone.js';
 import { useCustomerSearch } from '../../hooks/ledger/useCustomerSearch.js';
 import { useNewCustomerForm } from '../../hooks/payment/useNewCustomerForm.js';
 import { runShortcut, useKeys } from '../../hooks/scanner/useKeys.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { tones } from '../../styles/theme.js';
 
 const MOST_SHOWN = 20;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Chip, Chips } from '../../components/common/Chips.js';
@@ -7,6 +6,7 @@ import { Row } from '../../components/common/Layout.js';
 import { UpiQr } from '../../components/payment/UpiQr.js';
 import { likelyNotesPaise } from '../../core/billing/payment.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function PaymentFields({ payment, autoFocus, onConfirm, onAddUpiId }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
@@ -14,6 +13,7 @@ import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { usePayment } from '../../hooks/payment/usePayment.js';
 import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { ChosenCustomer } from './ChosenCustomer.js';
 import { CustomerPicker } from './CustomerPicker.js';

@@ -1,9 +1,9 @@
 import { memo, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/payment/Sheet.js';
 import { useCounterState } from '../../hooks/billing/useCounter.js';
 import { useBackToBilling } from '../../hooks/billing/useBackToBilling.js';
 import { useIsShown } from '../../hooks/common/useIsShown.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { ScannerInput } from '../scanner/ScannerInput.js';
 import { PaymentForm } from './PaymentForm.js';
 

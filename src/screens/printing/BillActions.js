@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useBillActions } from '../../hooks/printing/useBillActions.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { PrintStatus } from './PrintStatus.js';
 
 export function BillActions({ bill, reprint = false, justSaved = false }) {

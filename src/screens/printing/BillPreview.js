@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SlipView } from '../../components/printing/SlipView.js';
 import { billSlip } from '../../core/receipt/billSlip.js';
 import { usePrinterSettings } from '../../hooks/printing/usePrinterSettings.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 const FIRST_SCREEN_ROWS = 32;
 

@@ -1,14 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
+import { View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { failureText, remedyLabel } from '../../components/printing/printerWords.js';
 import { isPartPrinted } from '../../core/receipt/printers.js';
 import { usePrintActions } from '../../hooks/printing/usePrintQueue.js';
 import { usePrintRemedy } from '../../hooks/printing/usePrintRemedy.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, space, tones } from '../../styles/theme.js';
 
 const MAX_LETTERS_SHOWN = 8;

@@ -1,5 +1,4 @@
 import partition from 'lodash/partition.js';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
@@ -12,6 +11,7 @@ import { SYSTEM_PRINTER, linkOf, looksLikePrinter } from '../../core/receipt/pri
 import { usePrinterPicker } from '../../hooks/printing/usePrinterPicker.js';
 import { usePrinterSettings, useTestPage } from '../../hooks/printing/usePrinterSettings.js';
 import { usePrintRemedy } from '../../hooks/printing/usePrintRemedy.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { PrintStatus } from './PrintStatus.js';
 
 const Note = ({ children }) => (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { ChipsField } from '../../components/common/ChipsField.js';
 import { Icon } from '../../components/common/Icon.js';
@@ -9,6 +8,7 @@ import { linkName, printerName } from '../../components/printing/printerWords.js
 import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
 import { useIsShown } from '../../hooks/common/useIsShown.js';
 import { usePrinterSettings, useTestPage } from '../../hooks/printing/usePrinterSettings.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { PrintStatus } from './PrintStatus.js';
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner.js';
+import { View } from '../../components/common/primitives';
 import { usePrintQueue } from '../../hooks/printing/usePrintQueue.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, shadow, size, space } from '../../styles/theme.js';
 import { PrinterPicker } from './PrinterPicker.js';
 import { PrintStatus } from './PrintStatus.js';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
@@ -13,6 +12,7 @@ import { useShop } from '../../hooks/common/useShop.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { usePrintSlip } from '../../hooks/printing/usePrintSlip.js';
 import { useSummary } from '../../hooks/reports/useReports.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
 import { Screen } from '../common/Screen.js';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -18,6 +17,7 @@ import { formatCount, formatRupeesShort } from '../../core/money/format.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useDashboard } from '../../hooks/reports/useReports.js';
 import { useLowStockCount } from '../../hooks/stock/useLowStockCount.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { size, space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -18,6 +17,7 @@ import { useShop } from '../../hooks/common/useShop.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useReport } from '../../hooks/reports/useReports.js';
 import { useShareReport } from '../../hooks/reports/useShareReport.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
 import { Screen } from '../common/Screen.js';
 

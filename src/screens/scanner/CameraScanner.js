@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { IconButton } from '../../components/common/IconButton.js';
+import { View } from '../../components/common/primitives';
 import { useIsShown } from '../../hooks/common/useIsShown.js';
 import { useNewest } from '../../hooks/common/useNewest.js';
 import { useCamera } from '../../hooks/scanner/useCamera.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, space, tones } from '../../styles/theme.js';
 
 const PRODUCT_CODES = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128'];
@@ -53,12 +54,13 @@ export function CameraScanner({ onCode, onClose, paused, types = PRODUCT_CODES, 
 
 const styles = StyleSheet.create({
   panel: {
+    position: 'relative',
     height: 168,
     justifyContent: 'center',
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: colors.charcoal,
   },
-  aim: { height: 2, marginHorizontal: 72, backgroundColor: tones.danger.main },
+  aim: { position: 'relative', height: 2, marginHorizontal: 72, backgroundColor: tones.danger.main },
   buttons: { position: 'absolute', top: space.sm, right: space.sm, gap: space.sm },
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Notice } from '../../components/sync/Notice.js';
@@ -9,6 +8,7 @@ import { useSignOut } from '../../hooks/session/useSignOut.js';
 import { useFilling } from '../../hooks/sync/useFilling.js';
 import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
 import { useSyncState } from '../../hooks/sync/useSyncState.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { problemText } from '../../utils/serverProblemText.js';
 import { ShopSetupScreen } from '../shop/ShopSetupScreen.js';
 

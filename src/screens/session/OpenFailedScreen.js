@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Notice } from '../../components/sync/Notice.js';
 import { useSession } from '../../hooks/session/useSession.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 
 export function OpenFailedScreen({ error }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Notice } from '../../components/sync/Notice.js';
 import { useSession } from '../../hooks/session/useSession.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function OtherWindowScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Column } from '../../components/common/Layout.js';
 import { required, typed } from '../../core/forms/rules.js';
 import { parseOwnerSecret } from '../../core/sync/serverAddress.js';
 import { useForm } from '../../hooks/common/useForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 const RULES = { secret: required(typed(parseOwnerSecret), 'signIn.badLink') };
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { required, typed } from '../../core/forms/rules.js';
 import { parseServerAddress } from '../../core/sync/serverAddress.js';
 import { useForm } from '../../hooks/common/useForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 
 const QR_ONLY = ['qr'];

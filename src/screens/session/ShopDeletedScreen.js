@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Notice } from '../../components/sync/Notice.js';
@@ -8,6 +7,7 @@ import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useExports } from '../../hooks/imports/useExports.js';
 import { useSession } from '../../hooks/session/useSession.js';
 import { useUnsentBills } from '../../hooks/session/useUnsentBills.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 const WIPE = { keepCopy: false, ended: 'deleted' };
 

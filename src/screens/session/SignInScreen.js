@@ -1,12 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Card, Column } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
+import { View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { Notice } from '../../components/sync/Notice.js';
 import { useSignIn } from '../../hooks/session/useSignIn.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { serverProblemText } from '../../utils/serverProblemText.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { OwnerLinkForm } from './OwnerLinkForm.js';

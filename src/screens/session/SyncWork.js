@@ -1,15 +1,16 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from '../../components/common/Layout.js';
+import { View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { Progress } from '../../components/common/Progress.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
 import { useFilling } from '../../hooks/sync/useFilling.js';
 import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space, tones } from '../../styles/theme.js';
 
 // After Billing has loaded its products.

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Text } from '../../components/common/Text.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useAccount } from '../../hooks/session/useAccount.js';
 import { useSignOut } from '../../hooks/session/useSignOut.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { serverProblemText } from '../../utils/serverProblemText.js';
 import { DeleteAllDialog } from './DeleteAllDialog.js';
 import { Section } from './Section.js';

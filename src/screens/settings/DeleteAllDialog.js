@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
@@ -8,6 +7,7 @@ import { checked, typed } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { useForm } from '../../hooks/common/useForm.js';
 import { useExports } from '../../hooks/imports/useExports.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { serverProblemText } from '../../utils/serverProblemText.js';
 
 const RULES = {

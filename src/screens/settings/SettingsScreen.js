@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow.js';
 import { printerName } from '../../components/printing/printerWords.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useExports } from '../../hooks/imports/useExports.js';
 import { usePrinterSettings } from '../../hooks/printing/usePrinterSettings.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { Screen } from '../common/Screen.js';
 import { AccountSection } from './AccountSection.js';

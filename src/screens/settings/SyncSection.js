@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Icon } from '../../components/common/Icon.js';
@@ -11,6 +10,7 @@ import { formatDateTime } from '../../core/calendar/businessDay.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useSession, useSessionState } from '../../hooks/session/useSession.js';
 import { useSyncDetails } from '../../hooks/sync/useSyncDetails.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { problemText, serverProblemText } from '../../utils/serverProblemText.js';
 import { Section } from './Section.js';
 

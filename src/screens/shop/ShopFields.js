@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Card } from '../../components/common/Layout.js';
@@ -6,6 +5,7 @@ import { StateField } from '../../components/common/StateField.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
 import { Text } from '../../components/common/Text.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function ShopFields({ form, isNew }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useShopForm } from '../../hooks/shop/useShopForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { ShopFields } from './ShopFields.js';
 

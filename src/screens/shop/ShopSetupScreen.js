@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/common/Page.js';
 import { useShopForm } from '../../hooks/shop/useShopForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { FormFooter } from '../common/FormScreen.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { ShopFields } from './ShopFields.js';

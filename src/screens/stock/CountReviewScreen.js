@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Button } from '../../components/common/Button.js';
@@ -11,6 +10,7 @@ import { reviewCount } from '../../core/stock/countReview.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useShelfCount } from '../../hooks/stock/useShelfCount.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 import { CountRow } from './CountRow.js';

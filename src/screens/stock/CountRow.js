@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/common/Pill.js';
 import { Text } from '../../components/common/Text.js';
 import { CardRow } from '../../components/stock/CardList.js';
 import { QuantityChange } from '../../components/stock/QuantityChange.js';
 import { Trailing } from '../../components/stock/Trailing.js';
 import { formatQty, formatRupeesShort } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { ProductPicture } from './ProductPicture.js';
 

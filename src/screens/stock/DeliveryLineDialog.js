@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
 import { useDeliveryLineForm } from '../../hooks/stock/useDeliveryLineForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { CostFields, PriceFields } from './PriceFields.js';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -17,6 +16,7 @@ import { totalValue } from '../../core/stock/valuation.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useDelivery } from '../../hooks/stock/useDelivery.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
 import { DeliveryLineDialog } from './DeliveryLineDialog.js';

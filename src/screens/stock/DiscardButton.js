@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 // Throws a draft away after asking. `section` names its wording in the locales.
 export function DiscardButton({ section, onDiscard }) {

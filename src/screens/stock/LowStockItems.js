@@ -1,6 +1,5 @@
 import xor from 'lodash/xor.js';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
@@ -12,6 +11,7 @@ import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useNoticePermission } from '../../hooks/stock/useNoticePermission.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
 import { useLowStockItems } from '../../hooks/stock/useStockFigures.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 function NoticesBanner() {
   const { t } = useTranslation();

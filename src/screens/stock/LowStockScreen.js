@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/common/Chips.js';
 import { formatCount } from '../../core/money/format.js';
 import { useLowStockCount } from '../../hooks/stock/useLowStockCount.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
 import { LowStockItems } from './LowStockItems.js';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
@@ -7,6 +6,7 @@ import { CardList, CardRow } from '../../components/stock/CardList.js';
 import { ListAction } from '../../components/stock/ListAction.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useMissingLevels, useSetLevels } from '../../hooks/stock/useStockFigures.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 
 function SuggestionRow({ suggestion: { product, levelMilli }, onAccept }) {

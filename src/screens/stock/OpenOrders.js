@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
 import { CardList, CardRow } from '../../components/stock/CardList.js';
@@ -6,6 +5,7 @@ import { ListAction } from '../../components/stock/ListAction.js';
 import { formatDateTime } from '../../core/calendar/businessDay.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function OpenOrders({ onOpenOrder }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
@@ -6,6 +5,7 @@ import { Text } from '../../components/common/Text.js';
 import { InputBox } from '../../components/common/TextField.js';
 import { CardRow } from '../../components/stock/CardList.js';
 import { useTypedQuantity } from '../../hooks/stock/useTypedQuantity.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 

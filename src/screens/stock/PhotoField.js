@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { Field } from '../../components/common/Field.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -6,6 +5,7 @@ import { Row } from '../../components/common/Layout.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useImageUri } from '../../hooks/media/useImageUri.js';
 import { usePhotoPicker } from '../../hooks/stock/usePhotoPicker.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 import { Photo } from './ProductPicture.js';
 

@@ -1,11 +1,11 @@
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Row } from '../../components/common/Layout.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 // Two fields side by side, either of which may grow an error.
 export const FieldPair = (props) => <Row gap="md" style={styles.pair} {...props} />;

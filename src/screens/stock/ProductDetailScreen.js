@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
@@ -6,6 +5,7 @@ import { Text } from '../../components/common/Text.js';
 import { CardList } from '../../components/stock/CardList.js';
 import { HistoryRow } from '../../components/stock/HistoryRow.js';
 import { useStockHistory } from '../../hooks/stock/useStockHistory.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { ProductSummary } from './ProductSummary.js';
 import { WithProduct } from './WithProduct.js';

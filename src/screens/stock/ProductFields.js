@@ -1,5 +1,4 @@
 import union from 'lodash/union.js';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/common/FormField.js';
 import { GstRateField } from '../../components/common/GstRateField.js';
 import { Card } from '../../components/common/Layout.js';
@@ -11,6 +10,7 @@ import { COMMON_UNITS } from '../../core/stock/units.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useNamesInUse } from '../../hooks/stock/useNamesInUse.js';
 import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { unitText } from '../../utils/quantityText.js';
 import { PhotoField } from './PhotoField.js';
 import { CostFields, FieldPair, PriceFields } from './PriceFields.js';

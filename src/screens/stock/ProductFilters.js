@@ -1,15 +1,16 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip, Chips } from '../../components/common/Chips.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
+import { View } from '../../components/common/primitives';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
 import { formatCount } from '../../core/money/format.js';
 import { useNamesInUse } from '../../hooks/stock/useNamesInUse.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { ScanButton } from './ScanButton.js';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -10,6 +9,7 @@ import { CardList } from '../../components/stock/CardList.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useProductScanner } from '../../hooks/stock/useProductScanner.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 import { CatalogueLoading } from './CatalogueLoading.js';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useProductActions } from '../../hooks/stock/useProductActions.js';
 import { useProductForm } from '../../hooks/stock/useProductForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { ProductFields } from './ProductFields.js';
 import { WithProduct } from './WithProduct.js';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Text } from '../../components/common/Text.js';
@@ -8,6 +7,7 @@ import { CardList } from '../../components/stock/CardList.js';
 import { StockTools } from '../../components/stock/StockTools.js';
 import { formatCount } from '../../core/money/format.js';
 import { useUnfinishedWork } from '../../hooks/stock/useUnfinishedWork.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { NO_FILTER } from './ProductFilters.js';
 import { ProductRow } from './ProductRow.js';

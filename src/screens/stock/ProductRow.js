@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/common/Pill.js';
 import { Text } from '../../components/common/Text.js';
 import { CardRow } from '../../components/stock/CardList.js';
 import { stockPillProps } from '../../components/stock/stockLevels.js';
 import { Trailing } from '../../components/stock/Trailing.js';
 import { formatRupeesShort } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { ProductPicture } from './ProductPicture.js';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
@@ -12,6 +11,7 @@ import { formatRupeesShort } from '../../core/money/format.js';
 import { daysLeft, suggestedLevel, weeklySales } from '../../core/stock/demand.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useSalesPace, useSetLevels } from '../../hooks/stock/useStockFigures.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { ProductPicture } from './ProductPicture.js';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/common/Dialog.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { useExports } from '../../hooks/imports/useExports.js';
 import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function ProductsMenu({ onImport }) {
   const { t } = useTranslation();

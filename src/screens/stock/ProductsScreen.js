@@ -1,11 +1,11 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { useProductList } from '../../hooks/stock/useProductList.js';
 import { useProductScanner } from '../../hooks/stock/useProductScanner.js';
 import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { CatalogueLoading } from './CatalogueLoading.js';
 import { NO_FILTER, ProductFilters } from './ProductFilters.js';

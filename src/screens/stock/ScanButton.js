@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/common/Dialog.js';
 import { IconButton } from '../../components/common/IconButton.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 
 // Opens the camera for one barcode.

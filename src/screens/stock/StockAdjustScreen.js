@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/common/Banner.js';
 import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
@@ -11,6 +10,7 @@ import { stockLevel } from '../../core/stock/level.js';
 import { ADJUST_REASONS } from '../../core/stock/stockRules.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useAdjustForm } from '../../hooks/stock/useAdjustForm.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { ProductPicture } from './ProductPicture.js';

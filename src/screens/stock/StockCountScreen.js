@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
@@ -11,6 +10,7 @@ import { countRules } from '../../core/stock/stockRules.js';
 import { useForm } from '../../hooks/common/useForm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useShelfCount } from '../../hooks/stock/useShelfCount.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
 import { CountRow } from './CountRow.js';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
@@ -16,6 +15,7 @@ import { useForm } from '../../hooks/common/useForm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useOrderActions } from '../../hooks/stock/useOrderActions.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { OrderRow } from './OrderRow.js';
 import { ProductFinder } from './ProductFinder.js';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
@@ -10,6 +9,7 @@ import { businessDay, formatDay } from '../../core/calendar/businessDay.js';
 import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
 import { IDLE_DAYS } from '../../core/stock/valuation.js';
 import { useStockValue } from '../../hooks/stock/useStockFigures.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';

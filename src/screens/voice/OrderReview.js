@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
+import { View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { OrderLine, UnmatchedLine } from '../../components/voice/OrderLine.js';
 import { formatRupeesShort } from '../../core/money/format.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { ProductChooser } from './ProductChooser.js';
 

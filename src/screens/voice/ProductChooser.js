@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Dialog } from '../../components/common/Dialog.js';
 import { ListRow } from '../../components/common/ListRow.js';
+import { View } from '../../components/common/primitives';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { useProductChoices } from '../../hooks/voice/useProductChoices.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 
 export function ProductChooser({ line, onChoose, onClose }) {
   const { t } = useTranslation();

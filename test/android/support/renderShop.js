@@ -1,11 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DeviceContext } from '../../../src/context/DeviceProvider.js';
 import { ShopProvider } from '../../../src/context/ShopProvider.js';
 import { createI18n } from '../../../src/locales/createI18n.js';
+import { TranslationProvider } from '../../../src/locales/useTranslation.js';
 import { LookProvider } from '../../../src/screens/common/LookProvider.js';
 import { createObservable } from '../../../src/utils/observable.js';
 
@@ -17,11 +17,11 @@ export function renderInShop(shop, element, { language = 'en' } = {}) {
   return render(
     <SafeAreaProvider>
       <DeviceContext value={{ settings: shop.settings, i18n, question: createObservable(null) }}>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider i18n={i18n}>
           <LookProvider>
             <ShopProvider services={shop}>{element}</ShopProvider>
           </LookProvider>
-        </I18nextProvider>
+        </TranslationProvider>
       </DeviceContext>
     </SafeAreaProvider>,
   );
