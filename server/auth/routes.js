@@ -6,14 +6,15 @@ import { isOwnerLinkOn } from './ownerLink.js';
 import { endOtherSessions, endSession, refreshSession } from './sessions.js';
 import { attachGoogle, signInByLink, signInWithGoogle } from './signIn.js';
 
-const HELD = {
-  type: ['object', 'null'],
+const COPY = {
+  type: 'object',
   required: ['accountId', 'deviceCode'],
   properties: {
     accountId: { type: 'string', format: 'uuid' },
     deviceCode: { type: 'string', pattern: DEVICE_CODE_PATTERN },
   },
 };
+const HELD = { held: { ...COPY, type: ['object', 'null'] }, heldEarlier: { type: 'array', items: COPY } };
 
 const bodyWith = (name, optional) => ({
   body: { type: 'object', required: [name], properties: { [name]: { type: 'string' }, ...optional } },
@@ -33,11 +34,11 @@ export async function signInRoutes(app, { context }) {
     google: google?.forDevices ?? null,
   }));
 
-  app.post('/auth/link', { config, schema: bodyWith('secret', { held: HELD }) }, ({ body }) =>
+  app.post('/auth/link', { config, schema: bodyWith('secret', HELD) }, ({ body }) =>
     signInByLink(context, body),
   );
 
-  app.post('/auth/google', { config, preParsing, schema: bodyWith('idToken', { held: HELD }) }, ({ body }) =>
+  app.post('/auth/google', { config, preParsing, schema: bodyWith('idToken', HELD) }, ({ body }) =>
     signInWithGoogle(context, body),
   );
 

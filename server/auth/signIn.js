@@ -17,7 +17,7 @@ const lockAccountOf = (tx, identity) =>
     .executeTakeFirst();
 
 async function deviceCodeFor(tx, account, held) {
-  if (held?.accountId !== account.id) {
+  if (!held) {
     await updateAccount(tx, account.id, { devicesIssued: account.devicesIssued + 1 });
     return deviceCodeOf(account.devicesIssued + 1);
   }
@@ -29,27 +29,37 @@ async function deviceCodeFor(tx, account, held) {
   return held.deviceCode;
 }
 
-// `held` is the { accountId, deviceCode } of the database that the device already has, if any.
-async function signIn(tx, { masterKey, clock }, identity, held) {
-  let account = await lockAccountOf(tx, identity);
-  // Another person on the owner's device can neither claim the held account nor learn what became of it.
-  const heldAccount = held && (await findAccount(tx, 'id', held.accountId));
-  if (!account) {
-    const wasLost = held && !heldAccount && wasMadeFor(held.accountId, identity);
-    account = await createAccount(tx, masterKey, {
-      id: wasLost ? held.accountId : newAccountId(identity),
-      identity,
-    });
-  }
+// Of the databases that the device already has, each an { accountId, deviceCode }: the id of this owner's that
+// the server has lost, and of the one that this owner deleted. Another person on the device can neither claim
+// such an account nor learn what became of it.
+async function fateOf(tx, identity, copies) {
+  const ids = copies.map(({ accountId }) => accountId);
+  const found = ids.length
+    ? await tx.selectFrom('accounts').selectAll().where('id', 'in', ids).execute()
+    : [];
+  const known = new Map(found.map((account) => [account.id, account]));
   return {
-    ...(await startSession(tx, clock(), account.id)),
-    deviceCode: await deviceCodeFor(tx, account, held),
-    account: await describeAccount(tx, account),
-    heldAccountDeleted: Boolean(heldAccount) && wasDeletedBy(heldAccount, identity),
+    lostId: ids.find((id) => !known.has(id) && wasMadeFor(id, identity)),
+    deletedId: ids.find((id) => known.has(id) && wasDeletedBy(known.get(id), identity)),
   };
 }
 
-export const signInByLink = (context, { secret, held }) =>
+async function signIn(tx, { masterKey, clock }, identity, { held, heldEarlier = [] }) {
+  const copies = held ? [held, ...heldEarlier] : heldEarlier;
+  let account = await lockAccountOf(tx, identity);
+  const { lostId, deletedId = null } = await fateOf(tx, identity, copies);
+  account ??= await createAccount(tx, masterKey, { id: lostId ?? newAccountId(identity), identity });
+  const ownCopy = copies.find(({ accountId }) => accountId === account.id);
+  return {
+    ...(await startSession(tx, clock(), account.id)),
+    deviceCode: await deviceCodeFor(tx, account, ownCopy),
+    account: await describeAccount(tx, account),
+    heldAccountDeleted: Boolean(held) && held.accountId === deletedId,
+    deletedAccountId: deletedId,
+  };
+}
+
+export const signInByLink = (context, { secret, ...copies }) =>
   context.db.transaction().execute(async (tx) => {
     const { ownerSecretHash } = await lockServer(tx);
     if (ownerSecretHash !== hashOf(secret) || !(await isOwnerLinkOn(tx, context.google))) {
@@ -58,14 +68,14 @@ export const signInByLink = (context, { secret, held }) =>
         'This is not the link that the server showed when it last started.',
       );
     }
-    return signIn(tx, context, LINK_IDENTITY, held);
+    return signIn(tx, context, LINK_IDENTITY, copies);
   });
 
-export async function signInWithGoogle(context, { idToken, held }) {
+export async function signInWithGoogle(context, { idToken, ...copies }) {
   const identity = await context.google.identityOf(idToken);
   return context.db.transaction().execute(async (tx) => {
     await lockServer(tx);
-    return signIn(tx, context, identity, held);
+    return signIn(tx, context, identity, copies);
   });
 }
 

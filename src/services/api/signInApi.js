@@ -1,5 +1,8 @@
 import { hasText } from './http.js';
 
+// `copies` are the databases on this device, the latest first. Any of them may be the new arrival's.
+const naming = ([held, ...heldEarlier]) => held && { held, heldEarlier };
+
 // The calls that need no token.
 export function createSignInApi(http) {
   const post = async (url, data, expect) => (await http({ method: 'post', url, data, expect })).data;
@@ -9,8 +12,8 @@ export function createSignInApi(http) {
   return {
     methods: async () => (await http({ url: '/auth/methods', expect: isMethods })).data,
     nonce: async () => (await post('/auth/nonce', {}, hasText('nonce'))).nonce,
-    byLink: (secret, held) => post('/auth/link', { secret, held }, isSession),
-    byGoogle: (idToken, held) => post('/auth/google', { idToken, held }, isSession),
+    byLink: (secret, copies) => post('/auth/link', { secret, ...naming(copies) }, isSession),
+    byGoogle: (idToken, copies) => post('/auth/google', { idToken, ...naming(copies) }, isSession),
     refresh: (refreshToken) => post('/auth/refresh', { refreshToken }, hasText('token', 'refreshToken')),
   };
 }

@@ -98,12 +98,18 @@ export function createSession({ storage, secrets, defaultServerUrl, adapter, ope
 
   async function signIn(url, ask) {
     // Another server is never told a held account's id, or it could claim that database.
-    const found = saved.get().held.find((held) => held.serverUrl === url);
-    const held = found && { accountId: found.accountId, deviceCode: found.deviceCode };
-    const reply = await ask(signInApi(url), held);
-    if (!reply.heldAccountDeleted) return enter(url, reply);
+    const copies = saved
+      .get()
+      .held.filter((held) => held.serverUrl === url)
+      .map(({ accountId, deviceCode }) => ({ accountId, deviceCode }));
+    const reply = await ask(signInApi(url), copies);
+    // A server of release 1.0.0 speaks only of the latest copy.
+    const deleted = reply.heldAccountDeleted
+      ? copies[0]
+      : copies.find(({ accountId }) => accountId === reply.deletedAccountId);
+    if (!deleted) return enter(url, reply);
     waitingSignIn = () => enter(url, reply);
-    await openAs('deleted', held);
+    await openAs('deleted', deleted);
   }
 
   // Forgets the tokens. A copy that is kept opens again only when its owner signs in.
@@ -128,8 +134,8 @@ export function createSession({ storage, secrets, defaultServerUrl, adapter, ope
     leave,
     serverUrl,
     signInApi,
-    signInByLink: (url, secret) => signIn(url, (api, held) => api.byLink(secret, held)),
-    signInWithGoogle: (url, idToken) => signIn(url, (api, held) => api.byGoogle(idToken, held)),
+    signInByLink: (url, secret) => signIn(url, (api, copies) => api.byLink(secret, copies)),
+    signInWithGoogle: (url, idToken) => signIn(url, (api, copies) => api.byGoogle(idToken, copies)),
 
     // Acts on `ended`. The caller chooses the moment, so that no sale is cut short.
     async acceptEnd() {
