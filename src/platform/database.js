@@ -1,5 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import memoize from 'lodash/memoize.js';
 import { PRAGMAS } from '../config/pragmas.js';
+import { createTurns } from '../utils/turns.js';
 
 export async function openDatabase(name) {
   const database = await openDatabaseAsync(name);
@@ -7,7 +9,7 @@ export async function openDatabase(name) {
   const statements = new Map();
 
   // Each call to the library is a trip to another thread, and keeping a statement saves two of them.
-  // The app's SQL texts are few and fixed, and the store runs one at a time.
+  // The app's SQL texts are few and fixed.
   async function execute(sql, params, finish) {
     if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
     const statement = statements.get(sql);
@@ -21,10 +23,14 @@ export async function openDatabase(name) {
     }
   }
 
+  // A statement has one cursor, so only different statements may overlap.
+  const turnsOf = memoize(createTurns);
+  const inTurn = (sql, params, finish) => turnsOf(sql)(() => execute(sql, params, finish));
+
   return {
     exec: (sql) => database.execAsync(sql),
-    run: (sql, params) => execute(sql, params, () => {}),
-    all: (sql, params) => execute(sql, params, (result) => result.getAllAsync()),
+    run: (sql, params) => inTurn(sql, params, () => {}),
+    all: (sql, params) => inTurn(sql, params, (result) => result.getAllAsync()),
     async close() {
       for (const statement of statements.values()) await statement.finalizeAsync();
       await database.closeAsync();

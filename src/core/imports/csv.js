@@ -10,8 +10,11 @@ const DELIMITERS = [',', ';', '\t', '|'];
 
 // Papa's own guess counts cells, so title rows and amounts such as 1,05,450 mislead it.
 function chooseDelimiter(text, countHeadings) {
-  return maxBy(DELIMITERS, (delimiter) => {
-    const { data } = Papa.parse(text.slice(0, 20_000), { delimiter, skipEmptyLines: 'greedy' });
+  const top = text.slice(0, 20_000);
+  const candidates = DELIMITERS.filter((delimiter) => delimiter === ',' || top.includes(delimiter));
+  if (candidates.length === 1) return ',';
+  return maxBy(candidates, (delimiter) => {
+    const { data } = Papa.parse(top, { delimiter, skipEmptyLines: 'greedy' });
     const scores = data.slice(0, HEADING_ROWS).map((cells) => countHeadings(cells) * 1000 + cells.length);
     return Math.max(0, ...scores);
   });

@@ -51,8 +51,9 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
   // finds a record that was renamed since. A deleted one keeps its id, and its moves or entries with it.
   return rows.map((row) => {
     if (heldByRow.has(row)) return { row, held: heldByRow.get(row) };
-    if (openTo(row, [...byCode(codeOf(row)), ...byName(nameOf(row))]).length > 0)
+    if (live.length > 0 && openTo(row, [...byCode(codeOf(row)), ...byName(nameOf(row))]).length > 0) {
       return { row, ambiguous: true };
+    }
     for (let generation = 0; ; generation += 1) {
       const id = idOf(row, generation);
       const record = byId.get(id);

@@ -2,6 +2,7 @@ import { barcodeKey } from '../../core/search/barcode.js';
 import { createProductSearch } from '../../core/search/productSearch.js';
 import { isMark, tokenise } from '../../core/search/text/tokens.js';
 import { createObservable } from '../../utils/observable.js';
+import { meanwhile } from '../database/meanwhile.js';
 import { createProductRows } from './productRows.js';
 import { createShelves } from './shelves.js';
 
@@ -15,16 +16,22 @@ const MOST_WANTED_WORDS = 4;
 /**
  * Every product on sale, in memory, with `category`, `stockMilli` and `salesCount`.
  * A changed product is a new object, so memoised rows redraw only when they must.
+ * After the first page, loading waits for `whenIdle()`, so that it can't delay the first screen.
  */
-export function createCatalogue({ store }) {
+export function createCatalogue({ store, whenIdle = async () => {} }) {
   const rows = createProductRows(store);
   const shelves = createShelves();
   const index = createProductSearch();
   // A new object after any change. Until `loaded`, an empty search proves nothing.
   const state = createObservable({ loaded: false, count: 0, error: null });
+  const started = new Promise((resolve) => {
+    const stop = state.subscribe(() => resolve(stop()));
+  });
+  const drawn = started.then(whenIdle);
   const staleIds = new Set();
+  const unindexed = [];
+  const openingSteps = [loadFirstPage, () => drawn, loadBestSellers];
   let loaded = false;
-  let hasBestSellers = false;
   let lastRowId = 0;
   let pageCount = 0;
   let wanted = { text: '', isFetched: true };
@@ -38,8 +45,15 @@ export function createCatalogue({ store }) {
     const kept = products.filter(({ deleted }) => !deleted);
     goneIds.forEach(shelves.drop);
     kept.forEach(shelves.put);
-    index.remove(goneIds);
-    index.upsert(kept);
+    unindexed.push({ goneIds, kept });
+  }
+
+  function currentIndex() {
+    for (const { goneIds, kept } of unindexed.splice(0)) {
+      index.remove(goneIds);
+      index.upsert(kept);
+    }
+    return index;
   }
 
   const takeNew = ({ products }) => take(products.filter(({ id }) => !shelves.get(id)));
@@ -58,10 +72,20 @@ export function createCatalogue({ store }) {
     if (staleIds.size === 0) announce();
   }
 
+  async function loadFirstPage() {
+    const page = await rows.mostSoldFirst(FIRST_PAGE);
+    takeNew(page);
+    loaded = page.products.length < FIRST_PAGE;
+    announce();
+  }
+
   async function loadBestSellers() {
     takeNew(await rows.mostSold(PAGE));
-    hasBestSellers = true;
-    if (shelves.count() > 0) announce();
+  }
+
+  async function takeOpeningStep() {
+    await openingSteps[0]();
+    openingSteps.shift();
   }
 
   // What is being searched for jumps the queue, so a big shop can bill before it has all loaded.
@@ -74,11 +98,10 @@ export function createCatalogue({ store }) {
   }
 
   async function loadNextPage() {
-    const size = pageCount === 0 ? FIRST_PAGE : PAGE;
-    const page = await rows.after(lastRowId, size);
+    const page = await rows.after(lastRowId, PAGE);
     takeNew(page);
     lastRowId = page.lastRowId ?? lastRowId;
-    loaded = page.products.length < size;
+    loaded = page.products.length < PAGE;
     if (loaded || pageCount % PAGES_PER_REDRAW === 0) announce();
     pageCount += 1;
   }
@@ -87,13 +110,14 @@ export function createCatalogue({ store }) {
     if (isDisposed) return null;
     if (staleIds.size > 0) return refreshStale;
     if (loaded) return null;
-    if (!hasBestSellers) return loadBestSellers;
+    if (openingSteps.length > 0) return takeOpeningStep;
     return wanted.isFetched ? loadNextPage : loadWanted;
   }
 
   async function work() {
     try {
-      for (let step = nextStep(); step; step = nextStep()) await step();
+      for (let step = nextStep(); step; step = nextStep()) await meanwhile(step(), currentIndex);
+      currentIndex();
     } catch (error) {
       announce(error);
       throw error;
@@ -123,7 +147,7 @@ export function createCatalogue({ store }) {
 
   function search(text, limit) {
     if (!loaded && text !== wanted.text) wanted = { text, isFetched: false };
-    return index.search(text, limit);
+    return currentIndex().search(text, limit);
   }
 
   async function byBarcode(code) {
@@ -137,11 +161,8 @@ export function createCatalogue({ store }) {
     return products.filter((product) => !product.deleted && barcodeKey(product.barcode) === key);
   }
 
-  const started = new Promise((resolve) => {
-    const stop = state.subscribe(() => resolve(stop()));
-  });
-
   catchUp();
+  drawn.then(index.warmUp);
   return {
     state,
     /** Resolves once there are products to show, or it is known that there are none. */
@@ -151,7 +172,7 @@ export function createCatalogue({ store }) {
     get: shelves.get,
     all: shelves.all,
     search,
-    rank: index.rank,
+    rank: (text, limit) => currentIndex().rank(text, limit),
     /** Every product with this barcode, even one that has not loaded yet. */
     byBarcode,
     /** `mostSold(limit, categoryId)`, where the category is optional. */

@@ -39,16 +39,28 @@ test('best sellers can be sold before the rest has loaded', async () => {
   await shop.sell([{ product: products.at(-1) }]);
   const { catalogue, allow } = openPaced(shop);
   await allow(1);
-  assert.deepEqual(catalogue.state.get(), { loaded: false, count: 1, error: null });
-  assert.deepEqual(names(catalogue.mostSold(9)), ['Yak Cheese']);
+  assert.deepEqual(catalogue.state.get(), { loaded: false, count: 100, error: null });
+  assert.deepEqual(names(catalogue.mostSold(2)), ['Yak Cheese', products[0].name]);
   await allow(Infinity);
   assert.deepEqual(catalogue.state.get(), { loaded: true, count: 2002, error: null });
+});
+
+test('only the first page is read until the app is idle, and it can be searched', async () => {
+  const { shop, products } = await openBigShop();
+  const idle = Promise.withResolvers();
+  const catalogue = createCatalogue({ store: shop.store, whenIdle: () => idle.promise });
+  await catalogue.started();
+  await new Promise((resolve) => setImmediate(resolve));
+  assert.deepEqual([catalogue.all().length, catalogue.search(products[0].name)[0].id], [100, products[0].id]);
+  idle.resolve();
+  await catalogue.settled();
+  assert.equal(catalogue.all().length, 2002);
 });
 
 test('what is searched for while loading jumps the queue', async () => {
   const { catalogue, allow } = openPaced((await openBigShop()).shop);
   assert.deepEqual(catalogue.search('zeb'), []);
-  await allow(2);
+  await allow(3);
   assert.deepEqual([names(catalogue.search('zeb')), catalogue.state.get().loaded], [['Zebra Pen'], false]);
 });
 

@@ -17,6 +17,7 @@ const pageOf = (picked) => `
   LEFT JOIN productSales ON productSales.productId = p.id`;
 
 const PICK = 'SELECT products.rowid AS productRowId FROM products';
+const MOST_SOLD = '(SELECT productId FROM productSales ORDER BY salesCount DESC LIMIT ?)';
 
 /** Each read gives `{ products, lastRowId }`, deleted products included, with category, stock and sales. */
 export function createProductRows(store) {
@@ -29,8 +30,14 @@ export function createProductRows(store) {
     after: (rowId, limit) => read('WHERE rowid > ? ORDER BY rowid LIMIT ?', [rowId, limit]),
     withIds: (ids) => read(`WHERE id ${IN_LIST}`, [JSON.stringify(ids)]),
     withBarcodes: (codes) => read(`WHERE barcode ${IN_LIST}`, [JSON.stringify(codes)]),
-    mostSold: (limit) =>
-      read('WHERE id IN (SELECT productId FROM productSales ORDER BY salesCount DESC LIMIT ?)', [limit]),
+    mostSold: (limit) => read(`WHERE id IN ${MOST_SOLD}`, [limit]),
+    // Filled up with others, so fewer than `limit` are all that are on sale.
+    mostSoldFirst: (limit) =>
+      read(
+        `WHERE NOT deleted AND id IN ${MOST_SOLD}
+         UNION ALL ${PICK} WHERE NOT deleted AND id NOT IN ${MOST_SOLD} LIMIT ?`,
+        [limit, limit, limit],
+      ),
     // LIKE ignores the case of English letters. The words hold only letters and digits.
     withWords: (words, limit) =>
       read(`WHERE ${words.map(() => 'name LIKE ?').join(' AND ')} LIMIT ?`, [

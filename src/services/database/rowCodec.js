@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import { fieldsOf, SYNCED_TABLES } from '../../core/sync/tables.js';
 
 // Turns a record from `SELECT *` into a row, in place. Joined columns pass through.
@@ -10,16 +11,16 @@ export function decodeRow(table, record) {
   return extra ? { ...JSON.parse(extra), ...row } : row;
 }
 
-// The known fields alone, with null for those left out.
-export function knownFields(table, row) {
-  const known = {};
-  for (const { name } of fieldsOf(table)) known[name] = row[name] ?? null;
-  return known;
-}
+// Every field as null. Copies of it are far quicker to fill and to encode than rows built a field at a time.
+export const blankRow = memoize((table) =>
+  Object.fromEntries(fieldsOf(table).map(({ name }) => [name, null])),
+);
 
 function encodeRow(table, row) {
-  const unknown = Object.keys(row).filter((name) => !Object.hasOwn(SYNCED_TABLES[table], name));
-  const extra = unknown.length ? Object.fromEntries(unknown.map((name) => [name, row[name]])) : null;
+  let extra = null;
+  for (const name in row) {
+    if (!Object.hasOwn(SYNCED_TABLES[table], name)) extra = { ...extra, [name]: row[name] };
+  }
   const values = fieldsOf(table).map(({ name }) => row[name]);
   values.push(extra);
   return values;

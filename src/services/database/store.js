@@ -1,29 +1,30 @@
 import { createListeners } from '../../utils/listeners.js';
-import { createTurns } from '../../utils/turns.js';
 import { migrate } from './migrate.js';
+import { createQueue } from './queue.js';
 import { createReader } from './reader.js';
 import { inTransaction } from './transaction.js';
 import { createWriter } from './writer.js';
 
-// All database work waits in one queue, because expo-sqlite mixes up transactions that overlap.
-// So inside `write` and `read`, use the argument: a call on the store itself would wait for ever.
+// All database work waits in one queue, because expo-sqlite mixes up transactions that overlap. Only reads
+// overlap, to share their trips to the database's thread.
+// Inside `write` and `read`, use the argument: a call on the store itself would wait for ever.
 export async function openStore({ database, clock, newId, deviceCode }) {
   await migrate(database);
   const listeners = createListeners();
-  const enqueue = createTurns();
+  const queue = createQueue();
   let waitingWrites = 0;
 
   return {
-    ...createReader((sql, params) => enqueue(() => database.all(sql, params))),
+    ...createReader((sql, params) => queue.shared(() => database.all(sql, params))),
 
     // Several queries that see one state of the data.
-    read: (work) => enqueue(() => work(createReader(database.all))),
+    read: (work) => queue.shared(() => work(createReader(database.all))),
 
     // One transaction and one outbox group. Resolves after the commit.
     async write(work) {
       const { tx, fillOutbox, changes } = createWriter({ database, clock, newId, deviceCode });
       waitingWrites += 1;
-      const result = await enqueue(() => {
+      const result = await queue.alone(() => {
         waitingWrites -= 1;
         return inTransaction(database, async () => {
           const outcome = await work(tx);
@@ -41,6 +42,6 @@ export async function openStore({ database, clock, newId, deviceCode }) {
     // After each commit: { products: [rows], outbox: [], aLocalKey: [] }, with a key for each thing changed.
     subscribe: listeners.subscribe,
 
-    close: () => enqueue(() => database.close()),
+    close: () => queue.alone(() => database.close()),
   };
 }

@@ -51,6 +51,36 @@ test('overlapping writes take turns, and a failed one leaves nothing', async () 
   );
 });
 
+test('reads overlap each other, and never a write', async () => {
+  const { store } = await openTestShop({ shop: null });
+  const count = async (reader) => (await reader.rows('categories')).length;
+  const pause = Promise.withResolvers();
+  const slow = store.read((reader) => pause.promise.then(() => count(reader)));
+  assert.equal(await count(store), 0);
+  const writing = store.write((tx) => tx.save('categories', [category()]));
+  const later = count(store);
+  setImmediate(pause.resolve);
+  assert.deepEqual([await slow, await later, (await writing).length], [0, 1, 1]);
+});
+
+test('a save of several statements is one group, and a bad last row undoes it all', async () => {
+  const { store } = await openTestShop({ shop: null });
+  const rows = Array.from({ length: 2500 }, (_, at) => category({ id: `c${at}` }));
+  const save = (last) => store.write((tx) => tx.save('categories', [...rows, last]));
+  await assert.rejects(save({ id: 'nameless' }), /name must be text/);
+  assert.deepEqual(await store.rows('categories'), []);
+
+  const saved = await save({ id: 'c0', name: 'Pulses' });
+  assert.deepEqual([saved.length, saved[0].name], [2500, 'Pulses']);
+  assert.deepEqual(await store.rows('categories'), saved);
+  const outbox = await store.all('SELECT groupId, payload FROM outbox ORDER BY id');
+  assert.equal(new Set(outbox.map(({ groupId }) => groupId)).size, 1);
+  assert.deepEqual(
+    outbox.map(({ payload }) => JSON.parse(payload)),
+    saved,
+  );
+});
+
 test('an edit beats the row that it edits, and keeps the fields of a newer app', async () => {
   const { store, clock } = await openTestShop({ shop: null });
   const future = clock.now() + 1_000_000;

@@ -1,8 +1,17 @@
+import chunk from 'lodash/chunk.js';
 import { isNewer, nextUpdatedAt } from '../../core/sync/merge.js';
 import { shapeProblem } from '../../core/sync/rowShape.js';
-import { isKnownTable, SYNCED_TABLES } from '../../core/sync/tables.js';
+import { fieldsOf, isKnownTable } from '../../core/sync/tables.js';
+import { meanwhile } from './meanwhile.js';
 import { createReader, IN_LIST } from './reader.js';
-import { knownFields, upsertStatement } from './rowCodec.js';
+import { blankRow, upsertStatement } from './rowCodec.js';
+
+const ROWS_PER_STATEMENT = 1000;
+
+// A delete is a flag on the row, so every outbox row is an upsert.
+const FILL_OUTBOX = `
+  INSERT INTO outbox (groupId, tableName, rowId, op, payload)
+  SELECT ?, value ->> 0, value ->> '$[1].id', 'upsert', value -> 1 FROM jsonb_each(?)`;
 
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
@@ -13,6 +22,16 @@ export function createWriter({ database, clock, newId, deviceCode }) {
   const outgoing = new Map();
   const run = (sql, params = []) => database.run(sql, params);
 
+  // Each statement is made while the database runs the one before.
+  async function runInParts(items, statementOf) {
+    let running = null;
+    for (const part of chunk(items, ROWS_PER_STATEMENT)) {
+      const statement = running ? await meanwhile(running, () => statementOf(part)) : statementOf(part);
+      running = run(...statement);
+    }
+    await running;
+  }
+
   function touch(topic, rows = []) {
     changes[topic] = (changes[topic] ?? []).concat(rows);
   }
@@ -20,9 +39,10 @@ export function createWriter({ database, clock, newId, deviceCode }) {
   const queue = (table, row) => outgoing.set(`${table}/${row.id}`, [table, row]);
 
   function stamp(table, patch, held) {
-    const row = held ? { ...held } : knownFields(table, {});
-    for (const name of Object.keys(SYNCED_TABLES[table])) {
-      if (patch[name] !== undefined) row[name] = patch[name];
+    const row = { ...(held ?? blankRow(table)) };
+    for (const { name } of fieldsOf(table)) {
+      const value = patch[name];
+      if (value !== undefined) row[name] = value;
     }
     row.updatedAt = nextUpdatedAt(clock.now(), held);
     row.updatedBy = deviceCode;
@@ -35,10 +55,17 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     if (patches.length === 0) return [];
     const ids = patches.map((patch) => patch.id);
     const held = byId(await reader.rowsById(table, ids));
-    for (const patch of patches) held.set(patch.id, stamp(table, patch, held.get(patch.id)));
-    const rows = [...new Set(ids)].map((id) => held.get(id));
-    await run(...upsertStatement(table, rows));
-    for (const row of rows) queue(table, row);
+    const saved = new Map();
+    await runInParts(patches, (part) => {
+      const stamped = part.map((patch) => {
+        const row = stamp(table, patch, saved.get(patch.id) ?? held.get(patch.id));
+        saved.set(row.id, row);
+        queue(table, row);
+        return row;
+      });
+      return upsertStatement(table, stamped);
+    });
+    const rows = [...saved.values()];
     touch(table, rows);
     return rows;
   }
@@ -52,7 +79,7 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     const winners = rows.filter((row) => isNewer(row, held.get(row.id)) && held.set(row.id, row));
     if (winners.length === 0) return;
     if (known) {
-      await run(...upsertStatement(table, winners));
+      await runInParts(winners, (part) => upsertStatement(table, part));
       return touch(table, winners);
     }
     await run(
@@ -68,15 +95,10 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     return run('INSERT OR REPLACE INTO localValues VALUES (?, ?)', [key, JSON.stringify(value)]);
   }
 
-  // A delete is a flag on the row, so every outbox row is an upsert.
   async function fillOutbox() {
     if (outgoing.size === 0) return;
     const groupId = newId();
-    await run(
-      `INSERT INTO outbox (groupId, tableName, rowId, op, payload)
-       SELECT ?, value ->> 0, value ->> '$[1].id', 'upsert', value -> 1 FROM jsonb_each(?)`,
-      [groupId, JSON.stringify([...outgoing.values()])],
-    );
+    await runInParts([...outgoing.values()], (part) => [FILL_OUTBOX, [groupId, JSON.stringify(part)]]);
     touch('outbox', [{ id: groupId }]);
   }
 

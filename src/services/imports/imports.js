@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { chargesGst } from '../../core/gst/rates.js';
@@ -12,13 +11,14 @@ import { createShopProfile } from '../shop/shopProfile.js';
 import { saveMoves } from '../stock/stockMoves.js';
 import { readCustomers, readProducts } from './records.js';
 
-// Large enough for few trips to the database, small enough to move a progress bar.
-const ROWS_PER_STEP = 1250;
-
-const rowToSave = ({ id, held, patch }, nowMs) => ({ ...patch, id, createdAt: held?.createdAt ?? nowMs });
+const saveRecords = (table) => (tx, items, nowMs) =>
+  tx.save(
+    table,
+    items.map(({ id, held, patch }) => ({ ...patch, id, createdAt: held?.createdAt ?? nowMs })),
+  );
 
 // Each kind has `preview(reading, choices)`, which gives a plan, and `run(reading, choices, onProgress)`.
-function createImporter({ store, clock }, { watch, plan, save, afterSave }) {
+function createImporter({ store, clock }, { watch, plan, saves, afterSave }) {
   // The previewed plan holds until a table that it rests on changes, as it may through sync.
   let previewed = null;
   const dispose = store.subscribe((changes) => {
@@ -34,21 +34,21 @@ function createImporter({ store, clock }, { watch, plan, save, afterSave }) {
       }),
 
     async run(reading, choices, onProgress = () => {}) {
+      // The commit, and what follows it, are steps too.
+      const reachStep = (step) => onProgress(step / (saves.length + 2));
       const done = await store.write(async (tx) => {
         const holds = previewed?.reading === reading && previewed.choices === choices;
         const planned = holds ? previewed.plan : await plan(tx, reading, choices);
         if (planned.needsRate) throw new InputError('imports.rateNeeded');
         const nowMs = clock.now();
-        const steps = chunk(
-          planned.items.filter((item) => item.status !== 'unchanged'),
-          ROWS_PER_STEP,
-        );
-        for (const [at, items] of steps.entries()) {
+        const items = planned.items.filter((item) => item.status !== 'unchanged');
+        for (const [at, save] of saves.entries()) {
           await save(tx, items, nowMs);
-          onProgress((at + 1) / (steps.length + 1));
+          reachStep(at + 1);
         }
         return planned;
       });
+      reachStep(saves.length + 1);
       await afterSave?.();
       return done;
     },
@@ -78,33 +78,25 @@ export function createProductImport(services) {
       const gstCharged = chargesGst(await use(createShopProfile).read(reader));
       return planProductImport(reading, { products: await readProducts(reader), gstCharged }, choices);
     },
-    async save(tx, items, nowMs) {
-      await saveCategories(tx, items);
-      await tx.save(
-        'products',
-        items.map((item) => rowToSave(item, nowMs)),
-      );
-      await saveMoves(tx, items.flatMap(movesOf), nowMs);
-    },
+    saves: [
+      saveCategories,
+      saveRecords('products'),
+      (tx, items, nowMs) => saveMoves(tx, items.flatMap(movesOf), nowMs),
+    ],
     afterSave: () => use(createCatalogue).settled(),
   });
 }
+
+const saveOpeningEntries = (tx, items, nowMs) =>
+  tx.save(
+    'ledgerEntries',
+    items.filter((item) => item.openingPaise).map((item) => openingEntry(item.id, item.openingPaise, nowMs)),
+  );
 
 export function createCustomerImport(services) {
   return createImporter(services, {
     watch: ['customers'],
     plan: async (reader, reading) => planCustomerImport(reading, { customers: await readCustomers(reader) }),
-    async save(tx, items, nowMs) {
-      await tx.save(
-        'customers',
-        items.map((item) => rowToSave(item, nowMs)),
-      );
-      await tx.save(
-        'ledgerEntries',
-        items
-          .filter((item) => item.openingPaise)
-          .map((item) => openingEntry(item.id, item.openingPaise, nowMs)),
-      );
-    },
+    saves: [saveRecords('customers'), saveOpeningEntries],
   });
 }
