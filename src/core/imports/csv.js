@@ -20,13 +20,14 @@ function chooseDelimiter(text, countHeadings) {
   });
 }
 
-// The filled rows, each with the number that a spreadsheet shows beside it.
+// `lines` are the filled rows, each with the number that a spreadsheet shows beside it.
 export function readCsvLines(fileText, countHeadings) {
   const text = fileText.replace(/\r\n?/g, '\n');
+  const delimiter = chooseDelimiter(text, countHeadings);
   const lines = [];
   let row = 0;
   Papa.parse(text, {
-    delimiter: chooseDelimiter(text, countHeadings),
+    delimiter,
     newline: '\n',
     step({ data, errors }) {
       row += 1;
@@ -37,5 +38,5 @@ export function readCsvLines(fileText, countHeadings) {
       if (lines.length > MAX_FILLED_ROWS) throw tooManyRows();
     },
   });
-  return lines;
+  return { lines, delimiter };
 }

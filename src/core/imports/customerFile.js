@@ -11,6 +11,7 @@ import { readTable } from './table.js';
 import { keywords } from './text.js';
 
 const BALANCE_FIELDS = ['balance', 'advance'];
+const MONEY_FIELDS = [...BALANCE_FIELDS, 'creditLimit'];
 
 // A ruled line, or a ditto mark, in place of a name.
 const ONLY_MARKS = /^[-–—_=*.,`'" ]+$/;
@@ -46,7 +47,7 @@ function readBalance(text, columnSide) {
   return side === 'advance' ? 0 - Math.abs(paise) : paise;
 }
 
-function readCustomer(cell) {
+function readCustomer(cell, row) {
   const parts = ['name', 'middleName', 'lastName'].map((field) => cell(field)).filter(Boolean);
   if (parts.every((part) => ONLY_MARKS.test(part))) throw new InputError('imports.row.missingName');
   const side = cell('side', (text) => oneOf(sideOf, text, 'imports.row.badSide'));
@@ -55,6 +56,7 @@ function readCustomer(cell) {
   const stateCode = cell('state', (text) => oneOf(stateOf, text, 'imports.row.badState'));
   const gstin = cell('gstin', (text) => parseGstin(text, stateCode));
   return {
+    row,
     name: customerRules.name.read(readWords(parts.join(' '))),
     phone: cell('phone', readPhone),
     openingBalancePaise: duePaise + advancePaise,
@@ -68,11 +70,12 @@ function readCustomer(cell) {
 export function readCustomerRows(table, columns) {
   if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
   const read = readRecords(table, columns, {
-    numberFields: [...BALANCE_FIELDS, 'creditLimit'],
+    numberFields: MONEY_FIELDS,
+    moneyFields: MONEY_FIELDS,
     exactFields: BALANCE_FIELDS,
     readRecord: readCustomer,
   });
-  const notices = [...customerColumnNotices(table, columns), ...totalNotices(table)];
+  const notices = [...customerColumnNotices(table, columns), ...read.notices, ...totalNotices(table)];
   return { table, columns, notices, ...refuseRepeats(read, customerIdentity) };
 }
 

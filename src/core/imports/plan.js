@@ -11,7 +11,7 @@ export function planRows({ rows, errors }, records, identity, planItem) {
   for (const match of matchRows(rows, records, identity)) {
     try {
       if (match.ambiguous) throw new InputError(identity.ambiguousKey);
-      const item = { row: match.row.row, held: match.held, ...planItem(match) };
+      const item = Object.assign(planItem(match), { row: match.row.row, held: match.held });
       counts[item.status] += 1;
       items.push(item);
     } catch (error) {

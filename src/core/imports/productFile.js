@@ -18,7 +18,7 @@ import { nameKey } from './text.js';
 import { readQuantity, readUnit } from './units.js';
 import { withVariantsNamed } from './variants.js';
 
-const NUMBER_FIELDS = ['price', 'mrp', 'cost', 'stock', 'lowStock'];
+const MONEY_FIELDS = ['price', 'mrp', 'cost'];
 
 const words = (text) => readWords(text, MAX_NAME_LENGTH);
 const code = (text) => words(readCode(text));
@@ -32,7 +32,7 @@ function readName(cell) {
 }
 
 // Null stands for what the file doesn't say.
-function readProduct(cell, { hasPrice, excludesGst, known, amountOf, unitOf, gstRateOf }) {
+function readProduct(cell, row, { hasPrice, excludesGst, known, amountOf, unitOf, gstRateOf }) {
   const name = readName(cell);
   const pricePaise = cell('price', amountOf);
   if (hasPrice && pricePaise == null) throw new InputError('imports.row.missingPrice');
@@ -42,6 +42,7 @@ function readProduct(cell, { hasPrice, excludesGst, known, amountOf, unitOf, gst
   const unit = stock?.unit ?? ownUnit;
   const scanned = cell('barcode', barcode);
   return {
+    row,
     name,
     barcode: scanned === '0' ? null : scanned,
     salePricePaise: pricePaise ?? mrpPaise,
@@ -77,10 +78,11 @@ export function readProductRows(table, columns) {
     amountOf: memoize(readAmount),
   };
   const read = readRecords(withVariantsNamed(table, columns), columns, {
-    numberFields: NUMBER_FIELDS,
-    readRecord: (cell) => readProduct(cell, options),
+    numberFields: [...MONEY_FIELDS, 'stock', 'lowStock'],
+    moneyFields: MONEY_FIELDS,
+    readRecord: (cell, row) => readProduct(cell, row, options),
   });
-  const notices = [...productColumnNotices(table, columns), ...totalNotices(table)];
+  const notices = [...productColumnNotices(table, columns), ...read.notices, ...totalNotices(table)];
   return { table, columns, notices, ...refuseRepeats(read, productIdentity) };
 }
 

@@ -51,8 +51,8 @@ export function planProductImport(reading, { products, gstCharged }, choices = {
     const patch = held
       ? { ...changedFields(fields, match, productIdentity, 'barcode'), ...(recounted && { tracked: true }) }
       : newProduct({ ...fields, tracked: row.tracked ?? hasStock });
-    const result = { ...held, ...patch };
-    const changed = Object.keys(patch).length > 0;
+    const result = held ? { ...held, ...patch } : patch;
+    const changed = !held || Object.keys(patch).length > 0;
     if (result.salePricePaise == null) throw new InputError('imports.row.missingPrice');
     if (changed) checkAgainstMrp(result, gstCharged);
 

@@ -1,7 +1,8 @@
 import { InputError } from '../InputError.js';
+import { createSplitFinder } from './splitAmounts.js';
 
 const DASH = /^[-–—]+$/;
-const NOT_KNOWN = /^(n\/?a|null)$/i;
+const DASH_OR_NOT_KNOWN = /^(?:[-–—]+|n\/?a|null)$/i;
 const DECIMAL_COMMA = /^\D*\d[\d.]*,\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
@@ -9,46 +10,82 @@ const plainNumber = (text) => (/^nil$/i.test(text) ? '0' : text.replace('\u2212'
 
 export const rowError = ({ row, name }, key, values = {}) => ({ row, name, key, values });
 
-// Reads each line with `readRecord(cell)`, where `cell(field, parse)` gives the parsed cell, or null for a
-// blank one. The first InputError of a line becomes its one error, which names the column and the value.
-// A dash is a blank. So is "n/a", except in `exactFields`, where a blank would be taken for 0.
-export function readRecords(table, columns, { numberFields, exactFields = [], readRecord }) {
-  const textOf = (line, field) => {
-    const text = line.cells[columns[field]] ?? '';
-    if (text === '' || field === 'name') return text;
-    return DASH.test(text) || (NOT_KNOWN.test(text) && !exactFields.includes(field)) ? '' : text;
-  };
-  // Beside a 48,50 nobody can tell what 1,250 means.
-  const hasDecimalCommas = table.lines.some((line) =>
-    numberFields.some((field) => DECIMAL_COMMA.test(textOf(line, field))),
-  );
-  const isAmbiguous = (text) => DECIMAL_COMMA.test(text) || THOUSANDS_OR_DECIMALS.test(text);
+const lineError = ({ row, cells }, columns, key, values) =>
+  rowError({ row, name: cells[columns.name] ?? '' }, key, values);
 
-  const rows = [];
-  const errors = [];
-  for (const line of table.lines) {
+// A dash is a blank. So is "n/a", except in `exactFields`, where a blank would be taken for 0.
+function describeColumns(columns, { numberFields, exactFields = [] }) {
+  const describe = (field, at) => {
+    const blank = exactFields.includes(field) ? DASH : DASH_OR_NOT_KNOWN;
+    function textOf({ cells }) {
+      const text = cells[at] ?? '';
+      return field !== 'name' && blank.test(text) ? '' : text;
+    }
+    return { at, isNumber: numberFields.includes(field), textOf };
+  };
+  return new Map(Object.entries(columns).map(([field, at]) => [field, describe(field, at)]));
+}
+
+// Gives `readLine(line)`, which is { record } or { error }. The first InputError of a line becomes its one
+// error, which names the column and the value.
+function createLineReader(table, columns, { readRecord, ...kinds }) {
+  const described = describeColumns(columns, kinds);
+  const numberColumns = [...described.values()].filter(({ isNumber }) => isNumber);
+  // Beside a 48,50 nobody can tell what 1,250 means.
+  const hasDecimalCommas = numberColumns.some(({ at }) =>
+    table.lines.some(({ cells }) => cells[at]?.includes(',') && DECIMAL_COMMA.test(cells[at])),
+  );
+
+  function parseNumber(text, parse) {
+    if (hasDecimalCommas && (DECIMAL_COMMA.test(text) || THOUSANDS_OR_DECIMALS.test(text))) {
+      throw new InputError('imports.row.decimalComma');
+    }
+    return parse(plainNumber(text));
+  }
+
+  return function readLine(line) {
     let reading = null;
-    const cell = (field, parse = String) => {
-      const text = textOf(line, field);
-      if (text === '') return null;
-      reading = { field, value: text };
-      if (hasDecimalCommas && numberFields.includes(field) && isAmbiguous(text)) {
-        throw new InputError('imports.row.decimalComma');
-      }
-      const value = parse(numberFields.includes(field) ? plainNumber(text) : text);
+    function cell(field, parse = String) {
+      const column = described.get(field);
+      const text = column?.textOf(line);
+      if (!text) return null;
+      reading = field;
+      const value = column.isNumber ? parseNumber(text, parse) : parse(text);
       reading = null;
       return value;
-    };
+    }
     try {
       if (line.overflows) throw new InputError('imports.row.overflows');
-      rows.push({ row: line.row, ...readRecord(cell) });
+      return { record: readRecord(cell, line.row) };
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
-      const name = textOf(line, 'name');
-      errors.push({ ...rowError({ row: line.row, name }, error.key, error.values), ...reading });
+      const badCell = reading && { field: reading, value: described.get(reading).textOf(line) };
+      return { error: { ...lineError(line, columns, error.key, error.values), ...badCell } };
     }
+  };
+}
+
+// Reads each line with `kinds.readRecord(cell, row)`, where `cell(field, parse)` gives the parsed cell, or null
+// for a blank one.
+export function readRecords(table, columns, kinds) {
+  const readLine = createLineReader(table, columns, kinds);
+  const findSplits = table.mayHideSplits ? createSplitFinder(table, columns, kinds) : () => [];
+  const rows = [];
+  const errors = [];
+  const doubts = [];
+  for (const line of table.lines) {
+    // A split counts only if the row would make sense with the number whole.
+    const splits = findSplits(line).filter(({ cells }) => readLine({ ...line, cells }).record);
+    const likely = splits.find(({ isLikely }) => isLikely);
+    const { record, error } = likely
+      ? { error: lineError(line, columns, 'imports.row.splitAmount', likely.values) }
+      : readLine(line);
+    if (error) errors.push(error);
+    else rows.push(record);
+    if (record && splits.length > 0) doubts.push(splits[0].values.whole);
   }
-  return { rows, errors };
+  const notice = { key: 'imports.notice.twoCells', values: { numbers: doubts.join(' · ') } };
+  return { rows, errors, notices: doubts.length > 0 ? [notice] : [] };
 }
 
 export const byRow = (errors) => [...errors].sort((a, b) => a.row - b.row);

@@ -11,6 +11,7 @@ import { checkZipSize } from './zipSize.js';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
+const MANY = 10;
 const LIST_FILE = /\.(csv|tsv|txt|xlsx?)$|^[^.]*$/i;
 
 // Only the words of accounts may follow "Total", or a product such as Total Care would be skipped.
@@ -40,13 +41,20 @@ async function checkZip(bytes) {
   }
 }
 
-// A comma typed inside a value pushes the cells after it into the wrong columns.
-function markOverflow(lines, headingCount) {
+// A comma typed inside a value pushes the cells after it into the wrong columns. The row then overflows,
+// unless it was short. A program writes no short rows, so a long or wide file with none is safe.
+function checkWidths(lines, headingCount, delimiter) {
   const counts = countBy(lines, ({ cells }) => cells.length);
   const usualWidth = Number(maxBy(Object.keys(counts), (width) => counts[width]));
   const overflows = (cells) =>
     cells.length > Math.max(headingCount, usualWidth) || cells.slice(headingCount).some(Boolean);
-  return lines.map((line) => (overflows(line.cells) ? { ...line, overflows: true } : line));
+  const odd = lines.filter(({ cells }) => cells.length > 1 && cells.length !== usualWidth);
+  const isRagged = odd.length * MANY >= lines.length;
+  return {
+    lines: lines.map((line) => (overflows(line.cells) ? { ...line, overflows: true } : line)),
+    isRagged,
+    mayHideSplits: delimiter === ',' && (isRagged || (lines.length < MANY && usualWidth < MANY)),
+  };
 }
 
 // The content decides how a file is read, since apps save CSV as .xls and pickers drop extensions.
@@ -56,7 +64,7 @@ async function readLines(bytes, fileName, fieldOfHeading) {
     return { lines: await readWorkbookLines(bytes) };
   const text = decode(bytes, fileName);
   if (/^\s*<(\?xml|!doctype|html|table)/i.test(text)) return { lines: await readWorkbookLines(text.trim()) };
-  return { lines: readCsvLines(text, (cells) => countHeadings(cells, fieldOfHeading)), delimited: true };
+  return readCsvLines(text, (cells) => countHeadings(cells, fieldOfHeading));
 }
 
 // The total rows, and the "Printed on…" lines under the last of them. A product called Total has a unit or
@@ -76,7 +84,7 @@ function findTotals(lines, nameAt) {
 export async function readTable(file, fileName, fieldOfHeading) {
   const bytes = new Uint8Array(file);
   checkFileSize(bytes.length);
-  const { lines, delimited } = await readLines(bytes, fileName ?? '', fieldOfHeading);
+  const { lines, delimiter } = await readLines(bytes, fileName ?? '', fieldOfHeading);
   if (lines.length === 0) throw new InputError('imports.file.empty');
 
   const top = lines.slice(0, HEADING_ROWS);
@@ -96,7 +104,8 @@ export async function readTable(file, fileName, fieldOfHeading) {
   return {
     headings,
     headingRow: top[headingAt]?.row ?? 1,
-    lines: delimited ? markOverflow(records, written.length || headings.length) : records,
+    lines: records,
     totalRows: [...totals].map(({ row }) => row),
+    ...(delimiter && checkWidths(records, written.length || headings.length, delimiter)),
   };
 }

@@ -1,12 +1,11 @@
 // Joiners (U+200C and U+200D) stay, because they shape Hindi letters.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
-// A lone space is left alone, so that a tidy text is not copied.
+// Most cells are tidy English already, and one test is quicker than three passes.
+const MAYBE_UNTIDY = /[^ -~]| {2}|^ | $/;
+
 export const tidy = (text) =>
-  text
-    .replace(INVISIBLE, '')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
+  MAYBE_UNTIDY.test(text) ? text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim() : text;
 
 // Two names are the same whatever their case and spacing.
 export const nameKey = (name) => tidy(name).normalize('NFC').toLowerCase();

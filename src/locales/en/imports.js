@@ -99,6 +99,7 @@ export const imports = {
       '“{{price}}” is read as the sale price. In a Tally stock summary it is usually the cost: check it.',
     rivalColumn: '“{{used}}” is used and “{{rival}}” is left out. You can change this under Columns.',
     noDuesColumn: 'No column holds the dues, so new customers start at ₹0.',
+    twoCells: 'Read as two cells: {{numbers}}. If one number was meant, take out its comma in the file.',
     totalRows: 'Skipped as totals: row {{rows}}.',
     free_one: '{{count}} product has a sale price of ₹0 in the file. Give it a price before you bill it.',
     free_other:
@@ -137,6 +138,8 @@ export const imports = {
     formulaError: 'The formula in this cell failed',
     decimalComma: 'This file has commas before decimals. Use a point, as in 48.50, and no mark for thousands',
     overflows: 'It has more cells than there are headings. Take the comma out of its name or amount',
+    splitAmount:
+      '“{{whole}}” may be one number or two cells. If one, take out its comma. If two, write the first as {{first}}.00',
     otherUnit:
       'Its unit is not the one that the product is sold in. Give the number alone, or a Unit column that agrees',
     badGstRate: 'The GST rate must be one of {{rates}}',
