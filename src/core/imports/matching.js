@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { derivedId } from '../sync/derivedId.js';
 import { nameKey } from './text.js';
 
@@ -13,7 +15,9 @@ function indexBy(records, keyOf) {
 
 // Pairs each row with at most one of the shop's records, deleted ones included in `records`, and each
 // record with at most one row. Gives { row, held }, { row, id } for a new one, or { row, ambiguous }.
-export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
+export function matchRows(rows, records, identity) {
+  const { purpose, labelOf, keyOf } = identity;
+  const codeOf = memoize(identity.codeOf);
   const live = records.filter((record) => !record.deleted);
   const nameOf = (record) => nameKey(record.name);
   const heldByRow = new Map();
@@ -23,6 +27,7 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
   const clash = (row, record) => codeOf(row) && codeOf(record) && codeOf(row) !== codeOf(record);
   const openTo = (row, candidates) =>
     candidates.filter((record) => !taken.has(record) && !clash(row, record));
+  const untaken = () => live.filter((record) => !taken.has(record));
   const pair = (row, record) => heldByRow.set(row, record) && taken.add(record);
 
   const byId = new Map(records.map((record) => [record.id, record]));
@@ -33,12 +38,11 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
   }
 
   // From the surest likeness to the loosest, and only where one row meets one record.
-  const byCode = indexBy(live, codeOf);
-  const byName = indexBy(live, nameOf);
   const codeAndLabelOf = (record) => codeOf(record) && `${codeOf(record)}|${labelOf(record)}`;
-  for (const likeness of live.length > 0 ? [codeAndLabelOf, keyOf, labelOf, nameOf] : []) {
+  for (const likeness of [codeAndLabelOf, keyOf, labelOf, nameOf].map((keyFor) => memoize(keyFor))) {
     const left = rows.filter((row) => !heldByRow.has(row));
-    const recordsLike = indexBy(live, likeness);
+    if (left.length === 0 || taken.size === live.length) break;
+    const recordsLike = indexBy(untaken(), likeness);
     const rowsLike = indexBy(left, likeness);
     for (const row of left) {
       const [record, another] = openTo(row, recordsLike(likeness(row)));
@@ -47,11 +51,15 @@ export function matchRows(rows, records, { purpose, codeOf, labelOf, keyOf }) {
     }
   }
 
+  const open = untaken();
+  const byCode = indexBy(open, codeOf);
+  const byName = indexBy(open, nameOf);
+
   // An id follows from its row, so two devices that import one file offline make the same records. It also
   // finds a record that was renamed since. A deleted one keeps its id, and its moves or entries with it.
   return rows.map((row) => {
     if (heldByRow.has(row)) return { row, held: heldByRow.get(row) };
-    if (live.length > 0 && openTo(row, [...byCode(codeOf(row)), ...byName(nameOf(row))]).length > 0) {
+    if (open.length > 0 && openTo(row, [...byCode(codeOf(row)), ...byName(nameOf(row))]).length > 0) {
       return { row, ambiguous: true };
     }
     for (let generation = 0; ; generation += 1) {
@@ -73,8 +81,10 @@ export function statedFields(row, names) {
 
 // The fields that differ. Spelling a name or a code another way is no change, nor is undoing a rename.
 export function changedFields(fields, { held, renamed }, { codeOf }, codeField) {
-  const changes = Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== held[name]));
-  if (renamed || nameKey(fields.name) === nameKey(held.name)) delete changes.name;
-  if (renamed || codeOf(fields) === codeOf(held)) delete changes[codeField];
-  return changes;
+  function isChange(name) {
+    if (fields[name] === held[name]) return false;
+    if (name === 'name') return !renamed && nameKey(fields.name) !== nameKey(held.name);
+    return name !== codeField || (!renamed && codeOf(fields) !== codeOf(held));
+  }
+  return statedFields(fields, Object.keys(fields).filter(isChange));
 }

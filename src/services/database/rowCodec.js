@@ -1,20 +1,21 @@
 import memoize from 'lodash/memoize.js';
 import { fieldsOf, SYNCED_TABLES } from '../../core/sync/tables.js';
 
-// Turns a record from `SELECT *` into a row, in place. Joined columns pass through.
-export function decodeRow(table, record) {
-  for (const { name, type } of fieldsOf(table)) {
-    if (type === 'boolean') record[name] = record[name] === 1;
-    else if (type === 'json') record[name] = JSON.parse(record[name]);
-  }
-  const { extra, ...row } = record;
-  return extra ? { ...JSON.parse(extra), ...row } : row;
-}
-
 // Every field as null. Copies of it are far quicker to fill and to encode than rows built a field at a time.
 export const blankRow = memoize((table) =>
   Object.fromEntries(fieldsOf(table).map(({ name }) => [name, null])),
 );
+
+// Turns a record from `SELECT *` into a row. Joined columns pass through.
+export function decodeRow(table, record) {
+  const row = { ...blankRow(table) };
+  for (const name in record) if (name !== 'extra') row[name] = record[name];
+  for (const { name, type } of fieldsOf(table)) {
+    if (type === 'boolean') row[name] = row[name] === 1;
+    else if (type === 'json') row[name] = JSON.parse(row[name]);
+  }
+  return record.extra ? { ...JSON.parse(record.extra), ...row } : row;
+}
 
 function encodeRow(table, row) {
   let extra = null;
