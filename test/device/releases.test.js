@@ -5,27 +5,70 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { createCounter } from '../../src/services/billing/counter.js';
 import { createCatalogue } from '../../src/services/catalogue/catalogue.js';
+import { migrate } from '../../src/services/database/migrate.js';
 import { createCustomers } from '../../src/services/ledger/customers.js';
 import { createReports } from '../../src/services/reports/reports.js';
 import { openNodeDatabase } from '../support/nodeDatabase.js';
+import { schemaOf } from '../support/schemaOf.js';
 import { openTestShop } from '../support/testShop.js';
 
 const RELEASES = join(import.meta.dirname, 'releases');
 
+const tablesOf = (sqlite) =>
+  sqlite
+    .prepare("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'")
+    .pluck()
+    .all();
+
+const rowsOf = (sqlite, table) => sqlite.prepare(`SELECT * FROM ${table}`).all();
+
+// A real shop leaves many columns empty, and the loss of an empty column would not show.
+function addFullRow(sqlite, table) {
+  // The text is JSON, because some columns hold that.
+  const values = sqlite
+    .pragma(`table_info(${table})`)
+    .map(({ cid, name, type }) => (type === 'INTEGER' ? 1000 + cid : `'{"${table}":"${name}"}'`));
+  sqlite.exec(`INSERT INTO ${table} VALUES (${values})`);
+}
+
+// A migration may add columns, but may neither lose nor repeat a row.
+function assertKept(sqlite, contents) {
+  for (const [table, rows] of contents) {
+    const kept = rowsOf(sqlite, table);
+    assert.equal(kept.length, rows.length, table);
+    assert.partialDeepStrictEqual(kept, rows, table);
+  }
+}
+
 for (const version of readdirSync(RELEASES)) {
   const read = (name) => readFileSync(join(RELEASES, version, name));
   // Given bytes, SQLite works on a copy in memory.
-  const open = () => openTestShop({ database: openNodeDatabase(read('shop.db')), shop: null });
+  const openCopy = () => openNodeDatabase(read('shop.db'));
 
   test(`the device database of release ${version} keeps every row`, async () => {
-    const { store } = await open();
-    for (const [table, rows] of Object.entries(JSON.parse(read('contents.json')))) {
-      assert.partialDeepStrictEqual(await store.all(`SELECT * FROM ${table}`), rows, table);
-    }
+    const database = openCopy();
+    await migrate(database);
+    assertKept(database.sqlite, Object.entries(JSON.parse(read('contents.json'))));
+  });
+
+  test(`the device database of release ${version} keeps every column`, async () => {
+    const database = openCopy();
+    const { sqlite } = database;
+    for (const table of tablesOf(sqlite)) addFullRow(sqlite, table);
+    const contents = tablesOf(sqlite).map((table) => [table, rowsOf(sqlite, table)]);
+    await migrate(database);
+    assertKept(sqlite, contents);
+  });
+
+  // It fails if a released migration is edited, or a constant that one of them reads.
+  test(`the device database of release ${version} ends with the schema of a new one`, async () => {
+    const [released, fresh] = [openCopy(), openNodeDatabase()];
+    await Promise.all([migrate(released), migrate(fresh)]);
+    assert.deepEqual(schemaOf(released.sqlite), schemaOf(fresh.sqlite));
   });
 
   test(`the shop of release ${version} has its stock, dues and carts, and bills on`, async () => {
-    const { use } = await open();
+    const { use } = await openTestShop({ database: openCopy(), shop: null });
     const catalogue = use(createCatalogue);
     await catalogue.settled();
     assert.deepEqual(

@@ -4,7 +4,10 @@ import assert from 'node:assert/strict';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { it } from 'node:test';
+import Database from 'better-sqlite3';
 import { restore } from '../../server/backup/restore.js';
+import { openDatabase, sqliteFileIn } from '../../server/database/openDatabase.js';
+import { schemaOf } from '../support/schemaOf.js';
 import { assertRefused, bodyOf } from './support/apiClient.js';
 import { describeOnEachEngine, tempFolder } from './support/engines.js';
 import { customer } from './support/rows.js';
@@ -20,6 +23,14 @@ async function assertShopIsWhole(device, { held, mark, tables, photo }) {
   const added = customer('added');
   bodyOf(await device.push([[added]], { mark }));
   assert.deepEqual(bodyOf(await device.pull({ since: mark })).tables, { customers: [added.payload] });
+}
+
+async function migratedSchema(dataDir) {
+  await (await openDatabase({ dataDir })).close();
+  const sqlite = new Database(sqliteFileIn(dataDir));
+  const schema = schemaOf(sqlite);
+  sqlite.close();
+  return schema;
 }
 
 for (const version of readdirSync(RELEASES)) {
@@ -44,6 +55,13 @@ for (const version of readdirSync(RELEASES)) {
     bodyOf(await server.call('GET', '/account', { token: byLink.token }));
     bodyOf(await server.refresh(byGoogle.refreshToken));
     assert.equal((await server.owner()).deviceCode, 'A2');
+  });
+
+  // It fails if a released migration is edited.
+  it(`gives the database of release ${version} the schema of a new one`, async (t) => {
+    const copy = tempFolder(t);
+    cpSync(join(folder, 'data'), copy, { recursive: true });
+    assert.deepEqual(await migratedSchema(copy), await migratedSchema(tempFolder(t)));
   });
 
   describeOnEachEngine(`the backup of release ${version}`, (newStorage) => {
