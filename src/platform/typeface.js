@@ -1,4 +1,3 @@
-import './printing/asciiDecoder.js';
 import fontFile from '@expo-google-fonts/noto-sans-devanagari/500Medium/NotoSansDevanagari_500Medium.ttf';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';

@@ -1,6 +1,5 @@
 /* global FONT_BASE64 */
 import './phoneGlobals.js';
-import '../../../src/platform/printing/asciiDecoder.js';
 import { Buffer } from 'buffer';
 import { createTypeface } from '../../../src/core/receipt/paper/typeface.js';
 import { sampleJobs } from './sampleJobs.js';
