@@ -10,7 +10,7 @@ const port = process.env.PORT ?? '4781';
 await script(async () => {
   const server = await startServer({ port: 0, dataDir: inProject('.expo/dev-server/data') });
   console.log(
-    `\nOpen this link to sign in:\n\n  ${ownerLink(`http://localhost:${port}`, server.ownerSecret)}\n`,
+    `\nWhen "Waiting on" appears below, open this link to sign in:\n\n  ${ownerLink(`http://localhost:${port}`, server.ownerSecret)}\n`,
   );
   const env = { DEV_API_URL: server.url, EXPO_UNSTABLE_HEADLESS: '1', EXPO_UNSTABLE_BONJOUR: '0' };
   await runExpo(['start', '--localhost', '--port', port], { env }).finally(server.close);

@@ -22,11 +22,20 @@ function requestLock(waitMs, closeDatabase) {
   });
 }
 
+// Live reload can start the session again in the page that holds the lock, which would then wait for itself.
+function reloadIfClaimed() {
+  if (window.hasClaimedDatabase) location.reload();
+  window.hasClaimedDatabase = true;
+}
+
 export const appWindow = {
   serverUrl: Constants.expoConfig?.extra?.serverUrl || location.origin,
   canChooseServer: false,
 
-  claim: (closeDatabase) => requestLock(CLAIM_WAIT_MS, closeDatabase),
+  claim(closeDatabase) {
+    if (__DEV__) reloadIfClaimed();
+    return requestLock(CLAIM_WAIT_MS, closeDatabase);
+  },
 
   takeOver(closeDatabase) {
     const channel = new BroadcastChannel(NAME);
