@@ -7,6 +7,8 @@ export const googleSignIn = {
     GoogleOneTapSignIn.configure({ webClientId: clientId, nonce });
     await GoogleOneTapSignIn.checkPlayServices();
     const response = await GoogleOneTapSignIn.presentExplicitSignIn();
-    return isCancelledResponse(response) ? null : response.data.idToken;
+    if (isCancelledResponse(response)) return null;
+    if (!response.data) throw new Error('This phone offered no Google account.');
+    return response.data.idToken;
   },
 };
