@@ -1,7 +1,7 @@
 // The real server on an in-memory database, with no socket, behind a network that a test controls.
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
-import { buildApp } from '../../server/buildApp.js';
+import { buildApp } from '../server/support/buildApp.js';
 
 const lost = () => Promise.reject(new Error('Network Error'));
 

@@ -38,7 +38,7 @@ const syllablesOf = (number) =>
 const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 /** An EAN-13 in the range that is kept for a shop's own use. */
-export function barcodeOf(index) {
+function barcodeOf(index) {
   const digits = `20${String(index).padStart(10, '0')}`;
   const sum = [...digits].reduce((total, digit, place) => total + digit * (place % 2 ? 3 : 1), 0);
   return `${digits}${(10 - (sum % 10)) % 10}`;

@@ -8,7 +8,7 @@ import { Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
-export const MODE_ICONS = {
+const MODE_ICONS = {
   cash: 'cash-outline',
   upi: 'qr-code-outline',
   credit: 'book-outline',

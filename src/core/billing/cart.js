@@ -5,7 +5,7 @@ import { DEFAULT_UNIT } from '../stock/units.js';
 export const emptyCart = (id) => ({ id, lines: [], discountPaise: 0, discountBp: null, customerId: null });
 
 // What a line copies from its product.
-export const productFacts = (product) => ({
+const productFacts = (product) => ({
   productId: product.id ?? null,
   name: product.name,
   unit: product.unit ?? DEFAULT_UNIT,

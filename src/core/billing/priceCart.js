@@ -4,7 +4,7 @@ import { formatQty, formatRupees } from '../money/format.js';
 import { MAX_PAISE, MAX_QTY_MILLI } from '../money/parse.js';
 import { priceBill } from './priceBill.js';
 
-export const MAX_LINES = 500;
+const MAX_LINES = 500;
 
 // A rate not chosen yet shows as no tax. The line is flagged, and makeBill refuses it.
 export const priceCart = (cart, shop, customer) =>

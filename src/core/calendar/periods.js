@@ -20,10 +20,7 @@ export const rangeOf = (oneDay, otherDay) => {
   return { kind: 'range', from, to };
 };
 
-export const dayCount = ({ from, to }) => dateOf(to).diff(dateOf(from), 'days') + 1;
-
-export const daysOf = (period) =>
-  Array.from({ length: dayCount(period) }, (_, at) => dayOf(dateOf(period.from).add(at, 'days')));
+const dayCount = ({ from, to }) => dateOf(to).diff(dateOf(from), 'days') + 1;
 
 export function shiftPeriod(period, steps) {
   if (period.kind !== 'range') return periodOf(period.kind, dateOf(period.from).add(steps, period.kind));

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 
 import { escapeCell } from './cells.js';
 
-export const CSV_TYPE = 'text/csv';
-export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const CSV_TYPE = 'text/csv';
+const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 // Without the byte-order mark, Excel shows Hindi as rubbish.
 export function csvFile(baseName, rows) {

@@ -3,7 +3,7 @@ import { formatCount } from '../money/format.js';
 
 export const MAX_ROWS = 5000;
 export const MAX_FILE_MB = 10;
-export const MAX_UNPACKED_MB = 30;
+const MAX_UNPACKED_MB = 30;
 
 // Titles and the headings are looked for in this many filled rows.
 export const HEADING_ROWS = 30;

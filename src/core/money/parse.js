@@ -11,7 +11,7 @@ const RUPEE_MARKS = /^([+-]?)\s*(?:₹|rs\.?|inr|रु\.?|रू\.?)\s*|\s*(?:\
 export const toAsciiDigits = (text) => text.replace(/[०-९]/g, (digit) => digit.charCodeAt(0) - 0x966);
 
 // Reads the digits themselves, because a float turns 1.005 into 1.00499….
-export function parseDecimal(text, places, badKey, { signed = false } = {}) {
+function parseDecimal(text, places, badKey, { signed = false } = {}) {
   const [, sign, whole, fraction = ''] = NUMBER.exec(toAsciiDigits(text).trim()) ?? [];
   if (!whole && !fraction) throw new InputError(badKey);
   if (/[1-9]/.test(fraction.slice(places))) throw new InputError('errors.tooManyDecimals', { places });

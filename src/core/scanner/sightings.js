@@ -1,5 +1,5 @@
 // Longer than the gaps between frames that a cheap camera reads, with a missed frame or two.
-export const OUT_OF_VIEW_MS = 1500;
+const OUT_OF_VIEW_MS = 1500;
 
 // A camera reports a code many times a second. It counts again only after it has been out of view.
 export function createSightings() {

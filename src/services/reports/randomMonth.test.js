@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { openTestShop } from '../../../test/support/testShop.js';
-import { daysOf, periodOf } from '../../core/calendar/periods.js';
+import { periodOf, shiftPeriod } from '../../core/calendar/periods.js';
 import { createBills } from '../billing/bills.js';
 import { createExpenses } from '../expenses/expenses.js';
 import { createCustomers } from '../ledger/customers.js';
@@ -140,7 +140,8 @@ async function assertBalances(shop, kept) {
 }
 
 async function assertShop(shop, kept) {
-  const days = daysOf(MONTH).map((day) => periodOf('day', day));
+  const days = [periodOf('day', MONTH.from)];
+  while (days.at(-1).to < MONTH.to) days.push(shiftPeriod(days.at(-1), 1));
   const periods = [MONTH, periodOf('week', '2027-03-17'), periodOf('week', '2027-03-31'), ...days];
   const { report: figuresOf, topSellers } = shop.use(createReports);
   const reports = await Promise.all(

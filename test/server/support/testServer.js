@@ -1,4 +1,4 @@
-import { buildApp } from '../../../server/buildApp.js';
+import { buildApp } from './buildApp.js';
 import { openDatabase } from '../../../server/database/openDatabase.js';
 import { startGoogleIssuer } from '../../fakes/googleIssuer.js';
 import { createApiClient } from './apiClient.js';

@@ -1,6 +1,6 @@
-import { renewOwnerSecret } from './auth/ownerLink.js';
-import { createApp } from './createApp.js';
-import { serverSettings } from './settings.js';
+import { renewOwnerSecret } from '../../../server/auth/ownerLink.js';
+import { createApp } from '../../../server/createApp.js';
+import { serverSettings } from '../../../server/settings.js';
 
 // The whole server with no socket, to be called through `app.inject`. It takes startServer's options.
 export async function buildApp(options = {}) {
