@@ -17,9 +17,10 @@ const canListenOnDevice = () => Platform.Version >= ANDROID_13 && recogniser.sup
 
 async function availability(locale) {
   if (!canListenOnDevice()) return 'unsupported';
-  const { locales, installedLocales } = await recogniser.getSupportedLocales({});
-  if (installedLocales.includes(locale)) return 'ready';
-  return locales.includes(locale) ? 'needsDownload' : 'noLanguage';
+  const known = await recogniser.getSupportedLocales({}).catch(() => null);
+  // Some recognisers can't list their languages. They still report a missing one when asked to listen.
+  if (!known || known.installedLocales.includes(locale)) return 'ready';
+  return known.locales.includes(locale) ? 'needsDownload' : 'noLanguage';
 }
 
 function listen({ locale, phrases, alternatives, onStart, onResult, onProblem, onEnd }) {
@@ -61,7 +62,11 @@ function listen({ locale, phrases, alternatives, onStart, onResult, onProblem, o
 
 // The owner changes the permission in Settings, so it is read again on each return to the app.
 function watchDenial(onChange) {
-  const check = () => recogniser.getPermissionsAsync().then(({ status }) => onChange(status === 'denied'));
+  async function check() {
+    const { granted, canAskAgain } = await recogniser.getPermissionsAsync();
+    // An "Only this time" that has run out also reads as denied, and must be asked for again.
+    if (granted || !canAskAgain) onChange(!granted);
+  }
   check();
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
   return () => subscription.remove();

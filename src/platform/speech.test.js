@@ -137,13 +137,32 @@ describe('on Android', () => {
     expect(onEnd).toHaveBeenCalledTimes(1);
   });
 
+  test('a recogniser that cannot list its languages is still tried', async () => {
+    const { speech } = RIGS.Android();
+    phone.listsLanguages = false;
+    expect(await speech.availability('hi-IN')).toBe('ready');
+    const { onProblem } = listen(speech);
+    phone.fail('language-not-supported');
+    expect(onProblem).toHaveBeenCalledWith('needsDownload');
+  });
+
+  test('a permission that was given for one time and has run out is no refusal', async () => {
+    const { speech } = RIGS.Android();
+    jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
+    const onChange = jest.fn();
+    phone.permission = 'denied';
+    speech.watchDenial(onChange);
+    await turn();
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
   test('a permission given in Settings is noticed on return', async () => {
     const { speech } = RIGS.Android();
     const subscribe = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
     const onChange = jest.fn();
-    phone.permission = 'denied';
+    Object.assign(phone, { permission: 'denied', canAskAgain: false });
     speech.watchDenial(onChange);
-    phone.permission = 'granted';
+    Object.assign(phone, { permission: 'granted', canAskAgain: true });
     subscribe.mock.lastCall[1]('active');
     await turn();
     expect(onChange.mock.calls).toEqual([[true], [false]]);

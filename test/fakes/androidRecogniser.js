@@ -19,6 +19,8 @@ export function createAndroidRecogniser() {
         locales: ['en-IN', 'hi-IN'],
         installedLocales: ['en-IN', 'hi-IN'],
         permission: 'undetermined',
+        canAskAgain: true,
+        listsLanguages: true,
         answer: 'granted',
         beginsAtOnce: true,
         isMicOpen: false,
@@ -38,10 +40,17 @@ export function createAndroidRecogniser() {
   });
   phone.reset();
 
-  const permission = () => ({ status: phone.permission, granted: phone.permission === 'granted' });
+  const permission = () => ({
+    status: phone.permission,
+    granted: phone.permission === 'granted',
+    canAskAgain: phone.canAskAgain,
+  });
   const module = {
     supportsOnDeviceRecognition: () => phone.hasOnDeviceRecogniser,
-    getSupportedLocales: async () => ({ locales: phone.locales, installedLocales: phone.installedLocales }),
+    async getSupportedLocales() {
+      if (!phone.listsLanguages) throw new Error('Failed to retrieve supported locales with error: 14');
+      return { locales: phone.locales, installedLocales: phone.installedLocales };
+    },
     async androidTriggerOfflineModelDownload({ locale }) {
       phone.installedLocales = [...phone.installedLocales, locale];
       return { status: 'download_success' };

@@ -8,6 +8,7 @@ import { groceryVocabulary } from './vocabulary/vocabulary.js';
 
 const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
 const MOST_WAITING = 1000;
+const MOST_REMEMBERED = 300;
 
 /**
  * Finds products by name, other names, brand, category or barcode, however they are spelt and in either script.
@@ -19,6 +20,7 @@ const MOST_WAITING = 1000;
 export function createProductSearch(products = [], getVocabulary = groceryVocabulary) {
   const index = createWordIndex(getVocabulary);
   const reader = createReader(index.lexicon, getVocabulary);
+  const remembered = new Map();
   let waiting = [];
 
   function warmUp() {
@@ -28,8 +30,7 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
     waiting = null;
   }
 
-  /** Matches on words alone, best first, each with its `record` and how well it fits. */
-  function rank(text, limit) {
+  function findMatches(text, limit) {
     const terms = queryTerms(text);
     if (terms.length === 0 || limit < 1) return [];
     warmUp();
@@ -37,6 +38,15 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
       rankMatches(matchTerms(terms, reader, index.documents.length, insists), index.documents, limit);
     const matches = attempt(false);
     return matches.length > 0 ? matches : attempt(true);
+  }
+
+  /** Matches on words alone, best first, each with its `record` and how well it fits. */
+  function rank(text, limit) {
+    // An order is read afresh at each key, and asks again about all its earlier words.
+    const key = `${limit} ${text}`;
+    if (remembered.size > MOST_REMEMBERED) remembered.clear();
+    if (!remembered.has(key)) remembered.set(key, findMatches(text, limit));
+    return remembered.get(key);
   }
 
   // The whole code, or the digits at either end of it, which is what people read off a torn label.
@@ -63,12 +73,14 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   }
 
   function upsert(changed) {
+    remembered.clear();
     if (waiting?.length + changed.length > MOST_WAITING) warmUp();
     if (waiting) waiting.push(...changed);
     else if (index.upsert(changed)) reader.forget();
   }
 
   function remove(ids) {
+    remembered.clear();
     if (waiting) waiting = waiting.filter(({ id }) => !ids.includes(id));
     else if (index.remove(ids)) reader.forget();
   }

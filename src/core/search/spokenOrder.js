@@ -1,7 +1,7 @@
-import memoize from 'lodash/memoize.js';
 import { amountsAt, QUARTERS } from './order/amounts.js';
+import { correctAmounts, withoutRetracted } from './order/corrections.js';
 import { readItem } from './order/item.js';
-import { isSoftBreak, toClauses } from './order/phrasing.js';
+import { isSoftBreak, RETRACTION, toClauses } from './order/phrasing.js';
 import { quantityFor } from './order/quantity.js';
 import { startsNumber } from './text/numbers.js';
 import { MEASURE_WORDS } from './text/sizes.js';
@@ -9,6 +9,7 @@ import { groceryVocabulary, ROLE } from './vocabulary/vocabulary.js';
 
 const MOST_NAME_WORDS = 8;
 const MOST_BRAND_WORDS = 3;
+const LEAST_FIT_OF_NAME = -10;
 
 // No amount, one, or two in a row, as in "do packet 500 gram wala".
 function amountRuns(amounts, at) {
@@ -106,7 +107,7 @@ function readClause(tokens, rank) {
       })
       .sort((one, other) => other.score - one.score);
   }
-  return plansAt[0][0] ?? { items: [], score: 0 };
+  return plansAt[0]?.[0] ?? { items: [], score: 0 };
 }
 
 // A pause may fall between a name and its quantity: "cheeni, do kilo".
@@ -120,23 +121,34 @@ function joinLoneAmounts(clauses) {
   return joined;
 }
 
+// An item that was said with no amount takes this one.
+function withAmount(item, asked) {
+  if (!item.product || Object.keys(item.asked).length > 0) return item;
+  const { qtyMilli, amountPaise, isGuess } = quantityFor(item.product, asked);
+  return { ...item, asked, qtyMilli, amountPaise, isGuess };
+}
+
 // "aloo aur pyaz do do kilo"
 function shareAmountOfEach(items) {
   const { asked } = items.find((item) => item.asked.measure?.isEach) ?? {};
-  if (!asked) return items;
-  return items.map((item) => {
-    if (!item.product || Object.keys(item.asked).length > 0) return item;
-    const { qtyMilli, isGuess } = quantityFor(item.product, asked);
-    return { ...item, asked, qtyMilli, isGuess };
-  });
+  return asked ? items.map((item) => withAmount(item, asked)) : items;
+}
+
+function areWordsOfName(word, next, rank) {
+  if (!next || startsNumber(next)) return false;
+  const [match] = rank(`${word} ${next}`, 1);
+  return match?.fit >= LEAST_FIT_OF_NAME && match.termsInOrder !== 0;
 }
 
 /** The items of an order, with a `score` that is higher the better the words fit the catalogue. */
-export function readOrder(text, productSearch) {
-  const rank = memoize(productSearch.rank);
-  const plans = joinLoneAmounts(toClauses(text)).map((clause) => readClause(clause, rank));
+export function readOrder(text, { rank }) {
+  const clauses = correctAmounts(toClauses(text, (word, next) => areWordsOfName(word, next, rank)));
+  const plans = joinLoneAmounts(clauses).map((clause) => {
+    const retracts = clause[0] === RETRACTION;
+    return { ...readClause(retracts ? clause.slice(1) : clause, rank), retracts };
+  });
   return {
-    items: shareAmountOfEach(plans.flatMap(({ items }) => items)),
+    items: shareAmountOfEach(withoutRetracted(plans, withAmount)),
     score: plans.reduce((sum, { score }) => sum + score, 0),
   };
 }

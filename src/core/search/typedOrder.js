@@ -3,10 +3,11 @@ import { mayHoldAmount } from './order/amounts.js';
 import { toClauses } from './order/phrasing.js';
 import { isWeighedOut } from './order/quantity.js';
 import { readOrder } from './spokenOrder.js';
-import { isDigits, tokenise } from './text/tokens.js';
+import { isDigits, isMark, tokenise } from './text/tokens.js';
 
 // A recogniser lists its likeliest transcript first, so a later one must fit the catalogue clearly better.
 const POINTS_PER_PLACE = 3;
+const NAMES_TO_COMPARE = 5;
 
 // Most keys end here, without the cost of reading an order. "colgate 10" may be on its way to "colgate 100".
 function isNameAndSize(text, { record, hasLastTerm }) {
@@ -15,6 +16,17 @@ function isNameAndSize(text, { record, hasLastTerm }) {
   if (terms.slice(0, -1).some(mayHoldAmount)) return false;
   const last = terms.at(-1);
   return !mayHoldAmount(last) || (isDigits(last) && hasLastTerm && !isWeighedOut(record));
+}
+
+// A name may hold commas and numbers of its own: "Crème, Dark Brown 20 g", "SPF 15 Day Cream".
+function isPartOfName(text, { record }) {
+  const typed = tokenise(text);
+  const name = tokenise(record.name);
+  // "2 minute maggi" is an order, wherever "2 Minute" comes in a name.
+  const isAt = (place) => place === 0 || (place > 0 && !mayHoldAmount(typed[0]));
+  return [name, name.filter((token) => !isMark(token))].some((tokens) =>
+    isAt(` ${tokens.join(' ')}`.indexOf(` ${typed.join(' ')}`)),
+  );
 }
 
 function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, match) {
@@ -30,7 +42,9 @@ export function readTypedOrder(text, productSearch) {
   const clauses = toClauses(text);
   const tokens = clauses.flat();
   if (tokenise(text).length < 2 || tokens.every(isDigits)) return null;
-  const [match] = productSearch.rank(text, 1);
+  const matches = productSearch.rank(text, NAMES_TO_COMPARE);
+  if (matches.some((each) => isPartOfName(text, each))) return null;
+  const [match] = matches;
   if (match && clauses.length === 1 && isNameAndSize(text, match)) return null;
   const { items } = readOrder(text, productSearch);
   if (items.length === 0 || (items.length === 1 && isBetterAsSearch(items[0], match))) return null;

@@ -20,8 +20,8 @@ export const QUALITY = {
 const VOWEL_BITS = letterBits('aeiouh');
 const ALIKE_AT_START = ['aeiou', 'jg', 'kC', 'sC', 'vb', 'fp'];
 const NONE = [];
-// मोमबत्तियां, अंडों, बोतलें
-const HINDI_PLURAL = /(?:ियां|ियों|ों|ें|iyaa?n|iyon)$/;
+// मोमबत्तियां, अंडों, बोतलें, दीये
+const HINDI_PLURAL = /(?:ियां|ियों|ों|ें|े|iyaa?n|iyon)$/;
 const HINDI_SINGULARS = ['', 'ी', 'ा', 'i'];
 const VOWELS = /[aeiou]/g;
 
@@ -101,22 +101,24 @@ export function createLexicon() {
     }
   }
 
-  function findLongerBySound({ text, sounds: [sound] }, offer, inAnyScript) {
+  function findLongerBySound({ text, sounds }, offer, inAnyScript) {
     const isHindi = isDevanagari(text);
-    for (const entry of (sound && byFirstSound.get(sound[0])) || NONE) {
-      if (!inAnyScript && isHindi === entry.isHindi) continue;
-      if (entry.sounds[0].startsWith(sound) || entry.sounds[1]?.startsWith(sound)) {
-        offer(entry, QUALITY.soundPrefix);
+    for (const sound of isHindi ? sounds : [sounds[0]]) {
+      for (const entry of (sound && byFirstSound.get(sound[0])) || NONE) {
+        if (!inAnyScript && isHindi === entry.isHindi) continue;
+        if (entry.sounds[0].startsWith(sound) || entry.sounds[1]?.startsWith(sound)) {
+          offer(entry, QUALITY.soundPrefix);
+        }
       }
     }
   }
 
-  function findNearSounds({ text, sounds }, offer, isLooseAcrossScripts) {
+  function findNearSounds({ text, sounds }, offer, isLooseAcrossScripts, slack = 0) {
     const isHindi = isDevanagari(text);
     const ceiling = isHindi ? QUALITY.nearSound : QUALITY.nearSpelling;
     for (const sound of sounds) {
-      const strictly = mostInOneScript(sound.length);
-      const loosely = isLooseAcrossScripts ? mostAcrossScripts(sound.length) : strictly;
+      const strictly = mostInOneScript(sound.length) + slack;
+      const loosely = isLooseAcrossScripts ? mostAcrossScripts(sound.length) + slack : strictly;
       if (loosely === 0) continue;
       const consonants = letterBits(sound) & ~VOWEL_BITS;
       const starts = new Set(sound[0] + ALIKE_AT_START.filter((alike) => alike.includes(sound[0])).join(''));
@@ -137,8 +139,8 @@ export function createLexicon() {
     }
   }
 
-  function findTypos({ text }, offer) {
-    const most = mostTypos(text.length);
+  function findTypos({ text }, offer, slack = 0) {
+    const most = mostTypos(text.length + slack);
     if (most === 0) return;
     const letters = letterBits(text);
     // A short word with another first letter is another word: "wine" is no slip for "pine".

@@ -3,12 +3,12 @@ import { isDigits, isMark, wordSet } from '../text/tokens.js';
 import { addReading, createHits } from './hits.js';
 import { JOINED } from './places.js';
 
-const MOST_TERMS = 10;
+const MOST_TERMS = 24;
 const MOST_TERM_LENGTH = 30;
 const MOST_JOINED_TERMS = 4;
 
 const LINKING_WORDS = wordSet(`
-  ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले एंड एण्ड ऐंड एन`);
+  ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले वला एंड एण्ड ऐंड एन`);
 
 // What a record loses by lacking a term that it may do without.
 const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, number: 30 };
@@ -48,9 +48,11 @@ export const queryTerms = (text) =>
 
 /** The hits of each term, with the `costOfMissing` it, which is null when a record must have it. */
 export function matchTerms(terms, reader, slotCount, insists) {
+  const costs = terms.map((_, at) => costOfMissing(terms, at, reader));
+  const hasContext = insists && costs.filter((cost) => cost === null).length > 1;
   const matched = terms.map((term, at) => {
-    const hits = { ...createHits(slotCount), costOfMissing: costOfMissing(terms, at, reader) };
-    addReading(hits, reader.read(term, { isLast: at === terms.length - 1, insists }));
+    const hits = { ...createHits(slotCount), costOfMissing: costs[at] };
+    addReading(hits, reader.read(term, { isLast: at === terms.length - 1, insists, hasContext }));
     return hits;
   });
   for (let from = 0; from < terms.length; from++) {

@@ -6,7 +6,18 @@ import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
 import { bestOf, collect, QUALITY } from './lexicon.js';
 import { createTranslator } from './translation.js';
 
-const COST = { split: 4, typoOfPrefix: 8, joinedBySound: 14, otherBase: 8, unfinishedNumber: 10 };
+const COST = {
+  split: 4,
+  typoOfPrefix: 8,
+  soundOfFragment: 14,
+  joinedBySound: 14,
+  otherBase: 8,
+  unfinishedNumber: 10,
+};
+const LONGEST_FRAGMENT = 4;
+// A guess may stray further when other words must match the same product.
+const SLACK_IN_CONTEXT = 3;
+const ROMAN_NUMERALS = { 2: 'ii', 3: 'iii' };
 const MOST_CACHED = 1000;
 const MOST_JOINED_WORDS = 3;
 const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
@@ -14,6 +25,12 @@ const DOUBLED_NUMBER = /^(\d\d)\1$/; // "5050" for "50-50"
 const LEADING_AND = /^(?:and|n|एंड)(?=...)/;
 
 const atLeast = (least, offer) => (entry, quality) => quality >= least && offer(entry, quality);
+
+const lessIfBySound = (cost, offer) => (entry, quality) =>
+  offer(entry, quality === QUALITY.sameSound ? quality - cost : quality);
+
+// A slip is likelier to be for a word that many products have.
+const commonness = ({ postings }) => Math.min(2, Math.floor(Math.log2(postings.length || 1) / 2));
 
 /**
  * Finds what a typed term may stand for among the words of one shop. A reading is `words`, a map from a word to
@@ -32,6 +49,15 @@ export function createReader(lexicon, getVocabulary) {
   const translate = createTranslator(lexicon, getVocabulary, cached);
   const isHeld = (text) => lexicon.get(text)?.postings.length > 0;
 
+  // A few letters that begin one of the shop's words are that, sooner than a word that they sound like:
+  // "bal" is Balaji before it is baal.
+  const isFragment = (text) =>
+    text.length <= LONGEST_FRAGMENT &&
+    !isDevanagari(text) &&
+    cached(`fragment ${text}`, () => collect((offer) => lexicon.findLonger({ text }, offer)).size > 0);
+  const asFragment = ({ text }, offer) =>
+    text.length < LONGEST_FRAGMENT && isFragment(text) ? lessIfBySound(COST.soundOfFragment, offer) : offer;
+
   // A bare number may be part of a name or a size in any unit, and the last one typed may be unfinished.
   function findNumber(text, offer, isLast) {
     const offerText = (form, quality) => isHeld(form) && offer(lexicon.get(form), quality);
@@ -44,17 +70,20 @@ export function createReader(lexicon, getVocabulary) {
     }
     offerText(DOUBLED_NUMBER.exec(text)?.[1], QUALITY.sameSound);
     offerText(englishWordFor(Number(text)), QUALITY.sameSound); // "5 Star" may be "Five Star"
+    offerText(ROMAN_NUMERALS[text], QUALITY.plural);
     if (isLast) lexicon.findLonger({ text }, (word, quality) => offer(word, quality - COST.unfinishedNumber));
   }
 
   // A word with a meaning of its own is never taken for another that has one: चीनी is not चना.
   function findListedWord(typed, listed, offer, insists) {
-    const offerIfAlike = (word, quality) =>
-      (quality >= QUALITY.plural || !word.meaning || shareMeaning(listed, word.meaning)) &&
-      offer(word, quality);
+    function offerIfAlike(word, quality) {
+      if (quality >= QUALITY.plural || (word.meaning && shareMeaning(listed, word.meaning)))
+        offer(word, quality);
+      else if (!word.meaning) offer(word, Math.min(quality, QUALITY.sameSound));
+    }
     lexicon.findSame(
       typed,
-      listed.isSeldomStocked ? atLeast(QUALITY.otherScript, offerIfAlike) : offerIfAlike,
+      listed.isSeldomStocked ? atLeast(QUALITY.otherScript, offerIfAlike) : asFragment(typed, offerIfAlike),
     );
     lexicon.findLonger(typed, offer);
     lexicon.findEndings(typed, offer);
@@ -62,8 +91,8 @@ export function createReader(lexicon, getVocabulary) {
       lexicon.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offerIfAlike), true);
   }
 
-  function findOtherWord(typed, offer, { mayGuess, insists }) {
-    lexicon.findSame(typed, offer);
+  function findOtherWord(typed, offer, { mayGuess, insists, hasContext }) {
+    lexicon.findSame(typed, asFragment(typed, offer));
     let guessCost = 0; // An unfinished word is likelier than a mistyped one.
     lexicon.findLonger(typed, (word, quality) => {
       if (word.postings.length > 0) guessCost = COST.typoOfPrefix;
@@ -73,16 +102,18 @@ export function createReader(lexicon, getVocabulary) {
     if (!mayGuess) return;
     lexicon.findEndings(typed, offer);
     if (isHeld(typed.text) && !insists) return;
-    const offerGuess = (word, quality) => offer(word, quality - guessCost);
-    lexicon.findNearSounds(typed, offerGuess, true);
-    lexicon.findTypos(typed, offerGuess);
+    const offerGuess = (word, quality) => offer(word, quality - guessCost + commonness(word));
+    const slack = hasContext && typed.text.length > 3 ? SLACK_IN_CONTEXT : 0;
+    lexicon.findNearSounds(typed, offerGuess, true, slack);
+    lexicon.findTypos(typed, offerGuess, slack);
     if (insists) lexicon.findWithMoreVowels(typed, offerGuess);
   }
 
   function findNames(typed, offer, { mayGuess, insists }, bestInShop) {
     const vocabulary = getVocabulary();
     if (typed.text.length < 3) return;
-    vocabulary.findSame(typed, offer);
+    const cost = isFragment(typed.text) ? COST.soundOfFragment : 0;
+    vocabulary.findSame(typed, (name, quality) => offer(name, quality - cost));
     if (isHeld(typed.text) && !insists) return;
     vocabulary.findLonger(typed, (name, quality) => name.words.length === 1 && offer(name, quality));
     if (!mayGuess || (bestInShop >= QUALITY.typo && !insists)) return;
@@ -91,7 +122,7 @@ export function createReader(lexicon, getVocabulary) {
   }
 
   const readWord = (text, effort) =>
-    cached(`word ${effort.mayGuess} ${effort.insists} ${text}`, () => {
+    cached(`word ${effort.mayGuess} ${effort.insists} ${effort.hasContext} ${text}`, () => {
       const typed = toSpoken(text);
       const listed = getVocabulary().get(text);
       const words = collect((offer) => {
@@ -116,7 +147,7 @@ export function createReader(lexicon, getVocabulary) {
     );
 
   // "parleg" is "parle" and then "g". Short pieces are everywhere, so they must be side by side in the name.
-  function splitsOf(text, before = []) {
+  function splitsOf(text, insists, before = []) {
     const phrases = [];
     for (let cut = 1; cut < text.length; cut++) {
       if (INSIDE_SYLLABLE.test(text[cut])) continue;
@@ -126,22 +157,24 @@ export function createReader(lexicon, getVocabulary) {
       for (const rest of new Set([after, after.replace(LEADING_AND, '')])) {
         const mayGuess = isDevanagari(rest) || (cut > 2 && rest.length > 3);
         const last = readWord(rest, { mayGuess, insists: false }).words;
-        const mustAdjoin = cut < 4 || rest.length < 3;
+        const mustAdjoin = cut < (insists ? 3 : 4) || rest.length < 3;
         if (last.size > 0)
           phrases.push({ parts: [...parts, last], quality: QUALITY.exact - COST.split, mustAdjoin });
-        if (cut > 1 && parts.length + 1 < MOST_JOINED_WORDS) phrases.push(...splitsOf(rest, parts));
+        if (cut > 1 && parts.length + 1 < MOST_JOINED_WORDS) phrases.push(...splitsOf(rest, insists, parts));
       }
     }
     return phrases;
   }
 
-  function read(text, { isLast, insists }) {
+  function read(text, { isLast, insists, hasContext }) {
     if (isDigits(text)) return { words: collect((offer) => findNumber(text, offer, isLast)), phrases: [] };
-    return cached(`term ${insists} ${text}`, () => {
-      const { words, phrases } = readWord(text, { mayGuess: true, insists });
+    return cached(`term ${insists} ${hasContext} ${text}`, () => {
+      const { words, phrases } = readWord(text, { mayGuess: true, insists, hasContext });
       const listed = getVocabulary().get(text);
-      const maySplit = !listed?.isSeldomStocked && text.length > (isHeld(text) || listed ? 5 : 2);
-      return { words, phrases: maySplit ? [...phrases, ...splitsOf(text)] : phrases };
+      const maySplit =
+        !listed?.isSeldomStocked &&
+        text.length > (isHeld(text) || listed || (isFragment(text) && !insists) ? 5 : 2);
+      return { words, phrases: maySplit ? [...phrases, ...splitsOf(text, insists)] : phrases };
     });
   }
 
@@ -152,11 +185,11 @@ export function createReader(lexicon, getVocabulary) {
       const findIn = (source) =>
         collect((offer) => {
           // The starts of two words often sound like a third by chance: "moon chi" is not "Munchy".
+          const offerLess = lessIfBySound(COST.joinedBySound, (entry, quality) =>
+            offer(entry, Math.min(quality, QUALITY.plural)),
+          );
           source.findSame(typed, (entry, quality) =>
-            offer(
-              entry,
-              source === lexicon && quality === QUALITY.sameSound ? quality - COST.joinedBySound : quality,
-            ),
+            (entry.words?.length > 1 ? offer : offerLess)(entry, quality),
           );
           if (text.length < 5) return;
           source.findLonger(typed, offer);
@@ -164,7 +197,9 @@ export function createReader(lexicon, getVocabulary) {
           source.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offer), source === lexicon);
           source.findTypos(typed, atLeast(QUALITY.typo, offer));
         });
-      const reading = { words: findIn(lexicon), phrases: [] };
+      // A recogniser may cut words in the wrong place: "पार लेजी".
+      const phrases = insists && isDevanagari(text) ? splitsOf(text, false) : [];
+      const reading = { words: findIn(lexicon), phrases };
       translate(reading, findIn(getVocabulary()), insists);
       return reading;
     });

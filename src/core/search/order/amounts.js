@@ -1,22 +1,33 @@
 import { readNumber, startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS, readMeasure } from '../text/sizes.js';
-import { isDigits, wordSet } from '../text/tokens.js';
+import { isDigits, wordMap, wordSet } from '../text/tokens.js';
 
 const PACKS = wordSet(`
   packet packets paket pkt pack packs pouch pouches sachet sachets bottle bottles botal dabba dabbe dibba dibbe
   dabbi dibbi box boxes bag bags bori thaili tin tins can cans jar jars tube tubes tikiya tikki batti gaddi bunch
   bundle tray peti patta strip pudiya shishi sheeshi katta katte carton cartons roll rolls packit paiket
+  glass gilas cup cups plate plates pair pairs jodi joda set ladi guchha loaf loaves bar bars canister
   पैकेट पैकेट्स पेकेट पैकिट पैक पाउच बोतल बोतलें बॉटल डिब्बा डिब्बे डब्बा डब्बे डिब्बी डब्बी बॉक्स बैग बोरी थैली
-  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल ट्रे पेटी पत्ता पुड़िया शीशी कट्टा कट्टे कार्टन रोल थैलियां बोरियां`);
+  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल ट्रे पेटी पत्ता पुड़िया शीशी कट्टा कट्टे कार्टन रोल थैलियां बोरियां
+  गिलास ग्लास कप प्लेट जोड़ी जोड़ा जोड़े सेट लड़ी गुच्छा गुच्छे पत्ते गड्डियां डिब्बियां पैकेटें बोटल बोरा बोरे`);
 export const PIECES = wordSet('piece pieces pc pcs nag nos u unit units x tho पीस नग ठो');
 const DOZENS = wordSet('dozen dozens darjan darzan drjan दर्जन डजन');
 export const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
 const RUPEES = wordSet(`
   rupaye rupaiye rupay rupye rupaya rupiya rupiye rupee rupees rupe rs ₹ रुपये रुपए रूपये रूपए रुपया रुपे रु रुपीस`);
 const OF = wordSet('ka ki ke worth का की के');
-const WALA = wordSet('wala wali wale vala vali vale waala waali waale वाला वाली वाले');
+const WALA = wordSet('wala wali wale vala vali vale waala waali waale वाला वाली वाले वला');
 const FULL = wordSet('bhar भर');
-const PAV_GRAMS = 250;
+// The old weights, in grams, as shops round them today.
+const OLD_WEIGHTS = new Map([
+  ...[...QUARTERS].map((word) => [word, 250]),
+  ...wordMap([
+    [10, 'tola tole तोला तोले'],
+    [50, 'chhatank chatank chhatak chatak chhataank छटांक छटाक'],
+    [5000, 'paseri pasheri पसेरी'],
+    [100000, 'quintal kuintal kwintal kuntal क्विंटल कुंतल कुंटल'],
+  ]),
+]);
 
 // "ek kilo do sau gram"
 function withSmallerPart(measure, tokens) {
@@ -34,9 +45,9 @@ function readUnit(tokens, at, { value, end }) {
 
   if (DOZENS.has(unit)) return [count({ value: value * 12, ofPieces: true })];
   // पाव is a quarter kilo, and also bread.
-  if (QUARTERS.has(unit)) {
+  if (OLD_WEIGHTS.has(unit)) {
     const pastKilo = unitAt + (MEASURE_WORDS.has(tokens[unitAt + 1]) ? 2 : 1);
-    return [{ kind: 'measure', amount: value * PAV_GRAMS, base: 'g', end: pastKilo }, ...bare];
+    return [{ kind: 'measure', amount: value * OLD_WEIGHTS.get(unit), base: 'g', end: pastKilo }, ...bare];
   }
   const { base, size } = MEASURE_WORDS.get(unit) ?? {};
   if (size === 1000 && unit.length > 3) return [{ kind: 'measure', amount: size, base, end: unitAt + 1 }];
@@ -89,4 +100,4 @@ export function amountsAt(tokens, at) {
 }
 
 export const mayHoldAmount = (token) =>
-  startsNumber(token) || QUARTERS.has(token) || DOZENS.has(token) || MEASURE_WORDS.has(token);
+  startsNumber(token) || OLD_WEIGHTS.has(token) || DOZENS.has(token) || MEASURE_WORDS.has(token);

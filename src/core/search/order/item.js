@@ -41,7 +41,9 @@ function sortAmounts(amounts) {
       return null;
     else [asked.size, asked.measure] = held.namesVariant ? [held, amount] : [amount, held];
   }
-  return (asked.money && asked.measure) || (asked.size && asked.count) ? null : asked;
+  return (asked.size && asked.count) || (asked.money && asked.measure && (asked.count || asked.size))
+    ? null
+    : asked;
 }
 
 // "ek kilo cheeni do" ends in "give", and "Bisleri 5 litre wali do" in "two".

@@ -1,3 +1,4 @@
+import { startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS } from '../text/sizes.js';
 import { isMark, tokenise, wordMap, wordSet } from '../text/tokens.js';
 
@@ -13,7 +14,7 @@ const COURTESIES = wordSet(`
   भैया भइया भाई भाईसाहब अंकल प्लीज मुझे हमको हमें जरा भी बस चाहिए चाहिये देना देदो दीजिए दीजिये दीजिएगा ऐड ऑफ
   थोड़ा थोड़ी हां अच्छा ओके
   hello sir madam didi bhaiyaji mereko muje hume yaar dijiyo dijiega kardo karo dalo daalo likho jodo lena lene hai hain
-  tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव`);
+  arre are अरे balki बल्कि tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव`);
 // The "do" after one of these means "give", not "two".
 const VERB_STEMS = wordSet(
   'de kar likh rakh tol bhej nikal jod laga लगा दे डाल कर लिख रख तोल तौल भेज निकाल जोड़',
@@ -30,6 +31,11 @@ const TWO_WORD_BREAKS = phraseSet(
   'uske baad, uske bad, iske baad, iske bad, saath me, saath mein, sath me, sath mein, after that, ' +
     'उसके बाद, इसके बाद, साथ में, इसके अलावा',
 );
+
+export const RETRACTION = 'nahi';
+const RETRACTIONS = wordSet('nahi nahin nhi sorry matlab cancel नहीं नही सॉरी मतलब कैंसिल');
+// "no" by itself is in too many names: "Godrej No 1", "No Onion".
+const RETRACTING_PHRASES = /\b(?:no,? (?:no|wait)|i mean|make (?:it|that)|rehne do)\b|रहने दो/gi;
 
 // Recognisers write डेढ़, ढाई and सवा दो as times of day.
 const CLOCK_TIME = /\b(\d{1,2}):(00|15|30|45)\b/g;
@@ -48,6 +54,13 @@ const MISHEARD_NUMBERS = wordMap([
 const asNumberBeforeUnit = (token, at, tokens) =>
   (MEASURE_WORDS.has(tokens[at + 1]) && MISHEARD_NUMBERS.get(token)) || token;
 
+// "दसवाला", "आधाकिलो"
+const NUMBER_AND_UNIT = /^(.+)(वाल[ाीे]|किलो|ग्राम|पाव|सौ|[vw]al[aie]|kilo|gram|sau)$/;
+function unglue(token) {
+  const [, number, unit] = NUMBER_AND_UNIT.exec(token) ?? [];
+  return number && startsNumber(number) ? [number, unit] : token;
+}
+
 const isTwoWordCourtesy = (first, second) =>
   (VERB_STEMS.has(first) && VERB_ENDINGS.has(second)) || SET_PHRASES.has(`${first} ${second}`);
 
@@ -59,17 +72,33 @@ export const isGive = (token) => token === 'do' || token === 'दो';
 const withoutPutItIn = (clause) =>
   clause.at(-1) === 'do' && clause.at(-2) === 'daal' && clause.length > 2 ? clause.slice(0, -2) : clause;
 
-/** An order as runs of tokens, cut where the speaker surely moved to the next item, and without courtesies. */
-export function toClauses(text) {
-  const tokens = tokenise(withoutClockTimes(text).replace(LEAD_INS, ''))
+/**
+ * An order as runs of tokens, cut where the speaker surely moved to the next item, and without courtesies.
+ * A run that takes back what came before it starts with `RETRACTION`.
+ * `isInName(word, next)` keeps a courtesy that is part of a product's name, as in "Uncle Chipps".
+ */
+export function toClauses(text, isInName = () => false) {
+  const tokens = tokenise(
+    withoutClockTimes(text).replace(LEAD_INS, '').replace(RETRACTING_PHRASES, RETRACTION),
+  )
     .slice(0, MOST_TOKENS)
+    .flatMap(unglue)
     .map(asNumberBeforeUnit);
   const clauses = [[]];
   tokens.forEach((token, at) => {
     if (isTwoWordCourtesy(token, tokens[at + 1]) || isTwoWordCourtesy(tokens[at - 1], token)) return;
     if (TWO_WORD_BREAKS.has(`${token} ${tokens[at + 1]}`)) return;
-    if (BREAKS.has(token) || TWO_WORD_BREAKS.has(`${tokens[at - 1]} ${token}`)) clauses.push([]);
-    else if (isMark(token) ? '&/₹'.includes(token) : !COURTESIES.has(token)) clauses.at(-1).push(token);
+    const isAfterRetraction = clauses.at(-1).at(-1) === RETRACTION;
+    if (RETRACTIONS.has(token)) {
+      if (!isAfterRetraction) clauses.push([RETRACTION]);
+    } else if (BREAKS.has(token) || TWO_WORD_BREAKS.has(`${tokens[at - 1]} ${token}`)) {
+      // "nahi, teen kilo" goes on with the same item, and "nahi chahiye, ek Lux" with the next.
+      if (!isAfterRetraction || !isMark(token) || !RETRACTIONS.has(tokens[at - 1])) clauses.push([]);
+    } else if (
+      isMark(token) ? '&/₹'.includes(token) : !COURTESIES.has(token) || isInName(token, tokens[at + 1])
+    ) {
+      clauses.at(-1).push(token);
+    }
   });
   return clauses.map(withoutPutItIn).filter((clause) => clause.length > 0);
 }

@@ -90,12 +90,21 @@ function times(one, { value }) {
     : total;
 }
 
+// "chalis wala chawal do kilo": the price picks the product, and never changes what it costs.
+function atPrice(product, quantity, { value }) {
+  const { salePricePaise: pricePaise = 0, mrpPaise } = product;
+  const totalPaise = Math.round((pricePaise * quantity.qtyMilli) / 1000);
+  const agrees = [pricePaise, mrpPaise, totalPaise].includes(Math.round(value * 100));
+  return agrees ? quantity : { ...quantity, misfit: quantity.misfit + MISFIT.otherForm, isGuess: true };
+}
+
 function fit(product, { count, measure, size, money }) {
   if (size) {
     const pack = byMeasure(product, size, true);
     const total = byMeasure(product, measure);
     return { ...pack, ...total, misfit: total.misfit + pack.misfit };
   }
+  if (money && measure) return atPrice(product, byMeasure(product, measure), money);
   if (money) return count ? times(byMoney(product, money, true), count) : byMoney(product, money);
   if (measure) return count ? times(byMeasure(product, measure, true), count) : byMeasure(product, measure);
   return count ? byCount(product, count) : served(1, MISFIT.none);

@@ -11,10 +11,11 @@ const CONSONANTS = pairUp(
 const VOWEL_SIGNS = pairUp('ािीुूृेैोौॉॅ्', 'a i i u u ri e e o o o e ');
 const OTHERS = pairUp('अआइईउऊऋएऐओऔऑऍंः', 'a a i i u u ri e e o o o e n h');
 const SYLLABLE = /([क-ह])\u093c?([\u093e-\u094d])?|[\u0900-\u097f]/g;
+const BEFORE_FULL_SYLLABLE = /([^ \u094d][क-ह])(?=[क-ह](?:[\u093e-\u094c]|[क-ह]\u094d))/g;
 
-// A consonant with no vowel sign carries an "a", except at the end of a word.
-const romanise = (text) =>
-  text.replace(SYLLABLE, (syllable, consonant, sign, at) => {
+// A consonant with no vowel sign carries an "a", except at the end of a word or of its first part: नमकपारे.
+const romanise = (words) =>
+  words.replace(BEFORE_FULL_SYLLABLE, '$1\u094d').replace(SYLLABLE, (syllable, consonant, sign, at, text) => {
     if (!consonant) return OTHERS[syllable] ?? '';
     const isLast = (text[at + syllable.length] ?? ' ') === ' ';
     return (CONSONANTS[consonant] ?? '') + (sign ? (VOWEL_SIGNS[sign] ?? '') : isLast ? '' : 'a');
@@ -30,7 +31,7 @@ const HINGLISH_RULES = [
   [/w/g, 'v'],
   [/ee|y(?![aeiou])/g, 'i'],
   [/oo/g, 'u'],
-  [/([a-zC])\1+/g, '$1'],
+  [/([a-zC])\1/g, '$1'],
   [/[ae]i/g, 'e'],
   [/[ao]u/g, 'o'],
   [/iy|y(?=[aeiou])\B/g, 'i'],
@@ -42,7 +43,12 @@ const HINGLISH_RULES = [
 // English spelling, respelt as a Hindi speaker would write what they hear: "tide" is "taid" (टाइड).
 const ENGLISH_RULES = [
   [/\bkn/g, 'n'],
+  [/\bmc/g, 'mak'],
+  [/\bwho/g, 'ho'],
+  [/s[ct]le\b/g, 'sle'],
+  [/([cgksvz]|sh)ed\b/g, '$1e'],
   [/igh/g, 'I'],
+  [/\b([^aeiou ])ie\b/g, '$1I'],
   [/ohn/g, 'on'],
   [/alm/g, 'am'],
   [/al(?=l\b|t)/g, 'ol'],
@@ -56,6 +62,7 @@ const ENGLISH_RULES = [
   [/qu/g, 'kv'],
   [/(\b|[^aeiou ])a(?=[^aeiou ]es?\b)/g, '$1E'],
   [/(\b|[^aeiou ])[iy](?=[^aeiou ]es?\b)/g, '$1I'],
+  [/u(?=[^aeiou ]es?\b)/g, 'oo'],
   [/\b([^aeiou ]+)y\b/g, '$1I'],
   [/([^aeiouEI ])le(?=s?\b)/g, '$1al'],
   [/([aeiouEI][^aeiou ]+)e(?=s?\b)/g, '$1'],
@@ -68,6 +75,10 @@ const ENGLISH_RULES = [
   [/[EI]/g, 'e'],
   // The other way round: English keeps a last "a" that Hindi drops, as in हिमालय and मंत्र.
   [/(य|्र)(?= |$)/g, '$1ा'],
+  // Hindi spells out the "y" in "cube", and has no letter of its own for the "a" in "wax" and "active".
+  [/्य(?=[ुू])/g, ''],
+  [/ै/g, 'ा'],
+  [/(^| )[एऐ]/g, '$1अ'],
 ];
 
 const LETTER_NAMES = pairUp(

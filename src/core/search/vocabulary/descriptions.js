@@ -58,7 +58,7 @@ liquid, लिक्विड
 bar, tikiya, tikia, टिकिया, बट्टी, बार
 cow, gay, gaay, gai, गाय, काउ
 buffalo, bhains, भैंस
-baby, bachha, bachon, बच्चा, बच्चों, बेबी
+baby, bachha, bachhe, bachon, बच्चा, बच्चे, बच्चों, बेबी
 hair, baal, balon, बाल, बालों, हेयर
 tooth, dant, daant, दांत, दंत
 utensil, dish, bartan, बर्तन
@@ -70,4 +70,26 @@ number, no, नंबर, नम्बर
 good, गुड
 night, knight, नाइट
 dairy, डेयरी, डेरी
+with, विद
+lump, gaanth, ganth, bheli, गांठ, भेली
+crushed, kuta, kuti, कुटा, कुटी
+fried, tala hua, fry, फ्राइड
+boiled, ubla, उबला
+frozen, फ्रोजन
+unpolished, bina polish, अनपॉलिश्ड
+iodised, iodized, iodine, आयोडाइज्ड, आयोडीन
+toned, टोंड
+long, lamba, lambi, लंबा, लंबी
+round, gol, गोल
+soft, naram, नरम, सॉफ्ट
+strong, kadak, कड़क, स्ट्रांग
+slice, स्लाइस
+cube, क्यूब
+men, mens, gents, मेन, जेंट्स
+women, ladies, वूमेन, लेडीज
+kids, junior, किड्स, जूनियर
+face, facial, chehra, चेहरा, फेस
+shoe, joote, शू
+mister, mr, मिस्टर
+doctor, dr, डॉक्टर
 `;

@@ -3,8 +3,8 @@ export const FLAVOURING_FOODS = `
 milk, doodh, dudh, dood, दूध, मिल्क > taaza
 milk powder, dairy whitener, doodh powder, दूध पाउडर, मिल्क पाउडर > amulya
 condensed milk, milkmaid, mithai mate, मिल्कमेड
-curd, dahi, yogurt, yoghurt, दही, कर्ड, योगर्ट
-buttermilk, butter milk, chaas, chhach, chach, chaach, chhaas, mattha, taak, छाछ, छाँछ, छास, मट्ठा
+curd, dahi, yogurt, yoghurt, दही, कर्ड, योगर्ट, योगहर्ट
+buttermilk, butter milk, chaas, chhach, chach, chaach, chhaas, mattha, taak, chhachh, chhaach, छाछ, छाँछ, छास, मट्ठा, छांछ
 butter, makkhan, makhan, maska, मक्खन, मखन, बटर
 peanut butter, पीनट बटर
 ghee, ghi, clarified butter, toop, घी
@@ -19,7 +19,7 @@ mutton, meat, gosht, मटन, मीट, गोश्त
 fish, machli, machhli, macchi, मछली, फिश
 prawn, shrimp, jhinga, झींगा
 honey, shahad, shehad, shahed, madhu, शहद, मधु, हनी
-tea, chai, chay, chaha, chai patti, chay patti, tea leaves, tea powder, चाय, टी, चाय पत्ती > red label, taj mahal, wagh bakri
+tea, chai, chay, chaha, chai patti, chay patti, tea leaves, tea powder, patti chai, चाय, टी, चाय पत्ती, टी पत्ती > red label, taj mahal, wagh bakri
 green tea, ग्रीन टी
 coffee, kofi, कॉफी, काफी, कोफी > nescafe, bru
 chocolate, choco, choclate, चॉकलेट, चाकलेट, चोको > dairy milk, kitkat, munch, perk, 5 star, snickers, milkybar, five star, gems
@@ -37,12 +37,18 @@ soda, सोडा
 ice, barf, baraf, बर्फ
 vinegar, sirka, सिरका, विनेगर
 gulkand, गुलकंद
+chhena, chena, छेना
+caramel, कैरेमल
+butterscotch, बटरस्कॉच
+biryani, biriyani, बिरयानी
+pulao, pulav, पुलाव
+schezwan, szechuan, sichuan, शेजवान, सेजवान
 `;
 
 export const PREPARED_FOODS = `
 oil, tel, tail, तेल, ऑयल, आयल, ऑइल > mustard oil, sunflower oil, groundnut oil, soyabean oil, rice bran oil, refined sunflower, saffola gold, saffola active, kachi ghani
 cooking oil, edible oil, khane ka tel, खाने का तेल > refined oil, mustard oil, sunflower oil, groundnut oil, soyabean oil
-mustard oil, sarson tel, sarso tel, kadwa tel, kachi ghani, kachchi ghani, सरसों तेल, कड़वा तेल, कच्ची घानी
+mustard oil, sarson tel, sarso tel, kadwa tel, kachi ghani, kachchi ghani, sarsho tel, सरसों तेल, कड़वा तेल, कच्ची घानी
 refined oil, refined tel, refine, रिफाइंड तेल, रिफाइन > sunflower oil, soyabean oil, rice bran oil
 coconut oil, nariyal tel, khopra tel, gari tel, नारियल तेल, खोपरा तेल, गरी तेल > parachute
 vanaspati, dalda, वनस्पति, डालडा
@@ -50,7 +56,7 @@ bread, double roti, dabal roti, ब्रेड, डबल रोटी
 pav, pao, paav, bun, ladi pav, पाव, बन
 rusk, toast, tost, रस्क, टोस्ट, रस
 khari, puff, खारी, पफ
-biscuit, biskut, biskit, biscut, cookie, cookies, बिस्कुट, बिस्किट, बिस्किट्स, कुकी, कुकीज > parle g, marie, bourbon, oreo, monaco, krackjack, good day, cracker, 50 50, hide seek, jim jam, milk bikis, dark fantasy, digestive, nutri choice
+biscuit, biskut, biskit, biscut, cookie, cookies, biskoot, बिस्कुट, बिस्किट, बिस्किट्स, कुकी, कुकीज > parle g, marie, bourbon, oreo, monaco, krackjack, good day, cracker, 50 50, hide seek, jim jam, milk bikis, dark fantasy, digestive, nutri choice
 cracker, क्रैकर
 nankhatai, नानखटाई
 cake, केक > muffin, brownie
@@ -96,7 +102,7 @@ upma, उपमा
 dhokla, khaman, ढोकला
 khichdi, खिचड़ी
 batter, बैटर
-noodles, noodle, chowmein, chaumin, नूडल्स, नूडल, चाउमीन > maggi, yippee, ramen
+noodles, noodle, chowmein, chaumin, chaumeen, नूडल्स, नूडल, चाउमीन > maggi, yippee, ramen
 pasta, पास्ता > macaroni, penne, fusilli, spaghetti
 macaroni, मैकरोनी, मैक्रोनी
 vermicelli, sevai, sewai, seviyan, sevaiyan, semiya, sevaiya, सेवई, सेवइयां, सिवई, सेवईं
@@ -108,8 +114,8 @@ pickle, achar, achaar, aachar, loncha, अचार, आचार
 chutney, chatni, चटनी
 murabba, मुरब्बा
 jam, जैम, जाम > marmalade
-ketchup, tomato sauce, tamatar sauce, catchup, केचप, कैचप, टोमैटो सॉस
-sauce, sos, सॉस, सोस > ketchup
+ketchup, tomato sauce, tamatar sauce, catchup, tomato ketchup, केचप, कैचप, टोमैटो सॉस, टमाटर सॉस, कैचअप, केचअप
+sauce, sos, saus, सॉस, सोस > ketchup
 mayonnaise, mayo, मेयोनीज, मेयो
 spread, स्प्रेड
 dip, डिप
@@ -124,7 +130,7 @@ kulfi, कुल्फी
 lassi, लस्सी
 shrikhand, श्रीखंड
 milkshake, shake, शेक, मिल्कशेक
-sweets, mithai, मिठाई > laddu, barfi, soan papdi, rasgulla, gulab jamun, peda
+sweets, mithai, mithaai, मिठाई, मिठाइयां > laddu, barfi, soan papdi, rasgulla, gulab jamun, peda
 laddu, ladoo, laddoo, ladu, लड्डू
 barfi, burfi, katli, बर्फी, कतली
 peda, pedha, पेड़ा
@@ -138,14 +144,14 @@ kheer, payasam, खीर
 chikki, gajak, gachak, चिक्की, गजक
 rewri, revdi, रेवड़ी
 aam papad, आम पापड़
-toffee, candy, tofi, टॉफी, टाफी, कैंडी > eclairs, lollipop, alpenliebe
+toffee, candy, tofi, goli, टॉफी, टाफी, कैंडी, गोली > eclairs, lollipop, alpenliebe
 lollipop, लॉलीपॉप
 chewing gum, bubble gum, chingam, च्युइंगम, चिंगम > center fresh, boomer, orbit
 mouth freshener, mukhwas, मुखवास
 churan, churna, चूरन, चूर्ण > hajmola
-juice, ras, जूस, रस > frooti, maaza, tropicana, real fruit, b natural, paper boat, minute maid
+juice, ras, joos, जूस, रस > frooti, maaza, tropicana, real fruit, b natural, paper boat, minute maid
 drink, beverage, ड्रिंक
-cold drink, soft drink, cool drink, thanda, कोल्ड ड्रिंक, ठंडा > cola, pepsi, sprite, thums up, fanta, limca, mirinda, 7 up, mountain dew
+cold drink, soft drink, cool drink, thanda, coldrink, colddrinks, कोल्ड ड्रिंक, ठंडा, कोल्डड्रिंक्स > cola, pepsi, sprite, thums up, fanta, limca, mirinda, 7 up, mountain dew
 coca cola, coke, कोका कोला, कोक
 energy drink, एनर्जी ड्रिंक > red bull, sting
 sharbat, sherbet, squash, syrup, शरबत, शर्बत, सिरप > rooh afza
@@ -162,4 +168,25 @@ tobacco, tambaku, khaini, zarda, तंबाकू, खैनी, जर्द�
 pan masala, paan masala, gutkha, पान मसाला, गुटखा
 beer, बीयर
 wine, liquor, sharab, daru, शराब, दारू
+sugarcane juice, ganna ras, ganne ras, गन्ने का रस, गन्ना रस
+lemonade, nimbu pani, shikanji, नींबू पानी, शिकंजी
+pakoda, pakora, pakode, bhajiya, पकौड़ा, पकौड़े, भजिया
+namak para, namak pare, nimki, नमकपारा, नमकपारे
+shakkar para, shakarpare, shankarpali, शक्करपारा, शक्करपारे
+gujiya, karanji, गुझिया, गुजिया
+balushahi, बालूशाही
+imarti, इमरती
+ghevar, घेवर
+rabri, rabdi, रबड़ी
+kalakand, milk cake, कलाकंद
+feni, pheni, फेनी
+thepla, थेपला
+kulcha, naan, कुलचा, नान
+cream roll, क्रीम रोल
+pastry, पेस्ट्री
+burger, बर्गर
+sandwich, सैंडविच
+chanachur, चनाचूर
+raita, रायता
+falooda, फालूदा
 `;

@@ -2,19 +2,19 @@ export const TOILETRIES = `
 soap, sabun, saabun, saban, साबुन, सोप > bathing bar, beauty bar, lux, lifebuoy, santoor, cinthol, medimix, hamam, margo, pears, liril, rexona, vivel, godrej no, mysore sandal
 bath soap, bathing soap, bathing bar, nahane ka sabun, नहाने का साबुन > soap
 body wash, shower gel, बॉडी वॉश
-hand wash, हैंड वॉश, हैंडवाश
-face wash, फेस वॉश, फेसवाश
+hand wash, haath dhone sabun, haath sabun, हैंड वॉश, हैंडवाश, हाथ धोने का साबुन
+face wash, muh dhone, फेस वॉश, फेसवाश, मुंह धोने
 face pack, face mask, ubtan, फेस पैक, उबटन
 scrub, स्क्रब
 sanitizer, sanitiser, सैनिटाइजर
-shampoo, shampu, sampoo, शैम्पू, शैंपू, शेम्पू > clinic plus, sunsilk, pantene, head shoulders, chik
+shampoo, shampu, sampoo, baal dhone, शैम्पू, शैंपू, शेम्पू, बाल धोने > clinic plus, sunsilk, pantene, head shoulders, chik
 conditioner, कंडीशनर
 hair oil, baal tel, balon ka tel, sir ka tel, बालों का तेल, सिर का तेल, हेयर ऑयल > parachute, navratna
-hair colour, hair color, hair dye, dye, khizab, डाई, हेयर कलर, खिजाब
+hair colour, hair color, hair dye, dye, khizab, baal kala, kali mehndi, डाई, हेयर कलर, खिजाब, काली मेहंदी
 henna, mehndi, mehendi, mehandi, heena, मेहंदी, मेंहदी, हिना
 gel, जेल
 serum, सीरम
-toothpaste, tooth paste, manjan, dant manjan, dental cream, टूथपेस्ट, मंजन, दंत मंजन > colgate, pepsodent, closeup, dant kanti, sensodyne, babool, meswak, dabur red, tooth powder
+toothpaste, tooth paste, manjan, dant manjan, dental cream, dant paste, टूथपेस्ट, मंजन, दंत मंजन, टूथ पेस्ट > colgate, pepsodent, closeup, dant kanti, sensodyne, babool, meswak, dabur red, tooth powder
 tooth powder, टूथ पाउडर
 toothbrush, tooth brush, dant brush, दांत ब्रश, टूथब्रश
 brush, burush, ब्रश > toothbrush
@@ -27,7 +27,7 @@ sunscreen, सनस्क्रीन
 petroleum jelly, vaseline, वैसलीन
 lip balm, लिप बाम
 talc, talcum, talcum powder, face powder, टैल्कम, टेलकम पाउडर
-deodorant, deo, body spray, डियो, डिओडरेंट, बॉडी स्प्रे
+deodorant, deo, body spray, डियो, डिओडरेंट, बॉडी स्प्रे, डियोड्रेंट, डिओ
 perfume, scent, attar, itra, ittar, परफ्यूम, सेंट, इत्र
 rose water, gulab jal, गुलाब जल
 multani mitti, fullers earth, मुल्तानी मिट्टी
@@ -53,31 +53,45 @@ bandage, band aid, बैंडेज, बैंड एड
 antiseptic, एंटीसेप्टिक > dettol, savlon
 balm, baam, बाम > vicks, amrutanjan, iodex, moov
 ointment, malham, marham, मलहम, मरहम
-medicine, dawa, dawai, दवा, दवाई
+medicine, dawa, dawai, davai, remedy, दवा, दवाई
 tablet, goli, गोली, टैबलेट
 antacid, fruit salt, एंटासिड > eno
 psyllium, isabgol, ईसबगोल, इसबगोल
 condom, nirodh, कंडोम
+shaving, shave, dadhi, hajamat, दाढ़ी, शेविंग, शेव
+cough, khansi, खांसी, कफ > honitus, adulsa, strepsils
+pain relief, pain, dard, दर्द, पेन रिलीफ > balm, moov, iodex, volini
+headache, sir dard, sar dard, सिर दर्द, सर दर्द > balm, saridon, disprin
+prickly heat, ghamori, घमौरी > dermicool, nycil
+laxative, kabz, kabj, कब्ज > isabgol, kayam
+gripe water, janam ghutti, ghutti, जन्म घुट्टी, ग्राइप वाटर
+ors, oral rehydration, ओआरएस > electral
+inhaler, इनहेलर
+massage oil, malish tel, मालिश तेल
+wax, वैक्स
+hair band, hair clip, hair pin, हेयर बैंड, हेयर पिन
+alta, mahavar, आलता, महावर
+datun, datoon, दातुन
 `;
 
 export const HOUSEHOLD_GOODS = `
-detergent, डिटर्जेंट > surf, ariel, tide, ghadi, nirma, wheel, rin
-washing powder, detergent powder, kapde ka powder, kapde dhone ka powder, वॉशिंग पाउडर, वाशिंग पाउडर, कपड़े धोने का पाउडर
-detergent bar, detergent cake, washing soap, laundry soap, kapde ka sabun, kapde dhone ka sabun, कपड़े का साबुन, कपड़े धोने का साबुन > rin
+detergent, kapde dhone, kapda dhone, डिटर्जेंट, कपड़े धोने > surf, ariel, tide, ghadi, nirma, wheel, rin
+washing powder, detergent powder, kapde ka powder, kapde dhone ka powder, surf powder, kapda powder, वॉशिंग पाउडर, वाशिंग पाउडर, कपड़े धोने का पाउडर
+detergent bar, detergent cake, washing soap, laundry soap, kapde ka sabun, kapde dhone ka sabun, kapda sabun, कपड़े का साबुन, कपड़े धोने का साबुन, कपड़ा साबुन > rin
 fabric conditioner, fabric softener > comfort
 fabric whitener, neel, nil, नील > ujala
 starch, kalaf, कलफ
 bleach, ब्लीच
 washing soda, kapde ka soda, धोने का सोडा
-dishwash, dish wash, dishwashing, bartan sabun, bartan ka sabun, bartan dhone ka sabun, डिशवॉश, बर्तन साबुन, बर्तन का साबुन, बर्तन धोने का साबुन > vim, exo, pril
-scrubber, scrub pad, scourer, steel wool, juna, जूना, स्क्रबर > scotch brite
+dishwash, dish wash, dishwashing, bartan sabun, bartan ka sabun, bartan dhone ka sabun, bartan dhone, bartan manjne, bartan bar, डिशवॉश, बर्तन साबुन, बर्तन का साबुन, बर्तन धोने का साबुन, बर्तन धोने > vim, exo, pril
+scrubber, scrub pad, scourer, steel wool, juna, jhama, जूना, स्क्रबर, गूंजा > scotch brite
 sponge, स्पंज
-cleaner, क्लीनर
-floor cleaner, surface cleaner, phenyl, phenyle, finail, फिनाइल, फिनायल > lizol
+cleaner, saaf karne, safai, क्लीनर, साफ करने, सफाई
+floor cleaner, surface cleaner, phenyl, phenyle, finail, pocha liquid, farsh cleaner, फिनाइल, फिनायल, फ्लोर क्लीनर > lizol
 toilet cleaner, टॉयलेट क्लीनर > harpic, domex
 glass cleaner > colin
 acid, tezab, तेजाब
-broom, jhadu, jhaadu, jharu, zadu, झाड़ू, झाडू
+broom, jhadu, jhaadu, jharu, zadu, buhari, झाड़ू, झाडू, बुहारी
 mop, pocha, pochha, floor cloth, पोछा, पोंछा
 wiper, वाइपर
 duster, jhadan, डस्टर, झाड़न
@@ -89,13 +103,13 @@ bucket, balti, बाल्टी
 mug, मग
 air freshener, room freshener, freshener, room spray, रूम फ्रेशनर > odonil
 naphthalene, moth balls, phenyl goli, नेफ्थलीन, फिनाइल गोली
-mosquito, machhar, machar, macchar, मच्छर > good knight, good night, all out, mortein, odomos, maxo
+mosquito, machhar, machar, macchar, मच्छर > good knight, good night, all out, mortein, odomos, maxo, mosquito repellent
 coil, kachua, क्वाइल, कॉइल, कछुआ
 repellent, vaporiser, vapouriser, vaporizer
-insect killer, insecticide, keetnashak, कीटनाशक > hit
+insect killer, insecticide, keetnashak, kide maar, कीटनाशक, कीड़े मार > hit
 cockroach, tilchatta, कॉकरोच, तिलचट्टा
 rat, chuha, chuhe, चूहा, चूहे
-matchbox, match box, matches, match stick, machis, maachis, diyasalai, माचिस, दियासलाई > homelites
+matchbox, match box, matches, match stick, machis, maachis, diyasalai, माचिस, दियासलाई, माचीस > homelites
 lighter, लाइटर
 candle, mombatti, mombati, मोमबत्ती, कैंडल
 kerosene, mitti ka tel, ghaslet, मिट्टी का तेल, केरोसिन
@@ -135,6 +149,17 @@ rubber band, रबर बैंड
 handkerchief, kerchief, hanky, rumal, रुमाल
 balloon, gubbara, गुब्बारा, गुब्बारे
 kite, patang, पतंग
+killer, maar, marne, मार, मारने
+rat trap, chuhedani, चूहेदानी
+ant, chinti, चींटी
+toilet, latrine, टॉयलेट, लैट्रिन
+stain remover, daag, दाग > vanish
+drain cleaner, nali cleaner, नाली क्लीनर > drainex, dranex
+earthen cup, kulhad, kullad, कुल्हड़
+earthen pot, matka, ghada, मटका, घड़ा
+straw, स्ट्रॉ
+doormat, paydan, पायदान
+firecracker, patakha, patakhe, पटाखा, पटाखे
 `;
 
 export const PUJA_GOODS = `
@@ -142,11 +167,11 @@ agarbatti, agarbathi, agarbati, incense, incense sticks, udbatti, अगरब�
 dhoop, dhup, dhoop batti, धूप, धूपबत्ती
 camphor, kapoor, kapur, karpur, karpuram, कपूर
 wick, batti, baati, bati, wati, vaat, cotton wicks, बत्ती, बाती
-diya, deepak, deep, lamp, दीया, दिया, दीपक
+diya, deepak, deep, lamp, diye, deeya, दीया, दिया, दीपक, दीये, दिए
 lamp oil, puja oil, pooja oil, deepam oil, diya tel, पूजा तेल
 kumkum, roli, kunku, कुमकुम, रोली
 vermilion, sindoor, sindur, सिंदूर
-sacred thread, kalava, kalawa, mauli, moli, कलावा, मौली
+sacred thread, kalava, kalawa, mauli, moli, raksha sutra, कलावा, मौली, रक्षा सूत्र
 janeu, जनेऊ
 havan samagri, hawan samagri, हवन सामग्री
 loban, sambrani, benzoin, लोबान
@@ -157,6 +182,12 @@ rangoli, रंगोली
 batasha, batashe, बताशा, बताशे
 chunri, chunari, चुनरी
 rakhi, राखी
+akshat, अक्षत
+ashtagandha, अष्टगंध
+cow dung cake, upla, kanda upla, उपला, उपले
+lotus seed beads, kamal gatta, कमलगट्टा
+garland, mala, माला
+red ochre, geru, गेरू
 `;
 
 export const STATIONERY = `

@@ -2,6 +2,7 @@ import once from 'lodash/once.js';
 import { createLexicon } from '../index/lexicon.js';
 import { hindiSounds } from '../text/sounds.js';
 import { fold } from '../text/tokens.js';
+import { BRANDS } from './brands.js';
 import { DESCRIPTIONS, PACKAGING } from './descriptions.js';
 import { FLAVOURING_FOODS, PREPARED_FOODS } from './foods.js';
 import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js';
@@ -17,7 +18,7 @@ export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 
 // for the thing also finds, though not the other way round.
 const GROCERY = [
   [ROLE.packaging, [PACKAGING]],
-  [ROLE.description, [DESCRIPTIONS]],
+  [ROLE.description, [DESCRIPTIONS, BRANDS]],
   [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, VEGETABLES, FRUIT, HERBS]],
   [ROLE.flavouring, [MILLED_GOODS, FLAVOURING_FOODS]],
   [ROLE.goods, [PREPARED_FOODS, TOILETRIES, HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY]],
@@ -29,11 +30,15 @@ const PEOPLE = [
   [ROLE.description, [SHORT_FORMS]],
 ];
 
+// A query is also tried without these, so "kapde ka sabun" serves for "kapde wala sabun" too.
+const OF = / (?:ka|का)(?= )/g;
+
 const toPhrases = (list) => (list ? list.split(', ').map((phrase) => phrase.split(' ')) : []);
 
 function readThings(sections) {
   return sections.flatMap(([role, lists, traits]) =>
     fold(lists.map((list) => list.trim()).join('\n'))
+      .replace(OF, '')
       .split('\n')
       .map((line) => {
         const [names, kinds] = line.split(' > ');

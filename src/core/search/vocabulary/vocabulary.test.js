@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createProductSearch } from '../productSearch.js';
 import { fold } from '../text/tokens.js';
+import * as brands from './brands.js';
+import * as descriptions from './descriptions.js';
 import * as foods from './foods.js';
 import * as goods from './goods.js';
 import * as otherTrades from './otherTrades.js';
 import * as produce from './produce.js';
 import * as staples from './staples.js';
 
-const LINES = [foods, goods, otherTrades, produce, staples]
+const LINES = [brands, descriptions, foods, goods, otherTrades, produce, staples]
   .flatMap(Object.values)
   .flatMap((list) => list.trim().split('\n'));
 
