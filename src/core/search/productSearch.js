@@ -34,8 +34,10 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
     const terms = queryTerms(text);
     if (terms.length === 0 || limit < 1) return [];
     warmUp();
-    const attempt = (insists) =>
-      rankMatches(matchTerms(terms, reader, index.documents.length, insists), index.documents, limit);
+    function attempt(insists) {
+      const hits = matchTerms(terms, reader, index.documents.length, insists);
+      return hits ? rankMatches(hits, index.documents, limit) : [];
+    }
     const matches = attempt(false);
     return matches.length > 0 ? matches : attempt(true);
   }

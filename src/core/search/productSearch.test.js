@@ -114,6 +114,57 @@ test('English spellings are found as a Hindi recogniser writes them', () => {
   assert.deepEqual(names(index, 'जिंजर एल'), ['Ginger Ale']);
 });
 
+// Each case is the text, the product that it must find first, and others that compete.
+const CONTESTS = {
+  'a few letters begin a word before they sound like one': [
+    ['bal sev', 'Balaji Sev', 'Seven Oils Hair Serum'],
+    ['pea sof', 'Pears Soft Bar', 'Choco Pie Soft Cake'],
+  ],
+  'English words are found by their sound in Hindi': [
+    ['क्यूब', 'Stock Cube', 'Cup'],
+    ['ड्यू', 'Morning Dew', 'Duo'],
+    ['टैक्स', 'Tax Book', 'Tex Book Cover'],
+    ['मैकडॉवेल', 'McDowell Soda'],
+    ['पर्क', 'Perk 13 g', 'Park'],
+    ['jal jeera pudina', 'जलजीरा पुदीना'],
+  ],
+  'a guess goes further when another word bears it out': [
+    ['aerial powder', 'Ariel Powder'],
+    ['hed sholders', 'Head & Shoulders'],
+    ['पार लेजी', 'Parle-G'],
+    ['exobar', 'Exo Dishwash Bar'],
+  ],
+  'a thing may be named by what it is for': [
+    ['machhar bhagane wali coil', 'Mosquito Coil'],
+    ['kapde wala sabun', 'Detergent Cake', 'Soap'],
+    ['chehre ki cream', 'Face Cream', 'Cream'],
+    ['ganne ka ras', 'Sugarcane Juice', 'Rusk'],
+  ],
+  'the spelling typed leads': [['face wash', 'Face Wash', 'Facewash']],
+};
+
+for (const [rule, cases] of Object.entries(CONTESTS)) {
+  test(rule, () => {
+    for (const [text, wanted, ...rivals] of cases) {
+      assert.equal(names(indexOf(...[...rivals, wanted].map((name) => ({ name }))), text)[0], wanted, text);
+    }
+  });
+}
+
+test('neither held keys nor a real word are taken for something else', () => {
+  const index = indexOf(
+    ...['Escor-Z', 'Jk Jeera', 'Maggi', 'Margo Soap', 'Kulith'].map((name) => ({ name })),
+  );
+  for (const text of ['zzzzqqqq', 'maggi soap']) assert.deepEqual(names(index, text), [], text);
+});
+
+test('a sale reorders a search that was made before it', () => {
+  const index = indexOf({ name: 'Tata Salt' }, { name: 'Catch Salt' });
+  names(index, 'salt');
+  index.upsert([{ id: 1, name: 'Catch Salt', salesCount: 3 }]);
+  assert.deepEqual(names(index, 'salt'), ['Catch Salt', 'Tata Salt']);
+});
+
 test('a doubled number is found when typed as one', () => {
   assert.deepEqual(names(indexOf({ name: 'Britannia 50-50' }), '5050'), ['Britannia 50-50']);
 });

@@ -81,6 +81,8 @@ const ORDERS = {
     '250 कि.ग्रा. आलू': '250 आलू',
     'एक काम करो दो बिसलेरी की बोतलें': '2 Bisleri 1 L',
     'can you add a couple of kitkat': '2 KitKat 18 g',
+    'तीन पारलेजी दसवाला': '3 Parle-G 100 g',
+    'आधाकिलो चीनी': '0.5 Sugar',
     'to kg onion': '2 प्याज़',
     'do so gram haldi': '0.2 हल्दी',
     'मेरे को एक किलो चीनी उसके बाद दो लक्स लेना है': '1 Sugar; 2 Lux 100 g',
@@ -93,6 +95,26 @@ const ORDERS = {
     'aloo pyaz do do kilo': '2 आलू; 2 प्याज़',
     'आधा-आधा किलो चीनी और गुड़': '0.5 Sugar; 0.5 गुड़',
     'maggi do do kilo cheeni': `2 ${MAGGI}; 2 Sugar`,
+  },
+  corrections: {
+    'cheeni do kilo nahi, teen': '3 Sugar',
+    'do kilo nahi teen kilo cheeni': '3 Sugar',
+    'दो किलो आलू नहीं नहीं आधा किलो और एक लक्स': '0.5 आलू; 1 Lux 100 g',
+    'two kg onion, no no, three, and one lux': '3 प्याज़; 1 Lux 100 g',
+    'do kilo cheeni sorry gud': '2 गुड़',
+    'ek lux do kilo cheeni nahi teen kilo gud': '1 Lux 100 g; 3 गुड़',
+    'ek lux, maggi nahi chahiye, do kitkat': '1 Lux 100 g; 2 KitKat 18 g',
+    'ek lux bas aur nahi chahiye': '1 Lux 100 g',
+    'nahi, ek lux': '1 Lux 100 g',
+  },
+  'old weights': {
+    'ek chhatank jeera': '0.05 Jeera',
+    'दो तोला लौंग': '20 Laung',
+    'aadha quintal aloo': '50 आलू',
+  },
+  'a price beside a weight': {
+    'do kilo jeera chaar sau wala': '2 Jeera',
+    'do kilo jeera 90 ka': '2 Jeera ?',
   },
   'what the shop lacks': {
     'do kilo cement ek maggi': `2 <cement>; 1 ${MAGGI}`,
@@ -129,7 +151,7 @@ test('items said together are understood as each is alone', () => {
 
 test('any words give whole, positive quantities that a bill can take', () => {
   const words =
-    'do 0 99999999999999999999 0.0001 sau sawa paune kilo gram pav ₹ ka wala and a x / , dozen packet';
+    'do 0 99999999999999999999 0.0001 sau sawa paune kilo gram pav ₹ ka wala and a x / , dozen packet nahi';
   const anyWord = fc.constantFrom(...words.split(' '), 'cheeni', 'maggi', 'laung', 'kele', 'xyz');
   fc.assert(
     fc.property(fc.array(anyWord, { maxLength: 9 }), (said) => {
@@ -157,6 +179,40 @@ test('text is an order only when it holds a quantity or several items', () => {
   const orders = ['2 maggi', 'cheeni 2 kg', 'lux, maggi', 'aloo pyaz', 'maggi dena', '2 cement', 'lux x 3'];
   const isOrder = (text) => readTypedOrder(text, shop) !== null;
   assert.deepEqual([...searches, ...orders].filter(isOrder), orders);
+});
+
+const shopOf = (...names) => createProductSearch(names.map((name, id) => ({ id, name, unit: 'pcs' })));
+
+test("a product's own name is never an order, at any key", () => {
+  const names = [
+    'Hair Crème, Dark Brown 20 g',
+    'Gel Bar Buy 4 Get 1 Free 625 g',
+    'Bhains Doodh',
+    'Towel 22x22',
+  ];
+  const index = shopOf(...names);
+  for (const name of names) {
+    assert.equal(index.search(name)[0].name, name);
+    const beginnings = [...name].map((_, at) => name.slice(0, at + 1));
+    assert.deepEqual(
+      beginnings.filter((text) => readTypedOrder(text, index)),
+      [],
+    );
+  }
+});
+
+test('the catalogue decides what a courtesy, a number or a count means', () => {
+  const index = shopOf('Chips', 'Uncle Chips', 'Act II Popcorn', 'Popcorn', 'Lemon 200 g', 'Nimbu Kagzi');
+  const expected = {
+    'do uncle chips': '2 Uncle Chips',
+    'uncle do chips': '2 Chips',
+    'teen act 2 popcorn': '3 Act II Popcorn',
+    'six lemons': '6 Nimbu Kagzi',
+    'do packet lemon': '2 Lemon 200 g',
+  };
+  for (const [text, line] of Object.entries(expected)) {
+    assert.equal(parseSpokenOrder(text, index).map(describeItem).join('; '), line);
+  }
 });
 
 test("the recogniser's first transcript stands unless another fits the shop better", () => {

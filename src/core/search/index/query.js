@@ -1,14 +1,19 @@
 import { MEASURE_WORDS, sizeOfTerm, toTerms } from '../text/sizes.js';
 import { isDigits, isMark, wordSet } from '../text/tokens.js';
 import { addReading, createHits } from './hits.js';
+import { bestOf, QUALITY } from './lexicon.js';
 import { JOINED } from './places.js';
 
 const MOST_TERMS = 24;
 const MOST_TERM_LENGTH = 30;
 const MOST_JOINED_TERMS = 4;
 
+// With the verbs that say what a thing is for: "machhar bhagane wali coil".
 const LINKING_WORDS = wordSet(`
-  ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले वला एंड एण्ड ऐंड एन`);
+  ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले वला एंड एण्ड ऐंड एन
+  karne lagane bhagane banane dhone khane peene pine jalane liye करने लगाने भगाने बनाने धोने खाने पीने जलाने लिए`);
+
+const OF = wordSet('ka ki ke wala wali wale का की के वाला वाली वाले');
 
 // What a record loses by lacking a term that it may do without.
 const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, number: 30 };
@@ -36,6 +41,7 @@ function joinedForms(terms) {
   const isInner = (at) => at > 0 && at < terms.length - 1;
   return new Set([
     terms.join(''),
+    terms.filter((term, at) => !isInner(at) || !OF.has(term)).join(''),
     terms.filter((term, at) => !isInner(at) || !LINKING_WORDS.has(term)).join(''),
   ]);
 }
@@ -46,24 +52,39 @@ export const queryTerms = (text) =>
     .slice(0, MOST_TERMS)
     .map((term) => term.slice(0, MOST_TERM_LENGTH));
 
-/** The hits of each term, with the `costOfMissing` it, which is null when a record must have it. */
+const isEmpty = ({ words, phrases }) => words.size === 0 && phrases.length === 0;
+
+/**
+ * The hits of each term, with the `costOfMissing` it, which is null when a record must have it.
+ * Gives null when such a term stands for nothing in this shop.
+ */
 export function matchTerms(terms, reader, slotCount, insists) {
   const costs = terms.map((_, at) => costOfMissing(terms, at, reader));
   const hasContext = insists && costs.filter((cost) => cost === null).length > 1;
-  const matched = terms.map((term, at) => {
-    const hits = { ...createHits(slotCount), costOfMissing: costs[at] };
-    addReading(hits, reader.read(term, { isLast: at === terms.length - 1, insists, hasContext }));
-    return hits;
-  });
+  const readings = terms.map((term, at) =>
+    reader.read(term, { isLast: at === terms.length - 1, insists, hasContext }),
+  );
+  const joinedReadings = terms.map(() => []);
   for (let from = 0; from < terms.length; from++) {
     for (let to = from + 2; to <= Math.min(terms.length, from + MOST_JOINED_TERMS); to++) {
       if (isDigits(terms[from]) || isDigits(terms[to - 1])) break;
+      // Words that each make sense are not a garbled third: "काला हिट" is not Kulith.
+      const mayGuess =
+        insists && readings.slice(from, to).some(({ words }) => bestOf(words) < QUALITY.sameSound);
       for (const text of joinedForms(terms.slice(from, to))) {
-        const reading = reader.readJoined(text, insists);
-        for (let at = from; at < to; at++) addReading(matched[at], reading, JOINED);
+        const reading = reader.readJoined(text, mayGuess);
+        if (!isEmpty(reading)) for (let at = from; at < to; at++) joinedReadings[at].push(reading);
       }
     }
   }
-  if (matched.every((hits) => hits.costOfMissing !== null)) matched[0].costOfMissing = null;
-  return matched;
+  if (!costs.includes(null)) costs[0] = null;
+  // Most runs of words that an order tries end here, before any record is looked at.
+  const isHopeless = (cost, at) => cost === null && isEmpty(readings[at]) && joinedReadings[at].length === 0;
+  if (costs.some(isHopeless)) return null;
+  return readings.map((reading, at) => {
+    const hits = { ...createHits(slotCount), costOfMissing: costs[at] };
+    addReading(hits, reading);
+    for (const joined of joinedReadings[at]) addReading(hits, joined, JOINED);
+    return hits;
+  });
 }

@@ -1,5 +1,5 @@
-import { englishWordFor, valueOfWord } from '../text/numbers.js';
-import { sizeOfTerm } from '../text/sizes.js';
+import { englishWordFor, startsNumber, valueOfWord } from '../text/numbers.js';
+import { MEASURE_WORDS, sizeOfTerm } from '../text/sizes.js';
 import { toSpoken } from '../text/sounds.js';
 import { isDevanagari, isDigits } from '../text/tokens.js';
 import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
@@ -103,7 +103,7 @@ export function createReader(lexicon, getVocabulary) {
     lexicon.findEndings(typed, offer);
     if (isHeld(typed.text) && !insists) return;
     const offerGuess = (word, quality) => offer(word, quality - guessCost + commonness(word));
-    const slack = hasContext && typed.text.length > 3 ? SLACK_IN_CONTEXT : 0;
+    const slack = hasContext && typed.text.length > 2 && !isHeld(typed.text) ? SLACK_IN_CONTEXT : 0;
     lexicon.findNearSounds(typed, offerGuess, true, slack);
     lexicon.findTypos(typed, offerGuess, slack);
     if (insists) lexicon.findWithMoreVowels(typed, offerGuess);
@@ -115,6 +115,9 @@ export function createReader(lexicon, getVocabulary) {
     const cost = isFragment(typed.text) ? COST.soundOfFragment : 0;
     vocabulary.findSame(typed, (name, quality) => offer(name, quality - cost));
     if (isHeld(typed.text) && !insists) return;
+    // Hindi bends a last "a" before "ka": "chehre ki cream".
+    const unbent = typed.text.length > 4 && vocabulary.get(typed.text.replace(/e$/, 'a'));
+    if (unbent) offer(unbent, QUALITY.sameSound);
     vocabulary.findLonger(typed, (name, quality) => name.words.length === 1 && offer(name, quality));
     if (!mayGuess || (bestInShop >= QUALITY.typo && !insists)) return;
     vocabulary.findNearSounds(typed, offer, false);
@@ -169,9 +172,12 @@ export function createReader(lexicon, getVocabulary) {
   function read(text, { isLast, insists, hasContext }) {
     if (isDigits(text)) return { words: collect((offer) => findNumber(text, offer, isLast)), phrases: [] };
     return cached(`term ${insists} ${hasContext} ${text}`, () => {
-      const { words, phrases } = readWord(text, { mayGuess: true, insists, hasContext });
+      // An order tries its "teen" and "kilo" as parts of names, and they are no slips.
+      const mayGuess = !startsNumber(text) && !MEASURE_WORDS.has(text);
+      const { words, phrases } = readWord(text, { mayGuess, insists, hasContext });
       const listed = getVocabulary().get(text);
       const maySplit =
+        mayGuess &&
         !listed?.isSeldomStocked &&
         text.length > (isHeld(text) || listed || (isFragment(text) && !insists) ? 5 : 2);
       return { words, phrases: maySplit ? [...phrases, ...splitsOf(text, insists)] : phrases };

@@ -1,6 +1,6 @@
 import { readNumber } from '../text/numbers.js';
 import { amountsAt } from './amounts.js';
-import { RETRACTION } from './phrasing.js';
+import { isSoftBreak, RETRACTION } from './phrasing.js';
 
 function longestAmountAt(tokens, at) {
   const amounts = amountsAt(tokens, at);
@@ -22,7 +22,8 @@ function withNewAmount(said, instead) {
   const fresh = longestAmountAt(instead, 0);
   if (!fresh) return null;
   const rest = instead.slice(fresh.end);
-  if (old.end < said.length && rest.length > 0 && !longestAmountAt(rest, 0)) return null;
+  const namesItem = rest.length > 0 && !isSoftBreak(rest[0]) && !longestAmountAt(rest, 0);
+  if (old.end < said.length && namesItem) return null;
   // "do kilo nahi, teen" is still in kilos.
   const unitStart = fresh.isBare ? (readNumber(said, old.start)?.end ?? old.start) : old.end;
   return [...said.slice(0, old.start), ...instead.slice(0, fresh.end), ...said.slice(unitStart), ...rest];

@@ -2,6 +2,7 @@ import { queryTerms } from '../index/query.js';
 import { startsNumber } from '../text/numbers.js';
 import { packSizeOf, sizeOfTerm } from '../text/sizes.js';
 import { wordMap } from '../text/tokens.js';
+import { groceryVocabulary, ROLE } from '../vocabulary/vocabulary.js';
 import { isGive } from './phrasing.js';
 import { isWeighedOut, quantityFor } from './quantity.js';
 
@@ -79,6 +80,15 @@ function scoreAmounts(amounts, after) {
   return (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
 }
 
+function isProduce(words) {
+  const names = words.map(
+    (word) => groceryVocabulary().get(word) ?? groceryVocabulary().get(word.slice(0, -1)),
+  );
+  return (
+    names.every((name) => name?.role <= ROLE.ingredient) && names.some(({ things }) => things[0].isProduce)
+  );
+}
+
 // "chhota Colgate" is the smallest one, unless the word is part of a name, as in "chhoti elaichi".
 function findMatches(words, rank) {
   const matches = rank(words.join(' '), CANDIDATES);
@@ -101,6 +111,8 @@ export function readItem(parts, rank) {
   const amounts = withoutGive(parts);
   const asked = sortAmounts(amounts);
   if (!asked) return null;
+  if (asked.count && !asked.count.ofPacks && isProduce(words))
+    asked.count = { ...asked.count, ofProduce: true };
 
   const name = words.join(' ');
   const score = POINTS.item + scoreAmounts(amounts, after);

@@ -14,7 +14,7 @@ const COURTESIES = wordSet(`
   भैया भइया भाई भाईसाहब अंकल प्लीज मुझे हमको हमें जरा भी बस चाहिए चाहिये देना देदो दीजिए दीजिये दीजिएगा ऐड ऑफ
   थोड़ा थोड़ी हां अच्छा ओके
   hello sir madam didi bhaiyaji mereko muje hume yaar dijiyo dijiega kardo karo dalo daalo likho jodo lena lene hai hain
-  arre are अरे balki बल्कि tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव`);
+  sahab saab suno suniye aunty beta sethji साहब सुनो सुनिए आंटी बेटा सेठजी arre are अरे matlab मतलब balki बल्कि tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव`);
 // The "do" after one of these means "give", not "two".
 const VERB_STEMS = wordSet(
   'de kar likh rakh tol bhej nikal jod laga लगा दे डाल कर लिख रख तोल तौल भेज निकाल जोड़',
@@ -25,7 +25,7 @@ const VERB_ENDINGS = wordSet(
 const phraseSet = (phrases) => new Set(phrases.split(', '));
 const SET_PHRASES = phraseSet(
   'i want, i need, id like, ill take, can i, can you, could you, i have, i would, would like, i will, will take, thank you, mere ko, mere liye, pack kar, ' +
-    'मेरे को, मेरे लिए, पैक कर, भैया जी, bhaiya ji',
+    'मेरे को, मेरे लिए, पैक कर, भैया जी, bhaiya ji, aur nahi, और नहीं',
 );
 const TWO_WORD_BREAKS = phraseSet(
   'uske baad, uske bad, iske baad, iske bad, saath me, saath mein, sath me, sath mein, after that, ' +
@@ -33,7 +33,7 @@ const TWO_WORD_BREAKS = phraseSet(
 );
 
 export const RETRACTION = 'nahi';
-const RETRACTIONS = wordSet('nahi nahin nhi sorry matlab cancel नहीं नही सॉरी मतलब कैंसिल');
+const RETRACTIONS = wordSet('nahi nahin nhi sorry cancel नहीं नही सॉरी कैंसिल');
 // "no" by itself is in too many names: "Godrej No 1", "No Onion".
 const RETRACTING_PHRASES = /\b(?:no,? (?:no|wait)|i mean|make (?:it|that)|rehne do)\b|रहने दो/gi;
 

@@ -34,14 +34,18 @@ function looseByCount({ unit }, { value, ofPacks, ofPieces }) {
 }
 
 function byCount(product, count) {
-  const { value, ofPacks, ofPieces } = count;
+  const { value, ofPacks, ofPieces, ofProduce } = count;
   if (isWeighedOut(product)) return looseByCount(product, count);
   if (product.unit === 'dozen') return served(ofPacks ? value : value / 12, MISFIT.none);
   if (!Number.isInteger(value)) return byMeasure(product, { amount: value * 1000, base: 'g' });
+  // Six lemons are not six bags of them.
+  if (ofProduce && value > 1 && packSizeOf(product.name)) return guessed(1);
   const pieces = piecesInPack(product);
   if (ofPacks || pieces === 1) return served(value, ofPieces && packSizeOf(product.name) ? MISFIT.slight : 0);
   if (value % pieces === 0 && (ofPieces || value >= 6)) return served(value / pieces, MISFIT.slight);
-  return ofPieces ? guessed(Math.ceil(value / pieces)) : served(value, MISFIT.slight);
+  return ofPieces || (ofProduce && value > 1)
+    ? guessed(Math.ceil(value / pieces))
+    : served(value, MISFIT.slight);
 }
 
 // Oil, milk and curd are asked for by weight and by volume alike, so the other base costs little.

@@ -30,7 +30,7 @@ const ENGLISH = wordMap([
   [80, 'eighty एटी'],
   [90, 'ninety नाइंटी'],
   [0.5, 'half हाफ'],
-  [0.25, 'quarter क्वार्टर'],
+  [0.25, 'quarter quarters क्वार्टर'],
 ]);
 
 // Added to the number that follows: सवा दो is 2.25, पौने दो 1.75, साढ़े तीन 3.5. Alone they work on one.

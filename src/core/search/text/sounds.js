@@ -11,7 +11,7 @@ const CONSONANTS = pairUp(
 const VOWEL_SIGNS = pairUp('ािीुूृेैोौॉॅ्', 'a i i u u ri e e o o o e ');
 const OTHERS = pairUp('अआइईउऊऋएऐओऔऑऍंः', 'a a i i u u ri e e o o o e n h');
 const SYLLABLE = /([क-ह])\u093c?([\u093e-\u094d])?|[\u0900-\u097f]/g;
-const BEFORE_FULL_SYLLABLE = /([^ \u094d][क-ह])(?=[क-ह](?:[\u093e-\u094c]|[क-ह]\u094d))/g;
+const BEFORE_FULL_SYLLABLE = /([^ \u094d][क-मर-ह])(?=[क-ह](?:[\u093e-\u094c]|[क-ह]\u094d))/g;
 
 // A consonant with no vowel sign carries an "a", except at the end of a word or of its first part: नमकपारे.
 const romanise = (words) =>

@@ -92,4 +92,16 @@ face, facial, chehra, चेहरा, फेस
 shoe, joote, शू
 mister, mr, मिस्टर
 doctor, dr, डॉक्टर
+food, khana, खाना, फूड
+lip, hoth, honth, होंठ, लिप
+eye, aankh, आंख
+ear, kaan, कान
+foot, feet, pair, पैर
+heel, edi, एड़ी
+hand, haath, हाथ, हैंड
+skin, twacha, त्वचा, स्किन
+broken, tukda, tukdi, टुकड़ा, टुकड़ी
+peeled, chhila, chhili, छिला, छिली
+seedless, bina beej, बिना बीज
+unsalted, bina namak, बिना नमक
 `;

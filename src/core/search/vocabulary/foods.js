@@ -3,7 +3,7 @@ export const FLAVOURING_FOODS = `
 milk, doodh, dudh, dood, दूध, मिल्क > taaza
 milk powder, dairy whitener, doodh powder, दूध पाउडर, मिल्क पाउडर > amulya
 condensed milk, milkmaid, mithai mate, मिल्कमेड
-curd, dahi, yogurt, yoghurt, दही, कर्ड, योगर्ट, योगहर्ट
+curd, dahi, yogurt, yoghurt, doi, दही, कर्ड, योगर्ट, योगहर्ट
 buttermilk, butter milk, chaas, chhach, chach, chaach, chhaas, mattha, taak, chhachh, chhaach, छाछ, छाँछ, छास, मट्ठा, छांछ
 butter, makkhan, makhan, maska, मक्खन, मखन, बटर
 peanut butter, पीनट बटर
@@ -113,7 +113,7 @@ muesli, granola, मूसली, म्यूसली
 pickle, achar, achaar, aachar, loncha, अचार, आचार
 chutney, chatni, चटनी
 murabba, मुरब्बा
-jam, जैम, जाम > marmalade
+jam, preserve, जैम, जाम > marmalade
 ketchup, tomato sauce, tamatar sauce, catchup, tomato ketchup, केचप, कैचप, टोमैटो सॉस, टमाटर सॉस, कैचअप, केचअप
 sauce, sos, saus, सॉस, सोस > ketchup
 mayonnaise, mayo, मेयोनीज, मेयो
@@ -128,7 +128,7 @@ jelly, जेली
 ice cream, आइसक्रीम > kulfi
 kulfi, कुल्फी
 lassi, लस्सी
-shrikhand, श्रीखंड
+shrikhand, श्रीखंड > amrakhand
 milkshake, shake, शेक, मिल्कशेक
 sweets, mithai, mithaai, मिठाई, मिठाइयां > laddu, barfi, soan papdi, rasgulla, gulab jamun, peda
 laddu, ladoo, laddoo, ladu, लड्डू
@@ -161,7 +161,8 @@ health drink, हेल्थ ड्रिंक > horlicks, bournvita, boost, c
 glucose, ग्लूकोज > glucon d
 chyawanprash, chyavanprash, च्यवनप्राश
 baby food, बेबी फूड > cerelac, lactogen
-dog food, pet food, डॉग फूड > pedigree
+dog, kutta, kutte, कुत्ता, कुत्ते, डॉग > pedigree, drools
+cat, billi, बिल्ली, कैट > whiskas
 cigarette, sigret, सिगरेट > gold flake
 bidi, beedi, बीड़ी
 tobacco, tambaku, khaini, zarda, तंबाकू, खैनी, जर्दा

@@ -10,7 +10,7 @@ sanitizer, sanitiser, सैनिटाइजर
 shampoo, shampu, sampoo, baal dhone, शैम्पू, शैंपू, शेम्पू, बाल धोने > clinic plus, sunsilk, pantene, head shoulders, chik
 conditioner, कंडीशनर
 hair oil, baal tel, balon ka tel, sir ka tel, बालों का तेल, सिर का तेल, हेयर ऑयल > parachute, navratna
-hair colour, hair color, hair dye, dye, khizab, baal kala, kali mehndi, डाई, हेयर कलर, खिजाब, काली मेहंदी
+hair colour, hair color, hair dye, dye, khizab, baal kala, kali mehndi, baal kala karne, baal rangne, डाई, हेयर कलर, खिजाब, काली मेहंदी, बाल काला, बाल काले
 henna, mehndi, mehendi, mehandi, heena, मेहंदी, मेंहदी, हिना
 gel, जेल
 serum, सीरम
@@ -49,7 +49,7 @@ diaper, nappy, डायपर, डाइपर > pampers, huggies, mamy poko
 wipes, वाइप्स
 cotton, rui, rooi, रुई, रूई, कॉटन
 ear buds, cotton buds, ईयर बड्स
-bandage, band aid, बैंडेज, बैंड एड
+bandage, band aid, plaster, बैंडेज, बैंड एड, मरहम पट्टी
 antiseptic, एंटीसेप्टिक > dettol, savlon
 balm, baam, बाम > vicks, amrutanjan, iodex, moov
 ointment, malham, marham, मलहम, मरहम
@@ -72,6 +72,12 @@ wax, वैक्स
 hair band, hair clip, hair pin, हेयर बैंड, हेयर पिन
 alta, mahavar, आलता, महावर
 datun, datoon, दातुन
+cooling oil, cool oil, thanda tel, ठंडा तेल > navratna, himgange
+cleanser, क्लींजर > face wash
+foundation, फाउंडेशन
+concealer, कंसीलर
+toner, टोनर
+shaving foam, शेविंग फोम
 `;
 
 export const HOUSEHOLD_GOODS = `
@@ -80,14 +86,14 @@ washing powder, detergent powder, kapde ka powder, kapde dhone ka powder, surf p
 detergent bar, detergent cake, washing soap, laundry soap, kapde ka sabun, kapde dhone ka sabun, kapda sabun, कपड़े का साबुन, कपड़े धोने का साबुन, कपड़ा साबुन > rin
 fabric conditioner, fabric softener > comfort
 fabric whitener, neel, nil, नील > ujala
-starch, kalaf, कलफ
+starch, kalaf, stiffener, maad, कलफ > revive
 bleach, ब्लीच
 washing soda, kapde ka soda, धोने का सोडा
 dishwash, dish wash, dishwashing, bartan sabun, bartan ka sabun, bartan dhone ka sabun, bartan dhone, bartan manjne, bartan bar, डिशवॉश, बर्तन साबुन, बर्तन का साबुन, बर्तन धोने का साबुन, बर्तन धोने > vim, exo, pril
 scrubber, scrub pad, scourer, steel wool, juna, jhama, जूना, स्क्रबर, गूंजा > scotch brite
 sponge, स्पंज
 cleaner, saaf karne, safai, क्लीनर, साफ करने, सफाई
-floor cleaner, surface cleaner, phenyl, phenyle, finail, pocha liquid, farsh cleaner, फिनाइल, फिनायल, फ्लोर क्लीनर > lizol
+floor cleaner, surface cleaner, phenyl, phenyle, finail, pocha liquid, farsh cleaner, pocha phenyl, फिनाइल, फिनायल, फ्लोर क्लीनर > lizol
 toilet cleaner, टॉयलेट क्लीनर > harpic, domex
 glass cleaner > colin
 acid, tezab, तेजाब
@@ -105,7 +111,7 @@ air freshener, room freshener, freshener, room spray, रूम फ्रेश�
 naphthalene, moth balls, phenyl goli, नेफ्थलीन, फिनाइल गोली
 mosquito, machhar, machar, macchar, मच्छर > good knight, good night, all out, mortein, odomos, maxo, mosquito repellent
 coil, kachua, क्वाइल, कॉइल, कछुआ
-repellent, vaporiser, vapouriser, vaporizer
+repellent, vaporiser, vapouriser, vaporizer, machhar machine, मच्छर मशीन > all out, good knight
 insect killer, insecticide, keetnashak, kide maar, कीटनाशक, कीड़े मार > hit
 cockroach, tilchatta, कॉकरोच, तिलचट्टा
 rat, chuha, chuhe, चूहा, चूहे

@@ -38,7 +38,7 @@ dill, shepu, suva, सुवा
 spring onion, green onion, hara pyaz, hari pyaz, हरा प्याज, हरी प्याज
 beans, bean, phali, fali, sem, french beans, farasbi, फली, सेम, बीन्स, बींस
 cluster beans, gawar, guar, gavar, ग्वार, ग्वार फली
-drumstick, sahjan, sehjan, moringa, shevga, सहजन
+drumstick, sahjan, sehjan, moringa, shevga, sahjan phali, सहजन, सहजन फली
 sweet potato, shakarkand, shakarkandi, ratalu, शकरकंद, शकरकंदी
 colocasia, taro, arbi, arvi, अरबी, अरवी
 yam, suran, jimikand, सूरन, जिमीकंद

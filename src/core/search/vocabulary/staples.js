@@ -157,7 +157,7 @@ peanut, groundnut, ground nut, moongfali, mungfali, moongphali, singdana, shengd
 fox nut, foxnut, makhana, makhane, lotus seeds, मखाना, मखाने
 chironji, charoli, चिरौंजी
 pine nut, chilgoza, चिलगोजा
-dry coconut, copra, khopra, kopra, gari, gola, sukha nariyal, खोपरा, गरी, गोला, सूखा नारियल
+dry coconut, copra, khopra, kopra, gari, gola, sukha nariyal, khobra, खोपरा, गरी, गोला, सूखा नारियल
 coconut powder, desiccated coconut, grated coconut, nariyal burada, nariyal bura, नारियल बुरादा, नारियल बूरा
 melon seeds, magaj, magaz, tarbooj beej, kharbuja beej, मगज, खरबूजा बीज, मगज बीज
 flax, flaxseed, linseed, alsi, jawas, अलसी

@@ -19,7 +19,8 @@ export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 
 const GROCERY = [
   [ROLE.packaging, [PACKAGING]],
   [ROLE.description, [DESCRIPTIONS, BRANDS]],
-  [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, VEGETABLES, FRUIT, HERBS]],
+  [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, HERBS]],
+  [ROLE.ingredient, [VEGETABLES, FRUIT], { isProduce: true }],
   [ROLE.flavouring, [MILLED_GOODS, FLAVOURING_FOODS]],
   [ROLE.goods, [PREPARED_FOODS, TOILETRIES, HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY]],
   [ROLE.description, [OTHER_TRADES], { isSeldomStocked: true }],
