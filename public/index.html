@@ -76,12 +76,24 @@
       :where(.lines-3) {
         -webkit-line-clamp: 3;
       }
+      :where(.scrolls) {
+        flex: 1 1 auto;
+        overflow: hidden auto;
+      }
+      :where(.across) {
+        flex-flow: row;
+      }
+      :where(.scrolls.across) {
+        overflow: auto hidden;
+        scrollbar-width: none;
+      }
       button.view:enabled {
         cursor: pointer;
         touch-action: manipulation;
       }
+      /* Unlike opacity, this needs no new layout. */
       button.view:enabled:active {
-        opacity: 0.6;
+        box-shadow: inset 0 0 0 200px rgb(17 24 39 / 12%);
       }
       #root:empty {
         background: url('/icons/192.png') center / 96px no-repeat;

@@ -7,6 +7,7 @@ import { sessionStores } from '../platform/sessionStores';
 import { openShopServices } from '../services/openShopServices.js';
 import { createSession } from '../services/session/session.js';
 import { createObservable } from '../utils/observable.js';
+import { whenIdle } from '../utils/whenIdle.js';
 import { DeviceContext } from './DeviceProvider.js';
 
 // The session of services/session, with what it needs from this device.
@@ -19,7 +20,7 @@ function createDeviceSession(settings) {
     const database = await openDatabase(name);
     appWindow.keepStorage();
     try {
-      return await openShopServices({ database, clock, newId, settings, ...more });
+      return await openShopServices({ database, clock, newId, settings, whenIdle, ...more });
     } catch (error) {
       await database.close();
       throw error;

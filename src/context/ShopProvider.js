@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
 import { createCounter } from '../services/billing/counter.js';
 import { createCatalogue } from '../services/catalogue/catalogue.js';
@@ -6,6 +6,9 @@ import { createShopProfile } from '../services/shop/shopProfile.js';
 
 export const ServicesContext = createContext(null);
 export const ShopContext = createContext(null);
+
+// By default a result waits for a timer, and so for a frame that shows nothing new.
+notifyManager.setScheduler(queueMicrotask);
 
 // The database is local and says when it changes. Nothing is kept once its screen has closed,
 // so a form never starts from an old row.

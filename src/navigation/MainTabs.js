@@ -1,41 +1,36 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/common/Icon.js';
-import { formatCount } from '../core/money/format.js';
-import { useIsWide } from '../hooks/common/useIsWide.js';
-import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
-import { useTranslation } from '../locales/useTranslation.js';
+import { View } from '../components/common/primitives';
 import { BillingScreen } from '../screens/billing/BillingScreen.js';
-import { colors, space, type } from '../styles/theme.js';
 import { LaterScreen } from './LaterCode.js';
 import { TAB_ICONS } from './routes.js';
+import { onWeb, Scenes } from './Scenes.js';
 import { screenLayout } from './screenLayout.js';
+import { TabBar } from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
-const BAR_HEIGHT = 58;
+const OPTIONS = { headerShown: false };
+
+// The bar is first in the page, so that Shift+Tab reaches it without passing every product card.
+function WebTabs({ state, descriptors, navigation }) {
+  const { name } = state.routes[state.index];
+  const [opened, setOpened] = useState([name]);
+  if (!opened.includes(name)) setOpened([...opened, name]);
+  return (
+    <View style={styles.barBelow}>
+      <TabBar state={state} navigation={navigation} />
+      <Scenes state={state} descriptors={descriptors} isOpened={(route) => opened.includes(route.name)} />
+    </View>
+  );
+}
+
+const layout = onWeb(WebTabs);
+const tabBar = (props) => <TabBar {...props} />;
 
 export function MainTabs() {
-  const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const wide = useIsWide();
-  const lowCount = useLowStockCount();
-  const optionsFor = ({ route: { name } }) => ({
-    title: t(`tabs.${name}`),
-    headerShown: false,
-    tabBarBadge: name === 'Products' && lowCount > 0 ? formatCount(lowCount) : undefined,
-    tabBarBadgeStyle: styles.badge,
-    tabBarHideOnKeyboard: true,
-    tabBarInactiveTintColor: colors.muted,
-    tabBarStyle: { height: BAR_HEIGHT + bottom },
-    tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
-    tabBarLabelStyle: [styles.label, !wide && styles.labelBelow],
-    tabBarIcon: ({ focused, color }) => (
-      <Icon name={`${TAB_ICONS[name]}${focused ? '' : '-outline'}`} color={color} />
-    ),
-  });
   return (
-    <Tabs.Navigator screenOptions={optionsFor} screenLayout={screenLayout}>
+    <Tabs.Navigator screenOptions={OPTIONS} screenLayout={screenLayout} layout={layout} tabBar={tabBar}>
       {Object.keys(TAB_ICONS).map((name) => (
         <Tabs.Screen key={name} name={name} component={name === 'Billing' ? BillingScreen : LaterScreen} />
       ))}
@@ -44,8 +39,5 @@ export function MainTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { ...type.small, fontFamily: 'System' },
-  // The negative margin takes back the tab's padding, which would cut "Dashboard" short on a small phone.
-  labelBelow: { maxWidth: 80, marginHorizontal: -space.xs },
-  badge: { fontSize: type.small.fontSize },
+  barBelow: { flex: 1, flexDirection: 'column-reverse' },
 });

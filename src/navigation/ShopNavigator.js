@@ -1,26 +1,20 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform } from 'react-native';
 import { useShop } from '../hooks/common/useShop.js';
 import { ScannerInput } from '../screens/scanner/ScannerInput.js';
 import { navigationTheme } from '../styles/libraryThemes.js';
 import { BackgroundWork, LaterCodeProvider, LaterScreen } from './LaterCode.js';
 import { linking } from './linking.js';
 import { MainTabs } from './MainTabs.js';
-import { STACK_ROUTES } from './routes.js';
-import { screenLayout, SEE_THROUGH_ROUTE } from './screenLayout.js';
+import { SEE_THROUGH_ROUTE, STACK_ROUTES } from './routes.js';
+import { onWeb, Scenes } from './Scenes.js';
+import { screenLayout } from './screenLayout.js';
 
 const Stack = createStackNavigator();
 
-// Without the flex, a card on the web grows past the window and takes its footer with it.
-// There screenLayout hides a covered screen, more cheaply than the stack would.
-const OPTIONS = {
-  headerShown: false,
-  cardStyle: { flex: 1 },
-  ...Platform.select({ web: { detachPreviousScreen: false, keyboardHandlingEnabled: false } }),
-};
-
+const OPTIONS = { headerShown: false };
 const OVER_BILLING = { presentation: 'transparentModal', animation: 'none' };
+const layout = onWeb(Scenes);
 
 export function ShopNavigator() {
   const shop = useShop();
@@ -32,7 +26,7 @@ export function ShopNavigator() {
     >
       <LaterCodeProvider>
         <ScannerInput>
-          <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
+          <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout} layout={layout}>
             <Stack.Screen name="Tabs" component={MainTabs} />
             {STACK_ROUTES.map((name) => (
               <Stack.Screen

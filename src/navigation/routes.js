@@ -6,6 +6,9 @@ export const TAB_ICONS = {
   Products: 'cube',
 };
 
+// The one screen that lets the screen under it show.
+export const SEE_THROUGH_ROUTE = 'Payment';
+
 // Their screens are in the later chunk.
 export const STACK_ROUTES = [
   'Payment',

@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
-import { View } from './primitives';
+import { ScrollView, View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 

@@ -1,10 +1,10 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
-import { View } from './primitives';
+import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
 
 // Render it only while it is open. The children scroll between `header` and the row of `actions`.

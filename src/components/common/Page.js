@@ -1,10 +1,10 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
-import { View } from './primitives';
+import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
 
 // A header, a body no wider than `width` (form, list or full) and a footer that stays above the keyboard.

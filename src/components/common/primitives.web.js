@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 // react-native-web's View and Text each run a dozen hooks, merge their styles afresh and become a layer of
@@ -17,22 +17,39 @@ function descend(node, style) {
 // The same styles in the same order are merged only once.
 const resolve = (style) => (descend(resolved, style).merged ??= StyleSheet(style));
 
-const TAGS = { heading: 'h1', region: 'section' };
-
-function element(baseClass, style, props) {
+function attributesOf(baseClass, style, props) {
   const { as, testID, accessible, accessibilityState, ...attributes } = props;
-  const [classes, inline] = resolve(style);
+  const [classes, inline] = resolve([style]);
   attributes.className = `${baseClass} ${classes}`;
   attributes.style = inline;
   attributes['data-testid'] = testID;
-  const level = props['aria-level'];
-  return createElement(as ?? (level ? `h${level}` : (TAGS[props.role] ?? 'div')), attributes);
+  return attributes;
+}
+
+function element(baseClass, style, props) {
+  const tag = props.role === 'heading' ? `h${props['aria-level'] ?? 1}` : (props.as ?? 'div');
+  return createElement(tag, attributesOf(baseClass, style, props));
 }
 
 // `as` names an HTML element.
-export const View = ({ style, ...props }) => element('view', [style], props);
+export const View = ({ style, ...props }) => element('view', style, props);
 
 export function BareText({ style, numberOfLines, ...given }) {
   const { allowFontScaling, maxFontSizeMultiplier, adjustsFontSizeToFit, ...props } = given;
-  return element(numberOfLines ? `text lines-${numberOfLines}` : 'text', [style], props);
+  return element(numberOfLines ? `text lines-${numberOfLines}` : 'text', style, props);
+}
+
+// A browser shrinks the page for the keyboard by itself.
+export const KeyboardAvoidingView = ({ behavior, ...props }) => View(props);
+
+export function ScrollView({ ref, horizontal, contentContainerStyle, children, ...given }) {
+  const { keyboardShouldPersistTaps, showsHorizontalScrollIndicator, style, ...props } = given;
+  const box = useRef(null);
+  useImperativeHandle(ref, () => ({ scrollTo: ({ y }) => box.current.scrollTo(0, y) }), []);
+  const direction = horizontal ? 'across' : 'down';
+  return (
+    <div {...attributesOf(`view scrolls ${direction}`, style, props)} ref={box}>
+      <div {...attributesOf(`view ${direction}`, contentContainerStyle, {})}>{children}</div>
+    </div>
+  );
 }

@@ -1,11 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space } from '../../styles/theme.js';
-import { View } from '../common/primitives';
+import { KeyboardAvoidingView, View } from '../common/primitives';
 
 // Not 100%: the library takes a position of 0 for none, and would leave the sheet off the screen.
 const SNAP_POINTS = ['99%'];

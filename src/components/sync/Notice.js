@@ -1,9 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from '../common/Icon.js';
 import { Column } from '../common/Layout.js';
-import { View } from '../common/primitives';
+import { KeyboardAvoidingView, ScrollView, View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 // A whole screen with one thing to say: a badge, a title, a sentence, and then its controls.

@@ -51,10 +51,14 @@ export function useCartActions(openDialog) {
 
     const remove = (line) => removeWithUndo([line], t('billing.removed', { name: line.name }));
 
-    function step(shown, direction) {
-      // The row that was tapped may be a frame behind the cart.
-      const line = cart().lines.find(({ id }) => id === shown.id);
-      if (!line) return;
+    // The row that was tapped may be a frame behind the cart.
+    const onLine = (action) =>
+      guarded((shown, more) => {
+        const line = cart().lines.find(({ id }) => id === shown.id);
+        return line && action(line, more);
+      });
+
+    function step(line, direction) {
       feedback.tapped();
       const qtyMilli = line.qtyMilli + direction * 1000;
       if (line.amountPaise !== null) return direction > 0 ? edit(line) : remove(line);
@@ -95,7 +99,7 @@ export function useCartActions(openDialog) {
     }
 
     return {
-      edit,
+      edit: onLine(edit),
       remove,
       pay: inTurn(pay),
       open: (name, props) => openDialog({ name, ...props }),
@@ -103,8 +107,8 @@ export function useCartActions(openDialog) {
       addProduct: guarded((product) => add([{ product }])),
       addFound: inTurn(addFound),
       scan: inTurn(takeCode),
-      step: guarded(step),
-      weigh: guarded((line, qtyMilli) => counter.changeLine(line.id, { qtyMilli, amountPaise: null })),
+      step: onLine(step),
+      weigh: onLine((line, qtyMilli) => counter.changeLine(line.id, { qtyMilli, amountPaise: null })),
       hold: guarded(hold),
       undo: guarded(counter.undo),
       clear: () => removeWithUndo(cart().lines, t('billing.cleared')),

@@ -3,6 +3,7 @@ import { priceCart } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { createCounter } from '../../services/billing/counter.js';
 import { createSearchText } from '../../services/billing/searchText.js';
+import { afterFrame } from '../../utils/afterFrame.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
@@ -17,10 +18,7 @@ export const useCounterState = () => useObservable(useCounter().state);
 // For lists, which may follow a frame behind so that the total never waits for them.
 export function useSettledCounterState() {
   const { state } = useCounter();
-  const subscribe = useCallback(
-    (listener) => state.subscribe(() => requestAnimationFrame(() => setTimeout(listener))),
-    [state],
-  );
+  const subscribe = useCallback((listener) => state.subscribe(() => afterFrame(listener)), [state]);
   return useSyncExternalStore(subscribe, state.get);
 }
 

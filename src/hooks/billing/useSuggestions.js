@@ -1,9 +1,22 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { afterFrame } from '../../utils/afterFrame.js';
 import { useCatalogue } from '../common/useCatalogue.js';
+import { useSearchText } from './useCounter.js';
 
 const PAGE = 8;
 // Digits may be a scanner's, and drawing a list for each would hold up the scan.
 const DIGITS_PAUSE_MS = 90;
+
+// The box's text. Once the box is emptied its list stays one more frame, and leaves as the cart's new line comes.
+function useListedText() {
+  const searchText = useSearchText();
+  const [listed, setListed] = useState(searchText.get);
+  useLayoutEffect(() => {
+    const follow = () => setListed(searchText.get());
+    return searchText.subscribe((text) => (text ? follow() : afterFrame(follow)));
+  }, [searchText]);
+  return listed;
+}
 
 function useTextToSearch(text) {
   const [pausedOn, setPausedOn] = useState('');
@@ -17,9 +30,9 @@ function useTextToSearch(text) {
   return text.startsWith(pausedOn) ? pausedOn : '';
 }
 
-export function useSuggestions(typed) {
+export function useSuggestions() {
   const { catalogue, state } = useCatalogue();
-  const text = useTextToSearch(typed.trim());
+  const text = useTextToSearch(useListedText().trim());
   const [chosen, setChosen] = useState({});
   const { highlight, limit } = chosen.text === text ? chosen : { highlight: 0, limit: PAGE };
   const found = useMemo(

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { whenIdle } from '../../utils/whenIdle.js';
 import { useService } from './useService.js';
 
 // Calls each of `steps` in an idle moment of its own. Only the first goes before the catalogue has loaded.
@@ -9,7 +10,7 @@ export function useIdleSteps(steps) {
     let stopped = false;
     async function runAll() {
       for (const step of steps) {
-        await new Promise((resolve) => requestIdleCallback(resolve));
+        await whenIdle();
         if (stopped) return;
         step();
         await catalogue.settled();

@@ -1,7 +1,7 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
 import { createKeys } from '../../context/counterDevices.js';
-import { useIsShown } from '../common/useIsShown.js';
+import { useNewest } from '../common/useNewest.js';
 import { useService } from '../common/useService.js';
+import { useWhileShown } from '../common/useWhileShown.js';
 
 export const useKeyRouter = () => useService(createKeys);
 
@@ -9,12 +9,8 @@ export const useKeyRouter = () => useService(createKeys);
 // it takes. It is silent under a dialog, unless it belongs to one and says how many are open.
 export function useKeys(onKey, { dialogs = 0 } = {}) {
   const router = useKeyRouter();
-  const shown = useIsShown();
-  const handle = useEffectEvent((press) => press.dialogs === dialogs && onKey(press));
-  useLayoutEffect(
-    () => (shown ? router.listen({ onKey: (press) => handle(press) }) : undefined),
-    [router, shown],
-  );
+  const handle = useNewest((press) => press.dialogs === dialogs && onKey(press));
+  useWhileShown(() => router.listen({ onKey: handle }));
 }
 
 // `shortcuts` maps a key, such as F8 or Ctrl+z, to what it does.

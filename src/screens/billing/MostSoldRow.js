@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ProductCard } from '../../components/billing/ProductCard.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
+import { ScrollView } from '../../components/common/primitives';
 import { useMostSold } from '../../hooks/billing/useMostSold.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';

@@ -17,6 +17,7 @@ import { useTypedOrder } from '../../hooks/voice/useTypedOrder.js';
 import { useVoiceSearch } from '../../hooks/voice/useVoiceSearch.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
+import { afterFrame } from '../../utils/afterFrame.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 import { OrderReview } from '../voice/OrderReview.js';
 import { Suggestions } from './Suggestions.js';
@@ -31,7 +32,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
   const input = useRef(null);
   const searchText = useSearchText();
   const text = useObservable(searchText);
-  const suggestions = useSuggestions(text);
+  const suggestions = useSuggestions();
   const order = useTypedOrder(suggestions.text);
   const voice = useVoiceSearch({ onText: searchText.set });
   const [cameraOpen, setCameraOpen] = useState(false);
@@ -49,14 +50,16 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
 
   const take = (action) => (found) => {
     type('');
-    onFound();
+    afterFrame(onFound);
     return action(found);
   };
+  // The list outlives its text by a frame, and must not be picked from twice.
+  const pick = (action) => (found) => searchText.get() && take(action)(found);
   const scan = take(actions.scan);
-  const addOrder = take(actions.add);
-  const addNew = take((productName) => actions.open('newProduct', { productName }));
+  const addOrder = pick(actions.add);
+  const addNew = pick((productName) => actions.open('newProduct', { productName }));
   const addProduct = useNewest((product) => {
-    take(actions.addProduct)(product);
+    pick(actions.addProduct)(product);
     input.current.focus();
   });
 
@@ -91,7 +94,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
       {...suggestions}
       onPress={addProduct}
       onAddNew={addNew}
-      onQuickItem={take((itemName) => actions.open('quickItem', { itemName }))}
+      onQuickItem={pick((itemName) => actions.open('quickItem', { itemName }))}
     />
   );
   return (

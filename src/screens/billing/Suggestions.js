@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
 import { SUGGESTION_HEIGHT, SuggestionRow } from '../../components/billing/SuggestionRow.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
+import { ScrollView } from '../../components/common/primitives';
 import { useTranslation } from '../../locales/useTranslation.js';
 
 const ROWS_ABOVE_HIGHLIGHT = 4;
@@ -33,11 +33,7 @@ export function Suggestions({
   }, [highlight, text]);
 
   return (
-    <ScrollView
-      ref={list}
-      keyboardShouldPersistTaps="always"
-      onScrollBeginDrag={() => (scrolledRows.current = -1)}
-    >
+    <ScrollView ref={list} keyboardShouldPersistTaps="always" onScroll={() => (scrolledRows.current = -1)}>
       {/* Keyed by place, so that each key press reuses the rows instead of making new ones. */}
       {products.map((product, at) => (
         <SuggestionRow key={at} product={product} highlighted={at === highlight} onPress={onPress} />

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { FormFailure } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Column, Row } from '../../components/common/Layout.js';
+import { ScrollView } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { modeKey, ModeTiles } from '../../components/payment/ModeTiles.js';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';

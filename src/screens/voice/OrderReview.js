@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
-import { View } from '../../components/common/primitives';
+import { ScrollView, View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { OrderLine, UnmatchedLine } from '../../components/voice/OrderLine.js';
 import { formatRupeesShort } from '../../core/money/format.js';

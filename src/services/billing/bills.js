@@ -22,12 +22,11 @@ async function readCustomer(reader, customerId) {
   return customer ? { ...customer, balancePaise: await readBalancePaise(reader, customerId) } : null;
 }
 
-async function trackedLines(reader, lines) {
+async function readTrackedIds(reader, lines) {
   const tracked = await reader.all(`SELECT id FROM products WHERE tracked AND id ${IN_LIST}`, [
     JSON.stringify(lines.map((line) => line.productId)),
   ]);
-  const ids = new Set(tracked.map(({ id }) => id));
-  return lines.filter((line) => ids.has(line.productId));
+  return new Set(tracked.map(({ id }) => id));
 }
 
 export function createBills({ store, clock, device, use }) {
@@ -37,14 +36,19 @@ export function createBills({ store, clock, device, use }) {
   // Saving one cart again gives the bill that it already made.
   const confirm = (cart, payment) =>
     store.write(async (tx) => {
-      const saved = await readBill(tx, cart.id);
+      const [saved, shop, customer, lastRunning, trackedIds] = await Promise.all([
+        readBill(tx, cart.id),
+        shopProfile.read(tx),
+        readCustomer(tx, cart.customerId),
+        tx.getLocal(counterKey),
+        readTrackedIds(tx, cart.lines),
+      ]);
       if (saved) return saved;
-      const shop = await shopProfile.read(tx);
-      const running = ((await tx.getLocal(counterKey)) ?? 0) + 1;
+      const running = (lastRunning ?? 0) + 1;
       const bill = makeBill({
         cart,
         shop,
-        customer: await readCustomer(tx, cart.customerId),
+        customer,
         payment,
         billNo: billNumber(shop.billPrefix, device.deviceCode, running),
         deviceId: device.deviceCode,
@@ -52,7 +56,8 @@ export function createBills({ store, clock, device, use }) {
       });
       const [row] = await tx.save('bills', [bill]);
       const lines = await tx.save('billLines', bill.lines);
-      await saveMoves(tx, (await trackedLines(tx, lines)).map(saleMove), bill.createdAt);
+      const tracked = lines.filter((line) => trackedIds.has(line.productId));
+      await saveMoves(tx, tracked.map(saleMove), bill.createdAt);
       if (bill.creditPaise > 0) await tx.save('ledgerEntries', [billEntry(bill)]);
       await tx.setLocal(counterKey, running);
       await tx.setLocal(OPEN_CART, null);

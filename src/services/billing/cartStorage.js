@@ -10,8 +10,8 @@ export function createCartStorage({ store }) {
 
   const read = () =>
     store.read(async (reader) => {
-      const cart = await reader.getLocal(OPEN_CART);
-      const held = (await reader.getLocal(HELD_CARTS)) ?? [];
+      const [cart, heldCarts] = await Promise.all([reader.getLocal(OPEN_CART), reader.getLocal(HELD_CARTS)]);
+      const held = heldCarts ?? [];
       // A write that raced its own bill's may have left a cart that is sold already.
       return cart && !(await reader.row('bills', cart.id)) ? { cart, held } : { held };
     });

@@ -1,0 +1,44 @@
+import { Platform, StyleSheet } from 'react-native';
+import { View } from '../components/common/primitives';
+import { colors } from '../styles/theme.js';
+import { SEE_THROUGH_ROUTE } from './routes.js';
+
+function isInView({ routes, index, type }, at) {
+  return at === index || (type === 'stack' && at === index - 1 && routes[index].name === SEE_THROUGH_ROUTE);
+}
+
+// Draws a navigator's screens on the web, where there are no gestures or transitions. The libraries' own views
+// would restyle and measure the whole page at each change. A screen is drawn from its first showing on.
+export function Scenes({ state, descriptors, isOpened = () => true }) {
+  return (
+    <View style={styles.stage}>
+      {state.routes.map(
+        (route, at) =>
+          isOpened(route) && (
+            <View
+              key={route.key}
+              aria-hidden={at !== state.index || undefined}
+              style={[
+                styles.scene,
+                route.name !== SEE_THROUGH_ROUTE && styles.opaque,
+                !isInView(state, at) && styles.covered,
+              ]}
+            >
+              {descriptors[route.key].render()}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+// A navigator's `layout`, for the web alone.
+export const onWeb = (Layout) => (Platform.OS === 'web' ? (props) => <Layout {...props} /> : undefined);
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, position: 'relative', zIndex: 0 },
+  scene: { position: 'absolute', inset: 0, contain: 'strict' },
+  opaque: { backgroundColor: colors.page },
+  // Out of the Tab key's reach, yet it keeps its layout for a quick return.
+  covered: { contentVisibility: 'hidden', zIndex: -1 },
+});
