@@ -79,6 +79,7 @@
       :where(.scrolls) {
         flex: 1 1 auto;
         overflow: hidden auto;
+        contain: paint;
       }
       :where(.across) {
         flex-flow: row;

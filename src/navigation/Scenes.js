@@ -1,6 +1,6 @@
 import { Platform, StyleSheet } from 'react-native';
 import { View } from '../components/common/primitives';
-import { colors } from '../styles/theme.js';
+import { colors, painting } from '../styles/theme.js';
 import { SEE_THROUGH_ROUTE } from './routes.js';
 
 function isInView({ routes, index, type }, at) {
@@ -39,6 +39,5 @@ const styles = StyleSheet.create({
   stage: { flex: 1, position: 'relative', zIndex: 0 },
   scene: { position: 'absolute', inset: 0, contain: 'strict' },
   opaque: { backgroundColor: colors.page },
-  // Out of the Tab key's reach, yet it keeps its layout for a quick return.
-  covered: { contentVisibility: 'hidden', zIndex: -1 },
+  covered: { ...painting.covered, zIndex: -1 },
 });

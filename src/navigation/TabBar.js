@@ -10,7 +10,7 @@ import { formatCount } from '../core/money/format.js';
 import { useIsWide } from '../hooks/common/useIsWide.js';
 import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
 import { useTranslation } from '../locales/useTranslation.js';
-import { colors, space } from '../styles/theme.js';
+import { colors, painting, space } from '../styles/theme.js';
 import { TAB_ICONS } from './routes.js';
 
 const BAR_HEIGHT = 58;
@@ -87,6 +87,7 @@ const badge = {
 
 const styles = StyleSheet.create({
   bar: {
+    ...painting.island,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.hairline,

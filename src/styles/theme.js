@@ -40,6 +40,13 @@ export const type = {
   small: { fontSize: 12, lineHeight: 18, fontWeight: '500' },
 };
 
+// For the web. The browser paints an `island` apart from the page, and skips a `covered` part altogether:
+// that is out of the Tab key's reach, yet keeps its layout for a quick return.
+export const painting = {
+  island: { contain: 'paint' },
+  covered: { contentVisibility: 'hidden' },
+};
+
 export const shadow = {
   faint: { boxShadow: '0 1px 2px rgba(17, 24, 39, 0.06)' },
   raised: { boxShadow: '0 4px 16px rgba(17, 24, 39, 0.2)' },

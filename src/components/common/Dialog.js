@@ -1,9 +1,10 @@
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
+import { Overlay } from './Overlay.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
 
@@ -13,13 +14,7 @@ export function Dialog({ title, header, actions, tall, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.middle, { marginTop: top, marginBottom: bottom }]}>
           <View style={[styles.dialog, tall && styles.tall]}>
@@ -37,7 +32,7 @@ export function Dialog({ title, header, actions, tall, onClose, children }) {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

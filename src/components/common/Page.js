@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, size, space } from '../../styles/theme.js';
+import { colors, painting, size, space } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
@@ -47,7 +47,12 @@ export function Page({ title, actions, footer, onBack, width = 'list', scroll = 
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  header: {
+    ...painting.island,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   bar: { minHeight: 56, paddingLeft: space.lg, paddingRight: space.xs },
   barWithBack: { paddingLeft: space.xs },
   column: { width: '100%', alignSelf: 'center' },

@@ -1,10 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, size, space } from '../../styles/theme.js';
+import { Overlay } from '../common/Overlay.js';
 import { KeyboardAvoidingView, View } from '../common/primitives';
 
 // Not 100%: the library takes a position of 0 for none, and would leave the sheet off the screen.
@@ -15,19 +16,12 @@ const TALLEST = 680;
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Handle = () => <View style={styles.handle} />;
 
-// A bottom sheet in a modal, which keeps the focus inside and closes on Back or Escape.
-// It shrinks with the keyboard, so its foot stays in view. It opens with no animation: there is a queue.
+// A bottom sheet that shrinks with the keyboard, so its foot stays in view. It opens with no animation: there is a queue.
 export function Sheet({ label, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable
@@ -61,7 +55,7 @@ export function Sheet({ label, onClose, children }) {
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

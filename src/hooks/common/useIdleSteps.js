@@ -12,7 +12,7 @@ export function useIdleSteps(steps) {
       for (const step of steps) {
         await whenIdle();
         if (stopped) return;
-        step();
+        await step();
         await catalogue.settled();
       }
     }

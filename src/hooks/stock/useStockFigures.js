@@ -1,6 +1,8 @@
+import { useMemo } from 'react';
 import { OPEN_ORDERS } from '../../services/stock/orders.js';
 import { createReordering } from '../../services/stock/reordering.js';
 import { createStockValue } from '../../services/stock/stockValue.js';
+import { useIdleSteps } from '../common/useIdleSteps.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 import { useToday } from '../common/useToday.js';
@@ -14,6 +16,12 @@ function useStockFigures(key, read) {
 
 export const useLowStockItems = () =>
   useStockFigures(['lowStock'], useService(createReordering).lowStockItems);
+
+// The first reading takes the recent sales of every low product, so it is done before anyone waits for it.
+export function useLowStockHeadStart() {
+  const { lowStockItems } = useService(createReordering);
+  useIdleSteps(useMemo(() => [lowStockItems], [lowStockItems]));
+}
 
 export const useMissingLevels = () =>
   useStockFigures(['missingLevels'], useService(createReordering).missingLevels);

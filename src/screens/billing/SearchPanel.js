@@ -16,7 +16,7 @@ import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.
 import { useTypedOrder } from '../../hooks/voice/useTypedOrder.js';
 import { useVoiceSearch } from '../../hooks/voice/useVoiceSearch.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, space } from '../../styles/theme.js';
+import { colors, painting, space } from '../../styles/theme.js';
 import { afterFrame } from '../../utils/afterFrame.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 import { OrderReview } from '../voice/OrderReview.js';
@@ -83,6 +83,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
     return text !== '' && runShortcut({ Escape: () => type(''), ...(!order && moves) }, press);
   });
 
+  const isListing = suggestions.text !== '';
   const results = order ? (
     <OrderReview
       order={order}
@@ -122,8 +123,10 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
       <VoiceStatus voice={voice} style={styles.under} />
       {cameraOpen && <CameraScanner paused={covered} onCode={scan} style={styles.under} />}
       <View style={styles.stage}>
-        {children}
-        {suggestions.text !== '' && <View style={styles.results}>{results}</View>}
+        <View aria-hidden={isListing} style={[styles.fill, isListing && styles.covered]}>
+          {children}
+        </View>
+        {isListing && <View style={styles.results}>{results}</View>}
       </View>
     </View>
   );
@@ -134,5 +137,6 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.md, paddingVertical: 6, backgroundColor: colors.surface },
   under: { marginHorizontal: space.md, marginTop: space.xs },
   stage: { flex: 1, position: 'relative' },
+  covered: painting.covered,
   results: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
 });

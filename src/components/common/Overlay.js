@@ -1,0 +1,16 @@
+import { Modal } from 'react-native';
+
+// Covers the whole window, keeps the focus inside, and closes on Back or Escape.
+export function Overlay({ label, onClose, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
