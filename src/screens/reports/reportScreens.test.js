@@ -44,13 +44,13 @@ test("a day's figures fade, and can't be shared, while another day's are being r
   const { store } = await openDashboard();
   await press('Reports');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled());
-  const slowRead = Promise.withResolvers();
-  store.read(() => slowRead.promise);
+  const slowWrite = Promise.withResolvers();
+  store.write(() => slowWrite.promise);
   await press('Previous day');
   expect(screen.getByTestId('tile-totalSales')).toHaveTextContent('₹610');
   expect(screen.getAllByTestId('staleFigures')[0]).toHaveStyle({ opacity: 0.4 });
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
-  slowRead.resolve();
+  slowWrite.resolve();
   expect(await screen.findByText('No sales, payments or expenses in this period.')).toBeOnTheScreen();
   expect(screen.queryByTestId('staleFigures')).toBeNull();
 });
