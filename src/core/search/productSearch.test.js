@@ -138,6 +138,8 @@ const CONTESTS = {
     ['machhar bhagane wali coil', 'Mosquito Coil'],
     ['kapde wala sabun', 'Detergent Cake', 'Soap'],
     ['chehre ki cream', 'Face Cream', 'Cream'],
+    ['आम का अचार', 'Mango Pickle', 'Amchur'],
+    ['chai masala', 'Everest Tea Masala', 'Masala Instant Chai'],
     ['ganne ka ras', 'Sugarcane Juice', 'Rusk'],
   ],
   'the spelling typed leads': [['face wash', 'Face Wash', 'Facewash']],

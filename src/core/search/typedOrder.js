@@ -2,7 +2,7 @@ import { isUnfinishedUnit, queryTerms } from './index/query.js';
 import { mayHoldAmount } from './order/amounts.js';
 import { toClauses } from './order/phrasing.js';
 import { isWeighedOut } from './order/quantity.js';
-import { readOrder } from './spokenOrder.js';
+import { parseSpokenOrder, readOrder } from './spokenOrder.js';
 import { isDigits, isMark, tokenise } from './text/tokens.js';
 
 // A recogniser lists its likeliest transcript first, so a later one must fit the catalogue clearly better.
@@ -46,7 +46,7 @@ export function readTypedOrder(text, productSearch) {
   if (matches.some((each) => isPartOfName(text, each))) return null;
   const [match] = matches;
   if (match && clauses.length === 1 && isNameAndSize(text, match)) return null;
-  const { items } = readOrder(text, productSearch);
+  const items = parseSpokenOrder(text, productSearch);
   if (items.length === 0 || (items.length === 1 && isBetterAsSearch(items[0], match))) return null;
   return items;
 }

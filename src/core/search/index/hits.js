@@ -1,4 +1,4 @@
-import { QUALITY } from './lexicon.js';
+import { QUALITY } from './quality.js';
 import { FIELDS, PLACES_PER_SLOT, placesOf } from './places.js';
 
 const SLOT_SHIFT = Math.log2(PLACES_PER_SLOT);
@@ -57,6 +57,7 @@ export function addReading(hits, reading, flag = 0) {
   reading.phraseMatches ??= reading.phrases.map(matchPhrase);
   for (const matches of reading.phraseMatches) {
     for (const [slot, { quality, places }] of matches) {
+      if (quality <= hits.qualities[slot] - APART_COST) continue;
       if (hits.qualities[slot] === 0) hits.slots.push(slot);
       if (quality > hits.qualities[slot]) hits.qualities[slot] = quality;
       hits.places[slot] |= places | flag;

@@ -1,21 +1,6 @@
 import { hasAtMostBits, letterBits, soundDistance, typoDistance } from '../text/distance.js';
 import { isDevanagari } from '../text/tokens.js';
-
-/** How well a word answers what was typed, out of 100. */
-export const QUALITY = {
-  exact: 100,
-  plural: 99,
-  otherScript: 98,
-  sameSound: 92,
-  nearSound: 92, // less its distance
-  prefix: 84,
-  soundPrefix: 78,
-  typo: 80,
-  nearSpelling: 79, // the most for a near sound typed in English letters
-  ending: 78,
-  twoTypos: 68,
-  typoInPrefix: 66,
-};
+import { QUALITY } from './quality.js';
 
 const VOWEL_BITS = letterBits('aeiouh');
 const ALIKE_AT_START = ['aeiou', 'jg', 'kC', 'sC', 'vb', 'fp'];
@@ -29,23 +14,6 @@ const mostTypos = (length) => (length < 4 ? 0 : length < 8 ? 1 : 2);
 // By the length of a sound. Another script is a looser guide to spelling than the same one.
 const mostAcrossScripts = (length) => [0, 0, 0, 3, 5, 7, 9, 11][length] ?? 13;
 const mostInOneScript = (length) => [0, 0, 0, 0, 0, 3, 5, 7][length] ?? 9;
-
-export function keepBest(found, entry, quality) {
-  if (!(found.get(entry) >= quality)) found.set(entry, quality);
-}
-
-/** Runs lookups, and gives the best quality offered for each entry. A word that no record holds now is left out. */
-export function collect(find) {
-  const found = new Map();
-  find((entry, quality) => entry.postings?.length !== 0 && keepBest(found, entry, quality));
-  return found;
-}
-
-export function bestOf(found) {
-  let best = 0;
-  for (const quality of found.values()) if (quality > best) best = quality;
-  return best;
-}
 
 function file(shelves, key, entry) {
   const shelf = shelves.get(key);

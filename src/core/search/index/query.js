@@ -1,7 +1,7 @@
 import { MEASURE_WORDS, sizeOfTerm, toTerms } from '../text/sizes.js';
 import { isDigits, isMark, wordSet } from '../text/tokens.js';
 import { addReading, createHits } from './hits.js';
-import { bestOf, QUALITY } from './lexicon.js';
+import { bestOf, QUALITY } from './quality.js';
 import { JOINED } from './places.js';
 
 const MOST_TERMS = 24;
@@ -37,13 +37,12 @@ function costOfMissing(terms, at, reader) {
 }
 
 // "sarson ka tel" is also "sarson tel".
-function joinedForms(terms) {
+function formsWithoutLinks(terms) {
   const isInner = (at) => at > 0 && at < terms.length - 1;
-  return new Set([
-    terms.join(''),
-    terms.filter((term, at) => !isInner(at) || !OF.has(term)).join(''),
-    terms.filter((term, at) => !isInner(at) || !LINKING_WORDS.has(term)).join(''),
-  ]);
+  return [OF, LINKING_WORDS]
+    .map((links) => terms.filter((term, at) => !isInner(at) || !links.has(term)))
+    .filter((kept) => kept.length < terms.length)
+    .map((kept) => kept.join(''));
 }
 
 export const queryTerms = (text) =>
@@ -71,8 +70,12 @@ export function matchTerms(terms, reader, slotCount, insists) {
       // Words that each make sense are not a garbled third: "काला हिट" is not Kulith.
       const mayGuess =
         insists && readings.slice(from, to).some(({ words }) => bestOf(words) < QUALITY.sameSound);
-      for (const text of joinedForms(terms.slice(from, to))) {
-        const reading = reader.readJoined(text, mayGuess);
+      const run = terms.slice(from, to);
+      const together = [
+        reader.readJoined(run.join(''), mayGuess),
+        ...formsWithoutLinks(run).map((text) => reader.readPhrase(text, insists)),
+      ];
+      for (const reading of together) {
         if (!isEmpty(reading)) for (let at = from; at < to; at++) joinedReadings[at].push(reading);
       }
     }

@@ -1,4 +1,4 @@
-import { QUALITY } from './lexicon.js';
+import { QUALITY } from './quality.js';
 import { FIELDS, JOINED, placesOf } from './places.js';
 
 const OTHER_NAMES = placesOf(FIELDS.otherNames);
@@ -10,6 +10,7 @@ const POINTS = {
   wholeName: 5,
   firstWord: 2,
   inOrder: 2,
+  headAsPhrase: 3,
   head: 1,
   eachWord: -0.02,
 
@@ -31,6 +32,8 @@ function scoreShape({ head, flavours, afterHead, content }, places) {
   if ((content & ~places) === 0) return score + POINTS.wholeName + POINTS.head;
   if ((head & places) === 0) return flavours & places ? score + POINTS.flavourOnly : score;
   score += head & ~places ? POINTS.partOfHead : POINTS.head;
+  // "chai masala" is Tea Masala sooner than Masala Chai.
+  if (places & JOINED && head & (head - 1) && (head & ~places) === 0) score += POINTS.headAsPhrase;
   return (flavours | afterHead) & ~places ? score + POINTS.otherThingNamed : score;
 }
 

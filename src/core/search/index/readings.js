@@ -3,14 +3,14 @@ import { MEASURE_WORDS, sizeOfTerm } from '../text/sizes.js';
 import { toSpoken } from '../text/sounds.js';
 import { isDevanagari, isDigits } from '../text/tokens.js';
 import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
-import { bestOf, collect, QUALITY } from './lexicon.js';
+import { createJoinedReader } from './joinedReadings.js';
+import { atLeast, bestOf, collect, lessIfBySound, QUALITY } from './quality.js';
 import { createTranslator } from './translation.js';
 
 const COST = {
   split: 4,
   typoOfPrefix: 8,
   soundOfFragment: 14,
-  joinedBySound: 14,
   otherBase: 8,
   unfinishedNumber: 10,
 };
@@ -23,11 +23,6 @@ const MOST_JOINED_WORDS = 3;
 const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
 const DOUBLED_NUMBER = /^(\d\d)\1$/; // "5050" for "50-50"
 const LEADING_AND = /^(?:and|n|एंड)(?=...)/;
-
-const atLeast = (least, offer) => (entry, quality) => quality >= least && offer(entry, quality);
-
-const lessIfBySound = (cost, offer) => (entry, quality) =>
-  offer(entry, quality === QUALITY.sameSound ? quality - cost : quality);
 
 // A slip is likelier to be for a word that many products have.
 const commonness = ({ postings }) => Math.min(2, Math.floor(Math.log2(postings.length || 1) / 2));
@@ -184,35 +179,9 @@ export function createReader(lexicon, getVocabulary) {
     });
   }
 
-  // Several typed words as one: "good day" for "Goodday", or "kali mirch" for "Black Pepper".
-  const readJoined = (text, insists) =>
-    cached(`joined ${insists} ${text}`, () => {
-      const typed = toSpoken(text);
-      const findIn = (source) =>
-        collect((offer) => {
-          // The starts of two words often sound like a third by chance: "moon chi" is not "Munchy".
-          const offerLess = lessIfBySound(COST.joinedBySound, (entry, quality) =>
-            offer(entry, Math.min(quality, QUALITY.plural)),
-          );
-          source.findSame(typed, (entry, quality) =>
-            (entry.words?.length > 1 ? offer : offerLess)(entry, quality),
-          );
-          if (text.length < 5) return;
-          source.findLonger(typed, offer);
-          if (!insists) return;
-          source.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offer), source === lexicon);
-          source.findTypos(typed, atLeast(QUALITY.typo, offer));
-        });
-      // A recogniser may cut words in the wrong place: "पार लेजी".
-      const phrases = insists && isDevanagari(text) ? splitsOf(text, false) : [];
-      const reading = { words: findIn(lexicon), phrases };
-      translate(reading, findIn(getVocabulary()), insists);
-      return reading;
-    });
-
   return {
     read,
-    readJoined,
+    ...createJoinedReader({ lexicon, getVocabulary, cached, translate, splitsOf }),
     isPackaging: (text) => getVocabulary().get(text)?.role === ROLE.packaging,
     forget: () => cache.clear(),
   };

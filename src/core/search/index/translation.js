@@ -1,8 +1,8 @@
 import { toSpoken } from '../text/sounds.js';
 import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
-import { bestOf, collect, keepBest, QUALITY } from './lexicon.js';
+import { bestOf, collect, keepBest, QUALITY } from './quality.js';
 
-const COST = { translation: 3, kind: 8, guessedName: 9 };
+const COST = { translation: 3, translatedPhrase: 1, kind: 8, guessedName: 9 };
 const SHORTEST_MISSPELT = 7;
 
 /** Extends a reading with the shop's words for the same things: "cheeni" gains "Sugar" and "शक्कर". */
@@ -52,8 +52,11 @@ export function createTranslator(lexicon, getVocabulary, cached) {
       name.things.forEach((thing) => things.add(thing));
     }
     const quality = isGuess ? best - COST.guessedName : best;
+    // Each typed word bears this cost, and "chai masala" is Tea Masala no less than "chai" is tea.
+    const isPhrase = !isGuess && [...names.keys()].every(({ words }) => words.length > 1);
+    const cost = isPhrase ? COST.translatedPhrase : COST.translation;
     for (const thing of things) {
-      for (const words of thing.names) addName(reading, words, quality - COST.translation, insists);
+      for (const words of thing.names) addName(reading, words, quality - cost, insists);
       if (!isGuess) for (const words of thing.kinds) addName(reading, words, quality - COST.kind, insists);
     }
   };

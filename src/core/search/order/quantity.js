@@ -39,7 +39,7 @@ function byCount(product, count) {
   if (product.unit === 'dozen') return served(ofPacks ? value : value / 12, MISFIT.none);
   if (!Number.isInteger(value)) return byMeasure(product, { amount: value * 1000, base: 'g' });
   // Six lemons are not six bags of them.
-  if (ofProduce && value > 1 && packSizeOf(product.name)) return guessed(1);
+  if (ofProduce && value > 1 && packSizeOf(product.name)) return guessed(value);
   const pieces = piecesInPack(product);
   if (ofPacks || pieces === 1) return served(value, ofPieces && packSizeOf(product.name) ? MISFIT.slight : 0);
   if (value % pieces === 0 && (ofPieces || value >= 6)) return served(value / pieces, MISFIT.slight);

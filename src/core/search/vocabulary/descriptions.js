@@ -104,4 +104,6 @@ broken, tukda, tukdi, टुकड़ा, टुकड़ी
 peeled, chhila, chhili, छिला, छिली
 seedless, bina beej, बिना बीज
 unsalted, bina namak, बिना नमक
+nail, nakhun, keel, नाखून, कील, नेल
+tongue, jeebh, जीभ
 `;

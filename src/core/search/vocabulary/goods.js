@@ -9,7 +9,7 @@ scrub, स्क्रब
 sanitizer, sanitiser, सैनिटाइजर
 shampoo, shampu, sampoo, baal dhone, शैम्पू, शैंपू, शेम्पू, बाल धोने > clinic plus, sunsilk, pantene, head shoulders, chik
 conditioner, कंडीशनर
-hair oil, baal tel, balon ka tel, sir ka tel, बालों का तेल, सिर का तेल, हेयर ऑयल > parachute, navratna
+hair oil, baal tel, balon ka tel, sir ka tel, sar ka tel, बालों का तेल, सिर का तेल, हेयर ऑयल, सर का तेल > parachute, navratna
 hair colour, hair color, hair dye, dye, khizab, baal kala, kali mehndi, baal kala karne, baal rangne, डाई, हेयर कलर, खिजाब, काली मेहंदी, बाल काला, बाल काले
 henna, mehndi, mehendi, mehandi, heena, मेहंदी, मेंहदी, हिना
 gel, जेल
@@ -41,7 +41,7 @@ hair remover, hair removal, हेयर रिमूवर > veet
 comb, kanghi, kangha, कंघी, कंघा
 mirror, sheesha, aaina, शीशा, आईना
 razor, shaver, ustra, रेजर, उस्तरा
-blade, ब्लेड
+blade, dadhi blade, ब्लेड, दाढ़ी ब्लेड
 shaving cream, dadhi cream, शेविंग क्रीम > shaving foam, shaving gel
 after shave, आफ्टर शेव
 sanitary pad, sanitary napkin, pad, पैड, सैनिटरी पैड > whisper, stayfree, sofy

@@ -9,7 +9,6 @@ pliers
 spanner
 wrench
 drill
-nail, कील
 bolt
 hinge
 handle
