@@ -160,6 +160,11 @@ test('neither held keys nor a real word are taken for something else', () => {
   for (const text of ['zzzzqqqq', 'maggi soap']) assert.deepEqual(names(index, text), [], text);
 });
 
+test('one letter finds the best seller that it begins', () => {
+  const index = indexOf({ name: 'Glucon-D' }, { name: 'Dove Soap', salesCount: 40 });
+  assert.deepEqual(names(index, 'd'), ['Dove Soap', 'Glucon-D']);
+});
+
 test('a sale reorders a search that was made before it', () => {
   const index = indexOf({ name: 'Tata Salt' }, { name: 'Catch Salt' });
   names(index, 'salt');

@@ -44,6 +44,8 @@ const ORDERS = {
     'aadha kilo amul butter': '1 Amul Butter 500 gm',
     'do kilo tata namak': '2 Tata Salt 1 kg',
     'bisleri 5 litre wali do': '2 Bisleri 5 Ltr',
+    'colgate 200 gram do': '2 Colgate Strong Teeth 200 g',
+    'cheeni 1 kilo do': '1 Sugar',
     'do colgate 200': '2 Colgate Strong Teeth 200 g',
     'ek bada colgate': '1 Colgate Strong Teeth 200 g',
     'aadha kilo tata namak': '1 Tata Salt 1 kg ?',

@@ -51,6 +51,12 @@ export const queryTerms = (text) =>
     .slice(0, MOST_TERMS)
     .map((term) => term.slice(0, MOST_TERM_LENGTH));
 
+// A lone "d" is as much the start of Dove as the D of Glucon-D, so what sells decides.
+const asBeginning = ({ words }) => ({
+  words: new Map([...words].map(([word, quality]) => [word, Math.min(quality, QUALITY.prefix)])),
+  phrases: [],
+});
+
 const isEmpty = ({ words, phrases }) => words.size === 0 && phrases.length === 0;
 
 /**
@@ -63,6 +69,7 @@ export function matchTerms(terms, reader, slotCount, insists) {
   const readings = terms.map((term, at) =>
     reader.read(term, { isLast: at === terms.length - 1, insists, hasContext }),
   );
+  if (terms.length === 1 && terms[0].length === 1) readings[0] = asBeginning(readings[0]);
   const joinedReadings = terms.map(() => []);
   for (let from = 0; from < terms.length; from++) {
     for (let to = from + 2; to <= Math.min(terms.length, from + MOST_JOINED_TERMS); to++) {

@@ -1,7 +1,7 @@
 import { queryTerms } from '../index/query.js';
 import { startsNumber } from '../text/numbers.js';
 import { packSizeOf, sizeOfTerm } from '../text/sizes.js';
-import { wordMap } from '../text/tokens.js';
+import { isDigits, wordMap } from '../text/tokens.js';
 import { groceryVocabulary, ROLE } from '../vocabulary/vocabulary.js';
 import { isGive } from './phrasing.js';
 import { isWeighedOut, quantityFor } from './quantity.js';
@@ -47,12 +47,20 @@ function sortAmounts(amounts) {
     : asked;
 }
 
-// "ek kilo cheeni do" ends in "give", and "Bisleri 5 litre wali do" in "two".
-function withoutGive({ before, after, tokens }) {
+// "ek kilo cheeni do" ends in "give", and "Bisleri 5 litre wali do" and "Colgate 100 gram do" in "two".
+function withoutGive({ before, after, tokens }, [match]) {
   const last = after.at(-1);
   const others = [...before, ...after.slice(0, -1)];
   const mayBeGive = last?.isBare && last.end === tokens.length && isGive(tokens[last.start]);
-  return mayBeGive && others.some((amount) => !amount.namesVariant) ? others : [...before, ...after];
+  const isPackSize = (amount) =>
+    amount.kind === 'measure' &&
+    after.includes(amount) &&
+    isDigits(tokens[amount.start]) &&
+    match &&
+    !isWeighedOut(match.record);
+  return mayBeGive && others.some((amount) => !amount.namesVariant && !isPackSize(amount))
+    ? others
+    : [...before, ...after];
 }
 
 // "5 Star" and "Seven Up" hold a number, and show it by matching word for word. "Colgate 100" ends in a size.
@@ -108,7 +116,8 @@ function findMatches(words, rank) {
  */
 export function readItem(parts, rank) {
   const { words, after } = parts;
-  const amounts = withoutGive(parts);
+  const matches = findMatches(words, rank);
+  const amounts = withoutGive(parts, matches);
   const asked = sortAmounts(amounts);
   if (!asked) return null;
   if (asked.count && !asked.count.ofPacks && isProduce(words))
@@ -116,7 +125,7 @@ export function readItem(parts, rank) {
 
   const name = words.join(' ');
   const score = POINTS.item + scoreAmounts(amounts, after);
-  const choices = findMatches(words, rank)
+  const choices = matches
     .map((match) => ({ match, ...quantityFor(match.record, asked) }))
     .sort((one, other) => other.match.score - other.misfit - (one.match.score - one.misfit));
   if (choices.length === 0) {

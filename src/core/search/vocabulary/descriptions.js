@@ -100,7 +100,7 @@ foot, feet, pair, पैर
 heel, edi, एड़ी
 hand, haath, हाथ, हैंड
 skin, twacha, त्वचा, स्किन
-broken, tukda, tukdi, टुकड़ा, टुकड़ी
+broken, tukda, tukdi, toota, टुकड़ा, टुकड़ी, टूटा
 peeled, chhila, chhili, छिला, छिली
 seedless, bina beej, बिना बीज
 unsalted, bina namak, बिना नमक

@@ -60,6 +60,7 @@ raw turmeric, kachi haldi, कच्ची हल्दी
 celery, ajmod, अजमोद
 parsley, पार्सले
 lemongrass, gavti chaha, लेमन ग्रास
+baby potato, chhota aloo, chhote aloo, छोटा आलू, छोटे आलू
 `;
 
 export const FRUIT = `
