@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { appWindow } from '../platform/appWindow';
 import { deleteDatabase, openDatabase } from '../platform/database';
+import { files } from '../platform/files';
 import { googleSignIn } from '../platform/googleSignIn';
 import { newId } from '../platform/ids';
 import { sessionStores } from '../platform/sessionStores';
@@ -31,7 +32,10 @@ function createDeviceSession(settings) {
     ...sessionStores,
     defaultServerUrl: appWindow.serverUrl,
     openShop,
-    deleteDatabase,
+    async deleteDatabase(name) {
+      await deleteDatabase(name);
+      files.removeCopies();
+    },
   });
 
   async function startIf(claimed) {

@@ -19,4 +19,9 @@ export const files = {
     await file.write(bytes);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
+
+  // What was picked, printed or shared has a copy in the cache. The app's own fonts there are in use.
+  removeCopies() {
+    for (const entry of Paths.cache.list()) if (!entry.name.startsWith('ExponentAsset-')) entry.delete();
+  },
 };

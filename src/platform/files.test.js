@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createFakeFiles } from '../../test/fakes/files.js';
 import { files } from './files';
@@ -43,4 +43,13 @@ describe.each([
     const { name, mimeType, bytes } = device.saved[1];
     expect([name, mimeType, [...bytes]]).toEqual(['a.csv', 'text/csv', [255]]);
   });
+});
+
+test('removing the copies empties the cache, apart from the fonts', () => {
+  new Directory(Paths.cache, 'DocumentPicker').create({ idempotent: true });
+  for (const name of ['shop.xlsx', 'DocumentPicker/dues.csv', 'ExponentAsset-1a.ttf']) {
+    new File(Paths.cache, name).create({ overwrite: true });
+  }
+  files.removeCopies();
+  expect(Paths.cache.list().map(({ name }) => name)).toEqual(['ExponentAsset-1a.ttf']);
 });

@@ -17,4 +17,7 @@ export const files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);
   },
+
+  // A browser keeps none.
+  removeCopies() {},
 };

@@ -105,6 +105,47 @@ test('going over a credit limit warns, and the owner can override', async ({ pag
   await expect(page.getByTestId('bill-outcome')).toHaveText('₹200.00 on credit');
 });
 
+test('a customer chosen in an abandoned payment shows on the cart, and can be taken off', async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'tea');
+  await choice(page, 'Credit').click();
+  await page.getByRole('button', { name: /Ramesh/ }).click();
+  await button(page, 'Close').click();
+  const name = page.getByRole('group', { name: 'Cart' }).getByText('Ramesh');
+  await expect(name).toBeVisible();
+  await button(page, 'Remove the customer').click();
+  await expect(name).toBeHidden();
+});
+
+test("a phone's Back gesture closes a dialog, and Escape closes only the top one", async ({
+  page,
+  openShop,
+}) => {
+  // A desktop browser has no such gesture, so the test makes the request that it would.
+  await page.addInitScript(() => {
+    window.CloseWatcher = class extends window.CloseWatcher {
+      self = (window.newestWatcher = this);
+    };
+  });
+  await openShop(COUNTER_SHOP);
+  await button(page, 'Quick item').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.evaluate(() => window.newestWatcher.requestClose());
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await payFor(page, 'tea', 'tea');
+  await choice(page, 'Credit').click();
+  await page.getByRole('button', { name: /Ramesh/ }).click();
+  await button(page, 'Confirm').click();
+  await expect(button(page, 'Give credit anyway')).toBeVisible();
+  await page.keyboard.press('Escape', { delay: 100 });
+  await expect(button(page, 'Give credit anyway')).toBeHidden();
+  await expect(button(page, 'Confirm')).toBeVisible();
+});
+
 test('a customer is added on the spot, and cancelling says what to hand back', async ({ page, openShop }) => {
   await openShop(COUNTER_SHOP);
   await payFor(page, 'sugar');

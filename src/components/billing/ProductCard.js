@@ -13,7 +13,7 @@ import { StockLeft } from './StockLeft.js';
 // Characters. A longer price is drawn smaller, and never cut.
 const LONG_PRICE = 9;
 
-// `compact` is the one-line form for the most-sold row.
+// `compact` is the one-line form for the most-sold row. Tab skips the cards: a keyboard uses the search box.
 export const ProductCard = memo(function ProductCard({ product, inCartMilli, compact, Picture, onPress }) {
   const { t } = useTranslation();
   const price = priceText(t, product.salePricePaise, product.unit);
@@ -25,6 +25,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
       label={[product.name, price, inCart && t('billing.inCart', { quantity: inCart })]
         .filter(Boolean)
         .join(', ')}
+      tabIndex={-1}
       onPress={() => onPress(product)}
       style={[styles.card, compact ? styles.compact : styles.full, inCart && styles.inCart]}
     >

@@ -13,6 +13,7 @@ export function QuickWeights({ unit, qtyMilli, onWeigh, onByValue }) {
   }));
   return (
     <Chips
+      scroll
       label={t('billing.quickWeights')}
       options={onByValue ? [...options, { value: BY_VALUE, label: t('billing.byValue') }] : options}
       value={qtyMilli ?? BY_VALUE}

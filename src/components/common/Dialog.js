@@ -7,12 +7,14 @@ import { Row } from './Layout.js';
 import { Overlay } from './Overlay.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
+import { useBackGesture } from './useBackGesture.js';
 
 // Render it only while it is open. The children scroll between `header` and the row of `actions`.
 // `tall` fixes the height, for a list that changes as one types. A stray tap outside never closes it.
 export function Dialog({ title, header, actions, tall, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  useBackGesture(onClose);
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

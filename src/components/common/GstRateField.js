@@ -1,11 +1,17 @@
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { formatPercent } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { ChipsField } from './ChipsField.js';
+import { Field } from './Field.js';
+import { Segments } from './Segments.js';
 
 const OPTIONS = GST_RATES_BP.map((value) => ({ value, label: formatPercent(value) }));
 
-export function GstRateField(props) {
+export function GstRateField({ label, error, hint, value, onChange, ref }) {
   const { t } = useTranslation();
-  return <ChipsField label={t('common.gstRate')} options={OPTIONS} {...props} />;
+  const name = label ?? t('common.gstRate');
+  return (
+    <Field label={name} error={error} hint={hint}>
+      <Segments ref={ref} label={name} options={OPTIONS} value={value} onChange={onChange} />
+    </Field>
+  );
 }

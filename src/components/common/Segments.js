@@ -4,15 +4,16 @@ import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-// Two to four equal choices on one track. `options` are { value, label }.
-export function Segments({ label, options, value, onChange }) {
+// A few equal choices on one track. `options` are { value, label }.
+export function Segments({ label, options, value, onChange, ref }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, at) => {
         const selected = option.value === value;
         return (
           <Touchable
             key={option.value}
+            ref={at === 0 ? ref : undefined}
             role="radio"
             label={option.label}
             aria-checked={selected}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { stateByCode, STATES } from '../../core/gst/states.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, radius, size, space, tones } from '../../styles/theme.js';
+import { space } from '../../styles/theme.js';
 import { Dialog } from './Dialog.js';
 import { Field } from './Field.js';
 import { Icon } from './Icon.js';
@@ -10,6 +10,7 @@ import { Card } from './Layout.js';
 import { ListRow } from './ListRow.js';
 import { SearchBox } from './SearchBox.js';
 import { Text } from './Text.js';
+import { boxStyle } from './TextField.js';
 import { Touchable } from './Touchable.js';
 
 function StateDialog({ title, noneLabel, onPick, onClose }) {
@@ -65,7 +66,7 @@ export function StateField({ label, error, hint, noneLabel, value, onChange, ref
         ref={ref}
         label={`${label}: ${shown}`}
         onPress={() => setOpen(true)}
-        style={[styles.box, error && styles.invalid]}
+        style={[boxStyle({ invalid: error }), styles.box]}
       >
         <Text grow tone={name ? 'text' : 'muted'}>
           {shown}
@@ -80,15 +81,5 @@ export function StateField({ label, error, hint, noneLabel, value, onChange, ref
 }
 
 const styles = StyleSheet.create({
-  box: {
-    minHeight: size.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.md,
-    borderRadius: radius.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  invalid: { borderColor: tones.danger.solid },
+  box: { paddingRight: space.md },
 });

@@ -15,12 +15,18 @@ const KINDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
 };
 
+export const boxStyle = ({ focused, invalid }) => [
+  styles.box,
+  focused && (invalid ? styles.focusedInvalid : styles.focused),
+  invalid && styles.invalid,
+];
+
 // The box alone, with `left` and `right` inside it.
 export function InputBox({ label, invalid, left, right, onChange, style, ...props }) {
   const [focused, setFocused] = useState(false);
   const typing = useTyping({ ...props, onChange });
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+    <View style={[...boxStyle({ focused, invalid }), style]}>
       {left}
       <TextInput
         aria-label={label}
@@ -86,6 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: tones.primary.main, boxShadow: `0 0 0 1px ${tones.primary.main}` },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${tones.danger.solid}` },
   invalid: { borderColor: tones.danger.solid },
   input: {
     flex: 1,

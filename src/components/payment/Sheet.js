@@ -62,7 +62,7 @@ export function Sheet({ label, onClose, children }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  above: { flexGrow: 1 },
+  above: { flexGrow: 1, opacity: 0 },
   frame: { flexShrink: 1, height: TALLEST, width: '100%', maxWidth: size.form, alignSelf: 'center' },
   background: {
     borderTopLeftRadius: radius.dialog,

@@ -109,6 +109,7 @@ export function useCartActions(openDialog) {
       scan: inTurn(takeCode),
       step: onLine(step),
       weigh: onLine((line, qtyMilli) => counter.changeLine(line.id, { qtyMilli, amountPaise: null })),
+      removeCustomer: () => counter.setCustomer(null),
       hold: guarded(hold),
       undo: guarded(counter.undo),
       clear: () => removeWithUndo(cart().lines, t('billing.cleared')),

@@ -3,7 +3,10 @@ import { FlatList, Platform, StyleSheet } from 'react-native';
 import { CartLine } from '../../components/billing/CartLine.js';
 import { CartTotals } from '../../components/billing/CartTotals.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
-import { Column } from '../../components/common/Layout.js';
+import { Icon } from '../../components/common/Icon.js';
+import { IconButton } from '../../components/common/IconButton.js';
+import { Column, Row } from '../../components/common/Layout.js';
+import { Text } from '../../components/common/Text.js';
 import { lineProblem, quantitiesByProduct } from '../../core/billing/cart.js';
 import { taxModeFor } from '../../core/gst/rates.js';
 import { stateTaxName } from '../../core/gst/states.js';
@@ -69,6 +72,15 @@ export const CartPanel = memo(function CartPanel({ wide, actions }) {
           taxMode={taxModeFor(shop, customer)}
           taxName={stateTaxName(shop.stateCode)}
         />
+      )}
+      {customer && (
+        <Row>
+          <Icon name="person-outline" size={20} tone="neutral" />
+          <Text grow numberOfLines={1}>
+            {customer.name}
+          </Text>
+          <IconButton icon="close" label={t('payment.removeCustomer')} onPress={actions.removeCustomer} />
+        </Row>
       )}
       <CartButtons wide={wide} hasLines={lines.length > 0} heldCount={held.length} actions={actions} />
     </Column>

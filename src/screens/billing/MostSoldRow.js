@@ -17,6 +17,7 @@ export function MostSoldRow({ actions, onOpenGrid }) {
       <IconButton icon="grid-outline" tone="primary" label={t('billing.allProducts')} onPress={onOpenGrid} />
       <ScrollView
         horizontal
+        tabIndex={0}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cards}

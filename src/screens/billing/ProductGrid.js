@@ -33,6 +33,7 @@ export function ProductGrid({ wide, categoryId, onPress }) {
   );
   return (
     <FlatList
+      tabIndex={0}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(_, at) => String(at)}
