@@ -63,7 +63,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   above: { flexGrow: 1, opacity: 0 },
-  frame: { flexShrink: 1, height: TALLEST, width: '100%', maxWidth: size.form, alignSelf: 'center' },
+  frame: {
+    position: 'relative',
+    flexShrink: 1,
+    height: TALLEST,
+    width: '100%',
+    maxWidth: size.form,
+    alignSelf: 'center',
+  },
   background: {
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,
