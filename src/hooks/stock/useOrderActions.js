@@ -43,6 +43,13 @@ export function useOrderActions(order, lines) {
   const describeQuantity = ({ qtyMilli, product }) => quantityText(t, qtyMilli, product.unit);
   const slip = () => orderSlip({ shop, order, lines: filled, nowMs: clock.now(), t, describeQuantity });
 
+  const placeBy = (deliver) => async () => {
+    if (!(await isReady())) return;
+    // First, because a browser opens WhatsApp only straight after a tap.
+    deliver();
+    await orders.place(order.id).catch(toast.fail);
+  };
+
   async function remove() {
     const agreed = await confirm({
       title: t('stock.order.deleteTitle'),
@@ -55,8 +62,8 @@ export function useOrderActions(order, lines) {
 
   return {
     printing: printer.busy,
-    print: async () => (await isReady()) && printer.print({ title: t('stock.order.title'), slip: slip() }),
-    send: async () => (await isReady()) && whatsApp.send({ phone: order.phone, text: slipText(slip()) }),
+    print: placeBy(() => printer.print({ title: t('stock.order.title'), slip: slip() })),
+    send: placeBy(() => whatsApp.send({ phone: order.phone, text: slipText(slip()) })),
     receive: async () => (await isReady()) && attempt(() => delivery.startFromOrder(order)),
     remove,
   };

@@ -150,6 +150,7 @@ export const stock = {
   order: {
     title: 'Order',
     new: 'Start an empty order',
+    draft: 'Not sent',
     none: 'No order is waiting for its delivery.',
     missing: 'This order has been received or deleted.',
     empty: 'Search or scan the products to order.',

@@ -1,5 +1,6 @@
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
+import { Pill } from '../../components/common/Pill.js';
 import { CardList, CardRow } from '../../components/stock/CardList.js';
 import { ListAction } from '../../components/stock/ListAction.js';
 import { formatDateTime } from '../../core/calendar/businessDay.js';
@@ -20,6 +21,7 @@ export function OpenOrders({ onOpenOrder }) {
       icon="cart-outline"
       title={order.supplier ?? t('stock.order.title')}
       subtitle={`${t('stock.items', { count: order.lines.length })} · ${formatDateTime(order.createdAt)}`}
+      right={order.draft && <Pill tone="warning" label={t('stock.order.draft')} />}
       onPress={() => onOpenOrder(order)}
     />
   );

@@ -13,12 +13,14 @@ export async function closeOrder(tx, orderId) {
 
 // Orders to suppliers that have not been received yet: { id, createdAt, supplier, phone, lines }.
 // A line is { productId, qtyMilli }, with a null quantity until the owner gives one. They stay on this device.
+// One is a `draft` until it is sent, printed or given a supplier, and `untouched` until any change.
 export function createOrders({ store, clock, newId }) {
   // Kept between changes, because the low-stock list waits for it, and on the web each read is several trips.
   let known = null;
   const dispose = store.subscribe((changes) => OPEN_ORDERS in changes && (known = null));
   const list = async () => (known ??= await readOrders(store));
 
+  // It replaces an order that was only looked at.
   const start = (lines) =>
     store.write(async (tx) => {
       const order = {
@@ -27,8 +29,11 @@ export function createOrders({ store, clock, newId }) {
         supplier: null,
         phone: null,
         lines,
+        draft: true,
+        untouched: true,
       };
-      await tx.setLocal(OPEN_ORDERS, [order, ...(await readOrders(tx))]);
+      const kept = (await readOrders(tx)).filter(({ untouched }) => !untouched);
+      await tx.setLocal(OPEN_ORDERS, [order, ...kept]);
       return order;
     });
 
@@ -36,7 +41,7 @@ export function createOrders({ store, clock, newId }) {
     store.write(async (tx) => {
       const orders = await readOrders(tx);
       const changed = orders.map((order) =>
-        order.id === orderId ? { ...order, ...changesFor(order) } : order,
+        order.id === orderId ? { ...order, untouched: false, ...changesFor(order) } : order,
       );
       await tx.setLocal(OPEN_ORDERS, changed);
     });
@@ -61,7 +66,9 @@ export function createOrders({ store, clock, newId }) {
       change(orderId, ({ lines }) => ({ lines: withLine(lines, { productId, qtyMilli }) })),
     removeLine: (orderId, productId) =>
       change(orderId, ({ lines }) => ({ lines: withoutLine(lines, productId) })),
-    setSupplier: (orderId, { supplier, phone }) => change(orderId, () => ({ supplier, phone })),
+    setSupplier: (orderId, { supplier, phone }) =>
+      change(orderId, ({ draft }) => ({ supplier, phone, draft: draft && !supplier && !phone })),
+    place: (orderId) => change(orderId, () => ({ draft: false })),
     remove: (orderId) => store.write((tx) => closeOrder(tx, orderId)),
   };
 }

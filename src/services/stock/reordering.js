@@ -16,7 +16,7 @@ export function createReordering({ store, clock, use }) {
     const nowMs = clock.now();
     const products = lowStock.products();
     const [sales, orders] = await Promise.all([recentSales.of(products, nowMs), use(createOrders).list()]);
-    const onOrderMilli = quantitiesByProduct(orders.flatMap(({ lines }) => lines));
+    const onOrderMilli = quantitiesByProduct(orders.flatMap(({ draft, lines }) => (draft ? [] : lines)));
     return lowStockList({ products, sales, onOrderMilli, nowMs });
   }
 

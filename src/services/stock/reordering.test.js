@@ -100,9 +100,33 @@ test('a level of one week is suggested where there is none, and what is on order
   assert.deepEqual([suggestions.map(({ levelMilli }) => levelMilli), unknownCount], [[18_000], 1]);
 
   await reordering.acceptLevels(suggestions);
-  await shop.use(createOrders).start([{ productId: milk.id, qtyMilli: 30_000 }]);
+  const orders = shop.use(createOrders);
+  await orders.place((await orders.start([{ productId: milk.id, qtyMilli: 30_000 }])).id);
   const [line] = await reordering.lowStockItems();
   assert.deepEqual([line.product.name, line.onOrderMilli], ['Milk', 30_000]);
+});
+
+test('an order counts once it is placed or has a supplier, and only an untouched one is replaced', async () => {
+  const shop = await openTestShop();
+  const milk = await shop.addProduct(item('Milk', 1, 5));
+  const orders = shop.use(createOrders);
+  const start = async () => (await orders.start([{ productId: milk.id, qtyMilli: 6000 }])).id;
+  const onOrder = async () => (await shop.use(createReordering).lowStockItems())[0].onOrderMilli;
+
+  await start();
+  const edited = await start();
+  await orders.setQuantity(edited, milk.id, 9000);
+  const newest = await start();
+  assert.deepEqual(
+    (await orders.list()).map(({ id }) => id),
+    [newest, edited],
+  );
+  assert.equal(await onOrder(), 0);
+
+  await orders.setSupplier(edited, { supplier: 'Gupta Traders', phone: null });
+  assert.equal(await onOrder(), 9000);
+  await orders.place(newest);
+  assert.equal(await onOrder(), 15_000);
 });
 
 test('stock is valued at cost, and is idle after 60 days with no sale that stood', async () => {
