@@ -75,6 +75,9 @@ test('the low-stock list becomes an order, which is sent and then received', asy
   await button(page, 'Done').click();
   await expect(page.getByText('₹1,300.00')).toBeVisible();
   await scanByKeyboard(page, SOAP.barcode);
+  await expect(field(page, 'Quantity received')).toHaveValue('24');
+  await field(page, 'Quantity received').fill('25');
+  await button(page, 'Done').click();
   await expect(productRow(page, 'Soap')).toContainText('Stock 4 → 29 pcs');
   await expectAccessible(page);
   await button(page, 'Save delivery').click();

@@ -5,10 +5,9 @@ import { EmptyState } from '../../components/common/EmptyState.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Text } from '../../components/common/Text.js';
 import { TextField } from '../../components/common/TextField.js';
-import { CardList, CardRow } from '../../components/stock/CardList.js';
+import { CardList } from '../../components/stock/CardList.js';
 import { NoCostNote } from '../../components/stock/NoCostNote.js';
 import { QuantityChange } from '../../components/stock/QuantityChange.js';
-import { Trailing } from '../../components/stock/Trailing.js';
 import { formatQty, formatRupeesShort } from '../../core/money/format.js';
 import { lineOf } from '../../core/stock/lines.js';
 import { MAX_NOTE_LENGTH } from '../../core/stock/stockRules.js';
@@ -21,8 +20,8 @@ import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
 import { DeliveryLineDialog } from './DeliveryLineDialog.js';
 import { DiscardButton } from './DiscardButton.js';
+import { ProductCardRow } from './ProductCardRow.js';
 import { ProductFinder } from './ProductFinder.js';
-import { ProductPicture } from './ProductPicture.js';
 
 function DeliveryRow({ line, onPress }) {
   const { t } = useTranslation();
@@ -46,24 +45,15 @@ function DeliveryRow({ line, onPress }) {
       ) : null}
     </>
   );
-  const figures = (
-    <Trailing>
+  return (
+    <ProductCardRow product={product} subtitle={subtitle} onPress={onPress}>
       <QuantityChange changeMilli={qtyMilli} />
       {valuePaise !== null && (
         <Text variant="caption" tone="neutral">
           {formatRupeesShort(valuePaise)}
         </Text>
       )}
-    </Trailing>
-  );
-  return (
-    <CardRow
-      title={product.name}
-      subtitle={subtitle}
-      left={<ProductPicture product={product} />}
-      right={figures}
-      onPress={onPress}
-    />
+    </ProductCardRow>
   );
 }
 
@@ -99,6 +89,12 @@ export function DeliveryScreen({ navigation }) {
       navigation.goBack();
     });
 
+  // An ordered quantity is filled in already, so a scan is there to check it, and must not add to it.
+  function scan(product) {
+    if (lineOf(lines, product.id)?.ordered) setEditing(product);
+    else delivery.addOne(product.id).catch(toast.fail);
+  }
+
   function removeEdited() {
     setEditing(null);
     delivery.removeLine(editing.id).catch(toast.fail);
@@ -123,11 +119,7 @@ export function DeliveryScreen({ navigation }) {
       actions={hasLines && <DiscardButton section="stock.delivery" onDiscard={delivery.discard} />}
       footer={footer}
     >
-      <ProductFinder
-        paused={editing !== null}
-        onPick={setEditing}
-        onScan={({ id }) => delivery.addOne(id).catch(toast.fail)}
-      >
+      <ProductFinder paused={editing !== null} onPick={setEditing} onScan={scan}>
         <CardList
           data={lines}
           keyExtractor={({ productId }) => productId}

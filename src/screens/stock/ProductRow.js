@@ -1,13 +1,11 @@
 import { memo } from 'react';
 import { Pill } from '../../components/common/Pill.js';
 import { Text } from '../../components/common/Text.js';
-import { CardRow } from '../../components/stock/CardList.js';
 import { stockPillProps } from '../../components/stock/stockLevels.js';
-import { Trailing } from '../../components/stock/Trailing.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
-import { ProductPicture } from './ProductPicture.js';
+import { ProductCardRow } from './ProductCardRow.js';
 
 export const ProductRow = memo(function ProductRow({ product, onPress }) {
   const { t } = useTranslation();
@@ -19,19 +17,10 @@ export const ProductRow = memo(function ProductRow({ product, onPress }) {
       {product.brand ? ` · ${product.brand}` : ''}
     </Text>
   );
-  const stock = (
-    <Trailing>
+  return (
+    <ProductCardRow product={product} subtitle={subtitle} onPress={() => onPress(product)}>
       {product.tracked && <Text variant="strong">{quantityText(t, product.stockMilli, product.unit)}</Text>}
       <Pill {...stockPillProps(t, product)} />
-    </Trailing>
-  );
-  return (
-    <CardRow
-      title={product.name}
-      subtitle={subtitle}
-      left={<ProductPicture product={product} />}
-      right={stock}
-      onPress={() => onPress(product)}
-    />
+    </ProductCardRow>
   );
 });

@@ -23,7 +23,7 @@ async function readDraft(reader) {
 }
 
 // The delivery being received. A line is { productId, qtyMilli, prices }, where `prices` holds those of
-// costPaise, mrpPaise and salePricePaise that are to change.
+// costPaise, mrpPaise and salePricePaise that are to change. One that came from an order is `ordered`.
 export function createDelivery({ store, clock, newId, use }) {
   const shopProfile = use(createShopProfile);
 
@@ -42,7 +42,7 @@ export function createDelivery({ store, clock, newId, use }) {
   const setLine = ({ productId, qtyMilli, prices = {} }) =>
     change(async ({ lines }, tx) => {
       await checkPrices(tx, await tx.row('products', productId), prices);
-      return { lines: withLine(lines, { productId, qtyMilli, prices }) };
+      return { lines: withLine(lines, { ...lineOf(lines, productId), productId, qtyMilli, prices }) };
     });
 
   // One more scan of a product is one more unit of it.
@@ -63,7 +63,7 @@ export function createDelivery({ store, clock, newId, use }) {
       if (draft.lines.length > 0) throw new InputError('stock.delivery.anotherOpen');
       const lines = order.lines
         .filter(({ qtyMilli }) => qtyMilli > 0)
-        .map(({ productId, qtyMilli }) => ({ productId, qtyMilli, prices: {} }));
+        .map(({ productId, qtyMilli }) => ({ productId, qtyMilli, prices: {}, ordered: true }));
       return { orderId: order.id, note: order.supplier, lines };
     });
 
