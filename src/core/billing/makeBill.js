@@ -7,7 +7,7 @@ import { sharePayment } from './payment.js';
 import { priceCart } from './priceCart.js';
 
 const SELLER_FIELDS = ['name', 'address', 'phone', 'gstin', 'composition', 'stateCode', 'upiId', 'footer'];
-const BUYER_FIELDS = ['name', 'phone', 'gstin', 'stateCode'];
+const BUYER_FIELDS = ['name', 'address', 'phone', 'gstin', 'stateCode'];
 
 function titleFor(lines, taxMode, customer) {
   const taxedCount = lines.filter((line) => line.gstRateBp > 0).length;

@@ -22,4 +22,5 @@ export const customerRules = {
     read: (code, form) => code ?? (form.gstin?.trim().slice(0, 2) || null),
   },
   gstin: typed((gstin, form) => parseGstin(gstin, form.stateCode)),
+  address: text(240),
 };

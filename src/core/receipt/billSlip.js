@@ -22,13 +22,13 @@ const payeeNameOf = ({ name }) =>
   wrap(name, (part) => encodeURIComponent(part).length <= MAX_PAYEE_LENGTH)[0];
 const amountRow = (label, paise, options) => pair(label, formatAmount(paise), options);
 const unlessZero = (label, paise) => paise !== 0 && amountRow(label, paise);
-const centredLines = (words) => (words ?? '').split('\n').map((line) => line.trim() && centred(line));
+const linesOf = (words, toRow) => (words ?? '').split('\n').map((line) => line.trim() && toRow(line));
 const isTaxed = (bill) => bill.taxMode !== 'none' && bill.lines.some((line) => line.gstRateBp > 0);
 
 function headerRows({ seller, title, status }, { t, reprint }) {
   return [
     heading(seller.name),
-    centredLines(seller.address),
+    linesOf(seller.address, centred),
     seller.phone && centred(t('receipt.phone', { phone: formatPhone(seller.phone) })),
     seller.gstin && centred(`GSTIN ${seller.gstin}`),
     rule(),
@@ -47,6 +47,7 @@ function partyRows({ billNo, createdAt, buyer, taxMode }, { t, language }) {
     text(t('receipt.billNo', { billNo })),
     text(t('receipt.date', { date: formatDateTime(createdAt) })),
     buyer && text(t('receipt.customer', { name: buyer.name })),
+    linesOf(buyer?.address, text),
     buyer?.phone && text(t('receipt.phone', { phone: formatPhone(buyer.phone) })),
     buyer?.gstin && text(`GSTIN ${buyer.gstin}`),
     state && text(t('receipt.placeOfSupply', { state: `${state[language]} (${state.code})` })),
@@ -157,7 +158,7 @@ export function billSlip(bill, { t, language, reprint = false }) {
       savedPaise >= MIN_SAVING_PAISE &&
       centred(t('receipt.saved', { amount: formatRupees(savedPaise) }), 'strong'),
     active
-      ? centredLines(bill.seller.footer || t('receipt.thanks'))
+      ? linesOf(bill.seller.footer || t('receipt.thanks'), centred)
       : centred(t('receipt.cancelled'), 'strong'),
   );
 }

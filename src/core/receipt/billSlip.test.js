@@ -85,6 +85,14 @@ test('another state pays IGST, and a union territory UTGST', () => {
   assertShows(sale({ shop: { ...GST_SHOP, stateCode: '04' } }), ['UTGST 2.5%: 1.14']);
 });
 
+test('a registered buyer is named with their address and GSTIN', () => {
+  const customer = { name: 'Patel Stores', address: '9 Mill Road\nPune', gstin: '27AAPFU0939F1ZV' };
+  assert.match(
+    slipText(slipFor(sale({ customer }))),
+    /Patel Stores\n9 Mill Road\nPune\nGSTIN 27AAPFU0939F1ZV/,
+  );
+});
+
 test('a price without GST shows the rate as added', () => {
   const lines = [{ ...SOAP, unitPricePaise: 10000, priceIncludesGst: false }];
   assertShows(sale({ lines }), ['   1 pcs x 100.00 +18% = 100.00', '*TOTAL: ₹118.00*']);

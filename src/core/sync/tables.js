@@ -55,6 +55,7 @@ export const SYNCED_TABLES = {
     creditLimitPaise: 'integer?',
     stateCode: 'text?',
     gstin: 'text?',
+    address: 'text?',
     createdAt: 'integer',
     deleted: 'boolean',
   },
@@ -68,7 +69,7 @@ export const SYNCED_TABLES = {
     title: 'text', // taxInvoice, billOfSupply or invoiceCumBillOfSupply
     taxMode: 'text', // intra, inter or none
     seller: 'json', // { name, address, phone, gstin, composition, stateCode, upiId, footer }
-    buyer: 'json?', // { name, phone, gstin, stateCode }
+    buyer: 'json?', // { name, address, phone, gstin, stateCode }
     subtotalPaise: 'integer',
     ...TAXED,
     roundOffPaise: 'integer',

@@ -75,6 +75,7 @@ export const customers = {
   state: 'State',
   shopState: 'Same as the shop',
   stateHint: 'A customer in another state is charged IGST',
+  addressHint: 'Printed on their bills. A tax invoice needs it if they have a GSTIN',
   delete: 'Delete customer',
   deleteQuestion: 'Delete {{name}}? Their old bills stay in your reports.',
   hasBalance: 'This khata has a balance of {{amount}}. Settle it before deleting the customer.',

@@ -97,6 +97,13 @@ function CustomerForm({ customer }) {
           hint={chargesGst(shop) && t('customers.stateHint')}
         />
         <FormField form={form} name="gstin" kind="code" label={t('shop.gstin')} />
+        <FormField
+          multiline
+          form={form}
+          name="address"
+          label={t('shop.address')}
+          hint={t('customers.addressHint')}
+        />
       </Card>
     </FormScreen>
   );

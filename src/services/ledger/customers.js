@@ -4,7 +4,8 @@ import { formatRupees } from '../../core/money/format.js';
 import { readBalancePaise } from './balances.js';
 
 const WITH_BALANCE = `
-  SELECT id, name, phone, creditLimitPaise, stateCode, gstin, coalesce(balancePaise, 0) AS balancePaise
+  SELECT id, name, phone, creditLimitPaise, stateCode, gstin, address,
+    coalesce(balancePaise, 0) AS balancePaise
   FROM customers LEFT JOIN customerBalances ON customerId = id`;
 
 // Another device may sell on credit to someone deleted here, and those dues must stay in sight.
