@@ -41,8 +41,8 @@ export function createPrintQueue({ settings, links, documents, loadTypeface }) {
     try {
       if (chosen.device.id === SYSTEM_PRINTER.id) {
         await printer.showDialog(job, chosen);
-        // The dialog doesn't say whether it printed.
-        record(job, { state: 'closed' });
+        // The dialog doesn't say whether it printed. Taking it that it did can't make two originals.
+        record(job, { state: 'closed', printed: true });
       } else {
         // The drawer opens at the start of a job, so a job that broke later has opened it already.
         const takesCash = job.takesCash && !jobFor(job.key).begun;

@@ -115,9 +115,10 @@ test('a font that fails to load stops only Hindi, and is tried again', async (t)
   assert.deepEqual(states(), ['noFont', 'sent', 'sent']);
 });
 
-test('the system dialog gets the slip as a page of roll width', async (t) => {
+test('the system dialog gets the slip as a page of roll width, which counts as printed', async (t) => {
   const { queue, dialogs, printed } = await setUp(t, { device: SYSTEM_PRINTER });
   queue.print(job('चाय'));
   assert.deepEqual(await printed(), []);
   assert.match(dialogs[0].page, /size: 58mm[^]*>चाय<\/p>/);
+  assert.equal(queue.jobs.get()[0].printed, true);
 });
