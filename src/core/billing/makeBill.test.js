@@ -84,3 +84,9 @@ test("a shop's name can't change the amount in a UPI link", () => {
   const link = upiLink({ upiId: 'ram@bank', payeeName: 'Ram & Sons&am=1', amountPaise: 1_05_450_50 });
   assert.equal(link, 'upi://pay?pa=ram@bank&pn=Ram%20%26%20Sons%26am%3D1&am=105450.50&cu=INR');
 });
+
+test('a UPI link keeps only the first words of a long Hindi name', () => {
+  const payeeName = 'श्री बालाजी किराना एवं जनरल स्टोर्स';
+  const link = new URL(upiLink({ upiId: 'shop@example', payeeName, amountPaise: 4800 }));
+  assert.equal(link.searchParams.get('pn'), 'श्री बालाजी किराना एवं');
+});

@@ -6,20 +6,14 @@ import { formatPhone } from '../contacts/phone.js';
 import { stateByCode, stateTaxName } from '../gst/states.js';
 import { formatAmount, formatPercent, formatQty, formatRupees } from '../money/format.js';
 import { amountFor } from '../money/integers.js';
-import { wrap } from './paper/wrap.js';
 import { centred, heading, pair, qr, rule, slip, table, text } from './slip.js';
 
 // Below a rupee, a saving is only the rounding of a loose quantity.
 const MIN_SAVING_PAISE = 100;
 
-// A Hindi letter takes nine characters in a link, and a long name would make the QR too dense for 58 mm.
-const MAX_PAYEE_LENGTH = 200;
-
 // The GST rules prescribe these words, so they are not translated.
 const COMPOSITION_WORDS = 'Composition taxable person, not eligible to collect tax on supplies';
 
-const payeeNameOf = ({ name }) =>
-  wrap(name, (part) => encodeURIComponent(part).length <= MAX_PAYEE_LENGTH)[0];
 const amountRow = (label, paise, options) => pair(label, formatAmount(paise), options);
 const unlessZero = (label, paise) => paise !== 0 && amountRow(label, paise);
 const linesOf = (words, toRow) => (words ?? '').split('\n').map((line) => line.trim() && toRow(line));
@@ -124,7 +118,7 @@ function khataRows({ seller, billNo, creditPaise, previousBalancePaise }, { t, r
       upiId &&
       unpaidPaise > 0 &&
       qr(
-        upiLink({ upiId, payeeName: payeeNameOf(seller), amountPaise: unpaidPaise, note: billNo }),
+        upiLink({ upiId, payeeName: seller.name, amountPaise: unpaidPaise, note: billNo }),
         t('receipt.payByUpi', { amount: formatRupees(unpaidPaise), upiId }),
       ),
   ];
