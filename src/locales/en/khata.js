@@ -64,6 +64,7 @@ export const customers = {
   orders: { name: 'By name', dues: 'Largest dues' },
   nameRequired: 'Type the customer’s name',
   phoneTaken: '{{name}} already has this number',
+  twin: 'Listed twice?',
   openHolder: 'Open {{name}}',
   creditLimit: 'Credit limit',
   creditLimitHint: 'You are warned before the dues pass it. Leave it blank for no limit',

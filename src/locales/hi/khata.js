@@ -49,6 +49,7 @@ export const customers = {
   orders: { name: 'नाम से', dues: 'ज़्यादा बाकी पहले' },
   nameRequired: 'ग्राहक का नाम लिखें',
   phoneTaken: 'यह नंबर पहले से {{name}} का है',
+  twin: 'दो बार लिखा है?',
   openHolder: '{{name}} का खाता खोलें',
   creditLimit: 'उधार की सीमा',
   creditLimitHint: 'उधार इससे ऊपर जाने पर चेतावनी मिलेगी। सीमा न रखनी हो तो खाली छोड़ें',

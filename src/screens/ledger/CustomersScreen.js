@@ -10,6 +10,7 @@ import { Loading } from '../../components/common/Loading.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { CustomerRow } from '../../components/ledger/CustomerRow.js';
 import { DuesCard } from '../../components/ledger/DuesCard.js';
+import { twinIds } from '../../core/ledger/twins.js';
 import { useCustomerSearch } from '../../hooks/ledger/useCustomerSearch.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
@@ -25,6 +26,7 @@ function CustomerList({ customers, everyone, text, onAdd, onOpen }) {
     () => (order === 'dues' && !searching ? orderBy(customers, 'balancePaise', 'desc') : customers),
     [customers, order, searching],
   );
+  const twins = useMemo(() => twinIds(everyone), [everyone]);
   const header = (
     <Column gap="xs" style={styles.header}>
       <DuesCard customers={everyone} />
@@ -41,7 +43,7 @@ function CustomerList({ customers, everyone, text, onAdd, onOpen }) {
       data={rows}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
-      renderItem={({ item }) => <CustomerRow customer={item} onPress={onOpen} />}
+      renderItem={({ item }) => <CustomerRow customer={item} hasTwin={twins.has(item.id)} onPress={onOpen} />}
       ListHeaderComponent={searching ? null : header}
       ListEmptyComponent={
         <EmptyState
