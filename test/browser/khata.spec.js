@@ -1,6 +1,14 @@
 import { DAY_MS } from '../../src/core/calendar/businessDay.js';
 import { createKhata } from '../../src/services/ledger/khata.js';
-import { addBySearch, button, choice, confirmPayment, field } from './support/counter.js';
+import {
+  addBySearch,
+  button,
+  choice,
+  confirmPayment,
+  field,
+  scanByKeyboard,
+  typeKeys,
+} from './support/counter.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { openTab } from './support/syncSteps.js';
 
@@ -141,6 +149,24 @@ test('a customer is added, found, sorted by dues and deleted, and a repeated pho
   await button(page, 'Delete customer').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No customer matches “43210”.')).toBeVisible();
+});
+
+test('on a PC, typing finds a customer, and a stray scan is never saved as their payment', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ customers: [RAMESH, { name: 'Sunita' }] });
+  await openTab(page, 'Customers');
+  await row(page, 'Sunita').waitFor();
+  await typeKeys(page, 'ram');
+  await expect(field(page, 'Search name or phone')).toHaveValue('ram');
+  await row(page, 'Ramesh').click();
+
+  await button(page, 'Receive payment').click();
+  await expect(field(page, 'Amount')).toBeFocused();
+  await scanByKeyboard(page, '89012345');
+  await expect(page.getByText('Nothing is scanned here')).toBeAttached();
+  await expect(field(page, 'Amount')).toHaveValue('');
 });
 
 test('a long khata scrolls back to its first entry, and purchases list a cash bill', async ({

@@ -5,10 +5,12 @@ import { createKhata } from '../../services/ledger/khata.js';
 import { useForm } from '../common/useForm.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
+import { useScanGuard } from '../scanner/useScanGuard.js';
 
 function useEntryForm({ rules, save, savedKey }, customerId, onSaved) {
   const { t } = useTranslation();
   const toast = useToast();
+  useScanGuard();
   return useForm({
     rules,
     async onSave(values) {

@@ -2,6 +2,7 @@ export const scanner = {
   camera: 'Barcode camera',
   open: 'Scan a barcode',
   close: 'Close the camera',
+  notHere: 'Nothing is scanned here. Go to Billing to sell it.',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   denied:

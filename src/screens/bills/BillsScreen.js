@@ -5,7 +5,6 @@ import { Chips } from '../../components/common/Chips.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Column } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
-import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';
@@ -14,6 +13,7 @@ import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
+import { ScreenSearchBox } from '../common/ScreenSearchBox.js';
 
 const PERIOD_KINDS = ['day', 'week', 'month', 'range'];
 
@@ -32,7 +32,7 @@ export function BillsScreen({ navigation }) {
 
   const filters = (
     <Column gap="sm" style={styles.filters}>
-      <SearchBox label={t('bills.search')} value={text} onChange={setText} />
+      <ScreenSearchBox label={t('bills.search')} value={text} onChange={setText} />
       {searching ? (
         <Text tone="neutral">{t('bills.searchingAllDays')}</Text>
       ) : (

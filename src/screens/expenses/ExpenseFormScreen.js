@@ -12,6 +12,7 @@ import { categoryName, EXPENSE_CATEGORIES } from '../../core/expenses/expenseRul
 import { useToday } from '../../hooks/common/useToday.js';
 import { useDateField } from '../../hooks/dates/useDateField.js';
 import { useDeleteExpense, useExpense, useExpenseForm } from '../../hooks/expenses/useExpenses.js';
+import { useScanGuard } from '../../hooks/scanner/useScanGuard.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { RecordGate } from '../common/RecordGate.js';
@@ -22,6 +23,7 @@ function ExpenseForm({ expense }) {
   const form = useExpenseForm(expense, navigation.goBack);
   const remove = useDeleteExpense(expense, navigation.goBack);
   const dateField = useDateField();
+  useScanGuard();
   const isNew = !expense.id;
   const categories = EXPENSE_CATEGORIES.map((value) => ({
     value,

@@ -9,6 +9,7 @@ import { chargesGst } from '../../core/gst/rates.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useCustomerForm, useCustomerToEdit, useDeleteCustomer } from '../../hooks/ledger/useCustomerForm.js';
+import { useScanGuard } from '../../hooks/scanner/useScanGuard.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
 import { RecordGate } from '../common/RecordGate.js';
@@ -50,6 +51,7 @@ function CustomerForm({ customer }) {
     isNew ? navigation.replace('CustomerDetail', { customerId: id }) : navigation.goBack(),
   );
   const remove = useDeleteCustomer(customer, () => navigation.popTo('Tabs', { screen: 'Customers' }));
+  useScanGuard();
   return (
     <FormScreen
       form={form}

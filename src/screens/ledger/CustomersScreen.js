@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
-import { SearchBox } from '../../components/common/SearchBox.js';
 import { CustomerRow } from '../../components/ledger/CustomerRow.js';
 import { DuesCard } from '../../components/ledger/DuesCard.js';
 import { twinIds } from '../../core/ledger/twins.js';
@@ -15,6 +14,7 @@ import { useCustomerSearch } from '../../hooks/ledger/useCustomerSearch.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
+import { ScreenSearchBox } from '../common/ScreenSearchBox.js';
 
 const ORDERS = ['name', 'dues'];
 
@@ -95,7 +95,12 @@ export function CustomersScreen({ navigation }) {
       {everyone.length > 0 && (
         <>
           <Row style={styles.search}>
-            <SearchBox label={t('customers.search')} value={text} onChange={setText} style={styles.box} />
+            <ScreenSearchBox
+              label={t('customers.search')}
+              value={text}
+              onChange={setText}
+              style={styles.box}
+            />
             <Button small icon="add" label={t('common.add')} aria-label={t('customers.add')} onPress={add} />
           </Row>
           <CustomerList customers={customers} everyone={everyone} text={text} onAdd={add} onOpen={open} />

@@ -36,7 +36,8 @@ function HiddenField() {
 }
 
 function FieldWhileScanning({ router }) {
-  return useObservable(router.handlers).some((handler) => handler.onCode) ? <HiddenField /> : null;
+  const handlers = useObservable(router.handlers);
+  return handlers.some(({ onCode, passive }) => onCode && !passive) ? <HiddenField /> : null;
 }
 
 // Lets Android hear a keyboard scanner anywhere inside it. A modal is another window, and needs its own.

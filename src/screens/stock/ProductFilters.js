@@ -12,6 +12,7 @@ import { formatCount } from '../../core/money/format.js';
 import { useNamesInUse } from '../../hooks/stock/useNamesInUse.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { ScreenSearchBox } from '../common/ScreenSearchBox.js';
 import { ScanButton } from './ScanButton.js';
 
 export const NO_FILTER = { query: '', stock: 'all', category: null, brand: null };
@@ -66,7 +67,7 @@ export const ProductFilters = memo(function ProductFilters({ filter, counts, onC
   return (
     <View style={styles.filters}>
       <Row gap="xs">
-        <SearchBox
+        <ScreenSearchBox
           label={t('products.search')}
           value={filter.query}
           onChange={(query) => change({ query })}

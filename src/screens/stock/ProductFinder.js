@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Column } from '../../components/common/Layout.js';
-import { SearchBox } from '../../components/common/SearchBox.js';
 import { CardList } from '../../components/stock/CardList.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useProductScanner } from '../../hooks/stock/useProductScanner.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { ScreenSearchBox } from '../common/ScreenSearchBox.js';
 import { CameraScanner } from '../scanner/CameraScanner.js';
 import { CatalogueLoading } from './CatalogueLoading.js';
 import { ProductRow } from './ProductRow.js';
@@ -61,7 +61,7 @@ export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
   return (
     <>
       <Column gap="sm" style={styles.top}>
-        <SearchBox
+        <ScreenSearchBox
           label={t('stock.findProduct')}
           value={query}
           onChange={setQuery}
