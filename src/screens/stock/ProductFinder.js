@@ -32,20 +32,21 @@ export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
   );
 
   const addProduct = (prefill) => navigation.navigate('ProductForm', prefill);
-  const clearAnd = (action) => (product) => {
+  const clearAnd = (action) => (found) => {
     setQuery('');
-    action(product);
+    action(found);
   };
   const pick = clearAnd(onPick);
   const lookUp = useProductScanner({
     paused,
     onFound: clearAnd(onScan),
     onShared: setQuery,
-    onUnknown: (barcode) =>
+    onUnknown: clearAnd((barcode) =>
       toast.show(t('stock.unknownBarcode', { barcode }), {
         tone: 'warning',
         action: { label: t('common.add'), onPress: () => addProduct({ barcode }) },
       }),
+    ),
   });
 
   if (!state.loaded) return <CatalogueLoading />;

@@ -34,9 +34,16 @@ export function ProductsScreen({ navigation }) {
   const { view, rows, counts, loaded, isEmptyShop, showMore } = useProductList(shownFilter);
   const add = () => navigation.navigate('ProductForm');
   const importFile = () => navigation.navigate('ImportProducts');
+
+  // A scan that began outside the search box has left its code there.
+  function openScanned(screen, params) {
+    setFilter((held) => ({ ...held, query: '' }));
+    navigation.navigate(screen, params);
+  }
+
   const lookUp = useProductScanner({
-    onFound: ({ id }) => navigation.navigate('ProductDetail', { productId: id }),
-    onUnknown: (barcode) => navigation.navigate('ProductForm', { barcode }),
+    onFound: ({ id }) => openScanned('ProductDetail', { productId: id }),
+    onUnknown: (barcode) => openScanned('ProductForm', { barcode }),
     onShared: (query) => setFilter({ ...NO_FILTER, query }),
   });
 
