@@ -103,6 +103,6 @@ export const shop = {
   billPrefixHint: 'RAM लिखने पर बिल नंबर बनेगा RAM-A1-000123',
   badPrefix: '{{most}} तक अंग्रेज़ी अक्षर, अंक, - या / लिखें',
   footer: 'बिल के नीचे का संदेश',
-  paperWidth: 'प्रिंटर का काग़ज़',
+  paperWidth: 'प्रिंटर का कागज़',
   millimetres: '{{value}} मि.मी.',
 };
