@@ -193,7 +193,7 @@ export const dashboard = {
   topProducts: '7 दिन में सबसे ज़्यादा बिका',
   firstSale: 'पिछले 7 दिन में कोई बिक्री नहीं हुई। बिल बनाते ही यहाँ दिखेगी।',
   startBilling: 'बिल बनाएँ',
-  thousands: '{{number}}हज़ार',
-  lakhs: '{{number}}लाख',
+  thousands: '{{number}} ह.',
+  lakhs: '{{number}} ला.',
   crores: '{{number}}करोड़',
 };
