@@ -2,6 +2,7 @@ import { DAY_MS } from '../../src/core/calendar/businessDay.js';
 import { createKhata } from '../../src/services/ledger/khata.js';
 import {
   addBySearch,
+  answer,
   button,
   choice,
   confirmPayment,
@@ -41,6 +42,11 @@ async function receive(page, amount, mode) {
   await button(page, 'Save').click();
 }
 
+async function askToDelete(page) {
+  await button(page, 'Edit customer').click();
+  await button(page, 'Delete customer').click();
+}
+
 test('check 3: a bill of ₹300 on credit and ₹100 received by UPI show balances of 300 and then 200', async ({
   page,
   openShop,
@@ -75,7 +81,7 @@ test("check 7: cancelling today's credit bill of ₹300 restores the balance and
   await expect(balance(page)).toContainText('Due₹300.00');
   await row(page, /^Bill A1/).click();
   await button(page, 'Cancel bill').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel bill' }).click();
+  await answer(page, 'Cancel bill');
   await expect(page.getByText('This bill is cancelled.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(runningBalances(page)).toHaveText(['Balance ₹0.00', 'Balance ₹300.00']);
@@ -111,8 +117,7 @@ test('offline, an overpayment leaves an advance, and reversing it brings the due
   await button(page, 'Reverse entry').click();
   await expect(runningBalances(page)).toHaveText(['Balance ₹500.00', 'Advance ₹4,500.00', 'Balance ₹500.00']);
 
-  await button(page, 'Edit customer').click();
-  await button(page, 'Delete customer').click();
+  await askToDelete(page);
   await expect(page.getByText('This khata has a balance of ₹500.00')).toBeVisible();
 });
 
@@ -145,8 +150,7 @@ test('a customer is added, found, sorted by dues and deleted, and a repeated pho
   await field(page, 'Search name or phone').fill('43210');
   await expect(row(page, 'Sunita')).toBeHidden();
   await row(page, 'Ramesh').click();
-  await button(page, 'Edit customer').click();
-  await button(page, 'Delete customer').click();
+  await askToDelete(page);
   await button(page, 'Delete').click();
   await expect(page.getByText('No customer matches “43210”.')).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createImages } from '../../src/services/media/images.js';
 import { waitForShopSetup } from './support/openShop.js';
-import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
-import { addBySearch, button, payCash, searchBox } from './support/counter.js';
+import { expect, expectAccessible, test as base, waitUntilInstalled } from './support/fixtures.js';
+import { addBySearch, answer, button, payCash, searchBox } from './support/counter.js';
 import {
   deleteAllData,
   expectPending,
@@ -17,25 +17,26 @@ import {
 
 const SUGAR = { name: 'Sugar 1kg', salePricePaise: 4800, stockMilli: 10_000 };
 
-// Two browser profiles on one account, both on Billing and both able to work offline.
-async function openTwoDevices({ device, server, openShop, newDevice }, contents) {
-  await openShop({ products: [SUGAR], ...contents });
-  await waitUntilSynced(device.page);
-  const other = await newDevice();
-  await other.page.goto(server.ownerLink);
-  await expect(other.page.getByText('10 left')).toBeVisible();
-  await Promise.all([device, other].map(({ page }) => waitUntilInstalled(page)));
-  return other;
-}
+const test = base.extend({
+  // Puts `device` and a second one, which it gives, on one account, on Billing and able to work offline.
+  openTwoDevices: ({ device, server, openShop, newDevice }, use) =>
+    use(async (contents) => {
+      await openShop({ products: [SUGAR], ...contents });
+      await waitUntilSynced(device.page);
+      const other = await newDevice();
+      await other.page.goto(server.ownerLink);
+      await expect(other.page.getByText('10 left')).toBeVisible();
+      await Promise.all([device, other].map(({ page }) => waitUntilInstalled(page)));
+      return other;
+    }),
+});
 
 test('check 5: two bills made offline are sent on reconnecting, and appear on another device', async ({
-  device,
   page,
-  server,
-  openShop,
-  newDevice,
+  device,
+  openTwoDevices,
 }) => {
-  const other = await openTwoDevices({ device, server, openShop, newDevice });
+  const other = await openTwoDevices();
   await openTab(other.page, 'Bills');
 
   await device.context.setOffline(true);
@@ -55,11 +56,9 @@ test('check 5: two bills made offline are sent on reconnecting, and appear on an
 
 test('check 6: two offline devices each sell one of ten, and both then show eight', async ({
   device,
-  server,
-  openShop,
-  newDevice,
+  openTwoDevices,
 }) => {
-  const devices = [device, await openTwoDevices({ device, server, openShop, newDevice })];
+  const devices = [device, await openTwoDevices()];
   for (const { context, page } of devices) {
     await context.setOffline(true);
     await sell(page, 'Sugar');
@@ -107,13 +106,10 @@ test('check 12: after Delete all data, signing in again opens Shop Setup with no
 });
 
 test('a device that was offline during a deletion offers its unsent bill, and then wipes itself', async ({
-  device,
   page,
-  server,
-  openShop,
-  newDevice,
+  openTwoDevices,
 }) => {
-  const stale = await openTwoDevices({ device, server, openShop, newDevice });
+  const stale = await openTwoDevices();
   await stale.context.setOffline(true);
   await sell(stale.page, 'Sugar');
   await openSettings(page);
@@ -136,17 +132,15 @@ test('a device that was offline during a deletion offers its unsent bill, and th
 });
 
 test('a device that is signed out from elsewhere finishes its sale, and sends it after signing in', async ({
-  device,
   page,
   server,
-  openShop,
-  newDevice,
+  openTwoDevices,
 }) => {
-  const { page: lost } = await openTwoDevices({ device, server, openShop, newDevice });
+  const { page: lost } = await openTwoDevices();
   await addBySearch(lost, 'Sugar');
   await openSettings(page);
   await button(page, /^Sign out other devices/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await answer(page, 'Sign out');
   await expect(page.getByText('Other devices are signed out')).toBeVisible();
 
   await lost.evaluate(() => window.dispatchEvent(new Event('online')));
@@ -199,12 +193,7 @@ test('a rejected bill shows in Settings, and Retry sends it', async ({ page, ope
   await expectPending(page, 0);
 });
 
-test('a photo taken on one device shows on another, offline', async ({
-  device,
-  server,
-  openShop,
-  newDevice,
-}) => {
+test('a photo taken on one device shows on another, offline', async ({ device, openTwoDevices }) => {
   const base64 = await device.page.evaluate(
     () => document.createElement('canvas').toDataURL('image/jpeg').split(',')[1],
   );
@@ -213,7 +202,7 @@ test('a photo taken on one device shows on another, offline', async ({
       const imageId = await use(createImages).saveIn(tx, { base64, thumbnailBase64: base64 });
       await tx.save('products', [{ id: products[0].id, imageId }]);
     });
-  const other = await openTwoDevices({ device, server, openShop, newDevice }, { fill });
+  const other = await openTwoDevices({ fill });
   const photo = other.page.locator(`img[src="data:image/jpeg;base64,${base64}"]`).first();
   await expect(photo).toBeAttached();
   await other.context.setOffline(true);

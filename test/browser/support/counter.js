@@ -8,6 +8,9 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
 
+/** Presses a dialog's button, whose name the screen under it may share. */
+export const answer = (page, name) => button(page.getByRole('dialog'), name).click();
+
 export const searchBox = (page) => field(page, 'Search products');
 export const cartLines = (page) => page.getByTestId('cart-line');
 export const expectTotal = (page, total) => expect(page.getByTestId('cart-total')).toHaveText(total);

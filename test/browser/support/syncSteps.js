@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { addBySearch, button, payCash } from './counter.js';
+import { addBySearch, answer, button, payCash } from './counter.js';
 
 export async function sell(page, name) {
   await addBySearch(page, name);
@@ -30,7 +30,7 @@ export async function syncNow(page) {
 
 export async function signOut(page) {
   await button(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await answer(page, 'Sign out');
 }
 
 export async function deleteAllData(page) {
