@@ -69,7 +69,8 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
       ids.forEach((id) => staleIds.add(id));
       throw error;
     }
-    if (staleIds.size === 0) announce();
+    // A shop that looked empty must not go on looking so while a long list comes in.
+    if (staleIds.size === 0 || state.get().count === 0) announce();
   }
 
   async function loadFirstPage() {

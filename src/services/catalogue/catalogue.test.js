@@ -86,6 +86,15 @@ test('changes made while loading are not undone by it', async () => {
   );
 });
 
+test('an empty shop shows the first of a long list before the last is read', async () => {
+  const shop = await openTestShop();
+  const { catalogue, allow } = openPaced(shop);
+  await allow(1);
+  await shop.addProducts(generateCatalogue(1000).map(({ name }) => ({ name, salePricePaise: 100 })));
+  await allow(1);
+  assert.equal(catalogue.state.get().count, 400);
+});
+
 test('a sale changes stock and order, and leaves other products as the same objects', async () => {
   const shop = await openTestShop();
   const catalogue = shop.use(createCatalogue);
