@@ -64,6 +64,7 @@ export const CUSTOMER_SHEET = {
   'Credit limit': amount('creditLimitPaise'),
   State: ({ stateCode }) => stateByCode(stateCode)?.en ?? null,
   GSTIN: text('gstin'),
+  Address: text('address'),
 };
 
 export const BILL_SHEET = {
@@ -73,6 +74,7 @@ export const BILL_SHEET = {
   'Customer name': ({ buyer }) => buyer?.name ?? null,
   'Customer phone': ({ buyer }) => codeCell(buyer?.phone),
   'Customer GSTIN': ({ buyer }) => buyer?.gstin ?? null,
+  'Customer address': ({ buyer }) => buyer?.address ?? null,
   'Place of supply': ({ buyer, seller }) => codeCell(buyer?.stateCode ?? seller.stateCode),
   Subtotal: amount('subtotalPaise'),
   ...TAXES,

@@ -21,6 +21,7 @@ export const customerHeadings = createHeadings(
     creditLimit: 'credit limit, limit, उधार सीमा, उधार की सीमा',
     gstin: 'gstin, gstin uin, gstin no, gst no, gst number, gst',
     state: 'state, state name, state code, billing state, राज्य',
+    address: 'address, billing address, customer address, address 1 formatted, पता',
   },
   { balance: /\b(paid|paise|days|date)\b/i },
 );

@@ -63,6 +63,7 @@ function readCustomer(cell, row) {
     creditLimitPaise: cell('creditLimit', readAmount) || null,
     stateCode: stateCode ?? gstin?.slice(0, 2) ?? null,
     gstin,
+    address: cell('address', (text) => customerRules.address.read(readWords(text))),
   };
 }
 

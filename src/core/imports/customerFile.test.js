@@ -112,3 +112,11 @@ test("of Tally's opening and closing balances, the closing ones are read", async
   assert.deepEqual(balances(await readCsv(...withMoves, 'A,1,5,2,4')), [400]);
   assert.deepEqual(balances(await readCsv('Name,Debit (Rs),Credit (Rs),Balance (Rs)', 'A,9,4,5')), [500]);
 });
+
+test('an address is read as one line', async () => {
+  const { rows } = await readCsv('Name,Billing Address', 'Sunita,"4, Tilak Road\nPune"', 'Imran,');
+  assert.deepEqual(
+    rows.map(({ address }) => address),
+    ['4, Tilak Road Pune', null],
+  );
+});

@@ -3,7 +3,7 @@ import { customerIdentity } from './identity.js';
 import { changedFields, statedFields } from './matching.js';
 import { planRows, statusOf } from './plan.js';
 
-const FIELDS = ['name', 'phone', 'creditLimitPaise', 'stateCode', 'gstin'];
+const FIELDS = ['name', 'phone', 'creditLimitPaise', 'stateCode', 'gstin', 'address'];
 
 // Only a new customer takes the file's balance, so an old file can't undo later sales or repayments.
 function planItem(match) {

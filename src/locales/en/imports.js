@@ -84,6 +84,7 @@ export const imports = {
     side: 'Due or advance',
     creditLimit: 'Credit limit',
     gstin: 'GSTIN',
+    address: 'Address',
     state: 'State',
   },
   notice: {

@@ -82,6 +82,7 @@ export const imports = {
     side: 'बकाया या एडवांस',
     creditLimit: 'उधार की सीमा',
     gstin: 'GSTIN',
+    address: 'पता',
     state: 'राज्य',
   },
   notice: {

@@ -105,7 +105,11 @@ test('every column of a template is known to its reader', async () => {
 test('the workbook holds the whole shop', async () => {
   const shop = await openTestShop();
   const sugar = await shop.addProduct({ name: '=Sugar', salePricePaise: 4800, stockMilli: 10000 });
-  const customer = await shop.addCustomer({ name: 'सुनीता', phone: '+919876543210' });
+  const customer = await shop.addCustomer({
+    name: 'सुनीता',
+    phone: '+919876543210',
+    address: '4, Tilak Road',
+  });
   await shop.sell([{ product: sugar, qtyMilli: 2000 }], {
     customerId: customer.id,
     payment: { mode: 'credit' },
@@ -118,6 +122,8 @@ test('the workbook holds the whole shop', async () => {
   assert.deepEqual([Sheets.Products.A2.v, Sheets.Products.A2.f], ['=Sugar', undefined]);
   assert.deepEqual(column('Products', 'Stock'), [8]);
   assert.deepEqual(column('Customers', 'Balance'), [96]);
+  assert.deepEqual(column('Customers', 'Address'), ['4, Tilak Road']);
+  assert.deepEqual(column('Bills', 'Customer address'), ['4, Tilak Road']);
   assert.deepEqual(column('Bills', 'Credit'), [96]);
   assert.deepEqual(column('Bill lines', 'Quantity'), [2]);
   assert.deepEqual(column('Ledger', 'Customer name'), ['सुनीता']);
