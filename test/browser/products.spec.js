@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { button, choice, field, scanByKeyboard } from './support/counter.js';
+import { button, choice, field, scanByKeyboard, typeKeys } from './support/counter.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { openProducts, productRow } from './support/stockScreens.js';
 
@@ -47,7 +47,10 @@ test('a product is added with every field, found by its filters, edited and dele
   await choice(page, '5%').click();
   await page.getByRole('switch', { name: 'This cost includes GST' }).click();
   await button(page, /^Unit/).click();
-  await button(page, 'kg').click();
+  await expect(button(page, 'kg')).toBeInViewport();
+  await typeKeys(page, 'k');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Unit: kg')).toHaveAttribute('aria-expanded', 'false');
   await button(page, /^Category/).click();
   await field(page, 'Search, or type a new one').fill('Dal and pulses');
   await expectAccessible(page);

@@ -8,6 +8,7 @@ import { PickerField } from '../../components/stock/PickerField.js';
 import { MAX_LABEL_LENGTH, MAX_UNIT_LENGTH } from '../../core/catalogue/productRules.js';
 import { COMMON_UNITS } from '../../core/stock/units.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
 import { useNamesInUse } from '../../hooks/stock/useNamesInUse.js';
 import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -16,13 +17,15 @@ import { PhotoField } from './PhotoField.js';
 import { CostFields, FieldPair, PriceFields } from './PriceFields.js';
 import { ScanButton } from './ScanButton.js';
 
+const Picker = (props) => <PickerField hasKeyboard={useKeyRouter().keyboard.isPhysical} {...props} />;
+
 function LabelField({ form, name }) {
   const { t } = useTranslation();
   return (
     <FormField
       form={form}
       name={name}
-      as={PickerField}
+      as={Picker}
       label={t(`products.${name}`)}
       names={useNamesInUse(name)}
       noneLabel={t('products.none')}
@@ -70,7 +73,7 @@ function StockFields({ form }) {
       <FormField
         form={form}
         name="unit"
-        as={PickerField}
+        as={Picker}
         label={t('products.unit')}
         names={union(COMMON_UNITS, useNamesInUse('unit'))}
         labelOf={(unit) => unitText(t, unit)}
