@@ -60,6 +60,9 @@
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
+      :where(.text > .text) {
+        display: inline;
+      }
       :where(.lines-1) {
         max-width: 100%;
         overflow: hidden;

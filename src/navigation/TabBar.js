@@ -28,6 +28,10 @@ function useIsKeyboardUp() {
   return isUp;
 }
 
+const Badge = ({ count, style }) => (
+  <Pill solid tone="danger" label={formatCount(count)} style={[styles.badge, style]} />
+);
+
 const Tab = memo(function Tab({ name, selected, count, wide, navigation }) {
   const { t } = useTranslation();
   const tone = selected ? 'primary' : 'muted';
@@ -38,20 +42,14 @@ const Tab = memo(function Tab({ name, selected, count, wide, navigation }) {
       onPress={() => navigation.navigate(name)}
       style={[styles.tab, wide && styles.wideTab]}
     >
-      <View style={styles.icon}>
+      <View style={!wide && styles.icon}>
         <Icon name={`${TAB_ICONS[name]}${selected ? '' : '-outline'}`} size={24} tone={tone} />
-        {count > 0 && (
-          <Pill
-            solid
-            tone="danger"
-            label={formatCount(count)}
-            style={wide ? styles.wideBadge : styles.badge}
-          />
-        )}
+        {count > 0 && !wide && <Badge count={count} style={styles.overIcon} />}
       </View>
       <Text variant={wide ? 'label' : 'small'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {t(`tabs.${name}`)}
       </Text>
+      {count > 0 && wide && <Badge count={count} />}
     </Touchable>
   );
 });
@@ -77,14 +75,6 @@ export function TabBar({ state, navigation }) {
   );
 }
 
-const badge = {
-  position: 'absolute',
-  top: -space.xs,
-  maxWidth: 64,
-  paddingHorizontal: 6,
-  paddingVertical: 0,
-};
-
 const styles = StyleSheet.create({
   bar: {
     ...painting.island,
@@ -95,7 +85,8 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   wideTab: { flexDirection: 'row', gap: space.sm },
-  icon: { position: 'relative' },
-  badge: { ...badge, left: 14 },
-  wideBadge: { ...badge, right: 14 },
+  // As wide as the longest badge, since Android cuts an absolute text to its parent's width.
+  icon: { position: 'relative', width: 60, alignItems: 'center' },
+  badge: { paddingHorizontal: 6, paddingVertical: 0 },
+  overIcon: { position: 'absolute', top: -space.xs, right: 0 },
 });

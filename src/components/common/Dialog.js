@@ -8,6 +8,7 @@ import { Overlay } from './Overlay.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
 import { useBackGesture } from './useBackGesture.js';
+import { useFocusReturn } from './useFocusReturn.js';
 
 // Render it only while it is open. The children scroll between `header` and the row of `actions`.
 // `tall` fixes the height, for a list that changes as one types. A stray tap outside never closes it.
@@ -15,6 +16,7 @@ export function Dialog({ title, header, actions, tall, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   useBackGesture(onClose);
+  useFocusReturn();
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -13,7 +13,7 @@ import { SectionTitle } from './SectionCard.js';
 
 const HEIGHT = 200;
 // The chart keeps this much room on its left for an axis that is hidden here.
-const AXIS_ROOM = space.xl;
+const AXIS_ROOM = space.sm;
 const CARD_INSET = space.lg + 1;
 
 const THEME = {
@@ -37,6 +37,8 @@ export function SalesChart({ title, days }) {
   const spoken = days.map(({ day, totalPaise }) => `${weekdayText(t, day)} ${formatRupees(totalPaise)}`);
   // The room above the tallest bar is for its figure.
   const topPaise = Math.max(...days.map(({ totalPaise }) => totalPaise), 100) * 1.1;
+  // The hidden axis is given no figures, or it would take their width from the bars.
+  const figureOf = (paise) => (days.some((day) => day.totalPaise === paise) ? compactAmount(t, paise) : '');
   return (
     <Card>
       <Row>
@@ -65,7 +67,7 @@ export function SalesChart({ title, days }) {
             showYAxisLabels={false}
             showHorizontalGridLines={false}
             formatXLabel={(day) => weekdayText(t, day)}
-            formatYLabel={(paise) => compactAmount(t, Math.round(paise))}
+            formatYLabel={figureOf}
           />
         )}
       </View>

@@ -4,10 +4,11 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { Card, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Text } from '../../components/common/Text.js';
-import { formatDateTime } from '../../core/calendar/businessDay.js';
+import { businessDay, formatDateTime, formatTime } from '../../core/calendar/businessDay.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { useListKeys } from '../../hooks/scanner/useListKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { tones } from '../../styles/theme.js';
@@ -17,7 +18,8 @@ function HeldBill({ cart, highlighted, onResume }) {
   const counter = useCounter();
   const confirm = useConfirm();
   const { priced, customer } = usePricedCart(cart);
-  const time = formatDateTime(cart.heldAt);
+  const today = useToday();
+  const time = (businessDay(cart.heldAt) === today ? formatTime : formatDateTime)(cart.heldAt);
   const names = cart.lines.map((line) => line.name).join(', ');
 
   async function discard() {
