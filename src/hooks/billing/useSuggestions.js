@@ -34,6 +34,8 @@ export function useSuggestions() {
   const { catalogue, state } = useCatalogue();
   const text = useTextToSearch(useListedText().trim());
   const [chosen, setChosen] = useState({});
+  // Or the same letters, typed for a later item, would start on the row chosen for this one.
+  if (chosen.text && chosen.text !== text) setChosen({});
   const { highlight, limit } = chosen.text === text ? chosen : { highlight: 0, limit: PAGE };
   const found = useMemo(
     () => (text && state ? catalogue.search(text, limit + 1) : []),

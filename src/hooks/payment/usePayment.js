@@ -38,15 +38,19 @@ export function usePayment({ cart, onPaid }) {
     return t('payment.overLimit', { name: buyer.name, amount, limit });
   }
 
+  async function isCreditAllowed(payment) {
+    // Read afresh: Confirm can come before a customer who was just chosen has reached the screen.
+    const buyer = cart.customerId && (await customers.get(cart.customerId));
+    const message = limitWarning(buyer, sharePayment(totalPaise, payment).creditPaise);
+    const question = { title: t('payment.overLimitTitle'), message, confirmLabel: t('payment.giveAnyway') };
+    return !message || confirm({ ...question, tone: 'warning' });
+  }
+
   const form = useForm({
     rules: paymentRules,
     async onSave(payment) {
-      // Read afresh: Confirm can come before a customer who was just chosen has reached the screen.
-      const buyer = cart.customerId && (await customers.get(cart.customerId));
-      const message = limitWarning(buyer, sharePayment(totalPaise, payment).creditPaise);
-      const question = { title: t('payment.overLimitTitle'), message, confirmLabel: t('payment.giveAnyway') };
-      if (message && !(await confirm({ ...question, tone: 'warning' }))) return;
-      const bill = await counter.confirm(cart, payment);
+      const bill = await counter.confirm(cart, payment, () => isCreditAllowed(payment));
+      if (!bill) return;
       feedback.succeeded();
       onPaid(bill);
     },

@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Icon } from '../../components/common/Icon.js';
@@ -35,13 +35,18 @@ function Outcome({ bill }) {
 }
 
 // A bill that was saved before a reload is a reprint, and must not print by itself again.
-function BillDone({ bill, justSaved }) {
+function BillDone({ bill, justSaved, nextBegun }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const typeAhead = useTypeAhead();
   const toBilling = useBackToBilling();
   // The change to give is what the owner waits for, so the paper follows a frame later.
   const drawn = useDeferredValue(true, false);
+
+  // An item scanned while this bill was being saved has begun the next.
+  useEffect(() => {
+    if (nextBegun) toBilling();
+  }, [nextBegun, toBilling]);
 
   useKeys((press) => {
     const leaves = typeAhead(press) || (press.key === 'Enter' && !press.onControl);
@@ -69,10 +74,10 @@ function ReopenedBill({ billId }) {
 }
 
 export function BillDoneScreen({ route }) {
-  const { lastBill } = useCounterState();
+  const { lastBill, cart } = useCounterState();
   const billId = route.params?.billId;
   return lastBill && lastBill.id === billId ? (
-    <BillDone justSaved bill={lastBill} />
+    <BillDone justSaved bill={lastBill} nextBegun={cart.lines.length > 0} />
   ) : (
     <ReopenedBill billId={billId} />
   );

@@ -9,12 +9,19 @@ import { PaymentForm } from './PaymentForm.js';
 
 const PaymentSheet = memo(function PaymentSheet({ cart, navigation, onClose }) {
   const { t } = useTranslation();
+
+  // A scan or Escape may close the sheet while the bill is being saved, and `replace` would then take the tabs.
+  function showBill({ id: billId }) {
+    if (navigation.isFocused()) navigation.replace('BillDone', { billId });
+    else navigation.navigate('BillDone', { billId });
+  }
+
   return (
     <Sheet label={t('payment.title')} onClose={onClose}>
       <ScannerInput>
         <PaymentForm
           cart={cart}
-          onPaid={(bill) => navigation.replace('BillDone', { billId: bill.id })}
+          onPaid={showBill}
           onAddUpiId={() => navigation.navigate('ShopProfile')}
           onClose={onClose}
         />

@@ -81,12 +81,16 @@ export function createCounter({ clock, newId, use }) {
     if (wanted) open(wanted, { held: withOpenCartHeld(heldWithout(cartId)) });
   }
 
-  // `shown` is the cart whose total the owner saw.
-  function confirm(shown, payment) {
-    const saving = bills.confirm(shown, payment).then((bill) => {
-      if (cart().id === bill.id) open(emptyCart(newId()), { lastBill: bill });
-      return bill;
-    });
+  async function sell(shown, payment, approve) {
+    if (approve && !(await approve())) return null;
+    const bill = await bills.confirm(shown, payment);
+    if (cart().id === bill.id) open(emptyCart(newId()), { lastBill: bill });
+    return bill;
+  }
+
+  // `shown` is the cart whose total the owner saw. It gives null if `approve()` says no, and a scan waits for that too.
+  function confirm(shown, payment, approve) {
+    const saving = sell(shown, payment, approve);
     busy = Promise.allSettled([saving]).then(() => (busy = null));
     return saving;
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { createCatalogue } from '../catalogue/catalogue.js';
@@ -50,6 +51,17 @@ test('an item scanned while a bill is being saved starts the next bill', async (
   await add('Tea');
   const [bill] = await Promise.all([counter.confirm(cart(), CASH), add('Salt')]);
   assert.deepEqual([bill.lines.length, names()], [1, ['1 Salt']]);
+});
+
+test('an item scanned while credit is being approved waits for the answer, and is never lost', async () => {
+  const { counter, add, cart, names } = await openCounter();
+  const confirmWhileScanning = (answer, name) =>
+    Promise.all([counter.confirm(cart(), CASH, () => setImmediate(answer)), add(name)]);
+  await add('Tea');
+  const [refused] = await confirmWhileScanning(false, 'Salt');
+  assert.deepEqual([refused, names()], [null, ['1 Tea', '1 Salt']]);
+  const [bill] = await confirmWhileScanning(true, 'Soap');
+  assert.deepEqual([bill.lines.length, names()], [2, ['1 Soap']]);
 });
 
 test('a failed save keeps the cart, and a cart that cannot be stored says so', async () => {

@@ -1,0 +1,69 @@
+import {
+  addBySearch,
+  button,
+  cartLines,
+  choice,
+  expectTotal,
+  scanByKeyboard,
+  searchBox,
+} from './support/counter.js';
+import { COUNTER_SHOP, SOAP, SUGAR } from './support/counterShop.js';
+import { expect, LAPTOP, test } from './support/fixtures.js';
+
+test.use({ viewport: LAPTOP });
+
+// Keeps requests from the database's thread, and gives the way to let them through.
+async function holdDatabase(page) {
+  const release = await page.evaluateHandle(() => {
+    const { postMessage } = Worker.prototype;
+    const held = [];
+    Worker.prototype.postMessage = function hold(...message) {
+      held.push(() => postMessage.apply(this, message));
+    };
+    return () => {
+      Worker.prototype.postMessage = postMessage;
+      held.forEach((send) => send());
+    };
+  });
+  return () => release.evaluate((letThrough) => letThrough());
+}
+
+test('a scan during a slow save starts the next bill, and Escape still ends on Bill Done', async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await addBySearch(page, 'sugar');
+  await button(page, 'Pay').click();
+  await choice(page, 'Credit').click();
+  await page.getByText('Ramesh').click();
+  let release = await holdDatabase(page);
+  await button(page, 'Confirm').click();
+  await scanByKeyboard(page, SOAP.barcode);
+  await release();
+  await expect(button(page, "Today's sales ₹48")).toBeVisible();
+  await expectTotal(page, '₹35.00');
+  await expect(cartLines(page)).toHaveCount(1);
+
+  await button(page, 'Pay').click();
+  await button(page, 'Confirm').waitFor();
+  release = await holdDatabase(page);
+  await button(page, 'Confirm').press('Enter');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Confirm')).toHaveCount(0);
+  await release();
+  await expect(page.getByTestId('bill-outcome')).toHaveText('₹35.00 received');
+  await button(page, 'Back').click();
+  await expect(button(page, "Today's sales ₹83")).toBeVisible();
+});
+
+test('the same letters typed again start from the first suggestion', async ({ page, openShop }) => {
+  await openShop({ products: [SUGAR, { name: 'Sugar cubes box', salePricePaise: 4800 }] });
+  for (const keys of [['ArrowDown', 'Enter'], ['Enter']]) {
+    await searchBox(page).fill('sug');
+    await expect(page.getByTestId('suggestion')).toHaveCount(2);
+    for (const key of keys) await page.keyboard.press(key);
+    await expect(page.getByTestId('suggestion')).toHaveCount(0);
+  }
+  await expect(cartLines(page)).toHaveCount(2);
+});
