@@ -32,10 +32,8 @@ export function useBillActions({ bill, reprint, justSaved }) {
 
   const onSaved = useEffectEvent(() => printing.printAutomatically(request()));
   useEffect(() => {
-    if (!justSaved) return;
-    // After the screen has been drawn.
-    const timer = setTimeout(() => onSaved(), 0);
-    return () => clearTimeout(timer);
+    // After the screen has been drawn, and even if the next scan has closed it by then.
+    if (justSaved) setTimeout(() => onSaved(), 0);
   }, [justSaved, bill.id]);
 
   // A job that failed before the bill was cancelled would print it unmarked, and with its QR.

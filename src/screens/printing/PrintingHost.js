@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner.js';
+import { IconButton } from '../../components/common/IconButton.js';
 import { View } from '../../components/common/primitives';
-import { usePrintQueue } from '../../hooks/printing/usePrintQueue.js';
+import { usePrintActions, usePrintQueue } from '../../hooks/printing/usePrintQueue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, shadow, size, space } from '../../styles/theme.js';
 import { PrinterPicker } from './PrinterPicker.js';
@@ -12,14 +13,26 @@ import { PrintStatus } from './PrintStatus.js';
 // A failure starts as one line over the header, so that it hides nothing that the next sale needs.
 function News({ job }) {
   const { t } = useTranslation();
+  const queue = usePrintActions();
   const [opened, setOpened] = useState(null);
   if (job.state !== 'failed' || opened === job.key) return <PrintStatus named job={job} />;
   return (
-    <Banner
-      tone="danger"
-      message={t('printing.notPrinted', { title: job.title })}
-      action={{ label: t('printing.seeWhy'), onPress: () => setOpened(job.key) }}
-    />
+    <>
+      <Banner
+        tone="danger"
+        message={t('printing.notPrinted', { title: job.title })}
+        action={{ label: t('printing.seeWhy'), onPress: () => setOpened(job.key) }}
+        style={styles.brief}
+      />
+      <View style={styles.dismiss}>
+        <IconButton
+          icon="close"
+          tone="danger"
+          label={t('printing.dismiss')}
+          onPress={() => queue.close(job)}
+        />
+      </View>
+    </>
   );
 }
 
@@ -46,5 +59,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  card: { width: '100%', maxWidth: size.dialog, borderRadius: radius.input, ...shadow.raised },
+  brief: { paddingRight: size.target - space.sm },
+  dismiss: { position: 'absolute', top: 0, right: 0 },
+  card: {
+    position: 'relative',
+    width: '100%',
+    maxWidth: size.dialog,
+    borderRadius: radius.input,
+    ...shadow.raised,
+  },
 });

@@ -1,6 +1,6 @@
 import { phone } from '../../../test/android/support/bluetooth.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { createThermalPrinter } from '../../../test/fakes/printer/thermalPrinter.js';
@@ -99,6 +99,26 @@ test('an automatic print that fails is still told on the next screen, and can be
   await press('See why');
   await press('Turn on Bluetooth');
   await waitFor(() => expect(timesPrinted('Thank you. Visit again!')).toBe(1), PATIENT);
+});
+
+test('a bill prints automatically even if its screen closes at once', async () => {
+  const Fleeting = () => {
+    const [shown, setShown] = useState(true);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- It must go before any timer runs.
+    useEffect(() => setShown(false), []);
+    return shown ? <BillActions justSaved bill={bill} /> : null;
+  };
+  await open({ chosen: { device: DEVICE, autoPrint: true }, first: Fleeting });
+  await waitFor(() => expect(timesPrinted('Thank you. Visit again!')).toBe(1), PATIENT);
+});
+
+test('news of a failed print, which covers the header, goes with one tap', async () => {
+  await open({ chosen: { device: DEVICE, autoPrint: true }, phoneState: { enabled: false } });
+  await screen.findByText(/Bluetooth is off/);
+  await press('Leave');
+  await screen.findByText(/Not printed/);
+  await press('Dismiss');
+  expect(screen.queryByText(/Not printed/)).toBeNull();
 });
 
 test('cancelling a bill drops its failed job, which would print it unmarked', async () => {
