@@ -76,6 +76,22 @@ test('Hindi is chosen apart from the interface, and the alternative that the sho
   expect(await starts(page)).toMatchObject([{ lang: 'hi-IN' }]);
 });
 
+test('Enter does not add a product that is only near what was typed, until it is tapped', async ({
+  page,
+  openCounter,
+}) => {
+  await openCounter();
+  await searchBox(page).fill('kali cheeni');
+  await expect(page.getByText('No match for “kali cheeni”')).toBeVisible();
+  await searchBox(page).press('Enter');
+  await expectAccessible(page);
+  await expect(searchBox(page)).toHaveValue('kali cheeni');
+
+  await button(page, 'Did you mean Sugar?').click();
+  await button(page, 'Add 1 item · ₹48').click();
+  await expect(cartLines(page)).toHaveCount(1);
+});
+
 test('each line of a typed order can be changed or left out, and Enter adds the rest', async ({
   page,
   openCounter,

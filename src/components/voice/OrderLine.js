@@ -14,6 +14,8 @@ import { Text } from '../common/Text.js';
 import { InputBox } from '../common/TextField.js';
 import { Touchable } from '../common/Touchable.js';
 
+const MOST_NEAREST = 3;
+
 function figuresText(t, { product, item, isByValue, totalPaise }) {
   const rate = priceText(t, product.salePricePaise, product.unit);
   if (!item || (item.qtyMilli === 1000 && !isByValue)) return rate;
@@ -72,7 +74,7 @@ export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
   );
 }
 
-export function UnmatchedLine({ name, isLoading, onChoose, onAddProduct, onRemove }) {
+export function UnmatchedLine({ name, nearest, isLoading, onPick, onChoose, onAddProduct, onRemove }) {
   const { t } = useTranslation();
   return (
     <View style={styles.line}>
@@ -82,6 +84,16 @@ export function UnmatchedLine({ name, isLoading, onChoose, onAddProduct, onRemov
         </Text>
         <RemoveButton name={name} onPress={onRemove} />
       </Row>
+      {nearest.slice(0, MOST_NEAREST).map((product) => (
+        <Touchable
+          key={product.id}
+          label={t('order.didYouMean', { name: product.name })}
+          onPress={() => onPick(product)}
+          style={styles.nearest}
+        >
+          <Text tone="primary">{t('order.didYouMean', { name: product.name })}</Text>
+        </Touchable>
+      ))}
       {isLoading ? null : (
         <Row wrap>
           <Button small kind="outlined" icon="search" label={t('order.choose')} onPress={onChoose} />
@@ -108,6 +120,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingRight: space.xs,
   },
+  nearest: { minHeight: size.target, justifyContent: 'center', paddingRight: space.md },
   words: { flex: 1 },
   quantity: { width: 108, gap: 0, paddingLeft: space.sm },
   unit: { maxWidth: 52, paddingRight: space.sm },

@@ -45,10 +45,10 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   /** Matches on words alone, best first, each with its `record` and how well it fits. */
   function rank(text, limit) {
     // An order is read afresh at each key, and asks again about all its earlier words.
-    const key = `${limit} ${text}`;
     if (remembered.size > MOST_REMEMBERED) remembered.clear();
-    if (!remembered.has(key)) remembered.set(key, findMatches(text, limit));
-    return remembered.get(key);
+    if (!(remembered.get(text)?.limit >= limit))
+      remembered.set(text, { limit, matches: findMatches(text, limit) });
+    return remembered.get(text).matches.slice(0, limit);
   }
 
   // The whole code, or the digits at either end of it, which is what people read off a torn label.

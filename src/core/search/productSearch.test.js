@@ -320,3 +320,15 @@ test('customers are found by name in either script, or by any part of a phone nu
     );
   }
 });
+
+test('a Hindi speaker finds a thing by what it is for', () => {
+  const wanted = {
+    'rusi ka shampoo': 'Anti Dandruff Shampoo',
+    'baal jhadne ka shampoo': 'Hairfall Rescue Shampoo',
+    'खांसी की दवा': 'Cough Syrup',
+    'mardon ka facewash': 'Men Face Wash',
+    'rin sabun': 'Rin Detergent Bar',
+  };
+  const index = indexOf(...Object.values(wanted).map((name) => ({ name })));
+  for (const [text, name] of Object.entries(wanted)) assert.deepEqual(names(index, text), [name], text);
+});

@@ -158,6 +158,7 @@ export function readOrder(text, { rank }) {
  * Gives its items in the order said, each with:
  * - `product`, or null when nothing fits, and other `choices`,
  * - `qtyMilli` in the product's unit, with `amountPaise` when asked for by value,
+ * - `isDoubtful` when the product is only the nearest that the shop has,
  * - `isGuess` when the product doesn't come in the amount asked for,
  * - the `name` that was said, and the amounts `asked`, for `quantityFor` to apply to another product.
  */

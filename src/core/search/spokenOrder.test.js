@@ -183,7 +183,8 @@ test('text is an order only when it holds a quantity or several items', () => {
   assert.deepEqual([...searches, ...orders].filter(isOrder), orders);
 });
 
-const shopOf = (...names) => createProductSearch(names.map((name, id) => ({ id, name, unit: 'pcs' })));
+const shopOf = (...names) =>
+  createProductSearch(names.map((name, id) => ({ id, name, unit: 'pcs', salePricePaise: 700 })));
 
 test("a product's own name is never an order, at any key", () => {
   const names = [
@@ -235,4 +236,40 @@ test('a corrected line keeps the amount asked for, or takes the one typed', () =
   });
   const refused = reviewLine(butter, { typed: '0' });
   assert.deepEqual([refused.item, refused.error.key], [undefined, 'errors.zero']);
+});
+
+test('a tray of eggs is thirty, and a case of anything else is flagged', () => {
+  const read = (text, name, unit = 'pcs') =>
+    parseSpokenOrder(text, createProductSearch([{ id: 1, name, unit }]))
+      .map(describeItem)
+      .join('; ');
+  assert.equal(read('ek tray ande', 'Anda'), '30 Anda');
+  assert.equal(read('आधी ट्रे अंडे', 'Eggs', 'dozen'), '1.25 Eggs');
+  assert.equal(read('do tray ande', 'Eggs 6 pcs'), '10 Eggs 6 pcs');
+  assert.equal(read('do tray ande', 'Egg Tray'), '2 Egg Tray');
+  assert.equal(read('do peti frooti', 'Frooti 150 ml'), '2 Frooti 150 ml ?');
+});
+
+test('everyday turns of speech are not taken for items or packs', () => {
+  const index = shopOf('Lux', 'Surf', 'Cabbage', 'Cauliflower');
+  const read = (text) => parseSpokenOrder(text, index).map(describeItem).join('; ');
+  for (const text of ['ek aur lux', 'sirf ek lux pakda do', 'ek lux milega kya'])
+    assert.equal(read(text), '1 Lux', text);
+  assert.equal(read('teen patta gobhi'), '3 Cabbage');
+});
+
+test('a product that is only near what was asked for waits to be picked', () => {
+  const index = shopOf('Nutraj Almonds', 'Vicks Inhaler', 'Soda');
+  for (const [text, name] of [
+    ['nataraj', 'Nutraj Almonds'],
+    ['2 nataraj', 'Nutraj Almonds'],
+    ['naak ka inhaler', 'Vicks Inhaler'],
+  ]) {
+    const [heard] = readTypedOrder(text, index);
+    const { item, choices } = reviewLine(heard);
+    assert.equal(item, undefined, text);
+    assert.equal(reviewLine(heard, { product: choices[0] }).item.product.name, name);
+  }
+  for (const text of ['nutrej', 'nutr', 'viks inhalr']) assert.equal(readTypedOrder(text, index), null, text);
+  assert.deepEqual(index.search('meetha soda'), []);
 });

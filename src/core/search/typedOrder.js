@@ -37,18 +37,32 @@ function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, match) {
   return isWeighedOut(product) ? !asked.measure : qtyMilli === 1000;
 }
 
-/** The items of the text in a search box when it holds a quantity or several items, or null for a plain search. */
-export function readTypedOrder(text, productSearch) {
-  const clauses = toClauses(text);
-  const tokens = clauses.flat();
-  if (tokenise(text).length < 2 || tokens.every(isDigits)) return null;
-  const matches = productSearch.rank(text, NAMES_TO_COMPARE);
+function readItems(text, clauses, matches, productSearch) {
+  if (tokenise(text).length < 2) return null;
   if (matches.some((each) => isPartOfName(text, each))) return null;
   const [match] = matches;
   if (match && clauses.length === 1 && isNameAndSize(text, match)) return null;
   const items = parseSpokenOrder(text, productSearch);
   if (items.length === 0 || (items.length === 1 && isBetterAsSearch(items[0], match))) return null;
   return items;
+}
+
+// A barcode with letters in it may also look a little like a name.
+function asDoubtfulItem(text, matches, productSearch) {
+  const choices = matches.map(({ record }) => record);
+  if (!matches[0]?.isDoubtful || productSearch.search(text, 1)[0] !== choices[0]) return null;
+  return [{ name: text, asked: {}, product: choices[0], isDoubtful: true, choices }];
+}
+
+/**
+ * The items of the text in a search box when it needs checking, or null for a plain search. It needs checking
+ * when it holds a quantity or several items, or when the shop has only something near it.
+ */
+export function readTypedOrder(text, productSearch) {
+  const clauses = toClauses(text);
+  if (clauses.flat().every(isDigits)) return null;
+  const matches = productSearch.rank(text, NAMES_TO_COMPARE);
+  return readItems(text, clauses, matches, productSearch) ?? asDoubtfulItem(text, matches, productSearch);
 }
 
 /** Of the transcripts that a recogniser offers, likeliest first, the one that makes most sense in this shop. */

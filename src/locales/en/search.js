@@ -41,6 +41,7 @@ export const order = {
   amountOf: 'Rupees’ worth of {{name}}',
   checkQuantity: 'Not sold in the amount asked for. Check the quantity.',
   noMatch: 'No match for “{{name}}”',
+  didYouMean: 'Did you mean {{name}}?',
   looking: 'Looking for “{{name}}”…',
   choose: 'Choose',
   addProduct: 'Add product',

@@ -39,6 +39,7 @@ export const order = {
   amountOf: '{{name}} कितने रुपये का',
   checkQuantity: 'माँगी गई मात्रा में नहीं मिलता। मात्रा जाँच लें।',
   noMatch: '“{{name}}” नहीं मिला',
+  didYouMean: 'क्या {{name}} चाहिए?',
   looking: '“{{name}}” खोज रहे हैं…',
   choose: 'चुनें',
   addProduct: 'नया सामान जोड़ें',

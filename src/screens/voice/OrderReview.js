@@ -50,7 +50,9 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
             <UnmatchedLine
               key={line.key}
               name={line.name}
+              nearest={line.choices}
               isLoading={order.isLoading}
+              onPick={(product) => order.setProduct(line.key, product)}
               onChoose={() => setChoosingKey(line.key)}
               onAddProduct={() => onAddProduct(line.name)}
               onRemove={() => order.remove(line.key)}

@@ -10,6 +10,7 @@ const HINDI_PLURAL = /(?:ियां|ियों|ों|ें|े|iyaa?n|iyon
 const HINDI_SINGULARS = ['', 'ी', 'ा', 'i'];
 const VOWELS = /[aeiou]/g;
 
+const consonantBits = (sound) => letterBits(sound) & ~VOWEL_BITS;
 const mostTypos = (length) => (length < 4 ? 0 : length < 8 ? 1 : 2);
 // By the length of a sound. Another script is a looser guide to spelling than the same one.
 const mostAcrossScripts = (length) => [0, 0, 0, 3, 5, 7, 9, 11][length] ?? 13;
@@ -64,8 +65,9 @@ export function createLexicon() {
   }
 
   function findLonger({ text }, offer) {
+    const letters = letterBits(text);
     for (const entry of byFirstLetter.get(text[0]) ?? NONE) {
-      if (entry.text.startsWith(text)) offer(entry, QUALITY.prefix);
+      if ((letters & ~entry.letters) === 0 && entry.text.startsWith(text)) offer(entry, QUALITY.prefix);
     }
   }
 
@@ -88,17 +90,16 @@ export function createLexicon() {
       const strictly = mostInOneScript(sound.length) + slack;
       const loosely = isLooseAcrossScripts ? mostAcrossScripts(sound.length) + slack : strictly;
       if (loosely === 0) continue;
-      const consonants = letterBits(sound) & ~VOWEL_BITS;
+      const consonants = consonantBits(sound);
       const starts = new Set(sound[0] + ALIKE_AT_START.filter((alike) => alike.includes(sound[0])).join(''));
       for (const start of starts) {
         for (const entry of byFirstSound.get(start) ?? NONE) {
           const most = entry.isHindi === isHindi ? strictly : loosely;
           if (most === 0) continue;
-          entry.consonants ??= entry.sounds.map((each) => letterBits(each) & ~VOWEL_BITS);
-          for (let at = 0; at < entry.sounds.length; at++) {
-            const longerBy = entry.sounds[at].length - sound.length;
-            if (longerBy > 2 || longerBy < -2 || !hasAtMostBits(entry.consonants[at] ^ consonants, 2))
-              continue;
+          const entryConsonants = (entry.consonants ??= entry.sounds.map(consonantBits));
+          for (let at = 0; at < entryConsonants.length; at++) {
+            if (!hasAtMostBits(entryConsonants[at] ^ consonants, 2)) continue;
+            if (Math.abs(entry.sounds[at].length - sound.length) > 2) continue;
             const distance = soundDistance(sound, entry.sounds[at], most);
             if (distance <= most) offer(entry, Math.min(ceiling, QUALITY.nearSound - distance * 1.5));
           }

@@ -1,5 +1,6 @@
 import { MEASURE_WORDS, sizeOfTerm, toTerms } from '../text/sizes.js';
 import { isDigits, isMark, wordSet } from '../text/tokens.js';
+import { WELL_KNOWN_BRANDS } from '../vocabulary/brands.js';
 import { addReading, createHits } from './hits.js';
 import { bestOf, QUALITY } from './quality.js';
 import { JOINED } from './places.js';
@@ -11,12 +12,16 @@ const MOST_JOINED_TERMS = 4;
 // With the verbs that say what a thing is for: "machhar bhagane wali coil".
 const LINKING_WORDS = wordSet(`
   ka ki ke wala wali wale vala vali vale waala waali and n of the x rs का की के वाला वाली वाले वला एंड एण्ड ऐंड एन
-  karne lagane bhagane banane dhone khane peene pine jalane liye करने लगाने भगाने बनाने धोने खाने पीने जलाने लिए`);
+  karne lagane bhagane banane dhone khane peene pine jalane liye hua hui hue me mein
+  milane chhidakne lapetne हुआ हुई हुए में मिलाने छिड़कने लपेटने करने लगाने भगाने बनाने धोने खाने पीने जलाने लिए`);
 
 const OF = wordSet('ka ki ke wala wali wale का की के वाला वाली वाले');
 
 // What a record loses by lacking a term that it may do without.
-const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, number: 30 };
+const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, quality: 26, number: 30 };
+
+// The quality of a word that is only joined or split differently.
+const RESPACED = 96;
 
 // "1 ki" is on its way to "1 kilo".
 export const isUnfinishedUnit = (terms, at) =>
@@ -25,7 +30,7 @@ export const isUnfinishedUnit = (terms, at) =>
   [...MEASURE_WORDS.keys()].some((unit) => unit.startsWith(terms[at]));
 
 // Null for a term that a record must have.
-function costOfMissing(terms, at, reader) {
+function costOfMissing(terms, at, reader, insists) {
   const term = terms[at];
   // A shop that lacks the size asked for still has the product. A leading number is a name, as in "7 Up".
   if (isDigits(term)) return at > 0 || sizeOfTerm(term) ? COST_OF_MISSING.number : null;
@@ -33,7 +38,17 @@ function costOfMissing(terms, at, reader) {
   // "everest ka" may be on its way to "everest kashmiri".
   if (LINKING_WORDS.has(term))
     return COST_OF_MISSING[at === terms.length - 1 ? 'unfinishedWord' : 'linkingWord'];
-  return reader.isPackaging(term) ? COST_OF_MISSING.packaging : null;
+  if (reader.isPackaging(term)) return COST_OF_MISSING.packaging;
+  const isFinished = terms.at(-1).length > 2;
+  return insists && isFinished && reader.isQuality(terms, at) ? COST_OF_MISSING.quality : null;
+}
+
+const isTelling = (cost) => cost === null || cost === COST_OF_MISSING.quality;
+
+// Below this quality, a match is the nearest thing that the shop has, and may not be what was asked for.
+function leastSure(term, cost) {
+  if (!isTelling(cost)) return 0;
+  return WELL_KNOWN_BRANDS.has(term) ? RESPACED : QUALITY.typoInPrefix;
 }
 
 // "sarson ka tel" is also "sarson tel".
@@ -64,8 +79,8 @@ const isEmpty = ({ words, phrases }) => words.size === 0 && phrases.length === 0
  * Gives null when such a term stands for nothing in this shop.
  */
 export function matchTerms(terms, reader, slotCount, insists) {
-  const costs = terms.map((_, at) => costOfMissing(terms, at, reader));
-  const hasContext = insists && costs.filter((cost) => cost === null).length > 1;
+  const costs = terms.map((_, at) => costOfMissing(terms, at, reader, insists));
+  const hasContext = insists && costs.filter(isTelling).length > 1;
   const readings = terms.map((term, at) =>
     reader.read(term, { isLast: at === terms.length - 1, insists, hasContext }),
   );
@@ -92,7 +107,11 @@ export function matchTerms(terms, reader, slotCount, insists) {
   const isHopeless = (cost, at) => cost === null && isEmpty(readings[at]) && joinedReadings[at].length === 0;
   if (costs.some(isHopeless)) return null;
   return readings.map((reading, at) => {
-    const hits = { ...createHits(slotCount), costOfMissing: costs[at] };
+    const hits = {
+      ...createHits(slotCount),
+      costOfMissing: costs[at],
+      leastSure: leastSure(terms[at], costs[at]),
+    };
     addReading(hits, reading);
     for (const joined of joinedReadings[at]) addReading(hits, joined, JOINED);
     return hits;

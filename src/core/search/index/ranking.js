@@ -37,6 +37,10 @@ function scoreShape({ head, flavours, afterHead, content }, places) {
   return (flavours | afterHead) & ~places ? score + POINTS.otherThingNamed : score;
 }
 
+// An unfinished word is never doubted: "nirma" may be on its way to Nirmal.
+const isDoubtful = (terms, slot) =>
+  terms.some(({ qualities, leastSure }) => qualities[slot] < leastSure && qualities[slot] !== QUALITY.prefix);
+
 function keepIfAmongBest(best, match, limit) {
   let at = Math.min(best.length, limit - 1);
   for (; at > 0 && best[at - 1].score < match.score; at--) best[at] = best[at - 1];
@@ -104,6 +108,7 @@ export function rankMatches(terms, documents, limit) {
       fit,
       isWholeName,
       isFlavoursOnly,
+      isDoubtful: isDoubtful(terms, slot),
       hasLastTerm,
       termsInOrder,
     };

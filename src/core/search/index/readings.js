@@ -22,6 +22,7 @@ const MOST_CACHED = 1000;
 const MOST_JOINED_WORDS = 3;
 const INSIDE_SYLLABLE = /^[\u0900-\u0903\u093c-\u094d]/;
 const DOUBLED_NUMBER = /^(\d\d)\1$/; // "5050" for "50-50"
+const BENT = /^(.+)(?:e|on)$/;
 const LEADING_AND = /^(?:and|n|एंड)(?=...)/;
 
 // A slip is likelier to be for a word that many products have.
@@ -110,8 +111,10 @@ export function createReader(lexicon, getVocabulary) {
     const cost = isFragment(typed.text) ? COST.soundOfFragment : 0;
     vocabulary.findSame(typed, (name, quality) => offer(name, quality - cost));
     if (isHeld(typed.text) && !insists) return;
-    // Hindi bends a last "a" before "ka": "chehre ki cream".
-    const unbent = typed.text.length > 4 && vocabulary.get(typed.text.replace(/e$/, 'a'));
+    // Hindi bends a word before "ka": "chehre ki cream", "danton ka brush".
+    const stem = typed.text.length > 4 && BENT.exec(typed.text)?.[1];
+    const unbent =
+      stem && (vocabulary.get(`${stem}a`) ?? (typed.text.endsWith('on') && vocabulary.get(stem)));
     if (unbent) offer(unbent, QUALITY.sameSound);
     vocabulary.findLonger(typed, (name, quality) => name.words.length === 1 && offer(name, quality));
     if (!mayGuess || (bestInShop >= QUALITY.typo && !insists)) return;
@@ -179,10 +182,19 @@ export function createReader(lexicon, getVocabulary) {
     });
   }
 
+  // Not where it is part of another thing's name: "meetha soda" is not soda, nor "milk powder" milk.
+  function isQuality(terms, at) {
+    const { get } = getVocabulary();
+    const isPaired = (first) =>
+      first >= 0 && first + 1 < terms.length && get(terms[first] + terms[first + 1]);
+    return get(terms[at])?.things.some((thing) => thing.isQuality) && !isPaired(at - 1) && !isPaired(at);
+  }
+
   return {
     read,
     ...createJoinedReader({ lexicon, getVocabulary, cached, translate, splitsOf }),
     isPackaging: (text) => getVocabulary().get(text)?.role === ROLE.packaging,
+    isQuality,
     forget: () => cache.clear(),
   };
 }

@@ -1,15 +1,19 @@
 import { readNumber, startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS, readMeasure } from '../text/sizes.js';
 import { isDigits, wordMap, wordSet } from '../text/tokens.js';
+import { groceryVocabulary } from '../vocabulary/vocabulary.js';
 
 const PACKS = wordSet(`
   packet packets paket pkt pack packs pouch pouches sachet sachets bottle bottles botal dabba dabbe dibba dibbe
   dabbi dibbi box boxes bag bags bori thaili tin tins can cans jar jars tube tubes tikiya tikki batti gaddi bunch
-  bundle tray peti patta strip pudiya shishi sheeshi katta katte carton cartons roll rolls packit paiket
+  bundle patta strip pudiya shishi sheeshi katta katte roll rolls packit paiket
   glass gilas cup cups plate plates pair pairs jodi joda set ladi guchha loaf loaves bar bars canister
   पैकेट पैकेट्स पेकेट पैकिट पैक पाउच बोतल बोतलें बॉटल डिब्बा डिब्बे डब्बा डब्बे डिब्बी डब्बी बॉक्स बैग बोरी थैली
-  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल ट्रे पेटी पत्ता पुड़िया शीशी कट्टा कट्टे कार्टन रोल थैलियां बोरियां
+  टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल पत्ता पुड़िया शीशी कट्टा कट्टे रोल थैलियां बोरियां
   गिलास ग्लास कप प्लेट जोड़ी जोड़ा जोड़े सेट लड़ी गुच्छा गुच्छे पत्ते गड्डियां डिब्बियां पैकेटें बोटल बोरा बोरे`);
+// Each holds many of a product, and only a tray of eggs holds a known number.
+export const TRAYS = wordSet('tray trays crate crates caret ट्रे क्रेट कैरेट');
+export const CASES = wordSet('peti petiyan carton cartons पेटी पेटियां कार्टन');
 export const PIECES = wordSet('piece pieces pc pcs nag nos u unit units x tho पीस नग ठो');
 const DOZENS = wordSet('dozen dozens darjan darzan drjan दर्जन डजन');
 export const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
@@ -54,7 +58,11 @@ function readUnit(tokens, at, { value, end }) {
   if (end === at) return [];
   if (RUPEES.has(unit)) return [{ kind: 'money', value, end: unitAt + 1 }];
   if (PIECES.has(unit)) return [count({ ofPieces: true })];
-  if (PACKS.has(unit)) return [count({ ofPacks: true }), ...bare];
+  if (TRAYS.has(unit) || CASES.has(unit))
+    return [count({ ofPacks: true, ofCases: true, ofTrays: TRAYS.has(unit) }), ...bare];
+  // "teen patta gobhi" is cabbage, not three strips of cauliflower.
+  if (PACKS.has(unit) && !groceryVocabulary().get(unit + tokens[unitAt + 1])?.things[0].isProduce)
+    return [count({ ofPacks: true }), ...bare];
   // "das ka dhaniya", "paanch wala Parle-G"
   return OF.has(unit) || WALA.has(unit) ? [{ kind: 'money', value, end }] : bare;
 }

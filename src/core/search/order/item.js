@@ -101,7 +101,7 @@ function isProduce(words) {
 function findMatches(words, rank) {
   const matches = rank(words.join(' '), CANDIDATES);
   const direction = words.map((word) => SIZE_WORDS.get(word)).find(Boolean);
-  if (matches.length > 0 || !direction) return matches;
+  if (!direction || (matches.length > 0 && !matches[0].isDoubtful)) return matches;
   const sizeOf = ({ record }) => record.salePricePaise ?? packSizeOf(record.name)?.amount ?? 0;
   const all = rank(words.filter((word) => !SIZE_WORDS.has(word)).join(' '), CANDIDATES);
   return all
@@ -150,7 +150,14 @@ export function readItem(parts, rank) {
   // "aloo pyaz" is two things sooner than "Potato Crackers, Cream and Onion".
   const shape = words.length > 1 && match.isFlavoursOnly ? POINTS.flavoursOnly : 0;
   return {
-    item: { name, asked, product: match.record, ...quantity, choices: products },
+    item: {
+      name,
+      asked,
+      product: match.record,
+      ...quantity,
+      isDoubtful: match.isDoubtful,
+      choices: products,
+    },
     score: score + shape + match.fit - misfit / 2 + scoreNumbersInName(name, match),
     isWholeName: match.isWholeName,
   };

@@ -8,16 +8,20 @@ const MOST_TOKENS = 80;
 const SOFT_BREAKS = wordSet('and & plus एंड एण्ड ऐंड प्लस');
 const BREAKS = new Set([...wordSet('aur or phir fir then also tatha और फिर तथा , ; + ।'), '\n']);
 
+const ONE_MORE = wordSet('aur और more');
+
 const COURTESIES = wordSet(`
   bhaiya bhaiyya bhai bhaisahab uncle please plz mujhe humko hame hamein zara jara bhi bas chahiye chaiye chahie
-  dena dedo dijiye dijie dijiyega deejiye dedena haan han ok okay accha achha get give me want need add some of thoda thodi
+  dena dedo dediye dijiye dijie dijiyega deejiye dedena haan han ok okay accha achha get give me want need add some of thoda thodi
   भैया भइया भाई भाईसाहब अंकल प्लीज मुझे हमको हमें जरा भी बस चाहिए चाहिये देना देदो दीजिए दीजिये दीजिएगा ऐड ऑफ
   थोड़ा थोड़ी हां अच्छा ओके
   hello sir madam didi bhaiyaji mereko muje hume yaar dijiyo dijiega kardo karo dalo daalo likho jodo lena lene hai hain
-  sahab saab suno suniye aunty beta sethji साहब सुनो सुनिए आंटी बेटा सेठजी arre are अरे matlab मतलब balki बल्कि tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव`);
+  sahab saab suno suniye aunty beta sethji साहब सुनो सुनिए आंटी बेटा सेठजी arre are अरे matlab मतलब balki बल्कि tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव
+  sirf keval lagbhag kareeb karib jaldi abhi dikhao dikhana dikha lao lana laao laiye milega milegi milenge kya thi bhejo bhejna nikalo tolo
+  सिर्फ केवल लगभग करीब जल्दी अभी दिखाओ दिखाना लाओ लाना लाइए मिलेगा मिलेगी मिलेंगे क्या थी थे भेजो भेजना निकालो तोलो`);
 // The "do" after one of these means "give", not "two".
 const VERB_STEMS = wordSet(
-  'de kar likh rakh tol bhej nikal jod laga लगा दे डाल कर लिख रख तोल तौल भेज निकाल जोड़',
+  'de kar likh rakh tol bhej nikal jod laga la pakda pakad bandh baandh dikha dila taul chadha ला पकड़ा बांध दिखा दिला चढ़ा लगा दे डाल कर लिख रख तोल तौल भेज निकाल जोड़',
 );
 const VERB_ENDINGS = wordSet(
   'do dena dijiye dijie dijiyega dein den dijiyo दीजिएगा दियो दो देना दीजिए दीजिये दें',
@@ -25,7 +29,7 @@ const VERB_ENDINGS = wordSet(
 const phraseSet = (phrases) => new Set(phrases.split(', '));
 const SET_PHRASES = phraseSet(
   'i want, i need, id like, ill take, can i, can you, could you, i have, i would, would like, i will, will take, thank you, mere ko, mere liye, pack kar, ' +
-    'मेरे को, मेरे लिए, पैक कर, भैया जी, bhaiya ji, aur nahi, और नहीं',
+    'मेरे को, मेरे लिए, पैक कर, भैया जी, bhaiya ji, aur nahi, और नहीं, daal dena, daal dijiye, aur kuch, bas itna, बस इतना, thats all',
 );
 const TWO_WORD_BREAKS = phraseSet(
   'uske baad, uske bad, iske baad, iske bad, saath me, saath mein, sath me, sath mein, after that, ' +
@@ -88,6 +92,8 @@ export function toClauses(text, isInName = () => false) {
   tokens.forEach((token, at) => {
     if (isTwoWordCourtesy(token, tokens[at + 1]) || isTwoWordCourtesy(tokens[at - 1], token)) return;
     if (TWO_WORD_BREAKS.has(`${token} ${tokens[at + 1]}`)) return;
+    // "ek aur Lux" is one more.
+    if (ONE_MORE.has(token) && clauses.flat().length === 1 && startsNumber(clauses[0][0])) return;
     const isAfterRetraction = clauses.at(-1).at(-1) === RETRACTION;
     if (RETRACTIONS.has(token)) {
       if (!isAfterRetraction) clauses.push([RETRACTION]);

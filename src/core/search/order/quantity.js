@@ -2,11 +2,14 @@ import { scale } from '../../money/integers.js';
 import { MAX_PAISE, MAX_QTY_MILLI } from '../../money/parse.js';
 import { isLoose, MEASURED_UNITS } from '../../stock/units.js';
 import { packSizeOf, toTerms } from '../text/sizes.js';
-import { PIECES } from './amounts.js';
+import { wordSet } from '../text/tokens.js';
+import { CASES, PIECES, TRAYS } from './amounts.js';
 
 // What it costs, on the scale of a search score, to serve an amount with a product that suits it less.
 const MISFIT = { weighedOut: -3, none: 0, slight: 2, severalPacks: 4, otherForm: 8, wrong: 16 };
 const MOST_PACKS = 24;
+const EGGS = wordSet('egg eggs anda ande अंडा अंडे अण्डा');
+const EGGS_IN_TRAY = 30;
 
 const toMilli = (value) => Math.max(1, Math.round(value * 1000));
 const served = (qty, misfit) => ({ qtyMilli: toMilli(qty), misfit });
@@ -33,9 +36,20 @@ function looseByCount({ unit }, { value, ofPacks, ofPieces }) {
   return served(qty, Number.isInteger(value) && value < 50 ? MISFIT.otherForm : MISFIT.none);
 }
 
+function byCase(product, { value, ofTrays }) {
+  const terms = toTerms(product.name);
+  if ([product.unit, ...terms].some((term) => term === 'box' || TRAYS.has(term) || CASES.has(term)))
+    return served(value, MISFIT.none);
+  const isEggs = ofTrays && terms.some((term) => EGGS.has(term)) && !packSizeOf(product.name);
+  return isEggs
+    ? byCount(product, { value: value * EGGS_IN_TRAY, ofPieces: true })
+    : guessed(value, MISFIT.otherForm);
+}
+
 function byCount(product, count) {
   const { value, ofPacks, ofPieces, ofProduce } = count;
   if (isWeighedOut(product)) return looseByCount(product, count);
+  if (count.ofCases) return byCase(product, count);
   if (product.unit === 'dozen') return served(ofPacks ? value : value / 12, MISFIT.none);
   if (!Number.isInteger(value)) return byMeasure(product, { amount: value * 1000, base: 'g' });
   // Six lemons are not six bags of them.

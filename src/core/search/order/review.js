@@ -13,8 +13,9 @@ function readTyped(text, product, isByValue) {
 /**
  * An understood item with the owner's corrections: another `product`, or a `typed` quantity (an amount of money
  * on a line sold by value). The line has an `item` for the cart, unless it has no product or has an `error`.
+ * A doubtful product stays among the `choices` until the owner picks it.
  */
-export function reviewLine(heard, { product = heard.product, typed } = {}) {
+export function reviewLine(heard, { product = heard.isDoubtful ? null : heard.product, typed } = {}) {
   const line = { name: heard.name, choices: heard.choices, product };
   if (!product) return line;
   const understood = quantityFor(product, heard.asked);

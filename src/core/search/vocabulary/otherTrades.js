@@ -69,12 +69,12 @@ cylinder, सिलेंडर
 burner
 kettle, ketli, केतली
 cooker, कुकर
-kadhai, कड़ाही
+kadhai, kadai, wok, कड़ाही
 tawa, तवा
 belan, बेलन
-ladle
+ladle, karchhi, करछी
 fork
-grater
+grater, kaddukas, कद्दूकस
 peeler
 tiffin, टिफिन
 basket, tokri, टोकरी

@@ -1,17 +1,17 @@
 export const VEGETABLES = `
-vegetable, veg, sabzi, sabji, subzi, tarkari, सब्जी, सब्जियां, तरकारी, वेज
+vegetable, veg, sabzi, sabji, subzi, tarkari, सब्जी, सब्जियां, तरकारी, वेज, sabziyan > mix veg
 potato, potatoes, aloo, alu, aalu, aaloo, batata, bateta, आलू, बटाटा, पोटैटो
 onion, pyaz, pyaaz, pyaj, piyaz, kanda, प्याज, कांदा, अनियन
 tomato, tomatoes, tamatar, टमाटर, टोमैटो, टोमेटो
 garlic, lahsun, lehsun, lasun, lahsan, lehsan, lassan, लहसुन, लहसन, गार्लिक
-ginger, adrak, adrakh, अदरक, जिंजर
+ginger, adrak, adrakh, अदरक, जिंजर, adarak
 green chilli, hari mirch, hari mirchi, हरी मिर्च, हरी मिर्ची
 coriander leaves, green coriander, hara dhaniya, dhaniya patta, dhaniya patti, हरा धनिया, धनिया पत्ती
 mint, pudina, podina, पुदीना, मिंट
 curry leaves, curry leaf, kadi patta, kari patta, curry patta, meetha neem, करी पत्ता, कढ़ी पत्ता, कड़ी पत्ता
-lemon, lime, nimbu, neembu, limbu, nibu, nimboo, नींबू, नीबू, निम्बू, लेमन, लाइम
+lemon, lime, nimbu, neembu, limbu, nibu, nimboo, नींबू, नीबू, निम्बू, लेमन, लाइम, nimbo, citrus
 okra, lady finger, ladies finger, ladys finger, bhindi, bhendi, भिंडी, लेडी फिंगर
-brinjal, eggplant, aubergine, baingan, baigan, bengan, vangi, bhata, wangi, बैंगन, बैगन, भटा
+brinjal, eggplant, aubergine, baingan, baigan, bengan, vangi, bhata, wangi, बैंगन, बैगन, भटा, bengun
 cauliflower, phool gobhi, phool gobi, ful gobi, gobhi, gobi, फूल गोभी, गोभी, गोबी
 cabbage, patta gobhi, patta gobi, band gobhi, band gobi, kobi, पत्ता गोभी, बंद गोभी
 broccoli, ब्रोकली
@@ -20,8 +20,8 @@ carrot, gajar, गाजर, कैरट
 radish, mooli, muli, मूली
 beetroot, beet, chukandar, चुकंदर
 turnip, shalgam, shaljam, शलजम, शलगम
-cucumber, kheera, khira, kakdi, kakri, kheere, खीरा, ककड़ी, खीरे, कुकुंबर
-bottle gourd, lauki, loki, ghiya, dudhi, doodhi, लौकी, घिया, दूधी
+cucumber, kheera, khira, kakdi, kakri, kheere, खीरा, ककड़ी, खीरे, कुकुंबर, kakadi
+bottle gourd, lauki, loki, ghiya, dudhi, doodhi, लौकी, घिया, दूधी, kaddu lauki
 bitter gourd, karela, karele, करेला, करेले
 ridge gourd, sponge gourd, turai, tori, torai, taroi, dodka, nenua, galka, ghosale, gilki, jhinga tori, तोरई, तुरई, तोरी, नेनुआ, गिलकी
 snake gourd, chichinda, padwal, चिचिंडा
@@ -36,16 +36,16 @@ bathua, बथुआ
 amaranth leaves, chaulai, चौलाई
 dill, shepu, suva, सुवा
 spring onion, green onion, hara pyaz, hari pyaz, हरा प्याज, हरी प्याज
-beans, bean, phali, fali, sem, french beans, farasbi, फली, सेम, बीन्स, बींस
+beans, bean, phali, fali, sem, french beans, farasbi, फली, सेम, बीन्स, बींस, sem phali, सेम फली
 cluster beans, gawar, guar, gavar, ग्वार, ग्वार फली
 drumstick, sahjan, sehjan, moringa, shevga, sahjan phali, सहजन, सहजन फली
 sweet potato, shakarkand, shakarkandi, ratalu, शकरकंद, शकरकंदी
-colocasia, taro, arbi, arvi, अरबी, अरवी
+colocasia, taro, arbi, arvi, अरबी, अरवी, ghuiya, घुइयां
 yam, suran, jimikand, सूरन, जिमीकंद
 jackfruit, kathal, कटहल
 lotus stem, kamal kakdi, कमल ककड़ी
 mushroom, khumb, khumbi, मशरूम, खुंभी
-sweet corn, स्वीट कॉर्न
+sweet corn, स्वीट कॉर्न, meethi makai, meetha bhutta, american corn, makke dane, makai dana, मक्के के दाने
 baby corn, बेबी कॉर्न
 raw banana, kachha kela, कच्चा केला
 raw mango, kairi, kachha aam, keri, कैरी, कच्चा आम
@@ -64,7 +64,7 @@ baby potato, chhota aloo, chhote aloo, छोटा आलू, छोटे आ�
 `;
 
 export const FRUIT = `
-fruit, phal, fal, फल, फ्रूट
+fruit, phal, fal, फल, फ्रूट, phalo, phalon, फलों
 apple, seb, saib, सेब, एप्पल
 banana, kela, kele, केला, केले, बनाना
 mango, mangoes, aam, आम, मैंगो > alphonso, hapus, dasheri, langda
@@ -106,10 +106,10 @@ dragon fruit, ड्रैगन फ्रूट
 
 // Plants that give their name to soaps, oils and incense.
 export const HERBS = `
-rose, gulab, गुलाब, रोज
-jasmine, chameli, चमेली, जैस्मिन
+rose, gulab, गुलाब, रोज, gulaab
+jasmine, chameli, चमेली, जैस्मिन, juhi, जूही
 mogra, मोगरा > jasmine
-sandal, sandalwood, chandan, चंदन, सैंडल
+sandal, sandalwood, chandan, चंदन, सैंडल, chandanam
 marigold, genda, गेंदा
 lavender, लैवेंडर
 neem, नीम
@@ -131,5 +131,5 @@ brahmi, ब्राह्मी
 hibiscus, gudhal, गुड़हल
 lotus, kamal, कमल
 eucalyptus, nilgiri, नीलगिरी
-flower, floral, phool, फूल
+flower, floral, phool, फूल, phoolon, फूलों
 `;

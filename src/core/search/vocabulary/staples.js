@@ -1,11 +1,11 @@
 export const GRAINS = `
-rice, chawal, chaval, chaawal, tandul, चावल, राइस, चांवल > basmati, kolam, sona masoori, sona masuri
+rice, chawal, chaval, chaawal, tandul, चावल, राइस, चांवल, chaul, chawl, bhaat, भात > basmati, kolam, sona masoori, sona masuri
 basmati, बासमती
 sona masoori, sona masuri, सोना मसूरी
 parboiled rice, boiled rice, sela, usna, ukda, सेला, उसना
 broken rice, tukda, kanki, tukda chawal, kani, kinki, टुकड़ा, कनकी, कनी
 brown rice, ब्राउन राइस
-wheat, gehu, gehun, gehoon, gahu, kanak, गेहूं, गेहू, व्हीट > lokwan, sharbati, sihori
+wheat, gehu, gehun, gehoon, gahu, kanak, गेहूं, गेहू, व्हीट, gehoo, genhu, godhuma, gahun > lokwan, sharbati, sihori
 corn, maize, makka, makki, makai, makke, bhutta, makkai, bhutte, मक्का, मक्की, मकई, मक्के, भुट्टा, कॉर्न, भुट्टे
 pearl millet, bajra, bajri, bajre, बाजरा, बाजरे, बाजरी
 sorghum, jowar, jwar, jawar, jwari, ज्वार, जवार
@@ -17,13 +17,13 @@ foxtail millet, kangni, कंगनी
 amaranth, rajgira, ramdana, राजगिरा, रामदाना
 buckwheat, kuttu, कुट्टू
 quinoa, kinoa, kinwa, क्विनोआ
-sago, sabudana, saboodana, sabodana, tapioca, sabudane, साबूदाना, साबुदाना, साबूदाने
+sago, sabudana, saboodana, sabodana, tapioca, sabudane, साबूदाना, साबुदाना, साबूदाने, sabudhana, javvarisi
 sugar, cheeni, chini, shakkar, shakar, sakhar, sakkar, चीनी, शक्कर, शकर, शुगर
 powdered sugar, icing sugar, castor sugar, bura, boora, pisi cheeni, pithi sakhar, बूरा, पिसी चीनी
 rock sugar, sugar candy, mishri, misri, khadi shakkar, khadi sakhar, मिश्री, मिसरी
 khand, khandsari, raw sugar, खांड
-jaggery, gud, gur, gudh, gul, गुड़, गुड
-sweetener, sugar free, शुगर फ्री > stevia
+jaggery, gud, gur, gudh, gul, गुड़, गुड, bellam, vellam, bheli gud, gurr
+sweetener, sugar free, शुगर फ्री, sugar goli, sugar free goli, शुगर की गोली > stevia, sugar free gold, sugar free natura
 paddy, dhan, धान
 kodo, kodra, kodri, कोदो
 little millet, kutki, कुटकी
@@ -35,19 +35,19 @@ bird feed, bird food, chugga, चुग्गा
 `;
 
 export const MILLED_GOODS = `
-atta, aata, ata, flour, aate, wheat flour, wheat atta, chakki atta, peeth, pith, आटा, आटे, अट्टा, चून
+atta, aata, ata, flour, aate, wheat flour, wheat atta, chakki atta, peeth, pith, आटा, आटे, अट्टा, चून, gehu atta, gehun atta, गेहूं का आटा
 maida, refined flour, all purpose flour, plain flour, मैदा
 besan, gram flour, chickpea flour, chana atta, बेसन
 semolina, suji, sooji, rava, rawa, ravo, सूजी, सुजी, रवा
 dalia, daliya, broken wheat, cracked wheat, lapsi, porridge, दलिया, लापसी
-poha, pohe, pauva, flattened rice, beaten rice, rice flakes, chura, chuda, chiwda, aval, पोहा, पोहे, चूड़ा, चिउड़ा
+poha, pohe, pauva, flattened rice, beaten rice, rice flakes, chura, chuda, chiwda, aval, पोहा, पोहे, चूड़ा, चिउड़ा, chivda poha, chiura, chuda poha, चिवड़ा पोहा
 puffed rice, murmura, murmure, kurmura, mamra, muri, lai, laiya, parmal murmura, murhi, मुरमुरा, मुरमुरे, कुरमुरा, लाई, लइया, मुरी, मूढ़ी, ममरा
 sattu, roasted gram flour, सत्तू
 corn flour, corn starch, कॉर्न फ्लोर
 rice flour, rice atta, chawal atta, चावल आटा
 makka atta, makki atta, makai atta, maize flour, मक्का आटा
 arrowroot, ararot, arrarot, अरारोट
-bran, chokar, चोकर
+bran, chokar, चोकर, bhusi, husk, भूसी
 soya chunks, soya badi, soya bari, soya wadi, soya vadi, soyabean badi, nutrela, सोया बड़ी, सोयाबीन बड़ी, न्यूट्रेला
 dal, daal, dhal, lentil, pulses, दाल, दालें
 oats, jai, ओट्स, जई
@@ -56,10 +56,10 @@ bread crumbs, ब्रेड क्रम्ब्स
 `;
 
 export const PULSES = `
-toor, tur, tuvar, tuar, toovar, arhar, arahar, rahar, pigeon pea, tuwar, तूर, तुअर, तुवर, अरहर, तुर, रहर, तूवर
-moong, mung, green gram, mug, moog, मूंग, मुंग
-masoor, masur, malka, red lentil, मसूर, मलका
-urad, udad, udid, urid, urd, black gram, उड़द, उरद, उडद
+toor, tur, tuvar, tuar, toovar, arhar, arahar, rahar, pigeon pea, tuwar, तूर, तुअर, तुवर, अरहर, तुर, रहर, तूवर, peeli dal, pili dal, toor dhal, पीली दाल
+moong, mung, green gram, mug, moog, मूंग, मुंग, hari dal, हरी दाल
+masoor, masur, malka, red lentil, मसूर, मलका, lal dal, लाल दाल
+urad, udad, udid, urid, urd, black gram, उड़द, उरद, उडद, kali dal, ulundu, काली दाल
 chana, channa, chane, bengal gram, gram, harbhara, चना, चने
 kabuli chana, chickpea, chick peas, chole, chhole, chola, safed chana, काबुली चना, छोले, छोला, सफेद चना
 kala chana, black chana, brown chana, desi chana, kale chane, kaala chana, काला चना, काले चने, देसी चना
@@ -71,14 +71,14 @@ horse gram, kulthi, kulith, कुलथी
 peas, pea, matar, mattar, mutter, vatana, watana, मटर, वटाना
 soyabean, soybean, soya, soy, सोयाबीन, सोया
 val, wal, field beans, वाल
-sprouts, ankurit, अंकुरित
+sprouts, ankurit, अंकुरित, sprouted, sprout
 khesari, खेसारी
 green chana, hara chana, choliya, हरा चना, छोलिया
 mix dal, panchmel dal, panchratna dal, पंचमेल दाल
 `;
 
 export const SEASONINGS = `
-salt, namak, नमक, सॉल्ट, साल्ट
+salt, namak, नमक, सॉल्ट, साल्ट, नून
 rock salt, pink salt, sendha, saindhav, sindhav, sendha namak, सेंधा, सेंधा नमक
 black salt, kala namak, sanchal, काला नमक, संचल
 turmeric, haldi, halad, हल्दी, हलदी
@@ -139,21 +139,22 @@ slaked lime, chuna, choona, चूना
 borax, suhaga, सुहागा
 sal ammoniac, nausadar, नौसादर
 papad khar, sajji, सज्जी, पापड़ खार
+green cardamom, green elaichi, chhoti elaichi, hari elaichi, छोटी इलायची, हरी इलायची > cardamom, elaichi
 `;
 
 export const DRY_FRUIT = `
 dry fruit, dry fruits, mewa, meva, मेवा, मेवे, ड्राई फ्रूट > almond, cashew, raisin, pista, walnut
-almond, badam, baadam, बादाम, बदाम, आलमंड
+almond, badam, baadam, बादाम, बदाम, आलमंड, badaam
 cashew, kaju, cashewnut, काजू
-raisin, kishmish, kismis, kismish, किशमिश, किसमिस
+raisin, kishmish, kismis, kismish, किशमिश, किसमिस, daakh, dakh, दाख
 munakka, manuka, black raisins, मुनक्का
 pistachio, pista, पिस्ता
-walnut, akhrot, akrot, akrod, अखरोट
-dates, date, khajur, khajoor, खजूर
+walnut, akhrot, akrot, akrod, अखरोट, akhroot
+dates, date, khajur, khajoor, खजूर, khajoor pind, pind khajur
 dry dates, chhuhara, chuhara, chuara, kharik, kharek, chhuare, chhuhare, छुहारा, छुआरा, खारक, छुहारे, छुआरे
 fig, anjeer, anjir, अंजीर
 apricot, khubani, khumani, jardalu, खुबानी
-peanut, groundnut, ground nut, moongfali, mungfali, moongphali, singdana, shengdana, sing dana, shing, sing, shenga, mumfali, मूंगफली, सींगदाना, पीनट, मूंगफल्ली, मूमफली
+peanut, groundnut, ground nut, moongfali, mungfali, moongphali, singdana, shengdana, sing dana, shing, sing, shenga, mumfali, मूंगफली, सींगदाना, पीनट, मूंगफल्ली, मूमफली, mungphali, falli, fali dana, chiniya badam, moongfalli
 fox nut, foxnut, makhana, makhane, lotus seeds, मखाना, मखाने
 chironji, charoli, चिरौंजी
 pine nut, chilgoza, चिलगोजा

@@ -3,7 +3,7 @@ import { createLexicon } from '../index/lexicon.js';
 import { hindiSounds } from '../text/sounds.js';
 import { fold } from '../text/tokens.js';
 import { BRANDS } from './brands.js';
-import { DESCRIPTIONS, PACKAGING } from './descriptions.js';
+import { DESCRIPTIONS, PACKAGING, QUALITIES } from './descriptions.js';
 import { FLAVOURING_FOODS, PREPARED_FOODS } from './foods.js';
 import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js';
 import { OTHER_TRADES } from './otherTrades.js';
@@ -19,6 +19,7 @@ export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 
 const GROCERY = [
   [ROLE.packaging, [PACKAGING]],
   [ROLE.description, [DESCRIPTIONS, BRANDS]],
+  [ROLE.description, [QUALITIES], { isQuality: true }],
   [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, HERBS]],
   [ROLE.ingredient, [VEGETABLES, FRUIT], { isProduce: true }],
   [ROLE.flavouring, [MILLED_GOODS, FLAVOURING_FOODS]],
@@ -55,7 +56,7 @@ function buildVocabulary(sections) {
       const text = words.join(''); // so that "kali mirch" and "kalimirch" are one name
       const { role, isSeldomStocked = false } = thing;
       if (!entries.has(text))
-        entries.set(text, { text, words, things: [], role, isSeldomStocked, sounds: null });
+        entries.set(text, { text, words, things: [], role, isSeldomStocked, sounds: null, consonants: null });
       entries.get(text).things.push(thing);
     }
   }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createProductSearch } from '../productSearch.js';
 import { fold } from '../text/tokens.js';
-import * as brands from './brands.js';
+import { BRANDS } from './brands.js';
 import * as descriptions from './descriptions.js';
 import * as foods from './foods.js';
 import * as goods from './goods.js';
@@ -10,7 +10,7 @@ import * as otherTrades from './otherTrades.js';
 import * as produce from './produce.js';
 import * as staples from './staples.js';
 
-const LINES = [brands, descriptions, foods, goods, otherTrades, produce, staples]
+const LINES = [{ BRANDS }, descriptions, foods, goods, otherTrades, produce, staples]
   .flatMap(Object.values)
   .flatMap((list) => list.trim().split('\n'));
 
