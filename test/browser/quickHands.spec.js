@@ -8,9 +8,10 @@ import {
   searchBox,
 } from './support/counter.js';
 import { COUNTER_SHOP, SOAP, SUGAR } from './support/counterShop.js';
+import { emulatePrinter } from './support/emulatedPrinter.js';
 import { expect, LAPTOP, test } from './support/fixtures.js';
 
-test.use({ viewport: LAPTOP });
+test.use({ viewport: LAPTOP, launchOptions: { args: ['--enable-features=WebBluetooth'] } });
 
 // Keeps requests from the database's thread, and gives the way to let them through.
 async function holdDatabase(page) {
@@ -55,6 +56,24 @@ test('a scan during a slow save starts the next bill, and Escape still ends on B
   await expect(page.getByTestId('bill-outcome')).toHaveText('₹35.00 received');
   await button(page, 'Back').click();
   await expect(button(page, "Today's sales ₹83")).toBeVisible();
+});
+
+test('a bill still prints by itself when a scan has already begun the next', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  const printer = await emulatePrinter(page);
+  await page.goto('/printer');
+  await page.getByRole('switch', { name: 'Print automatically' }).click();
+  for (const name of ['Choose printer', /nearby/i, 'Done', 'Back']) await button(page, name).click();
+
+  await addBySearch(page, 'sugar');
+  await button(page, 'Pay').click();
+  await button(page, 'Confirm').waitFor();
+  const release = await holdDatabase(page);
+  await button(page, 'Confirm').click();
+  await scanByKeyboard(page, SOAP.barcode);
+  await release();
+  await expect.poll(() => printer.paper.textLines().join('\n'), { timeout: 60_000 }).toContain('Sugar 1kg');
+  await expectTotal(page, '₹35.00');
 });
 
 test('the same letters typed again start from the first suggestion', async ({ page, openShop }) => {
