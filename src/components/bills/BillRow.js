@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { modeOf } from '../../core/billing/payment.js';
-import { formatDateTime } from '../../core/calendar/businessDay.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { Column } from '../common/Layout.js';
@@ -19,7 +19,7 @@ export const BillRow = memo(function BillRow({ bill, onPress }) {
     <ListRow
       testID="bill-row"
       title={[bill.billNo, bill.buyer?.name].filter(Boolean).join(' · ')}
-      subtitle={[formatDateTime(bill.createdAt), bill.upiRef].filter(Boolean).join(' · ')}
+      subtitle={[momentText(t, bill.createdAt), bill.upiRef].filter(Boolean).join(' · ')}
       onPress={() => onPress(bill)}
       right={
         <Column gap="none" style={styles.figures}>

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { modeOf } from '../../core/billing/payment.js';
-import { formatTime } from '../../core/calendar/businessDay.js';
-import { dayText } from '../../core/calendar/dateText.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { entryText } from '../../core/ledger/ledgerText.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -10,11 +9,9 @@ import { Pill } from '../common/Pill.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
-export const whenText = (t, { day, createdAt }) => `${dayText(t, day)}, ${formatTime(createdAt)}`;
-
 function Details({ row, more }) {
   const { t } = useTranslation();
-  return [whenText(t, row), more].filter(Boolean).map((line, at) => (
+  return [momentText(t, row.createdAt), more].filter(Boolean).map((line, at) => (
     <Text key={at} variant="caption" tone="muted" numberOfLines={2}>
       {line}
     </Text>

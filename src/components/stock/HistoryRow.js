@@ -1,4 +1,4 @@
-import { formatDateTime } from '../../core/calendar/businessDay.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { historyKind } from '../../core/stock/history.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
@@ -9,7 +9,7 @@ import { Trailing } from './Trailing.js';
 
 export function HistoryRow({ entry, unit, onOpenBill }) {
   const { t } = useTranslation();
-  const details = [formatDateTime(entry.createdAt), entry.billNo, entry.note]
+  const details = [momentText(t, entry.createdAt), entry.billNo, entry.note]
     .filter(Boolean)
     .map((words, at) => (
       <Text key={at} variant="caption" tone={words === entry.billNo ? 'primary' : 'neutral'}>

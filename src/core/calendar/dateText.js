@@ -1,3 +1,5 @@
+import { businessDay, formatTime } from './businessDay.js';
+
 const partsOf = (day) => day.split('-').map(Number);
 
 // Mon
@@ -11,6 +13,9 @@ export function dayAndMonthText(t, day) {
 
 // 6 Jan 2027
 export const dayText = (t, day) => `${dayAndMonthText(t, day)} ${partsOf(day)[0]}`;
+
+// 6 Jan 2027, 2:05 PM
+export const momentText = (t, timeMs) => `${dayText(t, businessDay(timeMs))}, ${formatTime(timeMs)}`;
 
 // January 2027
 export function monthText(t, day) {

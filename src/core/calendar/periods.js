@@ -33,3 +33,17 @@ export function asKind(period, kind, today) {
   const lastDay = period.to < today ? period.to : today;
   return kind === 'range' ? rangeOf(period.from, lastDay) : periodOf(kind, lastDay);
 }
+
+// The present period is written as its kind alone, so that a screen left open moves on at midnight.
+export function periodCode({ kind, from, to }, today) {
+  if (kind === 'range') return `${kind}_${from}_${to}`;
+  return from <= today && today <= to ? kind : `${kind}_${from}`;
+}
+
+// Null for any text that periodCode doesn't write.
+export function readPeriodCode(code, today) {
+  const [kind, from = today, to] = String(code).split('_');
+  if (!isDay(from)) return null;
+  if (kind === 'range') return isDay(to) ? rangeOf(from, to) : null;
+  return Object.hasOwn(UNITS, kind) ? periodOf(kind, from) : null;
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { asKind, periodOf, rangeOf, shiftPeriod } from './periods.js';
+import { asKind, periodCode, periodOf, rangeOf, readPeriodCode, shiftPeriod } from './periods.js';
 
 const ends = ({ from, to }) => [from, to];
 
@@ -26,4 +26,20 @@ test('changing the kind never lands in the future', () => {
   assert.deepEqual(ends(asKind(periodOf('month', today), 'day', today)), [today, today]);
   assert.deepEqual(ends(asKind(periodOf('month', today), 'range', today)), ['2027-01-01', today]);
   assert.deepEqual(ends(asKind(periodOf('day', '2026-11-11'), 'month', today)), ['2026-11-01', '2026-11-30']);
+});
+
+test('a period is read back from its code, and the present one follows the day', () => {
+  const today = '2027-01-06';
+  for (const period of [
+    periodOf('month', '2026-12-09'),
+    periodOf('week', today),
+    rangeOf('2026-03-01', today),
+  ]) {
+    assert.deepEqual(readPeriodCode(periodCode(period, today), today), period);
+  }
+  const present = periodCode(periodOf('day', today), today);
+  assert.deepEqual(ends(readPeriodCode(present, '2027-01-07')), ['2027-01-07', '2027-01-07']);
+  for (const code of [undefined, '', 'year', 'constructor', 'day_2027-02-30', 'range', 'range_2027-01-01']) {
+    assert.equal(readPeriodCode(code, today), null, code);
+  }
 });

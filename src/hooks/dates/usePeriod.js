@@ -1,17 +1,17 @@
-import { useState } from 'react';
-import { periodOf } from '../../core/calendar/periods.js';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { periodCode, readPeriodCode } from '../../core/calendar/periods.js';
 import { useToday } from '../common/useToday.js';
 
 // The props of a PeriodPicker, starting on the present day, week or month.
-// The present period is kept as its kind alone, so a screen left open moves on at midnight.
+// The choice is kept in the route, and so in a browser's address, where it outlasts a reload.
 export function usePeriod(firstKind) {
   const today = useToday();
-  const [choice, setChoice] = useState({ kind: firstKind });
-
-  function onChange(period) {
-    const isPresent = period.kind !== 'range' && period.from <= today && today <= period.to;
-    setChoice(isPresent ? { kind: period.kind } : period);
-  }
-
-  return { period: choice.from ? choice : periodOf(choice.kind, today), today, onChange };
+  const navigation = useNavigation();
+  const code = useRoute().params?.period;
+  const period = useMemo(
+    () => readPeriodCode(code, today) ?? readPeriodCode(firstKind, today),
+    [code, firstKind, today],
+  );
+  return { period, today, onChange: (chosen) => navigation.setParams({ period: periodCode(chosen, today) }) };
 }

@@ -7,7 +7,7 @@ import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { createCustomers } from '../../services/ledger/customers.js';
 import { useCounter, usePricedCart } from '../billing/useCounter.js';
-import { useConfirmWhileMounted } from '../common/useConfirm.js';
+import { useConfirm } from '../common/useConfirm.js';
 import { useForm, useFormValue } from '../common/useForm.js';
 import { useService } from '../common/useService.js';
 
@@ -26,7 +26,7 @@ export function usePayment({ cart, onPaid }) {
   const { t } = useTranslation();
   const counter = useCounter();
   const customers = useService(createCustomers);
-  const confirm = useConfirmWhileMounted();
+  const confirm = useConfirm();
   const feedback = useService(createFeedback);
   const { priced, customer, shop } = usePricedCart(cart);
   const { totalPaise } = priced;

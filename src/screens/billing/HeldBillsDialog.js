@@ -4,7 +4,8 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { Card, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Text } from '../../components/common/Text.js';
-import { businessDay, formatDateTime, formatTime } from '../../core/calendar/businessDay.js';
+import { businessDay, formatTime } from '../../core/calendar/businessDay.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
@@ -19,7 +20,7 @@ function HeldBill({ cart, highlighted, onResume }) {
   const confirm = useConfirm();
   const { priced, customer } = usePricedCart(cart);
   const today = useToday();
-  const time = (businessDay(cart.heldAt) === today ? formatTime : formatDateTime)(cart.heldAt);
+  const time = businessDay(cart.heldAt) === today ? formatTime(cart.heldAt) : momentText(t, cart.heldAt);
   const names = cart.lines.map((line) => line.name).join(', ');
 
   async function discard() {

@@ -8,8 +8,8 @@ import { FormFailure, FormField } from '../../components/common/FormField.js';
 import { Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
-import { whenText } from '../../components/ledger/HistoryRows.js';
 import { MoneyModeField } from '../../components/ledger/MoneyModeField.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { overLimitPaise } from '../../core/billing/payment.js';
 import { canReverse } from '../../core/ledger/entries.js';
 import { typedAmountPaise } from '../../core/ledger/entryRules.js';
@@ -97,7 +97,11 @@ export function EntryDialog({ entry, onClose }) {
   );
   return (
     <Dialog title={entryText(t, entry)} actions={actions} onClose={onClose}>
-      <AmountRow variant="strong" label={whenText(t, entry)} paise={Math.abs(entry.amountPaise)} />
+      <AmountRow
+        variant="strong"
+        label={momentText(t, entry.createdAt)}
+        paise={Math.abs(entry.amountPaise)}
+      />
       {entry.note ? <Text>{entry.note}</Text> : null}
       {reversible || entry.reversed ? (
         <Text variant="caption" tone="muted">

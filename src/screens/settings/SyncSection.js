@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Text } from '../../components/common/Text.js';
 import { FailedChanges } from '../../components/sync/FailedChanges.js';
-import { formatDateTime } from '../../core/calendar/businessDay.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useSession, useSessionState } from '../../hooks/session/useSession.js';
 import { useSyncDetails } from '../../hooks/sync/useSyncDetails.js';
@@ -67,7 +67,7 @@ export function SyncSection() {
             value={t('sync.count', { value: pendingCount })}
             testID="pending-count"
           />
-          <Fact label={t('sync.lastSynced')} value={syncedAt ? formatDateTime(syncedAt) : t('sync.never')} />
+          <Fact label={t('sync.lastSynced')} value={syncedAt ? momentText(t, syncedAt) : t('sync.never')} />
         </Column>
         {sync.problem && <Banner tone="warning" message={problemText(t, sync.problem)} />}
         {failed.length > 0 && (

@@ -3,7 +3,7 @@ import { Loading } from '../../components/common/Loading.js';
 import { Pill } from '../../components/common/Pill.js';
 import { CardList, CardRow } from '../../components/stock/CardList.js';
 import { ListAction } from '../../components/stock/ListAction.js';
-import { formatDateTime } from '../../core/calendar/businessDay.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -20,7 +20,7 @@ export function OpenOrders({ onOpenOrder }) {
       chevron
       icon="cart-outline"
       title={order.supplier ?? t('stock.order.title')}
-      subtitle={`${t('stock.items', { count: order.lines.length })} · ${formatDateTime(order.createdAt)}`}
+      subtitle={`${t('stock.items', { count: order.lines.length })} · ${momentText(t, order.createdAt)}`}
       right={order.draft && <Pill tone="warning" label={t('stock.order.draft')} />}
       onPress={() => onOpenOrder(order)}
     />

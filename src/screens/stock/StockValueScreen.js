@@ -5,7 +5,8 @@ import { Text } from '../../components/common/Text.js';
 import { CardList, CardRow } from '../../components/stock/CardList.js';
 import { Figure } from '../../components/stock/Figure.js';
 import { NoCostNote } from '../../components/stock/NoCostNote.js';
-import { businessDay, formatDay } from '../../core/calendar/businessDay.js';
+import { businessDay } from '../../core/calendar/businessDay.js';
+import { dayText } from '../../core/calendar/dateText.js';
 import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
 import { IDLE_DAYS } from '../../core/stock/valuation.js';
 import { useStockValue } from '../../hooks/stock/useStockFigures.js';
@@ -35,7 +36,7 @@ function IdleRow({ line: { product, valuePaise, lastSaleAt }, onPress }) {
   const { t } = useTranslation();
   const quantity = quantityText(t, product.stockMilli, product.unit);
   const subtitle = lastSaleAt
-    ? t('stock.value.lastSold', { quantity, day: formatDay(businessDay(lastSaleAt)) })
+    ? t('stock.value.lastSold', { quantity, day: dayText(t, businessDay(lastSaleAt)) })
     : t('stock.value.neverSold', { quantity });
   const value =
     valuePaise === null ? (
