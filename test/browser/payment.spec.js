@@ -211,9 +211,9 @@ test.describe('on a small phone', () => {
       await payCash(page);
     }
     await openBills(page);
-    await expect(page.getByTestId('bill-row')).toHaveText([/02\/03\/2027 12:01 AM₹35\.00/]);
+    await expect(page.getByTestId('bill-row')).toHaveText([/2 Mar 2027, 12:01 AM₹35\.00/]);
     await button(page, 'Previous day').click();
-    await expect(page.getByTestId('bill-row')).toHaveText([/01\/03\/2027 11:59 PM₹48\.00/]);
+    await expect(page.getByTestId('bill-row')).toHaveText([/1 Mar 2027, 11:59 PM₹48\.00/]);
     await page.getByTestId('bill-row').click();
     await expect(page.getByText('A bill can be cancelled only on the day it was made.')).toBeVisible();
     await expect(button(page, 'Cancel bill')).toHaveCount(0);
