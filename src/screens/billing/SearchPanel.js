@@ -25,13 +25,15 @@ import { Suggestions } from './Suggestions.js';
 // Typed by hand, or by a slow scanner. It must match exactly: a near miss is another product.
 const WHOLE_BARCODE = /^\d{8,}$/;
 
+// It follows the text by itself, so that emptying it redraws nothing else.
+const Box = (props) => <SearchBox {...props} value={useObservable(useSearchText())} />;
+
 // The search box with its mic and camera. While it holds text, what it finds covers the `children`.
 // `covered` says that a dialog is open, and `onFound` that something went into the cart from here.
 export function SearchPanel({ wide, actions, covered, onFound, children }) {
   const { t } = useTranslation();
   const input = useRef(null);
   const searchText = useSearchText();
-  const text = useObservable(searchText);
   const suggestions = useSuggestions();
   const order = useTypedOrder(suggestions.text);
   const voice = useVoiceSearch({ onText: searchText.set });
@@ -60,7 +62,8 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
   const addNew = pick((productName) => actions.open('newProduct', { productName }));
   const addProduct = useNewest((product) => {
     pick(actions.addProduct)(product);
-    input.current.focus();
+    // Even for the field that has it, a browser lays the page out before giving the focus.
+    if (!input.current.isFocused()) input.current.focus();
   });
 
   const toggleCamera = useNewest(() => setCameraOpen(!cameraOpen));
@@ -80,7 +83,7 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
       return true;
     }
     const moves = { ArrowDown: () => suggestions.move(1), ArrowUp: () => suggestions.move(-1) };
-    return text !== '' && runShortcut({ Escape: () => type(''), ...(!order && moves) }, press);
+    return searchText.get() !== '' && runShortcut({ Escape: () => type(''), ...(!order && moves) }, press);
   });
 
   const isListing = suggestions.text !== '';
@@ -101,12 +104,11 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
   return (
     <View style={styles.fill}>
       <Row style={styles.bar}>
-        <SearchBox
+        <Box
           ref={input}
           label={t('billing.search')}
           placeholder={t(wide ? 'billing.searchHintWide' : 'billing.searchHint')}
           maxLength={300}
-          value={text}
           onChange={type}
           onSubmitEditing={submit}
           style={styles.fill}
