@@ -1,4 +1,4 @@
-import { addBySearch, button, choice, field, payCash } from './support/counter.js';
+import { addBySearch, button, choice, field, payCash, searchBox, typeKeys } from './support/counter.js';
 import { COUNTER_SHOP } from './support/counterShop.js';
 import { expect, test } from './support/fixtures.js';
 import { openTab } from './support/syncSteps.js';
@@ -47,4 +47,15 @@ test('Back takes an open question away with its screen, and answers no', async (
   await expect(page.getByRole('dialog')).toBeHidden();
   await openTab(page, 'Billing');
   await expect(button(page, "Today's sales ₹100")).toBeVisible();
+});
+
+test("Back leaves a tab's dialog with its tab, and Billing takes typing", async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await openTab(page, 'Bills');
+  await page.getByRole('button', { name: /^Period: / }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await typeKeys(page, 'tea');
+  await expect(searchBox(page)).toHaveValue('tea');
 });

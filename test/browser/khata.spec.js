@@ -169,7 +169,7 @@ test('on a PC, typing finds a customer, and a stray scan is never saved as their
   await button(page, 'Receive payment').click();
   await expect(field(page, 'Amount')).toBeFocused();
   await scanByKeyboard(page, '89012345');
-  await expect(page.getByText('Nothing is scanned here')).toBeAttached();
+  await expect(page.getByRole('dialog').getByText('Nothing is scanned here')).toBeVisible();
   await expect(field(page, 'Amount')).toHaveValue('');
 });
 

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -10,9 +11,14 @@ import { Text } from './Text.js';
 import { useBackGesture } from './useBackGesture.js';
 import { useFocusReturn } from './useFocusReturn.js';
 
+// False in a screen that Back or a notice has left. Its dialog waits there, and doesn't cover the next one.
+export const ScreenShownContext = createContext(true);
+
 // Render it only while it is open. The children scroll between `header` and the row of `actions`.
 // `tall` fixes the height, for a list that changes as one types. A stray tap outside never closes it.
-export function Dialog({ title, header, actions, tall, onClose, children }) {
+export const Dialog = (props) => (use(ScreenShownContext) ? <ShownDialog {...props} /> : null);
+
+function ShownDialog({ title, header, actions, tall, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   useBackGesture(onClose);

@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import { OverlayToast } from './TopmostToast.js';
 
 // Covers the whole window, keeps the focus inside, and closes on Back or Escape.
 export function Overlay({ label, onClose, children }) {
@@ -11,6 +12,7 @@ export function Overlay({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       {children}
+      <OverlayToast />
     </Modal>
   );
 }

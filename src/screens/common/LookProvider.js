@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { Icon, useIconFont } from '../../components/common/Icon.js';
-import { Toast } from '../../components/common/Toast.js';
+import { TopmostToast } from '../../components/common/TopmostToast.js';
 import { TapGuardContext } from '../../components/common/useGuardedPress.js';
 import { createTapGuard } from '../../core/forms/tapGuard.js';
 import { paperTheme } from '../../styles/libraryThemes.js';
@@ -12,7 +12,9 @@ import { QuestionDialog } from './QuestionDialog.js';
 
 const PAPER_SETTINGS = { icon: Icon };
 
-const renderToast = ({ message, data, onHide }) => <Toast message={message} {...data} onHide={onHide} />;
+const renderToast = ({ message, data, onHide }) => (
+  <TopmostToast message={message} {...data} onHide={onHide} />
+);
 
 // The theme, toasts and questions that every screen shares.
 export function LookProvider({ children }) {
