@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { Icon, useIconFont } from '../../components/common/Icon.js';
-import { TopmostToast } from '../../components/common/TopmostToast.js';
+import { OverlaysProvider, TopmostToast } from '../../components/common/TopmostToast.js';
 import { TapGuardContext } from '../../components/common/useGuardedPress.js';
 import { createTapGuard } from '../../core/forms/tapGuard.js';
 import { paperTheme } from '../../styles/libraryThemes.js';
@@ -23,10 +23,12 @@ export function LookProvider({ children }) {
   return (
     <TapGuardContext value={tapGuard}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
-          <CrashBoundary>{children}</CrashBoundary>
-          <QuestionDialog />
-        </ToastProvider>
+        <OverlaysProvider>
+          <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
+            <CrashBoundary>{children}</CrashBoundary>
+            <QuestionDialog />
+          </ToastProvider>
+        </OverlaysProvider>
       </PaperProvider>
     </TapGuardContext>
   );
