@@ -2,9 +2,9 @@ import { amountsAt, QUARTERS } from './order/amounts.js';
 import { correctAmounts, withoutRetracted } from './order/corrections.js';
 import { readItem } from './order/item.js';
 import { isSoftBreak, RETRACTION, toClauses } from './order/phrasing.js';
-import { quantityFor } from './order/quantity.js';
+import { isWeighedOut, quantityFor } from './order/quantity.js';
 import { startsNumber } from './text/numbers.js';
-import { MEASURE_WORDS } from './text/sizes.js';
+import { MEASURE_WORDS, readMeasure } from './text/sizes.js';
 import { groceryVocabulary, ROLE } from './vocabulary/vocabulary.js';
 
 const MOST_NAME_WORDS = 8;
@@ -33,7 +33,9 @@ function itemsAt({ tokens, amounts, isInsideNumber }, start, rank) {
     ) {
       if (isInsideNumber[nameEnd] || isSoftBreak(tokens[nameEnd - 1])) continue;
       const words = tokens.slice(nameStart, nameEnd);
-      if (words.every((word) => MEASURE_WORDS.has(word))) continue;
+      // A size alone names nothing, though many a product has it.
+      if (words.every((word) => MEASURE_WORDS.has(word)) || readMeasure(words, 0)?.end === words.length)
+        continue;
       for (const { run: after, end } of amountRuns(amounts, nameEnd)) {
         const reading = readItem({ words, before, after, tokens }, rank);
         if (reading) readings.push({ ...reading, end, opens: before.length > 0, closes: after.length > 0 });
@@ -110,27 +112,40 @@ function readClause(tokens, rank) {
   return plansAt[0]?.[0] ?? { items: [], score: 0 };
 }
 
-// A pause may fall between a name and its quantity: "cheeni, do kilo".
+const isLoneAmount = (clause) =>
+  startsNumber(clause[0]) &&
+  !QUARTERS.has(clause.at(-1)) &&
+  amountsAt(clause, 0).some(({ end }) => end === clause.length);
+
+// A pause may fall between a name and its quantity: "cheeni, do kilo", or "ek lux, do kilo, cheeni".
 function joinLoneAmounts(clauses) {
   const joined = [];
-  for (const clause of clauses) {
-    const isAmount = amountsAt(clause, 0).some(({ end }) => end === clause.length) && startsNumber(clause[0]);
-    if (isAmount && joined.length > 0 && !QUARTERS.has(clause.at(-1))) joined.at(-1).push(...clause);
+  let awaitsName = false;
+  clauses.forEach((clause, at) => {
+    const last = joined.at(-1);
+    const next = clauses[at + 1];
+    const isAmount = isLoneAmount(clause);
+    const isNameNext = next && next[0] !== RETRACTION && !next.some(startsNumber);
+    const opensItem = isAmount && isNameNext && (!last || startsNumber(last[0]));
+    if (last && (awaitsName || (isAmount && !opensItem))) last.push(...clause);
     else joined.push([...clause]);
-  }
+    awaitsName = opensItem;
+  });
   return joined;
 }
 
-// An item that was said with no amount takes this one.
+// An item that was said with no amount takes this one, weighed out if its pack doesn't suit.
 function withAmount(item, asked) {
   if (!item.product || Object.keys(item.asked).length > 0) return item;
-  const { qtyMilli, amountPaise, isGuess } = quantityFor(item.product, asked);
-  return { ...item, asked, qtyMilli, amountPaise, isGuess };
+  const needsWeighing = asked.measure && quantityFor(item.product, asked).isGuess;
+  const product = (needsWeighing && item.choices.find(isWeighedOut)) || item.product;
+  const { qtyMilli, amountPaise, isGuess } = quantityFor(product, asked);
+  return { ...item, product, asked, qtyMilli, amountPaise, isGuess };
 }
 
 // "aloo aur pyaz do do kilo"
 function shareAmountOfEach(items) {
-  const { asked } = items.find((item) => item.asked.measure?.isEach) ?? {};
+  const { asked } = items.find((item) => Object.values(item.asked).some(({ isEach }) => isEach)) ?? {};
   return asked ? items.map((item) => withAmount(item, asked)) : items;
 }
 
@@ -159,7 +174,7 @@ export function readOrder(text, { rank }) {
  * - `product`, or null when nothing fits, and other `choices`,
  * - `qtyMilli` in the product's unit, with `amountPaise` when asked for by value,
  * - `isDoubtful` when the product is only the nearest that the shop has,
- * - `isGuess` when the product doesn't come in the amount asked for,
+ * - `isGuess` when the product doesn't come in the amount asked for, or that amount is unclear,
  * - the `name` that was said, and the amounts `asked`, for `quantityFor` to apply to another product.
  */
 export const parseSpokenOrder = (text, productSearch) => readOrder(text, productSearch).items;

@@ -7,13 +7,14 @@ const PACKS = wordSet(`
   packet packets paket pkt pack packs pouch pouches sachet sachets bottle bottles botal dabba dabbe dibba dibbe
   dabbi dibbi box boxes bag bags bori thaili tin tins can cans jar jars tube tubes tikiya tikki batti gaddi bunch
   bundle patta strip pudiya shishi sheeshi katta katte roll rolls packit paiket
-  glass gilas cup cups plate plates pair pairs jodi joda set ladi guchha loaf loaves bar bars canister
+  glass gilas cup cups plate plates set guchha loaf loaves bar bars canister
   पैकेट पैकेट्स पेकेट पैकिट पैक पाउच बोतल बोतलें बॉटल डिब्बा डिब्बे डब्बा डब्बे डिब्बी डब्बी बॉक्स बैग बोरी थैली
   टिन कैन जार ट्यूब टिकिया टिक्की बट्टी गड्डी बंडल पत्ता पुड़िया शीशी कट्टा कट्टे रोल थैलियां बोरियां
-  गिलास ग्लास कप प्लेट जोड़ी जोड़ा जोड़े सेट लड़ी गुच्छा गुच्छे पत्ते गड्डियां डिब्बियां पैकेटें बोटल बोरा बोरे`);
+  गिलास ग्लास कप प्लेट सेट गुच्छा गुच्छे पत्ते गड्डियां डिब्बियां पैकेटें बोटल बोरा बोरे`);
 // Each holds many of a product, and only a tray of eggs holds a known number.
 export const TRAYS = wordSet('tray trays crate crates caret ट्रे क्रेट कैरेट');
-export const CASES = wordSet('peti petiyan carton cartons पेटी पेटियां कार्टन');
+export const CASES = wordSet('peti petiyan carton cartons ladi पेटी पेटियां कार्टन लड़ी');
+export const PAIRS = wordSet('pair pairs jodi joda jode jora जोड़ी जोड़ा जोड़े');
 export const PIECES = wordSet('piece pieces pc pcs nag nos u unit units x tho पीस नग ठो');
 const DOZENS = wordSet('dozen dozens darjan darzan drjan दर्जन डजन');
 export const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
@@ -21,7 +22,9 @@ const RUPEES = wordSet(`
   rupaye rupaiye rupay rupye rupaya rupiya rupiye rupee rupees rupe rs ₹ रुपये रुपए रूपये रूपए रुपया रुपे रु रुपीस`);
 const OF = wordSet('ka ki ke worth का की के');
 const WALA = wordSet('wala wali wale vala vali vale waala waali waale वाला वाली वाले वला');
+const EACH = wordSet('each ईच');
 const FULL = wordSet('bhar भर');
+const TOP_OF_RANGES = 8;
 // The old weights, in grams, as shops round them today.
 const OLD_WEIGHTS = new Map([
   ...[...QUARTERS].map((word) => [word, 250]),
@@ -58,6 +61,7 @@ function readUnit(tokens, at, { value, end }) {
   if (end === at) return [];
   if (RUPEES.has(unit)) return [{ kind: 'money', value, end: unitAt + 1 }];
   if (PIECES.has(unit)) return [count({ ofPieces: true })];
+  if (PAIRS.has(unit)) return [count({ ofPairs: true }), ...bare];
   if (TRAYS.has(unit) || CASES.has(unit))
     return [count({ ofPacks: true, ofCases: true, ofTrays: TRAYS.has(unit) }), ...bare];
   // "teen patta gobhi" is cabbage, not three strips of cauliflower.
@@ -71,6 +75,13 @@ function readUnit(tokens, at, { value, end }) {
 function readEach(tokens, at) {
   const measure = tokens[at] === tokens[at + 1] && !isDigits(tokens[at]) && readMeasure(tokens, at + 1);
   return measure ? [{ kind: 'measure', ...measure, isEach: true }] : [];
+}
+
+// "do teen nimbu" and "2-3 kilo" leave it to the shop, which offers the larger.
+function readRange(tokens, at) {
+  const [least, most] = [at, at + 1].map((place) => readNumber(tokens, place));
+  const isRange = least?.end === at + 1 && most?.value === least.value + 1 && most.value <= TOP_OF_RANGES;
+  return isRange ? readAmounts(tokens, at + 1).map((amount) => ({ ...amount, isRange })) : [];
 }
 
 function readAmounts(tokens, at) {
@@ -93,7 +104,7 @@ function readAmounts(tokens, at) {
  * `namesVariant` marks one that picks a pack instead of saying how much: "500 gram wala", "das rupaye wala".
  */
 export function amountsAt(tokens, at) {
-  return [...readAmounts(tokens, at), ...readEach(tokens, at)]
+  return [...readAmounts(tokens, at), ...readEach(tokens, at), ...readRange(tokens, at)]
     .filter((amount) => (amount.value ?? amount.amount) > 0)
     .flatMap((amount) => {
       let { end } = amount;
@@ -101,6 +112,7 @@ export function amountsAt(tokens, at) {
       const namesVariant = WALA.has(tokens[end]);
       if (namesVariant || OF.has(tokens[end])) end += 1;
       const read = { ...amount, start: at, end, namesVariant };
+      if (EACH.has(tokens[end])) return { ...read, end: end + 1, isEach: true };
       // "500 gram ka packet" is one pack of that size.
       const isPack = amount.kind !== 'count' && PACKS.has(tokens[end]);
       return isPack ? [{ ...read, end: end + 1, namesVariant: true }, read] : read;

@@ -23,6 +23,7 @@ const POINTS = {
   secondAmount: -2,
   amountAfterName: -1,
   amountOfEach: -3,
+  range: -2,
   flavoursOnly: -16,
   strayNumber: -14,
   numberedName: 7,
@@ -85,7 +86,8 @@ function scoreAmounts(amounts, after) {
   if (amounts.length === 0) return POINTS.noAmount;
   if (amounts.some(isLargeBareCount)) return POINTS.strayNumber;
   if (amounts.some(({ isEach }) => isEach)) return POINTS.amountOfEach * amounts.length;
-  return (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
+  const range = amounts.some(({ isRange }) => isRange) ? POINTS.range : 0;
+  return range + (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
 }
 
 function isProduce(words) {
@@ -105,7 +107,7 @@ function findMatches(words, rank) {
   const sizeOf = ({ record }) => record.salePricePaise ?? packSizeOf(record.name)?.amount ?? 0;
   const all = rank(words.filter((word) => !SIZE_WORDS.has(word)).join(' '), CANDIDATES);
   return all
-    .filter(({ score }) => score >= all[0].score - SAME_THING_MARGIN)
+    .filter(({ score, isUsual }) => score >= all[0].score - SAME_THING_MARGIN && (isUsual || !all[0].isUsual))
     .sort((one, other) => direction * (sizeOf(other) - sizeOf(one)))
     .map((match, place) => ({ ...match, score: -place }));
 }

@@ -83,7 +83,10 @@ const withoutPutItIn = (clause) =>
  */
 export function toClauses(text, isInName = () => false) {
   const tokens = tokenise(
-    withoutClockTimes(text).replace(LEAD_INS, '').replace(RETRACTING_PHRASES, RETRACTION),
+    withoutClockTimes(text)
+      .replaceAll('/-', ' rs ')
+      .replace(LEAD_INS, '')
+      .replace(RETRACTING_PHRASES, RETRACTION),
   )
     .slice(0, MOST_TOKENS)
     .flatMap(unglue)

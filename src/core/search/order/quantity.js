@@ -3,13 +3,16 @@ import { MAX_PAISE, MAX_QTY_MILLI } from '../../money/parse.js';
 import { isLoose, MEASURED_UNITS } from '../../stock/units.js';
 import { packSizeOf, toTerms } from '../text/sizes.js';
 import { wordSet } from '../text/tokens.js';
-import { CASES, PIECES, TRAYS } from './amounts.js';
+import { CASES, PAIRS, PIECES, TRAYS } from './amounts.js';
 
 // What it costs, on the scale of a search score, to serve an amount with a product that suits it less.
 const MISFIT = { weighedOut: -3, none: 0, slight: 2, severalPacks: 4, otherForm: 8, wrong: 16 };
 const MOST_PACKS = 24;
 const EGGS = wordSet('egg eggs anda ande अंडा अंडे अण्डा');
 const EGGS_IN_TRAY = 30;
+const WORN_IN_PAIRS = wordSet(
+  'socks moje moze slipper slippers chappal shoes gloves laces मोजे चप्पल जूते दस्ताने',
+);
 
 const toMilli = (value) => Math.max(1, Math.round(value * 1000));
 const served = (qty, misfit) => ({ qtyMilli: toMilli(qty), misfit });
@@ -46,12 +49,21 @@ function byCase(product, { value, ofTrays }) {
     : guessed(value, MISFIT.otherForm);
 }
 
+// The shop may count a thing by the piece or by the pair, and only its name or unit can tell.
+function byPair(product, { value }) {
+  const terms = [product.unit, ...toTerms(product.name)];
+  if (terms.some((term) => PAIRS.has(term) || WORN_IN_PAIRS.has(term))) return served(value, MISFIT.none);
+  return { ...byCount(product, { value: value * 2, ofPieces: true }), isGuess: true };
+}
+
 function byCount(product, count) {
   const { value, ofPacks, ofPieces, ofProduce } = count;
+  if (count.ofPairs) return byPair(product, count);
   if (isWeighedOut(product)) return looseByCount(product, count);
   if (count.ofCases) return byCase(product, count);
   if (product.unit === 'dozen') return served(ofPacks ? value : value / 12, MISFIT.none);
-  if (!Number.isInteger(value)) return byMeasure(product, { amount: value * 1000, base: 'g' });
+  if (!Number.isInteger(value))
+    return ofPacks ? guessed(Math.ceil(value)) : byMeasure(product, { amount: value * 1000, base: 'g' });
   // Six lemons are not six bags of them.
   if (ofProduce && value > 1 && packSizeOf(product.name)) return guessed(value);
   const pieces = piecesInPack(product);
@@ -134,5 +146,6 @@ function fit(product, { count, measure, size, money }) {
  */
 export function quantityFor(product, asked) {
   const quantity = fit(product, asked);
+  if (Object.values(asked).some(({ isRange }) => isRange)) quantity.isGuess = true;
   return quantity.qtyMilli <= MAX_QTY_MILLI && !(quantity.amountPaise > MAX_PAISE) ? quantity : guessed(1);
 }

@@ -101,7 +101,7 @@ export const HINDI = wordMap([
   [97, 'sattanve सत्तानवे'],
   [98, 'atthanve अट्ठानवे'],
   [99, 'ninyanve निन्यानवे'],
-  [0.5, 'aadha adha aadhi adhi aadhe adhe आधा आधी आधे aadah aada'],
-  [1.5, 'dedh ded derh dhed डेढ़ डेढ डेड़ डेड'],
-  [2.5, 'dhai dhaai adhai arhai ढाई अढ़ाई ढाइ'],
+  [0.5, 'aadha adha aadhi adhi aadhe adhe आधा आधी आधे aadah aada adhaa aadhaa addha'],
+  [1.5, 'dedh ded derh dhed deedh dhedh डेढ़ डेढ डेड़ डेड'],
+  [2.5, 'dhai dhaai dhayi dhaee adhai arhai ढाई अढ़ाई ढाइ'],
 ]);

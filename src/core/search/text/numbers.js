@@ -45,8 +45,11 @@ const SCALES = wordMap([
   [1000, 'hazar hazaar hajar hajaar thousand हजार'],
 ]);
 
+const POINT = wordSet('point dashamlav पॉइंट प्वाइंट पाइंट दशमलव');
 const AND = wordSet('and एंड');
-const NUMBER_WORDS = new Set([HINDI, ENGLISH, ADJUSTERS, SCALES].flatMap((words) => [...words.keys()]));
+const NUMBER_WORDS = new Set(
+  [HINDI, ENGLISH, ADJUSTERS, SCALES, POINT].flatMap((words) => [...words.keys()]),
+);
 
 export const startsNumber = (token) => isDigits(token) || NUMBER_WORDS.has(token);
 
@@ -82,13 +85,29 @@ function readSimple(tokens, at) {
   return readFraction(tokens, at) ?? { value: Number(token), end: at + 1 };
 }
 
+// "one point five", "point two five"
+function readDecimal(tokens, at) {
+  const whole = readSimple(tokens, at) ?? { value: 0, end: at };
+  if (!POINT.has(tokens[whole.end])) return null;
+  let digits = '';
+  let end = whole.end + 1;
+  for (
+    let part;
+    digits.length < 3 && Number.isInteger((part = readSimple(tokens, end))?.value);
+    end = part.end
+  ) {
+    digits += part.value;
+  }
+  return digits ? { value: whole.value + Number(`0.${digits}`), end } : null;
+}
+
 function readAdjusted(tokens, at) {
   const adjustment = ADJUSTERS.get(tokens[at]);
   if (adjustment !== undefined) {
     const { value, end } = readSimple(tokens, at + 1) ?? { value: 1, end: at + 1 };
     return { value: value + adjustment * (value >= 100 ? 100 : 1), end };
   }
-  const number = readSimple(tokens, at);
+  const number = readDecimal(tokens, at) ?? readSimple(tokens, at);
   if (!number || !AND.has(tokens[number.end])) return number;
   const partAt = number.end + (tokens[number.end + 1] === 'a' ? 2 : 1); // "one and a half"
   const part = ENGLISH.get(tokens[partAt]);
