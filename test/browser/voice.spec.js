@@ -76,17 +76,32 @@ test('Hindi is chosen apart from the interface, and the alternative that the sho
   expect(await starts(page)).toMatchObject([{ lang: 'hi-IN' }]);
 });
 
-test('Enter does not add a product that is only near what was typed, until it is tapped', async ({
+test('a product that is only near what was typed is added only when picked', async ({
   page,
   openCounter,
 }) => {
   await openCounter();
   await searchBox(page).fill('kali cheeni');
-  await expect(page.getByText('No match for “kali cheeni”')).toBeVisible();
-  await searchBox(page).press('Enter');
+  await expect(page.getByText('No match for “kali cheeni”. Did you mean:')).toBeVisible();
+  await expect(button(page, 'Quick item')).toBeVisible();
   await expectAccessible(page);
-  await expect(searchBox(page)).toHaveValue('kali cheeni');
+  await searchBox(page).press('Enter');
+  await expect(page.getByRole('dialog').getByRole('textbox', { name: /Name/i })).toHaveValue('kali cheeni');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(cartLines(page)).toHaveCount(0);
 
+  await searchBox(page).fill('kali cheeni');
+  await expect(page.getByTestId('suggestion').first()).toContainText('Sugar');
+  await searchBox(page).press('ArrowDown');
+  await searchBox(page).press('Enter');
+  await expect(cartLines(page)).toContainText(['Sugar']);
+});
+
+test('a near product in an order is left out until it is tapped', async ({ page, openCounter }) => {
+  await openCounter();
+  await searchBox(page).fill('ek kilo kali cheeni');
+  await expect(button(page, 'Add to bill')).toBeDisabled();
   await button(page, 'Did you mean Sugar?').click();
   await button(page, 'Add 1 item · ₹48').click();
   await expect(cartLines(page)).toHaveCount(1);

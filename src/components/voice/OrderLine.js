@@ -120,7 +120,12 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingRight: space.xs,
   },
-  nearest: { minHeight: size.target, justifyContent: 'center', paddingRight: space.md },
+  nearest: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+  },
   words: { flex: 1 },
   quantity: { width: 108, gap: 0, paddingLeft: space.sm },
   unit: { maxWidth: 52, paddingRight: space.sm },

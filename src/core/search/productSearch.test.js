@@ -91,6 +91,8 @@ test('close words stay apart', () => {
   assert.deepEqual(names(indexOf({ name: 'Tata Salt' }), 'आटा'), []);
   assert.deepEqual(names(indexOf({ name: 'Tata Salt' }), 'atta'), []);
   assert.deepEqual(names(indexOf({ name: 'Good Day' }), 'jaggery'), []);
+  assert.deepEqual(names(indexOf({ name: 'Green Tea' }), 'saag'), []);
+  assert.deepEqual(names(indexOf({ name: 'Sugar' }, { name: 'Palak' }), 'sug'), ['Sugar']);
 });
 
 test('what the shop does not stock finds nothing', () => {
@@ -140,7 +142,13 @@ const CONTESTS = {
     ['chehre ki cream', 'Face Cream', 'Cream'],
     ['आम का अचार', 'Mango Pickle', 'Amchur'],
     ['chai masala', 'Everest Tea Masala', 'Masala Instant Chai'],
+    ['daag nikalne wala', 'Stain Remover'],
     ['ganne ka ras', 'Sugarcane Juice', 'Rusk'],
+  ],
+  'a brand first finds what it is known for': [['maggi', 'Maggi Masala Noodles', 'Maggi Ketchup']],
+  'Dairy Milk is not milk': [
+    ['doodh', 'Toned Cow Milk', 'Cadbury Dairy Milk'],
+    ['doodh', 'Mother Dairy Milk', 'Cadbury Dairy Milk'],
   ],
   'the spelling typed leads': [['face wash', 'Face Wash', 'Facewash']],
 };

@@ -8,14 +8,21 @@ import { isDigits, isMark, tokenise } from './text/tokens.js';
 // A recogniser lists its likeliest transcript first, so a later one must fit the catalogue clearly better.
 const POINTS_PER_PLACE = 3;
 const NAMES_TO_COMPARE = 5;
+// Below this, "cheeni 2 ki" is on its way to "kilo".
+const LEAST_RUPEES = 10;
 
 // Most keys end here, without the cost of reading an order. "colgate 10" may be on its way to "colgate 100".
-function isNameAndSize(text, { record, hasLastTerm }) {
+function isNameAndSize(text, { record, hasLastTerm }, productSearch) {
   const terms = queryTerms(text);
-  if (isUnfinishedUnit(terms, terms.length - 1)) return !terms.slice(0, -2).some(mayHoldAmount);
-  if (terms.slice(0, -1).some(mayHoldAmount)) return false;
   const last = terms.at(-1);
-  return !mayHoldAmount(last) || (isDigits(last) && hasLastTerm && !isWeighedOut(record));
+  const isUnfinished = isUnfinishedUnit(terms, terms.length - 1);
+  const name = terms.slice(0, isUnfinished ? -2 : -1);
+  if (name.some(mayHoldAmount)) return false;
+  // After a loose good a number is an amount, whatever packs it would also fit: "cheeni 2", "cheeni 50 ki".
+  const isLoose = () => productSearch.rank(name.join(' '), 1).some((match) => isWeighedOut(match.record));
+  if (isUnfinished) return !(last === 'ki' && terms.at(-2) >= LEAST_RUPEES && isLoose());
+  if (!mayHoldAmount(last)) return true;
+  return isDigits(last) && hasLastTerm && name.at(-1) !== 'x' && !isWeighedOut(record) && !isLoose();
 }
 
 // A name may hold commas and numbers of its own: "Crème, Dark Brown 20 g", "SPF 15 Day Cream".
@@ -29,40 +36,33 @@ function isPartOfName(text, { record }) {
   );
 }
 
-function isBetterAsSearch({ product, qtyMilli, amountPaise, asked }, match) {
+function isBetterAsSearch({ product, qtyMilli, amountPaise, asked, isDoubtful }, match) {
   if (!product) return Object.keys(asked).length === 0;
-  if (!match) return false;
-
+  // A search takes the "chhota" of "chhota Colgate" for a word that it can't find.
+  if (!match || (match.isDoubtful && !isDoubtful)) return false;
   if (asked.count || amountPaise) return false;
   return isWeighedOut(product) ? !asked.measure : qtyMilli === 1000;
 }
 
-function readItems(text, clauses, matches, productSearch) {
-  if (tokenise(text).length < 2) return null;
+/** The items of the text in a search box when it holds a quantity or several items, or null for a plain search. */
+export function readTypedOrder(text, productSearch) {
+  const clauses = toClauses(text);
+  if (tokenise(text).length < 2 || clauses.flat().every(isDigits)) return null;
+  const matches = productSearch.rank(text, NAMES_TO_COMPARE);
   if (matches.some((each) => isPartOfName(text, each))) return null;
   const [match] = matches;
-  if (match && clauses.length === 1 && isNameAndSize(text, match)) return null;
+  if (match && !match.isDoubtful && clauses.length === 1 && isNameAndSize(text, match, productSearch))
+    return null;
   const items = parseSpokenOrder(text, productSearch);
   if (items.length === 0 || (items.length === 1 && isBetterAsSearch(items[0], match))) return null;
   return items;
 }
 
-// A barcode with letters in it may also look a little like a name.
-function asDoubtfulItem(text, matches, productSearch) {
-  const choices = matches.map(({ record }) => record);
-  if (!matches[0]?.isDoubtful || productSearch.search(text, 1)[0] !== choices[0]) return null;
-  return [{ name: text, asked: {}, product: choices[0], isDoubtful: true, choices }];
-}
-
-/**
- * The items of the text in a search box when it needs checking, or null for a plain search. It needs checking
- * when it holds a quantity or several items, or when the shop has only something near it.
- */
-export function readTypedOrder(text, productSearch) {
-  const clauses = toClauses(text);
-  if (clauses.flat().every(isDigits)) return null;
-  const matches = productSearch.rank(text, NAMES_TO_COMPARE);
-  return readItems(text, clauses, matches, productSearch) ?? asDoubtfulItem(text, matches, productSearch);
+/** Whether `first`, the first product found for a text, is only the nearest that the shop has. */
+export function isOnlyNear(text, first, productSearch) {
+  const [match] = productSearch.rank(text, 1);
+  // A barcode with letters in it may also look a little like a name.
+  return Boolean(match?.isDoubtful) && match.record === first;
 }
 
 /** Of the transcripts that a recogniser offers, likeliest first, the one that makes most sense in this shop. */

@@ -3,6 +3,7 @@ export const QUALITY = {
   exact: 100,
   plural: 99,
   otherScript: 98,
+  respaced: 96, // joined or split differently
   sameSound: 92,
   nearSound: 92, // less its distance
   prefix: 84,

@@ -1,6 +1,6 @@
 import { MEASURE_WORDS, sizeOfTerm, toTerms } from '../text/sizes.js';
 import { isDigits, isMark, wordSet } from '../text/tokens.js';
-import { WELL_KNOWN_BRANDS } from '../vocabulary/brands.js';
+import { NO_DOUBT } from './doubt.js';
 import { addReading, createHits } from './hits.js';
 import { bestOf, QUALITY } from './quality.js';
 import { JOINED } from './places.js';
@@ -19,9 +19,6 @@ const OF = wordSet('ka ki ke wala wali wale का की के वाला �
 
 // What a record loses by lacking a term that it may do without.
 const COST_OF_MISSING = { linkingWord: 2, packaging: 14, unfinishedWord: 17, quality: 26, number: 30 };
-
-// The quality of a word that is only joined or split differently.
-const RESPACED = 96;
 
 // "1 ki" is on its way to "1 kilo".
 export const isUnfinishedUnit = (terms, at) =>
@@ -44,12 +41,6 @@ function costOfMissing(terms, at, reader, insists) {
 }
 
 const isTelling = (cost) => cost === null || cost === COST_OF_MISSING.quality;
-
-// Below this quality, a match is the nearest thing that the shop has, and may not be what was asked for.
-function leastSure(term, cost) {
-  if (!isTelling(cost)) return 0;
-  return WELL_KNOWN_BRANDS.has(term) ? RESPACED : QUALITY.typoInPrefix;
-}
 
 // "sarson ka tel" is also "sarson tel".
 function formsWithoutLinks(terms) {
@@ -80,7 +71,8 @@ const isEmpty = ({ words, phrases }) => words.size === 0 && phrases.length === 0
  */
 export function matchTerms(terms, reader, slotCount, insists) {
   const costs = terms.map((_, at) => costOfMissing(terms, at, reader, insists));
-  const hasContext = insists && costs.filter(isTelling).length > 1;
+  const isAlone = costs.filter(isTelling).length <= 1;
+  const hasContext = insists && !isAlone;
   const readings = terms.map((term, at) =>
     reader.read(term, { isLast: at === terms.length - 1, insists, hasContext }),
   );
@@ -110,7 +102,7 @@ export function matchTerms(terms, reader, slotCount, insists) {
     const hits = {
       ...createHits(slotCount),
       costOfMissing: costs[at],
-      leastSure: leastSure(terms[at], costs[at]),
+      ...(isTelling(costs[at]) ? reader.doubt(terms[at], reading, isAlone) : NO_DOUBT),
     };
     addReading(hits, reading);
     for (const joined of joinedReadings[at]) addReading(hits, joined, JOINED);

@@ -12,6 +12,7 @@ const POINTS = {
   inOrder: 2,
   headAsPhrase: 3,
   head: 1,
+  usual: 0.5, // until it has sold, and sales can decide
   eachWord: -0.02,
 
   otherThingNamed: -3,
@@ -37,9 +38,13 @@ function scoreShape({ head, flavours, afterHead, content }, places) {
   return (flavours | afterHead) & ~places ? score + POINTS.otherThingNamed : score;
 }
 
-// An unfinished word is never doubted: "nirma" may be on its way to Nirmal.
+const isPrefix = (quality) => quality === QUALITY.prefix || quality === QUALITY.soundPrefix;
+
 const isDoubtful = (terms, slot) =>
-  terms.some(({ qualities, leastSure }) => qualities[slot] < leastSure && qualities[slot] !== QUALITY.prefix);
+  terms.some(
+    ({ qualities, leastSure, trustsPrefix }) =>
+      qualities[slot] < leastSure && !(trustsPrefix && isPrefix(qualities[slot])),
+  );
 
 function keepIfAmongBest(best, match, limit) {
   let at = Math.min(best.length, limit - 1);
@@ -94,7 +99,8 @@ export function rankMatches(terms, documents, limit) {
     }
     if (fit > bestFit) bestFit = fit;
     const document = documents[slot];
-    score += fit + document.popularity + document.length * POINTS.eachWord;
+    score += fit + (document.popularity || (document.isUsual ? POINTS.usual : 0));
+    score += document.length * POINTS.eachWord;
     // With several unfinished words, which words match says more than what the product is.
     score += scoreShape(document, allPlaces) * (terms.length > 1 && fit < ROUGH_FIT ? 0.4 : 1);
     if (score <= lowestKept) continue;
@@ -108,6 +114,7 @@ export function rankMatches(terms, documents, limit) {
       fit,
       isWholeName,
       isFlavoursOnly,
+      isUsual: document.isUsual,
       isDoubtful: isDoubtful(terms, slot),
       hasLastTerm,
       termsInOrder,

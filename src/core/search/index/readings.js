@@ -3,12 +3,12 @@ import { MEASURE_WORDS, sizeOfTerm } from '../text/sizes.js';
 import { toSpoken } from '../text/sounds.js';
 import { isDevanagari, isDigits } from '../text/tokens.js';
 import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
+import { doubtAbout } from './doubt.js';
 import { createJoinedReader } from './joinedReadings.js';
 import { atLeast, bestOf, collect, lessIfBySound, QUALITY } from './quality.js';
 import { createTranslator } from './translation.js';
 
 const COST = {
-  split: 4,
   typoOfPrefix: 8,
   soundOfFragment: 14,
   otherBase: 8,
@@ -108,8 +108,11 @@ export function createReader(lexicon, getVocabulary) {
   function findNames(typed, offer, { mayGuess, insists }, bestInShop) {
     const vocabulary = getVocabulary();
     if (typed.text.length < 3) return;
-    const cost = isFragment(typed.text) ? COST.soundOfFragment : 0;
-    vocabulary.findSame(typed, (name, quality) => offer(name, quality - cost));
+    // A fragment is not said as an English word would be: "sug" is not saag.
+    const [said, cost] = isFragment(typed.text)
+      ? [{ ...typed, sounds: typed.sounds.slice(0, 1) }, COST.soundOfFragment]
+      : [typed, 0];
+    vocabulary.findSame(said, (name, quality) => offer(name, quality - cost));
     if (isHeld(typed.text) && !insists) return;
     // Hindi bends a word before "ka": "chehre ki cream", "danton ka brush".
     const stem = typed.text.length > 4 && BENT.exec(typed.text)?.[1];
@@ -159,8 +162,7 @@ export function createReader(lexicon, getVocabulary) {
         const mayGuess = isDevanagari(rest) || (cut > 2 && rest.length > 3);
         const last = readWord(rest, { mayGuess, insists: false }).words;
         const mustAdjoin = cut < (insists ? 3 : 4) || rest.length < 3;
-        if (last.size > 0)
-          phrases.push({ parts: [...parts, last], quality: QUALITY.exact - COST.split, mustAdjoin });
+        if (last.size > 0) phrases.push({ parts: [...parts, last], quality: QUALITY.respaced, mustAdjoin });
         if (cut > 1 && parts.length + 1 < MOST_JOINED_WORDS) phrases.push(...splitsOf(rest, insists, parts));
       }
     }
@@ -190,8 +192,19 @@ export function createReader(lexicon, getVocabulary) {
     return get(terms[at])?.things.some((thing) => thing.isQuality) && !isPaired(at - 1) && !isPaired(at);
   }
 
+  function doubt(text, reading, isAlone) {
+    reading.doubts ??= {};
+    reading.doubts[isAlone] ??= doubtAbout(text, reading.words, {
+      vocabulary: getVocabulary(),
+      isHeld,
+      isAlone,
+    });
+    return reading.doubts[isAlone];
+  }
+
   return {
     read,
+    doubt,
     ...createJoinedReader({ lexicon, getVocabulary, cached, translate, splitsOf }),
     isPackaging: (text) => getVocabulary().get(text)?.role === ROLE.packaging,
     isQuality,

@@ -17,7 +17,10 @@ export function createTranslator(lexicon, getVocabulary, cached) {
         lexicon.findSame(spoken, (word, quality) => {
           if (listed?.isSeldomStocked && quality < QUALITY.otherScript) return;
           const isAlike = listed?.things.length === 1 && word.meaning && shareMeaning(listed, word.meaning);
-          if (quality >= QUALITY.plural || isAlike) offer(word, QUALITY.exact);
+          // Greens are not everything green.
+          const isOtherThing = listed && word.meaning && !shareMeaning(listed, word.meaning);
+          if (quality >= (isOtherThing ? QUALITY.exact : QUALITY.plural) || isAlike)
+            offer(word, QUALITY.exact);
         });
         if (!insists || listed?.isSeldomStocked || text.length < SHORTEST_MISSPELT) return;
         // The shop's own list may be misspelt: "Pumkin".

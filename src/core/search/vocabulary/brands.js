@@ -1,6 +1,4 @@
-import { wordSet } from '../text/tokens.js';
-
-// Brands whose English spelling is a poor guide to how they are said. Most brands need no entry.
+// Brands whose spelling is a poor guide to how they are said, or to where they end. Most brands need no entry.
 export const BRANDS = `
 alpenliebe, एल्पेनलीबे, अल्पेनलिबे
 anchor, एंकर
@@ -17,10 +15,12 @@ knorr, नॉर, नोर
 lakme, लैक्मे, लक्मे
 lays, लेज, लेस
 loreal, लोरियल, लॉरिअल
+mother dairy, मदर डेयरी
 nescafe, नेस्कैफे, नेसकैफे
 nestle, नेस्ले, नेसले
 nycil, नाइसिल, नायसिल
 parachute, पैराशूट
+parleg, पारलेजी
 pears, पियर्स, पीयर्स
 perk, पर्क
 real, रियल, रीयल
@@ -29,24 +29,30 @@ veet, वीट
 nutri choice, न्यूट्री चॉइस
 `;
 
-// One of these, typed in full, is no slip of the finger: in a shop that lacks it, Nataraj is not Nutraj.
-export const WELL_KNOWN_BRANDS = wordSet(`
-  aachi aashirvaad aavin ajanta amrutanjan amul amulya anchor ankur anmol annapurna apsara aquafina ariel
-  babool badshah bagrry baidyanath bajaj balaji bambino bata baygon bikaji bikano bingo bisk bisleri boomer
-  boroline boroplus bournvita bovonto britannia burnol cadbury camel camlin campa cavinkare cello cerelac
-  charminar cheetos chik chitale cibaca cinthol classmate closeup colgate colin complan cornitos crax cremica
-  crocin daawat dabur dalda dermicool dettol dhara digene disprin dolo domex doms doritos duracell durex dyna
-  eastern elmore emami engage eveready everest everyuth fanta fena fevicol fevikwik fevistik fiama figaro
-  flair fogg fortune frooti gainda garnier gemini ghadi gillette girnar godrej gokul goldiee goodricke gopal
-  gowardhan hajmola haldiram hamam hamdard happydent harpic hatsun hauser havells havmor hawkins henko
-  heritage hershey himalaya himgange homelites horlicks huggies indulekha iodex jockey joyo kanchan kangaro
-  kellogg keventer kinley kissan knorr kohinoor kopiko kurkure kwality lactogen lakme lifebuoy lijjat limca
-  linc lipton liril listerine lizol luxor maaza madhur madhusudan maggi mahakosh mamaearth mangaldeep margo
-  maxo medimix meera mentos meswak milma milton mirinda mortein nandini nataraj natraj navneet navratna
-  nescafe nestle nihar nilon nimyle nippo nirma nivea novino nutella nutraj nutrela nycil nyle odomos odonil
-  oreo palmolive pampers panasonic pantene parachute parag paragon paras parle patanjali pentonic pepsi
-  pepsodent pillsbury pitambari prabhat prestige pril pringles priya priyagold pushp rajdhani rajnigandha
-  rajshree ramdev rasna revlon rexona reynolds rorito ruchi rupa saffola sakthi sanchi santoor saras saridon
-  savlon sensodyne snickers sofy sprite stayfree strepsils sudha suhana sundrop sunfeast sunsilk surya syska
-  tetley tirumala tropicana ujala unibic vadilal vanish vaseline vatika veeba verka vicco vicks vijaya vimal
-  vivel volini weikfield whisper wipro yardley yippee zandu`);
+// One of these, in either script, is no slip of the finger: in a shop that lacks it, Nataraj is not Nutraj.
+export const WELL_KNOWN_BRANDS = `
+  aachi aashirvaad aavin ajanta amrutanjan amul amulya ananda anchor ankur anmol annapurna appy apsara
+  aquafina ariel ashok axe babool badshah bagrry baidyanath bajaj balaji bambino bata baygon bikaji bikano
+  bingo bisk bisleri boomer boost boroline boroplus bourbon bournvita bovonto britannia bru burnol cadbury
+  camel camlin campa catch cavinkare cello cerelac charminar cheetos chik chitale cibaca cinthol classmate
+  closeup colgate colin comfort complan cornitos crax cremica crocin daawat dabur dalda denver dermicool
+  dettol dhara digene disprin dolo domex doms doritos dove dukes duracell durex dyna eastern eclairs
+  electral elmore emami engage eno eveready everest everyuth exo fanta fena fevicol fevikwik fevistik fiama
+  figaro flair fogg fortune frooti gainda garnier gemini gems ghadi gillette girnar gits glucon godrej gokul
+  goldiee goodricke gopal gowardhan hajmola haldiram halls hamam hamdard happydent harpic hatsun hauser
+  havells havmor hawkins henko heritage hershey himalaya himgange hit homelites horlicks huggies indulekha
+  iodex jockey johnson joyo kanchan kangaro kellogg keventer kinder kinley kismi kissan kitkat knorr
+  kohinoor kopiko krackjack kurkure kwality lactogen lahori lakme lays lifebuoy lijjat limca linc lipton
+  liril listerine lizol lotte lotus lux luxor maaza madhur madhusudan maggi mahakosh mamaearth manforce
+  mangaldeep margo marie maxo mdh medimix meera melody mentos meswak milkybar milma milton mirinda monaco
+  moov mortein mtr munch nandini nataraj natraj navneet navratna nescafe nestle nihar nilon nimyle nippo
+  nirma nivea nova novino nutella nutraj nutrela nycil nyle odomos odonil oreo palmolive pampers panasonic
+  pantene parachute parag paragon paras parle patanjali pears pentonic pepsi pepsodent perk pillsbury
+  pitambari polo ponds prabhat prestige pril pringles priya priyagold pushp rajdhani rajnigandha rajshree
+  ramdev rasna revive revlon rexona reynolds rin robin rorito ruchi rupa safal saffola sakthi sanchi santoor
+  saras saridon savlon sensodyne snickers sofy spinz sprite stayfree sting strepsils sudha suhana sundrop
+  sunfeast sunlight sunsilk surf surya syska tang tata tetley thums tide tirumala tropicana ujala unibic
+  vadilal vanish vaseline vatika veeba verka vicco vicks vijaya vim vimal vivel volini weikfield wheel
+  whisper wipro yakult yardley yippee zandu`
+  .trim()
+  .split(/\s+/);

@@ -122,7 +122,7 @@ dip, डिप
 puree, प्यूरी
 paste, पेस्ट > toothpaste
 essence, एसेंस
-food colour, food color, खाने का रंग
+food colour, food color, khane ka rang, खाने का रंग
 custard, कस्टर्ड
 jelly, जेली
 ice cream, आइसक्रीम > kulfi
@@ -144,9 +144,10 @@ kheer, payasam, खीर
 chikki, gajak, gachak, चिक्की, गजक
 rewri, revdi, रेवड़ी
 aam papad, आम पापड़
+dairy milk, डेयरी मिल्क
 toffee, candy, tofi, goli, टॉफी, टाफी, कैंडी, गोली, chocolate goli, lemonchus, लेमनचूस > eclairs, lollipop, alpenliebe
 lollipop, लॉलीपॉप
-chewing gum, bubble gum, chingam, च्युइंगम, चिंगम > center fresh, boomer, orbit
+chewing gum, bubble gum, chingam, chabane gum, च्युइंगम, चिंगम > center fresh, boomer, orbit
 mouth freshener, mukhwas, मुखवास
 churan, churna, चूरन, चूर्ण, hazma, hajma, hazme, pachak, हाजमा, पाचक > hajmola
 juice, ras, joos, जूस, रस > frooti, maaza, tropicana, real fruit, b natural, paper boat, minute maid, fruit drink, mango drink, aamras

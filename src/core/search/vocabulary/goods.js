@@ -34,7 +34,7 @@ multani mitti, fullers earth, मुल्तानी मिट्टी
 glycerine, glycerin, ग्लिसरीन
 kajal, kohl, surma, काजल, सुरमा
 bindi, बिंदी
-lipstick, लिपस्टिक
+lipstick, hoth lali, honth lali, लिपस्टिक, होंठों की लाली
 nail polish, nail paint, नेल पॉलिश
 nail cutter, नेल कटर
 hair remover, hair removal, हेयर रिमूवर, baal hatane, baal safa, baal saaf karne, बाल हटाने, बाल सफा > veet, wax strips
@@ -164,7 +164,7 @@ killer, maar, marne, मार, मारने, kill, maarne
 rat trap, chuhedani, चूहेदानी
 ant, chinti, चींटी
 toilet, latrine, टॉयलेट, लैट्रिन, sandas, shauchalay
-stain remover, daag, दाग > vanish
+stain remover, daag, daag nikalne, daag hatane, दाग, दाग निकालने, दाग हटाने > vanish
 drain cleaner, nali cleaner, नाली क्लीनर > drainex, dranex
 earthen cup, kulhad, kullad, कुल्हड़
 earthen pot, matka, ghada, मटका, घड़ा

@@ -1,8 +1,8 @@
 import once from 'lodash/once.js';
 import { createLexicon } from '../index/lexicon.js';
-import { hindiSounds } from '../text/sounds.js';
+import { allSounds, hindiSounds } from '../text/sounds.js';
 import { fold } from '../text/tokens.js';
-import { BRANDS } from './brands.js';
+import { BRANDS, WELL_KNOWN_BRANDS } from './brands.js';
 import { DESCRIPTIONS, PACKAGING, QUALITIES } from './descriptions.js';
 import { FLAVOURING_FOODS, PREPARED_FOODS } from './foods.js';
 import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js';
@@ -18,7 +18,8 @@ export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 
 // for the thing also finds, though not the other way round.
 const GROCERY = [
   [ROLE.packaging, [PACKAGING]],
-  [ROLE.description, [DESCRIPTIONS, BRANDS]],
+  [ROLE.description, [DESCRIPTIONS]],
+  [ROLE.description, [BRANDS], { isBrand: true }],
   [ROLE.description, [QUALITIES], { isQuality: true }],
   [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, HERBS]],
   [ROLE.ingredient, [VEGETABLES, FRUIT], { isProduce: true }],
@@ -56,7 +57,16 @@ function buildVocabulary(sections) {
       const text = words.join(''); // so that "kali mirch" and "kalimirch" are one name
       const { role, isSeldomStocked = false } = thing;
       if (!entries.has(text))
-        entries.set(text, { text, words, things: [], role, isSeldomStocked, sounds: null, consonants: null });
+        entries.set(text, {
+          text,
+          words,
+          things: [],
+          role,
+          isSeldomStocked,
+          sounds: null,
+          consonants: null,
+          kindWords: null,
+        });
       entries.get(text).things.push(thing);
     }
   }
@@ -80,5 +90,17 @@ export const groceryVocabulary = once(() => buildVocabulary(GROCERY));
 
 /** For customers, where Madhu is not Honey. */
 export const peopleVocabulary = once(() => buildVocabulary(PEOPLE));
+
+export const wellKnownBrands = once(() => {
+  const lexicon = createLexicon();
+  allSounds(WELL_KNOWN_BRANDS).forEach((sounds, at) => lexicon.add({ text: WELL_KNOWN_BRANDS[at], sounds }));
+  return lexicon;
+});
+
+/** Whether a word is listed as a kind or brand of something that a name stands for. */
+export function isKindOf(text, name) {
+  name.kindWords ??= new Set(name.things.flatMap(({ kinds }) => kinds.map((words) => words.join(''))));
+  return name.kindWords.has(text);
+}
 
 export const shareMeaning = (one, other) => one.things.some((thing) => other.things.includes(thing));
