@@ -123,6 +123,7 @@ const CONTESTS = {
     ['pea sof', 'Pears Soft Bar', 'Choco Pie Soft Cake'],
   ],
   'English words are found by their sound in Hindi': [
+    ['वेफर्स', 'Salted Wafers'],
     ['क्यूब', 'Stock Cube', 'Cup'],
     ['ड्यू', 'Morning Dew', 'Duo'],
     ['टैक्स', 'Tax Book', 'Tex Book Cover'],

@@ -18,8 +18,8 @@ export function createTranslator(lexicon, getVocabulary, cached) {
           if (listed?.isSeldomStocked && quality < QUALITY.otherScript) return;
           const isAlike = listed?.things.length === 1 && word.meaning && shareMeaning(listed, word.meaning);
           // Greens are not everything green.
-          const isOtherThing = listed && word.meaning && !shareMeaning(listed, word.meaning);
-          if (quality >= (isOtherThing ? QUALITY.exact : QUALITY.plural) || isAlike)
+          const onlyDescribes = listed?.role > ROLE.description && word.meaning?.role === ROLE.description;
+          if (quality >= (onlyDescribes ? QUALITY.exact : QUALITY.plural) || isAlike)
             offer(word, QUALITY.exact);
         });
         if (!insists || listed?.isSeldomStocked || text.length < SHORTEST_MISSPELT) return;
