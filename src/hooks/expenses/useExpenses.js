@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { dayText } from '../../core/calendar/dateText.js';
 import { expenseRules } from '../../core/expenses/expenseRules.js';
 import { formatRupees } from '../../core/money/format.js';
@@ -30,8 +31,9 @@ export function useExpenseForm(expense, onSaved) {
   return useForm({
     rules: expenseRules,
     initial: expense,
-    async onSave(values) {
-      await expenses.save({ ...values, id: expense.id });
+    async onSave(values, edited) {
+      // An edit leaves what another device changed meanwhile.
+      await expenses.save(expense.id ? { ...pick(values, Object.keys(edited)), id: expense.id } : values);
       // The day is named, because it may lie outside the month that the list shows.
       toast.show(t('expenses.saved', { day: dayText(t, values.day) }), { tone: 'success' });
       onSaved();

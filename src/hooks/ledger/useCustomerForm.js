@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { customerRules } from '../../core/ledger/customerRules.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -28,9 +29,14 @@ export function useCustomerForm(customer, onSaved) {
   const form = useForm({
     rules: customerRules,
     initial: customer,
-    async onSave(values) {
+    async onSave(values, edited) {
+      // An edit leaves what another device changed meanwhile. A GSTIN and its state go together.
+      const names = Object.keys(edited).concat(
+        edited.gstin || edited.stateCode ? ['gstin', 'stateCode'] : [],
+      );
+      const fields = customer.id ? { ...pick(values, names), id: customer.id } : values;
       try {
-        onSaved(await customers.save({ ...values, id: customer.id }));
+        onSaved(await customers.save(fields));
       } catch (error) {
         setPhoneHolder(error.field === 'phone' ? error.values : null);
         throw error;

@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
+import { createExpenses } from '../../services/expenses/expenses.js';
 import { ExpenseFormScreen } from './ExpenseFormScreen.js';
 import { ExpensesScreen } from './ExpensesScreen.js';
 
@@ -33,4 +34,17 @@ test("if the dialog fails, the app's calendar opens instead", async () => {
   await openDateChoice(({ onError }) => onError(new Error('No activity')));
   await press('3 Jan 2027');
   expect(await screen.findByRole('button', { name: 'Date: 3 Jan 2027' })).toBeOnTheScreen();
+});
+
+test('an edit keeps an amount that another device corrected while the form was open', async () => {
+  const shop = await openTestShop();
+  const expenses = shop.use(createExpenses);
+  const { id } = await expenses.save({ day: '2027-01-06', category: 'rent', amountPaise: 100, mode: 'cash' });
+  await renderScreens(shop, { Expenses: ExpensesScreen, ExpenseForm: ExpenseFormScreen });
+  await press(/Rent/);
+  await fill('Note', 'January');
+  await act(() => expenses.save({ id, amountPaise: 900 }));
+  await press('Save');
+  await screen.findByText('6 Jan · Cash · January');
+  expect(screen.getByTestId('monthExpenses')).toHaveTextContent('₹9.00');
 });

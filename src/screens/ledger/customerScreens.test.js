@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { createCustomers } from '../../services/ledger/customers.js';
@@ -48,4 +48,19 @@ test('a link to an unknown customer says so', async () => {
     { params: { customerId: 'x' } },
   );
   expect(await screen.findByText(/not on this device/)).toBeOnTheScreen();
+});
+
+test('an edit keeps what another device changed while the form was open', async () => {
+  const shop = await openTestShop();
+  const customers = shop.use(createCustomers);
+  const { id } = await customers.save({ name: 'Ramesh' });
+  await renderScreens(shop, SCREENS);
+  await press(/Ramesh/);
+  await press('Edit customer');
+  await fill('Name', 'Ramesh Kumar');
+  await fill(/^GSTIN/, '27AAPFU0939F1ZV');
+  await act(() => customers.save({ id, creditLimitPaise: 50000 }));
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Ramesh Kumar' });
+  expect(await customers.get(id)).toMatchObject({ creditLimitPaise: 50000, stateCode: '27' });
 });
