@@ -39,7 +39,7 @@ const shopSheets = async (reader) => ({
   Products: await catalogueRows(reader),
   Customers: sheetRows(
     CUSTOMER_SHEET,
-    (await readCustomers(reader)).filter((customer) => !customer.deleted || customer.balancePaise !== 0),
+    (await readCustomers(reader)).filter((customer) => !customer.deleted),
   ),
   Bills: sheetRows(BILL_SHEET, await reader.rows('bills', 'ORDER BY createdAt, id')),
   'Bill lines': sheetRows(BILL_LINE_SHEET, await reader.all(BILL_LINES)),

@@ -95,7 +95,7 @@ const saveOpeningEntries = (tx, items, nowMs) =>
 
 export function createCustomerImport(services) {
   return createImporter(services, {
-    watch: ['customers'],
+    watch: ['customers', 'ledgerEntries'],
     plan: async (reader, reading) => planCustomerImport(reading, { customers: await readCustomers(reader) }),
     saves: [saveRecords('customers'), saveOpeningEntries],
   });

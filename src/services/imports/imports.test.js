@@ -184,3 +184,16 @@ test('two devices that import one file offline end with one list, and keep what 
     ]);
   }
 });
+
+test('a deleted customer whose dues keep them in the khata is not added again', async () => {
+  const shop = await openTestShop();
+  await importCustomers(shop, DUES);
+  const customers = await readCustomers(shop.store);
+  await shop.store.write((tx) =>
+    tx.save(
+      'customers',
+      customers.map(({ id }) => ({ id, deleted: true })),
+    ),
+  );
+  assert.deepEqual((await importCustomers(shop, DUES)).counts, { added: 0, changed: 0, unchanged: 2 });
+});

@@ -15,5 +15,9 @@ export async function readCustomers(reader) {
     SELECT customers.*, coalesce(balancePaise, 0) AS balancePaise FROM customers
     LEFT JOIN customerBalances ON customerId = customers.id
     ORDER BY name COLLATE NOCASE`);
-  return records.map((record) => decodeRow('customers', record));
+  // One deleted here who was given credit elsewhere is still in the khata.
+  return records.map((record) => ({
+    ...decodeRow('customers', record),
+    deleted: Boolean(record.deleted) && record.balancePaise === 0,
+  }));
 }
