@@ -23,8 +23,12 @@ export function ImportPreview({ preview, fields, parts, wide, onChooseFile, onCh
       />
     </Card>
   );
-  const notices = reading.notices.map(({ key, values }, at) => (
-    <Banner key={at} tone="warning" message={t(key, values)} />
+  const notices = reading.notices.map(({ key, field, values }, at) => (
+    <Banner
+      key={at}
+      tone="warning"
+      message={t(key, { ...values, field: field && t(`imports.field.${field}`) })}
+    />
   ));
   const columns = <ColumnChoices reading={reading} fields={fields} onAssign={onAssign} />;
   const rows = (

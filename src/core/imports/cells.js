@@ -31,6 +31,8 @@ export function readWords(text, most = Infinity) {
   return text;
 }
 
+export const looksLikeAmount = (text) => /^(₹|rs\.?)? ?-?\d[\d,]*(\.\d+)?(\/-)?$/i.test(text);
+
 // A formula leaves a long fraction, which is rounded to the paisa. Exactly three decimals are refused
 // unless `roundFrom` allows them, as 1.255 may mean 1,255.
 export function readAmount(text, { signed = false, roundFrom = 4 } = {}) {

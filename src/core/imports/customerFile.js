@@ -4,22 +4,17 @@ import { STATES } from '../gst/states.js';
 import { InputError } from '../InputError.js';
 import { customerRules } from '../ledger/customerRules.js';
 import { readAmount, readCode, readWords } from './cells.js';
-import { customerColumnNotices, customerHeadings, guessCustomerColumns } from './customerColumns.js';
+import { customerColumnNotices, customerHeadings, guessCustomerColumns, sideOf } from './customerColumns.js';
 import { customerIdentity } from './identity.js';
 import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './rows.js';
 import { readTable } from './table.js';
 import { keywords } from './text.js';
 
-const BALANCE_FIELDS = ['balance', 'advance'];
+const BALANCE_FIELDS = ['balance', 'paid', 'advance'];
 const MONEY_FIELDS = [...BALANCE_FIELDS, 'creditLimit'];
 
 // A ruled line, or a ditto mark, in place of a name.
 const ONLY_MARKS = /^[-–—_=*.,`'" ]+$/;
-
-const sideOf = keywords({
-  due: 'dr, debit, to receive, to collect, receivable, you will get, due, लेना, बकाया',
-  advance: 'cr, credit, to pay, payable, you will give, advance, देना, एडवांस',
-});
 
 const stateOf = keywords(
   Object.fromEntries(
@@ -47,19 +42,30 @@ function readBalance(text, columnSide) {
   return side === 'advance' ? 0 - Math.abs(paise) : paise;
 }
 
+function readOpeningBalance(cell) {
+  const side = cell('side', (text) => oneOf(sideOf, text, 'imports.row.badSide'));
+  const duePaise = cell('balance', (text) => readBalance(text, side)) ?? 0;
+  const [paidPaise, advancePaise] = ['paid', 'advance'].map(
+    (field) => cell(field, (text) => readBalance(text, 'advance')) ?? 0,
+  );
+  // Nothing tells whether such an advance is already taken off the dues.
+  if (duePaise > 0 && advancePaise !== 0) throw new InputError('imports.row.dueAndAdvance');
+  const openingPaise = duePaise + paidPaise + advancePaise;
+  if (side === 'settled' && openingPaise > 0) throw new InputError('imports.row.markedPaid');
+  return openingPaise;
+}
+
 function readCustomer(cell, row) {
   const parts = ['name', 'middleName', 'lastName'].map((field) => cell(field)).filter(Boolean);
   if (parts.every((part) => ONLY_MARKS.test(part))) throw new InputError('imports.row.missingName');
-  const side = cell('side', (text) => oneOf(sideOf, text, 'imports.row.badSide'));
-  const duePaise = cell('balance', (text) => readBalance(text, side)) ?? 0;
-  const advancePaise = cell('advance', (text) => readBalance(text, 'advance')) ?? 0;
+  const openingBalancePaise = readOpeningBalance(cell);
   const stateCode = cell('state', (text) => oneOf(stateOf, text, 'imports.row.badState'));
   const gstin = cell('gstin', (text) => parseGstin(text, stateCode));
   return {
     row,
     name: customerRules.name.read(readWords(parts.join(' '))),
     phone: cell('phone', readPhone),
-    openingBalancePaise: duePaise + advancePaise,
+    openingBalancePaise,
     creditLimitPaise: cell('creditLimit', readAmount) || null,
     stateCode: stateCode ?? gstin?.slice(0, 2) ?? null,
     gstin,

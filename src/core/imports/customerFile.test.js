@@ -120,3 +120,50 @@ test('an address is read as one line', async () => {
     ['4, Tilak Road Pune', null],
   );
 });
+
+const causes = ({ errors }) => errors.map(({ key }) => key.split('.').pop());
+
+test('a payment comes off what was given, and not off a balance', async () => {
+  for (const headings of ['Name,Amount,Paid', 'Name,Udhar,Jama', 'नाम,रकम,जमा', 'Name,Credit,Received']) {
+    assert.deepEqual(balances(await readCsv(headings, 'A,500,20')), [48000], headings);
+  }
+  const reading = await readCsv('नाम,उधार,जमा,बाकी', 'A,50,20,30');
+  assert.deepEqual([balances(reading), reading.notices[0].values.rivals], [[3000], '“उधार”, “जमा”']);
+});
+
+test('an advance beside dues is not taken off twice, and a lone Payable is pointed out', async () => {
+  const reading = await readCsv('Name,Total,Advance,Due', 'A,50,20,30', 'B,,20,');
+  assert.deepEqual([balances(reading), causes(reading)], [[-2000], ['dueAndAdvance']]);
+  assert.equal((await readCsv('Name,Payable', 'A,30')).notices[0].key, 'imports.notice.onlyAdvances');
+});
+
+test('a column of Dr and Cr, or of Paid and Pending, counts under any heading', async () => {
+  for (const heading of ['Type', '']) {
+    assert.deepEqual(balances(await readCsv(`Name,Balance,${heading}`, 'A,5,Dr', 'B,5,Cr')), [500, -500]);
+  }
+  assert.deepEqual(balances(await readCsv('Name,Balance,Mode', 'A,5,Credit')), [500]);
+  const reading = await readCsv('Name,Amount,Status', 'A,5,Paid', 'B,6,Pending', 'C,0,Paid');
+  assert.deepEqual([balances(reading), causes(reading)], [[600, 0], ['markedPaid']]);
+});
+
+test('a total is known by its words or by its sum', async () => {
+  for (const total of [
+    ',Total Rs.,9,',
+    ',Carried Over,9,',
+    ',Grand Total,1,Dr',
+    ',Total,9,as on Monday',
+    'Total,2,9,',
+    ',Sum,9,',
+  ]) {
+    assert.deepEqual(
+      balances(await readCsv('Sr,Name,Due,Note', '1,A,5,x', '2,B,4,', total)),
+      [500, 400],
+      total,
+    );
+  }
+  assert.equal((await readCsv('Name,Due', 'A,5', 'B,4', 'Sumit,9')).rows.length, 3);
+});
+
+test("the dash of Excel's accounting format is 0", async () => {
+  assert.deepEqual(balances(await readCsv('Name,Due', 'A, ₹ -   ')), [0]);
+});

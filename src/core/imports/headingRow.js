@@ -5,12 +5,21 @@ import { wordKey } from './text.js';
 
 export const countHeadings = (cells, fieldOf) => new Set(cells.map(fieldOf).filter(Boolean)).size;
 
+const isNumber = (cell) => /^[\d.,+ ]+$/.test(cell);
+
+// "Tea, 10, unit" is a product. In a tie, "Item, Price" beats a title such as "Name, Ganesh Kirana, GST, 27…".
+function headingScore({ cells }, fieldOf) {
+  const count = countHeadings(cells, fieldOf);
+  if (count > 1) return count + cells.filter(fieldOf).length / (cells.filter(Boolean).length + 1);
+  return cells.some(isNumber) && !cells.some((cell) => fieldOf(cell) === 'name') ? 0 : count;
+}
+
 // The last row of headings, or -1 for a list that starts with none at all.
 function findHeadingLine(top, fieldOf) {
-  const best = maxBy(top, ({ cells }) => countHeadings(cells, fieldOf));
-  if (countHeadings(best.cells, fieldOf) === 0) {
+  const best = maxBy(top, (line) => headingScore(line, fieldOf));
+  if (headingScore(best, fieldOf) === 0) {
     const widest = maxBy(top, ({ cells }) => cells.filter(Boolean).length);
-    return widest.cells.some((cell) => /^[\d.,+ ]+$/.test(cell)) ? -1 : top.indexOf(widest);
+    return widest.cells.some(isNumber) ? -1 : top.indexOf(widest);
   }
   const at = top.indexOf(best);
   const nameAt = best.cells.findIndex((cell) => fieldOf(cell) === 'name');

@@ -8,6 +8,10 @@ const LAST_RANK = 1000;
 
 export const withoutBrackets = (heading) => heading.replace(BRACKETS, '');
 
+// Whether a heading is one of `names`, which are separated by commas.
+export const isAmong = (names, heading = '') =>
+  names.split(',').some((name) => wordKey(name) === wordKey(withoutBrackets(heading)));
+
 // `namesByField` lists each field's usual headings, the surest first. Only whole names match, with or
 // without their brackets. `rulesOut` holds, by field, the bracketed words that make it something else.
 export function createHeadings(namesByField, rulesOut = {}) {
@@ -41,15 +45,7 @@ export function createHeadings(namesByField, rulesOut = {}) {
 
   const fieldOf = (heading) => lookUp(heading)?.field;
 
-  // Tells of a column that is left out though it could as well have been `field`.
-  function rivalNotices(headings, columns, field) {
-    const used = Object.values(columns);
-    const rival = headings.find((heading, at) => fieldOf(heading) === field && !used.includes(at));
-    if (!rival || columns[field] == null) return [];
-    return [{ key: 'imports.notice.rivalColumn', values: { used: headings[columns[field]], rival } }];
-  }
-
-  return { fields: Object.keys(namesByField), fieldOf, matchColumns, rivalNotices };
+  return { fields: Object.keys(namesByField), fieldOf, matchColumns };
 }
 
 // A column holds one field, and a field comes from one column. A null field leaves the column out.

@@ -1,5 +1,7 @@
-import { createHeadings, withoutBrackets } from './headings.js';
-import { nameKey, wordKey } from './text.js';
+import { createHeadings, isAmong } from './headings.js';
+import { rivalNotices } from './rivals.js';
+import { nameKey } from './text.js';
+import { knownUnit } from './units.js';
 
 const OFFER_PRICES = 'discounted price, offer price, our price';
 const PLAIN_PRICES = 'price, rate, कीमत, दाम, भाव, मूल्य, रेट, दर';
@@ -12,16 +14,18 @@ export const productHeadings = createHeadings(
       title, item description, description, सामान का नाम, वस्तु का नाम, उत्पाद का नाम, आइटम का नाम, नाम, सामान,
       वस्तु, उत्पाद, आइटम, विवरण`,
     packSize: 'pack size, size, packing, net weight, weight, variant, option 1 value, पैक, वज़न',
-    price: `sale price, sales price, selling price, sell price, sale rate, sales rate, selling rate, sp,
+    price: `sale price, sales price, selling price, sell price, sale rate, sales rate, selling rate, selling, s rate, sp,
       बिक्री मूल्य, बिक्री कीमत, बिक्री भाव, बिक्री दर, बिक्री रेट, विक्रय मूल्य, विक्रय दर, बेचने का भाव, सेल रेट,
       ${OFFER_PRICES}, retail price, unit price,
-      price per unit, default price, price rs, rate rs, price inr, price incl gst, price excl gst, ${PLAIN_PRICES}`,
+      price per unit, price rs, rate rs, price inr, price incl gst, price excl gst, ${PLAIN_PRICES},
+      default price`,
     mrp: 'mrp, default mrp, maximum retail price, mrp rs, price mrp, rate mrp, एमआरपी, अधिकतम खुदरा मूल्य',
     cost: `cost price, purchase price, purchase rate, buying price, buy price, purchase cost, unit cost, cost,
-      cp, price purchase, price cost, rate purchase, खरीद मूल्य, खरीद कीमत, खरीद भाव, खरीद दर, खरीद रेट,
+      p rate, cp, price purchase, price cost, rate purchase, खरीद मूल्य, खरीद कीमत, खरीद भाव, खरीद दर, खरीद रेट,
       क्रय मूल्य, क्रय दर, लागत मूल्य, लागत`,
     stock: `current stock quantity, current stock, closing stock, in stock, stock, stock quantity, stock qty,
-      available quantity, available stock, on hand, opening stock quantity, opening stock, स्टॉक, स्टाक,
+      available quantity, available stock, on hand, closing quantity, closing qty, balance stock, balance qty,
+      bal qty, स्टॉक, स्टाक, opening stock quantity, opening stock,
       ${PLAIN_QUANTITIES}`,
     barcode: `barcode, barcodes, barcode no, barcode number, ean, ean code, ean 13, upc, gtin, बारकोड, item code,
       product code, sku, code, कोड`,
@@ -30,7 +34,8 @@ export const productHeadings = createHeadings(
     priceIncludesGst: `price includes gst, inclusive of tax, sales tax inclusive, tax inclusive, includes gst,
       gst included, tax included, कीमत में gst शामिल`,
     unit: 'unit, base unit, units, uom, measuring unit, इकाई, यूनिट',
-    category: 'category, item category, product category, item group, stock group, group, श्रेणी, कैटेगरी, वर्ग',
+    category:
+      'category, item category, item category name, product category, item group, stock group, group, श्रेणी, कैटेगरी, वर्ग',
     brand: 'brand, brand name, company, manufacturer, ब्रांड, कंपनी',
     hsn: 'hsn, hsn code, hsn sac, hsn sac code, एचएसएन',
     lowStock: `low stock level, minimum stock quantity, minimum stock, min stock, low stock,
@@ -41,13 +46,20 @@ export const productHeadings = createHeadings(
   },
   {
     price:
-      /%|\$|\b(pur|purch|purchases?|inwards|cost|cp|landing|buy|buying|wholesale|old|paise|usd|dozen|case)\b|ख\u093c?रीद|[([ ]क्रय|लागत|थोक|पैसे/i,
+      /%|\$|\b(pur|purch|purchases?|inwards|cost|cp|landing|buy|buying|wholesale|old|paise|usd|dozen|case)\b|[([](per|\/)? ?\d\d+ ?(g|ml)|ख\u093c?रीद|[([ ]क्रय|लागत|थोक|पैसे/i,
     stock: /\b(min|minimum|max|maximum|value|sold|sales?|purchases?|inwards|outwards|rs)\b|₹/i,
     gstRate: /\b(amount|amt|rs)\b|₹/i,
   },
 );
 
-const isAmong = (names, heading = '') => names.split(',').some((name) => wordKey(name) === wordKey(heading));
+const isFromTally = (headings, columns) =>
+  isAmong('particulars', headings[columns.name]) && isAmong('rate', headings[columns.price]);
+
+// Loyverse ends headings with the store's name, and in "Gupta Wholesale" that says nothing about the price.
+function withoutStoreNames(headings) {
+  const stores = headings.flatMap((heading) => /^In stock( \[.*\])$/.exec(heading)?.[1] ?? []);
+  return headings.map((heading) => stores.reduce((bare, store) => bare.replace(store, ''), heading));
+}
 
 // "Quantity" may be the stock, or the 500 gm of a pack. Packs come in grams, or several to one name.
 function holdsPackSizes({ lines }, columns) {
@@ -59,15 +71,17 @@ function holdsPackSizes({ lines }, columns) {
 
 export function guessProductColumns(table) {
   const { headings } = table;
-  const columns = productHeadings.matchColumns(headings);
+  const columns = productHeadings.matchColumns(withoutStoreNames(headings));
 
   // Beside a discounted price, the plain "Price" is the one printed on the pack.
-  const plainPriceAt = headings.findIndex((heading) => isAmong(PLAIN_PRICES, heading));
+  const plainPriceAt = headings.findIndex(
+    (heading) => !/[([]/.test(heading) && isAmong(PLAIN_PRICES, heading),
+  );
   if (columns.mrp == null && plainPriceAt >= 0 && isAmong(OFFER_PRICES, headings[columns.price])) {
     columns.mrp = plainPriceAt;
   }
   if (columns.packSize == null && isAmong(PLAIN_QUANTITIES, headings[columns.stock])) {
-    if (holdsPackSizes(table, columns)) {
+    if (!isFromTally(headings, columns) && holdsPackSizes(table, columns)) {
       columns.packSize = columns.stock;
       delete columns.stock;
     }
@@ -76,27 +90,37 @@ export function guessProductColumns(table) {
 }
 
 // What the owner should check about the columns before importing.
-export function productColumnNotices({ headings, lines }, columns) {
-  const [name, price, mrp, packSize, stock] = ['name', 'price', 'mrp', 'packSize', 'stock'].map(
+export function productColumnNotices(table, columns) {
+  const { headings, lines } = table;
+  const [price, mrp, packSize, stock] = ['price', 'mrp', 'packSize', 'stock'].map(
     (field) => headings[columns[field]],
   );
   const notice = (applies, key) =>
     applies ? [{ key: `imports.notice.${key}`, values: { price, mrp, packSize, stock } }] : [];
-  const fromTally = isAmong('particulars', name) && isAmong('rate', withoutBrackets(price ?? ''));
-  const mayBePacks =
-    !fromTally &&
-    isAmong(PLAIN_QUANTITIES, stock) &&
-    lines.some(({ cells }) => WITH_UNIT.test(cells[columns.stock] ?? ''));
+  const rivals = (field, vagueNames) =>
+    rivalNotices(table, columns, {
+      field,
+      fieldOf: productHeadings.fieldOf,
+      isVague: (heading) => isAmong(vagueNames, heading),
+    });
+  const fromTally = isFromTally(headings, columns);
+  const looksLikePack = ({ cells }) =>
+    WITH_UNIT.test(cells[columns.stock] ?? '') || ['g', 'ml'].includes(knownUnit(cells[columns.unit] ?? ''));
+  const mayBePacks = !fromTally && isAmong(PLAIN_QUANTITIES, stock) && lines.some(looksLikePack);
   return [
     ...notice(price == null, mrp == null ? 'noPriceColumn' : 'sellsAtMrp'),
     ...notice(price != null && isAmong(PLAIN_PRICES, mrp), 'priceIsMrp'),
     ...notice(packSize != null, 'packSize'),
     ...notice(mayBePacks, 'quantityIsStock'),
     ...notice(fromTally, 'tallyRate'),
-    ...productHeadings.rivalNotices(headings, columns, 'price'),
-    ...productHeadings.rivalNotices(headings, columns, 'stock'),
+    ...rivals('price', fromTally ? 'price' : PLAIN_PRICES),
+    ...rivals('stock', 'opening stock'),
   ];
 }
 
-export const headingExcludesGst = (heading = '') =>
-  /\b(excl?|excluding|exclusive|without|before|ex|plus)\b.*\b(gst|tax)|\+ ?(gst|tax)/i.test(heading);
+// Null where a price's heading doesn't say.
+export function headingIncludesGst(heading = '') {
+  if (/\b(excl?|excluding|exclusive|without|before|ex|plus)\b.*\b(gst|tax)|\+ ?(gst|tax)/i.test(heading))
+    return false;
+  return /\b(incl?|including|inclusive|with)\b.*\b(gst|tax)/i.test(heading) || null;
+}

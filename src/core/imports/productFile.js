@@ -4,18 +4,19 @@ import { MAX_NAME_LENGTH } from '../catalogue/product.js';
 import { parseBarcode } from '../catalogue/productRules.js';
 import { PRODUCT_SHEET } from '../exports/sheets.js';
 import { InputError } from '../InputError.js';
+import { isLoose } from '../stock/units.js';
 import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
 import { productIdentity } from './identity.js';
 import {
   guessProductColumns,
-  headingExcludesGst,
+  headingIncludesGst,
   productColumnNotices,
   productHeadings,
 } from './productColumns.js';
 import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './rows.js';
 import { readTable } from './table.js';
 import { nameKey } from './text.js';
-import { readQuantity, readUnit } from './units.js';
+import { knownUnit, measureInHeading, readQuantity, readUnit } from './units.js';
 import { withVariantsNamed } from './variants.js';
 
 const MONEY_FIELDS = ['price', 'mrp', 'cost'];
@@ -24,22 +25,37 @@ const words = (text) => readWords(text, MAX_NAME_LENGTH);
 const code = (text) => words(readCode(text));
 const barcode = (text) => parseBarcode(code(/^[\d ]+$/.test(text) ? text.replace(/ /g, '') : text));
 
-function readName(cell) {
+// An HSN has an even number of digits, and a spreadsheet turns the 0401 of milk into 401.
+const hsn = (text) => code(text).replace(/^(\d\d){1,3}\d$/, '0$&');
+
+// A size of 5 beside a unit of kg is a pack of 5 kg, and the price is for the pack.
+function readSizeAndUnit(cell, unitOf) {
+  const size = cell('packSize', words);
+  const isSplit = /^[\d.]+$/.test(size) && isLoose(cell('unit', knownUnit));
+  return isSplit
+    ? { size: `${size} ${cell('unit')}`, ownUnit: null }
+    : { size, ownUnit: cell('unit', unitOf) };
+}
+
+function readName(cell, size) {
   const name = cell('name', words);
   if (!name) throw new InputError('imports.row.missingName');
-  const size = cell('packSize', words);
   return size && !` ${nameKey(name)} `.includes(` ${nameKey(size)} `) ? words(`${name} ${size}`) : name;
 }
 
 // Null stands for what the file doesn't say.
-function readProduct(cell, row, { hasPrice, excludesGst, known, amountOf, unitOf, gstRateOf }) {
-  const name = readName(cell);
+function readProduct(cell, row, { hasPrice, includesGst, measures, known, amountOf, unitOf, gstRateOf }) {
+  const { size, ownUnit } = readSizeAndUnit(cell, unitOf);
+  const name = readName(cell, size);
   const pricePaise = cell('price', amountOf);
   if (hasPrice && pricePaise == null) throw new InputError('imports.row.missingPrice');
   const mrpPaise = known(cell('mrp', amountOf));
-  const ownUnit = cell('unit', unitOf);
-  const stock = cell('stock', (text) => readQuantity(text, { unit: ownUnit, signed: true }));
-  const unit = stock?.unit ?? ownUnit;
+  const soldBy = ownUnit ?? measures.price;
+  if (measures.price && soldBy !== measures.price) throw new InputError('imports.row.otherUnit');
+  const stock = cell('stock', (text) =>
+    readQuantity(text, { unit: soldBy, measure: measures.stock, signed: true }),
+  );
+  const unit = stock?.unit ?? soldBy;
   const scanned = cell('barcode', barcode);
   return {
     row,
@@ -50,14 +66,14 @@ function readProduct(cell, row, { hasPrice, excludesGst, known, amountOf, unitOf
     mrpPaise,
     costPaise: known(cell('cost', (text) => readAmount(text, { roundFrom: 3 }))),
     gstRateBp: cell('gstRate', gstRateOf),
-    priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? (excludesGst ? false : null),
+    priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? includesGst,
     unit,
     stockMilli: stock?.qtyMilli ?? null,
     lowStockMilli: cell('lowStock', (text) => readQuantity(text, { unit }).qtyMilli),
     tracked: cell('tracked', readYesNo),
     category: cell('category', words),
     brand: cell('brand', words),
-    hsn: cell('hsn', code),
+    hsn: cell('hsn', hsn),
     otherNames: cell('otherNames', words),
     namesakeId: cell('namesakeId', words),
   };
@@ -71,7 +87,11 @@ export function readProductRows(table, columns) {
     // Other apps write 0 for an MRP or cost never typed. Our own export leaves it blank.
     known: (paise) => (paise === 0 && !isOwnSheet ? null : paise),
     hasPrice: columns.price != null,
-    excludesGst: headingExcludesGst(table.headings[columns.price]),
+    includesGst: headingIncludesGst(table.headings[columns.price]),
+    measures: {
+      price: measureInHeading(table.headings[columns.price]),
+      stock: measureInHeading(table.headings[columns.stock]),
+    },
     // A few spellings and prices recur over thousands of rows.
     unitOf: memoize(readUnit),
     gstRateOf: memoize(readGstRate),

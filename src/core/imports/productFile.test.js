@@ -279,3 +279,87 @@ test('a file that cannot be read is refused with its cause', async () => {
   }
   assert.equal((await readCsv('Title', ...list(5000), 'Total,5000')).rows.length, 5000);
 });
+
+test("a Loyverse store's name has no bearing on its price and stock, and options join the name", async () => {
+  const reading = await readCsv(
+    'Handle,Name,Option 1 value,Option 2 value,Default price,Price [Old Sales Mart],In stock [Old Sales Mart]',
+    'shirt,Shirt,S,Red,190,200,1',
+    'shirt,,S,Blue,190,220,2',
+  );
+  assert.deepEqual(pick(reading, 'name', 'salePricePaise', 'stockMilli'), [
+    ['Shirt S Red', 20000, 1000],
+    ['Shirt S Blue', 22000, 2000],
+  ]);
+});
+
+test('beside a bare Price or an opening stock, amounts that are left out are named', async () => {
+  const rivals = async (...lines) =>
+    (await readCsv(...lines)).notices.map(({ field, values }) => `${field} ${values.rivals}`);
+  assert.deepEqual(await rivals('Sr,Item,Price,Shelf,Final', '1,Sugar,50,A,48'), ['price “Final”']);
+  assert.deepEqual(await rivals('Item,Sale price,Opening stock,Left', 'Sugar,48,10,5'), ['stock “Left”']);
+  assert.deepEqual(await rivals('Item,Sale price,Stock,Value', 'Sugar,48,10,480'), []);
+});
+
+test('a second list in the sheet is refused, while repeated headings are skipped', async () => {
+  const secondList = { key: 'imports.file.secondList', values: { row: 3 } };
+  await assert.rejects(readCsv('Item,Price,Stock', 'Toor,120,5', 'Item,Stock,Price', 'Oil,3,18'), secondList);
+  await assert.rejects(readCsv('Item,Price', 'Toor,120', 'Item,Cost,Price', 'Oil,15,18'), secondList);
+  await assert.rejects(readCsv('Item,Price,,Item,Price', 'Toor,120,,Oil,18'), {
+    key: 'imports.file.sideBySide',
+  });
+  const repeated = await readCsv('Item,Price', 'Toor,120', 'ITEM,RATE', 'Oil,18');
+  assert.deepEqual([pick(repeated, 'name'), repeated.errors], [[['Toor'], ['Oil']], []]);
+});
+
+test('neither a title nor a product passes for the headings', async () => {
+  assert.deepEqual(pick(await readCsv('Name,Ganesh,GST,27AA', 'Item,Price', 'Tea,9'), 'name'), [['Tea']]);
+  assert.equal((await readCsv('Sugar,48,kg', 'Tea,10,unit', 'Salt,20,kg')).table.lines.length, 3);
+});
+
+test('a measure in a heading counts', async () => {
+  for (const headings of ['Item,Rate (per kg),Stock', 'Item,Rate (Rs/Kg),Stock', 'Item,Rate,Stock (in kg)']) {
+    assert.deepEqual(pick(await readCsv(headings, 'Sugar,48,2.5'), 'unit', 'stockMilli'), [['kg', 2500]]);
+  }
+  assert.deepEqual(causes(await readCsv('Item,Rate,Unit,Stock (gm)', 'Jeera,400,kg,500')), ['2 otherUnit']);
+  assert.deepEqual(causes(await readCsv('Item,Rate (per kg),Unit', 'Jeera,400,gm')), ['2 otherUnit']);
+  assert.deepEqual(notices(await readCsv('Item,Rate (per 100g)', 'Jeera,48')), ['noPriceColumn']);
+});
+
+test('a pack size in two columns does not make its price one per gram', async () => {
+  assert.deepEqual(pick(await readCsv('Item,Weight,Unit,Price', 'Tea,250,gm,95'), 'name', 'unit'), [
+    ['Tea 250 gm', null],
+  ]);
+  assert.deepEqual(notices(await readCsv('Item,Qty,Unit,Price', 'Tea,250,gm,95')), ['quantityIsStock']);
+});
+
+test("Tally's quantities are stock, in any trade unit and below zero", async () => {
+  const reading = await readCsv('Particulars,Quantity,Rate', 'Oil,(-)2 BTL,90', 'Kesar,10 gm,300');
+  assert.deepEqual(pick(reading, 'name', 'stockMilli', 'unit'), [['Oil', -2000, 'btl']]);
+  assert.deepEqual(causes(reading), ['3 otherUnit']);
+});
+
+test('a heading can say that the price includes GST', async () => {
+  assert.deepEqual(pick(await readCsv('Name,Price (incl. GST)', 'Pen,10'), 'priceIncludesGst'), [[true]]);
+});
+
+test("a workbook's hidden sheet is passed over, a formula is rounded, and an HSN gets its zero back", async () => {
+  const book = utils.book_new(
+    utils.aoa_to_sheet([
+      ['Name', 'Price'],
+      ['Milk', 40],
+    ]),
+    'Old',
+  );
+  const formula = { t: 'n', v: 47.775, f: '45.5*1.05' };
+  utils.book_append_sheet(
+    book,
+    utils.aoa_to_sheet([
+      ['Name', 'Price', 'HSN'],
+      ['Milk', formula, 401],
+    ]),
+    'New',
+  );
+  book.Workbook = { Sheets: [{ Hidden: 1 }, { Hidden: 0 }] };
+  const reading = await readProductFile(write(book, { type: 'buffer' }), 'items.xlsx');
+  assert.deepEqual(pick(reading, 'salePricePaise', 'hsn'), [[4778, '0401']]);
+});

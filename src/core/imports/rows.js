@@ -1,12 +1,14 @@
 import { InputError } from '../InputError.js';
 import { createSplitFinder } from './splitAmounts.js';
 
-const DASH = /^[-–—]+$/;
-const DASH_OR_NOT_KNOWN = /^(?:[-–—]+|n\/?a|null)$/i;
+// Excel's accounting format writes nothing as "₹ -".
+const DASH = /^(?:₹ ?)?[-–—]+$/;
+const DASH_OR_NOT_KNOWN = /^(?:(?:₹ ?)?[-–—]+|n\/?a|null)$/i;
 const DECIMAL_COMMA = /^\D*\d[\d.]*,\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
-const plainNumber = (text) => (/^nil$/i.test(text) ? '0' : text.replace('\u2212', '-'));
+// Tally writes a minus as (-).
+const plainNumber = (text) => (/^nil$/i.test(text) ? '0' : text.replace(/\u2212|\(-\) ?/, '-'));
 
 export const rowError = ({ row, name }, key, values = {}) => ({ row, name, key, values });
 

@@ -6,6 +6,8 @@ import { hasLostLetters } from './cells.js';
 import { readCsvLines } from './csv.js';
 import { countHeadings, findHeadings } from './headingRow.js';
 import { checkFileSize, HEADING_ROWS, MAX_ROWS, tooManyRows } from './limits.js';
+import { linesOfOneList } from './oneList.js';
+import { findTotals } from './totals.js';
 import { readWorkbookLines } from './workbook.js';
 import { checkZipSize } from './zipSize.js';
 
@@ -13,15 +15,6 @@ const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 const MANY = 10;
 const LIST_FILE = /\.(csv|tsv|txt|xlsx?)$|^[^.]*$/i;
-
-// Only the words of accounts may follow "Total", or a product such as Total Care would be skipped.
-const TOTAL_OF =
-  'amount|amt|balance|dues?|outstanding|pending|receivables?|payables?|udhaa?r|stock|qty|quantity|value|' +
-  '(\\d+ )?(items?|products|customers|parties)|योग|जोड़|बकाया|बाकी|उधार|राशि|रकम|सामान|स्टॉक';
-const TOTAL = new RegExp(
-  `^((grand|sub|net|g\\.?)[ -]?)?(totals?|कुल|योग|महायोग|जोड़|टोटल)( (${TOTAL_OF}))*[ :-]*(\\(.*\\)|: ?\\d.*)?$`,
-  'i',
-);
 
 const startsWith = (bytes, mark) => mark.every((byte, at) => bytes[at] === byte);
 
@@ -67,19 +60,6 @@ async function readLines(bytes, fileName, fieldOfHeading) {
   return readCsvLines(text, (cells) => countHeadings(cells, fieldOfHeading));
 }
 
-// The total rows, and the "Printed on…" lines under the last of them. A product called Total has a unit or
-// some other word beside it.
-function findTotals(lines, nameAt) {
-  const isWord = (cell) => cell !== '' && !/^[-–]$|[\d०-९]/.test(cell);
-  const isTotal = ({ cells }) =>
-    TOTAL.test(cells[nameAt] || cells.find(Boolean)) &&
-    !cells.some((cell) => isWord(cell) && !TOTAL.test(cell));
-  const totals = lines.filter(isTotal);
-  const below = totals.length > 0 ? lines.slice(lines.indexOf(totals[totals.length - 1]) + 1) : [];
-  const isFooter = below.every(({ cells }) => cells.filter(Boolean).length === 1);
-  return new Set(isFooter ? [...totals, ...below] : totals);
-}
-
 // A file as { headings, headingRow, lines, totalRows }, with every cell as text.
 export async function readTable(file, fileName, fieldOfHeading) {
   const bytes = new Uint8Array(file);
@@ -88,14 +68,14 @@ export async function readTable(file, fileName, fieldOfHeading) {
   if (lines.length === 0) throw new InputError('imports.file.empty');
 
   const top = lines.slice(0, HEADING_ROWS);
-  const { headingAt, written, headings } = findHeadings(top, fieldOfHeading);
+  const found = findHeadings(top, fieldOfHeading);
+  const { headingAt, written, headings } = found;
   if (!headings.some(fieldOfHeading) && headings.some(hasLostLetters)) {
     throw new InputError('imports.row.lostLetters');
   }
 
   const nameAt = headings.findIndex((heading) => fieldOfHeading(heading) === 'name');
-  const repeatsHeadings = ({ cells }) => headingAt >= 0 && written.every((text, at) => text === cells[at]);
-  const body = lines.slice(headingAt + 1).filter((line) => !repeatsHeadings(line));
+  const body = linesOfOneList(lines, found, fieldOfHeading);
   const totals = findTotals(body, nameAt);
   const records = body.filter((line) => !totals.has(line));
   if (records.length === 0) throw new InputError('imports.file.empty');
@@ -105,7 +85,7 @@ export async function readTable(file, fileName, fieldOfHeading) {
     headings,
     headingRow: top[headingAt]?.row ?? 1,
     lines: records,
-    totalRows: [...totals].map(({ row }) => row),
+    totalRows: body.filter((line) => totals.has(line)).map(({ row }) => row),
     ...(delimiter && checkWidths(records, written.length || headings.length, delimiter)),
   };
 }

@@ -1,13 +1,12 @@
 import { InputError } from '../InputError.js';
 import { MAX_FILLED_ROWS, tooManyRows } from './limits.js';
 import { tidy } from './text.js';
-import { knownUnit } from './units.js';
+import { isUnit } from './units.js';
 
 // As many as an XLS has. One stray cell in Excel's last column would otherwise fill 16,384 in its row.
 const MAX_COLUMNS = 256;
 
 const OPTIONS = {
-  sheets: 0,
   dense: true,
   raw: true,
   cellNF: true,
@@ -29,8 +28,8 @@ function numberText({ v: value, z: format = 'General' }, SSF) {
     return digitsOf(value).padStart(format.length, '0');
   }
   // Tally keeps a quantity's unit, and a balance's side, in the format alone.
-  const unit = /" ([a-z]+)\.?"$/i.exec(format)?.[1];
-  if (unit && knownUnit(unit)) return `${digitsOf(value)} ${unit}`;
+  const unit = /" ?([a-z]+)\.?"$/i.exec(format)?.[1];
+  if (unit && isUnit(unit)) return `${digitsOf(value)} ${unit}`;
   const side = /[DC]\\?r/.test(format) && /[DC]r/.exec(SSF.format(format, value));
   return side ? `${digitsOf(Math.abs(value))} ${side[0]}` : digitsOf(value);
 }
@@ -40,7 +39,9 @@ function cellText(cell, SSF) {
   if (cell.t === 'e') return '#ERROR';
   // A formula that was never worked out must not pass for a blank or a zero.
   if (cell.t === 'z' || cell.v == null) return cell.f ? `=${cell.f}` : '';
-  return cell.t === 'n' ? numberText(cell, SSF) : tidy(String(cell.v));
+  if (cell.t !== 'n') return tidy(String(cell.v));
+  // A typed 1.255 may mean 1,255 and is refused as a price. A formula's is plainly a fraction, to be rounded.
+  return cell.f ? numberText(cell, SSF).replace(/\.\d{3}$/, '$&0') : numberText(cell, SSF);
 }
 
 function filledLines(sheet, SSF) {
@@ -56,15 +57,18 @@ function filledLines(sheet, SSF) {
 // `content` is the file's bytes, or its text for the web pages that some apps save as .xls.
 export async function readWorkbookLines(content) {
   const { read, SSF } = await import('xlsx');
-  const firstSheet = (sheetRows) => {
+  const readSheet = (at, sheetRows) => {
     try {
       const type = typeof content === 'string' ? 'string' : 'array';
-      const { Sheets, SheetNames } = read(content, { ...OPTIONS, type, sheetRows });
-      return { ...Sheets[SheetNames[0]] };
+      const { Sheets, SheetNames, Workbook } = read(content, { ...OPTIONS, type, sheets: at, sheetRows });
+      const shownAt = Workbook?.Sheets?.findIndex(({ Hidden }) => !Hidden);
+      return shownAt > at ? readSheet(shownAt, sheetRows) : { ...Sheets[SheetNames[at]] };
     } catch (error) {
       throw new InputError(/password/i.test(error.message) ? 'imports.file.locked' : 'imports.file.damaged');
     }
   };
+  // The owner's first sheet is the first that isn't hidden.
+  const firstSheet = (sheetRows) => readSheet(0, sheetRows);
   // The top of the sheet is enough to refuse a long list. The rest is read only if that top has gaps.
   const top = firstSheet(2 * MAX_FILLED_ROWS);
   const lines = filledLines(top, SSF);

@@ -80,6 +80,7 @@ export const imports = {
     lastName: 'Last name',
     phone: 'Phone',
     balance: 'Dues',
+    paid: 'Already paid',
     advance: 'Advance',
     side: 'Due or advance',
     creditLimit: 'Credit limit',
@@ -98,7 +99,10 @@ export const imports = {
       '“{{stock}}” is read as stock, so each price is for one kg, litre or piece. If it is the pack size, change this under Columns.',
     tallyRate:
       '“{{price}}” is read as the sale price. In a Tally stock summary it is usually the cost: check it.',
-    rivalColumn: '“{{used}}” is used and “{{rival}}” is left out. You can change this under Columns.',
+    rivalColumn:
+      '{{field}} will come from “{{used}}”, and not from {{rivals}}. You can change this under Columns.',
+    onlyAdvances:
+      '“{{advance}}” is read as advances that you hold. If customers owe it, read it as Dues under Columns.',
     noDuesColumn: 'No column holds the dues, so new customers start at ₹0.',
     twoCells: 'Read as two cells: {{numbers}}. If one number was meant, take out its comma in the file.',
     totalRows: 'Skipped as totals: row {{rows}}.',
@@ -119,6 +123,8 @@ export const imports = {
       'This file is not saved as UTF-8 text, so its letters cannot be read. Open it in Excel and save it as “CSV UTF-8” or XLSX.',
     notAList: 'This is not a CSV or Excel file. Choose one that ends in .csv, .xlsx or .xls.',
     strayQuote: 'Row {{row}} has a quotation mark (") without its pair. Remove it, or save the file as XLSX.',
+    secondList: 'Row {{row}} starts a second list, with other columns. Put each list in a file of its own.',
+    sideBySide: 'This sheet has lists side by side. Put them one under another, with one row of headings.',
     locked: 'This workbook has a password. Save a copy without one.',
     damaged: 'This file is damaged, or is no workbook. Download or export it again.',
     empty: 'This file has no rows to import. In a workbook, the list must be on the first sheet.',
@@ -146,6 +152,9 @@ export const imports = {
     badGstRate: 'The GST rate must be one of {{rates}}',
     badYesNo: 'Write Yes or No',
     badSide: 'Write Dr for dues or Cr for an advance',
+    dueAndAdvance:
+      'It has both dues and an advance. Under Columns, read the advance as Already paid to take it off, or leave it out',
+    markedPaid: 'It is marked as paid, yet has dues. Make the dues 0, or take out the mark',
     badState: 'Write the state’s name or its GST code',
   },
 };
