@@ -7,6 +7,7 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
 import { readProductFile } from '../../core/imports/productFile.js';
+import { ledgerEntry } from '../../core/ledger/entries.js';
 import { COMMON_UNITS } from '../../core/stock/units.js';
 import { createExports } from './exports.js';
 import { createProductImport } from './imports.js';
@@ -130,4 +131,27 @@ test('the workbook holds the whole shop', async () => {
   assert.deepEqual(column('Ledger', 'Bill no'), column('Bills', 'Bill no'));
   assert.deepEqual(column('Stock moves', 'Change').sort(), [-2, 10]);
   assert.deepEqual(column('Expenses', 'Amount'), [5000.5]);
+});
+
+test('a long history is read in pages, and comes out whole and in order', async () => {
+  const shop = await openTestShop();
+  const { id: customerId } = await shop.addCustomer({ name: 'Imran' });
+  const rupees = Array.from({ length: 1200 }, (_, at) => at + 1);
+  const entries = rupees.map((at) =>
+    ledgerEntry({ id: `${at}`, customerId, type: 'credit_sale', amountPaise: at * 100 }, at),
+  );
+  await shop.store.write((tx) => tx.save('ledgerEntries', entries));
+
+  const pageSizes = [];
+  async function all(sql, params) {
+    const records = await shop.store.all(sql, params);
+    if (sql.includes('ledgerEntries')) pageSizes.push(records.length);
+    return records;
+  }
+  const { Sheets } = read((await createExports({ ...shop, store: { ...shop.store, all } }).shop()).bytes);
+  assert.deepEqual(
+    utils.sheet_to_json(Sheets.Ledger).map((row) => row.Amount),
+    rupees,
+  );
+  assert.deepEqual(pageSizes, [500, 500, 200]);
 });
