@@ -16,11 +16,36 @@ const MONEY_FIELDS = [...BALANCE_FIELDS, 'creditLimit'];
 // A ruled line, or a ditto mark, in place of a name.
 const ONLY_MARKS = /^[-–—_=*.,`'" ]+$/;
 
+// Former names, and the short forms that can mean only one state.
+const OTHER_STATE_NAMES = {
+  '01': 'JK, J&K',
+  '02': 'HP',
+  '03': 'PB',
+  '05': 'UK, Uttaranchal',
+  '06': 'HR',
+  '07': 'DL, New Delhi',
+  '08': 'RJ',
+  '09': 'UP',
+  10: 'BR',
+  19: 'WB',
+  20: 'JH',
+  21: 'OD, Orissa',
+  22: 'CG',
+  23: 'MP',
+  24: 'GJ',
+  27: 'MH',
+  29: 'KA',
+  32: 'KL',
+  33: 'TN',
+  34: 'Pondicherry',
+  36: 'TS, TG',
+};
+
 const stateOf = keywords(
   Object.fromEntries(
     STATES.map(({ code, en, hi }) => [
       code,
-      [code, Number(code), en, hi, code + en, en.replace(' and ', '')].join(),
+      [code, Number(code), en, hi, code + en, en.replace(' and ', ''), OTHER_STATE_NAMES[code] ?? en].join(),
     ]),
   ),
 );

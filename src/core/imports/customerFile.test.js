@@ -167,3 +167,16 @@ test('a total is known by its words or by its sum', async () => {
 test("the dash of Excel's accounting format is 0", async () => {
   assert.deepEqual(balances(await readCsv('Name,Due', 'A, ₹ -   ')), [0]);
 });
+
+test('a state is read by its code, its name, a former name or a short form with one meaning', async () => {
+  const states = ['27', 'उत्तर प्रदेश', 'U.P.', 'Orissa', 'J & K', 'AP'];
+  const { rows, errors } = await readCsv('Name,State', ...states.map((state, at) => `Party ${at},${state}`));
+  assert.deepEqual(
+    rows.map(({ stateCode }) => stateCode),
+    ['27', '09', '09', '21', '01'],
+  );
+  assert.deepEqual(
+    errors.map(({ row }) => row),
+    [7],
+  );
+});
