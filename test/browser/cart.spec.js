@@ -12,7 +12,7 @@ import {
   typeKeys,
 } from './support/counter.js';
 import { COUNTER_SHOP, SUGAR } from './support/counterShop.js';
-import { expect, expectAccessible, LAPTOP, test } from './support/fixtures.js';
+import { expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support/fixtures.js';
 
 test('a three-item cash bill takes six taps', async ({ page, openShop }) => {
   await openShop(COUNTER_SHOP);
@@ -198,4 +198,25 @@ test.describe('on a PC', () => {
     await page.keyboard.press('Enter');
     await confirmPayment(page);
   });
+});
+
+test('loose goods tapped in the grid are weighed there, and a sale by value shows its true quantity', async ({
+  page,
+  openShop,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await openShop(COUNTER_SHOP);
+  const card = page.getByTestId('product-card').filter({ hasText: 'Jeera' });
+  await card.click();
+  await choice(page, '250 g').click();
+  await expectTotal(page, '₹100.00');
+  await expect(choice(page, 'By ₹')).toBeInViewport({ ratio: 1 });
+  await choice(page, 'By ₹').click();
+  await field(page, 'Value in rupees').fill('20');
+  await button(page, 'Save').click();
+  await expect(card).toHaveAccessibleName(/0.05 in the cart/);
+
+  await choice(page, 'By ₹').click();
+  await choice(page, 'Quantity').click();
+  await expect(field(page, 'Quantity')).toHaveValue('');
 });

@@ -10,7 +10,7 @@ import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
-import { QuickWeights } from './QuickWeights.js';
+import { LineWeights } from './QuickWeights.js';
 
 function Step({ icon, tone, ...props }) {
   return (
@@ -83,12 +83,9 @@ export const CartLine = memo(function CartLine(props) {
         <Step icon="add" label={t('billing.more', { name })} onPress={() => onStep(line, 1)} />
       </View>
       {active && isLoose(line.unit) && (
-        <QuickWeights
-          unit={line.unit}
-          qtyMilli={line.amountPaise === null ? qtyMilli : null}
-          onWeigh={(weightMilli) => onWeigh(line, weightMilli)}
-          onByValue={() => onEdit(line, 'value')}
-        />
+        <View style={styles.weights}>
+          <LineWeights line={line} onWeigh={onWeigh} onEdit={onEdit} />
+        </View>
       )}
     </View>
   );
@@ -105,6 +102,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, minHeight: size.target, justifyContent: 'center', paddingVertical: space.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  weights: { paddingRight: space.md, paddingBottom: space.xs },
   step: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   stepDisc: {
     width: 34,

@@ -1,7 +1,7 @@
 import { quickWeights } from '../../core/billing/counterRules.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
-import { Chips } from '../common/Chips.js';
+import { Segments } from '../common/Segments.js';
 
 const BY_VALUE = 'value';
 
@@ -12,8 +12,7 @@ export function QuickWeights({ unit, qtyMilli, onWeigh, onByValue }) {
     label: quantityText(t, shown.qtyMilli, shown.unit),
   }));
   return (
-    <Chips
-      scroll
+    <Segments
       label={t('billing.quickWeights')}
       options={onByValue ? [...options, { value: BY_VALUE, label: t('billing.byValue') }] : options}
       value={qtyMilli ?? BY_VALUE}
@@ -21,3 +20,13 @@ export function QuickWeights({ unit, qtyMilli, onWeigh, onByValue }) {
     />
   );
 }
+
+// The same for a line of the cart, which may also be sold by value.
+export const LineWeights = ({ line, onWeigh, onEdit }) => (
+  <QuickWeights
+    unit={line.unit}
+    qtyMilli={line.amountPaise === null ? line.qtyMilli : null}
+    onWeigh={(qtyMilli) => onWeigh(line, qtyMilli)}
+    onByValue={() => onEdit(line, 'value')}
+  />
+);

@@ -73,10 +73,3 @@ export function followProducts(cart, productOf) {
   });
   return lines.every((line, at) => line === cart.lines[at]) ? cart : { ...cart, lines };
 }
-
-export function quantitiesByProduct({ lines }) {
-  const quantities = new Map();
-  for (const { productId, qtyMilli } of lines)
-    quantities.set(productId, (quantities.get(productId) ?? 0) + qtyMilli);
-  return quantities;
-}

@@ -17,6 +17,7 @@ export const withLine = (lines, line) =>
 export const withProducts = (lines, productOf) =>
   lines.map((line) => ({ ...line, product: productOf(line.productId) })).filter((line) => line.product);
 
+// For any lines, a cart's too.
 export function quantitiesByProduct(lines) {
   const totals = new Map();
   for (const { productId, qtyMilli } of lines) totals.set(productId, (totals.get(productId) ?? 0) + qtyMilli);

@@ -18,9 +18,11 @@ export function useLineForm({ line, soldBy, onDone }) {
   const gstCharged = chargesGst(useShop());
   const rules = useMemo(() => lineRules(gstCharged), [gstCharged]);
 
+  // A line sold by value still holds the quantity that it had before, which nobody asked for.
+  const opened = line.amountPaise === null ? { soldBy: 'quantity' } : { soldBy: 'value', qtyMilli: null };
   const form = useForm({
     rules,
-    initial: { ...line, soldBy: soldBy ?? (line.amountPaise === null ? 'quantity' : 'value') },
+    initial: { ...line, ...opened, soldBy: soldBy ?? opened.soldBy },
     async onSave(values, edited) {
       const now = counter.state.get().cart.lines.find(({ id }) => id === line.id);
       // A scan or a sync may have changed the line since, and a field left alone must not undo that.

@@ -7,9 +7,10 @@ import { Icon } from '../../components/common/Icon.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
-import { lineProblem, quantitiesByProduct } from '../../core/billing/cart.js';
+import { lineProblem } from '../../core/billing/cart.js';
 import { taxModeFor } from '../../core/gst/rates.js';
 import { stateTaxName } from '../../core/gst/states.js';
+import { quantitiesByProduct } from '../../core/stock/lines.js';
 import { usePricedCart, useSettledCounterState } from '../../hooks/billing/useCounter.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -40,7 +41,7 @@ export const CartPanel = memo(function CartPanel({ wide, actions }) {
   const { priced, customer, shop, gstCharged } = usePricedCart(cart);
   const { catalogue } = useCatalogue();
   const lines = useMemo(() => [...cart.lines].reverse(), [cart]);
-  const inCart = useMemo(() => quantitiesByProduct(priced), [priced]);
+  const inCart = useMemo(() => quantitiesByProduct(priced.lines), [priced]);
   const scrolling = useActiveInView(lines.findIndex((line) => line.id === activeLineId));
 
   function renderLine({ item: line, index }) {

@@ -2,13 +2,14 @@ import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/common/Chips.js';
 import { Row } from '../../components/common/Layout.js';
-import { Loading } from '../../components/common/Loading.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
+import { CatalogueLoading } from '../stock/CatalogueLoading.js';
 import { CounterExtras } from './CounterExtras.js';
 import { EmptyShop } from './EmptyShop.js';
 import { ProductGrid } from './ProductGrid.js';
+import { WeighBar } from './WeighBar.js';
 
 // The category chips and the grid, the most sold first.
 export const ProductShelf = memo(function ProductShelf({ wide, actions, onShowCart }) {
@@ -18,11 +19,7 @@ export const ProductShelf = memo(function ProductShelf({ wide, actions, onShowCa
   const categories = catalogue.categories().map(({ id, name }) => ({ value: id, label: name }));
   // A category goes with its last product.
   const categoryId = categories.some(({ value }) => value === chosenId) ? chosenId : null;
-  const noProducts = state.loaded ? (
-    <EmptyShop />
-  ) : (
-    <Loading query={{ error: state.error, refetch: catalogue.settled }} />
-  );
+  const noProducts = state.loaded ? <EmptyShop /> : <CatalogueLoading />;
   return (
     <>
       <Row gap="none" style={styles.strip}>
@@ -45,6 +42,7 @@ export const ProductShelf = memo(function ProductShelf({ wide, actions, onShowCa
       ) : (
         noProducts
       )}
+      {!wide && <WeighBar actions={actions} />}
     </>
   );
 });
