@@ -3,6 +3,7 @@ import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import { ShopNavigator } from '../../src/navigation/ShopNavigator.js';
+import { createProducts } from '../../src/services/stock/products.js';
 import { openTestShop } from '../support/testShop.js';
 import { fill, press, renderInShop } from './support/renderShop.js';
 
@@ -86,6 +87,33 @@ test('a failed save says so and keeps the cart', async () => {
   await press('पक्का करें');
   await screen.findByText('₹48.00 मिल गए');
   expect(await store.rows('bills')).toHaveLength(1);
+});
+
+test('a save that fails after a scan has closed the sheet still says so', async () => {
+  const { store } = await openBilling();
+  await fireEvent.press(screen.getByTestId('product-card'));
+  await press('Pay');
+  const confirm = await screen.findByRole('button', { name: 'Confirm' });
+  let fail;
+  jest.spyOn(store, 'write').mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  await userEvent.press(confirm);
+  await scanInto(screen.getByLabelText('Cash received'), SUGAR.barcode);
+  await act(() => fail(new Error('disk full')));
+  await screen.findByText('The bill of ₹48.00 was not saved');
+  await press('OK');
+  await expectTotal('₹96.00');
+});
+
+test('a price edit from elsewhere waits until the Payment sheet is closed', async () => {
+  const { store, use } = await openBilling();
+  await fireEvent.press(screen.getByTestId('product-card'));
+  await press('Pay');
+  await screen.findByTestId('payment-total');
+  const [{ id }] = await store.rows('products');
+  await act(() => use(createProducts).update(id, { salePricePaise: 5200 }));
+  expect(screen.getByTestId('payment-total')).toHaveTextContent('₹48.00');
+  await press('Close');
+  await expectTotal('₹52.00');
 });
 
 test('a keyboard scanner is heard with no field in use, and leaves an amount as it was', async () => {

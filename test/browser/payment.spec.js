@@ -219,3 +219,48 @@ test.describe('on a small phone', () => {
     await expect(button(page, 'Cancel bill')).toHaveCount(0);
   });
 });
+
+test("above a phone's keyboard, the customers found and the new customer's Save are in view", async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'sugar');
+  await choice(page, 'Credit').click();
+  await button(page, 'Confirm').click();
+  await page.setViewportSize({ width: SMALL_PHONE.width, height: 360 });
+  await field(page, 'Name or phone').fill('Ram');
+  await expect(page.getByRole('button', { name: /Ramesh/ })).toBeInViewport({ ratio: 1 });
+  await button(page, 'New customer').click();
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Confirm')).toHaveCount(0);
+  await button(page, 'Save').click();
+  await confirmPayment(page);
+  await expect(page.getByTestId('bill-outcome')).toHaveText('₹48.00 on credit');
+});
+
+test('short cash shows its message even when the customer list was covering it', async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await payFor(page, 'sugar');
+  await field(page, 'Cash received').fill('20');
+  await button(page, 'Add a customer (optional)').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByText(/₹28.00 is short/)).toBeVisible();
+});
+
+test('a UPI ID added in the middle of a payment comes back to its QR', async ({ page, openShop }) => {
+  await openShop({ products: COUNTER_SHOP.products });
+  await payFor(page, 'sugar');
+  await choice(page, 'UPI').click();
+  await button(page, 'Add UPI ID').click();
+  await field(page, 'UPI ID').fill('ganesh@example');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'UPI QR for ₹48.00' })).toBeVisible();
+  await confirmPayment(page);
+  await button(page, 'New bill').click();
+  await payFor(page, 'sugar');
+  await expect(choice(page, 'Cash')).toBeChecked();
+});

@@ -4,8 +4,10 @@ import {
   cartLines,
   choice,
   expectTotal,
+  field,
   scanByKeyboard,
   searchBox,
+  typeKeys,
 } from './support/counter.js';
 import { COUNTER_SHOP, SOAP, SUGAR } from './support/counterShop.js';
 import { emulatePrinter } from './support/emulatedPrinter.js';
@@ -56,6 +58,66 @@ test('a scan during a slow save starts the next bill, and Escape still ends on B
   await expect(page.getByTestId('bill-outcome')).toHaveText('₹35.00 received');
   await button(page, 'Back').click();
   await expect(button(page, "Today's sales ₹83")).toBeVisible();
+});
+
+async function payAndHoldDatabase(page) {
+  await button(page, 'Pay').click();
+  await expect(field(page, 'Cash received')).toBeFocused();
+  return holdDatabase(page);
+}
+
+test('names, Enters and keys typed during a slow save all go to the next bill', async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await addBySearch(page, 'sugar');
+  const release = await payAndHoldDatabase(page);
+  await typeKeys(page, '50\nneex');
+  await page.keyboard.press('Backspace');
+  await typeKeys(page, 'm\n');
+  await expect(searchBox(page)).toBeFocused();
+  await typeKeys(page, '+tea\n');
+  await release();
+  await expect(page.getByText('Give back ₹2.00')).toBeVisible();
+  await expectTotal(page, '₹170.00');
+});
+
+test('Pay pressed during a slow save opens for the next bill', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await addBySearch(page, 'sugar');
+  const release = await payAndHoldDatabase(page);
+  await page.keyboard.press('Enter');
+  await scanByKeyboard(page, SOAP.barcode);
+  await page.keyboard.press('Enter');
+  await release();
+  await expect(page.getByTestId('payment-total')).toHaveText('₹35.00');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('bill-outcome')).toHaveText('₹35.00 received');
+});
+
+test('a name typed during the save is added by an Enter on Bill Done, but one left before Pay is not', async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await addBySearch(page, 'sugar');
+  await searchBox(page).fill('jeera ');
+  const release = await payAndHoldDatabase(page);
+  await typeKeys(page, '\ntea');
+  await release();
+  await page.getByTestId('bill-outcome').waitFor();
+  await page.keyboard.press('Enter');
+  await expectTotal(page, '₹100.00');
+});
+
+test('Caps Lock does not stop Ctrl+Z', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await addBySearch(page, 'sugar');
+  await page.keyboard.press('Delete');
+  await expect(cartLines(page)).toHaveCount(0);
+  await page.keyboard.press('Control+Z');
+  await expectTotal(page, '₹48.00');
 });
 
 test('a bill still prints by itself when a scan has already begun the next', async ({ page, openShop }) => {

@@ -10,7 +10,7 @@ import { createTurns } from '../../utils/turns.js';
 import { useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
 import { useToast } from '../common/useToast.js';
-import { useCounter } from './useCounter.js';
+import { useCounter, useSearchText } from './useCounter.js';
 
 // What the counter's buttons, keys and scanners do. `openDialog({ name, ...props })` asks the owner.
 export function useCartActions(openDialog) {
@@ -19,6 +19,7 @@ export function useCartActions(openDialog) {
   const toast = useToast();
   const shop = useShop();
   const counter = useCounter();
+  const searchText = useSearchText();
   const services = useServices();
 
   return useMemo(() => {
@@ -65,9 +66,16 @@ export function useCartActions(openDialog) {
       return qtyMilli > 0 ? counter.changeLine(line.id, { qtyMilli }) : remove(line);
     }
 
-    // A lookup takes a moment. Turns keep the lines in order, and Pay from opening before the last is in.
+    // A lookup or a save takes a moment. Turns keep the lines in order, and a key from acting on the cart
+    // before the last line is in, or on the bill that is being saved.
     const takeTurn = createTurns();
-    const inTurn = (action) => (arg) => takeTurn(() => guarded(action)(arg));
+    const inTurn = (action) =>
+      guarded((arg) =>
+        takeTurn(async () => {
+          await counter.ready();
+          await action(arg);
+        }),
+      );
 
     async function addFound({ found, productName }) {
       const product = await found;
@@ -80,7 +88,7 @@ export function useCartActions(openDialog) {
       feedback.refused();
       const asked =
         products.length > 1 ? { name: 'sharedCode', code, products } : { name: 'newProduct', barcode: code };
-      if (!openDialog(asked)) toast.show(t('billing.scanAgain', { code }), { tone: 'danger' });
+      if (!openDialog(asked)) toast.show(t('scanner.again', { code }), { tone: 'danger' });
     }
 
     function hold() {
@@ -95,7 +103,11 @@ export function useCartActions(openDialog) {
       const unsettled = cart().lines.find((line) => lineProblem(line, chargesGst(shop)));
       if (unsettled) edit(unsettled);
       else if (isDiscountTooLarge(cart(), shop)) openDialog({ name: 'discount', refused: true });
-      else if (cart().lines.length > 0) navigation.navigate('Payment');
+      else if (cart().lines.length > 0) {
+        // A half-typed name must not become the next bill's first item.
+        if (searchText.get()) searchText.set('');
+        navigation.navigate('Payment');
+      }
     }
 
     return {
@@ -110,9 +122,10 @@ export function useCartActions(openDialog) {
       step: onLine(step),
       weigh: onLine((line, qtyMilli) => counter.changeLine(line.id, { qtyMilli, amountPaise: null })),
       removeCustomer: () => counter.setCustomer(null),
-      hold: guarded(hold),
+      onActiveLine: inTurn((action) => counter.activeLine() && action(counter.activeLine())),
+      hold: inTurn(hold),
       undo: guarded(counter.undo),
       clear: () => removeWithUndo(cart().lines, t('billing.cleared')),
     };
-  }, [t, navigation, toast, shop, counter, services, openDialog]);
+  }, [t, navigation, toast, shop, counter, searchText, services, openDialog]);
 }

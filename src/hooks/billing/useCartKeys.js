@@ -5,28 +5,29 @@ import { useCounter, useSearchText } from './useCounter.js';
 export function useCartKeys(actions) {
   const counter = useCounter();
   const searchText = useSearchText();
+  const onLine = (action) => () => actions.onActiveLine(action);
 
   useKeys((press) => {
-    const { cart, activeLineId } = counter.state.get();
-    const at = cart.lines.findIndex((line) => line.id === activeLineId);
-    const line = cart.lines[at] ?? cart.lines.at(-1);
-    // The newest line is drawn on top, so up is later.
-    const activate = (step) => counter.activate((cart.lines[cart.lines.indexOf(line) + step] ?? line).id);
     const always = {
+      F2: onLine(actions.edit),
+      F4: onLine(() => actions.open('discount')),
       F7: () => actions.open('quickItem'),
+      F8: actions.hold,
       F9: () => actions.open('held'),
-      ...(line && { F2: () => actions.edit(line), F4: () => actions.open('discount'), F8: actions.hold }),
     };
     const whileEmpty = {
       'Ctrl+z': actions.undo,
-      ...(line && {
-        '+': () => actions.step(line, 1),
-        '-': () => actions.step(line, -1),
-        Delete: () => actions.remove(line),
-        ArrowUp: () => activate(1),
-        ArrowDown: () => activate(-1),
+      // With Caps Lock on.
+      'Ctrl+Z': actions.undo,
+      '+': onLine((line) => actions.step(line, 1)),
+      '-': onLine((line) => actions.step(line, -1)),
+      Delete: onLine(actions.remove),
+      // The newest line is drawn on top, so up is later.
+      ...(counter.activeLine() && {
+        ArrowUp: () => counter.moveActive(1),
+        ArrowDown: () => counter.moveActive(-1),
       }),
-      ...(!press.onControl && { Enter: () => actions.pay() }),
+      ...(!press.onControl && { Enter: actions.pay }),
     };
     return runShortcut(searchText.get() ? always : { ...always, ...whileEmpty }, press);
   });

@@ -1,11 +1,14 @@
 import { useSearchText } from './useCounter.js';
 
-// For a screen over Billing: keeps a typed letter for Billing's search box, and says whether it did.
+// For a screen over Billing: gives a key to Billing's search box, and says whether it did.
 export function useTypeAhead() {
   const searchText = useSearchText();
   return ({ key }) => {
-    if (key.length !== 1 || (key === ' ' && !searchText.get())) return false;
-    searchText.set(searchText.get() + key);
+    const text = searchText.get();
+    if (key.length === 1 && (key !== ' ' || text)) searchText.set(text + key);
+    else if (key === 'Backspace' && text) searchText.set(text.slice(0, -1));
+    else if (key === 'Enter' && text) searchText.enter();
+    else return false;
     return true;
   };
 }

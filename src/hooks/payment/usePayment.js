@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { createFeedback } from '../../context/counterDevices.js';
 import { paymentRules } from '../../core/billing/counterRules.js';
-import { overLimitPaise, sharePayment } from '../../core/billing/payment.js';
+import { overLimitPaise, PAYMENT_MODES, sharePayment } from '../../core/billing/payment.js';
 import { readForm } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { createCustomers } from '../../services/ledger/customers.js';
+import { errorText } from '../../utils/errorText.js';
 import { useCounter, usePricedCart } from '../billing/useCounter.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useForm, useFormValue } from '../common/useForm.js';
@@ -22,8 +24,9 @@ function sharesSoFar(totalPaise, typed) {
   }
 }
 
-export function usePayment({ cart, onPaid }) {
+export function usePayment({ cart, mode, onPaid }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const counter = useCounter();
   const customers = useService(createCustomers);
   const confirm = useConfirm();
@@ -46,10 +49,23 @@ export function usePayment({ cart, onPaid }) {
     return !message || confirm({ ...question, tone: 'warning' });
   }
 
+  // A scan or Escape may have closed the sheet, where the failure would show, and the owner has moved on.
+  function reportFailure(error) {
+    if (navigation.isFocused()) throw error;
+    feedback.refused();
+    const message = `${errorText(t, error)}\n${t('payment.stillInCart')}`;
+    confirm({
+      title: t('payment.notSaved', { amount: formatRupees(totalPaise) }),
+      message,
+      cancelLabel: null,
+    });
+  }
+
   const form = useForm({
     rules: paymentRules,
+    initial: { mode: PAYMENT_MODES.find((known) => known === mode) },
     async onSave(payment) {
-      const bill = await counter.confirm(cart, payment, () => isCreditAllowed(payment));
+      const bill = await counter.confirm(cart, payment, () => isCreditAllowed(payment)).catch(reportFailure);
       if (!bill) return;
       feedback.succeeded();
       onPaid(bill);

@@ -3,6 +3,7 @@ export const scanner = {
   open: 'Scan a barcode',
   close: 'Close the camera',
   notHere: 'Nothing is scanned here. Go to Billing to sell it.',
+  again: '{{code}} was not added. Finish this, then scan it again.',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   denied:
@@ -14,7 +15,6 @@ export const billing = {
   search: 'Search products',
   searchHint: 'Name or barcode',
   searchHintWide: 'Type a name or scan a barcode',
-  scanAgain: '{{code}} was not added. Finish this, then scan it again.',
   showMore: 'Show more',
   todaySales: "Today's sales {{amount}}",
   unsynced_one: '1 change not synced',
@@ -123,6 +123,8 @@ export const payment = {
   notes: 'Likely notes',
   overLimit: 'This takes {{name}} {{amount}} over the credit limit of {{limit}}.',
   overLimitTitle: 'Over the credit limit',
+  notSaved: 'The bill of {{amount}} was not saved',
+  stillInCart: 'Its items are still in the cart, with any that were added since.',
   giveAnyway: 'Give credit anyway',
 };
 

@@ -75,6 +75,8 @@ export function SearchPanel({ wide, actions, covered, onFound, children }) {
     if (wanted) take(actions.addFound)({ found: suggestions.pick(wanted), productName: wanted });
   }
 
+  const submitNewest = useNewest(submit);
+  useEffect(() => searchText.onEnter(submitNewest), [searchText, submitNewest]);
   useKeyboardScanner(scan);
   useKeys((press) => {
     if (press.key.length === 1 && !press.inField && /[^ +-]/.test(press.key)) {

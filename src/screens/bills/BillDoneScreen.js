@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Icon } from '../../components/common/Icon.js';
@@ -10,6 +10,7 @@ import { useCounterState } from '../../hooks/billing/useCounter.js';
 import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
 import { useBill } from '../../hooks/bills/useBill.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
+import { useToast } from '../../hooks/common/useToast.js';
 import { useKeys } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, space, tones } from '../../styles/theme.js';
@@ -18,17 +19,21 @@ import { BillActions } from '../printing/BillActions.js';
 import { BillPreview } from '../printing/BillPreview.js';
 import { NoBill } from './NoBill.js';
 
-function Outcome({ bill }) {
-  const { t } = useTranslation();
+function outcomeText(t, bill) {
   const [key, paise] = [
     ['giveChange', bill.changePaise],
     ['owed', bill.creditPaise],
   ].find(([, amount]) => amount > 0) ?? ['paid', bill.totalPaise];
+  return t(`bills.${key}`, { amount: formatRupees(paise) });
+}
+
+function Outcome({ bill }) {
+  const { t } = useTranslation();
   return (
     <Row role="status" style={styles.outcome}>
       <Icon name="checkmark-circle" size={28} tone="success" />
       <Text testID="bill-outcome" variant="title" tone="success" style={styles.words}>
-        {t(`bills.${key}`, { amount: formatRupees(paise) })}
+        {outcomeText(t, bill)}
       </Text>
     </Row>
   );
@@ -38,15 +43,20 @@ function Outcome({ bill }) {
 function BillDone({ bill, justSaved, nextBegun }) {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const toast = useToast();
   const typeAhead = useTypeAhead();
   const toBilling = useBackToBilling();
   // The change to give is what the owner waits for, so the paper follows a frame later.
   const drawn = useDeferredValue(true, false);
 
-  // An item scanned while this bill was being saved has begun the next.
+  // An item scanned while this bill was being saved has begun the next, and the change is still to be given.
+  const leaveAtOnce = useEffectEvent(() => {
+    if (bill.changePaise > 0) toast.show(outcomeText(t, bill), { tone: 'success' });
+    toBilling();
+  });
   useEffect(() => {
-    if (nextBegun) toBilling();
-  }, [nextBegun, toBilling]);
+    if (nextBegun) leaveAtOnce();
+  }, [nextBegun]);
 
   useKeys((press) => {
     const leaves = typeAhead(press) || (press.key === 'Enter' && !press.onControl);

@@ -1,81 +1,62 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
-import { FormFailure, FormField } from '../../components/common/FormField.js';
-import { Card, Row } from '../../components/common/Layout.js';
+import { Card } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
 import { formatPhone } from '../../core/contacts/phone.js';
 import { useCustomerSearch } from '../../hooks/ledger/useCustomerSearch.js';
-import { useNewCustomerForm } from '../../hooks/payment/useNewCustomerForm.js';
 import { runShortcut, useKeys } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { tones } from '../../styles/theme.js';
 
 const MOST_SHOWN = 20;
 
-// In the sheet itself: on the web, a dialog over the sheet would lose its focus to it.
-function NewCustomerForm({ typed, onSaved, onClose }) {
-  const { t } = useTranslation();
-  const form = useNewCustomerForm(typed, onSaved);
-  return (
-    <>
-      <FormField autoFocus form={form} name="name" label={t('common.name')} autoCapitalize="words" />
-      <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
-      <FormField form={form} name="creditLimitPaise" kind="amount" label={t('payment.creditLimit')} />
-      <FormFailure form={form} />
-      <Row>
-        <Button grow kind="outlined" tone="neutral" label={t('common.cancel')} onPress={onClose} />
-        <Button grow label={t('common.save')} busy={form.busy} onPress={form.submit} />
-      </Row>
-    </>
-  );
-}
-
 // Nobody is highlighted until something is typed or an arrow is pressed, so a stray Enter can't put a bill
 // on the wrong khata. Past the last customer comes New customer.
-export function CustomerPicker({ autoFocus, onChoose, onNothingTyped }) {
+export function CustomerPicker({ text, autoFocus, onType, onChoose, onAdd, onNothingTyped }) {
   const { t } = useTranslation();
-  const [{ text, at }, setSearch] = useState({ text: '', at: -1 });
-  const [adding, setAdding] = useState(false);
+  const [movedTo, setMovedTo] = useState(null);
   const { customers: found, query } = useCustomerSearch(text);
   const customers = found.slice(0, MOST_SHOWN);
-  const move = (step) => setSearch({ text, at: Math.max(0, Math.min(at + step, customers.length)) });
+  const isSearching = text.trim() !== '';
+  const at = movedTo ?? (isSearching ? 0 : -1);
+  const move = (step) => setMovedTo(Math.max(0, Math.min(at + step, customers.length)));
   useKeys((press) => runShortcut({ ArrowDown: () => move(1), ArrowUp: () => move(-1) }, press), {
     dialogs: 1,
   });
 
+  function type(typed) {
+    setMovedTo(null);
+    onType(typed);
+  }
+
   function submit() {
     if (at < 0) onNothingTyped();
     else if (customers[at]) onChoose(customers[at].id);
-    else if (query.data) setAdding(true);
+    else if (query.data) onAdd();
   }
 
-  if (adding) {
-    return (
-      <NewCustomerForm
-        typed={text.trim()}
-        onSaved={({ id }) => onChoose(id)}
-        onClose={() => setAdding(false)}
-      />
-    );
-  }
+  // It gives way to the matches, for which a phone's keyboard leaves little room.
+  const addButton = (
+    <Button
+      kind={at === customers.length ? 'tinted' : 'outlined'}
+      icon="person-add-outline"
+      label={t('payment.newCustomer')}
+      onPress={onAdd}
+    />
+  );
   return (
     <>
       <SearchBox
         autoFocus={autoFocus}
         label={t('payment.findCustomer')}
         value={text}
-        onChange={(typed) => setSearch({ text: typed, at: typed.trim() ? 0 : -1 })}
+        onChange={type}
         onSubmitEditing={submit}
       />
-      <Button
-        kind={at === customers.length ? 'tinted' : 'outlined'}
-        icon="person-add-outline"
-        label={t('payment.newCustomer')}
-        onPress={() => setAdding(true)}
-      />
+      {!isSearching && addButton}
       {customers.length > 0 && (
         <Card flush>
           {customers.map((customer, position) => (
@@ -90,6 +71,7 @@ export function CustomerPicker({ autoFocus, onChoose, onNothingTyped }) {
           ))}
         </Card>
       )}
+      {isSearching && addButton}
     </>
   );
 }

@@ -64,13 +64,15 @@ export function PaymentFields({ payment, autoFocus, onConfirm, onAddUpiId }) {
 }
 
 // What the owner must act on, kept beside Confirm where the keyboard can't hide it.
-export function PaymentOutcome({ mode, shares }) {
+export function PaymentOutcome({ mode, shares, customer }) {
   const { t } = useTranslation();
   if (!shares) return null;
+  // In a split, the QR pushes the customer's own row out of sight.
+  const onCredit = [t('payment.onCredit'), mode === 'split' && customer?.name].filter(Boolean).join(' · ');
   return (
     <>
       {shares.creditPaise > 0 && (
-        <AmountRow variant="price" tone="danger" label={t('payment.onCredit')} paise={shares.creditPaise} />
+        <AmountRow variant="price" tone="danger" label={onCredit} paise={shares.creditPaise} />
       )}
       {(mode === 'cash' || shares.changePaise > 0) && (
         <AmountRow

@@ -5,9 +5,9 @@ import { Button } from '../../components/common/Button.js';
 import { FormFailure } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Column, Row } from '../../components/common/Layout.js';
-import { ScrollView } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { modeKey, ModeTiles } from '../../components/payment/ModeTiles.js';
+import { SheetBody } from '../../components/payment/SheetBody.js';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
@@ -15,47 +15,64 @@ import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { usePayment } from '../../hooks/payment/usePayment.js';
 import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, space } from '../../styles/theme.js';
+import { space } from '../../styles/theme.js';
 import { ChosenCustomer } from './ChosenCustomer.js';
 import { CustomerPicker } from './CustomerPicker.js';
+import { NewCustomerForm } from './NewCustomerForm.js';
 import { PaymentFields, PaymentOutcome } from './PaymentFields.js';
 
-export function PaymentForm({ cart, onPaid, onAddUpiId, onClose }) {
+const NO_SEARCH = { open: false, text: '', adding: false };
+
+export function PaymentForm({ cart, mode, onPaid, onAddUpiId, onClose }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const { isPhysical } = useKeyRouter().keyboard;
-  const payment = usePayment({ cart, onPaid });
+  const payment = usePayment({ cart, mode, onPaid });
   const { form, typed, customer, shares } = payment;
   const typeAhead = useTypeAhead();
-  const [pickerOpen, setPickerOpen] = useState(false);
-  const picking = cart.customerId === null && (pickerOpen || typed.mode === 'credit');
+  const [search, setSearch] = useState(NO_SEARCH);
+  const picking = cart.customerId === null && (search.open || typed.mode === 'credit');
 
-  function setMode(mode) {
-    form.reset({ ...typed, mode });
-    setPickerOpen(false);
+  function setMode(next) {
+    form.reset({ ...typed, mode: next });
+    setSearch(NO_SEARCH);
   }
 
   function chooseCustomer(id) {
     payment.setCustomer(id);
     form.reset(typed);
-    setPickerOpen(false);
+    setSearch(NO_SEARCH);
   }
 
   function openPicker() {
     payment.setCustomer(null);
-    setPickerOpen(true);
+    setSearch({ ...NO_SEARCH, open: true });
+  }
+
+  function changeSearch(changes) {
+    if (form.failure) form.reset(typed);
+    setSearch({ ...search, ...changes });
   }
 
   function confirm() {
-    if (shares?.creditPaise > 0 && cart.customerId === null) setPickerOpen(true);
+    // The picker covers the amounts, so it closes to show what is wrong with one.
+    if (!shares) setSearch(NO_SEARCH);
+    else if (shares.creditPaise > 0 && cart.customerId === null) setSearch({ ...search, open: true });
     form.submit();
+  }
+
+  // A quick hand starts on the next bill while this one is being saved. Enter then leaves, as a scan does.
+  function startNextBill(press) {
+    const isTaken = typeAhead(press);
+    if (isTaken && press.key === 'Enter') onClose();
+    return isTaken;
   }
 
   useKeys(
     (press) => {
-      // A quick hand starts on the next bill while this one is being saved.
-      if (form.isSaving() && !picking) return typeAhead(press);
-      const modes = Object.fromEntries(PAYMENT_MODES.map((mode) => [modeKey(mode), () => setMode(mode)]));
+      if (search.adding) return false;
+      if (form.isSaving() && !picking) return startNextBill(press);
+      const modes = Object.fromEntries(PAYMENT_MODES.map((name) => [modeKey(name), () => setMode(name)]));
       return runShortcut(
         { ...modes, F7: openPicker, Enter: !press.inField && !press.onControl && confirm },
         press,
@@ -64,63 +81,77 @@ export function PaymentForm({ cart, onPaid, onAddUpiId, onClose }) {
     { dialogs: 1 },
   );
 
+  const foot = (
+    <>
+      <PaymentOutcome mode={typed.mode} shares={shares} customer={customer} />
+      {payment.limitWarning && <Banner tone="warning" message={payment.limitWarning} />}
+      <FormFailure form={form} />
+      <Button
+        tone="success"
+        icon="checkmark-circle"
+        label={t('payment.confirm')}
+        keys={wide && 'Enter'}
+        onPress={confirm}
+      />
+    </>
+  );
+  const choices = (
+    <SheetBody foot={foot}>
+      {/* Above a phone's keyboard there is room for these or for the customers found. */}
+      {(wide || !search.text) && <ModeTiles value={typed.mode} onChange={setMode} showKeys={wide} />}
+      {picking ? (
+        <CustomerPicker
+          text={search.text}
+          autoFocus={isPhysical}
+          onType={(text) => changeSearch({ text })}
+          onChoose={chooseCustomer}
+          onAdd={() => changeSearch({ adding: true })}
+          onNothingTyped={confirm}
+        />
+      ) : (
+        <>
+          <PaymentFields
+            key={typed.mode}
+            payment={payment}
+            autoFocus={isPhysical}
+            onConfirm={confirm}
+            onAddUpiId={() => onAddUpiId(typed.mode)}
+          />
+          <ChosenCustomer
+            customer={customer}
+            creditPaise={shares?.creditPaise}
+            keys={wide && 'F7'}
+            onPick={openPicker}
+            onRemove={() => chooseCustomer(null)}
+          />
+        </>
+      )}
+    </SheetBody>
+  );
   return (
     <Column grow gap="sm">
       <Row style={styles.top}>
         <Text grow role="heading" aria-level={2} variant="section">
-          {t('payment.title')}
+          {t(search.adding ? 'payment.newCustomer' : 'payment.title')}
         </Text>
         <Text testID="payment-total" variant="title" tone="primary">
           {formatRupees(payment.totalPaise)}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
-        <ModeTiles value={typed.mode} onChange={setMode} showKeys={wide} />
-        {picking ? (
-          <CustomerPicker autoFocus={isPhysical} onChoose={chooseCustomer} onNothingTyped={confirm} />
-        ) : (
-          <>
-            <PaymentFields
-              key={typed.mode}
-              payment={payment}
-              autoFocus={isPhysical}
-              onConfirm={confirm}
-              onAddUpiId={onAddUpiId}
-            />
-            <ChosenCustomer
-              customer={customer}
-              creditPaise={shares?.creditPaise}
-              keys={wide && 'F7'}
-              onPick={openPicker}
-              onRemove={() => chooseCustomer(null)}
-            />
-          </>
-        )}
-      </ScrollView>
-      <Column gap="sm" style={styles.foot}>
-        <PaymentOutcome mode={typed.mode} shares={shares} />
-        {payment.limitWarning && <Banner tone="warning" message={payment.limitWarning} />}
-        <FormFailure form={form} />
-        <Button
-          tone="success"
-          icon="checkmark-circle"
-          label={t('payment.confirm')}
-          keys={wide && 'Enter'}
-          onPress={confirm}
+      {search.adding ? (
+        <NewCustomerForm
+          typed={search.text.trim()}
+          onSaved={({ id }) => chooseCustomer(id)}
+          onClose={() => changeSearch({ adding: false })}
         />
-      </Column>
+      ) : (
+        choices
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   top: { paddingLeft: space.lg, paddingRight: space.xs },
-  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  foot: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
 });

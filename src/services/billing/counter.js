@@ -24,6 +24,7 @@ export function createCounter({ clock, newId, use }) {
   const state = createObservable({ loaded: false, cart: emptyCart(newId()), held: [], activeLineId: null });
   const cart = () => state.get().cart;
   let takeBack = null;
+  let pricesFixed = false;
 
   // Anything added before the saved cart is back, or while a bill is being saved, waits rather than vanish.
   let busy = storage.read().then((saved) => state.set({ ...state.get(), ...saved, loaded: true }));
@@ -85,6 +86,8 @@ export function createCounter({ clock, newId, use }) {
     if (approve && !(await approve())) return null;
     const bill = await bills.confirm(shown, payment);
     if (cart().id === bill.id) open(emptyCart(newId()), { lastBill: bill });
+    // It was put on hold meanwhile. Resumed and added to, it would confirm as this same bill.
+    else set({ lastBill: bill, held: heldWithout(bill.id) });
     return bill;
   }
 
@@ -95,10 +98,29 @@ export function createCounter({ clock, newId, use }) {
     return saving;
   }
 
-  const dispose = catalogue.state.subscribe(() => {
-    const next = followProducts(cart(), catalogue.get);
+  function followCatalogue() {
+    const next = pricesFixed ? cart() : followProducts(cart(), catalogue.get);
     if (next !== cart()) set({ cart: next });
-  });
+  }
+
+  // Until the function that it gives is called. Another device's edit must not change a total that is being paid.
+  function fixPrices() {
+    pricesFixed = true;
+    return () => {
+      pricesFixed = false;
+      followCatalogue();
+    };
+  }
+
+  // The line that the keys act on.
+  const activeLine = () =>
+    cart().lines.find(({ id }) => id === state.get().activeLineId) ?? cart().lines.at(-1);
+
+  function moveActive(step) {
+    const { lines } = cart();
+    const next = lines[lines.indexOf(activeLine()) + step] ?? activeLine();
+    state.set({ ...state.get(), activeLineId: next.id });
+  }
 
   return {
     state,
@@ -110,10 +132,12 @@ export function createCounter({ clock, newId, use }) {
     hold,
     resume,
     confirm,
-    dispose,
+    fixPrices,
+    activeLine,
+    moveActive,
+    dispose: catalogue.state.subscribe(followCatalogue),
     discardHeld: (cartId) => set({ held: heldWithout(cartId) }),
     changeLine: (lineId, changes) => set({ cart: changeLine(cart(), lineId, changes), activeLineId: lineId }),
-    activate: (activeLineId) => state.set({ ...state.get(), activeLineId }),
     setDiscount: (discount) => set({ cart: { ...cart(), discountPaise: 0, discountBp: null, ...discount } }),
     setCustomer: (customerId) => set({ cart: { ...cart(), customerId } }),
   };

@@ -64,6 +64,15 @@ test('an item scanned while credit is being approved waits for the answer, and i
   assert.deepEqual([bill.lines.length, names()], [2, ['1 Soap']]);
 });
 
+test('a bill put on hold while it is being saved does not stay on hold', async () => {
+  const { counter, add, cart } = await openCounter();
+  await add('Tea');
+  const saving = counter.confirm(cart(), CASH);
+  counter.hold();
+  await saving;
+  assert.deepEqual(counter.state.get().held, []);
+});
+
 test('a failed save keeps the cart, and a cart that cannot be stored says so', async () => {
   const database = openNodeDatabase();
   const { counter, add, cart, names } = await openCounter(database);
