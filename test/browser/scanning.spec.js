@@ -131,3 +131,17 @@ test('an unknown code becomes a product in the cart, and a shared code asks whic
   await page.getByRole('dialog', { name: 'Which product is this?' }).getByText('Leaf Tea 250g').click();
   await expectTotal(page, '₹180.00');
 });
+
+test('a product that is being added by name takes a new barcode from the scanner', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ products: [SUGAR] });
+  await searchBox(page).fill('Zyxo');
+  await button(page, 'Add product').click();
+  await field(page, 'Price').fill('12');
+  for (const code of [SUGAR.barcode, '8909999999990']) await scanByKeyboard(page, code);
+  await expect(field(page, 'Barcode')).toHaveValue('8909999999990');
+  await button(page, 'Save and add to bill').click();
+  await expectTotal(page, '₹60.00');
+});

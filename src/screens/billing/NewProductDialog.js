@@ -4,13 +4,15 @@ import { GstRateField } from '../../components/common/GstRateField.js';
 import { Text } from '../../components/common/Text.js';
 import { shortProductRules } from '../../core/catalogue/productRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
-import { useForm } from '../../hooks/common/useForm.js';
+import { useCatalogue } from '../../hooks/common/useCatalogue.js';
+import { useForm, useFormValue } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
+import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
 import { useProductActions } from '../../hooks/stock/useProductActions.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
 // `forOrder` only saves it: the order under review then finds it, and adds the quantity asked for.
-export function NewProductDialog({ barcode, productName, forOrder, onAdd, onClose }) {
+export function NewProductDialog({ barcode, productName, forOrder, actions, onAdd, onClose }) {
   const { t } = useTranslation();
   const products = useProductActions();
   const gstCharged = chargesGst(useShop());
@@ -23,6 +25,16 @@ export function NewProductDialog({ barcode, productName, forOrder, onAdd, onClos
       else onAdd({ product });
     },
   });
+
+  // A new code is this product's, unless it has one. Any other is the next item's.
+  const { catalogue } = useCatalogue();
+  const typedCode = useFormValue(form, 'barcode');
+  useKeyboardScanner(async (code) => {
+    const isOwn = ['', code].includes(typedCode) && (await catalogue.byBarcode(code)).length === 0;
+    if (isOwn) form.set('barcode', code);
+    else actions.scan(code);
+  });
+
   return (
     <FormDialog
       form={form}
