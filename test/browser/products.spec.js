@@ -124,7 +124,7 @@ test('an empty shop can try the sample products, and remove them', async ({ page
   await button(page, 'More for products').click();
   await button(page, 'Remove the sample products').click();
   await button(page, 'Remove').click();
-  await expect(button(page, 'Import from a file')).toBeVisible();
+  await expect(button(page, 'Import a list')).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -1,10 +1,11 @@
 import { DAY_MS } from '../../src/core/calendar/businessDay.js';
-import { button, choice, field, scanByKeyboard } from './support/counter.js';
+import { button, choice, field, scanByKeyboard, typeKeys } from './support/counter.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { openProducts, pickProduct, productRow } from './support/stockScreens.js';
 
 const RICE = { name: 'Rice', unit: 'kg', salePricePaise: 6000, costPaise: 5000, stockMilli: 10_000 };
 const SOAP = { name: 'Soap', barcode: '8901234567890', salePricePaise: 3600, stockMilli: 4000 };
+const SALT = { name: 'Salt', barcode: '8901234567906', salePricePaise: 2600, stockMilli: 9000 };
 
 test('an adjustment shows its result first, and then in the history', async ({ page, openShop }) => {
   await openShop({ products: [RICE] });
@@ -129,4 +130,71 @@ test('only the ticked products are ordered, and the order prints', async ({ page
   const paper = page.frameLocator('#print-frame').locator('body');
   await expect(paper).toContainText(/Order.*1\. Soap\s*12 pcs/s);
   await expect(paper).not.toContainText('Rice');
+});
+
+test('in a count, the next scan saves what was typed, and is refused aloud if nothing was', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ products: [SOAP, SALT] });
+  await openProducts(page);
+  await button(page, 'Count').click();
+  await scanByKeyboard(page, SOAP.barcode);
+  await page.getByRole('heading', { name: 'Soap' }).waitFor();
+  await scanByKeyboard(page, SALT.barcode);
+  await expect(page.getByText(`${SALT.barcode} was not added`)).toBeVisible();
+
+  await typeKeys(page, '3');
+  await scanByKeyboard(page, SALT.barcode);
+  await page.getByRole('heading', { name: 'Salt' }).waitFor();
+  await typeKeys(page, '7\n');
+  await expect(productRow(page, 'Soap')).toContainText('Expected 4, found 3 pcs');
+  await expect(productRow(page, 'Salt')).toContainText('Expected 9, found 7 pcs');
+});
+
+test('a scan in an order goes to its line, and in the delivery saves the line before', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ products: [SOAP, SALT].map((product) => ({ ...product, lowStockMilli: 10_000 })) });
+  await page.goto('/low-stock');
+  await button(page, 'Make an order of 2 items').click();
+  await field(page, 'Quantity of Soap').fill('12');
+  await scanByKeyboard(page, SALT.barcode);
+  await expect(field(page, 'Quantity of Salt')).toBeFocused();
+  await typeKeys(page, '6');
+  await button(page, 'Receive as a delivery').click();
+
+  await button(page, 'Save delivery').waitFor();
+  await scanByKeyboard(page, SOAP.barcode);
+  await field(page, 'Quantity received').fill('10');
+  await scanByKeyboard(page, SALT.barcode);
+  await expect(field(page, 'Quantity received')).toHaveValue('6');
+  await button(page, 'Done').click();
+  await expect(productRow(page, 'Soap')).toContainText('Stock 4 → 14 pcs');
+});
+
+test('a product added for an unknown code is offered on the way back to the delivery', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ products: [SOAP] });
+  await page.goto('/delivery');
+  await field(page, 'Search or scan a product').waitFor();
+  await scanByKeyboard(page, SALT.barcode);
+  await button(page, 'Add').click();
+  await field(page, 'Product name').fill('Salt');
+  await field(page, 'Sale price').fill('26');
+  await button(page, 'Save').click();
+  await productRow(page, 'Salt').click();
+  await expect(field(page, 'Quantity received')).toBeVisible();
+});
+
+test('a stray scan of a short code is not saved as an adjustment', async ({ page, openShop }) => {
+  const { products } = await openShop({ products: [SOAP] });
+  await page.goto(`/stock-adjust?productId=${products[0].id}`);
+  await expect(field(page, 'Quantity')).toBeFocused();
+  await scanByKeyboard(page, '10452');
+  await expect(page.getByText('Nothing is scanned here')).toBeVisible();
+  await expect(page.getByTestId('stock-after')).toHaveText('4 pcs');
 });

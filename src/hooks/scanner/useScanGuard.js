@@ -2,7 +2,7 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { useToast } from '../common/useToast.js';
 import { useKeyboardScanner } from './useKeyboardScanner.js';
 
-// For a form that takes money. A stray scan would type its code as the amount, and its Enter would save that.
+// For a form that takes money or a quantity. A stray scan would type its code there, and its Enter would save that.
 export function useScanGuard() {
   const { t } = useTranslation();
   const toast = useToast();

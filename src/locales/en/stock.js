@@ -10,7 +10,6 @@ export const products = {
   clearFilter: 'Remove the filter {{name}}',
   clearFilters: 'Show all products',
   noCategory: 'No category',
-  empty: 'Your shop has no products yet.',
   noMatch: 'No product matches this.',
   addNamed: 'Add “{{name}}”',
   missing: 'This product is no longer in the shop.',

@@ -6,9 +6,9 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { CostFields, PriceFields } from './PriceFields.js';
 
-export function DeliveryLineDialog({ product, line, onRemove, onClose }) {
+export function DeliveryLineDialog({ ref, product, line, onRemove, onClose }) {
   const { t } = useTranslation();
-  const { form, gstCharged } = useDeliveryLineForm({ product, line, onSaved: onClose });
+  const { form, gstCharged } = useDeliveryLineForm({ ref, product, line, onSaved: onClose });
   const stock = t('stock.inStock', { quantity: quantityText(t, product.stockMilli, product.unit) });
   return (
     <FormDialog
@@ -29,7 +29,7 @@ export function DeliveryLineDialog({ product, line, onRemove, onClose }) {
         suffix={unitText(t, product.unit)}
         hint={product.tracked ? stock : t('stock.startsTracking')}
       />
-      <CostFields form={form} gstCharged={gstCharged} />
+      <CostFields form={form} unit={product.unit} gstCharged={gstCharged} />
       <PriceFields form={form} />
     </FormDialog>
   );

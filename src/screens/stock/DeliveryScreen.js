@@ -15,6 +15,7 @@ import { totalValue } from '../../core/stock/valuation.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useAttempt } from '../../hooks/stock/useAttempt.js';
 import { useDelivery } from '../../hooks/stock/useDelivery.js';
+import { useLineDialog } from '../../hooks/stock/useLineDialog.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
@@ -77,7 +78,7 @@ export function DeliveryScreen({ navigation }) {
   const toast = useToast();
   const { delivery, query, lines } = useDelivery();
   const { attempt, busy } = useAttempt();
-  const [editing, setEditing] = useState(null);
+  const { product: editing, key, ref, open, close, finish } = useLineDialog();
   const { valuePaise, unknownCount } = totalValue(lines);
   const hasLines = lines.length > 0;
 
@@ -91,12 +92,12 @@ export function DeliveryScreen({ navigation }) {
 
   // An ordered quantity is filled in already, so a scan is there to check it, and must not add to it.
   function scan(product) {
-    if (lineOf(lines, product.id)?.ordered) setEditing(product);
+    if (lineOf(lines, product.id)?.ordered) open(product);
     else delivery.addOne(product.id).catch(toast.fail);
   }
 
   function removeEdited() {
-    setEditing(null);
+    close();
     delivery.removeLine(editing.id).catch(toast.fail);
   }
 
@@ -119,11 +120,11 @@ export function DeliveryScreen({ navigation }) {
       actions={hasLines && <DiscardButton section="stock.delivery" onDiscard={delivery.discard} />}
       footer={footer}
     >
-      <ProductFinder paused={editing !== null} onPick={setEditing} onScan={scan}>
+      <ProductFinder paused={editing !== null} makeWay={finish} onPick={open} onScan={scan}>
         <CardList
           data={lines}
           keyExtractor={({ productId }) => productId}
-          renderItem={({ item }) => <DeliveryRow line={item} onPress={() => setEditing(item.product)} />}
+          renderItem={({ item }) => <DeliveryRow line={item} onPress={() => open(item.product)} />}
           ListEmptyComponent={
             query.data ? (
               <EmptyState icon="download-outline" message={t('stock.delivery.empty')} />
@@ -143,10 +144,12 @@ export function DeliveryScreen({ navigation }) {
       </ProductFinder>
       {editing && (
         <DeliveryLineDialog
+          key={key}
+          ref={ref}
           product={editing}
           line={lineOf(lines, editing.id)}
           onRemove={removeEdited}
-          onClose={() => setEditing(null)}
+          onClose={close}
         />
       )}
     </Screen>

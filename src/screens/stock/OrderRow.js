@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
@@ -9,9 +10,14 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 
-export function OrderRow({ line: { product, qtyMilli }, autoFocus, onChange, onRemove }) {
+export function OrderRow({ line: { product, qtyMilli }, justAdded, onChange, onRemove }) {
   const { t } = useTranslation();
   const { text, change, error } = useTypedQuantity(qtyMilli, onChange);
+  const input = useRef(null);
+  // Not autoFocus: a product that was in the order already is drawn already.
+  useEffect(() => {
+    if (justAdded) input.current.focus();
+  }, [justAdded]);
   const stock = product.tracked
     ? t('stock.inStock', { quantity: quantityText(t, product.stockMilli, product.unit) })
     : t('stock.levels.untracked');
@@ -29,7 +35,7 @@ export function OrderRow({ line: { product, qtyMilli }, autoFocus, onChange, onR
     <Row gap="none">
       <InputBox
         selectTextOnFocus
-        autoFocus={autoFocus}
+        ref={input}
         inputMode="decimal"
         label={t('stock.order.quantityOf', { name: product.name })}
         invalid={Boolean(error)}

@@ -6,6 +6,7 @@ import { Row } from '../../components/common/Layout.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { unitText } from '../../utils/quantityText.js';
 
 // Two fields side by side, either of which may grow an error.
 export const FieldPair = (props) => <Row gap="md" style={styles.pair} {...props} />;
@@ -39,11 +40,19 @@ export function PriceFields({ form }) {
   );
 }
 
-export function CostFields({ form, gstCharged, hint }) {
+// The unit is shown because a supplier's bill gives the line's total more plainly than the cost of one.
+export function CostFields({ form, gstCharged, unit, hint }) {
   const { t } = useTranslation();
   return (
     <>
-      <FormField form={form} name="costPaise" kind="amount" label={t('products.costPaise')} hint={hint} />
+      <FormField
+        form={form}
+        name="costPaise"
+        kind="amount"
+        label={t('products.costPaise')}
+        suffix={`/ ${unitText(t, unit)}`}
+        hint={hint}
+      />
       {gstCharged && (
         <FormField
           form={form}

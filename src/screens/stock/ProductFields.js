@@ -49,9 +49,9 @@ function GstFields({ form, hint }) {
   );
 }
 
-function StockFields({ form }) {
+function StockFields({ form, unit }) {
   const { t } = useTranslation();
-  const suffix = unitText(t, useFormValue(form, 'unit'));
+  const suffix = unitText(t, unit);
   return (
     <Card>
       <FieldPair>
@@ -76,7 +76,7 @@ function StockFields({ form }) {
         as={Picker}
         label={t('products.unit')}
         names={union(COMMON_UNITS, useNamesInUse('unit'))}
-        labelOf={(unit) => unitText(t, unit)}
+        labelOf={(name) => unitText(t, name)}
         maxLength={MAX_UNIT_LENGTH}
       />
     </Card>
@@ -87,6 +87,7 @@ export function ProductFields({ form, gstCharged, isNew }) {
   const { t } = useTranslation();
   const fillBarcode = (code) => form.set('barcode', code);
   useKeyboardScanner(fillBarcode);
+  const unit = useFormValue(form, 'unit');
   const field = (name) => ({ form, name, label: t(`products.${name}`) });
   return (
     <>
@@ -102,9 +103,9 @@ export function ProductFields({ form, gstCharged, isNew }) {
           right={<ScanButton onCode={fillBarcode} />}
         />
       </Card>
-      <StockFields form={form} />
+      <StockFields form={form} unit={unit} />
       <Card>
-        <CostFields form={form} gstCharged={gstCharged} hint={t('products.costHint')} />
+        <CostFields form={form} unit={unit} gstCharged={gstCharged} hint={t('products.costHint')} />
       </Card>
       <Card>
         <LabelField form={form} name="category" />

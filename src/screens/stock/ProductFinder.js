@@ -18,8 +18,8 @@ import { ProductRow } from './ProductRow.js';
 const MOST_SHOWN = 12;
 
 // A search box and scanner over a list, which the matches cover while something is typed.
-// Scans are ignored while `paused`, so that one can't throw away a half-typed quantity.
-export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
+// While `paused` by a dialog the camera rests, and a keyboard scanner has `makeWay` finish the dialog first.
+export function ProductFinder({ onPick, onScan = onPick, paused, makeWay = () => !paused, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -31,14 +31,19 @@ export function ProductFinder({ onPick, onScan = onPick, paused, children }) {
     [catalogue, state, query],
   );
 
-  const addProduct = (prefill) => navigation.navigate('ProductForm', prefill);
+  // The search stays, so that the new product is there to pick on the way back.
+  function addProduct(prefill) {
+    setQuery(prefill.barcode ?? prefill.name);
+    navigation.navigate('ProductForm', prefill);
+  }
+
   const clearAnd = (action) => (found) => {
     setQuery('');
     action(found);
   };
   const pick = clearAnd(onPick);
   const lookUp = useProductScanner({
-    paused,
+    makeWay,
     onFound: clearAnd(onScan),
     onShared: setQuery,
     onUnknown: clearAnd((barcode) =>

@@ -1,31 +1,14 @@
 import { useDeferredValue, useState } from 'react';
-import { Button } from '../../components/common/Button.js';
-import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { useProductList } from '../../hooks/stock/useProductList.js';
 import { useProductScanner } from '../../hooks/stock/useProductScanner.js';
-import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { EmptyShop } from '../billing/EmptyShop.js';
 import { Screen } from '../common/Screen.js';
 import { CatalogueLoading } from './CatalogueLoading.js';
 import { NO_FILTER, ProductFilters } from './ProductFilters.js';
 import { ProductList } from './ProductList.js';
 import { ProductsMenu } from './ProductsMenu.js';
-
-function EmptyShop({ onAdd, onImport }) {
-  const { t } = useTranslation();
-  const samples = useSampleCatalogue();
-  return (
-    <EmptyState
-      icon="cube-outline"
-      message={t('products.empty')}
-      action={{ label: t('products.add'), onPress: onAdd }}
-    >
-      <Button kind="tinted" label={t('products.import')} onPress={onImport} />
-      <Button kind="plain" label={t('products.addSamples')} busy={samples.busy} onPress={samples.add} />
-    </EmptyState>
-  );
-}
 
 export function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -58,7 +41,7 @@ export function ProductsScreen({ navigation }) {
   return (
     <Screen title={t('tabs.Products')} actions={actions} scroll={false}>
       {!loaded && <CatalogueLoading />}
-      {isEmptyShop && <EmptyShop onAdd={add} onImport={importFile} />}
+      {isEmptyShop && <EmptyShop />}
       {loaded && !isEmptyShop && (
         <>
           <ProductFilters filter={filter} counts={counts} onChange={setFilter} onCode={lookUp} />

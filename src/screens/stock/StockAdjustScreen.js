@@ -9,6 +9,7 @@ import { LEVEL_TONES } from '../../components/stock/stockLevels.js';
 import { stockLevel } from '../../core/stock/level.js';
 import { ADJUST_REASONS } from '../../core/stock/stockRules.js';
 import { useToast } from '../../hooks/common/useToast.js';
+import { useScanGuard } from '../../hooks/scanner/useScanGuard.js';
 import { useAdjustForm } from '../../hooks/stock/useAdjustForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
@@ -54,6 +55,7 @@ function StockAdjust({ product, navigation }) {
     toast.show(t('stock.adjust.saved'), { tone: 'success' });
     navigation.goBack();
   });
+  useScanGuard();
   const directions = Object.keys(ADJUST_REASONS).map((value) => ({
     value,
     icon: value,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
@@ -7,8 +6,8 @@ import { Loading } from '../../components/common/Loading.js';
 import { CardList } from '../../components/stock/CardList.js';
 import { lineOf } from '../../core/stock/lines.js';
 import { countRules } from '../../core/stock/stockRules.js';
-import { useForm } from '../../hooks/common/useForm.js';
 import { useToast } from '../../hooks/common/useToast.js';
+import { useLineDialog, useLineDialogForm } from '../../hooks/stock/useLineDialog.js';
 import { useShelfCount } from '../../hooks/stock/useShelfCount.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
@@ -18,10 +17,11 @@ import { DiscardButton } from './DiscardButton.js';
 import { ProductFinder } from './ProductFinder.js';
 
 // The box starts empty even for an item counted before: saving dates the count now, so it must be a fresh one.
-function CountDialog({ product, line, count, onClose }) {
+function CountDialog({ ref, product, line, count, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const form = useForm({
+  const form = useLineDialogForm({
+    ref,
     rules: countRules,
     onSave: ({ countedMilli }) => count.record(product.id, countedMilli).then(onClose),
   });
@@ -52,7 +52,7 @@ function CountDialog({ product, line, count, onClose }) {
 export function StockCountScreen({ navigation }) {
   const { t } = useTranslation();
   const { count, query } = useShelfCount();
-  const [counting, setCounting] = useState(null);
+  const { product: counting, key, ref, open, close, finish } = useLineDialog();
   const lines = query.data ?? [];
   const hasLines = lines.length > 0;
   const review = () => navigation.navigate('CountReview');
@@ -66,11 +66,11 @@ export function StockCountScreen({ navigation }) {
         hasLines && <Button label={t('stock.count.review', { count: lines.length })} onPress={review} />
       }
     >
-      <ProductFinder paused={counting !== null} onPick={setCounting}>
+      <ProductFinder paused={counting !== null} makeWay={finish} onPick={open}>
         <CardList
           data={lines}
           keyExtractor={({ productId }) => productId}
-          renderItem={({ item }) => <CountRow line={item} onPress={() => setCounting(item.product)} />}
+          renderItem={({ item }) => <CountRow line={item} onPress={() => open(item.product)} />}
           ListEmptyComponent={
             query.data ? (
               <EmptyState icon="clipboard-outline" message={t('stock.count.empty')} />
@@ -82,10 +82,12 @@ export function StockCountScreen({ navigation }) {
       </ProductFinder>
       {counting && (
         <CountDialog
+          key={key}
+          ref={ref}
           product={counting}
           line={lineOf(lines, counting.id)}
           count={count}
-          onClose={() => setCounting(null)}
+          onClose={close}
         />
       )}
     </Screen>

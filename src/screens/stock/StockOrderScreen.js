@@ -52,7 +52,7 @@ function StockOrder({ order, orders, navigation }) {
   const renderLine = ({ item: line }) => (
     <OrderRow
       line={line}
-      autoFocus={line.productId === addedId}
+      justAdded={line.productId === addedId}
       onChange={(qtyMilli) => orders.setQuantity(order.id, line.productId, qtyMilli).catch(toast.fail)}
       onRemove={() => orders.removeLine(order.id, line.productId).catch(toast.fail)}
     />
