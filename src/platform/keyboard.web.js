@@ -11,8 +11,10 @@ function toPress(event) {
   const inField = isField(target);
   const textBefore = target.value;
   const withCtrl = (event.ctrlKey || event.metaKey) && !event.altKey;
+  // Caps Lock must not change a shortcut.
+  const key = withCtrl ? `Ctrl+${event.key.toLowerCase()}` : event.key;
   return {
-    key: `${withCtrl ? 'Ctrl+' : ''}${event.altKey && !event.ctrlKey ? 'Alt+' : ''}${event.key}`,
+    key: event.altKey && !event.ctrlKey ? `Alt+${key}` : key,
     timeMs: event.timeStamp,
     repeat: event.repeat,
     inField,

@@ -148,3 +148,20 @@ test('the same letters typed again start from the first suggestion', async ({ pa
   }
   await expect(cartLines(page)).toHaveCount(2);
 });
+
+test("the arrows choose a quick item's GST rate, and one Tab leaves the rates", async ({
+  page,
+  openShop,
+}) => {
+  await openShop(COUNTER_SHOP);
+  await page.keyboard.press('F7');
+  await field(page, 'Price').fill('118');
+  for (const key of ['Tab', 'ArrowRight', 'ArrowRight', 'ArrowLeft']) await page.keyboard.press(key);
+  const second = page.getByRole('dialog').getByRole('radio').nth(1);
+  await expect(second).toBeChecked();
+  await expect(second).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expectTotal(page, '₹118.00');
+});

@@ -1,11 +1,29 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
 import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const ARROW_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
+
 // A few equal choices on one track. `options` are { value, label }.
 export function Segments({ label, options, value, onChange, ref }) {
+  const tabStop = Math.max(
+    0,
+    options.findIndex((option) => option.value === value),
+  );
+
+  // In a browser the track is one stop for Tab, and the arrows choose, as with its own radio buttons.
+  const keysAt = (at) => ({
+    tabIndex: at === tabStop ? 0 : -1,
+    onKeyDown({ key, altKey, currentTarget }) {
+      const next = at + ARROW_STEPS[key];
+      if (altKey || !options[next]) return;
+      currentTarget.parentElement.children[next].focus();
+      onChange(options[next].value);
+    },
+  });
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option, at) => {
@@ -13,7 +31,8 @@ export function Segments({ label, options, value, onChange, ref }) {
         return (
           <Touchable
             key={option.value}
-            ref={at === 0 ? ref : undefined}
+            ref={at === tabStop ? ref : undefined}
+            {...(Platform.OS === 'web' && keysAt(at))}
             role="radio"
             label={option.label}
             aria-checked={selected}

@@ -17,8 +17,6 @@ export function useCartKeys(actions) {
     };
     const whileEmpty = {
       'Ctrl+z': actions.undo,
-      // With Caps Lock on.
-      'Ctrl+Z': actions.undo,
       '+': onLine((line) => actions.step(line, 1)),
       '-': onLine((line) => actions.step(line, -1)),
       Delete: onLine(actions.remove),

@@ -21,7 +21,7 @@ export const billing = {
   noProducts: 'बिल बनाने के लिए अपना सामान जोड़ें।',
   addProduct: 'सामान जोड़ें',
   importProducts: 'सूची इम्पोर्ट करें',
-  addNamed: 'सामान जोड़ें',
+  addNamed: 'नया सामान जोड़ें',
   addNew: 'नया सामान जोड़ें',
   addToBill: 'सेव करके बिल में डालें',
   unknownCode: 'बारकोड {{code}} किसी सामान का नहीं है।',
