@@ -1,10 +1,4 @@
-import sumBy from 'lodash/sumBy.js';
-
-function joined(pieces) {
-  const bytes = new Uint8Array(sumBy(pieces, 'length'));
-  pieces.reduce((at, piece) => (bytes.set(piece, at), at + piece.length), 0);
-  return bytes;
-}
+import { joinBytes } from '../joinBytes.js';
 
 // A zip whose files are packed as their text arrives, so that only the packed bytes are ever held.
 export async function openZip() {
@@ -22,7 +16,7 @@ export async function openZip() {
     },
     finish() {
       zip.end();
-      return joined(pieces);
+      return joinBytes(pieces);
     },
   };
 }

@@ -6,7 +6,7 @@ const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
 const EARLIER_FIGURE = /[([](opening|outwards|transactions)/i;
 const LAST_RANK = 1000;
 
-export const withoutBrackets = (heading) => heading.replace(BRACKETS, '');
+const withoutBrackets = (heading) => heading.replace(BRACKETS, '');
 
 // Whether a heading is one of `names`, which are separated by commas.
 export const isAmong = (names, heading = '') =>

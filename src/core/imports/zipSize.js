@@ -27,7 +27,7 @@ export async function checkZipSize(bytes) {
   const entries = zipEntries(bytes);
   checkUnpackedSize(entries.reduce((sum, { claimedSize }) => sum + claimedSize, 0));
 
-  const { Inflate } = await import('pako');
+  const { Inflate } = await import('pako/lib/inflate.js');
   let size = 0;
   for (const { data } of entries.filter(({ deflated }) => deflated)) {
     const inflate = new Inflate({ raw: true });

@@ -4,7 +4,7 @@ import { matchTerms, queryTerms } from './index/query.js';
 import { rankMatches } from './index/ranking.js';
 import { createReader } from './index/readings.js';
 import { createWordIndex } from './index/wordIndex.js';
-import { groceryVocabulary } from './vocabulary/vocabulary.js';
+import { groceryVocabulary, wellKnownBrands } from './vocabulary/vocabulary.js';
 
 const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
 const MOST_WAITING = 1000;
@@ -26,6 +26,7 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   function warmUp() {
     if (!waiting) return;
     getVocabulary();
+    wellKnownBrands();
     index.upsert(waiting);
     waiting = null;
   }

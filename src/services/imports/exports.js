@@ -42,17 +42,21 @@ const catalogueRows = async (reader) =>
 
 const wholeSheet = ([headings, ...rows]) => ({ headings, pages: [() => rows] });
 
+// A table's ids, oldest first, in pages that each suit IN_LIST.
+async function idPages(reader, table) {
+  const records = await reader.all(`SELECT id FROM ${table} ORDER BY createdAt, id`);
+  return chunk(records, PAGE_SIZE).map((page) => JSON.stringify(page.map(({ id }) => id)));
+}
+
+const pagedSheet = (sheet, pages, readPage) => ({
+  headings: Object.keys(sheet),
+  pages: pages.map((ids) => async () => sheetRows(sheet, await readPage([ids])).slice(1)),
+});
+
 // The long tables are read a page at a time. Their ids are taken at one moment, so that the sheets agree
 // though sales go on meanwhile.
 async function shopSheets(store, reader) {
-  async function pagedSheet(sheet, table, readPage) {
-    const records = await reader.all(`SELECT id FROM ${table} ORDER BY createdAt, id`);
-    const pages = chunk(records, PAGE_SIZE).map((page) => {
-      const ids = JSON.stringify(page.map(({ id }) => id));
-      return async () => sheetRows(sheet, await readPage([ids])).slice(1);
-    });
-    return { headings: Object.keys(sheet), pages };
-  }
+  const billPages = await idPages(reader, 'bills');
   const query = (sql) => (params) => store.all(sql, params);
   const bills = (params) => store.rows('bills', `WHERE id ${IN_LIST} ORDER BY createdAt, id`, params);
   const customers = (await readCustomers(reader)).filter((customer) => !customer.deleted);
@@ -62,10 +66,10 @@ async function shopSheets(store, reader) {
   return {
     Products: wholeSheet(await catalogueRows(reader)),
     Customers: wholeSheet(sheetRows(CUSTOMER_SHEET, customers)),
-    Bills: await pagedSheet(BILL_SHEET, 'bills', bills),
-    'Bill lines': await pagedSheet(BILL_LINE_SHEET, 'bills', query(BILL_LINES)),
-    Ledger: await pagedSheet(LEDGER_SHEET, 'ledgerEntries', query(LEDGER)),
-    'Stock moves': await pagedSheet(STOCK_MOVE_SHEET, 'stockMoves', query(STOCK_MOVES)),
+    Bills: pagedSheet(BILL_SHEET, billPages, bills),
+    'Bill lines': pagedSheet(BILL_LINE_SHEET, billPages, query(BILL_LINES)),
+    Ledger: pagedSheet(LEDGER_SHEET, await idPages(reader, 'ledgerEntries'), query(LEDGER)),
+    'Stock moves': pagedSheet(STOCK_MOVE_SHEET, await idPages(reader, 'stockMoves'), query(STOCK_MOVES)),
     Expenses: wholeSheet(sheetRows(EXPENSE_SHEET, expenses)),
   };
 }

@@ -1,3 +1,4 @@
+import { joinBytes } from '../../joinBytes.js';
 import { stackImages } from '../paper/bitmap.js';
 import { layOutPaper } from '../paper/layOutPaper.js';
 import { LF, OPEN_DRAWER, PARTIAL_CUT, RESET, STRIPE_DOTS, feedDots, textMode } from './commands.js';
@@ -10,16 +11,6 @@ const CUT_OFF_DOTS = 160;
 // Some 80 mm printers have a head of 42 columns, not 48.
 export const paperDotsFor = ({ paperWidth, narrowHead }) =>
   paperWidth === 58 ? 384 : narrowHead ? 504 : 576;
-
-function joinBytes(parts) {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    bytes.set(part, at);
-    at += part.length;
-  }
-  return bytes;
-}
 
 // Stripes have a fixed height, so lines sent one by one would be unevenly spaced.
 function withNeighboursStacked(lines) {
