@@ -1,7 +1,7 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
 import { createCounter } from '../services/billing/counter.js';
-import { createCatalogue } from '../services/catalogue/catalogue.js';
+import { createCatalogue } from '../services/products/catalogue.js';
 import { createShopProfile } from '../services/shop/shopProfile.js';
 
 export const ServicesContext = createContext(null);

@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import { ShopNavigator } from '../../src/navigation/ShopNavigator.js';
-import { createProducts } from '../../src/services/stock/products.js';
+import { createProducts } from '../../src/services/products/products.js';
 import { openTestShop } from '../support/testShop.js';
 import { fill, press, renderInShop } from './support/renderShop.js';
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../src/core/calendar/businessDay.js';
-import { createKhata } from '../../src/services/ledger/khata.js';
+import { createKhata } from '../../src/services/khata/khata.js';
 import {
   addBySearch,
   answer,

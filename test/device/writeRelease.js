@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { createBills } from '../../src/services/billing/bills.js';
 import { createCounter } from '../../src/services/billing/counter.js';
 import { createExpenses } from '../../src/services/expenses/expenses.js';
-import { createKhata } from '../../src/services/ledger/khata.js';
-import { createProducts } from '../../src/services/stock/products.js';
+import { createKhata } from '../../src/services/khata/khata.js';
+import { createProducts } from '../../src/services/products/products.js';
 import { openNodeDatabase } from '../support/nodeDatabase.js';
 import { openTestShop } from '../support/testShop.js';
 

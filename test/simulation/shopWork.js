@@ -3,11 +3,11 @@ import { addLine, cartLine, emptyCart } from '../../src/core/billing/cart.js';
 import { readProductFile } from '../../src/core/imports/productFile.js';
 import { createBills } from '../../src/services/billing/bills.js';
 import { createProductImport } from '../../src/services/imports/imports.js';
-import { createCustomers } from '../../src/services/ledger/customers.js';
-import { createKhata } from '../../src/services/ledger/khata.js';
+import { createCustomers } from '../../src/services/khata/customers.js';
+import { createKhata } from '../../src/services/khata/khata.js';
 import { createImages } from '../../src/services/media/images.js';
 import { createAdjustments } from '../../src/services/stock/adjustments.js';
-import { createProducts } from '../../src/services/stock/products.js';
+import { createProducts } from '../../src/services/products/products.js';
 
 const SHARED_BARCODE = '8901234567890';
 const JPEG_START = [0xff, 0xd8, 0xff, 0xe0];

@@ -1,5 +1,5 @@
 import { SYNCED_TABLES } from '../../src/core/sync/tables.js';
-import { createCatalogue } from '../../src/services/catalogue/catalogue.js';
+import { createCatalogue } from '../../src/services/products/catalogue.js';
 
 // The product as screens see it, once all that is committed has reached the catalogue.
 export async function shownProduct(shop, productId) {

@@ -1,6 +1,6 @@
 import { v7 } from 'uuid';
 import { addLine, cartLine, emptyCart } from '../../src/core/billing/cart.js';
-import { newProduct } from '../../src/core/catalogue/product.js';
+import { newProduct } from '../../src/core/products/product.js';
 import { openingMove } from '../../src/core/stock/moves.js';
 import { createBills } from '../../src/services/billing/bills.js';
 import { openShopServices } from '../../src/services/openShopServices.js';

@@ -4,7 +4,7 @@ import { AmountRow } from '../common/AmountRow.js';
 import { Banner } from '../common/Banner.js';
 import { Card } from '../common/Layout.js';
 import { ListRow } from '../common/ListRow.js';
-import { BalanceBadge } from '../ledger/BalanceBadge.js';
+import { BalanceBadge } from '../khata/BalanceBadge.js';
 
 export function CustomerItemRow({ item: { result, held, patch, openingPaise } }) {
   const { t } = useTranslation();

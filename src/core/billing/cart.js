@@ -1,4 +1,4 @@
-import { isAboveMrp } from '../catalogue/product.js';
+import { isAboveMrp } from '../products/product.js';
 import { DEFAULT_UNIT } from '../stock/units.js';
 
 // The cart has its bill's id from the start, so a double tap on Confirm saves once.

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '../catalogue/product.js';
+import { MAX_NAME_LENGTH } from '../products/product.js';
 import { aboveZero, amount, checked, chosen, quantity, required, text, typed } from '../forms/rules.js';
 import { InputError } from '../InputError.js';
 import { formatRupees, plainAmount } from '../money/format.js';

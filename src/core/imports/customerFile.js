@@ -2,7 +2,7 @@ import { parsePhone } from '../contacts/phone.js';
 import { parseGstin } from '../gst/gstin.js';
 import { STATES } from '../gst/states.js';
 import { InputError } from '../InputError.js';
-import { customerRules } from '../ledger/customerRules.js';
+import { customerRules } from '../khata/customerRules.js';
 import { readAmount, readCode, readWords } from './cells.js';
 import { customerColumnNotices, customerHeadings, guessCustomerColumns, sideOf } from './customerColumns.js';
 import { customerIdentity } from './identity.js';

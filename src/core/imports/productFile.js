@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 
-import { MAX_NAME_LENGTH } from '../catalogue/product.js';
-import { parseBarcode } from '../catalogue/productRules.js';
+import { MAX_NAME_LENGTH } from '../products/product.js';
+import { parseBarcode } from '../products/productRules.js';
 import { PRODUCT_SHEET } from '../exports/sheets.js';
 import { InputError } from '../InputError.js';
 import { isLoose } from '../stock/units.js';

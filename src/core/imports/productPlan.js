@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize.js';
 
-import { categoryNamed, newProduct } from '../catalogue/product.js';
-import { checkAgainstMrp } from '../catalogue/productRules.js';
+import { categoryNamed, newProduct } from '../products/product.js';
+import { checkAgainstMrp } from '../products/productRules.js';
 import { withoutGst } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
 import { productIdentity } from './identity.js';

@@ -1,4 +1,4 @@
-import { costRule } from '../catalogue/productRules.js';
+import { costRule } from '../products/productRules.js';
 import { aboveZero, amount, chosen, phone, quantity, required, text } from '../forms/rules.js';
 
 export const MAX_NOTE_LENGTH = 120;

@@ -5,7 +5,7 @@ import { lineProblem } from '../../core/billing/cart.js';
 import { isDiscountTooLarge } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { createCatalogue } from '../../services/products/catalogue.js';
 import { createTurns } from '../../utils/turns.js';
 import { useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';

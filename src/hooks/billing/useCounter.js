@@ -7,7 +7,7 @@ import { afterFrame } from '../../utils/afterFrame.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
-import { useCustomer } from '../ledger/useCustomer.js';
+import { useCustomer } from '../khata/useCustomer.js';
 
 // These two don't redraw their caller.
 export const useCounter = () => useService(createCounter);

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { lineProblem } from '../../core/billing/cart.js';
 import { lineRules } from '../../core/billing/counterRules.js';
-import { priceWithGst } from '../../core/catalogue/product.js';
+import { priceWithGst } from '../../core/products/product.js';
 import { readForm } from '../../core/forms/rules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { useForm, useFormValue } from '../common/useForm.js';
 import { useShop } from '../common/useShop.js';
-import { useProductActions } from '../stock/useProductActions.js';
+import { useProductActions } from '../products/useProductActions.js';
 import { useCounter } from './useCounter.js';
 
 // Changes one line of the cart. `line` is as it stood when the dialog opened.

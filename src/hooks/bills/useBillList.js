@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { createBillList } from '../../services/billing/billList.js';
+import { createBillList } from '../../services/bills/billList.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useSyncExternalStore } from 'react';
-import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { createCatalogue } from '../../services/products/catalogue.js';
 import { useService } from './useService.js';
 
 // { catalogue, state }. `state` is a new object after any change, so memoise on it.

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { createCatalogue } from '../../services/catalogue/catalogue.js';
+import { createCatalogue } from '../../services/products/catalogue.js';
 import { whenIdle } from '../../utils/whenIdle.js';
 import { useService } from './useService.js';
 

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
-import { customerRules } from '../../core/ledger/customerRules.js';
-import { createCustomers } from '../../services/ledger/customers.js';
+import { customerRules } from '../../core/khata/customerRules.js';
+import { createCustomers } from '../../services/khata/customers.js';
 import { useForm } from '../common/useForm.js';
 import { useService } from '../common/useService.js';
 

@@ -6,7 +6,7 @@ import { readForm } from '../../core/forms/rules.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { createCustomers } from '../../services/ledger/customers.js';
+import { createCustomers } from '../../services/khata/customers.js';
 import { errorText } from '../../utils/errorText.js';
 import { useCounter, usePricedCart } from '../billing/useCounter.js';
 import { useConfirm } from '../common/useConfirm.js';

@@ -1,5 +1,5 @@
 import pick from 'lodash/pick.js';
-import { changedFields } from '../../core/catalogue/productRules.js';
+import { changedFields } from '../../core/products/productRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { deliveryLineRules, PRICE_FIELDS } from '../../core/stock/stockRules.js';
 import { createDelivery } from '../../services/stock/delivery.js';

@@ -10,7 +10,7 @@ import { useShop } from '../common/useShop.js';
 import { useToast } from '../common/useToast.js';
 import { usePrintSlip } from '../printing/usePrintSlip.js';
 import { useWhatsApp } from '../printing/useWhatsApp.js';
-import { useAttempt } from './useAttempt.js';
+import { useAttempt } from '../common/useAttempt.js';
 
 // What can be done with an order, whose `lines` have their products. `receive` and `remove` resolve to
 // whether they happened.

@@ -1,8 +1,8 @@
 import { ExpenseFormScreen } from '../../screens/expenses/ExpenseFormScreen.js';
 import { ExpensesScreen } from '../../screens/expenses/ExpensesScreen.js';
-import { CustomerDetailScreen } from '../../screens/ledger/CustomerDetailScreen.js';
-import { CustomerFormScreen } from '../../screens/ledger/CustomerFormScreen.js';
-import { CustomersScreen } from '../../screens/ledger/CustomersScreen.js';
+import { CustomerDetailScreen } from '../../screens/khata/CustomerDetailScreen.js';
+import { CustomerFormScreen } from '../../screens/khata/CustomerFormScreen.js';
+import { CustomersScreen } from '../../screens/khata/CustomersScreen.js';
 import { DailySummaryScreen } from '../../screens/reports/DailySummaryScreen.js';
 import { DashboardScreen } from '../../screens/reports/DashboardScreen.js';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { ScrollView } from '../../components/common/primitives';
-import { useSampleCatalogue } from '../../hooks/stock/useSampleCatalogue.js';
+import { useSampleCatalogue } from '../../hooks/products/useSampleCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
 export function EmptyShop() {

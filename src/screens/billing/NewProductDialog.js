@@ -2,13 +2,13 @@ import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
 import { GstRateField } from '../../components/common/GstRateField.js';
 import { Text } from '../../components/common/Text.js';
-import { shortProductRules } from '../../core/catalogue/productRules.js';
+import { shortProductRules } from '../../core/products/productRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useForm, useFormValue } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
-import { useProductActions } from '../../hooks/stock/useProductActions.js';
+import { useProductActions } from '../../hooks/products/useProductActions.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
 // `forOrder` only saves it: the order under review then finds it, and adds the quantity asked for.

@@ -5,7 +5,7 @@ import { ProductCard } from '../../components/billing/ProductCard.js';
 import { View } from '../../components/common/primitives';
 import { useMostSold } from '../../hooks/billing/useMostSold.js';
 import { size, space } from '../../styles/theme.js';
-import { ProductPicture } from '../stock/ProductPicture.js';
+import { ProductPicture } from '../products/ProductPicture.js';
 
 const CARD_WIDTH = 136;
 const FEWEST_COLUMNS = 3;

@@ -5,7 +5,7 @@ import { Row } from '../../components/common/Layout.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
-import { CatalogueLoading } from '../stock/CatalogueLoading.js';
+import { CatalogueLoading } from '../products/CatalogueLoading.js';
 import { CounterExtras } from './CounterExtras.js';
 import { EmptyShop } from './EmptyShop.js';
 import { ProductGrid } from './ProductGrid.js';

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
 import { DateField } from '../../components/dates/DateField.js';
 import { categoryIcon } from '../../components/expenses/ExpenseRow.js';
-import { MoneyModeField } from '../../components/ledger/MoneyModeField.js';
+import { MoneyModeField } from '../../components/khata/MoneyModeField.js';
 import { isDay } from '../../core/calendar/periods.js';
 import { categoryName, EXPENSE_CATEGORIES } from '../../core/expenses/expenseRules.js';
 import { useToday } from '../../hooks/common/useToday.js';

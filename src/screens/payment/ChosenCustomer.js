@@ -2,9 +2,9 @@ import { Button } from '../../components/common/Button.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
-import { BalanceBadge } from '../../components/ledger/BalanceBadge.js';
+import { BalanceBadge } from '../../components/khata/BalanceBadge.js';
 import { Text } from '../../components/common/Text.js';
-import { balanceText } from '../../core/ledger/ledgerText.js';
+import { balanceText } from '../../core/khata/khataText.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
 export function ChosenCustomer({ customer, creditPaise, keys, onPick, onRemove }) {

@@ -8,7 +8,7 @@ import { CardList } from '../../components/stock/CardList.js';
 import { NoCostNote } from '../../components/stock/NoCostNote.js';
 import { reviewCount } from '../../core/stock/countReview.js';
 import { useToast } from '../../hooks/common/useToast.js';
-import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useShelfCount } from '../../hooks/stock/useShelfCount.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';

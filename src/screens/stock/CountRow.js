@@ -4,7 +4,7 @@ import { QuantityChange } from '../../components/stock/QuantityChange.js';
 import { formatQty, formatRupeesShort } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
-import { ProductCardRow } from './ProductCardRow.js';
+import { ProductCardRow } from '../products/ProductCardRow.js';
 
 export function CountRow({ line, onPress }) {
   const { t } = useTranslation();

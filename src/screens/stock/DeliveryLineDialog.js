@@ -4,7 +4,7 @@ import { FormField } from '../../components/common/FormField.js';
 import { useDeliveryLineForm } from '../../hooks/stock/useDeliveryLineForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
-import { CostFields, PriceFields } from './PriceFields.js';
+import { CostFields, PriceFields } from '../products/PriceFields.js';
 
 export function DeliveryLineDialog({ ref, product, line, onRemove, onClose }) {
   const { t } = useTranslation();

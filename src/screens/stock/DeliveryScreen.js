@@ -13,7 +13,7 @@ import { lineOf } from '../../core/stock/lines.js';
 import { MAX_NOTE_LENGTH } from '../../core/stock/stockRules.js';
 import { totalValue } from '../../core/stock/valuation.js';
 import { useToast } from '../../hooks/common/useToast.js';
-import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useDelivery } from '../../hooks/stock/useDelivery.js';
 import { useLineDialog } from '../../hooks/stock/useLineDialog.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -21,8 +21,8 @@ import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
 import { DeliveryLineDialog } from './DeliveryLineDialog.js';
 import { DiscardButton } from './DiscardButton.js';
-import { ProductCardRow } from './ProductCardRow.js';
-import { ProductFinder } from './ProductFinder.js';
+import { ProductCardRow } from '../products/ProductCardRow.js';
+import { ProductFinder } from '../products/ProductFinder.js';
 
 function DeliveryRow({ line, onPress }) {
   const { t } = useTranslation();

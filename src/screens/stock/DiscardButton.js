@@ -1,6 +1,6 @@
 import { IconButton } from '../../components/common/IconButton.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
-import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
 // Throws a draft away after asking. `section` names its wording in the locales.

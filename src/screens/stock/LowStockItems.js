@@ -7,7 +7,7 @@ import { CardList } from '../../components/stock/CardList.js';
 import { ListAction } from '../../components/stock/ListAction.js';
 import { LowStockRow } from '../../components/stock/LowStockRow.js';
 import { linesToOrder } from '../../core/stock/reorder.js';
-import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useNoticePermission } from '../../hooks/stock/useNoticePermission.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
 import { useLowStockItems } from '../../hooks/stock/useStockFigures.js';

@@ -4,7 +4,7 @@ import { Loading } from '../../components/common/Loading.js';
 import { Text } from '../../components/common/Text.js';
 import { CardList, CardRow } from '../../components/stock/CardList.js';
 import { ListAction } from '../../components/stock/ListAction.js';
-import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useMissingLevels, useSetLevels } from '../../hooks/stock/useStockFigures.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';

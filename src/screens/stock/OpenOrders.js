@@ -4,7 +4,7 @@ import { Pill } from '../../components/common/Pill.js';
 import { CardList, CardRow } from '../../components/stock/CardList.js';
 import { ListAction } from '../../components/stock/ListAction.js';
 import { momentText } from '../../core/calendar/dateText.js';
-import { useAttempt } from '../../hooks/stock/useAttempt.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useOrders } from '../../hooks/stock/useOrders.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 

@@ -14,8 +14,8 @@ import { useAdjustForm } from '../../hooks/stock/useAdjustForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { FormScreen } from '../common/FormScreen.js';
-import { ProductPicture } from './ProductPicture.js';
-import { WithProduct } from './WithProduct.js';
+import { ProductPicture } from '../products/ProductPicture.js';
+import { WithProduct } from '../products/WithProduct.js';
 
 function Result({ product, deltaMilli }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { quantityText, unitText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
 import { CountRow } from './CountRow.js';
 import { DiscardButton } from './DiscardButton.js';
-import { ProductFinder } from './ProductFinder.js';
+import { ProductFinder } from '../products/ProductFinder.js';
 
 // The box starts empty even for an item counted before: saving dates the count now, so it must be a fresh one.
 function CountDialog({ ref, product, line, count, onClose }) {

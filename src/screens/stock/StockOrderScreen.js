@@ -18,7 +18,7 @@ import { useOrders } from '../../hooks/stock/useOrders.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { OrderRow } from './OrderRow.js';
-import { ProductFinder } from './ProductFinder.js';
+import { ProductFinder } from '../products/ProductFinder.js';
 
 function SupplierDialog({ order, orders, onClose }) {
   const { t } = useTranslation();

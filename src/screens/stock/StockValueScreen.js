@@ -14,7 +14,7 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
-import { ProductPicture } from './ProductPicture.js';
+import { ProductPicture } from '../products/ProductPicture.js';
 
 function ValueCard({ label, value, count, tone, testID }) {
   const { t } = useTranslation();

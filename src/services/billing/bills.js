@@ -2,10 +2,10 @@ import { billNumber } from '../../core/billing/billNumber.js';
 import { makeBill } from '../../core/billing/makeBill.js';
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
-import { billEntry, reversalOf } from '../../core/ledger/entries.js';
+import { billEntry, reversalOf } from '../../core/khata/entries.js';
 import { cancelMove, saleMove } from '../../core/stock/moves.js';
 import { IN_LIST } from '../database/reader.js';
-import { readBalancePaise } from '../ledger/balances.js';
+import { readBalancePaise } from '../khata/balances.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { saveMoves } from '../stock/stockMoves.js';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { addLine, cartLine, emptyCart } from '../../core/billing/cart.js';
-import { readBalancePaise } from '../ledger/balances.js';
+import { readBalancePaise } from '../khata/balances.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { readStock } from '../stock/stockMoves.js';
 import { createBills, OPEN_CART } from './bills.js';

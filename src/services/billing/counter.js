@@ -10,7 +10,7 @@ import {
 import { assertWithinLimits } from '../../core/billing/priceCart.js';
 import { InputError } from '../../core/InputError.js';
 import { createObservable } from '../../utils/observable.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { createBills } from './bills.js';
 import { createCartStorage } from './cartStorage.js';
 

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { openTestShop } from '../../../test/support/testShop.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
-import { createProducts } from '../stock/products.js';
+import { createCatalogue } from '../products/catalogue.js';
+import { createProducts } from '../products/products.js';
 import { OPEN_CART } from './bills.js';
 import { createCounter, MAX_HELD } from './counter.js';
 

@@ -7,7 +7,7 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
 import { readProductFile } from '../../core/imports/productFile.js';
-import { ledgerEntry } from '../../core/ledger/entries.js';
+import { ledgerEntry } from '../../core/khata/entries.js';
 import { COMMON_UNITS } from '../../core/stock/units.js';
 import { createExports } from './exports.js';
 import { createProductImport } from './imports.js';

@@ -4,8 +4,8 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { periodOf } from '../../core/calendar/periods.js';
 import { createBills } from '../billing/bills.js';
 import { createExpenses } from '../expenses/expenses.js';
-import { createCustomers } from '../ledger/customers.js';
-import { createKhata } from '../ledger/khata.js';
+import { createCustomers } from '../khata/customers.js';
+import { createKhata } from '../khata/khata.js';
 import { createReports } from './reports.js';
 import { createSales } from './sales.js';
 

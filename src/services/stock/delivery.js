@@ -1,4 +1,4 @@
-import { checkAgainstMrp } from '../../core/catalogue/productRules.js';
+import { checkAgainstMrp } from '../../core/products/productRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { MAX_QTY_MILLI } from '../../core/money/parse.js';

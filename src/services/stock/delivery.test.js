@@ -4,7 +4,7 @@ import { shownProduct, stockOf } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { createDelivery } from './delivery.js';
 import { createOrders } from './orders.js';
-import { createProducts } from './products.js';
+import { createProducts } from '../products/products.js';
 
 async function openStoreroom() {
   const shop = await openTestShop();

@@ -1,5 +1,5 @@
 import { isLowStock } from '../../core/stock/level.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 
 // The products at or below their level. Badges, notices and the list share one pass per change.
 export function createLowStock({ use }) {

@@ -1,5 +1,5 @@
 import { businessDay } from '../../core/calendar/businessDay.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { FILLING } from '../sync/position.js';
 import { createLowStock } from './lowStock.js';
 

@@ -1,7 +1,7 @@
 import { salesPace } from '../../core/stock/demand.js';
 import { quantitiesByProduct } from '../../core/stock/lines.js';
 import { levelSuggestions, lowStockList } from '../../core/stock/reorder.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { createLowStock } from './lowStock.js';
 import { createOrders } from './orders.js';
 import { createRecentSales } from './recentSales.js';

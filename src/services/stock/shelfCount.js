@@ -1,7 +1,7 @@
 import { withProducts } from '../../core/stock/lines.js';
 import { countMove, dateMove } from '../../core/stock/moves.js';
 import { valueAtCost } from '../../core/stock/valuation.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { stockBeforeSql } from './stockHistory.js';
 import { readKnownTimes, saveMoves } from './stockMoves.js';
 

@@ -8,7 +8,7 @@ import { createBills } from '../billing/bills.js';
 import { createAdjustments } from './adjustments.js';
 import { createDelivery } from './delivery.js';
 import { createLowStockNotices } from './lowStockNotices.js';
-import { createProducts } from './products.js';
+import { createProducts } from '../products/products.js';
 import { createShelfCount } from './shelfCount.js';
 import { createStockHistory } from './stockHistory.js';
 

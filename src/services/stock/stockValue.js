@@ -1,5 +1,5 @@
 import { idleSinceMs, isOnShelf, shelfLine, totalValue } from '../../core/stock/valuation.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 
 const IDLE = `
   SELECT json_group_array(json_array(productId, nullif(lastSaleAt, 0))) AS list FROM productStock

@@ -1,4 +1,4 @@
-import { billEntry } from '../../core/ledger/entries.js';
+import { billEntry } from '../../core/khata/entries.js';
 import { saleMove } from '../../core/stock/moves.js';
 import { isKnownTable, SYNCED_TABLES } from '../../core/sync/tables.js';
 import { IN_LIST } from '../database/reader.js';

@@ -1,6 +1,6 @@
 import { bestTranscript } from '../../core/search/typedOrder.js';
 import { createObservable } from '../../utils/observable.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { listenOnce } from './listening.js';
 
 const LOCALES = { hi: 'hi-IN', en: 'en-IN' };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFakeSpeech } from '../../../test/fakes/speech.js';
 import { openTestShop } from '../../../test/support/testShop.js';
-import { createCatalogue } from '../catalogue/catalogue.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { WAIT_MS } from './listening.js';
 import { createVoiceSearch } from './voiceSearch.js';
 

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { categoryNamed } from '../../../src/core/catalogue/product.js';
+import { categoryNamed } from '../../../src/core/products/product.js';
 import { openDeviceSettings } from '../../../src/services/settings/deviceSettings.js';
 import { createShopProfile } from '../../../src/services/shop/shopProfile.js';
 import { openNodeDatabase } from '../../support/nodeDatabase.js';

@@ -1,5 +1,0 @@
-import { createProducts } from '../../services/stock/products.js';
-import { useService } from '../common/useService.js';
-
-// { add(fields), update(id, patch), remove(id) }
-export const useProductActions = () => useService(createProducts);

@@ -1,0 +1,122 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/common/Banner.js';
+import { Button } from '../../components/common/Button.js';
+import { Card, Column, Row } from '../../components/common/Layout.js';
+import { Pill } from '../../components/common/Pill.js';
+import { Text } from '../../components/common/Text.js';
+import { Figure } from '../../components/stock/Figure.js';
+import { stockPillProps } from '../../components/stock/stockLevels.js';
+import { formatRupeesShort } from '../../core/money/format.js';
+import { daysLeft, suggestedLevel, weeklySales } from '../../core/stock/demand.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
+import { useSalesPace, useSetLevels } from '../../hooks/stock/useStockFigures.js';
+import { useTranslation } from '../../locales/useTranslation.js';
+import { colors, space } from '../../styles/theme.js';
+import { quantityText } from '../../utils/quantityText.js';
+import { ProductPicture } from './ProductPicture.js';
+
+function Outlook({ product }) {
+  const { t } = useTranslation();
+  const pace = useSalesPace(product.id);
+  const setLevels = useSetLevels();
+  const { attempt } = useAttempt();
+  if (!pace) {
+    return (
+      <Text variant="caption" tone="neutral">
+        {pace === null ? t('stock.low.tooLittleHistory') : ' '}
+      </Text>
+    );
+  }
+  const days = daysLeft(product.stockMilli, pace);
+  const levelMilli = suggestedLevel(pace);
+  return (
+    <>
+      <Row>
+        <Figure
+          style={styles.half}
+          label={t('stock.detail.sells')}
+          value={quantityText(t, weeklySales(product, pace), product.unit)}
+        />
+        {product.stockMilli > 0 && (
+          <Figure
+            style={styles.half}
+            label={t('stock.detail.lasts')}
+            value={days > 0 ? t('stock.detail.days', { count: days }) : t('stock.detail.underADay')}
+          />
+        )}
+      </Row>
+      {product.lowStockMilli == null && (
+        <Button
+          kind="tinted"
+          icon="notifications-outline"
+          label={t('stock.detail.useLevel', { quantity: quantityText(t, levelMilli, product.unit) })}
+          onPress={() => attempt(() => setLevels([{ product, levelMilli }]))}
+        />
+      )}
+    </>
+  );
+}
+
+function Stock({ product }) {
+  const { t } = useTranslation();
+  const { stockMilli, lowStockMilli, unit } = product;
+  const level = lowStockMilli == null ? t('stock.detail.noLevel') : quantityText(t, lowStockMilli, unit);
+  return (
+    <Column style={styles.section}>
+      <Row>
+        <Figure
+          style={styles.half}
+          variant="title"
+          testID="stock-now"
+          label={t('products.stockMilli')}
+          value={quantityText(t, stockMilli, unit)}
+        />
+        <Figure style={[styles.half, styles.top]} label={t('products.lowStockMilli')} value={level} />
+      </Row>
+      {stockMilli < 0 && <Banner tone="warning" message={t('stock.detail.negative')} />}
+      <Outlook product={product} />
+    </Column>
+  );
+}
+
+export const ProductSummary = memo(function ProductSummary({ product }) {
+  const { t } = useTranslation();
+  const labels = [product.category, product.brand, product.barcode].filter(Boolean).join(' · ');
+  const prices = ['salePricePaise', 'mrpPaise', 'costPaise'].filter((name) => product[name] != null);
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <ProductPicture product={product} size={product.imageId ? 88 : 56} />
+        <Column grow gap="xs" style={styles.names}>
+          <Text variant="section">{product.name}</Text>
+          {labels ? (
+            <Text variant="caption" tone="neutral">
+              {labels}
+            </Text>
+          ) : null}
+          <Pill {...stockPillProps(t, product)} />
+        </Column>
+      </Row>
+      <Row wrap>
+        {prices.map((name) => (
+          <Figure
+            key={name}
+            label={t(`products.${name}`)}
+            value={formatRupeesShort(product[name])}
+            tone={name === 'salePricePaise' ? 'primary' : undefined}
+          />
+        ))}
+      </Row>
+      {product.tracked ? <Stock product={product} /> : <Banner message={t('stock.detail.untracked')} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.sm },
+  names: { alignItems: 'flex-start' },
+  section: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+  half: { flexBasis: 0 },
+  top: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,53 @@
+import { useDeferredValue, useState } from 'react';
+import { IconButton } from '../../components/common/IconButton.js';
+import { useProductList } from '../../hooks/products/useProductList.js';
+import { useProductScanner } from '../../hooks/products/useProductScanner.js';
+import { useTranslation } from '../../locales/useTranslation.js';
+import { EmptyShop } from '../billing/EmptyShop.js';
+import { Screen } from '../common/Screen.js';
+import { CatalogueLoading } from './CatalogueLoading.js';
+import { NO_FILTER, ProductFilters } from './ProductFilters.js';
+import { ProductList } from './ProductList.js';
+import { ProductsMenu } from './ProductsMenu.js';
+
+export function ProductsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const shownFilter = useDeferredValue(filter);
+  const { view, rows, counts, loaded, isEmptyShop, showMore } = useProductList(shownFilter);
+  const add = () => navigation.navigate('ProductForm');
+  const importFile = () => navigation.navigate('ImportProducts');
+
+  // A scan that began outside the search box has left its code there.
+  function openScanned(screen, params) {
+    setFilter((held) => ({ ...held, query: '' }));
+    navigation.navigate(screen, params);
+  }
+
+  const lookUp = useProductScanner({
+    onFound: ({ id }) => openScanned('ProductDetail', { productId: id }),
+    onUnknown: (barcode) => openScanned('ProductForm', { barcode }),
+    onShared: (query) => setFilter({ ...NO_FILTER, query }),
+  });
+
+  const actions = (
+    <>
+      {!isEmptyShop && (
+        <IconButton tinted tone="primary" icon="add" label={t('products.add')} onPress={add} />
+      )}
+      <ProductsMenu onImport={importFile} />
+    </>
+  );
+  return (
+    <Screen title={t('tabs.Products')} actions={actions} scroll={false}>
+      {!loaded && <CatalogueLoading />}
+      {isEmptyShop && <EmptyShop />}
+      {loaded && !isEmptyShop && (
+        <>
+          <ProductFilters filter={filter} counts={counts} onChange={setFilter} onCode={lookUp} />
+          <ProductList key={view} rows={rows} filter={shownFilter} onFilter={setFilter} onEnd={showMore} />
+        </>
+      )}
+    </Screen>
+  );
+}
