@@ -8,6 +8,8 @@ module.exports = (api) => {
       isProduction && 'react-native-paper/babel',
       // Jest runs CommonJS, where a lazy screen's import() has to become a require().
       isTest && '@babel/plugin-transform-dynamic-import',
+      // Metro has require.context, and Jest has not.
+      isTest && 'require-context-hook',
     ].filter(Boolean),
   };
 };

@@ -17,8 +17,8 @@ config.resolver.resolveRequest = (context, name, platform) =>
 
 // A module runs when it is first used rather than at start, which gets Billing on screen sooner.
 // The later screens' files import at once instead, so that naming a screen in an idle moment readies all of it.
-const LATER_AREAS = 'bills,dates,expenses,imports,ledger,payment,printing,reports,settings,stock';
-const laterFiles = globSync(`src/{screens,components,hooks}/{${LATER_AREAS}}/*.js`, { cwd: __dirname });
+const FIRST_AREAS = 'billing|common|media|scanner|session|shop|sync|voice';
+const laterFiles = globSync(`src/{screens,components,hooks}/!(${FIRST_AREAS})/*.js`, { cwd: __dirname });
 const blockList = Object.fromEntries(laterFiles.map((file) => [join(__dirname, file), true]));
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },

@@ -12,7 +12,7 @@ export function LaterCodeProvider({ children }) {
   const [loaded, setLoaded] = useState({});
   const refetch = useCallback(
     () =>
-      import('./later/index.js').then(
+      import('./later.js').then(
         (code) => setLoaded((held) => (held.code ? held : { code })),
         (error) => setLoaded({ error }),
       ),

@@ -20,8 +20,8 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 // Sync, notices and the printer have their own tests.
-jest.mock('../../src/navigation/later/index.js', () => ({
-  screens: require('../../src/navigation/later/billing.js').billingScreens,
+jest.mock('../../src/navigation/later.js', () => ({
+  ...jest.requireActual('../../src/navigation/later.js'),
   background: [],
 }));
 

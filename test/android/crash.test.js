@@ -3,7 +3,7 @@ import { ShopNavigator } from '../../src/navigation/ShopNavigator.js';
 import { openTestShop } from '../support/testShop.js';
 import { press, renderInShop } from './support/renderShop.js';
 
-jest.mock('../../src/navigation/later/index.js', () => ({
+jest.mock('../../src/navigation/later.js', () => ({
   screens: {
     Payment() {
       throw new Error('a broken screen');

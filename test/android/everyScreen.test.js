@@ -4,7 +4,7 @@ import { getPathFromState } from '@react-navigation/native';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App.js';
 import { createI18n } from '../../src/locales/createI18n.js';
-import { screens } from '../../src/navigation/later/index.js';
+import { screens } from '../../src/navigation/later.js';
 import { linking } from '../../src/navigation/linking.js';
 import { STACK_ROUTES, TAB_ICONS } from '../../src/navigation/routes.js';
 import { openDatabase } from '../../src/platform/database.js';
@@ -14,7 +14,6 @@ jest.mock('axios', () => ({
   __esModule: true,
   default: { request: () => Promise.reject(new Error('offline')) },
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: {} }));
 jest.mock('react-native-bluetooth-classic', () => ({}));
 
 let params;

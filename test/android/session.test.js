@@ -13,10 +13,10 @@ import { fill, press } from './support/renderShop.js';
 
 jest.mock('axios', () => ({ __esModule: true, default: { request: jest.fn() } }));
 // Other areas' screens have tests, and native stand-ins, of their own.
-jest.mock('../../src/navigation/later/index.js', () => {
-  const { syncBackground, syncScreens } = require('../../src/navigation/later/sync.js');
-  return { screens: syncScreens, background: syncBackground };
-});
+jest.mock('../../src/navigation/later.js', () => ({
+  ...jest.requireActual('../../src/navigation/later.js'),
+  background: [require('../../src/screens/session/SyncWork.js').SyncWork],
+}));
 jest.setTimeout(60_000);
 
 const SLOW = { timeout: 10_000 };

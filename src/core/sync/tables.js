@@ -1,149 +1,41 @@
-// The fields of every synced table, for the device and the server alike. `?` allows null.
+import { BILLING_TABLES } from './tables/billing.js';
+import { EXPENSES_TABLES } from './tables/expenses.js';
+import { KHATA_TABLES } from './tables/khata.js';
+import { PRINTING_TABLES } from './tables/printing.js';
+import { PRODUCTS_TABLES } from './tables/products.js';
+import { RETURNS_TABLES } from './tables/returns.js';
+import { SEARCH_TABLES } from './tables/search.js';
+import { SHOP_TABLES } from './tables/shop.js';
+import { STOCK_TABLES } from './tables/stock.js';
+
+// Every synced table, for the device and the server alike. A field is declared as `text`, `integer`, `boolean` or
+// `json`. `?` allows null, and fields that end in the same ` @name` make sense only together, so they merge as one.
 // Times are milliseconds since 1970, and a `day` is a business day.
+const DECLARED = {
+  ...SHOP_TABLES,
+  ...PRODUCTS_TABLES,
+  ...KHATA_TABLES,
+  ...BILLING_TABLES,
+  ...RETURNS_TABLES,
+  ...STOCK_TABLES,
+  ...EXPENSES_TABLES,
+  ...SEARCH_TABLES,
+  ...PRINTING_TABLES,
+};
 
 const STAMP = { id: 'text', updatedAt: 'integer', updatedBy: 'text' };
 
-const TAXED = {
-  discountPaise: 'integer',
-  taxablePaise: 'integer',
-  cgstPaise: 'integer',
-  sgstPaise: 'integer',
-  igstPaise: 'integer',
-};
+export const SYNCED_TABLES = Object.fromEntries(
+  Object.entries(DECLARED).map(([table, fields]) => [table, { ...STAMP, ...fields }]),
+);
 
-export const SYNCED_TABLES = {
-  // The one row's id is the account's.
-  shops: {
-    ...STAMP,
-    name: 'text',
-    address: 'text?',
-    phone: 'text?',
-    gstin: 'text?',
-    gstRegistered: 'boolean',
-    composition: 'boolean',
-    stateCode: 'text',
-    billPrefix: 'text?',
-    upiId: 'text?',
-    footer: 'text?',
-    createdAt: 'integer',
-  },
-  categories: { ...STAMP, name: 'text', deleted: 'boolean' },
-  products: {
-    ...STAMP,
-    name: 'text',
-    otherNames: 'text?', // separated by commas
-    barcode: 'text?',
-    categoryId: 'text?',
-    brand: 'text?',
-    unit: 'text',
-    mrpPaise: 'integer?',
-    salePricePaise: 'integer',
-    costPaise: 'integer?', // without GST in a shop that charges it; null is unknown
-    gstRateBp: 'integer?', // null is not chosen yet, and is asked for before GST is charged
-    priceIncludesGst: 'boolean',
-    hsn: 'text?',
-    tracked: 'boolean',
-    lowStockMilli: 'integer?',
-    imageId: 'text?',
-    createdAt: 'integer',
-    deleted: 'boolean',
-  },
-  customers: {
-    ...STAMP,
-    name: 'text',
-    phone: 'text?',
-    creditLimitPaise: 'integer?',
-    stateCode: 'text?',
-    gstin: 'text?',
-    address: 'text?',
-    createdAt: 'integer',
-    deleted: 'boolean',
-  },
-  bills: {
-    ...STAMP,
-    billNo: 'text',
-    deviceId: 'text', // the code of the device that made it
-    customerId: 'text?',
-    createdAt: 'integer',
-    day: 'text',
-    title: 'text', // taxInvoice, billOfSupply or invoiceCumBillOfSupply
-    taxMode: 'text', // intra, inter or none
-    seller: 'json', // { name, address, phone, gstin, composition, stateCode, upiId, footer }
-    buyer: 'json?', // { name, address, phone, gstin, stateCode }
-    subtotalPaise: 'integer',
-    ...TAXED,
-    roundOffPaise: 'integer',
-    totalPaise: 'integer',
-    paidCashPaise: 'integer', // net of change
-    paidUpiPaise: 'integer',
-    creditPaise: 'integer',
-    changePaise: 'integer',
-    previousBalancePaise: 'integer?',
-    upiRef: 'text?',
-    status: 'text', // active or cancelled
-    cancelledAt: 'integer?',
-  },
-  billLines: {
-    ...STAMP,
-    billId: 'text',
-    position: 'integer',
-    productId: 'text?', // null for a quick item
-    name: 'text',
-    unit: 'text',
-    hsn: 'text?',
-    mrpPaise: 'integer?',
-    qtyMilli: 'integer',
-    unitPricePaise: 'integer',
-    priceIncludesGst: 'boolean',
-    gstRateBp: 'integer',
-    amountPaise: 'integer',
-    ...TAXED,
-    payablePaise: 'integer',
-    unitCostPaise: 'integer?',
-  },
-  ledgerEntries: {
-    ...STAMP,
-    customerId: 'text',
-    type: 'text', // credit_sale (with or without a bill), payment, or adjust (an opening balance)
-    amountPaise: 'integer', // above zero raises the dues
-    mode: 'text?', // cash or upi
-    billId: 'text?',
-    reversesId: 'text?', // a reversal keeps the type and mode, with the opposite amount
-    note: 'text?',
-    createdAt: 'integer',
-    day: 'text',
-  },
-  stockMoves: {
-    ...STAMP,
-    productId: 'text',
-    deltaMilli: 'integer',
-    countedMilli: 'integer?', // set on a shelf count, which replaces every earlier move
-    reason: 'text', // opening, sale, cancel, purchase, damage or correction
-    refId: 'text?', // the bill of a sale or cancel
-    note: 'text?',
-    createdAt: 'integer',
-  },
-  expenses: {
-    ...STAMP,
-    day: 'text',
-    category: 'text',
-    amountPaise: 'integer',
-    mode: 'text', // cash or upi
-    note: 'text?',
-    createdAt: 'integer',
-    deleted: 'boolean',
-  },
-};
+function parseField([name, declared]) {
+  const [, type, optional, group = name] = /^(\w+)(\?)?(?: (@\w+))?$/.exec(declared);
+  return { name, type, optional: Boolean(optional), group };
+}
 
 const FIELDS = new Map(
-  Object.entries(SYNCED_TABLES).map(([table, fields]) => [
-    table,
-    Object.entries(fields).map(([name, kind]) => ({
-      name,
-      type: kind.replace('?', ''),
-      optional: kind.endsWith('?'),
-    })),
-  ]),
+  Object.entries(SYNCED_TABLES).map(([table, fields]) => [table, Object.entries(fields).map(parseField)]),
 );
 
 export const isKnownTable = (table) => FIELDS.has(table);

@@ -127,27 +127,3 @@ export const payment = {
   stillInCart: 'Its items are still in the cart, with any that were added since.',
   giveAnyway: 'Give credit anyway',
 };
-
-export const bills = {
-  saved: 'Bill saved',
-  newBill: 'New bill',
-  giveChange: 'Give back {{amount}}',
-  paid: '{{amount}} received',
-  owed: '{{amount}} on credit',
-  search: 'Bill number, customer or UPI reference',
-  searchingAllDays: 'Searching every day',
-  none: 'No bills in this period.',
-  noneFound: 'No bill matches.',
-  bill: 'Bill',
-  notFound: 'This bill is not on this device yet.',
-  cancelled: 'Cancelled',
-  wasCancelled: 'This bill is cancelled.',
-  cancel: 'Cancel bill',
-  cancelTitle: 'Cancel bill {{billNo}}?',
-  keep: 'Keep bill',
-  stockReturns: 'Its items go back into stock.',
-  handBackCash: 'Hand back {{amount}} in cash.',
-  handBackUpi: 'Send back {{amount}} by UPI.',
-  creditReversed: "{{amount}} comes off {{name}}'s khata.",
-  tooLateToCancel: 'A bill can be cancelled only on the day it was made.',
-};

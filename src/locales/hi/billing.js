@@ -125,27 +125,3 @@ export const payment = {
   stillInCart: 'इसका सामान अब भी चालू बिल में है, और बाद में जोड़ा सामान भी उसी में है।',
   giveAnyway: 'फिर भी उधार दें',
 };
-
-export const bills = {
-  saved: 'बिल सेव हो गया',
-  newBill: 'नया बिल',
-  giveChange: '{{amount}} लौटाएँ',
-  paid: '{{amount}} मिल गए',
-  owed: '{{amount}} उधार',
-  search: 'बिल नंबर, ग्राहक या UPI रेफ़रेंस',
-  searchingAllDays: 'सभी दिनों में खोज',
-  none: 'इस दौरान कोई बिल नहीं बना।',
-  noneFound: 'ऐसा कोई बिल नहीं मिला।',
-  bill: 'बिल',
-  notFound: 'यह बिल अभी इस डिवाइस पर नहीं आया है।',
-  cancelled: 'रद्द',
-  wasCancelled: 'यह बिल रद्द हो चुका है।',
-  cancel: 'बिल रद्द करें',
-  cancelTitle: 'बिल {{billNo}} रद्द करें?',
-  keep: 'बिल रहने दें',
-  stockReturns: 'इसका सामान स्टॉक में वापस जुड़ेगा।',
-  handBackCash: '{{amount}} नकद लौटाएँ।',
-  handBackUpi: '{{amount}} UPI से लौटाएँ।',
-  creditReversed: '{{name}} के खाते से {{amount}} कम होंगे।',
-  tooLateToCancel: 'बिल उसी दिन रद्द हो सकता है, जिस दिन बना था।',
-};

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AndroidImportance, phone } from 'expo-notifications';
+import { createElement } from 'react';
 import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { stockOf } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { DAY_MS } from '../../core/calendar/businessDay.js';
-import { stockScreens } from '../../navigation/later/stock.js';
+import { screens } from '../../navigation/later.js';
 import { LowStockWatcher } from './LowStockWatcher.js';
 
 const RICE = {
@@ -16,7 +17,7 @@ const RICE = {
   lowStockMilli: 5000,
 };
 const SCREENS = Object.fromEntries(
-  Object.entries(stockScreens).map(([name, screenOf]) => [name, screenOf()]),
+  Object.entries(screens).map(([name, screenOf]) => [name, (props) => createElement(screenOf(), props)]),
 );
 const NOTICE_WAIT = { timeout: 10_000 };
 

@@ -32,6 +32,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: {} }));
+
 jest.mock('expo-sqlite', () => require('./expoSqlite.js'));
 
 jest.mock('expo-speech-recognition', () =>
@@ -54,3 +56,5 @@ jest.mock('expo-notifications', () =>
 // React Native has these on a phone, but its Jest preset leaves them out.
 globalThis.requestIdleCallback = (work) => setTimeout(work, 0);
 globalThis.cancelIdleCallback = (id) => clearTimeout(id);
+
+require('babel-plugin-require-context-hook/register')();

@@ -1,5 +1,5 @@
-// `extra` holds, as JSON, the fields of a newer app that this one doesn't know.
-const STAMP = 'id TEXT PRIMARY KEY, updatedAt INTEGER NOT NULL, updatedBy TEXT NOT NULL, extra TEXT';
+// `extra` holds, as JSON, the stamps of edited fields, and the fields of a newer app that this one does not know.
+export const STAMP = 'id TEXT PRIMARY KEY, updatedAt INTEGER NOT NULL, updatedBy TEXT NOT NULL, extra TEXT';
 
 export const tables = `
 CREATE TABLE shops (${STAMP},

@@ -4,6 +4,27 @@ import { balanceCache } from './003-balance-cache.js';
 import { sync } from './004-sync.js';
 import { reversalIndex } from './005-reversal-index.js';
 import { customerAddress } from './006-customer-address.js';
+import { fieldStamps } from './007-field-stamps.js';
+import { packsAndCodes } from './008-packs-and-codes.js';
+import { billDetails } from './009-bill-details.js';
+import { returns } from './010-returns.js';
+import { purchases } from './011-purchases.js';
+import { learnedWords } from './012-learned-words.js';
+import { printState } from './013-print-state.js';
 
 // A database's version is how many of these it has run. A released one never changes: add another.
-export const MIGRATIONS = [tables, stockCache, balanceCache, sync, reversalIndex, customerAddress];
+export const MIGRATIONS = [
+  tables,
+  stockCache,
+  balanceCache,
+  sync,
+  reversalIndex,
+  customerAddress,
+  fieldStamps,
+  packsAndCodes,
+  billDetails,
+  returns,
+  purchases,
+  learnedWords,
+  printState,
+];

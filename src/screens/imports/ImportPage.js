@@ -66,7 +66,7 @@ function Outcome({ kind, outcome: { counts, errors } }) {
   );
 }
 
-function ImportScreen({ kind }) {
+export function ImportPage({ kind }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const { preview, outcome, work, progress, failure, fields, chooseFile, choose, assign, run } =
@@ -117,7 +117,3 @@ function ImportScreen({ kind }) {
     </Screen>
   );
 }
-
-export const ImportProductsScreen = () => <ImportScreen kind="products" />;
-
-export const ImportCustomersScreen = () => <ImportScreen kind="customers" />;

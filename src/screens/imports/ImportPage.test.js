@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { files } from '../../platform/files';
-import { ImportCustomersScreen, ImportProductsScreen } from './ImportScreen.js';
+import { ImportCustomersScreen } from './ImportCustomersScreen.js';
+import { ImportProductsScreen } from './ImportProductsScreen.js';
 
 jest.mock('../../platform/files', () => ({
   files: require('../../../test/fakes/files.js').createFakeFiles(),

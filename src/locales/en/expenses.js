@@ -1,0 +1,25 @@
+export const expenses = {
+  title: 'Expenses',
+  add: 'Add expense',
+  edit: 'Edit expense',
+  delete: 'Delete expense',
+  deleteQuestion: 'Delete this expense of {{amount}}?',
+  saved: 'Expense saved for {{day}}',
+  missing: 'This expense is not on this device.',
+  empty: 'No expenses in {{month}}. Add rent, wages and bills to see your net profit.',
+  category: 'Category',
+  categoryRequired: 'Choose a category',
+  notStock:
+    'Goods bought for sale go under stock, in Products. Added here too, they would cut your profit twice.',
+  categories: {
+    rent: 'Rent',
+    salary: 'Wages',
+    electricity: 'Electricity',
+    transport: 'Transport',
+    packaging: 'Packing',
+    tea: 'Tea and snacks',
+    phone: 'Phone and internet',
+    repairs: 'Repairs',
+    other: 'Other',
+  },
+};

@@ -1,0 +1,26 @@
+import { useIdleSteps } from '../hooks/common/useIdleSteps.js';
+import { PrintingHost } from '../screens/printing/PrintingHost.js';
+import { SyncWork } from '../screens/session/SyncWork.js';
+import { LowStockWatcher } from '../screens/stock/LowStockWatcher.js';
+import { STACK_ROUTES, TAB_ICONS } from './routes.js';
+
+const screenFile = require.context('../screens', true, /\wScreen\.js$/);
+
+// Each is a function, so that a screen's modules run only when it is first opened.
+export const screens = Object.fromEntries(
+  screenFile.keys().map((path) => {
+    const [, name] = /(\w+)Screen\.js$/.exec(path);
+    return [name, () => screenFile(path)[`${name}Screen`]];
+  }),
+);
+
+const SCREEN_LOADERS = [...STACK_ROUTES, ...Object.keys(TAB_ICONS)].map((name) => screens[name]);
+
+// Runs each screen's modules ahead of its first opening, Payment's first.
+function WarmUp() {
+  useIdleSteps(SCREEN_LOADERS);
+  return null;
+}
+
+// Components that stay mounted while a shop is open.
+export const background = [WarmUp, PrintingHost, LowStockWatcher, SyncWork];

@@ -1,0 +1,1 @@
+export const BILLS_ROUTES = ['BillDone', 'BillDetail'];

@@ -1,0 +1,3 @@
+import { ImportPage } from './ImportPage.js';
+
+export const ImportCustomersScreen = () => <ImportPage kind="customers" />;

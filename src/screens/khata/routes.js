@@ -1,0 +1,1 @@
+export const KHATA_ROUTES = ['CustomerDetail', 'CustomerForm'];

@@ -1,0 +1,1 @@
+export const PRODUCTS_ROUTES = ['ProductForm', 'ProductDetail'];

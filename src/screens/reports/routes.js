@@ -1,0 +1,1 @@
+export const REPORTS_ROUTES = ['DailySummary', 'Reports'];

@@ -1,0 +1,9 @@
+export const STOCK_ROUTES = [
+  'StockAdjust',
+  'LowStock',
+  'StockOrder',
+  'Delivery',
+  'StockCount',
+  'CountReview',
+  'StockValue',
+];
