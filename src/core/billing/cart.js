@@ -1,28 +1,46 @@
+import { amountFor } from '../money/integers.js';
 import { isAboveMrp } from '../products/product.js';
 import { DEFAULT_UNIT } from '../stock/units.js';
 
 // The cart has its bill's id from the start, so a double tap on Confirm saves once.
 export const emptyCart = (id) => ({ id, lines: [], discountPaise: 0, discountBp: null, customerId: null });
 
-// What a line copies from its product.
-const productFacts = (product) => ({
-  productId: product.id ?? null,
-  name: product.name,
-  unit: product.unit ?? DEFAULT_UNIT,
-  hsn: product.hsn ?? null,
-  mrpPaise: product.mrpPaise ?? null,
-  unitPricePaise: product.salePricePaise,
-  unitCostPaise: product.costPaise ?? null,
-  gstRateBp: product.gstRateBp ?? null,
-  priceIncludesGst: product.priceIncludesGst ?? true,
-});
+const perPack = (paise, pack) =>
+  paise == null || !pack ? (paise ?? null) : amountFor(paise, pack.factorMilli);
+
+// What a line copies from its product. A pack with no price or MRP of its own has that of the units in it.
+function productFacts(product, { packId, atOldPrice }) {
+  const pack = product.packs?.find(({ id }) => id === packId);
+  const { salePricePaise, mrpPaise } = (atOldPrice && product.oldPrice) || product;
+  return {
+    productId: product.id ?? null,
+    name: product.name,
+    unit: product.unit ?? DEFAULT_UNIT,
+    packId: pack?.id ?? null,
+    packName: pack?.name ?? null,
+    packFactorMilli: pack?.factorMilli ?? null,
+    hsn: product.hsn ?? null,
+    mrpPaise: pack?.mrpPaise ?? perPack(mrpPaise, pack),
+    unitPricePaise: pack?.salePricePaise ?? perPack(salePricePaise, pack),
+    unitCostPaise: perPack(product.costPaise, pack),
+    gstRateBp: product.gstRateBp ?? null,
+    taxBasis: product.taxBasis ?? null,
+    priceIncludesGst: product.priceIncludesGst ?? true,
+  };
+}
 
 // A product with no id is a quick item. With `amountPaise` the line is sold by value.
-export const cartLine = (id, { product, qtyMilli = 1000, amountPaise = null }) => ({
+export const cartLine = (
   id,
-  ...productFacts(product),
+  { product, pack, atOldPrice = false, qtyMilli = 1000, amountPaise = null, lineDiscountPaise = 0 },
+) => ({
+  id,
+  ...productFacts(pack ? { ...product, packs: [pack] } : product, { packId: pack?.id, atOldPrice }),
+  atOldPrice,
   qtyMilli,
   amountPaise,
+  lineDiscountPaise,
+  lineDiscountBp: null,
   ownPrice: false,
 });
 
@@ -35,6 +53,7 @@ export function lineProblem(line, gstCharged) {
 const joins = (held, line) =>
   line.productId !== null &&
   held.productId === line.productId &&
+  (held.packId ?? null) === line.packId &&
   held.amountPaise === null &&
   line.amountPaise === null;
 
@@ -67,7 +86,7 @@ export function followProducts(cart, productOf) {
   const lines = cart.lines.map((line) => {
     const product = line.productId && productOf(line.productId);
     if (!product) return line;
-    const facts = productFacts(product);
+    const facts = productFacts(product, line);
     if (line.ownPrice) facts.unitPricePaise = line.unitPricePaise;
     return Object.keys(facts).every((name) => facts[name] === line[name]) ? line : { ...line, ...facts };
   });

@@ -3,7 +3,7 @@ import { businessDay } from '../calendar/businessDay.js';
 import { chargesGst, taxModeFor } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
 import { lineProblem } from './cart.js';
-import { sharePayment } from './payment.js';
+import { settlePayment } from './payment.js';
 import { priceCart } from './priceCart.js';
 
 const SELLER_FIELDS = ['name', 'address', 'phone', 'gstin', 'composition', 'stateCode', 'upiId', 'footer'];
@@ -16,15 +16,15 @@ function titleFor(lines, taxMode, customer) {
 }
 
 // Freezes all that a bill prints, so that later edits to the shop, a customer or a product never change it.
-// `customer` carries its balancePaise before this bill; `payment` is what sharePayment takes, with a upiRef.
+// `customer` carries its balancePaise before this bill; `payment` is what settlePayment takes, with a upiRef.
 export function makeBill({ cart, shop, customer = null, payment, billNo, deviceId, nowMs }) {
   if (cart.lines.length === 0) throw new InputError('billing.emptyCart');
   for (const line of cart.lines) {
     const problem = lineProblem(line, chargesGst(shop));
     if (problem) throw new InputError(`billing.refused.${problem}`, { name: line.name });
   }
-  const { lines, ...totals } = priceCart(cart, shop, customer);
-  const paid = sharePayment(totals.totalPaise, payment);
+  const { lines, ...totals } = priceCart(cart, shop, customer, { isDraft: false });
+  const paid = settlePayment(totals.totalPaise, payment, customer);
   if (paid.creditPaise > 0 && !customer) throw new InputError('payment.selectCustomer', {}, 'customer');
   const taxMode = taxModeFor(shop, customer);
   return {
@@ -42,6 +42,7 @@ export function makeBill({ cart, shop, customer = null, payment, billNo, deviceI
     ...paid,
     previousBalancePaise: customer ? (customer.balancePaise ?? 0) : null,
     upiRef: (paid.paidUpiPaise > 0 && payment.upiRef) || null,
+    note: cart.note ?? null,
     status: 'active',
     cancelledAt: null,
     lines: lines.map((line, position) => ({ ...line, billId: cart.id, position })),

@@ -20,6 +20,21 @@ export function sharePayment(totalPaise, { mode, cashPaise = null, upiPaise = nu
   return { paidCashPaise, paidUpiPaise, creditPaise, changePaise: givenPaise - paidCashPaise };
 }
 
+// The old dues that can be paid with a bill: out of the change, or all of them on top of a UPI payment.
+export function payableDuesPaise({ mode }, { changePaise }, customer) {
+  const owedPaise = Math.max(0, customer?.balancePaise ?? 0);
+  return mode === 'upi' ? owedPaise : Math.min(changePaise, owedPaise);
+}
+
+// The shares of the total, and with `payment.withDues` what goes toward the customer's khata as well.
+export function settlePayment(totalPaise, payment, customer) {
+  const shares = sharePayment(totalPaise, payment);
+  const duesPaidPaise = payment.withDues ? payableDuesPaise(payment, shares, customer) : 0;
+  if (duesPaidPaise === 0) return { ...shares, duesPaidPaise, duesMode: null };
+  if (payment.mode === 'upi') return { ...shares, duesPaidPaise, duesMode: 'upi' };
+  return { ...shares, changePaise: shares.changePaise - duesPaidPaise, duesPaidPaise, duesMode: 'cash' };
+}
+
 // How far this credit would take a customer past their limit, or 0.
 export const overLimitPaise = ({ creditLimitPaise, balancePaise }, creditPaise) =>
   creditLimitPaise == null || creditPaise === 0

@@ -11,6 +11,7 @@ const at = (unitPricePaise, percent, more) => ({
   priceIncludesGst: true,
   ...more,
 });
+const tobacco = { taxedOnMrp: true, mrpPaise: 10000 };
 const onTop = { priceIncludesGst: false };
 
 // name, lines, discount, tax mode, then taxable, CGST, IGST, round-off and total
@@ -31,6 +32,23 @@ const WORKED_CASES = [
   ],
   ['1,300 given away', [at(130000, 18)], 130000, 'intra', [0, 0, 0, 0, 0]],
   ['0.750 kg at 133', [at(13300, 0, { qtyMilli: 750 })], 0, 'intra', [9975, 0, 0, 25, 10000]],
+  [
+    '99 with 9 off it and 2 × 48, less 6',
+    [at(9900, 18, { lineDiscountPaise: 900 }), at(4800, 5, { qtyMilli: 2000 })],
+    600,
+    'intra',
+    [16229, 885, 0, 1, 18000],
+  ],
+  ['tobacco under its MRP', [at(9500, 40, tobacco)], 0, 'intra', [6642, 1429, 0, 0, 9500]],
+  ['tobacco, another state', [at(9500, 40, tobacco)], 0, 'inter', [6643, 0, 2857, 0, 9500]],
+  [
+    'tobacco with a discount, whose tax stands',
+    [at(9500, 40, tobacco)],
+    500,
+    'intra',
+    [6142, 1429, 0, 0, 9000],
+  ],
+  ['tobacco, no GST charged', [at(9500, 40, tobacco)], 0, 'none', [9500, 0, 0, 0, 9500]],
   ['2 × 40 at 40%', [at(4000, 40, { qtyMilli: 2000 })], 0, 'intra', [5714, 1143, 0, 0, 8000]],
   [
     '₹20 of a price without GST',
@@ -74,6 +92,26 @@ test("a discount's spare paise go to the largest remainders, the earlier line fi
   assert.deepEqual(shares([100, 100, 100], 2), [1, 1, 0]);
   assert.deepEqual(shares([100, 200, 400], 3), [0, 1, 2]);
   assert.deepEqual(shares([99_99_999_99, 77_77_777_77], 1_77_77_777_75), [99_99_999_98, 77_77_777_77]);
+});
+
+test("a line's own discount comes off first, and the bill's percentage is of what is left", () => {
+  const lines = linesOf([at(10000, 0, { lineDiscountBp: 5000 }), at(5000, 0, { lineDiscountPaise: 9999 })], {
+    discountBp: 1000,
+  });
+  assert.deepEqual(
+    lines.map((line) => [line.lineDiscountPaise, line.discountPaise]),
+    [
+      [5000, 5500],
+      [5000, 5000],
+    ],
+  );
+});
+
+test('a discount that takes tobacco below its tax is refused', () => {
+  assert.equal(linesOf([at(9500, 40, tobacco)], { discountPaise: 6642 })[0].taxablePaise, 0);
+  assert.throws(() => linesOf([at(9500, 40, tobacco)], { discountPaise: 6643 }), {
+    key: 'billing.refused.belowTax',
+  });
 });
 
 test('anything but a whole number is refused', () => {

@@ -57,7 +57,11 @@ export const billing = {
   chooseRate: 'Choose the GST rate',
   aboveMrp: 'The price is above the MRP of {{mrp}}',
   updateMrp: 'Make the MRP {{mrp}}',
-  refused: { rate: 'Choose the GST rate of {{name}}', mrp: 'The price of {{name}} is above its MRP' },
+  refused: {
+    belowTax: '{{name}} cannot be sold for less than the tax on its MRP',
+    rate: 'Choose the GST rate of {{name}}',
+    mrp: 'The price of {{name}} is above its MRP',
+  },
   quickItem: 'Quick item',
   quickItemName: 'Item',
   quickItemHint: 'For this bill only. It is not added to your products.',

@@ -56,7 +56,11 @@ export const billing = {
   chooseRate: 'GST दर चुनें',
   aboveMrp: 'दाम MRP {{mrp}} से ज़्यादा है',
   updateMrp: 'MRP {{mrp}} करें',
-  refused: { rate: '{{name}} की GST दर चुनें', mrp: '{{name}} का दाम उसकी MRP से ज़्यादा है' },
+  refused: {
+    belowTax: '{{name}} को उसकी MRP पर लगने वाले टैक्स से कम में नहीं बेच सकते',
+    rate: '{{name}} की GST दर चुनें',
+    mrp: '{{name}} का दाम उसकी MRP से ज़्यादा है',
+  },
   quickItem: 'फुटकर सामान',
   quickItemName: 'सामान',
   quickItemHint: 'सिर्फ़ इस बिल के लिए। यह आपकी सूची में नहीं जुड़ेगा।',

@@ -2,8 +2,9 @@ import { billNumber } from '../../core/billing/billNumber.js';
 import { makeBill } from '../../core/billing/makeBill.js';
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
-import { billEntry, reversalOf } from '../../core/khata/entries.js';
+import { billEntry, ledgerEntry, reversalOf } from '../../core/khata/entries.js';
 import { cancelMove, saleMove } from '../../core/stock/moves.js';
+import { derivedId } from '../../core/sync/derivedId.js';
 import { IN_LIST } from '../database/reader.js';
 import { readBalancePaise } from '../khata/balances.js';
 import { createShopProfile } from '../shop/shopProfile.js';
@@ -11,7 +12,7 @@ import { saveMoves } from '../stock/stockMoves.js';
 
 export const OPEN_CART = 'openCart';
 
-async function readBill(reader, billId) {
+export async function readBill(reader, billId) {
   const bill = await reader.row('bills', billId);
   if (!bill) return null;
   return { ...bill, lines: await reader.rows('billLines', 'WHERE billId = ? ORDER BY position', [billId]) };
@@ -29,39 +30,59 @@ async function readTrackedIds(reader, lines) {
   return new Set(tracked.map(({ id }) => id));
 }
 
+// A khata payment like any other: it can be corrected, and it stands if the bill is cancelled.
+const duesEntry = ({ id, billNo, customerId, duesPaidPaise, duesMode, createdAt }) =>
+  ledgerEntry(
+    {
+      id: derivedId('dues', id),
+      customerId,
+      type: 'payment',
+      amountPaise: -duesPaidPaise,
+      mode: duesMode,
+      note: billNo,
+    },
+    createdAt,
+  );
+
 export function createBills({ store, clock, device, use }) {
   const shopProfile = use(createShopProfile);
   const counterKey = `billCounter:${device.deviceCode}`;
 
   // Saving one cart again gives the bill that it already made.
+  async function saveBill(tx, cart, payment) {
+    const [saved, shop, customer, lastRunning, trackedIds] = await Promise.all([
+      readBill(tx, cart.id),
+      shopProfile.read(tx),
+      readCustomer(tx, cart.customerId),
+      tx.getLocal(counterKey),
+      readTrackedIds(tx, cart.lines),
+    ]);
+    if (saved) return saved;
+    const running = (lastRunning ?? 0) + 1;
+    const bill = makeBill({
+      cart,
+      shop,
+      customer,
+      payment,
+      billNo: billNumber(shop.billPrefix, device.deviceCode, running),
+      deviceId: device.deviceCode,
+      nowMs: clock.now(),
+    });
+    const [row] = await tx.save('bills', [bill]);
+    const lines = await tx.save('billLines', bill.lines);
+    const tracked = lines.filter((line) => trackedIds.has(line.productId));
+    await saveMoves(tx, tracked.map(saleMove), bill.createdAt);
+    if (bill.creditPaise > 0) await tx.save('ledgerEntries', [billEntry(bill)]);
+    if (bill.duesPaidPaise > 0) await tx.save('ledgerEntries', [duesEntry(bill)]);
+    await tx.setLocal(counterKey, running);
+    return { ...row, lines };
+  }
+
   const confirm = (cart, payment) =>
     store.write(async (tx) => {
-      const [saved, shop, customer, lastRunning, trackedIds] = await Promise.all([
-        readBill(tx, cart.id),
-        shopProfile.read(tx),
-        readCustomer(tx, cart.customerId),
-        tx.getLocal(counterKey),
-        readTrackedIds(tx, cart.lines),
-      ]);
-      if (saved) return saved;
-      const running = (lastRunning ?? 0) + 1;
-      const bill = makeBill({
-        cart,
-        shop,
-        customer,
-        payment,
-        billNo: billNumber(shop.billPrefix, device.deviceCode, running),
-        deviceId: device.deviceCode,
-        nowMs: clock.now(),
-      });
-      const [row] = await tx.save('bills', [bill]);
-      const lines = await tx.save('billLines', bill.lines);
-      const tracked = lines.filter((line) => trackedIds.has(line.productId));
-      await saveMoves(tx, tracked.map(saleMove), bill.createdAt);
-      if (bill.creditPaise > 0) await tx.save('ledgerEntries', [billEntry(bill)]);
-      await tx.setLocal(counterKey, running);
+      const bill = await saveBill(tx, cart, payment);
       await tx.setLocal(OPEN_CART, null);
-      return { ...row, lines };
+      return bill;
     });
 
   const canCancel = (bill) => bill.status === 'active' && bill.day === businessDay(clock.now());
@@ -79,5 +100,11 @@ export function createBills({ store, clock, device, use }) {
       return { ...row, lines: bill.lines };
     });
 
-  return { confirm, canCancel, cancel, get: (billId) => store.read((reader) => readBill(reader, billId)) };
+  return {
+    saveBill,
+    confirm,
+    canCancel,
+    cancel,
+    get: (billId) => store.read((reader) => readBill(reader, billId)),
+  };
 }

@@ -27,8 +27,11 @@ export const BILLING_TABLES = {
     changePaise: 'integer',
     previousBalancePaise: 'integer?',
     upiRef: 'text?',
-    status: 'text', // active or cancelled
-    cancelledAt: 'integer?',
+    note: 'text?',
+    duesPaidPaise: 'integer?', // old dues paid with this bill: a khata payment, and no part of the sale
+    duesMode: 'text?', // cash or upi
+    status: 'text @status', // active or cancelled
+    cancelledAt: 'integer? @status',
   },
   billLines: {
     billId: 'text',
@@ -36,13 +39,18 @@ export const BILLING_TABLES = {
     productId: 'text?', // null for a quick item
     name: 'text',
     unit: 'text',
+    // With a pack, the quantity, price, MRP and cost are all by the pack, and `unit` is still the product's own.
+    packName: 'text?',
+    packFactorMilli: 'integer?',
     hsn: 'text?',
     mrpPaise: 'integer?',
     qtyMilli: 'integer',
     unitPricePaise: 'integer',
     priceIncludesGst: 'boolean',
     gstRateBp: 'integer',
+    taxedOnMrp: 'boolean?',
     amountPaise: 'integer',
+    lineDiscountPaise: 'integer?', // the line's own, which is part of its discountPaise
     ...TAXED,
     payablePaise: 'integer',
     unitCostPaise: 'integer?',
