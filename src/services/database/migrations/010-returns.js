@@ -1,1 +1,33 @@
-export const returns = ``;
+import { STAMP } from './001-tables.js';
+
+const TAXED =
+  'discountPaise INTEGER, taxablePaise INTEGER, cgstPaise INTEGER, sgstPaise INTEGER, igstPaise INTEGER';
+
+export const returns = `
+CREATE TABLE returns (${STAMP},
+  returnNo TEXT, deviceId TEXT, billId TEXT, billNo TEXT, billDay TEXT, customerId TEXT, createdAt INTEGER,
+  day TEXT, title TEXT, taxMode TEXT, outsideGst INTEGER, seller TEXT, buyer TEXT, subtotalPaise INTEGER,
+  ${TAXED}, roundOffPaise INTEGER, totalPaise INTEGER,
+  refundCashPaise INTEGER, refundUpiPaise INTEGER, khataPaise INTEGER, previousBalancePaise INTEGER,
+  exchangeBillId TEXT, exchangeBillNo TEXT, exchangePaise INTEGER, status TEXT, voidedAt INTEGER);
+CREATE INDEX returnsByDay ON returns (day, createdAt);
+CREATE INDEX returnsByBill ON returns (billId);
+CREATE INDEX returnsByExchange ON returns (exchangeBillId) WHERE exchangeBillId IS NOT NULL;
+
+CREATE TABLE returnLines (${STAMP},
+  returnId TEXT, billLineId TEXT, position INTEGER, productId TEXT, name TEXT, unit TEXT, hsn TEXT,
+  qtyMilli INTEGER, unitPricePaise INTEGER, priceIncludesGst INTEGER, gstRateBp INTEGER, amountPaise INTEGER,
+  ${TAXED}, payablePaise INTEGER, costPaise INTEGER, damaged INTEGER);
+CREATE INDEX returnLinesByReturn ON returnLines (returnId);
+
+CREATE TABLE paymentChanges (${STAMP},
+  day TEXT, customerId TEXT, buyer TEXT, paidCashPaise INTEGER, paidUpiPaise INTEGER, creditPaise INTEGER,
+  previousBalancePaise INTEGER, upiRef TEXT, changedAt INTEGER);
+CREATE INDEX paymentChangesByDay ON paymentChanges (day);
+CREATE INDEX paymentChangesByCustomer ON paymentChanges (customerId);
+
+ALTER TABLE ledgerEntries ADD COLUMN refId TEXT;
+
+CREATE TABLE entryCorrections (${STAMP},
+  customerId TEXT, amountPaise INTEGER, mode TEXT, note TEXT, day TEXT, correctedAt INTEGER);
+`;
