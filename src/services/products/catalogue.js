@@ -1,3 +1,5 @@
+import { matchScan } from '../../core/products/codes.js';
+import { readScan } from '../../core/products/scannedCode.js';
 import { barcodeKey } from '../../core/search/barcode.js';
 import { createProductSearch } from '../../core/search/productSearch.js';
 import { isMark, tokenise } from '../../core/search/text/tokens.js';
@@ -14,7 +16,7 @@ const PAGES_PER_REDRAW = 12;
 const MOST_WANTED_WORDS = 4;
 
 /**
- * Every product on sale, in memory, with `category`, `stockMilli` and `salesCount`.
+ * Every product on sale, in memory, in the shape that productRows.js gives.
  * A changed product is a new object, so memoised rows redraw only when they must.
  * After the first page, loading waits for `whenIdle()`, so that it can't delay the first screen.
  */
@@ -136,9 +138,11 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
   const catchUp = () => settled().catch(() => {});
 
   const unsubscribe = store.subscribe(
-    ({ products = [], categories = [], stockMoves = [], billLines = [] }) => {
+    ({ products = [], categories = [], productCodes = [], packs = [], stockMoves = [], billLines = [] }) => {
       for (const { id } of products) staleIds.add(id);
-      for (const { productId } of [...stockMoves, ...billLines]) if (productId) staleIds.add(productId);
+      for (const { productId } of [productCodes, packs, stockMoves, billLines].flat()) {
+        if (productId) staleIds.add(productId);
+      }
       for (const { id, name } of categories) {
         for (const product of shelves.inCategory(id)) if (product.category !== name) staleIds.add(product.id);
       }
@@ -151,15 +155,18 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     return currentIndex().search(text, limit);
   }
 
-  async function byBarcode(code) {
-    const key = barcodeKey(code);
-    if (loaded || !/^\d+$/.test(key)) {
-      await settled();
-      return shelves.withBarcode(code);
+  async function readCode(text) {
+    if (!loaded) {
+      // The usual spellings are asked for at once, so a big shop can scan before it has all loaded.
+      const { code } = readScan(text);
+      const key = barcodeKey(code);
+      take((await rows.withCodes([code, key, key.slice(1), key.slice(2)])).products);
+      const early = matchScan(text, shelves.withKey, []);
+      if (early.length > 0) return early;
     }
-    const { products } = await rows.withBarcodes([key, key.slice(1), key.slice(2)]);
-    take(products);
-    return products.filter((product) => !product.deleted && barcodeKey(product.barcode) === key);
+    await settled();
+    const saved = matchScan(text, shelves.withKey, []);
+    return saved.length > 0 ? saved : matchScan(text, shelves.withKey, await rows.scaleLayouts());
   }
 
   catchUp();
@@ -174,8 +181,9 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     all: shelves.all,
     search,
     rank: (text, limit) => currentIndex().rank(text, limit),
-    /** Every product with this barcode, even one that has not loaded yet. */
-    byBarcode,
+    /** What a scan means, as `[{ product, pack?, qtyMilli?, amountPaise? }]`, even before all have loaded. */
+    readCode,
+    byBarcode: async (code) => (await readCode(code)).map(({ product }) => product),
     /** `mostSold(limit, categoryId)`, where the category is optional. */
     mostSold: shelves.mostSold,
     /** The categories that hold a product, as `{ id, name }`. */

@@ -109,6 +109,10 @@ test('a sale changes stock and order, and leaves other products as the same obje
     category: null,
     stockMilli: 0,
     salesCount: 0,
+    barcodes: [],
+    scaleItems: [],
+    packs: [],
+    oldPrice: null,
   });
 
   await shop.sell([{ product: other, qtyMilli: 2000 }]);

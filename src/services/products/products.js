@@ -1,5 +1,7 @@
+import { codeRow } from '../../core/products/codes.js';
+import { readScan } from '../../core/products/scannedCode.js';
 import { categoryNamed, newProduct } from '../../core/products/product.js';
-import { checkAgainstMrp } from '../../core/products/productRules.js';
+import { checkAgainstMrp, parseBarcode } from '../../core/products/productRules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { countMove, openingMove } from '../../core/stock/moves.js';
@@ -56,7 +58,16 @@ export function createProducts({ store, clock, newId, use }) {
     return catalogue.get(id);
   }
 
+  async function addCode(productId, scanned, { packId } = {}) {
+    const code = parseBarcode(readScan(scanned).code);
+    await checkBarcodeIsFree(code, productId);
+    await store.write((tx) => tx.save('productCodes', [codeRow({ productId, code, packId }, clock.now())]));
+    await catalogue.settled();
+    return catalogue.get(productId);
+  }
+
   return {
+    addCode,
     add: (fields) => save(newId(), fields),
     update: save,
     // Bills hold their own copy of all that they print, so they stay whole.

@@ -1,17 +1,18 @@
-import { barcodeKey } from '../../core/search/barcode.js';
+import { lookupKeys } from '../../core/products/codes.js';
 
 /** Products in memory, arranged so that nothing the counter asks for has to look through them all. */
 export function createShelves() {
   const products = new Map();
-  const byBarcode = new Map();
+  const byKey = new Map();
   const byCategory = new Map();
   const sold = new Map();
 
-  function unfile({ id, barcode, categoryId }, next) {
-    if (barcode) {
-      const others = byBarcode.get(barcodeKey(barcode)).filter((product) => product.id !== id);
-      if (others.length > 0) byBarcode.set(barcodeKey(barcode), others);
-      else byBarcode.delete(barcodeKey(barcode));
+  function unfile(held, next) {
+    const { id, categoryId } = held;
+    for (const key of lookupKeys(held)) {
+      const others = byKey.get(key).filter((product) => product.id !== id);
+      if (others.length > 0) byKey.set(key, others);
+      else byKey.delete(key);
     }
     // A product that stays in its category keeps its place there, so the grid doesn't shuffle after an edit.
     if (next?.categoryId !== categoryId) byCategory.get(categoryId).delete(id);
@@ -19,13 +20,10 @@ export function createShelves() {
   }
 
   function put(product) {
-    const { id, barcode, categoryId } = product;
+    const { id, categoryId } = product;
     if (products.has(id)) unfile(products.get(id), product);
     products.set(id, product);
-    if (barcode) {
-      const key = barcodeKey(barcode);
-      byBarcode.set(key, [...(byBarcode.get(key) ?? []), product]);
-    }
+    for (const key of lookupKeys(product)) byKey.set(key, [...(byKey.get(key) ?? []), product]);
     if (!byCategory.has(categoryId)) byCategory.set(categoryId, new Map());
     byCategory.get(categoryId).set(id, product);
     if (product.salesCount > 0) sold.set(id, product);
@@ -65,6 +63,6 @@ export function createShelves() {
     count: () => products.size,
     get: (id) => products.get(id),
     all: () => [...products.values()],
-    withBarcode: (code) => byBarcode.get(barcodeKey(code)) ?? [],
+    withKey: (key) => byKey.get(key) ?? [],
   };
 }

@@ -3,15 +3,20 @@ export const PRODUCTS_TABLES = {
   products: {
     name: 'text',
     otherNames: 'text?', // separated by commas
-    barcode: 'text?',
+    barcode: 'text?', // the code that it was made with; later ones are productCodes
     categoryId: 'text?',
     brand: 'text?',
-    unit: 'text',
-    mrpPaise: 'integer?',
-    salePricePaise: 'integer',
+    unit: 'text @price',
+    mrpPaise: 'integer? @price',
+    salePricePaise: 'integer @price',
+    priceIncludesGst: 'boolean @price',
+    // The price of the `oldStockMilli` that was on the shelf at `oldPriceAt`, when a new MRP came.
+    oldMrpPaise: 'integer? @oldPrice',
+    oldSalePricePaise: 'integer? @oldPrice',
+    oldStockMilli: 'integer? @oldPrice', // null keeps the price until the owner drops it
+    oldPriceAt: 'integer? @oldPrice',
     costPaise: 'integer?', // without GST in a shop that charges it; null is unknown
     gstRateBp: 'integer?', // null is not chosen yet, and is asked for before GST is charged
-    priceIncludesGst: 'boolean',
     hsn: 'text?',
     tracked: 'boolean',
     lowStockMilli: 'integer?',
@@ -19,4 +24,23 @@ export const PRODUCTS_TABLES = {
     createdAt: 'integer',
     deleted: 'boolean',
   },
+  productCodes: {
+    productId: 'text',
+    code: 'text',
+    isScaleItem: 'boolean', // the product's number in a weighing scale, which is no barcode by itself
+    packId: 'text? @use',
+    deleted: 'boolean @use',
+    createdAt: 'integer',
+  },
+  packs: {
+    productId: 'text',
+    name: 'text',
+    factorMilli: 'integer @price', // base units in one pack
+    salePricePaise: 'integer? @price', // null follows the product's price
+    mrpPaise: 'integer? @price', // likewise
+    createdAt: 'integer',
+    deleted: 'boolean',
+  },
+  // How a weighing scale's labels are read: see core/products/scaleLabel.js.
+  scaleLayouts: { pattern: 'text @layout', measure: 'text @layout', deleted: 'boolean @layout' },
 };
