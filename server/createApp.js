@@ -10,6 +10,7 @@ import { refusePlainHttp } from './http/httpsOnly.js';
 import { loggerOptions } from './http/logging.js';
 import { registerRateLimits } from './http/rateLimits.js';
 import { registerSecurityHeaders } from './http/securityHeaders.js';
+import { stampReplies } from './http/versions.js';
 import { registerWebApp } from './http/webApp.js';
 
 // Pushes and images set their own, larger limits.
@@ -53,6 +54,7 @@ export async function createApp(settings) {
     };
 
     app.setErrorHandler(replyWithError);
+    stampReplies(app, clock);
     app.addHook('onRequest', refusePlainHttp);
     await registerSecurityHeaders(app, settings);
     await registerRateLimits(app, settings);

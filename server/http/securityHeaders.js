@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import { TIME_HEADER, VERSION_HEADER } from '../../src/core/sync/protocol.js';
 
 const SELF = "'self'";
 const MADE_IN_THE_PAGE = [SELF, 'blob:', 'data:'];
@@ -52,7 +53,7 @@ export async function registerSecurityHeaders(app, { webRoot, allowedOrigins }) 
     await app.register(cors, {
       origin: allowedOrigins,
       methods: ['GET', 'POST', 'DELETE'],
-      exposedHeaders: ['retry-after'],
+      exposedHeaders: ['retry-after', VERSION_HEADER, TIME_HEADER],
     });
   }
 }

@@ -1,7 +1,8 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import { MAX_PAGE_ROWS, MAX_PUSH_BYTES } from '../../src/core/sync/protocol.js';
+import { MAX_PAGE_ROWS, MAX_PUSH_BYTES, PROTOCOL_VERSION, PUSH_TYPE } from '../../src/core/sync/protocol.js';
 import { ApiError } from '../errors.js';
+import { acceptVersionsFrom } from '../http/versions.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { TABLE_NAME } from './rowProblem.js';
@@ -51,12 +52,22 @@ export async function syncRoutes(app, { context }) {
     globalDecompression: false,
   });
 
-  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES, schema: { body: PUSH_BODY } }, ({ session, body }) => {
+  app.addContentTypeParser(PUSH_TYPE, { parseAs: 'string' }, app.getDefaultJsonParser('error', 'error'));
+
+  // An older app's pushes are taken, so that no bill is stranded. It would misread what it pulled.
+  const pushing = {
+    onRequest: acceptVersionsFrom(1),
+    bodyLimit: MAX_PUSH_BYTES,
+    schema: { body: PUSH_BODY },
+  };
+  const pulling = { onRequest: acceptVersionsFrom(PROTOCOL_VERSION), schema: { querystring: PULL_QUERY } };
+
+  app.post('/sync/push', pushing, ({ session, body }) => {
     checkAccount(session, body.accountId);
     return push(context, session.account.id, body);
   });
 
-  app.get('/sync/pull', { schema: { querystring: PULL_QUERY } }, async ({ session, query }, reply) => {
+  app.get('/sync/pull', pulling, async ({ session, query }, reply) => {
     checkAccount(session, query.accountId);
     const page = await pull(context, session.account, {
       ...query,

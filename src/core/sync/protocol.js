@@ -2,6 +2,17 @@
 
 const MIB = 1024 * 1024;
 
+// Calls and replies name their version in this header. Without it, the version is 1.
+export const PROTOCOL_VERSION = 2;
+export const VERSION_HEADER = 'sync-version';
+export const versionIn = (headers) => Number(headers[VERSION_HEADER] ?? 1);
+
+// The server's clock when it replied, in milliseconds since 1970.
+export const TIME_HEADER = 'server-time';
+
+// A version 1 server ignores the header, and would merge a push by its own rule. It refuses this type unread.
+export const PUSH_TYPE = 'application/vnd.shop-rows+json';
+
 // The most that one push may hold. A 5,000-row import is one group of up to 15,000 rows, and must fit.
 export const MAX_PUSH_ROWS = 25_000;
 export const MAX_PUSH_BYTES = 32 * MIB;
@@ -31,11 +42,16 @@ export const ERROR_STATUS = {
   not_found: 404,
   server_restored: 409,
   google_in_use: 409,
+  other_shop: 409,
   account_deleted: 410,
   too_large: 413,
   unsupported_type: 415,
+  app_too_old: 426,
   too_many_requests: 429,
   server_error: 500,
+  server_too_old: 501,
+  disk_full: 503,
+  account_full: 507,
 };
 
 // The secret is in the fragment, which a browser never sends, so no proxy can log it.

@@ -1,4 +1,5 @@
-import { ApiError, refusalOf } from './ApiError.js';
+import { PROTOCOL_VERSION, TIME_HEADER, VERSION_HEADER, versionIn } from '../../core/sync/protocol.js';
+import { ApiError, hasCode, refusalOf } from './ApiError.js';
 
 const TIMEOUT_MS = 20_000;
 
@@ -11,8 +12,20 @@ function errorBody({ data, config }) {
   }
 }
 
+function failureOf(response, expect) {
+  const { status, headers } = response;
+  if (status >= 300) return refusalOf(status, errorBody(response), headers['retry-after']);
+  return expect(response) ? null : new ApiError('bad_reply');
+}
+
+// A version 1 server can't say that it is too old: it answers a pull, and refuses the type of a push.
+const isSyncWithOlderServer = ({ url }, { headers }, failure) =>
+  url.startsWith('/sync/') &&
+  versionIn(headers) < PROTOCOL_VERSION &&
+  (!failure || hasCode(failure, 'unsupported_type'));
+
 // Sends one axios request to the server. `expect` tells the server's reply from a captive portal's page.
-// Every failure is an ApiError.
+// Every failure is an ApiError. The response gains `serverTimeMs`, which a version 1 server leaves null.
 export const createHttp =
   ({ serverUrl, adapter }) =>
   async ({ expect, ...request }) => {
@@ -25,15 +38,15 @@ export const createHttp =
         timeout: TIMEOUT_MS,
         validateStatus: null,
         ...request,
+        headers: { ...request.headers, [VERSION_HEADER]: PROTOCOL_VERSION },
       });
     } catch {
       throw new ApiError('unreachable');
     }
-    if (response.status >= 300) {
-      throw refusalOf(response.status, errorBody(response), response.headers['retry-after']);
-    }
-    if (!expect(response)) throw new ApiError('bad_reply');
-    return response;
+    const failure = failureOf(response, expect);
+    if (isSyncWithOlderServer(request, response, failure)) throw new ApiError('server_too_old');
+    if (failure) throw failure;
+    return { ...response, serverTimeMs: Number(response.headers[TIME_HEADER]) || null };
   };
 
 export const hasText =

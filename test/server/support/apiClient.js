@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { PROTOCOL_VERSION, VERSION_HEADER } from '../../../src/core/sync/protocol.js';
 
 export function assertRefused(reply, status, code) {
   assert.deepEqual([reply.status, reply.body?.error], [status, code]);
@@ -11,12 +12,13 @@ export function bodyOf(reply) {
 
 // The API as plain calls. `send` takes { method, url, headers, body } and gives { status, headers, bytes }.
 export function createApiClient(send) {
-  async function call(method, url, { token, json, bytes, headers } = {}) {
+  async function call(method, url, { token, json, bytes, headers, version = PROTOCOL_VERSION } = {}) {
     const reply = await send({
       method,
       url,
       body: json === undefined ? bytes : JSON.stringify(json),
       headers: {
+        ...(version && { [VERSION_HEADER]: String(version) }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(json !== undefined && { 'content-type': 'application/json' }),
         ...headers,
