@@ -61,3 +61,11 @@ export function readForm(rules, form) {
   }
   return { values, errors };
 }
+
+// Those of a form's `values` that differ from what it first showed. Typing 48.00 over 48 is no edit.
+export function editedValues(rules, shown, values) {
+  const before = readForm(rules, shown).values;
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
+  );
+}

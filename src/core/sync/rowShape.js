@@ -1,3 +1,4 @@
+import { hasSoundStamps } from './merge.js';
 import { fieldsOf } from './tables.js';
 
 const IS = {
@@ -14,5 +15,5 @@ export function shapeProblem(table, row) {
     const value = row[name];
     if (value == null ? !optional : !IS[type](value)) return `${table}.${name} must be ${type}`;
   }
-  return null;
+  return hasSoundStamps(row) ? null : `${table}.stamps must hold [era, time, device] for each field`;
 }

@@ -1,6 +1,7 @@
 import { BILLING_TABLES } from './tables/billing.js';
 import { EXPENSES_TABLES } from './tables/expenses.js';
 import { KHATA_TABLES } from './tables/khata.js';
+import { MERGES_TABLES } from './tables/merges.js';
 import { PRINTING_TABLES } from './tables/printing.js';
 import { PRODUCTS_TABLES } from './tables/products.js';
 import { RETURNS_TABLES } from './tables/returns.js';
@@ -14,6 +15,7 @@ import { STOCK_TABLES } from './tables/stock.js';
 const DECLARED = {
   ...SHOP_TABLES,
   ...PRODUCTS_TABLES,
+  ...MERGES_TABLES,
   ...KHATA_TABLES,
   ...BILLING_TABLES,
   ...RETURNS_TABLES,

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useForm as useHookForm, useWatch } from 'react-hook-form';
-import { readForm, showForm } from '../../core/forms/rules.js';
+import { editedValues, readForm, showForm } from '../../core/forms/rules.js';
 
 const fieldError = (cause) => ({ type: 'rule', cause });
 
@@ -11,18 +11,19 @@ function resolve(typed, rules) {
 }
 
 // `rules` come from core/forms/rules.js, and `initial` holds stored values.
-// `onSave(values, edited)` gets parsed values, and `edited.name` is true for each field that was changed.
+// `onSave(values, edited)` gets parsed values, and `edited` holds just those that the owner changed.
+// An edit saves `edited` alone, so that it never undoes what another device or a sale changed meanwhile.
 // If it throws an InputError that names a field, the message shows there; anything else is the `failure`.
 export function useForm({ rules, initial, onSave }) {
   const [defaultValues] = useState(() => showForm(rules, initial));
   const form = useHookForm({ defaultValues, context: rules, resolver: resolve });
-  const { dirtyFields } = form.formState;
+  const shown = useRef(defaultValues);
   const [failure, setFailure] = useState(null);
   const saving = useRef(false);
 
   async function save(values) {
     try {
-      await onSave(values, dirtyFields);
+      await onSave(values, editedValues(rules, shown.current, values));
     } catch (error) {
       if (error.field in rules) form.setError(error.field, fieldError(error), { shouldFocus: true });
       else setFailure(error);
@@ -54,6 +55,7 @@ export function useForm({ rules, initial, onSave }) {
     // Starts again from values as they would be typed, with no errors.
     reset(typed) {
       setFailure(null);
+      shown.current = typed ?? shown.current;
       form.reset(typed);
     },
     // Takes the value as it would be typed.

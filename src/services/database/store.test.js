@@ -86,7 +86,13 @@ test('an edit beats the row that it edits, and keeps the fields of a newer app',
   const future = clock.now() + 1_000_000;
   await pull(store, 'categories', [category({ updatedAt: future, colour: { hue: 7 } })]);
   await store.write((tx) => tx.save('categories', [{ id: 'c', name: 'Pulses', notAField: 1 }]));
-  const expected = category({ name: 'Pulses', updatedAt: future + 1, updatedBy: 'A1', colour: { hue: 7 } });
+  const expected = category({
+    name: 'Pulses',
+    updatedAt: future + 1,
+    updatedBy: 'A1',
+    colour: { hue: 7 },
+    stamps: { '*': [1, future, 'B1'], name: [2, future + 1, 'A1'] },
+  });
   assert.deepEqual(await store.row('categories', 'c'), expected);
   assert.deepEqual(JSON.parse((await store.first('SELECT payload FROM outbox')).payload), expected);
 });
@@ -94,7 +100,7 @@ test('an edit beats the row that it edits, and keeps the fields of a newer app',
 test('pulled rows follow the merge rule, in tables known or not, and skip the outbox', async () => {
   const { store } = await openTestShop({ shop: null });
   const winner = category({ name: 'Winner', updatedBy: 'C1' });
-  for (const table of ['categories', 'suppliers']) {
+  for (const table of ['categories', 'aNewerTable']) {
     await pull(store, table, [category(), winner, category({ name: 'Older', updatedAt: 4 })]);
     await pull(store, table, [{ ...winner, name: 'Equal stamp' }]);
   }

@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk.js';
-import { isNewer, nextUpdatedAt } from '../../core/sync/merge.js';
+import { editRow, mergeRows, newRowStamp } from '../../core/sync/merge.js';
 import { shapeProblem } from '../../core/sync/rowShape.js';
 import { fieldsOf, isKnownTable } from '../../core/sync/tables.js';
 import { meanwhile } from './meanwhile.js';
+import { refreshMergedRecords } from './mergedRecordsCache.js';
 import { createReader, IN_LIST } from './reader.js';
 import { blankRow, upsertStatement } from './rowCodec.js';
 
@@ -12,6 +13,10 @@ const ROWS_PER_STATEMENT = 1000;
 const FILL_OUTBOX = `
   INSERT INTO outbox (groupId, tableName, rowId, op, payload)
   SELECT ?, value ->> 0, value ->> '$[1].id', 'upsert', value -> 1 FROM jsonb_each(?)`;
+
+const KEEP_UNKNOWN = `
+  INSERT OR REPLACE INTO unknownRows
+  SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy', value FROM json_each(?)`;
 
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
@@ -38,55 +43,68 @@ export function createWriter({ database, clock, newId, deviceCode }) {
 
   const queue = (table, row) => outgoing.set(`${table}/${row.id}`, [table, row]);
 
-  function stamp(table, patch, held) {
-    const row = { ...(held ?? blankRow(table)) };
+  function newRow(table, patch) {
+    const row = { ...blankRow(table) };
     for (const { name } of fieldsOf(table)) {
       const value = patch[name];
       if (value !== undefined) row[name] = value;
     }
-    row.updatedAt = nextUpdatedAt(clock.now(), held);
-    row.updatedBy = deviceCode;
-    const problem = shapeProblem(table, row);
-    if (problem) throw new TypeError(problem);
-    return row;
+    return Object.assign(row, newRowStamp(clock.now(), deviceCode));
   }
 
+  async function announce(table, rows) {
+    if (rows.length === 0) return;
+    touch(table, rows);
+    if (table === 'merges') await refreshMergedRecords(tx);
+  }
+
+  // A patch of a row that exists needs only its id and what changed. One that changes nothing is not written.
   async function save(table, patches) {
     if (patches.length === 0) return [];
-    const ids = patches.map((patch) => patch.id);
-    const held = byId(await reader.rowsById(table, ids));
-    const saved = new Map();
+    const ids = [...new Set(patches.map((patch) => patch.id))];
+    const current = byId(await reader.rowsById(table, ids));
+    const written = new Map();
     await runInParts(patches, (part) => {
-      const stamped = part.map((patch) => {
-        const row = stamp(table, patch, saved.get(patch.id) ?? held.get(patch.id));
-        saved.set(row.id, row);
+      const rows = part.flatMap((patch) => {
+        const held = current.get(patch.id);
+        const row = held ? editRow(table, held, patch, clock.now(), deviceCode) : newRow(table, patch);
+        if (row === held) return [];
+        const problem = shapeProblem(table, row);
+        if (problem) throw new TypeError(problem);
+        current.set(row.id, row);
+        written.set(row.id, row);
         queue(table, row);
-        return row;
+        return [row];
       });
-      return upsertStatement(table, stamped);
+      return upsertStatement(table, rows);
     });
-    const rows = [...saved.values()];
-    touch(table, rows);
-    return rows;
+    await announce(table, [...written.values()]);
+    return ids.map((id) => current.get(id));
+  }
+
+  async function readUnknown(table, ids) {
+    const records = await reader.all(
+      `SELECT payload FROM unknownRows WHERE tableName = ? AND id ${IN_LIST}`,
+      [table, JSON.stringify(ids)],
+    );
+    return records.map(({ payload }) => JSON.parse(payload));
   }
 
   async function merge(table, rows) {
     const known = isKnownTable(table);
-    const source = known ? `${table} WHERE` : 'unknownRows WHERE tableName = ? AND';
-    const ids = JSON.stringify(rows.map((row) => row.id));
-    const stamps = `SELECT id, updatedAt, updatedBy FROM ${source} id ${IN_LIST}`;
-    const held = byId(await reader.all(stamps, known ? [ids] : [table, ids]));
-    const winners = rows.filter((row) => isNewer(row, held.get(row.id)) && held.set(row.id, row));
-    if (winners.length === 0) return;
-    if (known) {
-      await runInParts(winners, (part) => upsertStatement(table, part));
-      return touch(table, winners);
+    const ids = rows.map((row) => row.id);
+    const current = byId(await (known ? reader.rowsById : readUnknown)(table, ids));
+    const written = new Map();
+    for (const row of rows) {
+      const merged = mergeRows(table, current.get(row.id), row);
+      if (merged === current.get(row.id)) continue;
+      current.set(row.id, merged);
+      written.set(row.id, merged);
     }
-    await run(
-      `INSERT OR REPLACE INTO unknownRows
-       SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy', value FROM json_each(?)`,
-      [table, JSON.stringify(winners)],
-    );
+    const winners = [...written.values()];
+    if (!known) return runInParts(winners, (part) => [KEEP_UNKNOWN, [table, JSON.stringify(part)]]);
+    await runInParts(winners, (part) => upsertStatement(table, part));
+    await announce(table, winners);
   }
 
   function setLocal(key, value) {
@@ -102,5 +120,6 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     touch('outbox', [{ id: groupId }]);
   }
 
-  return { tx: { ...reader, run, save, merge, queue, setLocal, touch }, fillOutbox, changes };
+  const tx = { ...reader, run, save, merge, queue, setLocal, touch };
+  return { tx, fillOutbox, changes };
 }

@@ -4,7 +4,7 @@ import { balanceCache } from './003-balance-cache.js';
 import { sync } from './004-sync.js';
 import { reversalIndex } from './005-reversal-index.js';
 import { customerAddress } from './006-customer-address.js';
-import { fieldStamps } from './007-field-stamps.js';
+import { merges } from './007-merges.js';
 import { packsAndCodes } from './008-packs-and-codes.js';
 import { billDetails } from './009-bill-details.js';
 import { returns } from './010-returns.js';
@@ -20,7 +20,7 @@ export const MIGRATIONS = [
   sync,
   reversalIndex,
   customerAddress,
-  fieldStamps,
+  merges,
   packsAndCodes,
   billDetails,
   returns,
