@@ -6,6 +6,7 @@ const UNCOMPILED = [
   '@react-navigation',
   '@?expo',
   '@gorhom',
+  '@noble',
   'standard-navigation',
   'uuid',
 ];

@@ -24,8 +24,16 @@ const wholeStamp = (row) => row.stamps?.[WHOLE] ?? [row.stamps ? FIELD_ERA : 1, 
 
 const stampOf = (row, name) => own(row.stamps, name) ?? wholeStamp(row);
 
-const isCancellation = (table, row, name) =>
-  table === 'bills' && row.status === 'cancelled' && (name === 'status' || name === 'cancelledAt');
+// For each table, the status that is never undone, and the fields that go with it.
+const CANCELLATIONS = new Map([
+  ['bills', { status: 'cancelled', fields: ['status', 'cancelledAt'] }],
+  ['returns', { status: 'void', fields: ['status', 'voidedAt'] }],
+]);
+
+function isCancellation(table, row, name) {
+  const { status, fields = [] } = CANCELLATIONS.get(table) ?? {};
+  return fields.includes(name) && row.status === status;
+}
 
 // A row says nothing of a field that it lacks, and a cancellation is never undone.
 const claimTo = (table, row, name) => [

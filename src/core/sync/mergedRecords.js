@@ -11,8 +11,9 @@ export const mergeOf = (tableName, { goneId, keptId }, nowMs) => ({
   undone: false,
 });
 
-// Replays the merges in order, and gives { id, keptId, mergedAt, mergeId } for each record that went. `keptId` is the
-// one that remains in the end. A merge of two that are already one adds nothing, so no circle can form.
+// Replays the merges in order, and gives { id, intoId, keptId, mergedAt, mergeId } for each record that went.
+// `keptId` is the one that remains in the end. A merge of two that are already one adds nothing,
+// so no circle can form.
 export function resolveMerges(merges) {
   const gone = new Map();
   function survivorOf(id) {
@@ -24,5 +25,9 @@ export function resolveMerges(merges) {
     if (!merge.undone && id !== keptId)
       gone.set(id, { id, keptId, mergedAt: merge.mergedAt, mergeId: merge.id });
   }
-  return [...gone.values()].map((record) => ({ ...record, keptId: survivorOf(record.id) }));
+  return [...gone.values()].map((record) => ({
+    ...record,
+    intoId: record.keptId,
+    keptId: survivorOf(record.id),
+  }));
 }

@@ -1,4 +1,4 @@
-import { IMAGE_TYPES } from '../../core/sync/protocol.js';
+import { IMAGE_TYPES, PUSH_TYPE } from '../../core/sync/protocol.js';
 import { hasText, isEmpty } from './http.js';
 
 // Long enough for an import or a photo on a 2G link.
@@ -27,17 +27,14 @@ export function createAccountApi({ authorizedHttp: http, device: { accountId } }
     // Each group is JSON text already, as the outbox holds it.
     push({ mark, cursor, groups }) {
       const head = JSON.stringify({ accountId, mark, since: cursor }).slice(0, -1);
-      return upload('/sync/push', `${head},"groups":[${groups.join(',')}]}`, 'application/json', {
+      return upload('/sync/push', `${head},"groups":[${groups.join(',')}]}`, PUSH_TYPE, {
         expect: (reply) => hasText('mark', 'cursor')(reply) && reply.data.groups?.length === groups.length,
       });
     },
 
     // An empty push, which is refused unless the server still has the commit at `mark`.
     checkMark: (mark) =>
-      json({
-        method: 'post',
-        url: '/sync/push',
-        data: { accountId, mark, groups: [] },
+      upload('/sync/push', JSON.stringify({ accountId, mark, groups: [] }), PUSH_TYPE, {
         timeout: SIGN_OUT_TIMEOUT_MS,
         expect: hasText('mark'),
       }),

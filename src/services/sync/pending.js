@@ -1,9 +1,11 @@
 export const PENDING_TOPICS = ['outbox', 'imageUploads'];
 
-// Unsynced changes as an owner counts them: a bill, an import or a photo is one. Failed ones are included.
+// Unsynced changes as an owner counts them: a bill, an import or a photo is one, and printing is none.
+// Failed ones are included.
 export async function countPending(reader) {
   const { count } = await reader.first(
-    'SELECT (SELECT count(DISTINCT groupId) FROM outbox) + (SELECT count(*) FROM imageUploads) AS count',
+    `SELECT (SELECT count(DISTINCT groupId) FROM outbox WHERE tableName <> 'printStates')
+       + (SELECT count(*) FROM imageUploads) AS count`,
   );
   return count;
 }
