@@ -5,11 +5,12 @@ import { DeviceProvider } from './src/context/DeviceProvider.js';
 import { SessionProvider } from './src/context/SessionProvider.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { LookProvider } from './src/screens/common/LookProvider.js';
+import { IS_DARK } from './src/styles/theme.js';
 
 export function App() {
   return (
     <SafeAreaProvider>
-      <StatusBar style="dark" />
+      <StatusBar style={IS_DARK ? 'light' : 'dark'} />
       <DeviceProvider>
         <LookProvider>
           <AppUpdateProvider>

@@ -4,8 +4,9 @@
     <meta charset="utf-8" />
     <!-- The page shrinks when a phone's keyboard opens, so that Pay and Confirm stay above it. -->
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <meta name="theme-color" content="#161E2E" media="(prefers-color-scheme: dark)" />
     <meta name="theme-color" content="#FFFFFF" />
-    <meta name="color-scheme" content="only light" />
+    <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/64.png" />
@@ -97,7 +98,7 @@
       }
       /* Unlike opacity, this needs no new layout. */
       button.view:enabled:active {
-        box-shadow: inset 0 0 0 200px rgb(17 24 39 / 12%);
+        box-shadow: inset 0 0 0 200px rgb(110 120 140 / 25%);
       }
       #root:empty {
         background: url('/icons/192.png') center / 96px no-repeat;

@@ -1,31 +1,32 @@
-export const colors = {
-  page: '#F9FAFB',
-  surface: '#FFFFFF',
-  fill: '#F3F4F6',
-  hairline: '#E5E7EB',
-  border: '#D1D5DB',
-  charcoal: '#1F2937',
-  text: '#1C1C1E',
-  muted: '#6B7280',
-  onSolid: '#FFFFFF',
-  scrim: 'rgba(17, 24, 39, 0.55)',
-  ripple: 'rgba(17, 24, 39, 0.12)',
-};
+import { Appearance } from 'react-native';
+import { DARK, LIGHT, PAPER } from './palettes.js';
 
-// `solid` carries white text, and `text` reads on white and on `tint`, each at a contrast of 4.5 or more.
-export const tones = {
-  primary: { main: '#2563EB', solid: '#2563EB', text: '#2563EB', tint: '#EFF6FF', border: '#BFDBFE' },
-  success: { main: '#10B981', solid: '#047857', text: '#047857', tint: '#D1FAE5', border: '#A7F3D0' },
-  warning: { main: '#F59E0B', solid: '#92400E', text: '#92400E', tint: '#FEF3C7', border: '#FDE68A' },
-  danger: { main: '#EF4444', solid: '#DC2626', text: '#B91C1C', tint: '#FEE2E2', border: '#FECACA' },
-  neutral: { main: '#6B7280', solid: '#1F2937', text: '#4B5563', tint: '#F3F4F6', border: '#E5E7EB' },
-};
+// Chosen once, at start, so that styles stay constants and no screen pays for a theme context.
+export const IS_DARK = Appearance.getColorScheme() === 'dark';
+export const HAS_MOUSE = globalThis.matchMedia?.('(pointer: fine)').matches ?? false;
+
+const palette = IS_DARK ? DARK : LIGHT;
+export const colors = { ...palette.colors, ...PAPER };
+export const { tones } = palette;
+
+// Each way of paying keeps one tone everywhere.
+export const MODE_TONES = { cash: 'success', upi: 'primary', credit: 'warning', split: 'neutral' };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { input: 8, card: 12, chip: 16, dialog: 20, round: 999 };
 
-export const size = { target: 48, wide: 900, form: 560, list: 840, dialog: 440, cart: 440 };
+export const size = {
+  target: 48,
+  wide: 900,
+  form: 560,
+  list: 840,
+  dialog: 440,
+  cart: 440,
+  rail: 84,
+  pane: 400,
+  row: HAS_MOUSE ? 36 : 48,
+};
 
 // The line heights leave room for Devanagari marks above and below.
 export const type = {

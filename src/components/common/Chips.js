@@ -39,12 +39,7 @@ export function Chips({ label, options, value, onChange, scroll, style, ref }) {
   );
   if (!scroll) return chips;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-    >
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
       {chips}
     </ScrollView>
   );

@@ -35,9 +35,7 @@ function ShownDialog({ title, header, actions, tall, onClose, children }) {
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             {header ? <View style={styles.header}>{header}</View> : null}
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
             {actions ? <Row style={styles.actions}>{actions}</Row> : null}
           </View>
         </View>

@@ -9,27 +9,31 @@ import { Text } from './Text.js';
 
 // A header, a body no wider than `width` (form, list or full) and a footer that stays above the keyboard.
 // The body is padded and scrolls, unless `scroll` is false because it brings its own list.
-export function Page({ title, actions, footer, onBack, width = 'list', scroll = true, aboveTabs, children }) {
+// `inPane` is for a page inside another, which has already kept clear of the screen's edges.
+export function Page({ title, actions, footer, onBack, children, ...layout }) {
+  const { width = 'list', scroll = true, aboveTabs, inPane } = layout;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: size[width] }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.header, { paddingTop: insets.top }]}>
+      <View style={[styles.header, !inPane && { paddingTop: insets.top }]}>
         <Row gap="none" style={[styles.bar, onBack && styles.barWithBack]}>
           {onBack ? <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} /> : null}
-          <Text grow role="heading" variant={title.length > 14 ? 'section' : 'title'} numberOfLines={1}>
+          <Text
+            grow
+            role="heading"
+            aria-level={inPane ? 2 : 1}
+            variant={inPane || title.length > 14 ? 'section' : 'title'}
+            numberOfLines={inPane ? 2 : 1}
+          >
             {title}
           </Text>
           {actions}
         </Row>
       </View>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[column, styles.body]}
-        >
+        <ScrollView tabIndex={0} contentContainerStyle={[column, styles.body]}>
           {children}
         </ScrollView>
       ) : (
@@ -40,7 +44,7 @@ export function Page({ title, actions, footer, onBack, width = 'list', scroll = 
           <View style={[column, styles.footerBody]}>{footer}</View>
         </View>
       ) : null}
-      {aboveTabs ? null : <View style={[styles.homeBar, { height: insets.bottom }]} />}
+      {aboveTabs || inPane ? null : <View style={[styles.homeBar, { height: insets.bottom }]} />}
     </KeyboardAvoidingView>
   );
 }

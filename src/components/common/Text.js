@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, tones, type } from '../../styles/theme.js';
 import { BareText } from './primitives';
 
-// `tone` is one of the theme's tones, 'muted' or 'onSolid'.
+// `tone` is one of the theme's tones, 'muted', 'onSolid', or 'ink' for paper.
 export const inkOf = (tone) => tones[tone]?.text ?? colors[tone] ?? colors.text;
 
 export function Text({ variant = 'body', tone = 'text', center, grow, style, ...props }) {
@@ -18,7 +18,7 @@ export function Text({ variant = 'body', tone = 'text', center, grow, style, ...
 const variants = StyleSheet.create(type);
 const inks = StyleSheet.create(
   Object.fromEntries(
-    [...Object.keys(tones), 'text', 'muted', 'onSolid'].map((tone) => [tone, { color: inkOf(tone) }]),
+    [...Object.keys(tones), 'text', 'muted', 'onSolid', 'ink'].map((tone) => [tone, { color: inkOf(tone) }]),
   ),
 );
 const styles = StyleSheet.create({

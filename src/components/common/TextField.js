@@ -21,12 +21,12 @@ export const boxStyle = ({ focused, invalid }) => [
   invalid && styles.invalid,
 ];
 
-// The box alone, with `left` and `right` inside it.
-export function InputBox({ label, invalid, left, right, onChange, style, ...props }) {
+// The box alone, with `left` and `right` inside it. A `dense` one fits a table's cell.
+export function InputBox({ label, invalid, dense, left, right, onChange, style, ...props }) {
   const [focused, setFocused] = useState(false);
   const typing = useTyping({ ...props, onChange });
   return (
-    <View style={[...boxStyle({ focused, invalid }), style]}>
+    <View style={[...boxStyle({ focused, invalid }), dense && styles.denseBox, style]}>
       {left}
       <TextInput
         aria-label={label}
@@ -49,7 +49,7 @@ export function InputBox({ label, invalid, left, right, onChange, style, ...prop
           setFocused(false);
           props.onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, dense && styles.denseInput, props.multiline && styles.multiline]}
       />
       {right}
     </View>
@@ -107,6 +107,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  denseBox: { minHeight: 0, paddingLeft: space.xs, borderRadius: space.xs },
+  denseInput: { paddingVertical: 0, fontSize: type.caption.fontSize, textAlign: 'right' },
   multiline: { minHeight: 72, textAlignVertical: 'top' },
   suffix: { paddingRight: space.md },
 });

@@ -1,4 +1,3 @@
-import pick from 'lodash/pick.js';
 import { dayText } from '../../core/calendar/dateText.js';
 import { expenseRules } from '../../core/expenses/expenseRules.js';
 import { formatRupees } from '../../core/money/format.js';
@@ -33,7 +32,7 @@ export function useExpenseForm(expense, onSaved) {
     initial: expense,
     async onSave(values, edited) {
       // An edit leaves what another device changed meanwhile.
-      await expenses.save(expense.id ? { ...pick(values, Object.keys(edited)), id: expense.id } : values);
+      await expenses.save(expense.id ? { ...edited, id: expense.id } : values);
       // The day is named, because it may lie outside the month that the list shows.
       toast.show(t('expenses.saved', { day: dayText(t, values.day) }), { tone: 'success' });
       onSaved();

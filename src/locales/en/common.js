@@ -39,6 +39,14 @@ export const common = {
   backToBilling: 'Back to Billing',
 };
 
+export const table = {
+  pickAll: 'Choose every row',
+  pick: 'Choose {{name}}',
+  change: 'Change {{column}} of {{name}}: {{value}}',
+  move: 'Move',
+  open: 'Open',
+};
+
 export const tabs = {
   Billing: 'Billing',
   Dashboard: 'Dashboard',

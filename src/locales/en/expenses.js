@@ -7,6 +7,7 @@ export const expenses = {
   saved: 'Expense saved for {{day}}',
   missing: 'This expense is not on this device.',
   empty: 'No expenses in {{month}}. Add rent, wages and bills to see your net profit.',
+  paidBy: 'Paid by',
   category: 'Category',
   categoryRequired: 'Choose a category',
   notStock:

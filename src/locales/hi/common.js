@@ -39,6 +39,14 @@ export const common = {
   backToBilling: 'बिलिंग पर लौटें',
 };
 
+export const table = {
+  pickAll: 'सभी लाइनें चुनें',
+  pick: '{{name}} चुनें',
+  change: '{{name}} का {{column}} बदलें: {{value}}',
+  move: 'ऊपर-नीचे',
+  open: 'खोलें',
+};
+
 export const tabs = {
   Billing: 'बिलिंग',
   Dashboard: 'डैशबोर्ड',

@@ -2,8 +2,8 @@ export function createExpenses({ store, clock, newId }) {
   // Adds an expense, or with `id` edits one.
   const save = ({ id, ...fields }) =>
     store.write(async (tx) => {
-      const start = id ? { id } : { id: newId(), createdAt: clock.now() };
-      const [expense] = await tx.save('expenses', [{ ...fields, ...start, deleted: false }]);
+      const start = id ? { id } : { id: newId(), createdAt: clock.now(), deleted: false };
+      const [expense] = await tx.save('expenses', [{ ...fields, ...start }]);
       return expense;
     });
 
