@@ -1,5 +1,4 @@
 import { DAY_MS } from '../calendar/businessDay.js';
-import { amountFor } from '../money/integers.js';
 
 export const IDLE_DAYS = 60;
 
@@ -9,9 +8,11 @@ export const isOnShelf = ({ tracked, stockMilli }) => tracked && stockMilli > 0;
 const MOST_VALUE_PAISE = 1e13;
 
 // Null when the cost is unknown, which is not the same as free.
-export function valueAtCost({ costPaise }, qtyMilli) {
-  if (costPaise == null || Math.abs(costPaise * qtyMilli) > MOST_VALUE_PAISE * 1000) return null;
-  return amountFor(costPaise, qtyMilli);
+export function valueAtCost({ costPaise, exactCostPaise = costPaise }, qtyMilli) {
+  if (exactCostPaise == null) return null;
+  const paise = Math.round((exactCostPaise * Math.abs(qtyMilli)) / 1000);
+  if (paise > MOST_VALUE_PAISE) return null;
+  return qtyMilli < 0 ? 0 - paise : paise;
 }
 
 // Sums the `valuePaise` of some lines, and counts those that have none.

@@ -2,8 +2,8 @@ import { withProducts } from '../../core/stock/lines.js';
 import { countMove, dateMove } from '../../core/stock/moves.js';
 import { valueAtCost } from '../../core/stock/valuation.js';
 import { createCatalogue } from '../products/catalogue.js';
-import { stockBeforeSql } from './stockHistory.js';
-import { readKnownTimes, saveMoves } from './stockMoves.js';
+import { prepareToDate, saveMoves } from './stockMoves.js';
+import { stockBeforeSql } from './stockSql.js';
 
 export const SHELF_COUNT = 'shelfCount';
 
@@ -49,7 +49,7 @@ export function createShelfCount({ store, clock, newId, use }) {
       // Tracking starts now and not at the end, or the sales in between would leave no moves.
       const { tracked } = await tx.row('products', productId);
       if (!tracked) await tx.save('products', [{ id: productId, tracked: true }]);
-      const known = (await readKnownTimes(tx, [productId])).get(productId);
+      const known = (await prepareToDate(tx, [productId], clock.now())).get(productId);
       const countedAt = dateMove({ countedMilli }, known, clock.now());
       await tx.run(RECORD, [productId, newId(), countedMilli, countedAt, tracked ? null : countedAt]);
     });

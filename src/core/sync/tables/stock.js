@@ -1,10 +1,11 @@
 export const STOCK_TABLES = {
   stockMoves: {
     productId: 'text',
-    deltaMilli: 'integer',
-    countedMilli: 'integer?', // set on a shelf count, which replaces every earlier move
-    reason: 'text', // opening, sale, cancel, purchase, damage or correction
-    refId: 'text?', // the bill of a sale or cancel
+    deltaMilli: 'integer @goods',
+    countedMilli: 'integer? @goods', // set on a shelf count, which replaces every earlier move
+    valuePaise: 'integer? @goods', // what deltaMilli is worth at cost; on a `cost` move, what one unit is
+    reason: 'text', // opening, sale, cancel, return, purchase, damage, correction or cost
+    refId: 'text?', // the bill, return or purchase
     note: 'text?',
     createdAt: 'integer',
   },

@@ -1,0 +1,55 @@
+import groupBy from 'lodash/groupBy.js';
+import { businessDay, DAY_MS } from '../../core/calendar/businessDay.js';
+import { bringBack } from '../../core/stock/moves.js';
+import { keptIdOf } from '../sync/merges.js';
+import { shelfIdsSql } from './stockSql.js';
+
+// All that has a place in the order of a shelf's moves: a move, a count not applied yet, or a merge.
+// `notBefore` is the shelf's last move that is rightly dated.
+const AHEAD = `
+  WITH edge(at) AS (VALUES (?)), ahead AS (
+    SELECT 'stockMoves' AS source, move.id, productId, createdAt, updatedAt
+    FROM edge CROSS JOIN productStock CROSS JOIN stockMoves AS move USING (productId)
+    WHERE lastMoveAt > at AND createdAt > at
+    UNION ALL SELECT 'shelfCount', moveId, productId, countedAt, countedAt FROM edge, shelfCount WHERE countedAt > at
+    UNION ALL SELECT 'merges', id, keptId, mergedAt, updatedAt FROM edge, merges
+    WHERE tableName = 'products' AND mergedAt > at)
+  SELECT ahead.*, ${keptIdOf('ahead.productId')} AS keptId, (
+    SELECT max(createdAt) FROM stockMoves AS move
+    WHERE move.productId IN ${shelfIdsSql('ahead.productId')} AND move.createdAt <= at) AS notBefore
+  FROM edge, ahead`;
+
+// A count dated a year ahead by a wrong clock would swallow a year's sales. This gives it, and what was dated
+// after it, times that have passed, in the same order. Call it only when `nowMs` can be believed.
+export async function redateMovesAhead(tx, nowMs) {
+  const shelves = Object.values(groupBy(await tx.all(AHEAD, [nowMs + DAY_MS]), 'keptId'));
+  const {
+    stockMoves = [],
+    merges = [],
+    shelfCount = [],
+  } = groupBy(
+    shelves.flatMap((moves) => bringBack(moves, moves[0].notBefore ?? -1, nowMs)),
+    'source',
+  );
+  await tx.save(
+    'stockMoves',
+    stockMoves.map(({ id, createdAt }) => ({ id, createdAt })),
+  );
+  await tx.save(
+    'merges',
+    merges.map(({ id, createdAt }) => ({ id, mergedAt: createdAt })),
+  );
+  for (const { id, createdAt } of shelfCount) {
+    await tx.run('UPDATE shelfCount SET countedAt = ? WHERE moveId = ?', [createdAt, id]);
+  }
+}
+
+// With no server to ask, it is the clock that is wrong if it is before the shop began, or before whole days of bills.
+export async function isClockBehind(reader, nowMs) {
+  const { isBehind } = await reader.first(
+    `SELECT EXISTS (SELECT 1 FROM shops WHERE createdAt > ?)
+       OR (SELECT count(*) FROM (SELECT DISTINCT day FROM bills WHERE day > ? LIMIT 2)) = 2 AS isBehind`,
+    [nowMs + DAY_MS, businessDay(nowMs + DAY_MS)],
+  );
+  return isBehind === 1;
+}
