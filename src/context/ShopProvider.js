@@ -2,6 +2,7 @@ import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react
 import { createContext, useEffect, useState } from 'react';
 import { createCounter } from '../services/billing/counter.js';
 import { createCatalogue } from '../services/products/catalogue.js';
+import { createShopChoices } from '../services/shop/shopChoices.js';
 import { createShopProfile } from '../services/shop/shopProfile.js';
 
 export const ServicesContext = createContext(null);
@@ -34,6 +35,7 @@ export function ShopProvider({ services, children }) {
     // Billing is drawn once, with its products and cart, which is quicker than drawing it as each arrives.
     const firstReads = [
       readShop(),
+      services.use(createShopChoices).ready(),
       services.use(createCatalogue).started(),
       services.use(createCounter).ready(),
     ];

@@ -1,8 +1,10 @@
 import { openStore } from './database/store.js';
+import { createCorrectedClock } from './sync/correctedClock.js';
 
 // The services of one open shop. `use(createX)` makes each once, when it is first wanted, so the code of
 // an area loads with its screens. A factory gets { store, clock, newId, device, settings, use, ...more }.
-export async function openShopServices({ database, clock, newId, device, ...more }) {
+export async function openShopServices({ database, clock: deviceClock, newId, device, ...more }) {
+  const clock = createCorrectedClock(deviceClock, more.settings);
   const store = await openStore({ database, clock, newId, deviceCode: device.deviceCode });
   const made = new Map();
 

@@ -1,4 +1,6 @@
+import omit from 'lodash/omit.js';
 import { v7 } from 'uuid';
+import { TIME_HEADER } from '../../src/core/sync/protocol.js';
 import { createImageSync } from '../../src/services/media/imageSync.js';
 import { openShopServices } from '../../src/services/openShopServices.js';
 import { createSession } from '../../src/services/session/session.js';
@@ -20,6 +22,10 @@ export async function openSyncedDevice(server, options = {}) {
   const secrets = createMemoryStorage();
   const settings = await openDeviceSettings(storage);
   const databases = new Map();
+
+  // A test's clock is the true time, unless the test is about wrong clocks.
+  const heard = (reply) =>
+    options.learnsTime ? reply : { ...reply, headers: omit(reply.headers, TIME_HEADER) };
 
   function openShop(name, more) {
     if (!databases.has(name)) databases.set(name, openDatabase(name));
@@ -49,7 +55,9 @@ export async function openSyncedDevice(server, options = {}) {
 
     async restart() {
       await device.session?.close();
-      const adapter = server.adapterThrough?.((request, deliver) => device.network(request, deliver));
+      const adapter = server.adapterThrough?.((request, deliver) =>
+        device.network(request, deliver).then(heard),
+      );
       const parts = { storage, secrets, adapter, openShop, deleteDatabase };
       device.session = createSession({ ...parts, defaultServerUrl: serverUrl });
       await device.session.start();

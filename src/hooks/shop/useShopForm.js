@@ -9,12 +9,13 @@ export function useShopForm(onSaved) {
   const shop = useShop();
   const shopProfile = useService(createShopProfile);
   const [paperWidth, setPaperWidth] = useDeviceSetting('paperWidth');
+  const [language] = useDeviceSetting('language');
   return useForm({
     rules: shopRules,
     initial: { ...shop, paperWidth },
-    async onSave(values) {
+    async onSave(values, edited) {
+      await shopProfile.save(shop ? edited : { ...values, language });
       await setPaperWidth(values.paperWidth);
-      await shopProfile.save(values);
       onSaved?.();
     },
   });

@@ -10,8 +10,8 @@ const QUICK_BYTES = 100_000;
 const isPage = (response) => hasText('mark', 'cursor')(response) && response.data.tables !== undefined;
 
 // The calls of one signed-in account. docs/api.md describes them.
-export function createAccountApi({ authorizedHttp: http, device: { accountId } }) {
-  const json = async (request) => (await http(request)).data;
+export function createAccountApi({ authorizedHttp: http, clock, device: { accountId } }) {
+  const json = async (request) => (await clock.learnFrom(() => http(request))).data;
   const upload = (url, data, type, more) =>
     json({
       method: 'post',

@@ -1,4 +1,5 @@
 import { createListeners } from '../../utils/listeners.js';
+import { settleStock } from '../stock/settleStock.js';
 import { migrate } from './migrate.js';
 import { createQueue } from './queue.js';
 import { createReader } from './reader.js';
@@ -28,6 +29,7 @@ export async function openStore({ database, clock, newId, deviceCode }) {
         waitingWrites -= 1;
         return inTransaction(database, async () => {
           const outcome = await work(tx);
+          await settleStock(tx, changes);
           await fillOutbox();
           return outcome;
         });

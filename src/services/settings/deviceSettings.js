@@ -2,7 +2,7 @@ import { createObservable } from '../../utils/observable.js';
 
 const KEY = 'deviceSettings';
 
-// Choices that belong to the device and are never synced, such as the language and the printer.
+// What belongs to the device and outlives its database, such as its language and printer.
 export async function openDeviceSettings(storage) {
   const values = createObservable(JSON.parse(await storage.getItem(KEY)) ?? {});
   return {

@@ -1,0 +1,24 @@
+import { correctedTime, withServerTime } from '../../core/sync/clockRules.js';
+
+// The clock of every service: the device's, corrected by what the server last said.
+export function createCorrectedClock(deviceClock, settings) {
+  const known = () => settings.get('clock') ?? {};
+  // It takes effect at once, even if it can't be stored.
+  const remember = (clock) => settings.set({ clock }).catch(console.warn);
+
+  return {
+    ...deviceClock,
+    now: () => correctedTime(known(), deviceClock.now()),
+    deviceNow: deviceClock.now,
+    known,
+    remember,
+
+    async learnFrom(call) {
+      const sentAt = deviceClock.now();
+      const response = await call();
+      const heard = { serverAt: response.serverTimeMs, sentAt, receivedAt: deviceClock.now() };
+      if (heard.serverAt) remember(withServerTime(known(), heard));
+      return response;
+    },
+  };
+}
