@@ -12,6 +12,8 @@ import { networks } from '../fakes/standInServer.js';
 import { openNodeDatabase } from './nodeDatabase.js';
 import { createMemoryStorage, createTestClock, shopActions } from './testShop.js';
 
+export const THIS_APP = { createSession, openShopServices, shopActions };
+
 // A device with the real session, services and sync. Its storage and databases outlive `restart()`.
 // `server` is a stand-in, reached through `device.network`, or a listening server with a `url`.
 export async function openSyncedDevice(server, options = {}) {
@@ -30,7 +32,7 @@ export async function openSyncedDevice(server, options = {}) {
   function openShop(name, more) {
     if (!databases.has(name)) databases.set(name, openDatabase(name));
     const database = wrapDatabase({ ...databases.get(name), close: async () => {} });
-    return openShopServices({ database, clock, newId, settings, pause, ...more });
+    return device.app.openShopServices({ database, clock, newId, settings, pause, ...more });
   }
 
   async function deleteDatabase(name) {
@@ -39,7 +41,10 @@ export async function openSyncedDevice(server, options = {}) {
   }
 
   const device = {
+    // Another release's code may stand here, until a test updates the app and restarts it.
+    app: options.app ?? THIS_APP,
     clock,
+    settings,
     storage,
     databases,
     serverUrl,
@@ -50,7 +55,7 @@ export async function openSyncedDevice(server, options = {}) {
       return device.session.state.get();
     },
     get shop() {
-      return { ...device.state.services, ...shopActions(device.state.services) };
+      return { ...device.state.services, ...device.app.shopActions(device.state.services) };
     },
 
     async restart() {
@@ -59,7 +64,7 @@ export async function openSyncedDevice(server, options = {}) {
         device.network(request, deliver).then(heard),
       );
       const parts = { storage, secrets, adapter, openShop, deleteDatabase };
-      device.session = createSession({ ...parts, defaultServerUrl: serverUrl });
+      device.session = device.app.createSession({ ...parts, defaultServerUrl: serverUrl });
       await device.session.start();
     },
 

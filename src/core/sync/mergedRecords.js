@@ -11,7 +11,7 @@ export const mergeOf = (tableName, { goneId, keptId }, nowMs) => ({
   undone: false,
 });
 
-// Replays the merges in order, and gives { id, intoId, keptId, mergedAt, mergeId } for each record that went.
+// Replays the merges in order, and gives { id, keptId, mergedAt, mergeId } for each record that went.
 // `keptId` is the one that remains in the end. A merge of two that are already one adds nothing,
 // so no circle can form.
 export function resolveMerges(merges) {
@@ -27,7 +27,6 @@ export function resolveMerges(merges) {
   }
   return [...gone.values()].map((record) => ({
     ...record,
-    intoId: record.keptId,
     keptId: survivorOf(record.id),
   }));
 }

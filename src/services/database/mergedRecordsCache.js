@@ -1,7 +1,7 @@
 import xorBy from 'lodash/xorBy.js';
 import { resolveMerges } from '../../core/sync/mergedRecords.js';
 
-const valuesOf = ({ id, keptId, mergedAt, mergeId, intoId }) => [id, keptId, mergedAt, mergeId, intoId];
+const valuesOf = ({ id, keptId, mergedAt, mergeId }) => [id, keptId, mergedAt, mergeId];
 
 // Runs after each write of merges, local or pulled. Only the cache's rows that differ are deleted and inserted.
 export async function refreshMergedRecords(tx) {

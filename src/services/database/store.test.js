@@ -130,7 +130,8 @@ test('stock is the latest count plus later moves, in whatever order the moves ar
   });
   await fc.assert(
     fc.asyncProperty(fc.array(move, { minLength: 1, maxLength: 20 }), async (moves) => {
-      const { store } = await openTestShop({ shop: null });
+      const { store, addProduct } = await openTestShop({ shop: null });
+      await addProduct({ id: 'p', name: 'Dal', salePricePaise: 100 });
       for (const [updatedAt, fields] of moves.entries()) {
         const row = { ...fields, productId: 'p', reason: 'correction', updatedAt, updatedBy: 'B1' };
         await pull(store, 'stockMoves', [row]);

@@ -5,6 +5,9 @@ export const POSITION = 'syncPosition';
 // history is in, stock and balances are incomplete.
 export const FILLING = 'syncFilling';
 
+// { sources, afterRowid } while the device sends all that it holds, so that a restart carries on.
+export const RESEND = 'syncResend';
+
 export const readPosition = async (reader) => (await reader.getLocal(POSITION)) ?? {};
 
 export const savePosition = async (tx, changes) =>

@@ -1,80 +1,111 @@
 import { billEntry } from '../../core/khata/entries.js';
-import { saleMove } from '../../core/stock/moves.js';
+import { mergeRows } from '../../core/sync/merge.js';
+import { MAX_PUSH_ROWS, PUSH_BATCH_ROWS } from '../../core/sync/protocol.js';
 import { isKnownTable, SYNCED_TABLES } from '../../core/sync/tables.js';
 import { IN_LIST } from '../database/reader.js';
 import { decodeRow } from '../database/rowCodec.js';
 import { queueAllImages } from '../media/imageUploads.js';
-import { savePosition } from './position.js';
+import { RESEND, savePosition } from './position.js';
 
-// After the server is restored from a backup, the device sends all that it holds. It queues a slice at
-// a time, so that billing goes on, and keeps its place here, so that a restart carries on.
-const RESEND = 'syncResend';
-const SLICE_ROWS = 200;
+// After the server is restored from a backup, the device sends all that it holds. It queues one slice, sends it and
+// only then queues the next, so billing goes on and the outbox stays small.
+const SLICE_DOCUMENTS = 200;
 
-// A sale's rows travel in its bill's group. A device that got the bill alone would cancel it
-// without putting the stock back.
-const SOURCES = ['unknownRows', ...Object.keys(SYNCED_TABLES).filter((table) => table !== 'billLines')];
+// A document's lines and moves travel in its group. A device that got a bill alone would cancel it without putting
+// the stock back.
+const LINES_OF = { bills: ['billLines', 'billId'], returns: ['returnLines', 'returnId'] };
+const LINE_TABLES = Object.values(LINES_OF).map(([table]) => table);
+const SOURCES = [
+  'unknownRows',
+  ...Object.keys(SYNCED_TABLES).filter((table) => !LINE_TABLES.includes(table)),
+];
 const NOT_OF_A_SALE = {
   stockMoves: "reason <> 'sale'",
-  ledgerEntries: '(billId IS NULL OR reversesId IS NOT NULL)',
+  ledgerEntries: "NOT (type = 'credit_sale' AND billId IS NOT NULL AND reversesId IS NULL)",
 };
+
+const startFromTheTop = (tx) => tx.setLocal(RESEND, { sources: SOURCES, afterRowid: 0 });
 
 export const beginResend = (store) =>
   store.write(async (tx) => {
     await savePosition(tx, { mark: null, cursor: null });
-    await tx.setLocal(RESEND, { sources: SOURCES, afterRowid: 0 });
+    await startFromTheTop(tx);
     await queueAllImages(tx);
   });
+
+// Release 1.0.0 could queue a slice that no server takes. Its rows are all in the tables, so they go again from there.
+const OVERSIZED = `SELECT groupId FROM outbox WHERE failed GROUP BY groupId HAVING count(*) > ${MAX_PUSH_ROWS}`;
+
+export async function resendOversizedGroups(store) {
+  if (!(await store.first(OVERSIZED))) return;
+  await store.write(async (tx) => {
+    await tx.run(`DELETE FROM outbox WHERE groupId IN (${OVERSIZED})`);
+    await startFromTheTop(tx);
+  });
+}
 
 const outgoingOf = (source, { place, ...record }) =>
   isKnownTable(source) ? [source, decodeRow(source, record)] : [record.tableName, JSON.parse(record.payload)];
 
-const versionOf = ({ id, updatedAt, updatedBy }) => `${id}/${updatedAt}/${updatedBy}`;
-
-async function saleRowsOf(tx, bills) {
-  const billIds = JSON.stringify(bills.map((bill) => bill.id));
-  const billLines = await tx.rows('billLines', `WHERE billId ${IN_LIST}`, [billIds]);
-  const moveIds = billLines.map((line) => saleMove(line).id);
-  const entryIds = bills.filter((bill) => bill.creditPaise > 0).map((bill) => billEntry(bill).id);
+async function partsOf(tx, source, documents) {
+  const [lineTable, parentId] = LINES_OF[source];
+  const idsOf = (rows) => rows.map(({ id }) => id);
+  const lines = await tx.rows(lineTable, `WHERE ${parentId} ${IN_LIST}`, [JSON.stringify(idsOf(documents))]);
+  const entries = documents.filter(({ creditPaise }) => creditPaise > 0).map(billEntry);
   const tables = {
-    billLines,
-    stockMoves: await tx.rowsById('stockMoves', moveIds),
-    ledgerEntries: await tx.rowsById('ledgerEntries', entryIds),
+    [lineTable]: lines,
+    // A line's move shares its id.
+    stockMoves: await tx.rowsById('stockMoves', idsOf(lines)),
+    ledgerEntries: await tx.rowsById('ledgerEntries', idsOf(entries)),
   };
   return Object.entries(tables).flatMap(([table, rows]) => rows.map((row) => [table, row]));
 }
 
-async function queueSlice(tx, rejectedVersions) {
-  const { sources, afterRowid } = await tx.getLocal(RESEND);
-  const [source, ...later] = sources;
-  const records = await tx.all(
-    `SELECT rowid AS place, * FROM ${source}
-     WHERE rowid > ? AND ${NOT_OF_A_SALE[source] ?? 'true'} ORDER BY rowid LIMIT ?`,
-    [afterRowid, SLICE_ROWS],
+// A slice is measured in rows, so that long bills make short slices.
+function readSlice(tx, source, afterRowid) {
+  const next = (limit) => `SELECT rowid AS place, * FROM ${source}
+    WHERE rowid > ? AND ${NOT_OF_A_SALE[source] ?? 'true'} ORDER BY rowid LIMIT ${limit}`;
+  if (!LINES_OF[source]) return tx.all(next(PUSH_BATCH_ROWS), [afterRowid]);
+  const [lineTable, parentId] = LINES_OF[source];
+  return tx.all(
+    `WITH next AS MATERIALIZED (${next(SLICE_DOCUMENTS)}), sized AS (
+       SELECT place, total((SELECT count(*) FROM ${lineTable} WHERE ${parentId} = next.id))
+         OVER (ORDER BY place ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS linesBefore
+       FROM next)
+     SELECT next.* FROM next JOIN sized USING (place) WHERE linesBefore < ${PUSH_BATCH_ROWS} ORDER BY place`,
+    [afterRowid],
   );
-  const outgoing = records.map((record) => outgoingOf(source, record));
-  const saleRows =
-    source === 'bills'
-      ? await saleRowsOf(
-          tx,
-          outgoing.map(([, bill]) => bill),
-        )
-      : [];
-  // A rejected row stays in its own group, or it would take the whole slice down with it.
-  // A later version of that row, such as a cancellation, must still go.
-  for (const [table, row] of [...outgoing, ...saleRows])
-    if (!rejectedVersions.has(versionOf(row))) tx.queue(table, row);
-
-  if (records.length === SLICE_ROWS)
-    return tx.setLocal(RESEND, { sources, afterRowid: records.at(-1).place });
-  return tx.setLocal(RESEND, later.length > 0 ? { sources: later, afterRowid: 0 } : null);
 }
 
-export async function continueResend(store) {
-  if (!(await store.getLocal(RESEND))) return;
-  const rejected =
-    await store.all(`SELECT rowId AS id, payload ->> 'updatedAt' AS updatedAt, payload ->> 'updatedBy' AS updatedBy
-     FROM outbox WHERE failed`);
-  const rejectedVersions = new Set(rejected.map(versionOf));
-  while (await store.getLocal(RESEND)) await store.write((tx) => queueSlice(tx, rejectedVersions));
+// False when there is nothing more to send.
+export async function queueNextSlice(store) {
+  if (!(await store.getLocal(RESEND))) return false;
+  await store.write(async (tx) => {
+    const { sources, afterRowid } = await tx.getLocal(RESEND);
+    for (const [at, source] of sources.entries()) {
+      const records = await readSlice(tx, source, at === 0 ? afterRowid : 0);
+      if (records.length === 0) continue;
+      const parts = LINES_OF[source] ? await partsOf(tx, source, records) : [];
+      await queueUnlessRejected(tx, [...records.map((record) => outgoingOf(source, record)), ...parts]);
+      return tx.setLocal(RESEND, { sources: sources.slice(at), afterRowid: records.at(-1).place });
+    }
+    return tx.setLocal(RESEND, null);
+  });
+  return true;
+}
+
+// A rejected row stays in its own group, or it would take the whole slice down with it.
+// A later version of that row, such as a cancellation, must still go.
+async function queueUnlessRejected(tx, outgoing) {
+  const failed = await tx.all(
+    `SELECT tableName, rowId, payload FROM outbox WHERE failed AND rowId ${IN_LIST} ORDER BY id`,
+    [JSON.stringify(outgoing.map(([, row]) => row.id))],
+  );
+  const rejected = new Map(
+    failed.map(({ tableName, rowId, payload }) => [`${tableName}/${rowId}`, JSON.parse(payload)]),
+  );
+  for (const [table, row] of outgoing) {
+    const waiting = rejected.get(`${table}/${row.id}`);
+    if (mergeRows(table, waiting, row) !== waiting) tx.queue(table, row);
+  }
 }

@@ -4,10 +4,12 @@ import { createAccountApi } from '../api/accountApi.js';
 import { ApiError, hasCode } from '../api/ApiError.js';
 import { readFailedImages, retryFailedImages } from '../media/imageUploads.js';
 import { createShopProfile } from '../shop/shopProfile.js';
+import { isClockBehind, redateMovesAhead } from '../stock/movesAhead.js';
 import { readFailedGroups, retryFailedGroups } from './outbox.js';
+import { readPosition } from './position.js';
 import { pullChanges, pullProductsFirst } from './pull.js';
 import { pushOutbox } from './push.js';
-import { beginResend, continueResend } from './resend.js';
+import { beginResend, queueNextSlice, resendOversizedGroups } from './resend.js';
 
 const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -17,11 +19,30 @@ export function createSyncEngine({ store, clock, use, pause = sleep }) {
   // `problem` is the last round's: an ApiError's code, 'storage', or null.
   const state = createObservable({ busy: false, problem: null });
 
+  async function pushAll() {
+    do {
+      await pushOutbox(parts);
+      await resendOversizedGroups(store);
+    } while (await queueNextSlice(store));
+  }
+
   async function exchange() {
-    await continueResend(store);
+    const before = await readPosition(store);
     if (!(await use(createShopProfile).read())) await pullProductsFirst(parts);
-    await pushOutbox(parts);
+    // A server with no room still has the other devices' work.
+    const refusal = await pushAll().catch((error) =>
+      hasCode(error, 'account_full', 'disk_full') ? error : Promise.reject(error),
+    );
     await pullChanges(parts);
+    if ((await readPosition(store)).cursor !== before.cursor) await store.write(undoWrongClocks);
+    if (refusal) throw refusal;
+  }
+
+  // The server's time is fresh. It is believed if this device's clock or the shop's own history bears it out.
+  async function undoWrongClocks(tx) {
+    const nowMs = clock.now();
+    const { serverAt, offsetMs } = clock.known();
+    if ((serverAt && !offsetMs) || !(await isClockBehind(tx, nowMs))) await redateMovesAhead(tx, nowMs);
   }
 
   async function exchangeAfterAnyRestore() {

@@ -10,10 +10,9 @@ export const raiseCounter = (series, deviceId, number) => `
 export const merges = `
 CREATE TABLE merges (${STAMP}, tableName TEXT, goneId TEXT, keptId TEXT, mergedAt INTEGER, undone INTEGER);
 
--- Each customer or product that was merged away, with the one that it went into, and the one that remains in the end.
+-- Each customer or product that was merged away, with the one that remains in the end.
 CREATE TABLE mergedRecords (
-  id TEXT PRIMARY KEY, keptId TEXT NOT NULL, mergedAt INTEGER NOT NULL, mergeId TEXT NOT NULL,
-  intoId TEXT NOT NULL) WITHOUT ROWID;
+  id TEXT PRIMARY KEY, keptId TEXT NOT NULL, mergedAt INTEGER NOT NULL, mergeId TEXT NOT NULL) WITHOUT ROWID;
 CREATE INDEX mergedByKept ON mergedRecords (keptId);
 
 ALTER TABLE shops ADD COLUMN originId TEXT;

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openSyncedShop } from '../../../test/support/syncedShops.js';
+import { createTestClock } from '../../../test/support/testShop.js';
+import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { createShelfCount } from '../stock/shelfCount.js';
+import { readStock } from '../stock/stockMoves.js';
+import { createClockWatch } from './clockWatch.js';
+
+const YEAR_MS = 365 * DAY_MS;
+
+async function openTill(t) {
+  const trueClock = createTestClock();
+  const shop = await openSyncedShop(t, { clock: trueClock.now });
+  const clock = { errorMs: 0, now: () => trueClock.now() + clock.errorMs };
+  const till = await shop.addDevice({ clock, learnsTime: true });
+  await till.sync();
+  const watch = till.shop.use(createClockWatch);
+  function sell() {
+    trueClock.advance(1000);
+    return shop.sellSugar(till);
+  }
+  return { ...shop, trueClock, clock, till, watch, sell, doubt: async () => (await watch.check())?.kind };
+}
+
+for (const errorMs of [YEAR_MS, -YEAR_MS]) {
+  test(`a clock a year ${errorMs > 0 ? 'ahead' : 'behind'} is told once and corrected, until it is set`, async (t) => {
+    const { clock, till, watch, sell, doubt } = await openTill(t);
+    assert.equal(await doubt(), undefined);
+    clock.errorMs = errorMs;
+    assert.equal(await doubt(), errorMs > 0 ? 'longAfter' : 'beforeLastSync');
+    await till.sync();
+    assert.equal(await doubt(), 'wrong');
+    watch.accept(await watch.check());
+    assert.deepEqual([(await sell()).day, await doubt()], ['2027-01-06', undefined]);
+
+    clock.errorMs = 0;
+    assert.deepEqual([await doubt(), (await sell()).day], [undefined, '2027-01-06']);
+  });
+}
+
+test('a clock before the last bill is told, and one misdated bill is not asked about for ever', async (t) => {
+  const { clock, trueClock, sell, doubt } = await openTill(t);
+  clock.errorMs = YEAR_MS;
+  await sell();
+  clock.errorMs = 0;
+  assert.equal(await doubt(), 'beforeLastBill');
+  await sell();
+  trueClock.advance(DAY_MS);
+  assert.equal(await doubt(), undefined);
+});
+
+test('the owner can overrule a server whose own clock is wrong', async (t) => {
+  const { clock, trueClock, till, watch, sell, doubt } = await openTill(t);
+  trueClock.advance(-2 * DAY_MS);
+  clock.errorMs = 2 * DAY_MS;
+  await till.sync();
+  watch.trustDevice();
+  await till.sync();
+  assert.deepEqual([await doubt(), (await sell()).day], [undefined, '2027-01-06']);
+});
+
+test('a slow reply does not move the time', async (t) => {
+  const { trueClock, till } = await openTill(t);
+  till.network = (request, deliver) => deliver(request).finally(() => trueClock.advance(170_000));
+  await till.sync();
+  assert.equal(till.shop.clock.now(), trueClock.now());
+});
+
+test('a shelf counted with the clock a year ahead leaves stock, dates and stamps right', async (t) => {
+  const { clock, trueClock, till, device, sugar, sell } = await openTill(t);
+  clock.errorMs = YEAR_MS;
+  await till.shop.use(createShelfCount).record(sugar.id, 7000);
+  await till.shop.use(createShelfCount).apply();
+  clock.errorMs = 0;
+  await sell();
+  await till.sync();
+  await device.sync();
+  for (const { store } of [till.shop, device.shop]) {
+    assert.equal((await readStock(store, [sugar.id])).get(sugar.id).stockMilli, 6000);
+    const latest = await store.first('SELECT max(max(createdAt, updatedAt)) AS at FROM stockMoves');
+    assert.equal(latest.at, trueClock.now());
+  }
+});

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { networks, onCalls } from '../../../test/fakes/standInServer.js';
+import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
+import { openSyncedShop } from '../../../test/support/syncedShops.js';
+import { createShopChoices } from '../shop/shopChoices.js';
+import { createShopProfile } from '../shop/shopProfile.js';
+import { mergeRecords, undoMerge } from './merges.js';
+
+async function openTwoDevices(t) {
+  const shop = await openSyncedShop(t);
+  const other = await shop.addDevice();
+  await other.sync();
+  other.clock.advance(1000);
+  const devices = [shop.device, other];
+  async function syncBoth() {
+    for (const device of [...devices, shop.device]) assert.equal(await device.sync(), null);
+    return devices.map((device) => device.shop.store);
+  }
+  return { ...shop, other, syncBoth };
+}
+
+test('offline edits to different fields both last, and an edit revives nothing', async (t) => {
+  const { device, other, sugar, syncBoth } = await openTwoDevices(t);
+  const edit = ({ shop }, fields) =>
+    shop.store.write((tx) => tx.save('products', [{ id: sugar.id, ...fields }]));
+  await edit(device, { salePricePaise: 5200, deleted: true });
+  await edit(other, { lowStockMilli: 3000 });
+  const { id } = await device.shop.use(createShopProfile).save({ upiId: 'ganesh@upi' });
+  await other.shop.use(createShopProfile).save({ footer: 'Come again' });
+  for (const store of await syncBoth()) {
+    assert.partialDeepStrictEqual(await store.row('products', sugar.id), {
+      salePricePaise: 5200,
+      lowStockMilli: 3000,
+      deleted: true,
+    });
+    assert.partialDeepStrictEqual(await store.row('shops', id), {
+      upiId: 'ganesh@upi',
+      footer: 'Come again',
+    });
+  }
+});
+
+test('two devices that merge in opposite directions agree, and one undoing parts the two', async (t) => {
+  const { device, other, syncBoth } = await openTwoDevices(t);
+  const merge = ({ shop }, goneId, keptId) =>
+    shop.store.write((tx) => mergeRecords(tx, 'customers', { goneId, keptId }, shop.clock.now()));
+  const merged = (store) => store.all('SELECT id, keptId FROM mergedRecords');
+  await merge(device, 'a', 'b');
+  await merge(other, 'b', 'a');
+  for (const store of await syncBoth()) assert.deepEqual(await merged(store), [{ id: 'b', keptId: 'a' }]);
+  await device.shop.store.write((tx) => undoMerge(tx, 'b'));
+  for (const store of await syncBoth()) assert.deepEqual(await merged(store), []);
+});
+
+test('after a restore, long bills go again a slice at a time, and count as pending until all have gone', async (t) => {
+  const { device } = await openSyncedShop(t);
+  const { store, addProducts, sell } = device.shop;
+  const products = await addProducts(
+    Array.from({ length: 70 }, (_, at) => ({ name: `Item ${at}`, salePricePaise: 100, stockMilli: 1000 })),
+  );
+  for (let bill = 0; bill < 40; bill += 1) await sell(products.map((product) => ({ product })));
+  await device.sync();
+
+  const sent = [];
+  const restored = onCalls('/sync/pull', networks.refuse(409, 'server_restored'), 1);
+  device.network = async (request, deliver) => {
+    const { lines } = await store.first("SELECT count(*) AS lines FROM outbox WHERE tableName = 'billLines'");
+    if (lines > 0) sent.push([lines, await device.pending()]);
+    return restored(request, deliver);
+  };
+  assert.equal(await device.sync(), null);
+  assert.deepEqual(sent, [
+    [1050, 2],
+    [1050, 2],
+    [700, 2],
+  ]);
+  assert.equal(await device.pending(), 0);
+});
+
+for (const withSettings of [false, true]) {
+  const what = withSettings ? 'all of a device’s storage, and it syncs' : 'a database, even offline';
+  test(`no bill number repeats after putting back an older copy of ${what}`, async (t) => {
+    const { device, sellSugar } = await openSyncedShop(t);
+    await sellSugar();
+    const [[name, database]] = device.databases;
+    const copy = database.sqlite.serialize();
+    const settings = JSON.parse(await device.storage.getItem('deviceSettings'));
+    await sellSugar();
+    await sellSugar();
+    await device.sync();
+
+    device.databases.set(name, openNodeDatabase(copy));
+    if (withSettings) await device.settings.set(settings);
+    await device.restart();
+    if (withSettings) await device.sync();
+    assert.equal((await sellSugar()).billNo, 'A1-000004');
+  });
+}
+
+test('a full account keeps its work pending, says so, and still gets the other devices’', async (t) => {
+  const { device, other, sellSugar } = await openTwoDevices(t);
+  await sellSugar(other);
+  await other.sync();
+  await sellSugar();
+  device.network = onCalls('/sync/push', networks.refuse(507, 'account_full'), 1);
+  assert.equal((await device.sync()).code, 'account_full');
+  assert.deepEqual([(await device.shop.store.rows('bills')).length, await device.pending()], [2, 1]);
+  assert.deepEqual([await device.sync(), await device.pending()], [null, 0]);
+});
+
+test('a new device starts with the shop’s language and paper, and may then choose its own', async (t) => {
+  const { device, addDevice } = await openSyncedShop(t);
+  const choicesOf = ({ settings }) => [settings.get('language'), settings.get('paperWidth')];
+  async function choose(chooser, choices) {
+    await chooser.shop.use(createShopChoices).ready();
+    await chooser.settings.set(choices);
+    await nextTurn();
+    await chooser.sync();
+    await nextTurn();
+  }
+  await choose(device, { language: 'hi', paperWidth: 80 });
+  const other = await addDevice();
+  await choose(other, {});
+  assert.deepEqual(choicesOf(other), ['hi', 80]);
+
+  await choose(other, { language: 'en' });
+  await choose(device, {});
+  assert.deepEqual([device, other].map(choicesOf), [
+    ['hi', 80],
+    ['en', 80],
+  ]);
+});
