@@ -12,6 +12,7 @@ import { anyClockError, HOUR_MS } from './world.js';
 export async function sync(_, device) {
   const error = await device.sync();
   if (error) throw error;
+  device.clock.isCorrected = true;
 }
 
 export function passTime(world) {
@@ -22,7 +23,8 @@ export function passTime(world) {
 
 export function jumpClock(world, device) {
   world.saw('clockJump');
-  device.clock.errorMs = anyClockError(world.random);
+  device.clock.errorMs = anyClockError(world);
+  device.clock.isCorrected = false;
 }
 
 export async function deliverLateRequest({ random, lateRequests, server }) {
@@ -57,7 +59,7 @@ export async function deleteWithStaleDevice(world, sell) {
   const [deleting, stale, idle] = world.devices;
   const oldId = stale.shop.device.accountId;
   const before = new Set(world.tally.bills.keys());
-  await sell(world, stale.shop);
+  await sell(world, stale.shop, stale);
   const unsentIds = [...world.tally.bills.keys()].filter((id) => !before.has(id));
 
   await deleteAllData(deleting.session);

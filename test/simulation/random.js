@@ -14,6 +14,7 @@ export function createRandom(seed, stream) {
 
   const below = (count) => Math.floor(next() * count);
   return {
+    next,
     below,
     chance: (share) => next() < share,
     pick: (list) => list[below(list.length)],

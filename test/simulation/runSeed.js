@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
 import { withTemporaryFolder } from '../../scripts/support/temporaryFolder.js';
 import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
-import {
-  checkAgainstTally,
-  checkBillsAreWhole,
-  checkOutboxIsEmptyOrFailed,
-  checkSameRows,
-} from './checks.js';
+import { checkBillsAreWhole, checkOutboxIsEmptyOrFailed, checkSameRows } from './checks.js';
 import * as events from './events.js';
-import { importProducts, WORK, WORK_WEIGHTS } from './shopWork.js';
+import { checkEveryArea, WORK, WORK_WEIGHTS } from './shopWork.js';
+import { importProducts } from './work/catalogue.js';
+import { sellLongBills } from './work/sales.js';
 import { createWorld, isExpected } from './world.js';
 
 const EVENTS = { ...events };
 const STEPS = 120;
 const IMPORT_ROWS = 5_000;
+const GST_SHOP = { gstRegistered: true, gstin: '27AAPFU0939F1ZV' };
 const STEP_WEIGHTS = {
   work: 50,
   sync: 32,
@@ -29,6 +27,7 @@ const STEP_WEIGHTS = {
 const planOf = (seed) => ({
   restores: seed % 4 === 0,
   deletes: seed % 5 === 0,
+  longBills: seed % 100 === 48,
   imports: seed % 100 === 7,
 });
 
@@ -50,15 +49,14 @@ async function step(world) {
   const { random } = world;
   const device = random.pick(world.devices);
   const kind = random.weighted(STEP_WEIGHTS);
-  const work = random.weighted(WORK_WEIGHTS);
+  const work = WORK[random.weighted(WORK_WEIGHTS)];
   world.nowMs += random.pick([0, 1, 20_000]);
   try {
     if (!(await reachBilling(world, device))) return;
-    // Saving a product reads it back afterwards, and the tally could not tell which of the two had failed.
-    if ((kind === 'sync' || (kind === 'work' && work !== 'addProduct')) && random.chance(0.12)) {
+    if ((kind === 'sync' || (kind === 'work' && !work.readsBack)) && random.chance(0.12)) {
       device.disk.failAfter(random.below(kind === 'sync' ? 40 : 14), random.pick(['crash', 'full']));
     }
-    await (kind === 'work' ? WORK[work](world, device.shop) : EVENTS[kind](world, device));
+    await (kind === 'work' ? work.run(world, device.shop, device) : EVENTS[kind](world, device));
   } catch (error) {
     if (!isExpected(error)) throw error;
     if (['crash', 'full'].includes(error.message)) world.saw(error.message === 'full' ? 'fullDisk' : 'crash');
@@ -90,7 +88,8 @@ async function settle(world) {
   for (const device of world.devices) await events.sync(world, device);
   for (const device of world.devices) {
     assert.equal(await device.pending(), 0, 'an outbox is not empty after Retry');
-    await checkAgainstTally(world, device.shop);
+    await checkBillsAreWhole(world, device.shop);
+    await checkEveryArea(world, device.shop);
   }
   await checkSameRows(world.devices.map((device) => device.shop));
 }
@@ -98,8 +97,8 @@ async function settle(world) {
 async function play(world, plan) {
   const { random, devices } = world;
   await devices[0].signIn();
-  await devices[0].setUpShop();
-  for (const work of ['addProduct', 'addCustomer']) await WORK[work](world, devices[0].shop);
+  await devices[0].setUpShop(random.chance(0.5) ? GST_SHOP : {});
+  for (const work of ['addProduct', 'addCustomer']) await WORK[work].run(world, devices[0].shop);
   if (random.chance(0.8)) await events.sync(world, devices[0]);
 
   const backUpAt = random.below(STEPS / 2);
@@ -108,6 +107,7 @@ async function play(world, plan) {
     world.saw('largeImport');
     await importProducts(world, devices[0].shop, IMPORT_ROWS);
   }
+  if (plan.longBills) await sellLongBills(world, devices[0]);
   world.isCalm = false;
   for (let at = 0; at < STEPS; at += 1) {
     if (plan.restores && at === backUpAt) await events.backUpServer(world);
@@ -118,7 +118,7 @@ async function play(world, plan) {
     await step(world);
   }
   await settle(world);
-  if (plan.deletes) await events.deleteWithStaleDevice(world, WORK.sell);
+  if (plan.deletes) await events.deleteWithStaleDevice(world, WORK.sell.run);
 }
 
 // Rejects with the first broken promise. `saw(name)` hears of each fault that the seed went through.

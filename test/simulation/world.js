@@ -17,7 +17,8 @@ const DEVICE_COUNT = 3;
 const START_MS = Date.parse('2027-03-31T22:00:00+05:30');
 const CLOCK_ERRORS_MS = [0, 0, 0, 90_000, -HOUR_MS, 5 * HOUR_MS, -400 * 24 * HOUR_MS, 400 * 24 * HOUR_MS];
 
-export const anyClockError = (random) => random.pick(CLOCK_ERRORS_MS);
+export const anyClockError = ({ random, hasWrongClocks }) =>
+  hasWrongClocks ? random.pick(CLOCK_ERRORS_MS) : 0;
 
 // What the app shows as a message. Anything else is a bug.
 export const isExpected = (error) => [InputError, ApiError, DiskFault].some((kind) => error instanceof kind);
@@ -25,9 +26,10 @@ export const isExpected = (error) => [InputError, ApiError, DiskFault].some((kin
 async function addDevice(world, number) {
   const ids = createRandom(world.seed, `ids ${number}`);
   const disk = createFaultyDisk();
-  const clock = { errorMs: anyClockError(world.random), now: () => world.nowMs + clock.errorMs };
+  const clock = { errorMs: anyClockError(world), now: () => world.nowMs + clock.errorMs };
   const device = await openSyncedDevice(world.server, {
     clock,
+    learnsTime: true,
     newId: () => v7({ msecs: clock.now(), random: ids.bytes(16) }),
     wrapDatabase: disk.wrap,
   });
@@ -51,9 +53,10 @@ export async function createWorld(seed, { folder, saw }) {
     random,
     saw,
     folder,
-    storage: folder && { dataDir: join(folder, 'data') },
+    storage: folder && { dataDir: join(folder, 'data'), random: createRandom(seed, 'server').next },
     nowMs: START_MS,
     isCalm: true,
+    hasWrongClocks: random.chance(0.6),
     faultiness: random.pick([0.3, 1, 1, 3]),
     tally: createTally(),
     lateRequests: [],
@@ -65,7 +68,7 @@ export async function createWorld(seed, { folder, saw }) {
 
     async editOn(device) {
       try {
-        await WORK[random.pick(['rename', 'rename', 'cancel', 'sell'])](world, device.shop);
+        await WORK[random.pick(['editField', 'editField', 'cancel', 'sell'])].run(world, device.shop, device);
       } catch (error) {
         // Thrown from inside the network, it would pass for a lost reply.
         if (!isExpected(error)) world.bug = error;

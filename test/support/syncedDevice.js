@@ -69,7 +69,8 @@ export async function openSyncedDevice(server, options = {}) {
     },
 
     signIn: (secret = server.ownerSecret()) => device.session.signInByLink(serverUrl, secret),
-    setUpShop: () => device.shop.use(createShopProfile).save({ name: 'Ganesh Kirana', stateCode: '27' }),
+    setUpShop: (more) =>
+      device.shop.use(createShopProfile).save({ name: 'Ganesh Kirana', stateCode: '27', ...more }),
     pending: () => countPending(device.shop.store),
 
     // Rows and then photos. Resolves to the error that stopped it, or null.
