@@ -12,8 +12,9 @@ import { Touchable } from '../common/Touchable.js';
 import { PeriodDialog } from './PeriodDialog.js';
 import { Stepper } from './Stepper.js';
 
-// Takes what usePeriod gives. With `kinds`, some of day, week, month and range, the kind can be changed too.
-export function PeriodPicker({ period, today, onChange, kinds }) {
+// Takes what usePeriod gives. With `kinds`, some of day, week, month, year and range, the kind can be changed
+// too. `inRow` puts the two side by side.
+export function PeriodPicker({ period, today, onChange, kinds, inRow }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const dates = periodText(t, period);
@@ -25,20 +26,22 @@ export function PeriodPicker({ period, today, onChange, kinds }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={inRow && styles.inRow}>
       {kinds ? (
-        <Segments
-          label={t('dates.period')}
-          options={kinds.map((value) => ({ value, label: t(`dates.kinds.${value}`) }))}
-          value={period.kind}
-          onChange={changeKind}
-        />
+        <Column grow={inRow}>
+          <Segments
+            label={t('dates.period')}
+            options={kinds.map((value) => ({ value, label: t(`dates.kinds.${value}`) }))}
+            value={period.kind}
+            onChange={changeKind}
+          />
+        </Column>
       ) : null}
       <Stepper
         unit={period.kind}
         atEnd={period.to >= today}
         onStep={(steps) => onChange(shiftPeriod(period, steps))}
-        style={styles.stepper}
+        style={[styles.stepper, inRow && styles.half]}
       >
         <Touchable
           label={`${t('dates.period')}: ${shown}`}
@@ -59,6 +62,8 @@ export function PeriodPicker({ period, today, onChange, kinds }) {
 }
 
 const styles = StyleSheet.create({
+  inRow: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
   stepper: {
     borderRadius: radius.card,
     borderWidth: 1,

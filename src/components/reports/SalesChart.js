@@ -26,7 +26,7 @@ const THEME = {
   typography: { fontFamily: 'sans-serif', axisLabelSize: type.small.fontSize },
 };
 
-// `days` are { day, totalPaise }, oldest first.
+// `days` are { day, netPaise }, oldest first.
 export function SalesChart({ title, days }) {
   const { t } = useTranslation();
   // On a phone the card spans the window, so the chart need not wait a frame to be measured.
@@ -34,17 +34,18 @@ export function SalesChart({ title, days }) {
   const [width, setWidth] = useState(
     window.width < size.list ? window.width - 2 * CARD_INSET + AXIS_ROOM : 0,
   );
-  const spoken = days.map(({ day, totalPaise }) => `${weekdayText(t, day)} ${formatRupees(totalPaise)}`);
+  const spoken = days.map(({ day, netPaise }) => `${weekdayText(t, day)} ${formatRupees(netPaise)}`);
   // The room above the tallest bar is for its figure.
-  const topPaise = Math.max(...days.map(({ totalPaise }) => totalPaise), 100) * 1.1;
+  const topPaise = Math.max(...days.map(({ netPaise }) => netPaise), 100) * 1.1;
+  const bottomPaise = Math.min(...days.map(({ netPaise }) => netPaise), 0) * 1.1;
   // The hidden axis is given no figures, or it would take their width from the bars.
-  const figureOf = (paise) => (days.some((day) => day.totalPaise === paise) ? compactAmount(t, paise) : '');
+  const figureOf = (paise) => (days.some((day) => day.netPaise === paise) ? compactAmount(t, paise) : '');
   return (
     <Card>
       <Row>
         <SectionTitle grow>{title}</SectionTitle>
         <Text variant="price" tone="primary">
-          {formatRupeesShort(sumOf(days, 'totalPaise'))}
+          {formatRupeesShort(sumOf(days, 'netPaise'))}
         </Text>
       </Row>
       <View
@@ -57,8 +58,8 @@ export function SalesChart({ title, days }) {
             accessibilityLabel={`${title}: ${spoken.join(', ')}`}
             data={days}
             xKey="day"
-            yKey="totalPaise"
-            yDomain={[0, topPaise]}
+            yKey="netPaise"
+            yDomain={[bottomPaise, topPaise]}
             width={width}
             height={HEIGHT}
             theme={THEME}

@@ -1,17 +1,22 @@
 import { StyleSheet } from 'react-native';
-import { formatRupees } from '../../core/money/format.js';
+import { figureText } from '../../core/reports/sections.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { Card, Column, Row } from '../common/Layout.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
-export const resultTone = (paise) => (paise < 0 ? 'danger' : 'success');
+export function resultTone(paise) {
+  if (paise === null) return 'neutral';
+  return paise < 0 ? 'danger' : 'success';
+}
 
 export function SectionTitle(props) {
   return <Text role="heading" aria-level={2} variant="section" {...props} />;
 }
 
 function FigureRow({ row: { id, label, detail, paise, kind }, isFirst }) {
+  const { t } = useTranslation();
   const plain = kind === 'plain';
   return (
     <View style={!plain && !isFirst && styles.ruled}>
@@ -24,7 +29,7 @@ function FigureRow({ row: { id, label, detail, paise, kind }, isFirst }) {
           tone={kind === 'result' ? resultTone(paise) : 'text'}
           testID={`figure-${id}`}
         >
-          {formatRupees(paise)}
+          {figureText(t, paise)}
         </Text>
       </Row>
       {detail ? (

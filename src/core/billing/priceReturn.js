@@ -1,13 +1,12 @@
-import { amountFor, assertInteger, scale, sumOf } from '../money/integers.js';
+import { assertInteger, scale, sumOf } from '../money/integers.js';
+import { baseQtyMilli } from './baseQty.js';
 
 const TAXES = ['cgstPaise', 'sgstPaise', 'igstPaise'];
 export const RETURNED_FIGURES = ['amountPaise', 'taxablePaise', ...TAXES, 'payablePaise'];
 
 // Returns count in base units, so that one piece can come back from a box.
-export const soldMilli = (line) => amountFor(line.packFactorMilli ?? 1000, line.qtyMilli);
-
 const shareOf = (line, figure, qtyMilli) =>
-  qtyMilli >= soldMilli(line) ? line[figure] : scale(line[figure], qtyMilli, soldMilli(line));
+  qtyMilli >= baseQtyMilli(line) ? line[figure] : scale(line[figure], qtyMilli, baseQtyMilli(line));
 
 function refundFor(lines, quantities) {
   const payablePaise = lines.reduce(
@@ -42,7 +41,7 @@ export function priceReturn({ bill, returnedMilli = [], returningMilli, given })
   const earlier = quantities(returnedMilli, 'returnedMilli');
   const now = quantities(returningMilli, 'returningMilli');
   const after = now.map((qtyMilli, at) => earlier[at] + qtyMilli);
-  if (bill.lines.some((line, at) => now[at] > 0 && after[at] > soldMilli(line))) {
+  if (bill.lines.some((line, at) => now[at] > 0 && after[at] > baseQtyMilli(line))) {
     throw new RangeError('More is coming back than was sold');
   }
 

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
-// A period is { kind, from, to }, both days included. Its kind is day, week, month or range.
-const UNITS = { day: 'day', week: 'isoWeek', month: 'month' };
+// A period is { kind, from, to }, both days included. Its kind is day, week, month, year or range.
+const UNITS = { day: 'day', week: 'isoWeek', month: 'month', year: 'year' };
 
 // A business day is a plain date. UTC keeps the device's zone and its summer time out of the sums.
 const dateOf = (day) => moment.utc(day);
@@ -9,11 +9,12 @@ const dayOf = (date) => date.format('YYYY-MM-DD');
 
 export const isDay = (text) => moment.utc(text, 'YYYY-MM-DD', true).isValid();
 
-export const periodOf = (kind, day) => ({
-  kind,
-  from: dayOf(dateOf(day).startOf(UNITS[kind])),
-  to: dayOf(dateOf(day).endOf(UNITS[kind])),
-});
+// A year is the financial one, which begins three months into the calendar's.
+export function periodOf(kind, day) {
+  const lag = kind === 'year' ? 3 : 0;
+  const start = dateOf(day).subtract(lag, 'months').startOf(UNITS[kind]).add(lag, 'months');
+  return { kind, from: dayOf(start), to: dayOf(start.add(1, kind).subtract(1, 'day')) };
+}
 
 export const rangeOf = (oneDay, otherDay) => {
   const [from, to] = [oneDay, otherDay].sort();

@@ -39,7 +39,21 @@ test('a period is read back from its code, and the present one follows the day',
   }
   const present = periodCode(periodOf('day', today), today);
   assert.deepEqual(ends(readPeriodCode(present, '2027-01-07')), ['2027-01-07', '2027-01-07']);
-  for (const code of [undefined, '', 'year', 'constructor', 'day_2027-02-30', 'range', 'range_2027-01-01']) {
+  for (const code of [
+    undefined,
+    '',
+    'decade',
+    'constructor',
+    'day_2027-02-30',
+    'range',
+    'range_2027-01-01',
+  ]) {
     assert.equal(readPeriodCode(code, today), null, code);
   }
+});
+
+test('a year is the financial one, from April to March', () => {
+  const year = { kind: 'year', from: '2026-04-01', to: '2027-03-31' };
+  for (const day of ['2026-04-01', '2026-05-31', '2027-03-31']) assert.deepEqual(periodOf('year', day), year);
+  assert.deepEqual(shiftPeriod(periodOf('year', '2027-04-01'), -1), year);
 });

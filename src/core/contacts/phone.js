@@ -5,8 +5,10 @@ import { toAsciiDigits } from '../money/parse.js';
 const INDIAN = /^(?:\+910?|0091|091|91|0)?([1-9]\d{9})$/;
 const ABROAD = /^\+(?!91)[1-9]\d{7,14}$/;
 
+export const PHONE_MARKS = /[\s().\u2010-\u2015\u202a-\u202e-]/g;
+
 export function parsePhone(text) {
-  const bare = toAsciiDigits(text).replace(/[\s().\u2010-\u2015\u202a-\u202e-]/g, '');
+  const bare = toAsciiDigits(text).replace(PHONE_MARKS, '');
   const indian = INDIAN.exec(bare);
   if (indian) return `+91${indian[1]}`;
   if (ABROAD.test(bare)) return bare;

@@ -30,11 +30,19 @@ export const reversalOf = ({ id, customerId, type, amountPaise, mode, billId, cr
     Math.max(nowMs, createdAt + 1),
   );
 
-// What an entry stands for: opening, payment, bill or udhar (credit given with no bill).
+// The lines that the owner writes, and can correct. `sign` is what each does to the dues.
+export const ENTRY_KINDS = {
+  payment: { type: 'payment', sign: -1, movesMoney: true },
+  udhar: { type: 'credit_sale', sign: 1 }, // credit given with no bill
+  paidOut: { type: 'paid_out', sign: 1, movesMoney: true }, // an advance handed back, or cash lent
+  writeOff: { type: 'write_off', sign: -1 },
+  opening: { type: 'adjust', sign: 1 },
+};
+
+// One of ENTRY_KINDS, or `bill` or `return` for the line of such a document.
 export function entryKind({ type, billId }) {
-  if (type === 'credit_sale') return billId ? 'bill' : 'udhar';
-  return type === 'payment' ? 'payment' : 'opening';
+  if (billId) return 'bill';
+  return Object.keys(ENTRY_KINDS).find((kind) => ENTRY_KINDS[kind].type === type) ?? type;
 }
 
-// A bill's entry is undone only by cancelling the bill, or the khata and the sales would disagree.
-export const canReverse = ({ billId, reversesId, reversed }) => !billId && !reversesId && !reversed;
+export const canReverse = ({ billId, refId, amountPaise }) => !billId && !refId && amountPaise !== 0;

@@ -8,9 +8,11 @@ export const balanceText = (t, balancePaise, format = formatRupeesShort) =>
 
 export function entryText(t, entry) {
   const mode = entry.mode && t(`modes.${entry.mode}`);
-  const text = t(`khata.kinds.${entryKind(entry)}`, { mode, billNo: entry.billNo ?? '' });
-  if (!entry.reversesId) return text;
-  return t(entry.billId ? 'khata.billCancelled' : 'khata.reversal', { entry: text });
+  return t(`khata.kinds.${entryKind(entry)}`, {
+    mode,
+    billNo: entry.billNo ?? '',
+    returnNo: entry.returnNo ?? '',
+  });
 }
 
 export const reminderText = (t, shop, customer) =>

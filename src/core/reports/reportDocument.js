@@ -2,15 +2,15 @@ import { formatPercent, formatRupees } from '../money/format.js';
 import { html } from '../receipt/html.js';
 import { figureTable, shopDocument } from './documentParts.js';
 import { hasActivity } from './figures.js';
-import { reportSections, taxNames, uncostedNote } from './sections.js';
+import { figureText, outsideGstNote, reportSections, taxNames, uncostedNote } from './sections.js';
 
-const sectionTable = ({ rows, note }) =>
+const sectionTable = (t, { rows, note }) =>
   html`<table>
       ${rows.map(
         ({ label, detail, paise, kind }) =>
           html`<tr class="${kind !== 'plain' && 'strong'}">
             <td>${label} ${detail && html`<span class="muted">(${detail})</span>`}</td>
-            <td class="amount">${formatRupees(paise)}</td>
+            <td class="amount">${figureText(t, paise)}</td>
           </tr>`,
       )}
     </table>
@@ -20,11 +20,13 @@ const sectionTable = ({ rows, note }) =>
 function gstTable(t, gst, shop) {
   const columns = { taxablePaise: t('reports.taxable'), ...taxNames(shop), taxPaise: t('reports.totalGst') };
   const amounts = (sums) => Object.keys(columns).map((field) => formatRupees(sums[field]));
-  return figureTable({
+  const table = figureTable({
     header: [t('common.gstRate'), ...Object.values(columns)],
     rows: gst.rates.map((rate) => [formatPercent(rate.gstRateBp), ...amounts(rate)]),
     foot: [t('common.total'), ...amounts(gst)],
   });
+  const note = outsideGstNote(t, gst);
+  return html`${table} ${note && html`<p class="muted">${note}</p>`}`;
 }
 
 const topSellersTable = (t, sellers, quantityOf) =>
@@ -49,7 +51,7 @@ function reportBody(t, { shop, report, ranking, quantityOf }) {
   return html`<p class="muted">${t('reports.withoutCancelled')}</p>
     ${report.profit.uncostedPaise > 0 && html`<p>${uncostedNote(t, report.profit)}</p>`}
     ${reportSections(t, report, shop).map((section) =>
-      titled(section.title, section.id === 'gst' ? gstTable(t, report.gst, shop) : sectionTable(section)),
+      titled(section.title, section.id === 'gst' ? gstTable(t, report.gst, shop) : sectionTable(t, section)),
     )}
     ${sellers.length > 0 && titled(t(`reports.rankedBy.${ranking}`), topSellersTable(t, sellers, quantityOf))}`;
 }

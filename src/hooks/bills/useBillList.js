@@ -6,7 +6,7 @@ import { useStoreQuery } from '../common/useStoreQuery.js';
 const PAGE = 50;
 
 export function useBillList({ from, to, mode, text }) {
-  const list = useService(createBillList);
+  const { list } = useService(createBillList);
   const filter = { from, to, mode, text: useDeferredValue(text.trim()) };
   const filterKey = JSON.stringify(filter);
   const [grown, setGrown] = useState({});

@@ -1,3 +1,4 @@
+import { KHATA_TOPICS } from '../../services/khata/balances.js';
 import { createCustomers } from '../../services/khata/customers.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
@@ -6,7 +7,7 @@ export function useCustomerQuery(customerId) {
   const customers = useService(createCustomers);
   return useStoreQuery({
     key: ['customer', customerId],
-    watch: ['customers', 'ledgerEntries'],
+    watch: ['customers', ...KHATA_TOPICS],
     read: () => customers.get(customerId),
     enabled: customerId != null,
   });
@@ -14,6 +15,6 @@ export function useCustomerQuery(customerId) {
 
 // The customer with their balancePaise. Null with no id, and until that very customer has loaded.
 export function useCustomer(customerId) {
-  const { data } = useCustomerQuery(customerId);
-  return data && data.id === customerId ? data : null;
+  const { data, isPlaceholderData } = useCustomerQuery(customerId);
+  return customerId == null || isPlaceholderData ? null : (data ?? null);
 }

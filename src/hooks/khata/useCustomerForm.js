@@ -1,7 +1,7 @@
-import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { customerRules } from '../../core/khata/customerRules.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { KHATA_TOPICS } from '../../services/khata/balances.js';
 import { createCustomers } from '../../services/khata/customers.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useForm } from '../common/useForm.js';
@@ -14,10 +14,10 @@ export function useCustomerToEdit(customerId) {
   const customers = useService(createCustomers);
   return useStoreQuery({
     key: ['customerToEdit', customerId],
-    watch: ['customers', 'ledgerEntries'],
+    watch: ['customers', ...KHATA_TOPICS],
     async read() {
       const customer = await customers.get(customerId);
-      return customer && { ...customer, hasOpeningBalance: await customers.hasOpeningBalance(customerId) };
+      return customer && { ...customer, hasOpeningBalance: await customers.hasOpeningBalance(customer.id) };
     },
   });
 }
@@ -31,10 +31,9 @@ export function useCustomerForm(customer, onSaved) {
     initial: customer,
     async onSave(values, edited) {
       // An edit leaves what another device changed meanwhile. A GSTIN and its state go together.
-      const names = Object.keys(edited).concat(
-        edited.gstin || edited.stateCode ? ['gstin', 'stateCode'] : [],
-      );
-      const fields = customer.id ? { ...pick(values, names), id: customer.id } : values;
+      const { gstin, stateCode, openingBalancePaise } = values;
+      const gst = ('gstin' in edited || 'stateCode' in edited) && { gstin, stateCode };
+      const fields = customer.id ? { ...edited, ...gst, openingBalancePaise, id: customer.id } : values;
       try {
         onSaved(await customers.save(fields));
       } catch (error) {

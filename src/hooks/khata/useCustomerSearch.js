@@ -1,6 +1,7 @@
 import once from 'lodash/once.js';
 import { useMemo } from 'react';
 import { createCustomerSearch } from '../../core/search/customerSearch.js';
+import { KHATA_TOPICS } from '../../services/khata/balances.js';
 import { createCustomers } from '../../services/khata/customers.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
@@ -13,7 +14,7 @@ export function useCustomerSearch(text) {
   const service = useService(createCustomers);
   const query = useStoreQuery({
     key: ['customers'],
-    watch: ['customers', 'ledgerEntries'],
+    watch: ['customers', ...KHATA_TOPICS],
     read: service.list,
   });
   const everyone = query.data ?? NONE;

@@ -52,7 +52,7 @@ export function BillsScreen({ navigation }) {
     <Screen title={t('tabs.Bills')} scroll={false}>
       <FlatList
         data={query.data}
-        renderItem={({ item }) => <BillRow bill={item} onPress={open} />}
+        renderItem={({ item }) => <BillRow row={item} onPress={open} />}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
         onEndReached={showMore}

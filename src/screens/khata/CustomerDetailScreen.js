@@ -41,7 +41,7 @@ function CustomerDetail({ customer, history, view, onView, navigation }) {
     view === 'entries' ? (
       <EntryRow entry={item} onPress={() => openEntry(item)} />
     ) : (
-      <PurchaseRow bill={item} onPress={() => openBill(item.id)} />
+      <PurchaseRow row={item} onPress={() => openBill(item.id)} />
     );
 
   const header = (

@@ -25,7 +25,7 @@ function Today({ figures: { sales, creditGivenPaise, collected }, wide, onPress 
   const { t } = useTranslation();
   const tile = (id, value, tone) => ({ id, label: t(`reports.${id}`), value, tone });
   const tiles = [
-    tile('sales', formatRupeesShort(sales.totalPaise), 'primary'),
+    tile('sales', formatRupeesShort(sales.netPaise), 'primary'),
     tile('bills', formatCount(sales.billCount)),
     tile('creditGiven', formatRupeesShort(creditGivenPaise), creditGivenPaise > 0 ? 'danger' : 'text'),
     tile('collected', formatRupeesShort(collected.totalPaise), collected.totalPaise > 0 ? 'success' : 'text'),

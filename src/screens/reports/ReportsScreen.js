@@ -11,7 +11,7 @@ import { resultTone, SectionCard } from '../../components/reports/SectionCard.js
 import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { hasActivity } from '../../core/reports/figures.js';
-import { profitLabel, reportSections, uncostedNote } from '../../core/reports/sections.js';
+import { figureText, profitLabel, reportSections, uncostedNote } from '../../core/reports/sections.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
@@ -23,10 +23,20 @@ import { Screen } from '../common/Screen.js';
 
 const KINDS = ['day', 'week', 'month', 'range'];
 
-function tilesOf(t, { sales, profit: { grossPaise, netPaise }, expenses }) {
-  const tile = (id, label, paise, tone) => ({ id, label, value: formatRupeesShort(paise), tone });
+function tilesOf(t, { sales, returns, profit: { grossPaise, netPaise }, expenses }) {
+  const tile = (id, label, paise, tone) => ({
+    id,
+    label,
+    value: figureText(t, paise, formatRupeesShort),
+    tone,
+  });
   return [
-    tile('totalSales', t('reports.sales'), sales.totalPaise, 'primary'),
+    tile(
+      'totalSales',
+      t(returns.count > 0 ? 'reports.netSales' : 'reports.sales'),
+      sales.netPaise,
+      'primary',
+    ),
     tile('gross', profitLabel(t, 'gross', grossPaise), grossPaise),
     tile('expenses', t('expenses.title'), expenses.totalPaise),
     tile('net', profitLabel(t, 'net', netPaise), netPaise, resultTone(netPaise)),

@@ -1,40 +1,65 @@
 import { InputError } from '../../core/InputError.js';
 import { openingEntry } from '../../core/khata/entries.js';
 import { formatRupees } from '../../core/money/format.js';
+import { derivedId } from '../../core/sync/derivedId.js';
+import { numbered } from '../../utils/numbered.js';
+import { keptIdOf, mergeRecords, undoMerge } from '../sync/merges.js';
 import { readBalancePaise } from './balances.js';
+import { correctEntry } from './corrections.js';
 
+// A customer with no phone of their own takes that of one merged into them.
 const WITH_BALANCE = `
-  SELECT id, name, phone, creditLimitPaise, stateCode, gstin, address,
-    coalesce(balancePaise, 0) AS balancePaise
-  FROM customers LEFT JOIN customerBalances ON customerId = id`;
+  SELECT customers.id, name, coalesce(customers.phone, joined.phone) AS phone, creditLimitPaise, stateCode, gstin,
+    address, coalesce(balancePaise, 0) AS balancePaise
+  FROM customers LEFT JOIN customerBalances ON customerId = customers.id
+  LEFT JOIN (SELECT keptId, min(phone) AS phone FROM mergedRecords JOIN customers USING (id) GROUP BY keptId)
+    AS joined ON keptId = customers.id`;
 
 // Another device may sell on credit to someone deleted here, and those dues must stay in sight.
-const LISTED = '(NOT deleted OR balancePaise <> 0)';
+const LISTED = '(NOT deleted OR balancePaise <> 0) AND customers.id NOT IN (SELECT id FROM mergedRecords)';
 
-async function assertPhoneIsFree(tx, phone) {
-  const holder = await tx.first(`${WITH_BALANCE} WHERE ${LISTED} AND phone = ?`, [phone]);
+// Payments clear the oldest dues first, so what is still owed is the newest credit that adds up to the balance.
+const DUE_SINCE = `
+  SELECT partyId, max(day) AS day FROM (
+    SELECT partyId, day, balancePaise, sum(amountPaise) OVER (PARTITION BY partyId ORDER BY day DESC) AS sincePaise
+    FROM customerBalances JOIN khataLines ON partyId = customerId WHERE balancePaise > 0 AND amountPaise > 0)
+  WHERE sincePaise >= balancePaise GROUP BY partyId`;
+
+async function assertPhoneIsFree(tx, phone, customerId) {
+  const holder = await tx.first(
+    `${WITH_BALANCE} WHERE ${LISTED} AND coalesce(customers.phone, joined.phone) = ? AND customers.id <> ?`,
+    [phone, customerId],
+  );
   if (holder) {
     throw new InputError('customers.phoneTaken', { name: holder.name, customerId: holder.id }, 'phone');
   }
 }
 
-const readCustomer = (reader, customerId) => reader.first(`${WITH_BALANCE} WHERE id = ?`, [customerId]);
+// With their balance. The id of one who was merged away gives the customer that they joined.
+export const readCustomer = async (reader, customerId) =>
+  customerId
+    ? reader.first(...numbered(`${WITH_BALANCE} WHERE customers.id = ${keptIdOf('?1')}`, [customerId]))
+    : null;
 
-async function readHasOpeningBalance(reader, customerId) {
-  const { totalPaise } = await reader.first(
-    `SELECT total(amountPaise) AS totalPaise FROM ledgerEntries WHERE customerId = ? AND type = 'adjust'`,
+const readOpenings = (reader, customerId) =>
+  reader.all(
+    `SELECT id, amountPaise, EXISTS (SELECT 1 FROM ledgerEntries WHERE reversesId = line.id) AS reversed
+     FROM khataLines AS line WHERE partyId = ? AND type = 'adjust' ORDER BY id`,
     [customerId],
   );
-  return totalPaise !== 0;
-}
+
+const stands = (line) => line.amountPaise !== 0;
 
 export function createCustomers({ store, clock, newId }) {
+  // Every device must write the same row here, or two that each put an opening balance right would add both.
   async function saveOpeningBalance(tx, customerId, amountPaise) {
-    if (await readHasOpeningBalance(tx, customerId)) throw new InputError('customers.openingExists');
+    const earlier = await readOpenings(tx, customerId);
+    if (earlier.some(stands)) throw new InputError('customers.openingExists');
+    const removed = earlier.find(({ reversed }) => !reversed);
+    if (removed) return correctEntry(tx, removed.id, { amountPaise }, clock.now());
     const entry = openingEntry(customerId, amountPaise, clock.now());
-    // Entries are never edited, so one that follows a reversed opening balance needs an id of its own.
-    const id = (await tx.row('ledgerEntries', entry.id)) ? newId() : entry.id;
-    await tx.save('ledgerEntries', [{ ...entry, id }]);
+    const id = earlier.length > 0 ? derivedId(`opening-balance-${earlier.length}`, customerId) : entry.id;
+    return tx.save('ledgerEntries', [{ ...entry, id }]);
   }
 
   // Adds a customer, or with `id` edits one.
@@ -42,9 +67,10 @@ export function createCustomers({ store, clock, newId }) {
     store.write(async (tx) => {
       const held = await tx.row('customers', id);
       // Two offline devices can each add one number. That must not block other edits to either customer.
-      if (fields.phone && fields.phone !== held?.phone) await assertPhoneIsFree(tx, fields.phone);
-      const createdAt = held?.createdAt ?? clock.now();
-      await tx.save('customers', [{ ...fields, id, createdAt, deleted: false }]);
+      if (fields.phone && fields.phone !== held?.phone) await assertPhoneIsFree(tx, fields.phone, id);
+      await tx.save('customers', [
+        { ...fields, id, ...(!held && { createdAt: clock.now(), deleted: false }) },
+      ]);
       if (openingBalancePaise) await saveOpeningBalance(tx, id, openingBalancePaise);
       return readCustomer(tx, id);
     });
@@ -61,8 +87,18 @@ export function createCustomers({ store, clock, newId }) {
   return {
     save,
     remove,
-    list: () => store.all(`${WITH_BALANCE} WHERE ${LISTED} ORDER BY name COLLATE NOCASE, id`),
+    list: () => store.all(`${WITH_BALANCE} WHERE ${LISTED} ORDER BY name COLLATE NOCASE, customers.id`),
     get: (customerId) => readCustomer(store, customerId),
-    hasOpeningBalance: (customerId) => readHasOpeningBalance(store, customerId),
+    hasOpeningBalance: async (customerId) => (await readOpenings(store, customerId)).some(stands),
+    // The day of the oldest unpaid credit, by the id of each customer who owes.
+    dueSince: async () =>
+      Object.fromEntries((await store.all(DUE_SINCE)).map((row) => [row.partyId, row.day])),
+    merge: (pair) => store.write((tx) => mergeRecords(tx, 'customers', pair, clock.now())),
+    undoMerge: (goneId) => store.write((tx) => undoMerge(tx, goneId)),
+    mergedInto: (keptId) =>
+      store.all(
+        'SELECT id, name, phone FROM mergedRecords JOIN customers USING (id) WHERE keptId = ? ORDER BY name',
+        [keptId],
+      ),
   };
 }

@@ -1,75 +1,108 @@
+import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
 import { splitBySign, withRunningBalance } from '../../core/khata/balance.js';
-import { canReverse, ledgerEntry, reversalOf } from '../../core/khata/entries.js';
+import { ENTRY_KINDS, ledgerEntry } from '../../core/khata/entries.js';
+import { formatRupees } from '../../core/money/format.js';
 import { sumOf } from '../../core/money/integers.js';
+import { numbered } from '../../utils/numbered.js';
+import { keptIdOf } from '../sync/merges.js';
 import { readBalancePaise } from './balances.js';
+import { correctEntry } from './corrections.js';
 
 // The order depends on nothing but the rows, so every device shows the same running balance.
-// `+day` keeps SQLite on the customer's index, and off the one of every entry by day.
-async function readEntries(reader, customerId, { from = '', to = '9999', limit = -1 }) {
+async function readLines(reader, partyId, { from = '', to = '9999', limit = -1 }) {
   const newestFirst = await reader.all(
-    `SELECT entry.*, billNo, EXISTS (SELECT 1 FROM ledgerEntries WHERE reversesId = entry.id) AS reversed
-     FROM (
-       SELECT id, type, amountPaise, mode, billId, reversesId, note, createdAt, day FROM ledgerEntries
-       WHERE customerId = ? AND +day BETWEEN ? AND ?
-       ORDER BY createdAt DESC, amountPaise, id DESC LIMIT ?) AS entry
-     LEFT JOIN bills ON bills.id = billId
-     ORDER BY entry.createdAt DESC, amountPaise, entry.id DESC`,
-    [customerId, from, to, limit],
+    ...numbered(
+      `SELECT id, type, amountPaise, firstPaise, mode, billId, refId, note, createdAt, day, correctedAt,
+       (SELECT billNo FROM bills WHERE id = line.billId) AS billNo,
+       (SELECT returnNo FROM returns WHERE id = line.refId) AS returnNo
+     FROM khataLines AS line WHERE partyId = ${keptIdOf('?1')} AND day BETWEEN ?2 AND ?3
+     ORDER BY day DESC, createdAt DESC, amountPaise, id DESC LIMIT ?4`,
+      [partyId, from, to, limit],
+    ),
   );
-  return newestFirst.map((entry) => ({ ...entry, reversed: entry.reversed === 1 })).reverse();
+  return newestFirst.reverse();
+}
+
+// Writing off more than is owed would hand the customer an advance.
+async function assertWithinDues(tx, entryId) {
+  const line = await tx.first(
+    `SELECT partyId, amountPaise FROM khataLines WHERE id = ? AND type = 'write_off'`,
+    [entryId],
+  );
+  const balancePaise = line?.amountPaise ? await readBalancePaise(tx, line.partyId) : 0;
+  if (balancePaise >= 0) return;
+  const amount = formatRupees(Math.max(0, balancePaise - line.amountPaise));
+  throw new InputError('khata.writeOffTooLarge', { amount }, 'amountPaise');
 }
 
 export function createKhata({ store, clock, newId }) {
-  const add = (fields) =>
+  function assertNotAhead(day) {
+    if (day > businessDay(clock.now())) throw new InputError('khata.futureDay', {}, 'day');
+  }
+
+  // `amountPaise` is signed. With no `day` it is today's.
+  const add = (partyId, { day, ...fields }) =>
     store.write(async (tx) => {
-      const [entry] = await tx.save('ledgerEntries', [ledgerEntry({ ...fields, id: newId() }, clock.now())]);
+      assertNotAhead(day);
+      const made = ledgerEntry({ ...fields, id: newId(), customerId: partyId }, clock.now());
+      const [entry] = await tx.save('ledgerEntries', [{ ...made, day: day ?? made.day }]);
+      await assertWithinDues(tx, entry.id);
       return entry;
     });
 
-  const receivePayment = (customerId, { amountPaise, mode, note }) =>
-    add({ customerId, type: 'payment', amountPaise: -amountPaise, mode, note });
+  const adderOf =
+    ({ type, sign, movesMoney }) =>
+    (customerId, { amountPaise, mode, note, day }) =>
+      add(customerId, { type, amountPaise: sign * amountPaise, mode: movesMoney ? mode : null, note, day });
 
-  const giveUdhar = (customerId, { amountPaise, note }) =>
-    add({ customerId, type: 'credit_sale', amountPaise, note });
-
-  const reverse = (entryId) =>
+  const correct = (entryId, changes) =>
     store.write(async (tx) => {
-      const entry = await tx.row('ledgerEntries', entryId);
-      const reversal = reversalOf(entry, clock.now());
-      const reversed = Boolean(await tx.row('ledgerEntries', reversal.id));
-      if (!canReverse({ ...entry, reversed })) throw new InputError('khata.cannotReverse');
-      await tx.save('ledgerEntries', [reversal]);
+      assertNotAhead(changes.day);
+      await correctEntry(tx, entryId, changes, clock.now());
+      await assertWithinDues(tx, entryId);
     });
 
-  // The latest `limit` entries, newest first, each with the balance that it left.
-  const latestEntries = (customerId, limit) =>
+  // The latest `limit` lines, newest first, each with the balance that it left.
+  const latestEntries = (partyId, limit) =>
     store.read(async (reader) => {
-      const entries = await readEntries(reader, customerId, { limit });
-      const openingPaise = (await readBalancePaise(reader, customerId)) - sumOf(entries, 'amountPaise');
+      const entries = await readLines(reader, partyId, { limit });
+      const openingPaise = (await readBalancePaise(reader, partyId)) - sumOf(entries, 'amountPaise');
       return withRunningBalance(entries, openingPaise).reverse();
     });
 
-  const latestBills = (customerId, limit) =>
-    store.all(
-      `SELECT id, billNo, createdAt, day, status, totalPaise, paidCashPaise, paidUpiPaise, creditPaise,
-         (SELECT group_concat(name, ', ' ORDER BY position) FROM billLines WHERE billId = bills.id) AS items
-       FROM bills WHERE customerId = ? ORDER BY createdAt DESC LIMIT ?`,
-      [customerId, limit],
-    );
-
-  const statement = (customerId, period) =>
+  // What was undone is left out, and an opening balance is part of the balance at the start.
+  const statement = (partyId, period) =>
     store.read(async (reader) => {
-      const { openingPaise } = await reader.first(
-        `SELECT coalesce(sum(amountPaise), 0) AS openingPaise FROM ledgerEntries
-         WHERE customerId = ? AND +day < ?`,
-        [customerId, period.from],
+      const { earlierPaise } = await reader.first(
+        ...numbered(
+          `SELECT coalesce(sum(amountPaise), 0) AS earlierPaise FROM khataLines
+         WHERE partyId = ${keptIdOf('?1')} AND day < ?2`,
+          [partyId, period.from],
+        ),
       );
-      const entries = withRunningBalance(await readEntries(reader, customerId, period), openingPaise);
+      const lines = (await readLines(reader, partyId, period)).filter((line) => line.amountPaise !== 0);
+      const isOpening = ({ type }) => type === ENTRY_KINDS.opening.type;
+      const openingPaise = earlierPaise + sumOf(lines.filter(isOpening), 'amountPaise');
+      const entries = withRunningBalance(
+        lines.filter((line) => !isOpening(line)),
+        openingPaise,
+      );
       const { upPaise, downPaise } = splitBySign(entries.map((entry) => entry.amountPaise));
       const closingPaise = openingPaise + upPaise - downPaise;
       return { period, openingPaise, entries, upPaise, downPaise, closingPaise };
     });
 
-  return { receivePayment, giveUdhar, reverse, latestEntries, latestBills, statement };
+  return {
+    add,
+    receivePayment: adderOf(ENTRY_KINDS.payment),
+    giveUdhar: adderOf(ENTRY_KINDS.udhar),
+    payOut: adderOf(ENTRY_KINDS.paidOut),
+    writeOff: adderOf(ENTRY_KINDS.writeOff),
+    correct,
+    remove: (entryId) => correct(entryId, { amountPaise: 0 }),
+    reverse: (entryId) => correct(entryId, { amountPaise: 0 }),
+    latestEntries,
+    statement,
+  };
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { periodOf, shiftPeriod } from '../../core/calendar/periods.js';
-import { createBills } from '../billing/bills.js';
+import { createBillCorrections } from '../bills/billCorrections.js';
 import { createExpenses } from '../expenses/expenses.js';
 import { createCustomers } from '../khata/customers.js';
 import { createKhata } from '../khata/khata.js';
@@ -49,7 +49,7 @@ const month = fc.array(fc.oneof(sale, sale, sale, action('payment'), action('udh
 async function play(shop, actions) {
   const products = await shop.addProducts(PRODUCTS);
   const customers = await Promise.all(CUSTOMERS.map(shop.addCustomer));
-  const [bills, khata, expenses] = [createBills, createKhata, createExpenses].map(shop.use);
+  const [bills, khata, expenses] = [createBillCorrections, createKhata, createExpenses].map(shop.use);
   const kept = { sale: [], payment: [], udhar: [], expense: [] };
   for (const step of actions) {
     shop.clock.set(Date.parse('2027-03-01T00:00:00+05:30') + step.minute * 60_000);
@@ -60,8 +60,8 @@ async function play(shop, actions) {
     const payment = mode === 'split' ? { mode, cashPaise: amountPaise % 9000 } : { mode };
     const [act, undo] = {
       sale: [() => shop.sell(items, { customerId, discountBp, payment }), bills.cancel],
-      payment: [() => khata.receivePayment(customerId, step), khata.reverse],
-      udhar: [() => khata.giveUdhar(customerId, step), khata.reverse],
+      payment: [() => khata.receivePayment(customerId, step), khata.remove],
+      udhar: [() => khata.giveUdhar(customerId, step), khata.remove],
       expense: [() => expenses.save({ day, category: step.category, mode, amountPaise }), expenses.remove],
     }[kind];
     const row = await act();
@@ -89,6 +89,7 @@ function assertReport(report, kept) {
     creditPaise: add(bills, 'creditPaise'),
     discountPaise: add(bills, 'discountPaise'),
     roundOffPaise: add(bills, 'roundOffPaise'),
+    netPaise: add(bills, 'totalPaise'),
   });
   assert.equal(sales.cashPaise + sales.upiPaise + sales.creditPaise, sales.totalPaise);
   assert.equal(gst.taxablePaise + gst.taxPaise + sales.roundOffPaise, sales.totalPaise);

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { periodOf } from '../../core/calendar/periods.js';
-import { createBills } from '../billing/bills.js';
+import { createBillCorrections } from '../bills/billCorrections.js';
 import { createExpenses } from '../expenses/expenses.js';
 import { createCustomers } from '../khata/customers.js';
 import { createKhata } from '../khata/khata.js';
+import { mergeRecords } from '../sync/merges.js';
 import { createReports } from './reports.js';
 import { createSales } from './sales.js';
 
@@ -47,13 +48,51 @@ test('a line with no cost stays out of the profit, but a cost of zero counts', a
   assert.deepEqual([profit.uncostedPaise, profit.grossPaise], [5000, 1000]);
 });
 
+test('the profit is not known while sales with no cost may cover a loss', async () => {
+  const { sell, spend, report } = await open();
+  const profits = async () => {
+    const { profit } = await report();
+    return [profit.grossPaise, profit.netPaise];
+  };
+  await sell([{ product: item('Unknown', 6000) }]);
+  await spend({ amountPaise: 1000 });
+  assert.deepEqual(await profits(), [null, null]);
+  await sell([{ product: item('Salt', 1000, { costPaise: 800 }) }]);
+  assert.deepEqual(await profits(), [200, null]);
+  await spend({ amountPaise: 100000 });
+  assert.deepEqual(await profits(), [200, -100800]);
+});
+
+test('sales and margin go by item and by category, with merged products as one', async () => {
+  const { sell, addProducts, store, use, clock } = await open();
+  await store.write((tx) => tx.save('categories', [{ id: 'drinks', name: 'Drinks', deleted: false }]));
+  const [tea, twin, soda] = await addProducts([
+    item('Tea', 10500, { gstRateBp: 500, costPaise: 8000, categoryId: 'drinks' }),
+    item('Tee', 10500, { gstRateBp: 500, costPaise: 7000 }),
+    item('Soda', 2000, { categoryId: 'drinks' }),
+  ]);
+  await sell([tea, twin, soda, item('Bag', 500)].map((product) => ({ product })));
+  await store.write((tx) => mergeRecords(tx, 'products', { goneId: twin.id, keptId: tea.id }, clock.now()));
+  const { items, categories } = await use(createReports).itemSales(periodOf('year', TODAY));
+  const shown = (row) => [row.name, row.revenuePaise, row.marginPaise, row.marginBp, row.isPartlyCosted];
+  assert.deepEqual(items.map(shown), [
+    ['Tea', 21000, 5000, 2500, false],
+    ['Soda', 2000, null, null, false],
+    ['Bag', 500, null, null, false],
+  ]);
+  assert.deepEqual(categories.map(shown), [
+    ['Drinks', 23000, 5000, 2500, true],
+    [null, 500, null, null, false],
+  ]);
+});
+
 test('a cancelled bill leaves every figure', async () => {
   const { sell, report, use, addCustomer } = await open();
   const empty = await report();
   const { id: customerId } = await addCustomer({ name: 'Ramesh' });
   const bill = await sell([{ product: item('Atta', 30000) }], { customerId, payment: { mode: 'credit' } });
   assert.equal((await report()).creditGivenPaise, 30000);
-  await use(createBills).cancel(bill.id);
+  await use(createBillCorrections).cancel(bill.id);
   assert.deepEqual(await report(), empty);
 });
 
@@ -64,7 +103,7 @@ test('repayments are collections, udhar is credit given, and an opening balance 
   await sell([{ product: item('Atta', 30000) }], { payment: { mode: 'cash', cashPaise: 50000 } });
   await khata.receivePayment(id, { amountPaise: 10000, mode: 'cash' });
   await khata.receivePayment(id, { amountPaise: 4000, mode: 'upi' });
-  await khata.reverse((await khata.receivePayment(id, { amountPaise: 777700, mode: 'cash' })).id);
+  await khata.remove((await khata.receivePayment(id, { amountPaise: 777700, mode: 'cash' })).id);
   await khata.giveUdhar(id, { amountPaise: 2500 });
   await spend({ amountPaise: 6000 });
   await spend({ amountPaise: 1000, mode: 'upi' });
@@ -101,11 +140,11 @@ test('top sellers are ten, by quantity or by revenue, and grams rank as parts of
   assert.deepEqual([revenue.length, revenue[0].name, revenue[0].revenuePaise], [10, 'Saffron', 250000]);
 });
 
-test('a renamed product ranks once, under the name it was last sold by', async () => {
-  const { sell, topSellers, addProducts, clock } = await open();
+test('a renamed product ranks once, under its present name', async () => {
+  const { sell, topSellers, addProducts, store } = await open();
   const [product] = await addProducts([item('Suger', 4800)]);
   await sell([{ product }]);
-  clock.advance(1000);
+  await store.write((tx) => tx.save('products', [{ id: product.id, name: 'Sugar' }]));
   await sell([{ product: { ...product, name: 'Sugar' } }]);
   assert.deepEqual(
     (await topSellers()).quantity.map(({ name, qtyMilli }) => [name, qtyMilli]),
@@ -124,7 +163,8 @@ test("the header, Dashboard, summary and report agree on a day that ends at Indi
     dashboard.days.map(({ totalPaise }) => totalPaise),
     [0, 0, 0, 0, 0, 1000, 2000],
   );
-  assert.deepEqual(dashboard.today, await use(createReports).summary(periodOf('day', TODAY)));
+  const { losses, ...money } = await use(createReports).summary(periodOf('day', TODAY));
+  assert.deepEqual(dashboard.today, money);
   assert.deepEqual(dashboard.today.sales, (await report()).sales);
   assert.deepEqual(dashboard.today.sales, await use(createSales).onDay(TODAY));
 });

@@ -1,9 +1,15 @@
 import { STAMP } from './001-tables.js';
+import { raiseCounter } from './007-merges.js';
+import { billSearch } from './010-bill-search.js';
+import { khataCache } from './010-khata-cache.js';
+import { salesCache } from './010-sales-cache.js';
 
 const TAXED =
   'discountPaise INTEGER, taxablePaise INTEGER, cgstPaise INTEGER, sgstPaise INTEGER, igstPaise INTEGER';
 
-export const returns = `
+const asPaid = (name) => `iif(change.id IS NULL, bill.${name}, change.${name}) AS ${name}`;
+
+const tables = `
 CREATE TABLE returns (${STAMP},
   returnNo TEXT, deviceId TEXT, billId TEXT, billNo TEXT, billDay TEXT, customerId TEXT, createdAt INTEGER,
   day TEXT, title TEXT, taxMode TEXT, outsideGst INTEGER, seller TEXT, buyer TEXT, subtotalPaise INTEGER,
@@ -13,6 +19,8 @@ CREATE TABLE returns (${STAMP},
 CREATE INDEX returnsByDay ON returns (day, createdAt);
 CREATE INDEX returnsByBill ON returns (billId);
 CREATE INDEX returnsByExchange ON returns (exchangeBillId) WHERE exchangeBillId IS NOT NULL;
+CREATE TRIGGER counterAfterReturn AFTER INSERT ON returns
+BEGIN ${raiseCounter("iif(NEW.billId IS NULL, 'noBillReturn', 'return')", 'NEW.deviceId', 'NEW.returnNo')} END;
 
 CREATE TABLE returnLines (${STAMP},
   returnId TEXT, billLineId TEXT, position INTEGER, productId TEXT, name TEXT, unit TEXT, hsn TEXT,
@@ -30,4 +38,15 @@ ALTER TABLE ledgerEntries ADD COLUMN refId TEXT;
 
 CREATE TABLE entryCorrections (${STAMP},
   customerId TEXT, amountPaise INTEGER, mode TEXT, note TEXT, day TEXT, correctedAt INTEGER);
+
+CREATE VIEW billsAsPaid AS
+SELECT bill.id, bill.updatedAt, bill.updatedBy, bill.extra, billNo, deviceId, createdAt, bill.day, title,
+  taxMode, seller, subtotalPaise, discountPaise, taxablePaise, cgstPaise, sgstPaise, igstPaise,
+  roundOffPaise, totalPaise, note, duesPaidPaise, duesMode, status, cancelledAt,
+  ${['customerId', 'buyer', 'paidCashPaise', 'paidUpiPaise', 'creditPaise', 'previousBalancePaise', 'upiRef'].map(asPaid)},
+  iif(change.id IS NULL, changePaise, 0) AS changePaise,
+  bill.customerId AS firstCustomerId, changedAt AS paymentChangedAt
+FROM bills AS bill LEFT JOIN paymentChanges AS change ON change.id = bill.id;
 `;
+
+export const returns = tables + khataCache + salesCache + billSearch;
