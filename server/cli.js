@@ -21,6 +21,8 @@ Settings are environment variables, described in docs/deploying.md:
 
   PORT, HOST, PUBLIC_URL                     Where it is reached (127.0.0.1, port 4780)
   DATA_DIR, DATABASE_URL, MASTER_KEY_FILE    Where the data and its key are kept
+  BACKUP_DIR, BACKUP_DAYS, BACKUPS           Where the daily backups go, and how long they stay (14 days)
+  ACCOUNT_LIMIT_MB                           The most that one shop may store (30000)
   GOOGLE_CLIENT_ID                           Turns on Google sign-in
   TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY   HTTPS, which any HOST but loopback needs`;
 
@@ -35,8 +37,10 @@ const shopCount = (shops) => `${shops} ${shops === 1 ? 'shop' : 'shops'}`;
 
 function greeting({ url, ownerLink, isNewKey, settings }) {
   const { publicUrl = url, databaseUrl, dataDir, masterKeyFile, google, webRoot } = settings;
+  const { backupsOn, backupDir, backupDays } = settings;
   const lines = [
     `Data: ${databaseUrl ? 'PostgreSQL' : dataDir}`,
+    `Daily backups: ${backupsOn ? `${backupDir}, kept for ${backupDays} days` : 'off'}`,
     isNewKey && `Made the master key ${masterKeyFile}. Keep a copy: the data can't be read without it.`,
     !hasWebBuild(webRoot) && `There is no web build in ${webRoot}, so only the API is served.`,
     !ownerLink && !google && "This server's shops sign in with Google. Set GOOGLE_CLIENT_ID to let them in.",

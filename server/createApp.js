@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import Fastify from 'fastify';
 import { createGoogleSignIn } from './auth/google.js';
+import { listDeletions } from './backup/deletions.js';
 import { openDatabase } from './database/openDatabase.js';
 import { loadMasterKey } from './encryption/masterKey.js';
 import { SetupError } from './errors.js';
 import { api } from './http/api.js';
 import { replyWithError } from './http/errorReplies.js';
+import { createHealth } from './http/health.js';
 import { refusePlainHttp } from './http/httpsOnly.js';
 import { loggerOptions } from './http/logging.js';
 import { registerRateLimits } from './http/rateLimits.js';
@@ -44,12 +46,21 @@ export async function createApp(settings) {
   app.addHook('onClose', close);
   try {
     const { masterKey, isNewKey } = await loadMasterKey(db, settings);
-    const { clock } = settings;
+    const { clock, random, accountLimitMb, backupsOn } = settings;
     const context = {
       db,
       forgetDeleted,
       masterKey,
       clock,
+      random,
+      accountLimitMb,
+      backupsOn,
+      health: createHealth(db, settings),
+      // The deletion stands even if it can't be listed now, and the daily backups try again.
+      listDeletions: () =>
+        listDeletions(db, settings).catch((err) =>
+          app.log.error({ err }, 'could not list deletions in BACKUP_DIR'),
+        ),
       google: createGoogleSignIn({ db, clock }, settings.google),
     };
 

@@ -6,6 +6,9 @@ import { SetupError } from './errors.js';
 import { isLoopback } from './http/httpsOnly.js';
 
 const DEFAULT_PORT = 4780;
+const DEFAULT_BACKUP_DAYS = 14;
+// Over ten years of 500 eight-line bills a day.
+const DEFAULT_ACCOUNT_LIMIT_MB = 30_000;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 function userDataFolder({ LOCALAPPDATA, XDG_DATA_HOME } = process.env) {
@@ -28,7 +31,13 @@ export function storageSettings({ inMemory = false, databaseUrl, ...paths }) {
       'MASTER_KEY_FILE must be outside DATA_DIR, or a copy of the data folder would give away its key.',
     );
   }
-  return { inMemory, databaseUrl, dataDir, masterKeyFile };
+  const backupDir = resolve(paths.backupDir ?? `${dataDir}.backups`);
+  if (isInside(backupDir, masterKeyFile)) {
+    throw new SetupError(
+      'BACKUP_DIR must not hold the master key, or a copy of the backups would give it away.',
+    );
+  }
+  return { inMemory, databaseUrl, dataDir, masterKeyFile, backupDir };
 }
 
 // Fills in the defaults, and refuses options that would put shops' data on the network unencrypted.
@@ -50,6 +59,9 @@ export function serverSettings(options) {
     webRoot: resolve(options.webRoot ?? fileURLToPath(new URL('../dist', import.meta.url))),
     allowedOrigins: options.allowedOrigins ?? [],
     rateLimits: options.rateLimits ?? true,
+    backupsOn: options.backupsOn ?? !options.inMemory,
+    backupDays: options.backupDays ?? DEFAULT_BACKUP_DAYS,
+    accountLimitMb: options.accountLimitMb ?? DEFAULT_ACCOUNT_LIMIT_MB,
     logLevel: options.logLevel ?? 'warn',
     logStream: options.logStream ?? process.stderr,
     clock: options.clock ?? Date.now,
@@ -59,6 +71,11 @@ export function serverSettings(options) {
 function parsePort(text) {
   if (/^\d+$/.test(text) && Number(text) <= 65535) return Number(text);
   throw new SetupError(`PORT must be a number from 0 to 65535, not "${text}".`);
+}
+
+function parseCount(name, text) {
+  if (/^[1-9]\d{0,8}$/.test(text)) return Number(text);
+  throw new SetupError(`${name} must be a whole number above 0, not "${text}".`);
 }
 
 function parseOrigin(name, text) {
@@ -80,6 +97,8 @@ function parseDatabaseUrl(text) {
 // The environment as options for startServer. An empty variable counts as unset.
 export function optionsFromEnv(env) {
   const read = (name, parse = String) => (env[name]?.trim() ? parse(env[name].trim()) : undefined);
+  const readCount = (name) => read(name, (text) => parseCount(name, text));
+  const readSwitch = (name) => read(name, (text) => parseChoice(name, text, ['on', 'off']) === 'on');
   return {
     port: read('PORT', parsePort),
     host: read('HOST'),
@@ -87,6 +106,10 @@ export function optionsFromEnv(env) {
     dataDir: read('DATA_DIR'),
     databaseUrl: read('DATABASE_URL', parseDatabaseUrl),
     masterKeyFile: read('MASTER_KEY_FILE'),
+    backupsOn: readSwitch('BACKUPS'),
+    backupDir: read('BACKUP_DIR'),
+    backupDays: readCount('BACKUP_DAYS'),
+    accountLimitMb: readCount('ACCOUNT_LIMIT_MB'),
     google: read('GOOGLE_CLIENT_ID', googleSettings),
     tlsCertFile: read('TLS_CERT_FILE'),
     tlsKeyFile: read('TLS_KEY_FILE'),
@@ -95,7 +118,7 @@ export function optionsFromEnv(env) {
       text.split(',').map((origin) => parseOrigin('ALLOWED_ORIGINS', origin.trim())),
     ),
     webRoot: read('WEB_ROOT'),
-    rateLimits: read('RATE_LIMITS', (text) => parseChoice('RATE_LIMITS', text, ['on', 'off']) === 'on'),
+    rateLimits: readSwitch('RATE_LIMITS'),
     logLevel: read('LOG_LEVEL', (text) => parseChoice('LOG_LEVEL', text, LOG_LEVELS)),
   };
 }

@@ -36,6 +36,10 @@ test('a bad value is refused by its name', () => {
     ALLOWED_ORIGINS: '*',
     DATABASE_URL: 'mysql://user:secret@db',
     RATE_LIMITS: 'no',
+    BACKUPS: 'daily',
+    BACKUP_DAYS: '0',
+    BACKUP_DIR: '/',
+    ACCOUNT_LIMIT_MB: '1GB',
     LOG_LEVEL: 'loud',
     TLS_CERT_FILE: 'without-its-key',
   };

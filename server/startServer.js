@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { ownerLink } from '../src/core/sync/protocol.js';
 import { renewOwnerSecret } from './auth/ownerLink.js';
+import { startDailyBackups } from './backup/dailyBackups.js';
 import { createApp } from './createApp.js';
 import { SetupError } from './errors.js';
 import { serverSettings } from './settings.js';
@@ -36,7 +37,8 @@ async function shutDown(app) {
   }
 }
 
-// The options are those of optionsFromEnv in settings.js, with `inMemory`, `clock` and `logStream` for tests.
+// The options are those of optionsFromEnv in settings.js, with `inMemory`, `clock`, `random`, `freeBytes`,
+// `writeBackup` and `logStream` for tests.
 export async function startServer(options = {}) {
   const settings = serverSettings(options);
   const { app, context, isNewKey } = await createApp(settings);
@@ -49,12 +51,13 @@ export async function startServer(options = {}) {
   // Only now, or a second copy that found its port busy would end the first one's link.
   const ownerSecret = await renewOwnerSecret(context);
   const url = urlOf(settings, app.server.address().port);
+  const stopBackups = startDailyBackups(context, settings, app.log);
   return {
     url,
     ownerSecret,
     ownerLink: ownerSecret && ownerLink(settings.publicUrl ?? url, ownerSecret),
     settings,
     isNewKey,
-    close: () => shutDown(app),
+    close: () => stopBackups().then(() => shutDown(app)),
   };
 }

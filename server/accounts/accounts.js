@@ -1,5 +1,6 @@
 import { lockAccount } from '../database/locks.js';
-import { newWrappedKey } from '../encryption/accountKeys.js';
+import { accountCipher, newWrappedKey } from '../encryption/accountKeys.js';
+import { ApiError } from '../errors.js';
 import { identityAfterDeletion, LINK_IDENTITY } from './identity.js';
 
 // The tables that hold a shop's data, each with an accountId.
@@ -11,32 +12,68 @@ export const findAccount = (db, column, value) =>
 export const updateAccount = (tx, id, changes) =>
   tx.updateTable('accounts').set(changes).where('id', '=', id).execute();
 
-export const createAccount = (tx, masterKey, { id, identity, devicesIssued = 0 }) =>
+export const createAccount = (tx, masterKey, { id, identity, createdAt, devicesIssued = 0 }) =>
   tx
     .insertInto('accounts')
-    .values({ id, identity, devicesIssued, wrappedKey: newWrappedKey(masterKey, id), lastCommitNo: 0 })
+    .values({
+      id,
+      identity,
+      createdAt,
+      devicesIssued,
+      wrappedKey: newWrappedKey(masterKey, id),
+      lastCommitNo: 0,
+    })
     .returningAll()
     .executeTakeFirst();
 
-export async function describeAccount(db, { id, identity }) {
-  const shop = await db
-    .selectFrom('syncedRows')
-    .select('rowId')
-    .where((eb) => eb.and({ accountId: id, tableName: 'shops', rowId: id }))
-    .executeTakeFirst();
-  return { id, hasShop: shop !== undefined, signIn: identity === LINK_IDENTITY ? 'link' : 'google' };
+export async function countShops(db) {
+  const live = db.selectFrom('accounts').where('deletedAt', 'is', null);
+  const { count } = await live.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
+  return count;
 }
+
+async function readShop(db, masterKey, account) {
+  const row = await db
+    .selectFrom('syncedRows')
+    .select('sealed')
+    .where((eb) => eb.and({ accountId: account.id, tableName: 'shops', rowId: account.id }))
+    .executeTakeFirst();
+  return row && JSON.parse(accountCipher(masterKey, account).openRow('shops', account.id, row.sealed));
+}
+
+export async function describeAccount(db, masterKey, account) {
+  const shop = await readShop(db, masterKey, account);
+  return {
+    id: account.id,
+    hasShop: shop !== undefined,
+    signIn: account.identity === LINK_IDENTITY ? 'link' : 'google',
+    shopName: shop?.name ?? null,
+    originId: shop?.originId ?? account.originId,
+  };
+}
+
+// Gives an empty account to a shop that was begun with none. Under the lock, so that two such shops never mix.
+export const claimAccount = ({ db, masterKey }, id, originId) =>
+  db.transaction().execute(async (tx) => {
+    const account = await describeAccount(tx, masterKey, await lockAccount(tx, id));
+    const isEmpty = !account.hasShop && account.originId === null;
+    if (!isEmpty && account.originId !== originId)
+      throw new ApiError('other_shop', 'This account has another shop.');
+    await updateAccount(tx, id, { originId });
+    return { ...account, originId };
+  });
 
 // The account's token hashes stay, so that its other devices are told 410 and wipe their copies.
 export async function eraseAccount(tx, { id, identity, deletedAt }) {
   for (const table of SHOP_DATA_TABLES) await tx.deleteFrom(table).where('accountId', '=', id).execute();
-  await updateAccount(tx, id, { identity, wrappedKey: null, deletedAt });
+  await updateAccount(tx, id, { identity, wrappedKey: null, originId: null, storedBytes: 0, deletedAt });
 }
 
-export async function deleteAccount({ db, clock, forgetDeleted }, id) {
+export async function deleteAccount({ db, clock, forgetDeleted, listDeletions }, id) {
   await db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, id);
     await eraseAccount(tx, { id, identity: identityAfterDeletion(account), deletedAt: clock() });
   });
+  await listDeletions();
   await forgetDeleted();
 }

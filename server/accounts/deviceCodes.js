@@ -3,10 +3,13 @@
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 const DIGITS = 9;
 
-export const DEVICE_CODE_PATTERN = `^[${LETTERS}]{1,3}[1-9]$`;
+export const DEVICE_CODE_PATTERN = `^[${LETTERS}]{1,5}[1-9]$`;
 
 // How far to jump when some codes may have been given out and then forgotten, as after a restore.
-export const FORGOTTEN_CODES = 50;
+// The jump is random, or restoring one backup twice would give two devices the same code.
+const LEAST_JUMP = 50;
+const JUMP_SPREAD = 5_000;
+export const forgottenCodes = (random = Math.random) => LEAST_JUMP + Math.floor(random() * JUMP_SPREAD);
 
 // The code of an account's nth device, counting from 1.
 export function deviceCodeOf(deviceNo) {

@@ -71,10 +71,11 @@ export function createGoogleSignIn({ db, clock }, settings) {
       return nonce;
     },
 
-    async identityOf(idToken) {
-      const { sub, nonce } = await verifiedClaims(idToken);
+    // The address is only shown back to the user, and is never stored.
+    async userOf(idToken) {
+      const { sub, nonce, email = null } = await verifiedClaims(idToken);
       await spendNonce(String(nonce));
-      return googleIdentity(sub);
+      return { identity: googleIdentity(sub), email };
     },
   };
 }

@@ -1,9 +1,7 @@
 import { findAccount } from '../accounts/accounts.js';
 import { LINK_IDENTITY } from '../accounts/identity.js';
 import { lockServer } from '../database/locks.js';
-import { hashOf, newSecret } from './secrets.js';
-
-const SECRET_BYTES = 16;
+import { hashOf, newLinkSecret } from './secrets.js';
 
 // The link leads to the account that it made, or makes one on a server that is nobody else's.
 export async function isOwnerLinkOn(db, google) {
@@ -23,7 +21,7 @@ export const setOwnerSecret = (tx, secret) =>
 export const renewOwnerSecret = ({ db, google }) =>
   db.transaction().execute(async (tx) => {
     await lockServer(tx);
-    const secret = (await isOwnerLinkOn(tx, google)) ? newSecret(SECRET_BYTES) : null;
+    const secret = (await isOwnerLinkOn(tx, google)) ? newLinkSecret() : null;
     await setOwnerSecret(tx, secret);
     return secret;
   });

@@ -1,9 +1,12 @@
+import { OWN_CODE_PATTERN } from '../../src/core/session/ownDeviceCode.js';
+import { findAccount } from '../accounts/accounts.js';
 import { DEVICE_CODE_PATTERN } from '../accounts/deviceCodes.js';
+import { accountDeleted } from '../database/locks.js';
 import { ApiError } from '../errors.js';
 import { ignoreBodies } from '../http/ignoreBodies.js';
 import { REFRESH_LIMIT, SIGN_IN_LIMIT } from '../http/rateLimits.js';
 import { isOwnerLinkOn } from './ownerLink.js';
-import { endOtherSessions, endSession, refreshSession } from './sessions.js';
+import { endOtherSessions, endSession, issueDeviceSecret, refreshSession } from './sessions.js';
 import { attachGoogle, signInByLink, signInWithGoogle } from './signIn.js';
 
 const COPY = {
@@ -11,7 +14,7 @@ const COPY = {
   required: ['accountId', 'deviceCode'],
   properties: {
     accountId: { type: 'string', format: 'uuid' },
-    deviceCode: { type: 'string', pattern: DEVICE_CODE_PATTERN },
+    deviceCode: { type: 'string', pattern: `${DEVICE_CODE_PATTERN}|${OWN_CODE_PATTERN}` },
   },
 };
 const HELD = { held: { ...COPY, type: ['object', 'null'] }, heldEarlier: { type: 'array', items: COPY } };
@@ -48,6 +51,19 @@ export async function signInRoutes(app, { context }) {
     ({ body }) => refreshSession(context, body.refreshToken),
   );
 
+  // For a device that holds a copy and has no session. It tells a live account from an unknown one in no way.
+  app.post(
+    '/auth/check-copy',
+    {
+      config: { rateLimit: REFRESH_LIMIT },
+      schema: bodyWith('accountId', { accountId: COPY.properties.accountId }),
+    },
+    async ({ body }, reply) => {
+      if ((await findAccount(db, 'id', body.accountId))?.deletedAt) throw accountDeleted();
+      return reply.code(204).send();
+    },
+  );
+
   app.register(async (bodiless) => {
     ignoreBodies(bodiless);
     bodiless.post('/auth/nonce', { config, preParsing }, async () => ({ nonce: await google.issueNonce() }));
@@ -67,6 +83,9 @@ export async function sessionRoutes(app, { context }) {
       await end(context, request.session);
       return reply.code(204).send();
     };
+    bodiless.post('/auth/device-link', async ({ session }) => ({
+      secret: await issueDeviceSecret(context, session),
+    }));
     bodiless.post('/auth/sign-out', ending(endSession));
     bodiless.post('/auth/sign-out-others', ending(endOtherSessions));
   });

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { DEVICE_LINK_MS } from '../../src/core/sync/protocol.js';
 import { accountDeleted, lockAccount } from '../database/locks.js';
 import { ApiError } from '../errors.js';
-import { hashOf, newSecret } from './secrets.js';
+import { hashOf, newLinkSecret, newSecret } from './secrets.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 const LIFETIME_MS = { access: HOUR_MS, refresh: 365 * 24 * HOUR_MS };
+
+const unauthorized = () => new ApiError('unauthorized', 'The token is missing, expired or revoked.');
 
 const tokensOf = (tx, accountId) => tx.deleteFrom('tokens').where('accountId', '=', accountId);
 
@@ -37,9 +40,7 @@ async function findSession(db, nowMs, kind, secret) {
     .executeTakeFirst();
   // However old the token, a device must learn that its account is gone.
   if (found && found.deletedAt !== null) throw accountDeleted();
-  if (!found || found.expiresAt <= nowMs) {
-    throw new ApiError('unauthorized', 'The token is missing, expired or revoked.');
-  }
+  if (!found || found.expiresAt <= nowMs) throw unauthorized();
   return { id: found.sessionId, account: found };
 }
 
@@ -66,12 +67,57 @@ export async function refreshSession({ db, clock }, refreshToken) {
   });
 }
 
-const endSessions = (db, session, comparison) =>
+const endSessions = (db, session, isEnding) =>
   db.transaction().execute(async (tx) => {
     await lockAccount(tx, session.account.id);
-    await tokensOf(tx, session.account.id).where('sessionId', comparison, session.id).execute();
+    await tokensOf(tx, session.account.id).where(isEnding).execute();
   });
 
-export const endSession = ({ db }, session) => endSessions(db, session, '=');
+export const endSession = ({ db }, session) =>
+  endSessions(db, session, (eb) => eb('sessionId', '=', session.id));
 
-export const endOtherSessions = ({ db }, session) => endSessions(db, session, '!=');
+export const endOtherSessions = ({ db }, session) =>
+  endSessions(db, session, (eb) => eb('sessionId', '!=', session.id).or('kind', '=', 'device'));
+
+// The secret of a link that signs in one more device. It is a token of its maker's session, and so ends with it.
+export const issueDeviceSecret = ({ db, clock }, { id: sessionId, account: { id: accountId } }) =>
+  db.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
+    // Under the lock, so that a link can't outlive a sign-out that it raced.
+    const ofSession = tx
+      .selectFrom('tokens')
+      .select('hash')
+      .where((eb) => eb.and({ accountId, sessionId }));
+    if (!(await ofSession.executeTakeFirst())) throw unauthorized();
+    await tokensOf(tx, accountId)
+      .where((eb) => eb.and({ sessionId, kind: 'device' }))
+      .execute();
+    const secret = newLinkSecret();
+    await tx
+      .insertInto('tokens')
+      .values({
+        hash: hashOf(secret),
+        kind: 'device',
+        accountId,
+        sessionId,
+        expiresAt: clock() + DEVICE_LINK_MS,
+      })
+      .execute();
+    return secret;
+  });
+
+// Uses up a device link, and gives the identity of its account, or undefined.
+export async function spendDeviceSecret(tx, nowMs, secret) {
+  const isLink = (eb) => eb.and({ hash: hashOf(secret), kind: 'device' }).and('expiresAt', '>', nowMs);
+  const link = await tx
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .select('accountId')
+    .where(isLink)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!link) return undefined;
+  const { identity } = await lockAccount(tx, link.accountId);
+  const { numDeletedRows } = await tx.deleteFrom('tokens').where(isLink).executeTakeFirst();
+  return numDeletedRows ? identity : undefined;
+}

@@ -1,11 +1,12 @@
+import { isOwnCode } from '../../src/core/session/ownDeviceCode.js';
 import { createAccount, describeAccount, findAccount, updateAccount } from '../accounts/accounts.js';
-import { deviceCodeOf, deviceNoOf, FORGOTTEN_CODES } from '../accounts/deviceCodes.js';
+import { deviceCodeOf, deviceNoOf, forgottenCodes } from '../accounts/deviceCodes.js';
 import { LINK_IDENTITY, newAccountId, wasDeletedBy, wasMadeFor } from '../accounts/identity.js';
 import { lockAccount, lockServer } from '../database/locks.js';
 import { ApiError } from '../errors.js';
 import { isOwnerLinkOn, setOwnerSecret } from './ownerLink.js';
 import { hashOf } from './secrets.js';
-import { startSession } from './sessions.js';
+import { spendDeviceSecret, startSession } from './sessions.js';
 
 // An update that changes nothing, as in lockAccount: it waits for a deletion in hand, and then finds no row.
 const lockAccountOf = (tx, identity) =>
@@ -16,15 +17,16 @@ const lockAccountOf = (tx, identity) =>
     .returningAll()
     .executeTakeFirst();
 
-async function deviceCodeFor(tx, account, held) {
+async function deviceCodeFor(tx, account, held, random) {
   if (!held) {
     await updateAccount(tx, account.id, { devicesIssued: account.devicesIssued + 1 });
     return deviceCodeOf(account.devicesIssued + 1);
   }
+  if (isOwnCode(held.deviceCode)) return held.deviceCode;
   // A code that the server has forgotten giving out means that it may have forgotten later ones too.
   const heldNo = deviceNoOf(held.deviceCode);
   if (heldNo > account.devicesIssued) {
-    await updateAccount(tx, account.id, { devicesIssued: heldNo + FORGOTTEN_CODES });
+    await updateAccount(tx, account.id, { devicesIssued: heldNo + forgottenCodes(random) });
   }
   return held.deviceCode;
 }
@@ -44,16 +46,20 @@ async function fateOf(tx, identity, copies) {
   };
 }
 
-async function signIn(tx, { masterKey, clock }, identity, { held, heldEarlier = [] }) {
+async function signIn(tx, { masterKey, clock, random }, identity, { held, heldEarlier = [] }) {
   const copies = held ? [held, ...heldEarlier] : heldEarlier;
   let account = await lockAccountOf(tx, identity);
   const { lostId, deletedId = null } = await fateOf(tx, identity, copies);
-  account ??= await createAccount(tx, masterKey, { id: lostId ?? newAccountId(identity), identity });
+  account ??= await createAccount(tx, masterKey, {
+    id: lostId ?? newAccountId(identity),
+    identity,
+    createdAt: clock(),
+  });
   const ownCopy = copies.find(({ accountId }) => accountId === account.id);
   return {
     ...(await startSession(tx, clock(), account.id)),
-    deviceCode: await deviceCodeFor(tx, account, ownCopy),
-    account: await describeAccount(tx, account),
+    deviceCode: await deviceCodeFor(tx, account, ownCopy, random),
+    account: await describeAccount(tx, masterKey, account),
     heldAccountDeleted: Boolean(held) && held.accountId === deletedId,
     deletedAccountId: deletedId,
   };
@@ -62,25 +68,22 @@ async function signIn(tx, { masterKey, clock }, identity, { held, heldEarlier = 
 export const signInByLink = (context, { secret, ...copies }) =>
   context.db.transaction().execute(async (tx) => {
     const { ownerSecretHash } = await lockServer(tx);
-    if (ownerSecretHash !== hashOf(secret) || !(await isOwnerLinkOn(tx, context.google))) {
-      throw new ApiError(
-        'sign_in_failed',
-        'This is not the link that the server showed when it last started.',
-      );
-    }
-    return signIn(tx, context, LINK_IDENTITY, copies);
+    const isOwners = ownerSecretHash === hashOf(secret) && (await isOwnerLinkOn(tx, context.google));
+    const identity = isOwners ? LINK_IDENTITY : await spendDeviceSecret(tx, context.clock(), secret);
+    if (!identity) throw new ApiError('sign_in_failed', 'This link is unknown, used or out of date.');
+    return signIn(tx, context, identity, copies);
   });
 
 export async function signInWithGoogle(context, { idToken, ...copies }) {
-  const identity = await context.google.identityOf(idToken);
+  const { identity, email } = await context.google.userOf(idToken);
   return context.db.transaction().execute(async (tx) => {
     await lockServer(tx);
-    return signIn(tx, context, identity, copies);
+    return { ...(await signIn(tx, context, identity, copies)), email };
   });
 }
 
-export async function attachGoogle({ db, google }, accountId, idToken) {
-  const identity = await google.identityOf(idToken);
+export async function attachGoogle({ db, google, masterKey }, accountId, idToken) {
+  const { identity } = await google.userOf(idToken);
   return db.transaction().execute(async (tx) => {
     await lockServer(tx);
     const account = await lockAccount(tx, accountId);
@@ -95,6 +98,6 @@ export async function attachGoogle({ db, google }, accountId, idToken) {
       await updateAccount(tx, accountId, { identity });
       await setOwnerSecret(tx, null);
     }
-    return describeAccount(tx, { id: accountId, identity });
+    return describeAccount(tx, masterKey, { ...account, identity });
   });
 }

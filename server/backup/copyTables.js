@@ -9,13 +9,14 @@ const TABLES = {
   images: { key: ['accountId', 'id'], batchRows: 20 },
 };
 
-async function copyTable(from, to, table, { key, batchRows }) {
+async function copyTable(from, to, table, { key, batchRows }, beforeBatch) {
   const inKeyOrder = key.reduce((query, column) => query.orderBy(column), from.selectFrom(table).selectAll());
   const isAfter = (row) =>
     sql`(${sql.join(key.map(sql.ref))}) > (${sql.join(key.map((column) => row[column]))})`;
 
   let rows = await inKeyOrder.limit(batchRows).execute();
   while (rows.length > 0) {
+    beforeBatch?.();
     await to
       .insertInto(table)
       .values(rows)
@@ -29,14 +30,8 @@ async function copyTable(from, to, table, { key, batchRows }) {
 }
 
 // Copies a server's data between any two databases, still encrypted, and in bounded memory.
-export async function copyTables(from, to) {
+export async function copyTables(from, to, beforeBatch) {
   const { keyCheck } = await from.selectFrom('server').select('keyCheck').executeTakeFirst();
   await to.updateTable('server').set({ keyCheck, ownerSecretHash: null }).execute();
-  for (const [table, layout] of Object.entries(TABLES)) await copyTable(from, to, table, layout);
-}
-
-export async function countShops(db) {
-  const live = db.selectFrom('accounts').where('deletedAt', 'is', null);
-  const { count } = await live.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
-  return count;
+  for (const [table, layout] of Object.entries(TABLES)) await copyTable(from, to, table, layout, beforeBatch);
 }

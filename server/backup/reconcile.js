@@ -1,6 +1,6 @@
 // A backup is older than the database that it replaces. Some later events must not be undone with it.
 import { createAccount, eraseAccount, findAccount, updateAccount } from '../accounts/accounts.js';
-import { FORGOTTEN_CODES } from '../accounts/deviceCodes.js';
+import { forgottenCodes } from '../accounts/deviceCodes.js';
 import { LINK_IDENTITY } from '../accounts/identity.js';
 
 async function deleteAgain(tx, account) {
@@ -28,19 +28,21 @@ async function keepOwner(tx, masterKey, { id, identity, devicesIssued }) {
   });
 }
 
-// `replaced` is the accounts of the database as it was before the backup was copied in.
-export async function reconcile(tx, masterKey, replaced) {
+// `replaced` is the accounts of the database as it was before the backup was copied in, and `deletions`
+// those that the backup folder lists as deleted.
+export async function reconcile(tx, masterKey, { replaced, deletions, random }) {
+  const known = [...new Map([...replaced, ...deletions].map((account) => [account.id, account])).values()];
   const isDeleted = (account) => account.deletedAt !== null;
   const isGoogle = (account) => !isDeleted(account) && account.identity !== LINK_IDENTITY;
   // In this order, since each step can free an identity that a later one needs.
-  for (const account of replaced.filter(isDeleted)) await deleteAgain(tx, account);
-  for (const account of replaced.filter(isGoogle)) await keepOwner(tx, masterKey, account);
-  const linkAccount = replaced.find((account) => account.identity === LINK_IDENTITY);
+  for (const account of known.filter(isDeleted)) await deleteAgain(tx, account);
+  for (const account of known.filter(isGoogle)) await keepOwner(tx, masterKey, account);
+  const linkAccount = known.find((account) => account.identity === LINK_IDENTITY);
   if (linkAccount) await keepOwner(tx, masterKey, linkAccount);
 
   await tx
     .updateTable('accounts')
-    .set((eb) => ({ devicesIssued: eb('devicesIssued', '+', FORGOTTEN_CODES) }))
+    .set((eb) => ({ devicesIssued: eb('devicesIssued', '+', forgottenCodes(random)) }))
     .execute();
 
   // Every session ends, or a phone that was cut off after the backup would be let in again.

@@ -1,14 +1,15 @@
 import { copyFileSync, chmodSync, existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { sql } from 'kysely';
-import { SHOP_DATA_TABLES } from '../accounts/accounts.js';
+import { dirname, join } from 'node:path';
+import { countShops, SHOP_DATA_TABLES } from '../accounts/accounts.js';
 import { lockServer } from '../database/locks.js';
 import { openDatabase, openSqliteFile } from '../database/openDatabase.js';
 import { keyFileHolds, readMatchingKey, writeKeyFile } from '../encryption/masterKey.js';
 import { SetupError } from '../errors.js';
 import { storageSettings } from '../settings.js';
-import { copyTables, countShops } from './copyTables.js';
+import { checkIntegrity } from './backup.js';
+import { copyTables } from './copyTables.js';
+import { readDeletions } from './deletions.js';
 import { reconcile } from './reconcile.js';
 
 // Works on a copy, because opening an older release's backup migrates it.
@@ -29,8 +30,7 @@ async function withBackup(file, read) {
 async function keyCheckOfSoundBackup(backup, file) {
   const { keyCheck } = await backup.selectFrom('server').select('keyCheck').executeTakeFirst();
   if (!keyCheck) throw new SetupError(`${file} is not a backup of this server.`);
-  const { rows } = await sql`pragma integrity_check(1)`.execute(backup);
-  if (rows[0].integrityCheck !== 'ok') throw new SetupError(`The backup ${file} is damaged.`);
+  await checkIntegrity(backup, file);
   return keyCheck;
 }
 
@@ -41,7 +41,7 @@ function installKey(file, key) {
   writeKeyFile(file, key);
 }
 
-async function replaceData(tx, backup, masterKey, mayReplace) {
+async function replaceData(tx, backup, masterKey, { mayReplace, deletions, random }) {
   await lockServer(tx);
   if (!mayReplace && (await countShops(tx)) > 0) {
     throw new SetupError(
@@ -51,7 +51,9 @@ async function replaceData(tx, backup, masterKey, mayReplace) {
   const replaced = await tx.deleteFrom('accounts').returningAll().execute();
   for (const table of SHOP_DATA_TABLES) await tx.deleteFrom(table).execute();
   await copyTables(backup, tx);
-  await reconcile(tx, masterKey, replaced);
+  await reconcile(tx, masterKey, { replaced, deletions, random });
+  // The last daily backup was of other data, so the next is due at once.
+  await tx.updateTable('server').set({ backupTriedAt: null, backedUpAt: null, backupFile: null }).execute();
   return countShops(tx);
 }
 
@@ -63,12 +65,15 @@ export function restore(options, file, { keyFile, mayReplace = true } = {}) {
     const keyCheck = await keyCheckOfSoundBackup(backup, file);
     const advice = "Give the backup's key with --key FILE.";
     const masterKey = readMatchingKey(keyFile ?? settings.masterKeyFile, keyCheck, advice);
+    const deletions = [dirname(file), settings.backupDir].flatMap(readDeletions);
 
     const target = await openDatabase(settings);
     try {
       const shops = await target.db
         .transaction()
-        .execute((tx) => replaceData(tx, backup, masterKey, mayReplace));
+        .execute((tx) =>
+          replaceData(tx, backup, masterKey, { mayReplace, deletions, random: options.random }),
+        );
       installKey(settings.masterKeyFile, masterKey);
       await target.forgetDeleted();
       return { shops };

@@ -1,4 +1,6 @@
 // A released migration never changes: add another. `bytes` is the engine's type for binary data.
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 
 const required = (column) => column.notNull();
 const primary = (column) => column.notNull().primaryKey();
@@ -79,7 +81,39 @@ async function createTables(db, bytes) {
     .execute();
 }
 
-const STEPS = { '001-create-tables': createTables };
+async function addLimitsAndBackups(db, bytes) {
+  const add = (table, ...column) =>
+    db.schema
+      .alterTable(table)
+      .addColumn(...column)
+      .execute();
+
+  // The id is in the name of each daily backup, and a restore leaves it as it is.
+  await add('server', 'databaseId', 'text');
+  await add('server', 'backupTriedAt', 'bigint');
+  await add('server', 'backedUpAt', 'bigint');
+  await add('server', 'backupFile', 'text');
+  await add('server', 'backupFailedAt', 'bigint');
+  await db
+    .updateTable('server')
+    .set({ databaseId: randomBytes(6).toString('hex') })
+    .execute();
+
+  await db.schema.createTable('healthProbe').addColumn('filler', bytes).execute();
+  await db.insertInto('healthProbe').values({ filler: null }).execute();
+
+  await add('accounts', 'createdAt', 'bigint');
+  await add('accounts', 'originId', 'text');
+  await add('accounts', 'storedBytes', 'bigint', (column) => column.notNull().defaultTo(0));
+  const bytesIn = (table) =>
+    sql`(select coalesce(sum(length(sealed)), 0) from ${sql.table(table)} where account_id = accounts.id)`;
+  await db
+    .updateTable('accounts')
+    .set({ storedBytes: sql`${bytesIn('syncedRows')} + ${bytesIn('images')}` })
+    .execute();
+}
+
+const STEPS = { '001-create-tables': createTables, '002-limits-and-backups': addLimitsAndBackups };
 
 // Kysely runs migrations in a transaction on PostgreSQL only, and a half-made SQLite schema could not resume.
 const inTransaction = (db, step) => (db.isTransaction ? step(db) : db.transaction().execute(step));

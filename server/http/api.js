@@ -23,10 +23,9 @@ export async function api(app, { context }) {
     reply.header('cache-control', 'no-store');
   });
 
-  app.get('/health', async () => {
-    await context.db.selectFrom('server').select('id').execute();
-    return { status: 'ok' };
-  });
+  app.addHook('onError', async (request, reply, error) => context.health.noteError(error));
+
+  app.get('/health', () => context.health.check());
   app.register(signInRoutes, { context });
   app.register(ownerRoutes, { context });
 }

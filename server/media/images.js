@@ -1,3 +1,4 @@
+import { chargeStorage, RECORD_BYTES } from '../accounts/storage.js';
 import { lockAccount } from '../database/locks.js';
 import { accountCipher } from '../encryption/accountKeys.js';
 import { ApiError } from '../errors.js';
@@ -19,19 +20,21 @@ function imageTypeOf(bytes) {
   return type;
 }
 
-export async function saveImage({ db, masterKey }, account, id, bytes) {
+export async function saveImage(context, account, id, bytes) {
+  const { db, masterKey } = context;
   const contentType = imageTypeOf(bytes);
   const sealed = accountCipher(masterKey, account).sealImage(id, bytes);
   await db.transaction().execute(async (tx) => {
-    const { lastCommitNo } = await lockAccount(tx, account.id);
+    const locked = await lockAccount(tx, account.id);
     const { numInsertedOrUpdatedRows } = await tx
       .insertInto('images')
       .values({ accountId: account.id, id, contentType, sealed })
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirst();
     if (!numInsertedOrUpdatedRows) return;
+    await chargeStorage(tx, context, locked, sealed.length + RECORD_BYTES);
     // A commit with no rows, so that a device's next mark covers the image and a restore that loses it is noticed.
-    await addCommit(tx, account.id, await findCommit(tx, account.id, lastCommitNo), 0);
+    await addCommit(tx, account.id, await findCommit(tx, account.id, locked.lastCommitNo), 0);
   });
 }
 

@@ -1,13 +1,12 @@
-import { isNewer } from '../../src/core/sync/merge.js';
-import { MAX_PUSH_ROWS } from '../../src/core/sync/protocol.js';
+import { mergeRows } from '../../src/core/sync/merge.js';
+import { MAX_PUSH_ROWS, MAX_ROW_BYTES, MAX_ROW_FIELDS } from '../../src/core/sync/protocol.js';
+import { chargeStorage, RECORD_BYTES } from '../accounts/storage.js';
 import { inBatches } from '../database/batches.js';
 import { lockAccount } from '../database/locks.js';
 import { accountCipher } from '../encryption/accountKeys.js';
 import { ApiError } from '../errors.js';
 import { addCommit, commitAt, findCommit, markOf } from './commits.js';
 import { rowProblem } from './rowProblem.js';
-
-const keyOf = ({ table, rowId }) => `${table}/${rowId}`;
 
 function rejectionOf({ id, rows }, accountId) {
   const problems = rows.map((row) => rowProblem(row, accountId));
@@ -16,63 +15,72 @@ function rejectionOf({ id, rows }, accountId) {
   return { id, accepted: false, results: problems.map((found) => (found ? 'invalid' : 'skipped')), problem };
 }
 
-async function heldStamps(tx, accountId, rows) {
-  const stamps = new Map();
+async function readHeld(tx, accountId, tableName, rowIds) {
+  const held = await tx
+    .selectFrom('syncedRows')
+    .select(['rowId', 'sealed'])
+    .where((eb) => eb.and({ accountId, tableName }))
+    .where('rowId', 'in', rowIds)
+    .execute();
+  return new Map(held.map(({ rowId, sealed }) => [rowId, sealed]));
+}
+
+const store = (tx, records) =>
+  tx
+    .insertInto('syncedRows')
+    .values(records)
+    .onConflict((conflict) =>
+      conflict.columns(['accountId', 'tableName', 'rowId']).doUpdateSet(({ ref }) => ({
+        updatedAt: ref('excluded.updatedAt'),
+        updatedBy: ref('excluded.updatedBy'),
+        commitNo: ref('excluded.commitNo'),
+        sealed: ref('excluded.sealed'),
+      })),
+    )
+    .execute();
+
+// Versions that are each within the limits could add up to any size.
+const outgrown = (table) =>
+  new ApiError('too_large', `A merged row of ${table} would be over the limits of a row.`);
+
+// Merges one row's pushed versions in the order sent. Those that change it are added to `applied`.
+function mergeVersions(table, held, versions, applied) {
+  return versions.reduce((before, version) => {
+    const merged = mergeRows(table, before, version.payload);
+    if (merged !== before) applied.add(version);
+    if (before && Object.keys(merged).length > MAX_ROW_FIELDS) throw outgrown(table);
+    return merged;
+  }, held);
+}
+
+// A batch at a time, so that few held rows are open at once. Each row is written once, as PostgreSQL's upsert requires.
+async function mergeIn(tx, cipher, { accountId, commitNo, rows, applied }) {
+  let [rowCount, addedBytes] = [0, 0];
   for (const [table, tableRows] of Map.groupBy(rows, (row) => row.table)) {
-    for (const rowIds of inBatches(tableRows.map((row) => row.rowId))) {
-      const held = await tx
-        .selectFrom('syncedRows')
-        .select(['rowId', 'updatedAt', 'updatedBy'])
-        .where((eb) => eb.and({ accountId, tableName: table }))
-        .where('rowId', 'in', rowIds)
-        .execute();
-      for (const stamp of held) stamps.set(keyOf({ table, rowId: stamp.rowId }), stamp);
+    const versions = Map.groupBy(tableRows, (row) => row.rowId);
+    for (const rowIds of inBatches([...versions.keys()])) {
+      const stored = await readHeld(tx, accountId, table, rowIds);
+      const records = rowIds.flatMap((rowId) => {
+        const before = stored.get(rowId);
+        const held = before && JSON.parse(cipher.openRow(table, rowId, before));
+        const merged = mergeVersions(table, held, versions.get(rowId), applied);
+        if (merged === held) return [];
+        const json = Buffer.from(JSON.stringify(merged));
+        if (json.length > MAX_ROW_BYTES) throw outgrown(table);
+        const sealed = cipher.sealRow(table, rowId, json);
+        addedBytes += sealed.length + (before ? -before.length : RECORD_BYTES);
+        const { updatedAt, updatedBy } = merged;
+        return { accountId, tableName: table, rowId, updatedAt, updatedBy, commitNo, sealed };
+      });
+      if (records.length > 0) await store(tx, records);
+      rowCount += records.length;
     }
   }
-  return stamps;
+  return { rowCount, addedBytes };
 }
 
-// Merges rows in the order sent. Each row wins at most once, as PostgreSQL's upsert requires.
-function createMerge(stamps) {
-  const winners = new Map();
-  return {
-    offer(row) {
-      const key = keyOf(row);
-      if (!isNewer(row.payload, winners.get(key)?.payload ?? stamps.get(key))) return 'unchanged';
-      winners.set(key, row);
-      return 'applied';
-    },
-    winners: () => [...winners.values()],
-  };
-}
-
-async function storeRows(tx, cipher, accountId, commitNo, rows) {
-  for (const batch of inBatches(rows)) {
-    const values = batch.map(({ table, rowId, payload }) => ({
-      accountId,
-      tableName: table,
-      rowId,
-      updatedAt: payload.updatedAt,
-      updatedBy: payload.updatedBy,
-      commitNo,
-      sealed: cipher.sealRow(table, rowId, JSON.stringify(payload)),
-    }));
-    await tx
-      .insertInto('syncedRows')
-      .values(values)
-      .onConflict((conflict) =>
-        conflict.columns(['accountId', 'tableName', 'rowId']).doUpdateSet(({ ref }) => ({
-          updatedAt: ref('excluded.updatedAt'),
-          updatedBy: ref('excluded.updatedBy'),
-          commitNo: ref('excluded.commitNo'),
-          sealed: ref('excluded.sealed'),
-        })),
-      )
-      .execute();
-  }
-}
-
-export function push({ db, masterKey }, accountId, { mark, since, groups }) {
+export async function push(context, accountId, { mark, since, groups }) {
+  const { db, masterKey, health } = context;
   const rowCount = groups.reduce((count, group) => count + group.rows.length, 0);
   if (Math.max(rowCount, groups.length) > MAX_PUSH_ROWS) {
     throw new ApiError('too_large', `A push holds at most ${MAX_PUSH_ROWS} rows.`);
@@ -80,23 +88,26 @@ export function push({ db, masterKey }, accountId, { mark, since, groups }) {
   const rejections = groups.map((group) => rejectionOf(group, accountId));
   const soundRows = groups.flatMap((group, index) => (rejections[index] ? [] : group.rows));
 
-  return db.transaction().execute(async (tx) => {
+  const applied = new Set();
+  const reply = await db.transaction().execute(async (tx) => {
     const account = await lockAccount(tx, accountId);
     const previous = await findCommit(tx, accountId, account.lastCommitNo);
     const known = (text) => (text === markOf(previous) ? previous : commitAt(tx, accountId, text));
     await known(mark);
     const pulledTo = await known(since);
 
-    const merge = createMerge(await heldStamps(tx, accountId, soundRows));
-    const outcomes = groups.map(
-      ({ id, rows }, index) => rejections[index] ?? { id, accepted: true, results: rows.map(merge.offer) },
-    );
-
-    const winners = merge.winners();
-    const newest = winners.length > 0 ? await addCommit(tx, accountId, previous, winners.length) : previous;
-    await storeRows(tx, accountCipher(masterKey, account), accountId, newest.commitNo, winners);
+    const merging = { accountId, commitNo: previous.commitNo + 1, rows: soundRows, applied };
+    const { rowCount, addedBytes } = await mergeIn(tx, accountCipher(masterKey, account), merging);
+    if (rowCount > 0) await chargeStorage(tx, context, account, addedBytes);
+    const newest = rowCount > 0 ? await addCommit(tx, accountId, previous, rowCount) : previous;
 
     const wasUpToDate = pulledTo.commitNo === previous.commitNo;
-    return { mark: markOf(newest), cursor: markOf(wasUpToDate ? newest : pulledTo), groups: outcomes };
+    return { mark: markOf(newest), cursor: markOf(wasUpToDate ? newest : pulledTo) };
   });
+  if (applied.size > 0) health.noteStored();
+
+  const resultOf = (row) => (applied.has(row) ? 'applied' : 'unchanged');
+  const outcomeOf = ({ id, rows }, index) =>
+    rejections[index] ?? { id, accepted: true, results: rows.map(resultOf) };
+  return { ...reply, groups: groups.map(outcomeOf) };
 }

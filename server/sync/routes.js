@@ -1,8 +1,10 @@
+import { promisify } from 'node:util';
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import { MAX_PAGE_ROWS, MAX_PUSH_BYTES, PROTOCOL_VERSION, PUSH_TYPE } from '../../src/core/sync/protocol.js';
 import { ApiError } from '../errors.js';
 import { acceptVersionsFrom } from '../http/versions.js';
+import { checkJsonLimits } from './jsonLimits.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 import { TABLE_NAME } from './rowProblem.js';
@@ -23,7 +25,7 @@ const PUSH_BODY = {
       items: {
         type: 'object',
         required: ['id', 'rows'],
-        properties: { id: { type: ['string', 'number'] }, rows: { type: 'array' } },
+        properties: { id: { type: ['string', 'number'], maxLength: 256 }, rows: { type: 'array' } },
       },
     },
   },
@@ -52,7 +54,12 @@ export async function syncRoutes(app, { context }) {
     globalDecompression: false,
   });
 
-  app.addContentTypeParser(PUSH_TYPE, { parseAs: 'string' }, app.getDefaultJsonParser('error', 'error'));
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser([PUSH_TYPE, 'application/json'], { parseAs: 'buffer' }, async (request, bytes) => {
+    checkJsonLimits(bytes);
+    return promisify(parseJson)(request, bytes.toString());
+  });
 
   // An older app's pushes are taken, so that no bill is stranded. It would misread what it pulled.
   const pushing = {

@@ -1,3 +1,4 @@
+import { MAX_ROW_BYTES, MAX_ROW_FIELDS, MAX_TEXT_LENGTH } from '../../src/core/sync/protocol.js';
 import { shapeProblem } from '../../src/core/sync/rowShape.js';
 
 export const TABLE_NAME = '[A-Za-z]\\w{0,63}';
@@ -5,6 +6,18 @@ const IS_TABLE_NAME = new RegExp(`^${TABLE_NAME}$`);
 // Ids are stored as plain text, which the two engines must hold and compare alike.
 const IS_ID = /^[\x21-\x7e]{1,128}$/;
 const OPS = ['upsert', 'delete'];
+
+function sizeProblem(table, payload) {
+  const names = Object.keys(payload);
+  if (names.length > MAX_ROW_FIELDS) return `${table}: a row must have at most ${MAX_ROW_FIELDS} fields`;
+  for (const name of names) {
+    if (typeof payload[name] === 'string' && payload[name].length > MAX_TEXT_LENGTH) {
+      return `${table}.${name.slice(0, 64)} must be at most ${MAX_TEXT_LENGTH} characters`;
+    }
+  }
+  const isTooLarge = Buffer.byteLength(JSON.stringify(payload)) > MAX_ROW_BYTES;
+  return isTooLarge ? `${table}: a row must be at most ${MAX_ROW_BYTES} bytes` : null;
+}
 
 // Says what is wrong with a pushed row's shape, or null. Never a business rule: the sale has happened.
 export function rowProblem(row, accountId) {
@@ -18,5 +31,5 @@ export function rowProblem(row, accountId) {
     return `${table}: id and updatedBy must be 1 to 128 visible ASCII characters`;
   }
   if (table === 'shops' && rowId !== accountId) return "shops.id must be the account's id";
-  return null;
+  return sizeProblem(table, payload);
 }

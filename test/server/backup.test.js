@@ -70,7 +70,7 @@ describeOnEachEngine('backup and restore', (newStorage) => {
     await backUp(storage, file);
     const { mark } = bodyOf(await before.push([[customer('c2')]]));
     await server.user('asha');
-    await restore(storage, file);
+    await restore({ ...storage, random: () => 0 }, file);
 
     assertRefused(await before.pull(), 401, 'unauthorized');
     assertRefused(await server.refresh(before.refreshToken), 401, 'unauthorized');
@@ -84,6 +84,20 @@ describeOnEachEngine('backup and restore', (newStorage) => {
     assertRefused(await after.pull({ mark }), 409, 'server_restored');
     bodyOf(await after.push([[customer('c1'), customer('c2')]]));
     assert.deepEqual(idsOf(await after.rows('customers')), ['c1', 'c2', 'c3']);
+  });
+
+  it('gives different device codes after each restore of one backup onto an empty server', async (t) => {
+    const { storage, file, server } = await setUp(t, openServer);
+    await server.owner();
+    await backUp(storage, file);
+    const codes = new Set();
+    for (let round = 0; round < 4; round++) {
+      const empty = await newStorage(t);
+      await restore(empty, file, { keyFile: `${storage.dataDir}.key` });
+      codes.add((await (await openServer(t, empty)).owner()).deviceCode);
+    }
+    // The jumps are truly random here, so one pair in 5,000 is alike.
+    assert.ok(codes.size >= 3, [...codes].join());
   });
 
   it('tells a device of a restore that lost only an image', async (t) => {

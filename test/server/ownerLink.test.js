@@ -31,7 +31,13 @@ describeOnEachEngine('the owner link', (newStorage) => {
   it('tells a second device that the shop is set up', async (t) => {
     const server = await openServer(t, await newStorage(t));
     const first = await server.owner();
-    assert.deepEqual(first.account, { id: first.account.id, hasShop: false, signIn: 'link' });
+    assert.deepEqual(first.account, {
+      id: first.account.id,
+      hasShop: false,
+      signIn: 'link',
+      shopName: null,
+      originId: null,
+    });
     await first.push([[outboxRow('shops', first.account.id)]]);
     assert.equal((await server.owner()).account.hasShop, true);
   });

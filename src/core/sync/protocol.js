@@ -17,6 +17,11 @@ export const PUSH_TYPE = 'application/vnd.shop-rows+json';
 export const MAX_PUSH_ROWS = 25_000;
 export const MAX_PUSH_BYTES = 32 * MIB;
 
+// The most that one row may hold. A bill is under 4 KB, and no form takes a text of over 1,000 characters.
+export const MAX_ROW_BYTES = 32 * 1024;
+export const MAX_ROW_FIELDS = 100;
+export const MAX_TEXT_LENGTH = 5_000;
+
 // A device fills a push with whole groups until it holds this many rows.
 export const PUSH_BATCH_ROWS = 1_000;
 
@@ -54,11 +59,14 @@ export const ERROR_STATUS = {
   account_full: 507,
 };
 
+// An `owner` link is the server's own, and a `device` link is made by a signed-in device for one more.
 // The secret is in the fragment, which a browser never sends, so no proxy can log it.
 export const ownerLink = (origin, secret) => `${origin}/#owner=${secret}`;
+export const deviceLink = (origin, secret) => `${origin}/#device=${secret}`;
+export const DEVICE_LINK_MS = 10 * 60 * 1000;
 
-// The { origin, secret } of an owner link, or null for any other text.
+// The { origin, secret } of either link, or null for any other text.
 export function parseOwnerLink(text) {
-  const match = /^(https?:\/\/[^/#\s]+)[^#\s]*#owner=([\w-]+)$/.exec(text.trim());
+  const match = /^(https?:\/\/[^/#\s]+)[^#\s]*#(?:owner|device)=([\w-]+)$/.exec(text.trim());
   return match && { origin: match[1], secret: match[2] };
 }

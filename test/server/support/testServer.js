@@ -6,14 +6,25 @@ import { cleanUp } from './engines.js';
 
 // The real server with no socket. `owner()` signs in by its link.
 export async function openServer(t, options = { inMemory: true }) {
-  const { app, ownerSecret } = await buildApp({ rateLimits: false, ...options });
+  const { app, ownerSecret, backUpIfDue } = await buildApp({
+    rateLimits: false,
+    random: () => 0,
+    ...options,
+  });
   const close = () => app.close();
   cleanUp(t, close);
   const client = createApiClient(async (request) => {
     const { statusCode, headers, rawPayload } = await app.inject(request);
     return { status: statusCode, headers, bytes: rawPayload };
   });
-  return { ...client, app, ownerSecret, close, owner: (held) => client.signInByLink(ownerSecret, held) };
+  return {
+    ...client,
+    app,
+    ownerSecret,
+    backUpIfDue,
+    close,
+    owner: (held) => client.signInByLink(ownerSecret, held),
+  };
 }
 
 export async function openIssuer(t, options) {
