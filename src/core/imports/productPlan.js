@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize.js';
 
-import { categoryNamed, newProduct } from '../products/product.js';
+import { categoryId, newProduct } from '../products/product.js';
 import { checkAgainstMrp } from '../products/productRules.js';
 import { withoutGst } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
@@ -26,7 +26,7 @@ const FIELDS = [
 // `products` is the whole catalogue, each with its `stockMilli`. The owner's `choices` are `gstRateBp` for
 // rows with no rate, `costIncludesGst`, and `recount`, which takes the file's stock as a fresh count.
 export function planProductImport(reading, { products, gstCharged }, choices = {}) {
-  const categoryOf = memoize(categoryNamed);
+  const categoryOf = memoize((name) => ({ id: categoryId(name), name, deleted: false }));
   const facts = { withoutRate: 0, withCost: 0, otherStock: 0, free: 0 };
 
   function fieldsOf(row, held) {

@@ -1,35 +1,75 @@
-import { amount, checked, chosen, quantity, required, text, typed } from '../forms/rules.js';
+import { aboveZero, amount, checked, chosen, quantity, required, text, typed } from '../forms/rules.js';
 import { withoutGst } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
 import { formatRupeesShort } from '../money/format.js';
 import { toAsciiDigits } from '../money/parse.js';
+import { MEASURED_UNITS } from '../stock/units.js';
+import { codesOf, distinctCodes } from './codes.js';
+import { packPrice } from './packs.js';
 import { isAboveMrp, MAX_NAME_LENGTH, priceWithGst } from './product.js';
+import { readScan } from './scannedCode.js';
 
 const MAX_BARCODE_LENGTH = 64;
+const MAX_BARCODES = 100;
+const MAX_PACK_NAME_LENGTH = 20;
+export const MAX_PACKS = 8;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_UNIT_LENGTH = 12;
 
+// Of a GS1 code or link only the GTIN is kept, since the rest changes with each batch.
 export function parseBarcode(typedCode) {
-  const code = toAsciiDigits(typedCode);
+  const { code } = readScan(typedCode);
   if (!/^[\x20-\x7e]+$/.test(code) || code.length > MAX_BARCODE_LENGTH) {
     throw new InputError('products.badBarcode', { most: MAX_BARCODE_LENGTH });
   }
   return code;
 }
 
-function parseHsn(typedCode) {
+export function parseHsn(typedCode) {
   const code = toAsciiDigits(typedCode).replace(/[ .]/g, '');
   if (!/^(\d\d){2,4}$/.test(code)) throw new InputError('products.badHsn');
   return code;
 }
 
-// The error carries the MRP that would allow this price.
+export function checkCodes(product) {
+  const codes = codesOf(product);
+  if (codes.length > MAX_BARCODES) throw new InputError('products.tooManyBarcodes', { most: MAX_BARCODES });
+  if (product.packs.length > MAX_PACKS) throw new InputError('products.packs.tooMany', { most: MAX_PACKS });
+  const distinct = distinctCodes(codes);
+  const code = codes.find((each, at) => each !== distinct[at]);
+  if (code) throw new InputError('products.barcodeTwice', { code });
+}
+
+// Checks its packs and old price too. The error for its own price carries the MRP that would allow it.
 export function checkAgainstMrp(product, gstCharged) {
-  const item = { ...product, pricePaise: product.salePricePaise };
-  if (!isAboveMrp(item, gstCharged)) return;
-  const neededMrpPaise = priceWithGst(item, gstCharged);
-  const [price, mrp] = [neededMrpPaise, product.mrpPaise].map(formatRupeesShort);
-  throw new InputError('products.aboveMrp', { price, mrp, neededMrpPaise }, 'salePricePaise');
+  function excessOf({ salePricePaise, mrpPaise }) {
+    const { priceIncludesGst, gstRateBp } = product;
+    const item = { pricePaise: salePricePaise, mrpPaise, priceIncludesGst, gstRateBp };
+    if (!isAboveMrp(item, gstCharged)) return null;
+    const neededMrpPaise = priceWithGst(item, gstCharged);
+    return { price: formatRupeesShort(neededMrpPaise), mrp: formatRupeesShort(mrpPaise), neededMrpPaise };
+  }
+  const own = excessOf(product);
+  if (own) throw new InputError('products.aboveMrp', own, 'salePricePaise');
+  for (const pack of product.packs ?? []) {
+    const excess = pack.ownPricePaise != null && excessOf(packPrice(pack, product));
+    if (excess) throw new InputError('products.packs.aboveMrp', { ...excess, name: pack.name });
+  }
+  const old = product.oldPrice && excessOf(product.oldPrice);
+  if (old) throw new InputError('products.oldPrice.aboveMrp', old);
+}
+
+export const areOneMeasure = (unit, other) =>
+  Boolean(MEASURED_UNITS[unit]?.base) && MEASURED_UNITS[unit].base === MEASURED_UNITS[other]?.base;
+
+// For a product with moves, whose numbers must keep their meaning, since an offline device may be selling it.
+export function checkUnitChange(from, to) {
+  if (areOneMeasure(from, to)) throw new InputError(`products.unitIsFixed.${from}`, {}, 'unit');
+}
+
+export function checkMerge(gone, kept) {
+  if (gone.unit !== kept.unit) throw new InputError('products.merge.otherUnit');
+  if (gone.tracked && !kept.tracked) throw new InputError('products.merge.keepTracked', { name: gone.name });
 }
 
 // The few fields that a sale needs, for adding a product in the middle of a bill.
@@ -50,8 +90,13 @@ export const costRule = (gstCharged) => ({
   },
 });
 
-export const productRules = (gstCharged) => ({
+// `held` is the product being edited. An HSN that it came with, from an old import, must not stop other edits.
+export const productRules = (gstCharged, held) => ({
   ...shortProductRules(gstCharged),
+  moreBarcodes: chosen([]),
+  packs: chosen([]),
+  oldPrice: chosen(),
+  taxBasis: chosen(),
   otherNames: text(MAX_NAME_LENGTH),
   category: chosen(),
   brand: chosen(),
@@ -60,7 +105,7 @@ export const productRules = (gstCharged) => ({
   priceIncludesGst: chosen(true),
   costPaise: costRule(gstCharged),
   costIncludesGst: chosen(false),
-  hsn: typed(parseHsn),
+  hsn: typed((code) => (code === held?.hsn ? code : parseHsn(code))),
   stockMilli: quantity({ signed: true }),
   lowStockMilli: checked(quantity(), (level, form) => {
     if (level != null && form.stockMilli.trim() === '') throw new InputError('products.levelNeedsStock');
@@ -70,9 +115,34 @@ export const productRules = (gstCharged) => ({
 });
 
 // A product as its form shows it: an untracked one has no stock, and so no level.
-export const productFormValues = (product) =>
-  product.tracked ? product : { ...product, stockMilli: null, lowStockMilli: null };
+export const productFormValues = (product) => ({
+  ...product,
+  moreBarcodes: product.barcodes?.slice(1),
+  ...(!product.tracked && { stockMilli: null, lowStockMilli: null }),
+});
 
-// Only what the owner changed is saved, so that a price edit never undoes sales made meanwhile.
-export const changedFields = (shown, values) =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== (shown[name] ?? null)));
+// `others` are the product's other packs.
+export const packRules = (others = []) => ({
+  name: checked(required(text(MAX_PACK_NAME_LENGTH)), (name) => {
+    // These part one pack from the next in an export.
+    if (/[;=]/.test(name)) throw new InputError('products.packs.badName');
+    if (others.some((pack) => pack.name.toLowerCase() === name.toLowerCase())) {
+      throw new InputError('products.packs.nameTaken');
+    }
+  }),
+  factorMilli: required(aboveZero(quantity())),
+  ownPricePaise: aboveZero(amount()),
+  ownMrpPaise: aboveZero(amount()),
+  barcode: typed(parseBarcode),
+  moreBarcodes: chosen([]),
+});
+
+export const oldPriceRules = (newMrpPaise) => ({
+  mrpPaise: checked(required(aboveZero(amount())), (paise) => {
+    if (paise === newMrpPaise) throw new InputError('products.oldPrice.sameMrp');
+  }),
+  salePricePaise: amount(),
+  leftMilli: aboveZero(quantity()),
+});
+
+export const categoryRules = { name: required(text(MAX_LABEL_LENGTH)) };

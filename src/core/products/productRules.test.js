@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readForm, showForm } from '../forms/rules.js';
-import { changedFields, productFormValues, productRules } from './productRules.js';
+import { productFormValues, productRules } from './productRules.js';
 
 const SOAP = {
   name: 'Soap',
@@ -19,11 +19,6 @@ function read(typedFields, gstCharged = true) {
 }
 
 const errorKeys = (...args) => Object.values(read(...args).errors).map(({ key }) => key);
-
-test('only what was changed is saved, however it was typed', () => {
-  const { values } = read({ salePricePaise: '₹ 38', stockMilli: '-2.000' });
-  assert.deepEqual(changedFields(read({}).values, values), { salePricePaise: 3800 });
-});
 
 test('a cost typed with GST is stored without it, only where GST is charged', () => {
   const cost = { costPaise: '118', costIncludesGst: true };

@@ -14,6 +14,9 @@ const PAGE = 400;
 const FIRST_PAGE = 100;
 const PAGES_PER_REDRAW = 12;
 const MOST_WANTED_WORDS = 4;
+const TABLES_OF_PRODUCTS = ['productCodes', 'packs', 'stockMoves', 'productStock', 'billLines'];
+
+const isGone = ({ deleted, keptId }) => deleted || keptId !== null;
 
 /**
  * Every product on sale, in memory, in the shape that productRows.js gives.
@@ -31,6 +34,8 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
   });
   const drawn = started.then(whenIdle);
   const staleIds = new Set();
+  const staleCategoryIds = new Set();
+  const keptIds = new Map();
   const unindexed = [];
   const openingSteps = [loadFirstPage, () => drawn, loadBestSellers];
   let loaded = false;
@@ -43,8 +48,12 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
   const announce = (error = null) => state.set({ loaded, count: shelves.count(), error });
 
   function take(products) {
-    const goneIds = products.filter(({ deleted }) => deleted).map(({ id }) => id);
-    const kept = products.filter(({ deleted }) => !deleted);
+    const goneIds = products.filter(isGone).map(({ id }) => id);
+    const kept = products.filter((product) => !isGone(product));
+    for (const { id, keptId } of products) {
+      if (keptId) keptIds.set(id, keptId);
+      else keptIds.delete(id);
+    }
     goneIds.forEach(shelves.drop);
     kept.forEach(shelves.put);
     unindexed.push({ goneIds, kept });
@@ -66,7 +75,12 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     // Cleared first, so that a change during the read marks its product again.
     ids.forEach((id) => staleIds.delete(id));
     try {
-      take((await rows.withIds(ids)).products);
+      const { products } = await rows.withIds(ids);
+      // What happens to a merged product shows on the one that was kept.
+      for (const { id, keptId } of products) {
+        for (const other of [keptId, keptIds.get(id)]) if (other && !ids.includes(other)) staleIds.add(other);
+      }
+      take(products);
     } catch (error) {
       ids.forEach((id) => staleIds.add(id));
       throw error;
@@ -111,6 +125,7 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
 
   function nextStep() {
     if (isDisposed) return null;
+    if (staleCategoryIds.size > 0) return findRefiled;
     if (staleIds.size > 0) return refreshStale;
     if (loaded) return null;
     if (openingSteps.length > 0) return takeOpeningStep;
@@ -137,18 +152,25 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
   // A failure shows in the state, and the next change or call to `settled` tries again.
   const catchUp = () => settled().catch(() => {});
 
-  const unsubscribe = store.subscribe(
-    ({ products = [], categories = [], productCodes = [], packs = [], stockMoves = [], billLines = [] }) => {
-      for (const { id } of products) staleIds.add(id);
-      for (const { productId } of [productCodes, packs, stockMoves, billLines].flat()) {
-        if (productId) staleIds.add(productId);
-      }
-      for (const { id, name } of categories) {
-        for (const product of shelves.inCategory(id)) if (product.category !== name) staleIds.add(product.id);
-      }
-      catchUp();
-    },
-  );
+  // Renaming, merging or deleting a category changes no product's row, so its products are looked up.
+  async function findRefiled() {
+    const ids = [...staleCategoryIds];
+    staleCategoryIds.clear();
+    try {
+      for (const id of await rows.idsInCategories(ids)) staleIds.add(id);
+    } catch (error) {
+      ids.forEach((id) => staleCategoryIds.add(id));
+      throw error;
+    }
+  }
+
+  const unsubscribe = store.subscribe((changes) => {
+    const rowsOf = (tables) => tables.flatMap((table) => changes[table] ?? []);
+    for (const { id } of rowsOf(['products', 'mergedRecords'])) staleIds.add(id);
+    for (const { productId } of rowsOf(TABLES_OF_PRODUCTS)) if (productId) staleIds.add(productId);
+    for (const { id } of rowsOf(['categories', 'mergedRecords'])) staleCategoryIds.add(id);
+    catchUp();
+  });
 
   function search(text, limit) {
     if (!loaded && text !== wanted.text) wanted = { text, isFetched: false };
@@ -177,12 +199,15 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     started: () => started,
     /** Resolves when everything committed so far is in memory. */
     settled,
-    get: shelves.get,
+    /** The id of a product that was merged away gives the one that was kept. */
+    get: (id) => shelves.get(keptIds.get(id) ?? id),
     all: shelves.all,
     search,
     rank: (text, limit) => currentIndex().rank(text, limit),
     /** What a scan means, as `[{ product, pack?, qtyMilli?, amountPaise? }]`, even before all have loaded. */
     readCode,
+    /** The products that have this very barcode, or a pack with it. */
+    holdersOf: (code) => settled().then(() => shelves.withKey(barcodeKey(code))),
     byBarcode: async (code) => (await readCode(code)).map(({ product }) => product),
     /** `mostSold(limit, categoryId)`, where the category is optional. */
     mostSold: shelves.mostSold,

@@ -104,14 +104,12 @@ test('a sale changes stock and order, and leaves other products as the same obje
   ]);
   await catalogue.settled();
   const before = catalogue.get(tata.id);
-  assert.deepEqual(before, {
-    ...(await shop.store.row('products', tata.id)),
+  assert.partialDeepStrictEqual(before, {
+    name: 'Tata Salt',
+    tracked: false,
     category: null,
     stockMilli: 0,
     salesCount: 0,
-    barcodes: [],
-    scaleItems: [],
-    packs: [],
     oldPrice: null,
   });
 

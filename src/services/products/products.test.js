@@ -65,7 +65,7 @@ test('a barcode in use names its product, also with a leading zero, until that i
   const salt = { name: 'Salt', salePricePaise: 2600, barcode: '0012345678905' };
   await assert.rejects(products.add(salt), {
     key: 'products.barcodeTaken',
-    values: { name: 'Sugar 1kg' },
+    values: { name: 'Sugar 1kg', code: '0012345678905' },
     field: 'barcode',
   });
   await products.update(product.id, { barcode: '012345678905' });

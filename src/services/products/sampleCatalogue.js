@@ -1,6 +1,6 @@
 import { newProduct } from '../../core/products/product.js';
 import { countMove, openingMove } from '../../core/stock/moves.js';
-import { categoryIdFor } from './products.js';
+import { findCategories } from './categories.js';
 import { readStock, saveMoves } from '../stock/stockMoves.js';
 
 // Fixed ids, so that two devices that add the samples make one set.
@@ -16,22 +16,22 @@ export function createSampleCatalogue({ store, clock, newId }) {
 
   const add = (samples) =>
     store.write(async (tx) => {
-      const categoryIds = new Map();
-      for (const name of new Set(samples.map(({ category }) => category))) {
-        categoryIds.set(name, await categoryIdFor(tx, name));
-      }
+      const categoryIdOf = await findCategories(
+        tx,
+        samples.map(({ category }) => category),
+      );
       const products = samples.map((sample, at) => ({
         ...newProduct(sample, clock.now()),
         id: `${ID_PREFIX}${at + 1}`,
-        categoryId: categoryIds.get(sample.category),
+        categoryId: categoryIdOf(sample.category),
         tracked: sample.stockMilli != null,
       }));
-      await tx.save('products', products);
       const stocked = products.filter(({ tracked }) => tracked);
       const stock = await readStock(
         tx,
         stocked.map(({ id }) => id),
       );
+      await tx.save('products', products);
       const moves = stocked.map((product) => firstMove(product, stock.get(product.id)));
       await saveMoves(tx, moves, clock.now());
     });

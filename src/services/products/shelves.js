@@ -57,7 +57,6 @@ export function createShelves() {
   return {
     put,
     drop,
-    inCategory,
     mostSold,
     categories,
     count: () => products.size,

@@ -18,6 +18,7 @@ export const PRODUCTS_TABLES = {
     costPaise: 'integer?', // without GST in a shop that charges it; null is unknown
     gstRateBp: 'integer?', // null is not chosen yet, and is asked for before GST is charged
     hsn: 'text?',
+    taxBasis: 'text?', // mrp or price, where no HSN says: see core/gst/taxBasis.js
     tracked: 'boolean',
     lowStockMilli: 'integer?',
     imageId: 'text?',

@@ -1,6 +1,7 @@
 import { STAMP } from './001-tables.js';
 
 export const packsAndCodes = `
+ALTER TABLE products ADD COLUMN taxBasis TEXT;
 ALTER TABLE products ADD COLUMN oldMrpPaise INTEGER;
 ALTER TABLE products ADD COLUMN oldSalePricePaise INTEGER;
 ALTER TABLE products ADD COLUMN oldStockMilli INTEGER;
