@@ -2,12 +2,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { encodeSlip } from '../src/core/receipt/escpos/encodeSlip.js';
+import { makeLogo } from '../src/core/receipt/logo.js';
 import { printOnPaper } from '../test/fakes/printer/thermalPrinter.js';
 import { billFrom, slipFor } from '../test/support/receipts.js';
 import { readTypeface } from '../test/support/receiptFont.js';
 
 const USAGE = `Usage: npm run receipt -- --bill BILL.json --out FILE [--language en|hi] [--width 58|80]
-         [--reprint] [--as-image] [--older-images] [--cut]
+         [--logo FILE.png] [--reprint] [--whole-lines] [--as-image] [--older-images] [--cut]
 docs/printing.md describes BILL.json.`;
 
 const flag = { type: 'boolean', default: false };
@@ -19,7 +20,9 @@ function readOptions() {
       out: { type: 'string' },
       language: { type: 'string', default: 'en' },
       width: { type: 'string', default: '58' },
+      logo: { type: 'string' },
       reprint: flag,
+      'whole-lines': flag,
       'as-image': flag,
       'older-images': flag,
       cut: flag,
@@ -35,13 +38,18 @@ function main() {
   const options = readOptions();
   const paperWidth = Number(options.width);
   const bill = billFrom(JSON.parse(readFileSync(options.bill, 'utf8')), Date.now());
-  const { bytes, missing } = encodeSlip(slipFor(bill, options), {
-    typeface: readTypeface(),
-    paperWidth,
-    asImage: options['as-image'],
-    olderImages: options['older-images'],
-    cut: options.cut,
-  });
+  const logo = options.logo && makeLogo(readFileSync(options.logo, 'base64'));
+  const { bytes, missing } = encodeSlip(
+    slipFor(bill, { language: options.language, printState: options.reprint ? 'sent' : 'never', logo }),
+    {
+      typeface: readTypeface(),
+      paperWidth,
+      wholeLines: options['whole-lines'],
+      asImage: options['as-image'],
+      olderImages: options['older-images'],
+      cut: options.cut,
+    },
+  );
   writeFileSync(options.out, bytes);
   writeFileSync(`${options.out}.png`, printOnPaper(bytes, { paperWidth }).toPng(readTypeface()));
   console.log(`Wrote ${bytes.length} bytes to ${options.out}, and the paper to ${options.out}.png`);

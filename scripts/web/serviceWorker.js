@@ -1,7 +1,11 @@
 import { copyFileSync, globSync } from 'node:fs';
 import { join } from 'node:path';
+import { BASE_SCRIPT, SCRIPTS } from '../../src/core/receipt/paper/scripts.js';
 import { API_PREFIXES } from '../../src/core/sync/protocol.js';
 import { inProject } from '../support/project.js';
+
+// src/platform/typeface.web.js keeps these itself, and only in a shop that uses their script.
+const OTHER_FONTS = `**/noto-sans-{${SCRIPTS.filter((script) => script !== BASE_SCRIPT)}}/**`;
 
 // An adapter that needs an event in the service worker has a plain script for it, named x.worker.js.
 function copyAdapterScripts(folder) {
@@ -11,7 +15,7 @@ function copyAdapterScripts(folder) {
 }
 
 /**
- * Writes sw.js, which keeps every file of the build on the device. A new version downloads whole and then
+ * Writes sw.js, which keeps the build on the device. A new version downloads whole and then
  * waits, until the app asks for it (src/platform/appUpdate.web.js) or every window has closed.
  */
 export async function writeServiceWorker(folder) {
@@ -21,7 +25,7 @@ export async function writeServiceWorker(folder) {
     globDirectory: folder,
     globPatterns: ['**/*'],
     // This replaces the default, which skips the fonts and WebAssembly under assets/node_modules.
-    globIgnores: ['metadata.json', '**/*.{map,br,gz}'],
+    globIgnores: ['metadata.json', '**/*.{map,br,gz}', OTHER_FONTS],
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     // Expo adds a query to some assets' addresses.

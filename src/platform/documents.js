@@ -10,7 +10,7 @@ const toPoints = (mm) => Math.round((mm * 72) / 25.4);
 const pageSize = ({ width, height }) => ({ width: toPoints(width), height: toPoints(height) });
 
 // The name that the customer sees in the chat.
-const fileNameFor = (title) => `${title.replace(/[^\w\u0900-\u097f]+/g, '-').slice(0, 60)}.pdf`;
+const fileNameFor = (title) => `${title.replace(/[^\w\u0900-\u0d7f]+/g, '-').slice(0, 60)}.pdf`;
 
 export const documents = {
   printRoll: ({ page, rollMm }) =>

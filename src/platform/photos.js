@@ -8,10 +8,10 @@ const JPEG_QUALITY = 0.7;
 const OPTIONS = { mediaTypes: ['images'] };
 
 // The picture shrinks as it is decoded, so a camera's full size is never in memory.
-async function toJpegBase64(uri, pixels) {
+async function toBase64(uri, pixels, format = SaveFormat.JPEG) {
   const context = ImageManipulator.manipulate(uri, { maxWidth: pixels, maxHeight: pixels });
   const image = await context.renderAsync();
-  const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  const { base64 } = await image.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
   image.release();
   context.release();
   return base64;
@@ -28,7 +28,13 @@ export async function pickPhoto(source) {
   if (!assets) return null;
   const [{ uri }] = assets;
   return {
-    base64: await toJpegBase64(uri, PHOTO_PIXELS),
-    thumbnailBase64: await toJpegBase64(uri, THUMBNAIL_PIXELS),
+    base64: await toBase64(uri, PHOTO_PIXELS),
+    thumbnailBase64: await toBase64(uri, THUMBNAIL_PIXELS),
   };
+}
+
+// A picture from the gallery with its see-through parts kept, which a JPEG would turn black.
+export async function pickPng(pixels) {
+  const { assets } = await launchImageLibraryAsync(OPTIONS);
+  return assets && toBase64(assets[0].uri, pixels, SaveFormat.PNG);
 }

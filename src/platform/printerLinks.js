@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import Classic from 'react-native-bluetooth-classic';
 import { addressOf, linkOf } from '../core/receipt/printers.js';
 import { connectBle, scanBle } from './printing/bleLink.js';
@@ -6,6 +6,27 @@ import { requireBluetooth, requirePermission, requireScanPermission } from './pr
 import { connectClassic, pairedClassic, scanClassic } from './printing/classicLink.js';
 
 const CONNECTORS = { classic: connectClassic, ble: connectBle };
+
+// React Native stops its timers while another app is in front, but native calls still answer. So there a job's
+// short pauses are passed in asking the Bluetooth module its cheapest question.
+function sleep(ms) {
+  const untilMs = Date.now() + ms;
+  return new Promise((resolve) => {
+    const timer = setTimeout(wake, ms);
+    const watching = AppState.addEventListener('change', passTime);
+    function wake() {
+      clearTimeout(timer);
+      watching.remove();
+      resolve();
+    }
+    async function passTime() {
+      while (AppState.currentState === 'background' && Date.now() < untilMs)
+        await Classic.isBluetoothAvailable();
+      if (Date.now() >= untilMs) wake();
+    }
+    passTime();
+  });
+}
 
 export function createPrinterLinks() {
   let searches = [];
@@ -35,6 +56,7 @@ export function createPrinterLinks() {
       if (mine === searchNumber) searches = [scanClassic(onFound), scanBle(onFound)];
     },
     stopSearch,
+    sleep,
 
     async connect(id, onBytes) {
       await requireBluetooth();

@@ -9,6 +9,24 @@ const CHOOSER_FAILURES = {
   SecurityError: 'browserBlocked',
 };
 
+const ALARM_CLOCK = 'onmessage = ({ data, ports }) => setTimeout(() => ports[0].postMessage(0), data)';
+
+// A hidden tab's timers fire once a second at best. A worker's keep time.
+function createSleep() {
+  let worker;
+  return (ms) =>
+    new Promise((resolve) => {
+      setTimeout(resolve, ms);
+      if (!globalThis.document?.hidden) return;
+      worker ??= new globalThis.Worker(
+        URL.createObjectURL(new Blob([ALARM_CLOCK], { type: 'text/javascript' })),
+      );
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = () => resolve(port1.close());
+      worker.postMessage(ms, [port2]);
+    });
+}
+
 export function createPrinterLinks({ serial, bluetooth } = navigator) {
   const links = {
     ...(serial && { serial: createWebSerialLink(serial) }),
@@ -32,6 +50,7 @@ export function createPrinterLinks({ serial, bluetooth } = navigator) {
       return links[linkOf(id)].connect(addressOf(id), onBytes);
     },
 
+    sleep: createSleep(),
     remedies: {},
   };
 }

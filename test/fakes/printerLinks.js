@@ -18,6 +18,7 @@ export function createFakePrinterLinks(devices = []) {
       for (const { printer, ...device } of devices) onFound(device);
     },
     async stopSearch() {},
+    sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
     async connect(id, onBytes) {
       requireBluetooth();
       const { printer } = devices.find((device) => device.id === id);

@@ -32,7 +32,11 @@ async function bundleForHermes() {
     sourceType: 'script',
     compact: true,
   });
-  return `var FONT_BASE64 = '${Buffer.from(readFontBytes()).toString('base64')}';\n${lowered.code}`;
+  const fonts = ['devanagari', 'gujarati', 'tamil'].map((script) => [
+    script,
+    Buffer.from(readFontBytes(script)).toString('base64'),
+  ]);
+  return `var FONTS_BASE64 = ${JSON.stringify(Object.fromEntries(fonts))};\n${lowered.code}`;
 }
 
 test('Hermes gives the same bytes as Node', { skip: !HERMES && 'npm has no Hermes for this processor' }, () =>

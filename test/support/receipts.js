@@ -7,8 +7,8 @@ const i18n = createI18n();
 
 export const wordsIn = (language) => i18n.getFixedT(language);
 
-export const slipFor = (bill, { language = 'en', reprint } = {}) =>
-  billSlip(bill, { t: wordsIn(language), language, reprint });
+export const slipFor = (bill, { language = 'en', ...options } = {}) =>
+  billSlip(bill, { t: wordsIn(language), language, forRoll: true, ...options });
 
 // A saved bill from a short description of a sale. docs/printing.md lists the fields.
 export function billFrom(sale, nowMs = Date.parse('2027-01-06T14:05:00+05:30')) {

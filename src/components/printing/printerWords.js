@@ -10,5 +10,5 @@ export const remedyLabel = (t, reason) =>
 
 export function failureText(t, reason, job) {
   const why = t(`printing.failures.${reason}`);
-  return job?.isBill ? `${why} ${t('printing.billIsSaved')}` : why;
+  return job?.kind === 'bill' ? `${why} ${t('printing.billIsSaved')}` : why;
 }

@@ -94,6 +94,22 @@ const STYLES = html`<style>
   figure svg {
     width: 44mm;
   }
+  .bars svg {
+    display: block;
+    max-width: 100%;
+    height: 10mm;
+    margin: 0 auto;
+  }
+  .picture {
+    display: block;
+    max-width: 36mm;
+    max-height: 18mm;
+    margin: 0 auto 1mm;
+  }
+  /* A page never holds only the last few rows of a slip. */
+  .slip > :nth-last-child(-n + 8) {
+    break-before: avoid;
+  }
 </style>`;
 
 const A4 = html`<style>

@@ -1,57 +1,36 @@
-import { useEffect, useEffectEvent } from 'react';
-import { billSlip } from '../../core/receipt/billSlip.js';
-import { slipHtml } from '../../core/receipt/slipHtml.js';
+import { billSlip, kindOf, nameOf } from '../../core/receipt/billSlip.js';
+import { invoiceHtml } from '../../core/receipt/invoiceHtml.js';
 import { slipText } from '../../core/receipt/slipText.js';
-import { useTranslation } from '../../locales/useTranslation.js';
 import { useIsShown } from '../common/useIsShown.js';
 import { runShortcut, useKeys } from '../scanner/useKeys.js';
-import { usePrintJob } from './usePrintJob.js';
+import { useLetterhead } from './useLetterhead.js';
+import { usePrintJob, useWords } from './usePrintJob.js';
+import { usePrintState } from './usePrintState.js';
 import { useSharePdf } from './useSharePdf.js';
 import { useWhatsApp } from './useWhatsApp.js';
 
-export function useBillActions({ bill, reprint, justSaved }) {
-  const { t, i18n } = useTranslation();
-  const shown = useIsShown();
-  const printing = usePrintJob(`bill:${bill.id}`, { showsStatus: shown });
+// For a saved bill or return.
+export function useBillActions({ bill, justSaved }) {
+  const words = useWords();
+  const printing = usePrintJob({ id: bill.id, showsStatus: useIsShown() });
+  const printState = usePrintState(bill, justSaved) ?? 'never';
+  const { logo } = useLetterhead();
   const whatsApp = useWhatsApp();
   const pdf = useSharePdf();
 
-  const title = t('printing.billTitle', { billNo: bill.billNo });
-  const slipOf = (marked) => billSlip(bill, { t, language: i18n.language, reprint: marked });
-  // A bill has one original. Whatever follows it onto paper is marked.
-  const isReprint = Boolean(reprint || printing.job?.printed);
-  const request = () => ({
-    title,
-    slip: slipOf(isReprint),
-    isBill: true,
-    billStatus: bill.status,
-    original: !isReprint && bill.status !== 'cancelled',
-    takesCash: bill.paidCashPaise > 0,
-  });
-  const print = () => printing.print(request());
-
-  const onSaved = useEffectEvent(() => printing.printAutomatically(request()));
-  useEffect(() => {
-    // After the screen has been drawn, and even if the next scan has closed it by then.
-    if (justSaved) setTimeout(() => onSaved(), 0);
-  }, [justSaved, bill.id]);
-
-  // A job that failed before the bill was cancelled would print it unmarked, and with its QR.
-  const outdated = printing.job?.state === 'failed' && printing.job.billStatus !== bill.status;
-  const onOutdated = useEffectEvent(() => printing.close());
-  useEffect(() => {
-    if (outdated) onOutdated();
-  }, [outdated]);
-
+  const options = { ...words, printState, justSaved, logo };
+  const print = () =>
+    printing.print({ kind: kindOf(bill), title: nameOf(bill, words.t), isOwed: printState !== 'sent' });
   useKeys((press) => runShortcut({ 'Ctrl+p': () => press.repeat || print() }, press));
 
   return {
     job: printing.job,
     printing: printing.busy,
     makingPdf: pdf.busy,
-    isReprint,
+    printState,
     print,
-    sendByWhatsApp: () => whatsApp.send({ phone: bill.buyer?.phone, text: slipText(slipOf(reprint)) }),
-    sharePdf: () => pdf.share({ title, html: slipHtml(slipOf(reprint)) }),
+    sendByWhatsApp: () =>
+      whatsApp.send({ phone: bill.buyer?.phone, text: slipText(billSlip(bill, options)) }),
+    sharePdf: () => pdf.share({ title: nameOf(bill, words.t), html: invoiceHtml(bill, options) }),
   };
 }

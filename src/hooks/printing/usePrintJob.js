@@ -1,29 +1,32 @@
-import { useEffect } from 'react';
+import { useEffect, useId, useMemo, useSyncExternalStore } from 'react';
 import { createPrinting } from '../../context/printing.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { isUnderWay } from '../../services/printing/printQueue.js';
-import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 
-// Follows the latest job of one key. While `showsStatus`, its status is the caller's to show.
-export function usePrintJob(key, { showsStatus = false } = {}) {
-  const { i18n } = useTranslation();
+// What paper is written in.
+export function useWords() {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  return useMemo(() => ({ t, language }), [t, language]);
+}
+
+// Follows the latest job of one id, or else the caller's own. While `showsStatus`, its status is the caller's to show.
+export function usePrintJob({ id: givenId, showsStatus = false } = {}) {
+  const ownId = useId();
+  const id = givenId ?? ownId;
+  const words = useWords();
   const queue = useService(createPrinting);
-  const job = useObservable(queue.jobs).find((held) => held.key === key);
+  const job = useSyncExternalStore(queue.jobs.subscribe, () =>
+    queue.jobs.get().find((held) => held.id === id),
+  );
 
   useEffect(() => {
     if (!showsStatus) return;
-    const { keyOnScreen } = queue;
-    keyOnScreen.set(key);
-    return () => void (keyOnScreen.get() === key && keyOnScreen.set(null));
-  }, [queue, key, showsStatus]);
+    const { idOnScreen } = queue;
+    idOnScreen.set(id);
+    return () => void (idOnScreen.get() === id && idOnScreen.set(null));
+  }, [queue, id, showsStatus]);
 
-  const asJob = (request) => ({ ...request, key, language: i18n.language });
-  return {
-    job,
-    busy: isUnderWay(job),
-    print: (request) => queue.print(asJob(request)),
-    close: () => queue.close(job),
-    printAutomatically: (request) => queue.printAutomatically(asJob(request)),
-  };
+  return { job, busy: isUnderWay(job), print: (request) => queue.print({ ...request, id, words }) };
 }

@@ -4,24 +4,28 @@ import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
 import { useDeviceSetting } from '../common/useDeviceSettings.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
+import { useWords } from './usePrintJob.js';
+import { useUnprinted } from './useUnprinted.js';
 
-const SENT_SHOWN_MS = 3000;
+const SENT_SHOWN_MS = 4000;
 const WARM_UP_AFTER_MS = 2000;
 
-// { print(job), close(job), openPicker(job) }
 export const usePrintActions = () => useService(createPrinting);
 
-// For the one host: whether the picker is open, and the jobs whose own screens have been left.
+// For the one host: which dialog is open, and the jobs that no other part of the screen tells of.
 export function usePrintQueue() {
   const queue = useService(createPrinting);
+  const words = useWords();
   const jobs = useObservable(queue.jobs);
-  const keyOnScreen = useObservable(queue.keyOnScreen);
+  const idOnScreen = useObservable(queue.idOnScreen);
+  const { list } = useUnprinted();
   const [printer] = useDeviceSetting('printer');
   const isThermal = Boolean(printer?.device) && printer.device.id !== SYSTEM_PRINTER.id;
 
+  useEffect(() => queue.speak(words), [queue, words]);
+
   useEffect(() => {
-    if (!isThermal) return;
-    const timer = setTimeout(queue.warmUp, WARM_UP_AFTER_MS);
+    const timer = setTimeout(queue.warmUp, WARM_UP_AFTER_MS, isThermal);
     return () => clearTimeout(timer);
   }, [queue, isThermal]);
 
@@ -33,11 +37,12 @@ export function usePrintQueue() {
   }, [queue, jobs]);
 
   // A bill that prints while the next sale begins needs no word unless something goes wrong.
-  const needsTelling = ({ state, missing, isBill }) =>
-    state === 'failed' || missing.length > 0 || (!isBill && ['printing', 'sent'].includes(state));
+  const needsTelling = ({ state, missing, kind }) =>
+    state === 'failed' || missing.length > 0 || (!kind && ['printing', 'sent'].includes(state));
+  const isToldElsewhere = (job) => job.id === idOnScreen || list.some(({ id }) => id === job.id);
 
   return {
-    pickerOpen: useObservable(queue.pickerOpen),
-    unattended: jobs.filter((job) => job.key !== keyOnScreen && needsTelling(job)),
+    dialog: useObservable(queue.dialog),
+    unattended: jobs.filter((job) => needsTelling(job) && !isToldElsewhere(job)),
   };
 }

@@ -14,7 +14,8 @@ export function usePrinterPicker() {
   const toast = useToast();
   const waiting = useObservable(queue.jobs).find(({ state }) => state === 'needsPrinter');
   const [found, setFound] = useState([]);
-  const [round, setRound] = useState({ number: 0, searching: links.canSearch, failure: waiting?.reason });
+  const whyAsked = waiting?.reason === 'forgotten' ? waiting.reason : null;
+  const [round, setRound] = useState({ number: 0, searching: links.canSearch, failure: whyAsked });
 
   useEffect(() => {
     if (!links.canSearch) return;
@@ -55,6 +56,6 @@ export function usePrinterPicker() {
     searchAgain: () => setRound({ number: round.number + 1, searching: true, failure: null }),
     choose,
     openChooser: (link) => links.choose(link).then(choose, (error) => setFailure(error.reason)),
-    close: queue.closePicker,
+    close: queue.closeDialog,
   };
 }

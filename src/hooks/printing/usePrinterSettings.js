@@ -5,7 +5,7 @@ import { printerSettingsFrom } from '../../services/printing/printerSettings.js'
 import { useDeviceSetting } from '../common/useDeviceSettings.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
-import { usePrintJob } from './usePrintJob.js';
+import { usePrintSlip } from './usePrintSlip.js';
 
 export function usePrinterSettings() {
   const queue = useService(createPrinting);
@@ -22,7 +22,7 @@ export function usePrinterSettings() {
 export function useTestPage(options) {
   const { t } = useTranslation();
   const { settings } = usePrinterSettings();
-  const { print, ...status } = usePrintJob('test-page', options);
+  const { print, ...status } = usePrintSlip({ id: 'test-page', ...options });
   return {
     ...status,
     print: () => print({ title: t('receipt.test.title'), slip: testSlip({ t, ...settings }) }),

@@ -3,7 +3,6 @@ import Classic from 'react-native-bluetooth-classic';
 import { printerId } from '../../core/receipt/printers.js';
 
 const IMAGING_CLASS = 0x600;
-const READ_EVERY_MS = 150;
 
 const describe = ({ address, name, bonded, deviceClass }) => ({
   id: printerId('classic', address),
@@ -34,21 +33,11 @@ export function scanClassic(onFound) {
 // Android pairs with a new printer by itself, asking for its PIN.
 export async function connectClassic(address, onBytes) {
   await Classic.connectToDevice(address, { connectionType: 'binary' });
-  // Polled, because the library's read listener throws in native code if the link has just dropped.
-  const poll = setInterval(async () => {
-    try {
-      const bytes = Buffer.from(await Classic.readFromDevice(address), 'base64');
-      if (bytes.length > 0) onBytes(bytes);
-    } catch {
-      clearInterval(poll);
-    }
-  }, READ_EVERY_MS);
   return {
     maxWriteBytes: Infinity,
     write: (bytes) => Classic.writeToDevice(address, Buffer.from(bytes)),
-    close() {
-      clearInterval(poll);
-      return Classic.disconnectFromDevice(address);
-    },
+    // Polled, because the library's read listener throws in native code if the link has just dropped.
+    poll: async () => onBytes(Buffer.from((await Classic.readFromDevice(address)) ?? '', 'base64')),
+    close: () => Classic.disconnectFromDevice(address),
   };
 }

@@ -57,7 +57,7 @@ function PrintFailure({ job, named, onRetry }) {
           kind="plain"
           tone="danger"
           label={t('printing.otherPrinter')}
-          onPress={() => queue.openPicker(job)}
+          onPress={() => queue.openPicker([job])}
         />
       </Row>
     </View>

@@ -1,15 +1,20 @@
 import { Button } from '../../components/common/Button.js';
 import { ChipsField } from '../../components/common/ChipsField.js';
+import { Field } from '../../components/common/Field.js';
 import { Icon } from '../../components/common/Icon.js';
 import { Card, Column, Row } from '../../components/common/Layout.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
 import { Text } from '../../components/common/Text.js';
 import { linkName, printerName } from '../../components/printing/printerWords.js';
 import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
+import { picture } from '../../core/receipt/slip.js';
 import { useIsShown } from '../../hooks/common/useIsShown.js';
+import { useLogo } from '../../hooks/printing/useLogo.js';
 import { usePrinterSettings, useTestPage } from '../../hooks/printing/usePrinterSettings.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { errorText } from '../../utils/errorText.js';
 import { Screen } from '../common/Screen.js';
+import { SlipPreview } from './BillPreview.js';
 import { PrintStatus } from './PrintStatus.js';
 
 const PAPER_WIDTHS = [58, 80];
@@ -51,6 +56,42 @@ function ChosenPrinter({ device, onChoose }) {
   );
 }
 
+function Logo() {
+  const { t } = useTranslation();
+  const { logo, failure, choose, remove } = useLogo();
+  return (
+    <Card>
+      <Field
+        label={t('printing.logo.title')}
+        hint={t('printing.logo.hint')}
+        error={failure && errorText(t, failure, 'printing.logo.failed')}
+      >
+        {logo ? <SlipPreview slip={[picture(logo)]} label={t('printing.logo.title')} /> : null}
+        <Row>
+          <Button
+            grow
+            small
+            kind="outlined"
+            icon="image-outline"
+            label={t(logo ? 'printing.logo.change' : 'printing.logo.add')}
+            onPress={choose}
+          />
+          {logo ? (
+            <Button
+              grow
+              small
+              kind="plain"
+              tone="danger"
+              label={t('printing.logo.remove')}
+              onPress={remove}
+            />
+          ) : null}
+        </Row>
+      </Field>
+    </Card>
+  );
+}
+
 export function PrinterScreen() {
   const { t } = useTranslation();
   const { settings, change, openPicker } = usePrinterSettings();
@@ -81,12 +122,13 @@ export function PrinterScreen() {
         ) : null}
         {(direct ? ['autoPrint', 'cut', 'cashDrawer'] : ['autoPrint']).map(toggle)}
       </Card>
+      <Logo />
       {direct ? (
         <Card>
           <Text role="heading" aria-level={2} variant="section">
             {t('printing.settings.trouble')}
           </Text>
-          {['slow', 'olderImages', 'asImage'].map(toggle)}
+          {['slow', 'wholeLines', 'olderImages', 'asImage'].map(toggle)}
           {settings.paperWidth === 80 ? toggle('narrowHead') : null}
         </Card>
       ) : null}

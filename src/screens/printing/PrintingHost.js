@@ -9,19 +9,20 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, shadow, size, space } from '../../styles/theme.js';
 import { PrinterPicker } from './PrinterPicker.js';
 import { PrintStatus } from './PrintStatus.js';
+import { UnprintedDialog } from './UnprintedDialog.js';
 
 // A failure starts as one line over the header, so that it hides nothing that the next sale needs.
 function News({ job }) {
   const { t } = useTranslation();
   const queue = usePrintActions();
   const [opened, setOpened] = useState(null);
-  if (job.state !== 'failed' || opened === job.key) return <PrintStatus named job={job} />;
+  if (job.state !== 'failed' || opened === job.id) return <PrintStatus named job={job} />;
   return (
     <>
       <Banner
         tone="danger"
         message={t('printing.notPrinted', { title: job.title })}
-        action={{ label: t('printing.seeWhy'), onPress: () => setOpened(job.key) }}
+        action={{ label: t('printing.seeWhy'), onPress: () => setOpened(job.id) }}
         style={styles.brief}
       />
       <View style={styles.dismiss}>
@@ -36,11 +37,12 @@ function News({ job }) {
   );
 }
 
-// Over any screen: the picker, and news of a job whose own screen has gone. The news never takes the focus.
+// Over any screen: the dialogs, and news of a job whose own screen has gone. The news never takes the focus.
 export function PrintingHost() {
-  const { pickerOpen, unattended } = usePrintQueue();
+  const { dialog, unattended } = usePrintQueue();
   const { top } = useSafeAreaInsets();
-  if (pickerOpen) return <PrinterPicker />;
+  if (dialog === 'picker') return <PrinterPicker />;
+  if (dialog === 'unprinted') return <UnprintedDialog />;
   if (unattended.length === 0) return null;
   return (
     <View style={[styles.lane, { top: top + space.xs }]}>

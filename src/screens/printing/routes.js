@@ -1,1 +1,1 @@
-export const PRINTING_ROUTES = ['Printer'];
+export const PRINTING_ROUTES = ['Printer', 'Labels'];

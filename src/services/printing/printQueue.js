@@ -1,111 +1,187 @@
-import { SYSTEM_PRINTER, isPartPrinted } from '../../core/receipt/printers.js';
+import differenceBy from 'lodash/differenceBy.js';
+import isEqual from 'lodash/isEqual.js';
 import { createObservable } from '../../utils/observable.js';
 import { createTurns } from '../../utils/turns.js';
+import { createJobPrinter } from './jobPrinter.js';
 import { changePrinterSettings, readPrinterSettings } from './printerSettings.js';
-import { createSlipPrinter } from './slipPrinter.js';
+import { PRINT_TOPICS, createUnprinted, forgetPrint, readUnprinted, wantPrint } from './printStates.js';
+import { createTypefaces } from './typefaces.js';
 
 const MAX_FINISHED_JOBS = 20;
 
 export const isUnderWay = (job) => job?.state === 'needsPrinter' || job?.state === 'printing';
 
-// A job is { key, title, slip, language }. A bill adds { isBill, billStatus, original, takesCash }.
-// Its state is needsPrinter, printing, sent, failed (with a reason) or closed (nothing left to say).
-export function createPrintQueue({ settings, links, documents, loadTypeface }) {
-  const printer = createSlipPrinter({ links, documents, loadTypeface });
+// A job is { id, words: { t, language } } with either the `kind` of a saved bill or return, or a `title` and
+// `slips: [{ slip, copies }]`. Its state, which lasts only while the app runs, says how this attempt is going:
+// needsPrinter, printing, sent, failed (with a reason) or closed (nothing left to say).
+export function createPrintQueue(services) {
+  const { store, settings, links, use } = services;
+  const typefaces = createTypefaces(services);
+  const printer = createJobPrinter({ ...services, typefaces });
   const jobs = createObservable([]);
-  const pickerOpen = createObservable(false);
+  // picker, unprinted or null.
+  const dialog = createObservable(null);
+  const unprinted = use(createUnprinted);
   const inTurn = createTurns();
+  let wanted = [];
+  let reading = null;
+  let words = null;
+  let lastFailure = null;
   let disposed = false;
 
-  const jobFor = (key) => jobs.get().find((job) => job.key === key);
-  const waiting = () => jobs.get().filter(({ state }) => state === 'needsPrinter');
+  const jobFor = (id) => jobs.get().find((job) => job.id === id);
+  const inPicker = () => jobs.get().filter(({ state }) => state === 'needsPrinter');
+
+  function showUnprinted() {
+    const list = wanted.filter(({ id }) => !['printing', 'sent'].includes(jobFor(id)?.state));
+    const reason = list.length > 0 ? lastFailure : null;
+    const shown = { list, reason, printAll, explain };
+    if (!isEqual(shown, unprinted.get())) unprinted.set(shown);
+    if (list.length === 0 && dialog.get() === 'unprinted') dialog.set(null);
+  }
+
+  function takeWanted(rows) {
+    // A bill that waits no longer has no failure to tell of.
+    const settled = differenceBy(wanted, rows, 'id').map(({ id }) => jobFor(id));
+    wanted = rows;
+    for (const job of settled) if (job?.state === 'failed') record(job, { state: 'closed' });
+    showUnprinted();
+  }
+
+  // The read fails only if the shop has closed meanwhile.
+  function readWanted() {
+    reading = readUnprinted(store).then(takeWanted, () => {});
+  }
 
   function record(job, outcome) {
-    const last = jobFor(job.key);
-    const printed = Boolean(last?.printed) || outcome.state === 'sent';
-    const begun = Boolean(last?.begun) || printed || isPartPrinted(outcome.reason);
-    const others = jobs.get().filter(({ key }) => key !== job.key);
+    const others = jobs.get().filter(({ id }) => id !== job.id);
     const stale = others.filter((other) => !isUnderWay(other)).slice(0, -MAX_FINISHED_JOBS);
-    const recorded = { ...job, reason: null, missing: [], printed, begun, ...outcome };
-    jobs.set([...others.filter((other) => !stale.includes(other)), recorded]);
+    jobs.set([
+      ...others.filter((other) => !stale.includes(other)),
+      { ...job, reason: null, missing: [], ...outcome },
+    ]);
+    showUnprinted();
   }
 
-  function askForPrinter(job, reason = null) {
-    record(job, { state: 'needsPrinter', reason });
-    pickerOpen.set(true);
+  function askForPrinter(batch, reason) {
+    for (const job of batch) record(job, { state: 'needsPrinter', reason: reason ?? jobFor(job.id)?.reason });
+    dialog.set('picker');
   }
 
-  async function run(job) {
-    if (disposed) return;
-    const chosen = readPrinterSettings(settings);
+  // Gives the reason if it fails.
+  async function attempt(job) {
+    let sent = false;
     try {
-      if (chosen.device.id === SYSTEM_PRINTER.id) {
-        await printer.showDialog(job, chosen);
-        // The dialog doesn't say whether it printed. Taking it that it did can't make two originals.
-        record(job, { state: 'closed', printed: true });
-      } else {
-        // The drawer opens at the start of a job, so a job that broke later has opened it already.
-        const takesCash = job.takesCash && !jobFor(job.key).begun;
-        record(job, { state: 'sent', missing: await printer.send({ ...job, takesCash }, chosen) });
-      }
+      await printer.print(job, readPrinterSettings(settings), (missing) => {
+        sent = true;
+        record(job, { state: 'sent', missing });
+      });
+      await reading;
+      if (!sent) record(job, { state: 'closed' });
+      return null;
     } catch (error) {
-      // A browser forgets its Bluetooth printer when the page is closed.
-      if (error.reason === 'forgotten') askForPrinter(job, error.reason);
-      else record(job, { state: 'failed', reason: error.reason ?? 'other' });
+      await reading;
+      return error.reason ?? 'other';
     }
   }
 
-  function start(job) {
-    if (!readPrinterSettings(settings).device) return askForPrinter(job);
-    record(job, { state: 'printing' });
-    inTurn(() => run(job));
+  // The first failure ends a batch, so that a printer which is off is waited for only once.
+  async function run(batch) {
+    for (const [at, job] of batch.entries()) {
+      const reason = disposed ? null : await attempt(job);
+      lastFailure = reason;
+      if (!reason) continue;
+      // A browser forgets its Bluetooth printer when the page is closed.
+      if (reason === 'forgotten') return askForPrinter(batch.slice(at), reason);
+      for (const untried of batch.slice(at + 1)) record(untried, { state: 'closed' });
+      return record(job, { state: 'failed', reason });
+    }
+    showUnprinted();
   }
 
-  // A second tap while the job is under way does nothing.
-  function print(job) {
-    if (!isUnderWay(jobFor(job.key))) start(job);
+  function start(batch) {
+    if (!readPrinterSettings(settings).device) return askForPrinter(batch);
+    for (const job of batch) {
+      record(job, { state: 'printing' });
+      // If nothing can be stored, the job fails at its own first write, and says so.
+      if (job.isOwed) store.write((tx) => wantPrint(tx, job)).catch(() => {});
+    }
+    inTurn(() => run(batch));
   }
+
+  // A second tap while the job is under way does nothing. A bill that `isOwed` waits until it has been printed.
+  function print(job) {
+    if (!isUnderWay(jobFor(job.id))) start([job]);
+  }
+
+  const unprintedJobs = () => unprinted.get().list.map(({ kind, id }) => ({ kind, id, words }));
+  const explain = () => unprinted.get().list.length > 0 && dialog.set('unprinted');
+
+  const printAll = () => start(unprintedJobs());
 
   const changeSettings = (changes) => changePrinterSettings(settings, changes);
 
+  const stopWatching = store.subscribe((changes) => {
+    for (const { kind, id, automatic } of changes.wantedPrints ?? []) {
+      if (automatic && words) print({ kind, id, words });
+    }
+    if (changes.wantedPrints || (wanted.length > 0 && PRINT_TOPICS.some((topic) => changes[topic])))
+      readWanted();
+    typefaces.keepFontsOf(changes);
+  });
+  readWanted();
+
   return {
     jobs,
-    pickerOpen,
+    dialog,
     // The job whose own screen is showing its status.
-    keyOnScreen: createObservable(null),
+    idOnScreen: createObservable(null),
     links,
     print,
+    printAll,
     changeSettings,
+    // The language of what prints with no screen to ask for it.
+    speak: (next) => void (words = next),
     // Resolves once all that is queued has been tried.
-    idle: () => inTurn(() => {}),
+    idle: () => inTurn(() => reading),
 
-    // Once for a bill, however often its screen is drawn.
-    printAutomatically(job) {
-      const { autoPrint, device } = readPrinterSettings(settings);
-      if (autoPrint && device && !jobFor(job.key)) start(job);
-    },
+    close: (job) => jobFor(job.id) === job && record(job, { state: 'closed' }),
 
-    close: (job) => jobFor(job.key) === job && record(job, { state: 'closed' }),
+    forget: (ids) =>
+      store.write(async (tx) => {
+        for (const id of ids) await forgetPrint(tx, id);
+      }),
 
-    // A failed job that is given goes to the printer which is chosen next.
-    openPicker: (job) => (job ? askForPrinter(job) : pickerOpen.set(true)),
+    // Jobs that are given go to the printer which is chosen next.
+    openPicker: (batch = []) => askForPrinter(batch),
+    pickForUnprinted: () => askForPrinter(unprintedJobs()),
 
-    closePicker() {
-      for (const job of waiting()) record(job, { state: 'closed' });
-      pickerOpen.set(false);
+    // With no printer chosen, a job that had failed is as it was.
+    closeDialog() {
+      for (const job of inPicker())
+        record(job, { state: job.reason ? 'failed' : 'closed', reason: job.reason });
+      dialog.set(null);
     },
 
     choose({ id, name }) {
       const saving = changeSettings({ device: { id, name } });
-      if (waiting().length > 0) pickerOpen.set(false);
-      waiting().forEach(start);
+      if (inPicker().length > 0) {
+        dialog.set(null);
+        start(inPicker());
+      }
       return saving;
     },
 
-    warmUp: printer.warmUp,
+    // Reading the font takes a cheap phone a moment. If it fails here, the first bill tries again and says so.
+    warmUp: (isThermal) =>
+      Promise.allSettled([
+        typefaces.keepShopFonts(),
+        isThermal && typefaces.typefaceFor('').then((typeface) => typeface.shape('कुल ₹0')),
+      ]),
 
     dispose() {
       disposed = true;
+      stopWatching();
       inTurn(printer.close);
     },
   };

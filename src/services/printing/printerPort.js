@@ -10,30 +10,50 @@ import { PrintError } from '../../core/receipt/printers.js';
 // Long enough to type a PIN into Android's pairing dialog.
 const CONNECT_TIMEOUT_MS = 30_000;
 const WRITE_TIMEOUT_MS = 8000;
-const STATUS_TIMEOUT_MS = 500;
+// How long we listen to a printer that may never answer, and to one that has.
+const FIRST_ANSWER_MS = 400;
+const ANSWER_MS = 1500;
+const LISTEN_EVERY_MS = 20;
 const RETRY_PAUSE_MS = 600;
+// A full buffer of short lines takes about this long to print.
+const LONGEST_BACKLOG_MS = 15_000;
 // A printer serves one device at a time, so a quiet link is given up for the shop's other phone.
 const IDLE_CLOSE_MS = 60_000;
 
-const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-
 const TIMED_OUT = Symbol('timed out');
 
+// In two halves: when a frozen app wakes, overdue timers fire before the news that a write has ended.
 function within(ms, promise) {
   let timer;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, ms, TIMED_OUT)));
+  const timeout = new Promise((resolve) => {
+    timer = setTimeout(() => (timer = setTimeout(resolve, ms / 2, TIMED_OUT)), ms / 2);
+  });
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
-const asPrintError = (error, reason) => (error instanceof PrintError ? error : new PrintError(reason, error));
-
-// printBytes() over any link. `links.connect(id, onBytes)` gives { maxWriteBytes, write, close }.
-// The caller waits for one job before it starts the next.
+// printBytes() over any link. `links.connect(id, onBytes)` gives { maxWriteBytes, write, close }, and `poll` if
+// answers have to be fetched. `links.sleep(ms)` ends even while the app is in the background.
+// The caller waits for one job to be sent before it starts the next.
 export function createPrinterPort({ links, now = () => Date.now() }) {
+  const printers = new Map();
   let open = null;
   let idleTimer;
-  // Printers whose last job is known to have ended. Any other may be in mid-image, even from an earlier run.
-  const clean = new Set();
+  let lastJob = Promise.resolve();
+
+  // `clean` is true only when the printer itself has confirmed its last job. Otherwise it may be in mid-image.
+  // `backlogMs` is printing that it holds, and will do once it has paper.
+  function printerOf(deviceId, busyUntilMs) {
+    if (!printers.has(deviceId)) {
+      const pacer = createPacer(Math.min(busyUntilMs, now() + LONGEST_BACKLOG_MS));
+      printers.set(deviceId, { deviceId, pacer, clean: false, backlogMs: 0 });
+    }
+    return printers.get(deviceId);
+  }
+
+  async function sleepUntil(timeMs) {
+    // The device's clock may be set back meanwhile.
+    if (timeMs > now()) await links.sleep(Math.min(Math.ceil(timeMs - now()), LONGEST_BACKLOG_MS));
+  }
 
   async function close() {
     clearTimeout(idleTimer);
@@ -44,9 +64,9 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
   }
 
   async function connect(deviceId) {
-    const session = { deviceId, silent: false, onStatus: null };
+    const session = { deviceId, asked: false, answers: false, status: null };
     const connecting = links.connect(deviceId, (bytes) => {
-      for (const byte of bytes.filter(isStatus)) session.onStatus?.(byte);
+      for (const status of bytes.filter(isStatus)) Object.assign(session, { status, answers: true });
     });
     session.link = await within(CONNECT_TIMEOUT_MS, connecting);
     if (session.link !== TIMED_OUT) return session;
@@ -54,65 +74,114 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
     throw new PrintError('unreachable');
   }
 
-  async function send({ link }, bytes, pace) {
-    const pacer = createPacer(bytes, pace);
-    const size = Math.min(link.maxWriteBytes, pace.writeBytes);
+  async function write(bytes) {
+    if ((await within(WRITE_TIMEOUT_MS, open.link.write(bytes))) === TIMED_OUT)
+      throw new Error('A write hung');
+  }
+
+  async function send(bytes, paced, pace) {
+    const size = Math.min(open.link.maxWriteBytes, pace.writeBytes);
     for (let at = 0; at < bytes.length; at += size) {
       const chunk = bytes.slice(at, at + size);
-      const waitMs = pacer.readyAtMs(chunk.length) - now();
-      if (waitMs > 0) await sleep(Math.ceil(waitMs));
-      if ((await within(WRITE_TIMEOUT_MS, link.write(chunk))) === TIMED_OUT) throw new Error('A write hung');
-      pacer.recordSent(chunk.length, now());
+      await sleepUntil(paced.readyAtMs(chunk.length));
+      // A write that fails may have arrived.
+      await write(chunk).finally(() => paced.recordSent(chunk.length, now()));
     }
-    await sleep(Math.max(0, Math.ceil(pacer.drainedAtMs() - now())));
   }
 
-  // Many printers never answer. Their silence means unknown, and we wait for it only once.
-  async function paperIsOut(session, pace) {
-    const answer = new Promise((resolve) => (session.onStatus = resolve));
-    await send(session, Uint8Array.from(ASK_PAPER_STATUS), pace);
-    const status = await within(session.silent ? 0 : STATUS_TIMEOUT_MS, answer);
-    session.silent = status === TIMED_OUT;
-    return !session.silent && saysPaperIsOut(status);
+  // Gives ready, paperOut, gone (it answered before, and does no more) or unknown (it never has).
+  // Some printers answer only when they have printed all that came before the question.
+  async function askStatus({ pacer }) {
+    const session = open;
+    await session.link.poll?.();
+    session.status = null;
+    await write(Uint8Array.from(ASK_PAPER_STATUS));
+    const untilMs = session.answers
+      ? Math.max(now(), pacer.drainedAtMs()) + ANSWER_MS
+      : now() + (session.asked ? 0 : FIRST_ANSWER_MS);
+    session.asked = true;
+    await session.link.poll?.();
+    // One look always follows the deadline, which may have passed while the app was frozen.
+    for (let overdue = false; session.status === null && !overdue;) {
+      overdue = now() >= untilMs;
+      await links.sleep(LISTEN_EVERY_MS);
+      await session.link.poll?.();
+    }
+    if (session.status === null) return session.answers ? 'gone' : 'unknown';
+    return saysPaperIsOut(session.status) ? 'paperOut' : 'ready';
   }
 
-  async function getReady(deviceId, pace) {
-    if (open?.deviceId !== deviceId) await close();
-    open ??= await connect(deviceId);
-    if (!clean.delete(deviceId)) await send(open, finishBrokenJob(), pace);
-    if (await paperIsOut(open, pace)) throw new PrintError('paperOut');
+  async function getReady(printer, pace) {
+    if (open?.deviceId !== printer.deviceId) await close();
+    if (!open) {
+      // Another phone may have left a job unfinished.
+      printer.clean = false;
+      open = await connect(printer.deviceId);
+    }
+    if (!printer.clean) {
+      const zeros = finishBrokenJob();
+      await send(zeros, printer.pacer.begin(zeros, pace), pace);
+    }
+    printer.clean = false;
+    const status = await askStatus(printer);
+    if (status === 'paperOut') throw new PrintError('paperOut');
+    if (status === 'gone') throw new Error('The printer has stopped answering');
+    if (printer.backlogMs > 0) printer.pacer = createPacer(now() + printer.backlogMs);
+    printer.backlogMs = 0;
   }
 
   // Nothing of the job has gone yet, so a stale link or a missed connection is safe to try again.
-  async function getReadyTwice(deviceId, pace) {
-    try {
-      await getReady(deviceId, pace);
-    } catch (error) {
-      if (error instanceof PrintError) throw error;
-      await close();
-      await sleep(RETRY_PAUSE_MS);
-      await getReady(deviceId, pace);
+  async function getReadyTwice(printer, pace) {
+    for (const isLast of [false, true]) {
+      try {
+        return await getReady(printer, pace);
+      } catch (error) {
+        await close();
+        if (error instanceof PrintError) throw error;
+        if (isLast) throw new PrintError('unreachable', error);
+        await links.sleep(RETRY_PAUSE_MS);
+      }
     }
   }
 
-  async function printBytes(deviceId, bytes, { slow = false } = {}) {
+  /**
+   * Resolves once the last byte has gone, to `{ printed }`: a promise that ends when the paper should have stopped,
+   * and fails if the printer turns out not to have finished. `onBegin(busyUntilMs)` is awaited before the first
+   * byte. Give that time back after a restart, when the printer may still be working.
+   */
+  async function printBytes(deviceId, bytes, { slow = false, busyUntilMs = -Infinity, onBegin } = {}) {
+    await lastJob;
     const pace = slow ? PACES.slow : PACES.normal;
-    let failure = 'unreachable';
+    const printer = printerOf(deviceId, busyUntilMs);
     clearTimeout(idleTimer);
+    await getReadyTwice(printer, pace);
+    const paced = printer.pacer.begin(bytes, pace);
     try {
-      await getReadyTwice(deviceId, pace);
-      failure = 'linkLost';
-      await send(open, bytes, pace);
-      if (await paperIsOut(open, pace)) throw new PrintError('paperRanOut');
+      await onBegin?.(Math.ceil(Math.max(now(), printer.pacer.drainedAtMs()) + paced.printingMs));
     } catch (error) {
       await close();
-      // Whatever broke a job in mid-bill, the owner has to hear that part of it printed.
-      throw failure === 'linkLost' && error.reason !== 'paperRanOut'
-        ? new PrintError(failure, error)
-        : asPrintError(error, failure);
+      throw error;
     }
-    clean.add(deviceId);
-    idleTimer = setTimeout(close, IDLE_CLOSE_MS);
+
+    // Whatever breaks a job from here on, the owner has to hear that part of it printed.
+    async function checkAfter(work) {
+      const status = await work.then(() => askStatus(printer)).catch(() => 'gone');
+      if (status === 'ready' || status === 'unknown') return status;
+      await close();
+      if (status === 'gone') throw new PrintError('linkLost');
+      printer.backlogMs = Math.min(paced.printingMs, LONGEST_BACKLOG_MS);
+      throw new PrintError('paperRanOut');
+    }
+
+    async function seeOut(status) {
+      if (status === 'ready') await checkAfter(sleepUntil(printer.pacer.drainedAtMs()));
+      printer.clean = status === 'ready';
+      idleTimer = setTimeout(close, IDLE_CLOSE_MS);
+    }
+
+    const printed = seeOut(await checkAfter(send(bytes, paced, pace)));
+    lastJob = printed.catch(() => {});
+    return { printed };
   }
 
   return { printBytes, close };

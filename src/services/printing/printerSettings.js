@@ -6,6 +6,7 @@ const DEFAULTS = {
   cashDrawer: false,
   slow: false,
   asImage: false,
+  wholeLines: false,
   olderImages: false,
   narrowHead: false,
 };

@@ -22,8 +22,8 @@ function drawText({ text, bold, tall, wide, y: top }, typeface, ink) {
   });
 }
 
-function drawImage({ width, height, isInked, y: top }, ink) {
-  for (let y = 0; y < height; y++) for (let x = 0; x < width; x++) if (isInked(x, y)) ink(x, top + y);
+function drawImage({ width, height, isInked, left = 0, y: top }, ink) {
+  for (let y = 0; y < height; y++) for (let x = 0; x < width; x++) if (isInked(x, y)) ink(left + x, top + y);
 }
 
 // One pixel to a dot.

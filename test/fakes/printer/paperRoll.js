@@ -1,5 +1,5 @@
 const DEFAULT_SPACING = 30;
-const FRESH = { text: '', bold: false, tall: false, wide: false, spacing: DEFAULT_SPACING, stripe: null };
+const FRESH = { text: '', bold: false, tall: false, wide: false, spacing: DEFAULT_SPACING, stripes: [] };
 
 const bitAt = (data, at, bit) => (data[at] & (0x80 >> bit)) !== 0;
 
@@ -14,6 +14,9 @@ export function createPaperRoll(widthDots) {
     if (mark) roll.marks.push({ ...mark, y: roll.lengthDots });
     roll.lengthDots += dots;
   }
+
+  const cellDots = () => (state.wide ? 24 : 12);
+  const lineIsEmpty = () => state.text === '' && state.stripes.length === 0;
 
   const actions = {
     nothing() {},
@@ -30,22 +33,31 @@ export function createPaperRoll(widthDots) {
     letter: ({ head }) => (state.text += String.fromCharCode(head[0])),
 
     feed({ head }) {
-      check(state.text === '', 'a feed in mid-line');
+      check(lineIsEmpty(), 'a feed in mid-line');
       advance(null, head[2]);
     },
 
     newLine() {
-      const { text, bold, tall, wide, stripe, spacing } = state;
+      const { text, bold, tall, wide, stripes, spacing } = state;
+      const hasLetters = text.trim() !== '';
       check(!state.chinese, 'text in Chinese mode');
-      check(text.length * (wide ? 24 : 12) <= widthDots, `text wider than the paper: ${text}`);
-      advance(stripe ?? { text, bold, tall, wide }, Math.max(spacing, tall ? 48 : 24));
-      Object.assign(state, { text: '', stripe: null });
+      check(text.length * cellDots() <= widthDots, `text wider than the paper: ${text}`);
+      check(
+        !hasLetters || stripes.every(({ width }) => width % cellDots() === 0),
+        'letters out of their columns',
+      );
+      // Whatever shares a line stands on its foot.
+      const height = tall && hasLetters ? 48 : 24;
+      for (const stripe of stripes)
+        roll.marks.push({ ...stripe, y: roll.lengthDots + height - stripe.height });
+      advance((hasLetters || stripes.length === 0) && { text, bold, tall, wide }, Math.max(spacing, height));
+      Object.assign(state, { text: '', stripes: [] });
     },
 
     raster({ head, data }) {
       const [rowBytes, height] = [head[4] + 256 * head[5], head[6] + 256 * head[7]];
       check(head[2] === 0x30 && head[3] === 0 && data.length > 0, 'a malformed image');
-      check(state.text === '', 'an image in mid-line');
+      check(lineIsEmpty(), 'an image in mid-line');
       check(rowBytes * 8 <= widthDots, 'an image wider than the paper');
       const isInked = (x, y) => bitAt(data, y * rowBytes + (x >> 3), x & 7);
       advance({ width: rowBytes * 8, height, isInked, data }, height);
@@ -53,9 +65,12 @@ export function createPaperRoll(widthDots) {
 
     stripe({ head, data }) {
       check(head[2] === 33 && data.length > 0, 'a malformed stripe');
-      check(data.length / 3 <= widthDots, 'a stripe wider than the paper');
+      const [left, width] = [state.text.length * cellDots(), data.length / 3];
+      check(left + width <= widthDots, 'a stripe wider than the paper');
       const isInked = (x, y) => bitAt(data, x * 3 + (y >> 3), y & 7);
-      state.stripe = { width: data.length / 3, height: 24, isInked, data };
+      // It waits in the line as letters do, and takes the place of some.
+      state.stripes = [...state.stripes, { left, width, height: 24, isInked, data }];
+      state.text += ' '.repeat(Math.floor(width / cellDots()));
     },
   };
 

@@ -6,7 +6,7 @@ const WIDTH_DOTS = { 58: 384, 80: 576 };
 const STATUS = { ready: 0x12, paperOut: 0x72 };
 
 // A cheap printer at its worst: a small buffer that drops what doesn't fit, 50 mm of paper a second,
-// a roll that ends and a link that breaks. Time is Date.now(), so tests can mock it.
+// a roll that ends, a link that breaks and a battery that dies. Time is Date.now(), so tests can mock it.
 export function createThermalPrinter({
   paperWidth = 58,
   widthDots = WIDTH_DOTS[paperWidth],
@@ -22,6 +22,8 @@ export function createThermalPrinter({
     inRange: true,
     paperLeftDots: Infinity,
     breakLinkAfterBytes: Infinity,
+    // The link still takes writes afterwards, as a real one does until it times out.
+    powerLeftBytes: Infinity,
     connections: 0,
     receivedBytes: 0,
     droppedBytes: 0,
@@ -56,7 +58,9 @@ export function createThermalPrinter({
     }
   }
 
-  printer.receive = (bytes) => {
+  printer.receive = (written) => {
+    const bytes = written.subarray(0, printer.powerLeftBytes);
+    printer.powerLeftBytes -= bytes.length;
     work();
     printing = printing.filter(({ doneAtMs }) => doneAtMs > Date.now());
     const room = bufferBytes - unread.length - printing.reduce((sum, { length }) => sum + length, 0);
@@ -70,15 +74,19 @@ export function createThermalPrinter({
   printer.loadPaper = () => {
     printer.paperLeftDots = Infinity;
     work();
-    // By the time that the lid is shut and the owner is back at the phone, the buffer has printed.
-    [printing, busyUntilMs] = [[], 0];
+  };
+
+  printer.switchOn = () => {
+    printer.powerLeftBytes = Infinity;
+    [unread, printing, busyUntilMs, lastTwo, link] = [Buffer.alloc(0), [], 0, [0, 0], null];
+    paper.carryOut({ name: 'reset' });
   };
 
   printer.isConnected = () => link !== null;
   printer.dropLink = () => (link = null);
 
   printer.connect = (onBytes) => {
-    if (!printer.inRange || link) throw new Error('Page timeout');
+    if (!printer.inRange || printer.powerLeftBytes === 0 || link) throw new Error('Page timeout');
     printer.connections += 1;
     const mine = (link = { onBytes });
     return {

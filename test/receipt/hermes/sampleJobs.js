@@ -3,7 +3,7 @@ import { GST_SHOP, HINDI_NAMES, billFrom, linesNamed, slipFor } from '../../supp
 
 // The same jobs for each engine, as arrays of bytes.
 export function sampleJobs(typeface) {
-  const lines = linesNamed([...HINDI_NAMES, 'क\u095dी Café', 'राष्ट्रीयकृत'.repeat(5), 'Tea ચા']);
+  const lines = linesNamed([...HINDI_NAMES, 'क\u095dी Café', 'राष्ट्रीयकृत'.repeat(5), 'Tea ચા கோதுமை 茶']);
   const bill = billFrom({ shop: GST_SHOP, lines, paidBy: 'credit', customerName: 'सुनीता' });
   return [
     { language: 'hi', paperWidth: 58 },

@@ -36,7 +36,7 @@ export const stripeHeader = (widthDots) => [ESC, code('*'), 33, ...lowHigh(width
 export const STRIPE_DOTS = 24;
 
 // No image command carries more, so that it fits a small buffer and so many zeros always finish it.
-export const MAX_BAND_BYTES = 2304;
+export const MAX_BAND_BYTES = 1728;
 
 // A printer that lost a job in mid-image would eat the next one as dots. It ignores zeros otherwise.
 export const finishBrokenJob = () => new Uint8Array(MAX_BAND_BYTES + rasterHeader(0, 0).length);

@@ -1,4 +1,4 @@
-import { isInked } from '../paper/bitmap.js';
+import { forEachDot } from '../paper/bitmap.js';
 import {
   DEFAULT_LINE_SPACING,
   DLE,
@@ -10,6 +10,8 @@ import {
   stripeHeader,
 } from './commands.js';
 
+// A band prints only once it has all come, so short ones keep the paper moving.
+const MAX_BAND_ROWS = 48;
 const REAL_TIME_CODES = [0x04, 0x05, 0x14];
 
 // Printers obey real-time commands even inside an image, and one of them opens the drawer.
@@ -24,7 +26,7 @@ function defused(dots) {
 // GS v 0
 export function rasterParts({ rowBytes, height, bits }) {
   const parts = [];
-  const bandRows = Math.min(255, Math.floor(MAX_BAND_BYTES / rowBytes));
+  const bandRows = Math.min(MAX_BAND_ROWS, Math.floor(MAX_BAND_BYTES / rowBytes));
   for (let top = 0; top < height; top += bandRows) {
     const rows = Math.min(bandRows, height - top);
     parts.push(rasterHeader(rowBytes, rows), defused(bits.slice(top * rowBytes, (top + rows) * rowBytes)));
@@ -32,18 +34,22 @@ export function rasterParts({ rowBytes, height, bits }) {
   return parts;
 }
 
-// ESC *, for older printers: stripes 24 dots tall, sent column by column.
-export function stripeParts(bitmap) {
-  const widthDots = bitmap.rowBytes * 8;
+// ESC *: a picture 24 dots tall, sent column by column. It joins the line being built, as a letter does.
+export function stripeOf(bitmap) {
+  const { rowBytes, widthDots = rowBytes * 8 } = bitmap;
+  const columns = new Uint8Array(rowBytes * STRIPE_DOTS);
+  forEachDot(bitmap, (x, y) => (columns[x * 3 + (y >> 3)] |= 0x80 >> (y & 7)));
+  return [stripeHeader(widthDots), defused(columns.subarray(0, widthDots * 3))];
+}
+
+// A whole image in stripes, for older printers.
+export function stripeParts({ rowBytes, height, bits }) {
   const parts = [lineSpacing(STRIPE_DOTS)];
-  for (let top = 0; top < bitmap.height; top += STRIPE_DOTS) {
-    const columns = new Uint8Array((widthDots * STRIPE_DOTS) / 8);
-    for (let x = 0; x < widthDots; x++) {
-      for (let y = 0; y < STRIPE_DOTS; y++) {
-        if (isInked(bitmap, x, top + y)) columns[x * 3 + (y >> 3)] |= 0x80 >> (y & 7);
-      }
-    }
-    parts.push(stripeHeader(widthDots), defused(columns), [LF]);
+  for (let top = 0; top < height; top += STRIPE_DOTS) {
+    parts.push(
+      ...stripeOf({ rowBytes, bits: bits.subarray(top * rowBytes, (top + STRIPE_DOTS) * rowBytes) }),
+      [LF],
+    );
   }
   return [...parts, DEFAULT_LINE_SPACING];
 }

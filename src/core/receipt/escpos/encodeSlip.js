@@ -2,7 +2,7 @@ import { joinBytes } from '../../joinBytes.js';
 import { stackImages } from '../paper/bitmap.js';
 import { layOutPaper } from '../paper/layOutPaper.js';
 import { LF, OPEN_DRAWER, PARTIAL_CUT, RESET, STRIPE_DOTS, feedDots, textMode } from './commands.js';
-import { rasterParts, stripeParts } from './encodeImage.js';
+import { rasterParts, stripeOf, stripeParts } from './encodeImage.js';
 
 // The tear bar and the cutter lie this far past the print head.
 const TEAR_OFF_DOTS = 112;
@@ -22,6 +22,8 @@ function withNeighboursStacked(lines) {
   return groups.map((group) => (group.length > 1 ? stackImages(group) : group[0]));
 }
 
+const asciiOf = (text) => Array.from(text, (letter) => letter.charCodeAt(0));
+
 function lineParts(lines, { olderImages }) {
   const parts = [];
   let mode = textMode({});
@@ -33,7 +35,10 @@ function lineParts(lines, { olderImages }) {
   for (const line of olderImages ? withNeighboursStacked(lines) : lines) {
     if (line.kind === 'text') {
       setMode(textMode(line));
-      parts.push([...Array.from(line.text, (letter) => letter.charCodeAt(0)), LF]);
+      parts.push(
+        ...line.parts.flatMap((part) => (typeof part === 'string' ? [asciiOf(part)] : stripeOf(part))),
+        [LF],
+      );
       continue;
     }
     const { bitmap, gapAbove, gapBelow } = line;
@@ -49,8 +54,8 @@ function lineParts(lines, { olderImages }) {
 
 // `typeface` may be left out when needsTypeface() says so.
 export function encodeSlip(slip, options) {
-  const { typeface, asImage, cut = false, openDrawer = false, copies = 1 } = options;
-  const { lines, missing } = layOutPaper(slip, { paperDots: paperDotsFor(options), asImage, typeface });
+  const { cut = false, openDrawer = false, copies = 1 } = options;
+  const { lines, missing } = layOutPaper(slip, { ...options, paperDots: paperDotsFor(options) });
   const ending = cut ? [feedDots(CUT_OFF_DOTS), PARTIAL_CUT] : [feedDots(TEAR_OFF_DOTS)];
   const copy = joinBytes([RESET, ...lineParts(lines, options), ...ending]);
   const drawer = openDrawer ? [RESET, OPEN_DRAWER] : [];

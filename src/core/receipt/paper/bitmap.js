@@ -11,8 +11,23 @@ export function inkRun({ rowBytes, height, bits }, x, y, length) {
   for (let dot = Math.max(x, 0); dot < end; dot++) bits[y * rowBytes + (dot >> 3)] |= 0x80 >> (dot & 7);
 }
 
-export const isInked = ({ rowBytes, height, bits }, x, y) =>
-  y < height && (bits[y * rowBytes + (x >> 3)] & (0x80 >> (x & 7))) !== 0;
+export function forEachDot({ rowBytes, bits }, visit) {
+  for (let at = 0; at < bits.length; at++) {
+    for (let byte = bits[at], x = (at % rowBytes) * 8; byte & 0xff; byte <<= 1, x++) {
+      if (byte & 0x80) visit(x, Math.floor(at / rowBytes));
+    }
+  }
+}
+
+export function runsIn(bitmap) {
+  const runs = [];
+  forEachDot(bitmap, (x, y) => {
+    const last = runs[runs.length - 1];
+    if (last?.y === y && last.x + last.length === x) last.length += 1;
+    else runs.push({ x, y, length: 1 });
+  });
+  return runs;
+}
 
 // Leaves out the blank rows above and below, and the blank bytes to the right. `top` is the first row kept.
 export function trimBitmap({ rowBytes, height, bits }) {

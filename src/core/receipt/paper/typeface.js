@@ -3,9 +3,13 @@ import { create, registerFormat, registerShaper } from 'fontkit/core';
 import { TTFFont } from 'fontkit/formats/TTFFont';
 import { IndicShaper } from 'fontkit/shapers/IndicShaper';
 import { fillOutline } from './fillOutline.js';
+import { SCRIPTS, lettersOf, scriptOf } from './scripts.js';
 
 // fontkit shapes a whole call by the script of its first letter, so each script gets its own call.
-const SCRIPT_RUNS = /[\u0900-\u097f\u200c\u200d]+|[^\u0900-\u097f\u200c\u200d]+/g;
+const SCRIPT_RUNS = new RegExp(
+  [...SCRIPTS.map((script) => `(?:${lettersOf(script)}[\u200c\u200d]*)+`), '[^\u0900-\u0d7f]+'].join('|'),
+  'g',
+);
 const MAX_REMEMBERED = 4000;
 
 function remembering(make) {
@@ -17,50 +21,60 @@ function remembering(make) {
   };
 }
 
-export function createTypeface(fontBytes) {
+// Every Noto font is drawn on this grid.
+const UNITS_PER_EM = 1000;
+
+const toDots = (units, sizeDots) => Math.round((units * sizeDots) / UNITS_PER_EM);
+
+// One font for each script, given with `add` before any of its letters is drawn.
+export function createTypeface() {
   registerFormat(TTFFont);
   registerShaper(IndicShaper);
-  const font = create(fontBytes);
+  const faces = {};
+
+  function add(script, fontBytes) {
+    const font = create(fontBytes);
+    const outlinesAt = remembering((sizeDots) =>
+      remembering((id) => fillOutline(font.getGlyph(id).path.commands, sizeDots / UNITS_PER_EM)),
+    );
+    faces[script] = { font, outlinesAt };
+  }
 
   const shapeWord = remembering((word) => {
     const glyphs = [];
     let advance = 0;
     for (const run of word.match(SCRIPT_RUNS) ?? []) {
-      const laidOut = font.layout(run);
+      const script = scriptOf(run);
+      const laidOut = faces[script].font.layout(run);
       laidOut.positions.forEach(({ xAdvance, xOffset, yOffset }, at) => {
-        glyphs.push({ id: laidOut.glyphs[at].id, x: advance + xOffset, y: yOffset });
+        glyphs.push({ script, id: laidOut.glyphs[at].id, x: advance + xOffset, y: yOffset });
         advance += xAdvance;
       });
     }
     return { glyphs, advance };
   });
 
-  const outlinesAt = remembering((sizeDots) =>
-    remembering((id) => fillOutline(font.getGlyph(id).path.commands, sizeDots / font.unitsPerEm)),
-  );
-
   // Glyphs and their places, in font units. Word by word, because the same words come up on every bill.
-  function shape(text) {
+  const shape = remembering((text) => {
     const glyphs = [];
     let advance = 0;
     for (const word of text.normalize('NFC').split(/( )/)) {
       const shaped = shapeWord(word);
-      for (const { id, x, y } of shaped.glyphs) glyphs.push({ id, x: advance + x, y });
+      for (const { script, id, x, y } of shaped.glyphs) glyphs.push({ script, id, x: advance + x, y });
       advance += shaped.advance;
     }
     return { glyphs, advance };
-  }
-
-  const toDots = (units, sizeDots) => Math.round((units * sizeDots) / font.unitsPerEm);
+  });
 
   return {
+    add,
     shape,
-    has: (letter) => font.hasGlyphForCodePoint(letter.codePointAt(0)),
+    has: (letter) => faces[scriptOf(letter)]?.font.hasGlyphForCodePoint(letter.codePointAt(0)) ?? false,
     measure: (text, sizeDots) => toDots(shape(text).advance, sizeDots),
-    // Each glyph's runs of dots, and where its origin lies from the start of the baseline.
+    // Each glyph's runs of dots, from the top down, and where its origin lies from the start of the baseline.
     draw: (text, sizeDots) =>
-      shape(text).glyphs.map(({ id, x, y }) => ({
-        runs: outlinesAt(sizeDots)(id),
+      shape(text).glyphs.map(({ script, id, x, y }) => ({
+        runs: faces[script].outlinesAt(sizeDots)(id),
         x: toDots(x, sizeDots),
         y: -toDots(y, sizeDots),
       })),

@@ -1,6 +1,7 @@
 // A conjunct with its vowel signs, or any other letter with its marks: never split between lines.
+// In the first class are the signs that join consonants. Tamil's joins none.
 const SYLLABLES =
-  /(?:[\u0915-\u0939\u0958-\u095f]\u093c?\u094d[\u200c\u200d]?){0,4}.[\u0300-\u036f\u0900-\u0903\u093a-\u093c\u093e-\u094f\u0951-\u0957\u0962\u0963]{0,6}/gu;
+  /(?:\p{L}\p{M}?[\u094d\u09cd\u0a4d\u0acd\u0b4d\u0c4d\u0ccd\u0d4d][\u200c\u200d]?){0,4}.[\p{M}\u200c\u200d]{0,6}/gu;
 
 function fill(pieces, joiner, fits) {
   const lines = [];

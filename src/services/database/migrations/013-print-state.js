@@ -1,1 +1,13 @@
-export const printState = ``;
+import { STAMP } from './001-tables.js';
+
+// Nothing says which earlier bills were printed, and taking it that all were can't make a second original.
+export const printState = `
+CREATE TABLE printStates (${STAMP}, state TEXT);
+
+CREATE TABLE letterheads (${STAMP}, logo TEXT, fssai TEXT);
+
+CREATE TABLE wantedPrints (id TEXT PRIMARY KEY, kind TEXT NOT NULL);
+
+INSERT INTO localValues (key, value)
+SELECT 'printedUntil', createdAt FROM bills ORDER BY createdAt DESC LIMIT 1;
+`;

@@ -14,14 +14,20 @@ export function qrGrid(content) {
   return { size: modules.size, runs };
 }
 
-const QUIET_MODULES = 3;
+const pathOf = (runs) => runs.map(({ x, y, length }) => `M${x} ${y}h${length}v1h-${length}z`).join('');
 
-// The same code as an SVG path, with its quiet zone.
+const QR_QUIET_MODULES = 3;
+const BARS_QUIET_MODULES = 10;
+
+// A code as an SVG path, with its quiet zone.
 export function qrDrawing(content) {
   const { size, runs } = qrGrid(content);
-  const side = size + 2 * QUIET_MODULES;
-  return {
-    viewBox: `-${QUIET_MODULES} -${QUIET_MODULES} ${side} ${side}`,
-    path: runs.map(({ x, y, length }) => `M${x} ${y}h${length}v1h-${length}z`).join(''),
-  };
+  const side = size + 2 * QR_QUIET_MODULES;
+  return { viewBox: `-${QR_QUIET_MODULES} -${QR_QUIET_MODULES} ${side} ${side}`, path: pathOf(runs) };
+}
+
+// Bars are one unit tall, to be stretched.
+export function barsDrawing({ size, runs }) {
+  const modules = size + 2 * BARS_QUIET_MODULES;
+  return { modules, viewBox: `-${BARS_QUIET_MODULES} 0 ${modules} 1`, path: pathOf(runs) };
 }
