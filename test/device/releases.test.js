@@ -55,7 +55,10 @@ for (const version of readdirSync(RELEASES)) {
     const database = openCopy();
     const { sqlite } = database;
     for (const table of tablesOf(sqlite)) addFullRow(sqlite, table);
-    const contents = tablesOf(sqlite).map((table) => [table, rowsOf(sqlite, table)]);
+    // That cache is made again from the entries.
+    const contents = tablesOf(sqlite)
+      .filter((table) => table !== 'customerBalances')
+      .map((table) => [table, rowsOf(sqlite, table)]);
     await migrate(database);
     assertKept(sqlite, contents);
   });

@@ -1,7 +1,7 @@
 // Writes this release's device database as a fixture: node test/device/writeRelease.js
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createBills } from '../../src/services/billing/bills.js';
+import { createBillCorrections } from '../../src/services/bills/billCorrections.js';
 import { createCounter } from '../../src/services/billing/counter.js';
 import { createExpenses } from '../../src/services/expenses/expenses.js';
 import { createKhata } from '../../src/services/khata/khata.js';
@@ -43,7 +43,7 @@ await shop.sell([{ product: sugar }, { product: dal, qtyMilli: 750 }], {
   customerId,
   payment: { mode: 'credit' },
 });
-await use(createBills).cancel((await shop.sell([{ product: sugar }])).id);
+await use(createBillCorrections).cancel((await shop.sell([{ product: sugar }])).id);
 clock.advance(60_000);
 await products.update(dal.id, { stockMilli: 4000 });
 await use(createKhata).receivePayment(customerId, { amountPaise: 10000, mode: 'upi' });

@@ -104,8 +104,3 @@ const isStamp = (stamp) =>
 export const hasSoundStamps = ({ stamps }) =>
   stamps === undefined ||
   (stamps !== null && typeof stamps === 'object' && Object.values(stamps).every(isStamp));
-
-export const isNewer = (row, held) =>
-  !held ||
-  row.updatedAt > held.updatedAt ||
-  (row.updatedAt === held.updatedAt && row.updatedBy > held.updatedBy);

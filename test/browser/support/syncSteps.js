@@ -15,7 +15,7 @@ export const expectPending = (page, count) =>
 
 export async function waitUntilSynced(page) {
   await openSettings(page);
-  await expect(page.getByText('Everything is backed up')).toBeVisible();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
   await goBack(page);
 }
 
