@@ -17,8 +17,8 @@ const step = typed((text, { by }) => (by === 'percent' ? parsePercentBp(text) : 
 
 // The form for each field that can be changed in many products at once.
 export const BULK_RULES = {
-  category: { value: chosen() },
-  gstRateBp: { value: required(chosen(), 'products.rateRequired') },
+  category: { category: chosen() },
+  gstRateBp: { gstRateBp: required(chosen(), 'products.rateRequired') },
   salePricePaise: {
     direction: chosen(1),
     by: chosen('percent'),
@@ -42,7 +42,7 @@ export function planBulkChange(products, change, gstCharged) {
   const plan = { changes: [], refused: [] };
   for (const product of products) {
     try {
-      const after = field === 'salePricePaise' ? steppedPrice(product[field], change) : change.value;
+      const after = field === 'salePricePaise' ? steppedPrice(product[field], change) : change[field];
       if (after === product[field]) continue;
       if (field !== 'category') checkAgainstMrp({ ...product, [field]: after }, gstCharged);
       plan.changes.push({ product, after });

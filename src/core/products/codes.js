@@ -2,7 +2,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { barcodeKey } from '../search/barcode.js';
 import { MEASURED_UNITS } from '../stock/units.js';
 import { derivedId } from '../sync/derivedId.js';
-import { itemNumber, readScaleLabel } from './scaleLabel.js';
+import { findScaleLabel, itemNumber } from './scaleLabel.js';
 import { readScan } from './scannedCode.js';
 
 const scaleKey = (digits) => `scale ${itemNumber(digits)}`;
@@ -61,7 +61,7 @@ export function matchScan(text, withKey, scaleLayouts) {
     const holders = holdersOf(reading, withKey);
     if (holders.length > 0) return holders;
   }
-  const label = scaleLayouts.map((layout) => readScaleLabel(scan.code, layout)).find(Boolean);
+  const label = findScaleLabel(scan.code, scaleLayouts);
   if (!label) return [];
   const products = withKey(scaleKey(label.item));
   const taught = products.filter(({ scaleItems }) => scaleItems.includes(label.item));

@@ -16,6 +16,8 @@ function alphabetically(items, nameOf) {
     .map(({ item }) => item);
 }
 
+export const byName = (products) => alphabetically(products, ({ name }) => name);
+
 // The categories, brands or units in use, in order.
 export function namesInUse(products, field) {
   const names = new Set();
@@ -49,7 +51,7 @@ export function rowsByCategory(products, limit) {
     if (rows.length >= limit) break;
     const { category } = group[0];
     rows.push({ id: `category ${category}`, isHeading: true, category, count: group.length });
-    for (const product of alphabetically(group, ({ name }) => name).slice(0, limit - rows.length)) {
+    for (const product of byName(group).slice(0, limit - rows.length)) {
       rows.push(product);
     }
   }

@@ -40,23 +40,36 @@ export function checkCodes(product) {
   if (code) throw new InputError('products.barcodeTwice', { code });
 }
 
-// Checks its packs and old price too. The error for its own price carries the MRP that would allow it.
+// The error carries the MRP that would allow the price.
+function checkPrice(
+  { salePricePaise, mrpPaise },
+  { priceIncludesGst, gstRateBp },
+  gstCharged,
+  { key, name, field },
+) {
+  const item = { pricePaise: salePricePaise, mrpPaise, priceIncludesGst, gstRateBp };
+  if (!isAboveMrp(item, gstCharged)) return;
+  const neededMrpPaise = priceWithGst(item, gstCharged);
+  const [price, mrp] = [neededMrpPaise, mrpPaise].map(formatRupeesShort);
+  throw new InputError(key, { price, mrp, neededMrpPaise, ...(name && { name }) }, field);
+}
+
+export function checkPackPrice(pack, product, gstCharged) {
+  if (pack.ownPricePaise == null) return;
+  checkPrice(packPrice(pack, product), product, gstCharged, {
+    key: 'products.packs.aboveMrp',
+    name: pack.name,
+    field: 'ownPricePaise',
+  });
+}
+
+export const checkOldPrice = (oldPrice, product, gstCharged) =>
+  checkPrice(oldPrice, product, gstCharged, { key: 'products.oldPrice.aboveMrp' });
+
 export function checkAgainstMrp(product, gstCharged) {
-  function excessOf({ salePricePaise, mrpPaise }) {
-    const { priceIncludesGst, gstRateBp } = product;
-    const item = { pricePaise: salePricePaise, mrpPaise, priceIncludesGst, gstRateBp };
-    if (!isAboveMrp(item, gstCharged)) return null;
-    const neededMrpPaise = priceWithGst(item, gstCharged);
-    return { price: formatRupeesShort(neededMrpPaise), mrp: formatRupeesShort(mrpPaise), neededMrpPaise };
-  }
-  const own = excessOf(product);
-  if (own) throw new InputError('products.aboveMrp', own, 'salePricePaise');
-  for (const pack of product.packs ?? []) {
-    const excess = pack.ownPricePaise != null && excessOf(packPrice(pack, product));
-    if (excess) throw new InputError('products.packs.aboveMrp', { ...excess, name: pack.name });
-  }
-  const old = product.oldPrice && excessOf(product.oldPrice);
-  if (old) throw new InputError('products.oldPrice.aboveMrp', old);
+  checkPrice(product, product, gstCharged, { key: 'products.aboveMrp', field: 'salePricePaise' });
+  for (const pack of product.packs ?? []) checkPackPrice(pack, product, gstCharged);
+  if (product.oldPrice) checkOldPrice(product.oldPrice, product, gstCharged);
 }
 
 export const areOneMeasure = (unit, other) =>
@@ -67,9 +80,11 @@ export function checkUnitChange(from, to) {
   if (areOneMeasure(from, to)) throw new InputError(`products.unitIsFixed.${from}`, {}, 'unit');
 }
 
-export function checkMerge(gone, kept) {
-  if (gone.unit !== kept.unit) throw new InputError('products.merge.otherUnit');
-  if (gone.tracked && !kept.tracked) throw new InputError('products.merge.keepTracked', { name: gone.name });
+export function mergeProblem(gone, kept) {
+  if (gone.unit !== kept.unit) return new InputError('products.merge.otherUnit');
+  return gone.tracked && !kept.tracked
+    ? new InputError('products.merge.keepTracked', { name: gone.name })
+    : null;
 }
 
 // The few fields that a sale needs, for adding a product in the middle of a bill.
@@ -146,3 +161,10 @@ export const oldPriceRules = (newMrpPaise) => ({
 });
 
 export const categoryRules = { name: required(text(MAX_LABEL_LENGTH)) };
+
+// For the cells of the Products table. A stock cell left empty by a slip must not stop the tracking.
+export const CELL_RULES = {
+  salePricePaise: shortProductRules(false).salePricePaise,
+  mrpPaise: amount(),
+  stockMilli: required(quantity({ signed: true })),
+};

@@ -1,3 +1,4 @@
+import { amount, checked, quantity, required, typed } from '../forms/rules.js';
 import { InputError } from '../InputError.js';
 import { hasCheckDigit } from '../search/barcode.js';
 import { derivedId } from '../sync/derivedId.js';
@@ -17,7 +18,7 @@ const prefixOf = (pattern) => pattern.slice(0, pattern.indexOf('i'));
 const partOf = (label, pattern, mark) => label.slice(pattern.indexOf(mark), pattern.lastIndexOf(mark) + 1);
 
 /** `{ item, grams }` or `{ item, amountPaise }`, or null if the code is not a label of this layout. */
-export function readScaleLabel(code, { pattern, measure }) {
+function readScaleLabel(code, { pattern, measure }) {
   const label = code.toUpperCase();
   const prefix = prefixOf(pattern);
   if (label.length !== pattern.length || !label.startsWith(prefix)) return null;
@@ -28,6 +29,21 @@ export function readScaleLabel(code, { pattern, measure }) {
   if (measure === 'grams') return { item, grams: value };
   return { item, amountPaise: measure === 'rupees' ? value * 100 : value };
 }
+
+/** The reading by the first of the `layouts` that fits, with that `layout`, or null. */
+export function findScaleLabel(code, layouts) {
+  const layout = layouts.find((each) => readScaleLabel(code, each));
+  return layout ? { layout, ...readScaleLabel(code, layout) } : null;
+}
+
+// The weight is typed in kg, whose thousandths are grams.
+export const scaleLabelRules = {
+  code: required(typed(String)),
+  grams: checked(quantity(), (grams, form) => {
+    if (!grams && form.amountPaise.trim() === '') throw new InputError('products.scale.valueNeeded');
+  }),
+  amountPaise: amount(),
+};
 
 // GS1 keeps the codes that start with 2 for a shop's own use, and some scales start theirs with a letter.
 export const looksLikeScaleLabel = (code) => /^(2\d{11,17}|[A-Z]\d{8,17})$/i.test(code);
@@ -40,7 +56,7 @@ export function learnScaleLabel(code, { grams, amountPaise }) {
   const label = code.toUpperCase();
   const letters = LABEL.exec(label)?.[1];
   if (letters === undefined) throw new InputError('products.scale.notALabel', {}, 'code');
-  const values = grams ? { grams } : { paise: amountPaise, rupees: amountPaise / 100 };
+  const values = { grams, paise: amountPaise, rupees: Math.round(amountPaise / 100) };
   const isEan = /^\d{12,13}$/.test(label) && hasCheckDigit(label);
   const prefix =
     letters || (/^(2\d|02)\d{10}/.test(label) ? label.slice(0, isEan ? label.length - 11 : 2) : '');
@@ -48,7 +64,7 @@ export function learnScaleLabel(code, { grams, amountPaise }) {
   for (const check of isEan ? ['c', ''] : ['', 'c']) {
     const body = label.slice(prefix.length, label.length - check.length);
     for (const [measure, value] of Object.entries(values)) {
-      if (!Number.isInteger(value) || value <= 0) continue;
+      if (!value) continue;
       // Zeros before the value may as well end the item's number, so the usual widths are tried first.
       const widths = [Math.min(body.length - USUAL_ITEM_DIGITS, 6), USUAL_VALUE_DIGITS, 6, 4, 7];
       if (widths[0] < USUAL_VALUE_DIGITS) widths.shift();
@@ -60,5 +76,5 @@ export function learnScaleLabel(code, { grams, amountPaise }) {
       if (reading) return { layout, item: reading.item };
     }
   }
-  throw new InputError('products.scale.notInLabel', {}, 'value');
+  throw new InputError('products.scale.notInLabel', {}, grams ? 'grams' : 'amountPaise');
 }

@@ -1,4 +1,5 @@
 import { createFeedback } from '../../context/counterDevices.js';
+import { readScan } from '../../core/products/scannedCode.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { createCatalogue } from '../../services/products/catalogue.js';
 import { useNewest } from '../common/useNewest.js';
@@ -7,6 +8,7 @@ import { useToast } from '../common/useToast.js';
 import { useKeyboardScanner } from '../scanner/useKeyboardScanner.js';
 
 // Looks up what a keyboard scanner types, and returns the same look-up for the camera.
+// `onFound(product, match)` also gets the pack or quantity that the code holds.
 // `onShared` is for a barcode that two devices each gave to a different product.
 // `makeWay` finishes what is open first, and the scan is refused if it resolves to false.
 export function useProductScanner({ onFound, onUnknown, onShared, makeWay = () => true }) {
@@ -21,11 +23,11 @@ export function useProductScanner({ onFound, onUnknown, onShared, makeWay = () =
       toast.show(t('scanner.again', { code }), { tone: 'danger' });
       return;
     }
-    const products = await catalogue.byBarcode(code);
-    if (products.length === 1) return onFound(products[0]);
+    const matches = await catalogue.readCode(code);
+    if (matches.length === 1) return onFound(matches[0].product, matches[0]);
     // Whoever scans a carton is not looking at the screen.
     feedback.refused();
-    return products.length === 0 ? onUnknown(code) : onShared(code);
+    return (matches.length === 0 ? onUnknown : onShared)(readScan(code).code);
   }
 
   useKeyboardScanner(lookUp);

@@ -1,10 +1,13 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Row } from '../../components/common/Layout.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
+import { withGst } from '../../core/gst/rates.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
+import { useFormValue } from '../../hooks/common/useForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { unitText } from '../../utils/quantityText.js';
 
@@ -40,9 +43,26 @@ export function PriceFields({ form }) {
   );
 }
 
+// A cost that the form came with is without GST. While the owner leaves it alone, the switch and the rate change
+// how it is shown, and never what it is.
+function useHeldCost(form, heldPaise) {
+  const typed = useFormValue(form, 'costPaise');
+  const includesGst = useFormValue(form, 'costIncludesGst');
+  const gstRateBp = useFormValue(form, 'gstRateBp') ?? 0;
+  const wanted =
+    heldPaise == null ? null : plainAmount(includesGst ? withGst(heldPaise, gstRateBp) : heldPaise);
+  const shown = useRef(wanted);
+  const show = useEffectEvent((text) => {
+    if (text !== shown.current && typed === shown.current) form.set('costPaise', text ?? '');
+    shown.current = text;
+  });
+  useEffect(() => show(wanted), [wanted]);
+}
+
 // The unit is shown because a supplier's bill gives the line's total more plainly than the cost of one.
-export function CostFields({ form, gstCharged, unit, hint }) {
+export function CostFields({ form, gstCharged, unit, hint, heldPaise }) {
   const { t } = useTranslation();
+  useHeldCost(form, heldPaise);
   return (
     <>
       <FormField

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/common/Button.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
@@ -7,18 +8,31 @@ import { HistoryRow } from '../../components/stock/HistoryRow.js';
 import { useStockHistory } from '../../hooks/stock/useStockHistory.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
+import { LabelsButton } from '../printing/LabelsButton.js';
+import { MergeDialog } from './MergeParts.js';
 import { ProductSummary } from './ProductSummary.js';
 import { WithProduct } from './WithProduct.js';
 
-function ProductDetail({ product, navigation }) {
+export function ProductDetail({ product, navigation }) {
   const { t } = useTranslation();
   const { query, showMore } = useStockHistory(product.id);
+  const [isMerging, setMerging] = useState(false);
   const open = (route) => () => navigation.navigate(route, { productId: product.id });
   const openBill = (billId) => navigation.navigate('BillDetail', { billId });
 
   const header = (
     <Column>
       <ProductSummary product={product} />
+      <Row wrap gap="xs">
+        <LabelsButton small kind="plain" items={[{ productId: product.id }]} />
+        <Button
+          small
+          kind="plain"
+          icon="git-merge-outline"
+          label={t('products.merge.start')}
+          onPress={() => setMerging(true)}
+        />
+      </Row>
       <Text role="heading" aria-level={2} variant="section">
         {t('stock.detail.history')}
       </Text>
@@ -49,6 +63,7 @@ function ProductDetail({ product, navigation }) {
           query.data ? <Text tone="neutral">{t('stock.detail.noHistory')}</Text> : <Loading query={query} />
         }
       />
+      {isMerging && <MergeDialog product={product} onClose={() => setMerging(false)} />}
     </Screen>
   );
 }

@@ -9,9 +9,10 @@ import { View } from '../../components/common/primitives';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
 import { formatCount } from '../../core/money/format.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useNamesInUse } from '../../hooks/products/useNamesInUse.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { space } from '../../styles/theme.js';
+import { colors, space } from '../../styles/theme.js';
 import { ScreenSearchBox } from '../common/ScreenSearchBox.js';
 import { ScanButton } from './ScanButton.js';
 
@@ -51,6 +52,7 @@ function FilterDialog({ onPick, onClose }) {
 // Memoised, because the screen is drawn again each time another opens over it.
 export const ProductFilters = memo(function ProductFilters({ filter, counts, onChange, onCode }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [choosing, setChoosing] = useState(false);
   const change = (changes) => onChange((held) => ({ ...held, ...changes }));
   const chosen = FIELDS.filter((field) => filter[field]);
@@ -64,8 +66,17 @@ export const ProductFilters = memo(function ProductFilters({ filter, counts, onC
     change(changes);
   }
 
+  const stockChips = (
+    <Chips
+      scroll={!isWide}
+      label={t('products.stockMilli')}
+      options={stockOptions}
+      value={filter.stock}
+      onChange={(stock) => change({ stock })}
+    />
+  );
   return (
-    <View style={styles.filters}>
+    <View style={[styles.filters, isWide && styles.wide]}>
       <Row gap="xs">
         <ScreenSearchBox
           label={t('products.search')}
@@ -74,15 +85,10 @@ export const ProductFilters = memo(function ProductFilters({ filter, counts, onC
           right={<ScanButton onCode={onCode} />}
           style={styles.search}
         />
+        {isWide && stockChips}
         <IconButton icon="funnel-outline" label={t('products.filter')} onPress={() => setChoosing(true)} />
       </Row>
-      <Chips
-        scroll
-        label={t('products.stockMilli')}
-        options={stockOptions}
-        value={filter.stock}
-        onChange={(stock) => change({ stock })}
-      />
+      {!isWide && stockChips}
       {chosen.length > 0 && (
         <Row wrap gap="xs">
           {chosen.map((field) => (
@@ -103,5 +109,6 @@ export const ProductFilters = memo(function ProductFilters({ filter, counts, onC
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg, paddingTop: space.md },
+  wide: { paddingTop: space.xs, paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
   search: { flex: 1 },
 });

@@ -37,10 +37,12 @@ export function ProductFinder({ onPick, onScan = onPick, paused, makeWay = () =>
     navigation.navigate('ProductForm', prefill);
   }
 
-  const clearAnd = (action) => (found) => {
-    setQuery('');
-    action(found);
-  };
+  const clearAnd =
+    (action) =>
+    (...found) => {
+      setQuery('');
+      action(...found);
+    };
   const pick = clearAnd(onPick);
   const lookUp = useProductScanner({
     makeWay,

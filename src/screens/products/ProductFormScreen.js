@@ -1,19 +1,33 @@
+import { useState } from 'react';
 import { Button } from '../../components/common/Button.js';
+import { readScan } from '../../core/products/scannedCode.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useProductActions } from '../../hooks/products/useProductActions.js';
 import { useProductForm } from '../../hooks/products/useProductForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { FormScreen } from '../common/FormScreen.js';
-import { ProductFields } from './ProductFields.js';
+import { GiveCodeDialog } from './codes/GiveCodeDialog.js';
+import { ProductFields } from './form/ProductFields.js';
 import { WithProduct } from './WithProduct.js';
+
+function HaveItButton({ code, onGiven }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="tinted" icon="search" label={t('products.haveIt')} onPress={() => setOpen(true)} />
+      {isOpen && <GiveCodeDialog code={code} onGiven={onGiven} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
 
 function ProductForm({ product, prefill, navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
   const products = useProductActions();
-  const { form, gstCharged } = useProductForm({
+  const { form, gstCharged, shown } = useProductForm({
     product,
     prefill,
     onSaved(name) {
@@ -41,7 +55,8 @@ function ProductForm({ product, prefill, navigation }) {
 
   return (
     <FormScreen form={form} title={t(product ? 'products.edit' : 'products.add')}>
-      <ProductFields form={form} gstCharged={gstCharged} isNew={!product} />
+      {prefill?.barcode ? <HaveItButton code={prefill.barcode} onGiven={() => navigation.goBack()} /> : null}
+      <ProductFields form={form} gstCharged={gstCharged} shown={shown} />
       {product && (
         <Button
           kind="tinted"
@@ -59,7 +74,10 @@ function ProductForm({ product, prefill, navigation }) {
 export function ProductFormScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { productId, name, barcode } = route.params ?? {};
-  if (!productId) return <ProductForm prefill={{ name, barcode }} navigation={navigation} />;
+  if (!productId)
+    return (
+      <ProductForm prefill={{ name, barcode: barcode && readScan(barcode).code }} navigation={navigation} />
+    );
   return (
     <WithProduct productId={productId} title={t('products.edit')}>
       {(product) => <ProductForm product={product} navigation={navigation} />}

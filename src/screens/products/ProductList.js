@@ -1,20 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Text } from '../../components/common/Text.js';
-import { CardList } from '../../components/stock/CardList.js';
 import { StockTools } from '../../components/stock/StockTools.js';
 import { formatCount } from '../../core/money/format.js';
+import { useCatalogue } from '../../hooks/common/useCatalogue.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useUnfinishedWork } from '../../hooks/stock/useUnfinishedWork.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { RecordList } from '../common/RecordList.js';
+import { BulkActions } from './BulkActions.js';
+import { ProductDetail } from './ProductDetailScreen.js';
 import { NO_FILTER } from './ProductFilters.js';
 import { ProductRow } from './ProductRow.js';
+import { useProductColumns } from './useProductColumns.js';
 
-function Tools() {
+export function Tools({ inline }) {
   const navigation = useNavigation();
-  return <StockTools unfinished={useUnfinishedWork()} onOpen={navigation.navigate} />;
+  return <StockTools inline={inline} unfinished={useUnfinishedWork()} onOpen={navigation.navigate} />;
 }
 
 function CategoryHeading({ row: { category, count } }) {
@@ -37,20 +42,39 @@ function NoMatch({ filter, onFilter }) {
   return <EmptyState icon="search-outline" message={t('products.noMatch')} action={action} />;
 }
 
+// The choice outlasts a search, so that products can be gathered by several.
+function PickedActions({ picked, onPick }) {
+  const { catalogue, state } = useCatalogue();
+  const products = useMemo(
+    () => (state.loaded ? [...new Set([...picked].map(catalogue.get))].filter(Boolean) : []),
+    [catalogue, state, picked],
+  );
+  return <BulkActions products={products} onClear={() => onPick(new Set())} />;
+}
+
 // Memoised, so that neither a key press nor opening another screen waits for its rows.
-export const ProductList = memo(function ProductList({ rows, filter, onFilter, onEnd }) {
+export const ProductList = memo(function ProductList({ rows, filter, picked, onPick, onFilter, onEnd }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const open = useCallback(({ id }) => navigation.navigate('ProductDetail', { productId: id }), [navigation]);
   return (
-    <CardList
+    <RecordList
       testID="product-list"
-      data={rows}
-      renderItem={({ item }) =>
-        item.isHeading ? <CategoryHeading row={item} /> : <ProductRow product={item} onPress={open} />
+      label={t('tabs.Products')}
+      rows={rows}
+      columns={useProductColumns()}
+      renderCard={(row) =>
+        row.isHeading ? <CategoryHeading row={row} /> : <ProductRow product={row} onPress={open} />
       }
+      renderDetail={(product) => <ProductDetail product={product} navigation={navigation} />}
+      onOpen={({ id }) => navigation.navigate('ProductForm', { productId: id })}
       onEndReached={onEnd}
-      ListHeaderComponent={filter.query ? null : Tools}
-      ListEmptyComponent={<NoMatch filter={filter} onFilter={onFilter} />}
+      header={filter.query || isWide ? null : <Tools />}
+      empty={<NoMatch filter={filter} onFilter={onFilter} />}
+      picked={picked}
+      onPick={onPick}
+      pickedActions={<PickedActions picked={picked} onPick={onPick} />}
     />
   );
 });

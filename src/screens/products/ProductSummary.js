@@ -5,15 +5,19 @@ import { Button } from '../../components/common/Button.js';
 import { Card, Column, Row } from '../../components/common/Layout.js';
 import { Pill } from '../../components/common/Pill.js';
 import { Text } from '../../components/common/Text.js';
+import { OldPriceRow, PackRow } from '../../components/products/PriceRows.js';
 import { Figure } from '../../components/stock/Figure.js';
 import { stockPillProps } from '../../components/stock/stockLevels.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { daysLeft, suggestedLevel, weeklySales } from '../../core/stock/demand.js';
 import { useAttempt } from '../../hooks/common/useAttempt.js';
+import { useProductActions } from '../../hooks/products/useProductActions.js';
+import { useUndoToast } from '../../hooks/products/useUndoToast.js';
 import { useSalesPace, useSetLevels } from '../../hooks/stock/useStockFigures.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
+import { MergedProducts } from './MergeParts.js';
 import { ProductPicture } from './ProductPicture.js';
 
 function Outlook({ product }) {
@@ -80,9 +84,38 @@ function Stock({ product }) {
   );
 }
 
+function OtherPrices({ product }) {
+  const { t } = useTranslation();
+  const products = useProductActions();
+  const tell = useUndoToast();
+  const { attempt } = useAttempt();
+  const { id, oldPrice, packs } = product;
+
+  async function dropOldPrice() {
+    await products.update(id, { oldPrice: null });
+    tell(t('products.oldPrice.dropped'), () => products.update(id, { oldPrice }));
+  }
+
+  return (
+    <Column gap="none">
+      {oldPrice && <OldPriceRow product={product} onDrop={() => attempt(dropOldPrice)} />}
+      {packs.map((pack) => (
+        <PackRow key={pack.id} pack={pack} product={product} />
+      ))}
+    </Column>
+  );
+}
+
 export const ProductSummary = memo(function ProductSummary({ product }) {
   const { t } = useTranslation();
-  const labels = [product.category, product.brand, product.barcode].filter(Boolean).join(' · ');
+  const labels = [
+    product.category,
+    product.brand,
+    ...product.barcodes,
+    ...product.scaleItems.map((item) => t('products.scale.item', { item })),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const prices = ['salePricePaise', 'mrpPaise', 'costPaise'].filter((name) => product[name] != null);
   return (
     <Card style={styles.card}>
@@ -108,7 +141,9 @@ export const ProductSummary = memo(function ProductSummary({ product }) {
           />
         ))}
       </Row>
+      {(product.oldPrice || product.packs.length > 0) && <OtherPrices product={product} />}
       {product.tracked ? <Stock product={product} /> : <Banner message={t('stock.detail.untracked')} />}
+      <MergedProducts product={product} />
     </Card>
   );
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Dialog } from '../../components/common/Dialog.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -6,10 +7,14 @@ import { ListRow } from '../../components/common/ListRow.js';
 import { useExports } from '../../hooks/imports/useExports.js';
 import { useSampleCatalogue } from '../../hooks/products/useSampleCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { ScaleSetupDialog } from './codes/ScaleSetupDialog.js';
 
-export function ProductsMenu({ onImport }) {
+export function ProductsMenu() {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const [setsScale, setSetsScale] = useState(false);
+  const closeScale = () => setSetsScale(false);
   const { exportProducts } = useExports();
   const samples = useSampleCatalogue();
 
@@ -27,9 +32,19 @@ export function ProductsMenu({ onImport }) {
             <ListRow
               icon="document-attach-outline"
               title={t('products.import')}
-              onPress={closeAnd(onImport)}
+              onPress={closeAnd(() => navigation.navigate('ImportProducts'))}
             />
             <ListRow icon="share-outline" title={t('products.export')} onPress={closeAnd(exportProducts)} />
+            <ListRow
+              icon="pricetags-outline"
+              title={t('products.categories.title')}
+              onPress={closeAnd(() => navigation.navigate('Categories'))}
+            />
+            <ListRow
+              icon="scale-outline"
+              title={t('products.scale.title')}
+              onPress={closeAnd(() => setSetsScale(true))}
+            />
             {samples.present && (
               <ListRow
                 icon="trash-outline"
@@ -41,6 +56,7 @@ export function ProductsMenu({ onImport }) {
           </Card>
         </Dialog>
       )}
+      {setsScale && <ScaleSetupDialog onGiven={closeScale} onClose={closeScale} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { IconButton } from '../../components/common/IconButton.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useProductList } from '../../hooks/products/useProductList.js';
 import { useProductScanner } from '../../hooks/products/useProductScanner.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -7,16 +8,19 @@ import { EmptyShop } from '../billing/EmptyShop.js';
 import { Screen } from '../common/Screen.js';
 import { CatalogueLoading } from './CatalogueLoading.js';
 import { NO_FILTER, ProductFilters } from './ProductFilters.js';
-import { ProductList } from './ProductList.js';
+import { ProductList, Tools } from './ProductList.js';
 import { ProductsMenu } from './ProductsMenu.js';
 
 export function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(NO_FILTER);
+  const [picked, setPicked] = useState(() => new Set());
+  const isWide = useIsWide();
   const shownFilter = useDeferredValue(filter);
-  const { view, rows, counts, loaded, isEmptyShop, showMore } = useProductList(shownFilter);
+  const { view, rows, counts, loaded, isEmptyShop, showMore } = useProductList(shownFilter, {
+    isTable: isWide,
+  });
   const add = () => navigation.navigate('ProductForm');
-  const importFile = () => navigation.navigate('ImportProducts');
 
   // A scan that began outside the search box has left its code there.
   function openScanned(screen, params) {
@@ -32,20 +36,29 @@ export function ProductsScreen({ navigation }) {
 
   const actions = (
     <>
+      {isWide && !isEmptyShop && <Tools inline />}
       {!isEmptyShop && (
         <IconButton tinted tone="primary" icon="add" label={t('products.add')} onPress={add} />
       )}
-      <ProductsMenu onImport={importFile} />
+      <ProductsMenu />
     </>
   );
   return (
-    <Screen title={t('tabs.Products')} actions={actions} scroll={false}>
+    <Screen title={t('tabs.Products')} actions={actions} width={isWide ? 'full' : 'list'} scroll={false}>
       {!loaded && <CatalogueLoading />}
       {isEmptyShop && <EmptyShop />}
       {loaded && !isEmptyShop && (
         <>
           <ProductFilters filter={filter} counts={counts} onChange={setFilter} onCode={lookUp} />
-          <ProductList key={view} rows={rows} filter={shownFilter} onFilter={setFilter} onEnd={showMore} />
+          <ProductList
+            key={view}
+            rows={rows}
+            filter={shownFilter}
+            picked={picked}
+            onPick={setPicked}
+            onFilter={setFilter}
+            onEnd={showMore}
+          />
         </>
       )}
     </Screen>

@@ -1,1 +1,1 @@
-export const PRODUCTS_ROUTES = ['ProductForm', 'ProductDetail'];
+export const PRODUCTS_ROUTES = ['ProductForm', 'ProductDetail', 'Categories'];

@@ -203,6 +203,7 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     get: (id) => shelves.get(keptIds.get(id) ?? id),
     all: shelves.all,
     search,
+    index: currentIndex,
     rank: (text, limit) => currentIndex().rank(text, limit),
     /** What a scan means, as `[{ product, pack?, qtyMilli?, amountPaise? }]`, even before all have loaded. */
     readCode,
@@ -211,7 +212,7 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     byBarcode: async (code) => (await readCode(code)).map(({ product }) => product),
     /** `mostSold(limit, categoryId)`, where the category is optional. */
     mostSold: shelves.mostSold,
-    /** The categories that hold a product, as `{ id, name }`. */
+    /** The categories that hold a product, as `{ id, name, count }`. */
     categories: shelves.categories,
     dispose() {
       isDisposed = true;

@@ -1,4 +1,4 @@
-import { checkMerge } from '../../core/products/productRules.js';
+import { mergeProblem } from '../../core/products/productRules.js';
 import { mergeRecords, undoMerge } from '../sync/merges.js';
 import { createCatalogue } from './catalogue.js';
 
@@ -8,7 +8,8 @@ export function createProductMerges({ store, clock, use }) {
   return {
     merge: ({ goneId, keptId }) =>
       write(async (tx) => {
-        checkMerge(await tx.row('products', goneId), await tx.row('products', keptId));
+        const problem = mergeProblem(await tx.row('products', goneId), await tx.row('products', keptId));
+        if (problem) throw problem;
         await mergeRecords(tx, 'products', { goneId, keptId }, clock.now());
       }),
     undo: (goneId) => write((tx) => undoMerge(tx, goneId)),

@@ -1,21 +1,11 @@
 import { codeRow, isWeighed } from '../../core/products/codes.js';
 import { InputError } from '../../core/InputError.js';
-import { readScaleLabel } from '../../core/products/scaleLabel.js';
-import { readScan } from '../../core/products/scannedCode.js';
 import { createCatalogue } from './catalogue.js';
 import { createProductRows } from './productRows.js';
 
 // A `label` here is { layout, item }: a scale's layout, and a product's number in that scale.
 export function createScaleLabels({ store, clock, use }) {
   const layouts = createProductRows(store).scaleLayouts;
-
-  async function labelOf(scanned) {
-    for (const layout of await layouts()) {
-      const reading = readScaleLabel(readScan(scanned).code, layout);
-      if (reading) return { layout, item: reading.item };
-    }
-    return null;
-  }
 
   // A number means one product, so it is taken from any that had it.
   async function assign({ layout: { id, pattern, measure }, item }, product) {
@@ -35,5 +25,5 @@ export function createScaleLabels({ store, clock, use }) {
 
   const remove = (id) => store.write((tx) => tx.save('scaleLayouts', [{ id, deleted: true }]));
 
-  return { layouts, labelOf, assign, remove };
+  return { layouts, assign, remove };
 }

@@ -50,7 +50,7 @@ export function createShelves() {
 
   const categories = () =>
     [...byCategory]
-      .map(([id, held]) => ({ id, name: held.values().next().value?.category }))
+      .map(([id, held]) => ({ id, name: held.values().next().value?.category, count: held.size }))
       .filter(({ name }) => name)
       .sort((one, other) => (one.name < other.name ? -1 : 1));
 

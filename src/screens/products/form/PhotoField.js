@@ -1,13 +1,13 @@
-import { Button } from '../../components/common/Button.js';
-import { Field } from '../../components/common/Field.js';
-import { IconButton } from '../../components/common/IconButton.js';
-import { Row } from '../../components/common/Layout.js';
-import { useFormValue } from '../../hooks/common/useForm.js';
-import { useImageUri } from '../../hooks/media/useImageUri.js';
-import { usePhotoPicker } from '../../hooks/products/usePhotoPicker.js';
-import { useTranslation } from '../../locales/useTranslation.js';
-import { errorText } from '../../utils/errorText.js';
-import { Photo } from './ProductPicture.js';
+import { Button } from '../../../components/common/Button.js';
+import { Field } from '../../../components/common/Field.js';
+import { IconButton } from '../../../components/common/IconButton.js';
+import { Row } from '../../../components/common/Layout.js';
+import { useFormValue } from '../../../hooks/common/useForm.js';
+import { useImageUri } from '../../../hooks/media/useImageUri.js';
+import { usePhotoPicker } from '../../../hooks/products/usePhotoPicker.js';
+import { useTranslation } from '../../../locales/useTranslation.js';
+import { errorText } from '../../../utils/errorText.js';
+import { Photo } from '../ProductPicture.js';
 
 export function PhotoField({ form }) {
   const { t } = useTranslation();
