@@ -1,16 +1,17 @@
+import { withManifestRules } from './scripts/android/withManifestRules.js';
 import { withPermissions } from './scripts/android/withPermissions.js';
 import { BRAND } from './scripts/support/brand.js';
 
 const { ANDROID_PACKAGE, ANDROID_VERSION_CODE, SERVER_URL } = process.env;
 const MARK = './assets/adaptive-icon.png';
 
-export default withPermissions({
+const config = {
   name: BRAND.shortName,
   slug: 'retail-shop-billing',
   platforms: ['android', 'web'],
   icon: './assets/icon.png',
   primaryColor: BRAND.color,
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   android: {
     package: ANDROID_PACKAGE || 'app.retailshopbilling',
     versionCode: Number(ANDROID_VERSION_CODE || 1),
@@ -28,4 +29,6 @@ export default withPermissions({
     ['expo-splash-screen', { image: MARK, imageWidth: 220, backgroundColor: BRAND.color }],
   ],
   extra: { serverUrl: SERVER_URL || undefined },
-});
+};
+
+export default withManifestRules(withPermissions(config));

@@ -11,13 +11,13 @@ const DEFAULT_BACKUP_DAYS = 14;
 const DEFAULT_ACCOUNT_LIMIT_MB = 30_000;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
-function userDataFolder({ LOCALAPPDATA, XDG_DATA_HOME } = process.env) {
+export function userDataFolder({ LOCALAPPDATA, XDG_DATA_HOME } = process.env) {
   if (process.platform === 'win32') return LOCALAPPDATA || join(homedir(), 'AppData', 'Local');
   if (process.platform === 'darwin') return join(homedir(), 'Library', 'Application Support');
   return XDG_DATA_HOME || join(homedir(), '.local', 'share');
 }
 
-function isInside(folder, file) {
+export function isInside(folder, file) {
   const path = relative(folder, file);
   return path.split(sep)[0] !== '..' && !isAbsolute(path);
 }

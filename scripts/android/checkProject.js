@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { X509Certificate } from 'node:crypto';
 import { cpSync, existsSync, globSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import configPlugins from 'expo/config-plugins';
@@ -6,6 +7,7 @@ import { inProject } from '../support/project.js';
 import { commandFile, runExpo, runNode } from '../support/run.js';
 import { withTemporaryFolder } from '../support/temporaryFolder.js';
 import { OPTIONAL_HARDWARE, PERMISSIONS } from './permissions.js';
+import { EXTRA_ROOTS, INPUT_CHANGES, REPORT_UPLOADER } from './withManifestRules.js';
 
 const readXml = (path) => configPlugins.XML.readXMLAsync({ path });
 
@@ -86,6 +88,29 @@ function checkApplication(manifest, main) {
   console.log('Backup and plain HTTP are off. The icons and the splash screen are in place.');
 }
 
+async function checkRules(manifest, main) {
+  const [application] = manifest.application;
+  const claimed = application.activity[0].$['android:configChanges'].split('|');
+  assert.deepEqual(
+    INPUT_CHANGES.filter((change) => !claimed.includes(change)),
+    [],
+  );
+  assert.equal(
+    application.service.find((service) => nameOf(service) === REPORT_UPLOADER).$['tools:node'],
+    'remove',
+  );
+
+  const fileOf = (resource, extension) => join(main, 'res', resource.slice(1) + extension);
+  const rules = await readXml(fileOf(application.$['android:networkSecurityConfig'], '.xml'));
+  const [base] = rules['network-security-config']['base-config'];
+  assert.equal(base.$.cleartextTrafficPermitted, 'false');
+  const [system, ...added] = base['trust-anchors'][0].certificates.map(({ $ }) => $.src);
+  const subjectOf = (resource) =>
+    new X509Certificate(readFileSync(fileOf(resource, '.pem'))).toLegacyObject().subject.CN;
+  assert.deepEqual([system, ...added.map(subjectOf)], ['system', ...Object.values(EXTRA_ROOTS)]);
+  console.log("A scanner restarts nothing, ML Kit's uploader is removed, and Let's Encrypt is trusted.");
+}
+
 async function checkServerAddress() {
   const config = await runExpo(['config', '--type', 'public', '--json'], {
     env: { SERVER_URL },
@@ -104,5 +129,6 @@ export const checkProject = () =>
     checkLinking(linked);
     await checkPermissions(manifest, linked);
     checkApplication(manifest, main);
+    await checkRules(manifest, main);
     await checkServerAddress();
   });

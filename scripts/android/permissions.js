@@ -12,6 +12,9 @@ export const PERMISSIONS = {
   [android('RECORD_AUDIO')]: {},
   [android('POST_NOTIFICATIONS')]: {},
   [android('VIBRATE')]: {},
+  // For syncing in the background, also after the phone restarts.
+  [android('WAKE_LOCK')]: {},
+  [android('RECEIVE_BOOT_COMPLETED')]: {},
   [android('BLUETOOTH_CONNECT')]: {},
   [android('BLUETOOTH_SCAN')]: { 'android:usesPermissionFlags': 'neverForLocation' },
   // Before Android 12, looking for a printer counts as finding the phone's location.
@@ -26,12 +29,11 @@ export const PERMISSIONS = {
 /** What Expo's template and the libraries would add, for features that the app doesn't use. */
 export const BLOCKED_PERMISSIONS = [
   android('READ_EXTERNAL_STORAGE'),
-  android('RECEIVE_BOOT_COMPLETED'),
   android('SYSTEM_ALERT_WINDOW'),
-  // The rest come from Maven libraries: fingerprints, push messages, install referrals and launcher badges.
+  // The rest come from Maven libraries: long jobs, fingerprints, push messages, install referrals and launcher badges.
+  android('FOREGROUND_SERVICE'),
   android('USE_BIOMETRIC'),
   android('USE_FINGERPRINT'),
-  android('WAKE_LOCK'),
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   android('READ_APP_BADGE'),

@@ -1,28 +1,27 @@
 import { ShopProvider } from '../context/ShopProvider.js';
 import { useShop } from '../hooks/common/useShop.js';
 import { useSessionState } from '../hooks/session/useSession.js';
-import { OpenFailedScreen } from '../screens/session/OpenFailedScreen.js';
-import { OtherWindowScreen } from '../screens/session/OtherWindowScreen.js';
-import { SignInScreen } from '../screens/session/SignInScreen.js';
 import { LaterCodeProvider, LaterScreen } from './LaterCode.js';
 import { ShopNavigator } from './ShopNavigator.js';
 
+const SCREEN_OF_STATUS = { elsewhere: 'OtherWindow', failed: 'OpenFailed', signedOut: 'SignIn' };
+
+const Alone = ({ name }) => (
+  <LaterCodeProvider>
+    <LaterScreen route={{ name }} />
+  </LaterCodeProvider>
+);
+
 function ShopRoot({ isDeleted }) {
   const shop = useShop();
-  if (shop && !isDeleted) return <ShopNavigator />;
-  return (
-    <LaterCodeProvider>
-      <LaterScreen route={{ name: isDeleted ? 'ShopDeleted' : 'NoShop' }} />
-    </LaterCodeProvider>
-  );
+  if (isDeleted) return <Alone name="ShopDeleted" />;
+  return shop ? <ShopNavigator /> : <Alone name="NoShop" />;
 }
 
 export function RootNavigator() {
-  const { status, services, error } = useSessionState();
+  const { status, services } = useSessionState();
   if (status === 'starting') return null;
-  if (status === 'elsewhere') return <OtherWindowScreen />;
-  if (status === 'failed') return <OpenFailedScreen error={error} />;
-  if (status === 'signedOut') return <SignInScreen />;
+  if (!services) return <Alone name={SCREEN_OF_STATUS[status]} />;
   return (
     <ShopProvider key={services.device.accountId} services={services}>
       <ShopRoot isDeleted={status === 'deleted'} />

@@ -2,10 +2,13 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import memoize from 'lodash/memoize.js';
 import { PRAGMAS } from '../config/pragmas.js';
 import { createTurns } from '../utils/turns.js';
+import { openWhenFree, watchFiles } from './databaseFiles';
+
+const open = (name) => openWhenFree(() => openDatabaseAsync(name));
 
 export async function openDatabase(name) {
-  const database = await openDatabaseAsync(name);
-  await database.execAsync(PRAGMAS);
+  const database = await open(name);
+  const [checkFiles] = await Promise.all([watchFiles(), database.execAsync(PRAGMAS)]);
   const statements = new Map();
 
   // Each call to the library is a trip to another thread, and keeping a statement saves two of them.
@@ -27,8 +30,17 @@ export async function openDatabase(name) {
   const turnsOf = memoize(createTurns);
   const inTurn = (sql, params, finish) => turnsOf(sql)(() => execute(sql, params, finish));
 
+  // The check runs beside the transaction's work, so a commit doesn't wait for it.
+  let filesLost = null;
+  async function exec(sql) {
+    if (sql.startsWith('BEGIN')) filesLost = checkFiles();
+    const refusal = sql === 'COMMIT' && (await filesLost);
+    if (refusal) throw refusal;
+    return database.execAsync(sql);
+  }
+
   return {
-    exec: (sql) => database.execAsync(sql),
+    exec,
     run: (sql, params) => inTurn(sql, params, () => {}),
     all: (sql, params) => inTurn(sql, params, (result) => result.getAllAsync()),
     async close() {
@@ -41,7 +53,7 @@ export async function openDatabase(name) {
 // An app that was killed leaves a journal full of old rows beside the database, and deleting would miss it.
 // Any write made without PRAGMAS ends by removing that journal.
 export async function deleteDatabase(name) {
-  const database = await openDatabaseAsync(name);
+  const database = await open(name);
   await database.execAsync('PRAGMA application_id = 1').finally(() => database.closeAsync());
   await deleteDatabaseAsync(name);
 }

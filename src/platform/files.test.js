@@ -36,6 +36,19 @@ describe.each([
     expect(await device.pick({ extensions: ['.csv'] })).toBeNull();
   });
 
+  test('writes and reads a file in pieces', async () => {
+    const device = open();
+    await device.saveInPieces(
+      { name: 'a.shopbackup', mimeType: 'application/octet-stream' },
+      async (write) => {
+        await write(Uint8Array.of(1, 2));
+        await write(Uint8Array.of(3, 4));
+      },
+    );
+    await device.offer('a.shopbackup', device.saved[0].bytes);
+    expect([...(await (await device.pick({})).readRange(1, 2))]).toEqual([2, 3]);
+  });
+
   test('saves a shorter file over an earlier one of its name', async () => {
     const device = open();
     await device.save({ name: 'a.csv', mimeType: 'text/csv', bytes: Uint8Array.of(1, 2, 3) });

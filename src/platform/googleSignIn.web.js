@@ -6,7 +6,7 @@ export const googleSignIn = {
       clientId,
       redirectUri: location.origin,
       responseType: ResponseType.IdToken,
-      scopes: ['openid'],
+      scopes: ['openid', 'email'],
       prompt: Prompt.SelectAccount,
       usePKCE: false,
       extraParams: { nonce },

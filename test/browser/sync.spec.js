@@ -117,10 +117,10 @@ test('a device that was offline during a deletion offers its unsent bill, and th
   await expect(page.getByLabel('Owner link')).toBeVisible();
 
   await stale.context.setOffline(false);
-  await expect(stale.page.getByText('1 bill on this device was never sent')).toBeVisible();
+  await expect(stale.page.getByText('This device has work that was never sent')).toBeVisible();
   await stale.page.reload();
   const download = stale.page.waitForEvent('download');
-  await button(stale.page, 'Save unsent bills as CSV').click();
+  await button(stale.page, 'Save unsent work as CSV').click();
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(
     /A2-000001.*,48,48,0,0,Sugar 1kg,1,48/,
   );
@@ -131,7 +131,7 @@ test('a device that was offline during a deletion offers its unsent bill, and th
   expect(await storedFilesHold(stale.page, SUGAR.name)).toBe(false);
 });
 
-test('a device that is signed out from elsewhere finishes its sale, and sends it after signing in', async ({
+test('a device that is signed out from elsewhere finishes its sale, sees nothing else, and sends it after signing in', async ({
   page,
   server,
   openTwoDevices,
@@ -145,7 +145,11 @@ test('a device that is signed out from elsewhere finishes its sale, and sends it
 
   await lost.evaluate(() => window.dispatchEvent(new Event('online')));
   await expect(lost.getByText('You have been signed out')).toBeVisible();
-  await lost.waitForTimeout(1500);
+  for (const look of [() => openSettings(lost), () => openTab(lost, 'Customers')]) {
+    await look();
+    await expect(lost).toHaveURL(/:\d+\/$/);
+    await expect(searchBox(lost)).toBeVisible();
+  }
   await payCash(lost);
   await lost.waitForTimeout(1500);
   await button(lost, 'New bill').click();
@@ -168,7 +172,7 @@ test('signing out with a pending bill warns first, and keeps the bill for its ow
   await sell(page, 'Sugar');
   await openSettings(page);
   await button(page, 'Sign out').click();
-  await expect(page.getByText('1 change is not backed up yet')).toBeVisible();
+  await expect(page.getByText('1 change is not synced yet')).toBeVisible();
   await button(page, 'Cancel').click();
   await signOut(page);
   await expect(page.getByLabel('Owner link')).toBeVisible();
@@ -224,4 +228,23 @@ test('a second window says so, and takes over with the cart', async ({ page, con
   await button(page, 'Use this window').click();
   await expect(searchBox(page)).toBeVisible();
   await expect(page.getByText('9 left')).toBeVisible();
+});
+
+test('a device that was signed out from elsewhere lets go of a shop that is then deleted', async ({
+  page,
+  openTwoDevices,
+}) => {
+  const { page: lost } = await openTwoDevices();
+  await openSettings(page);
+  await button(page, /^Sign out other devices/).click();
+  await answer(page, 'Sign out');
+  await expect(page.getByText('Other devices are signed out')).toBeVisible();
+  await lost.reload();
+  await expect(lost.getByText('Sign in again to carry on')).toBeVisible();
+
+  await deleteAllData(page);
+  await expect(page.getByLabel('Owner link')).toBeVisible();
+  await lost.reload();
+  await expect(lost.getByText('This shop’s data has been deleted.')).toBeVisible();
+  expect(await storedFilesHold(lost, SUGAR.name)).toBe(false);
 });

@@ -4,8 +4,19 @@ export function createFakeFiles() {
   const saved = [];
   return {
     saved,
-    offer: (name, bytes) => void offered.push({ name, size: bytes.length, read: async () => bytes }),
+    offer: (name, bytes) =>
+      void offered.push({
+        name,
+        size: bytes.length,
+        read: async () => bytes,
+        readRange: async (start, length) => bytes.subarray(start, start + length),
+      }),
     pick: async () => offered.shift() ?? null,
     save: async (file) => void saved.push(file),
+    async saveInPieces(about, fill) {
+      const pieces = [];
+      await fill((bytes) => pieces.push(bytes));
+      saved.push({ ...about, bytes: Buffer.concat(pieces) });
+    },
   };
 }

@@ -44,6 +44,7 @@ export async function startGoogleIssuer({ clock = Date.now } = {}) {
     return {
       id_token: await idToken({
         sub: form.get('sub'),
+        ...(query.get('scope').includes('email') && { email: `${form.get('sub')}@example.com` }),
         aud: query.get('client_id'),
         nonce: query.get('nonce'),
       }),

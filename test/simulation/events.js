@@ -5,8 +5,12 @@ import { backUp } from '../../server/backup/backup.js';
 import { restore } from '../../server/backup/restore.js';
 import { businessDay } from '../../src/core/calendar/businessDay.js';
 import { deleteAllData, signOut } from '../../src/services/session/accountActions.js';
+import { restoreBackupFile, saveBackupFile } from '../../src/services/session/backupFile.js';
+import { joinAccount } from '../../src/services/session/localShops.js';
 import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
 import { readUnsentBills } from '../../src/services/sync/unsentBills.js';
+import { createFakeFiles } from '../fakes/files.js';
+import { nodeCipher } from '../support/nodeCipher.js';
 import { anyClockError, HOUR_MS } from './world.js';
 
 export async function sync(_, device) {
@@ -41,6 +45,20 @@ export async function leave(world, device) {
   if (world.folder) return;
   world.saw((await device.pending()) > 0 ? 'signOutWithPending' : 'signOut');
   await signOut(device.session);
+}
+
+export async function copyByBackupFile(world, from, to) {
+  world.saw('backupFile');
+  const files = createFakeFiles();
+  const sealing = { cipher: nodeCipher, password: 'a password' };
+  await saveBackupFile(from.shop, { ...sealing, files });
+  files.offer(files.saved[0].name, files.saved[0].bytes);
+  await restoreBackupFile(to.session, { ...sealing, file: await files.pick() });
+}
+
+export async function signInLate(world, device) {
+  await joinAccount(device.session, await device.signIn());
+  world.saw('lateSignIn');
 }
 
 export async function backUpServer(world) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { withTemporaryFolder } from '../../scripts/support/temporaryFolder.js';
+import { openLocalShop } from '../../src/services/session/localShops.js';
 import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
 import { checkBillsAreWhole, checkOutboxIsEmptyOrFailed, checkSameRows } from './checks.js';
 import * as events from './events.js';
@@ -26,6 +27,8 @@ const STEP_WEIGHTS = {
 // The slow and rare events go by the seed's number, so that any run of 100 seeds has them all.
 const planOf = (seed) => ({
   restores: seed % 4 === 0,
+  startsAlone: seed % 3 === 2,
+  copiesByFile: seed % 9 === 2,
   deletes: seed % 5 === 0,
   longBills: seed % 100 === 48,
   imports: seed % 100 === 7,
@@ -39,7 +42,10 @@ async function reachBilling(world, device) {
     await device.session.acceptEnd();
   }
   assert.notEqual(device.state.ended, 'deleted', 'a device believes that the shop was deleted');
-  if (device.state.status === 'signedOut') await device.signIn();
+  const [localShop] = device.session.saved().localShops;
+  if (device.state.status === 'signedOut')
+    await (localShop ? openLocalShop(device.session, localShop) : device.signIn());
+  if (localShop && (world.isCalm || world.random.chance(0.1))) await events.signInLate(world, device);
   const hasShop = async () => (await device.shop.store.rows('shops')).length > 0;
   if (!(await hasShop())) await events.sync(world, device);
   return hasShop();
@@ -96,10 +102,11 @@ async function settle(world) {
 
 async function play(world, plan) {
   const { random, devices } = world;
-  await devices[0].signIn();
+  await (plan.startsAlone ? openLocalShop(devices[0].session) : devices[0].signIn());
   await devices[0].setUpShop(random.chance(0.5) ? GST_SHOP : {});
   for (const work of ['addProduct', 'addCustomer']) await WORK[work].run(world, devices[0].shop);
-  if (random.chance(0.8)) await events.sync(world, devices[0]);
+  if (plan.copiesByFile) await events.copyByBackupFile(world, devices[0], devices[1]);
+  if (random.chance(0.8) && !plan.startsAlone) await events.sync(world, devices[0]);
 
   const backUpAt = random.below(STEPS / 2);
   const restoreAt = backUpAt + 1 + random.below(STEPS / 2 - 1);
@@ -107,7 +114,7 @@ async function play(world, plan) {
     world.saw('largeImport');
     await importProducts(world, devices[0].shop, IMPORT_ROWS);
   }
-  if (plan.longBills) await sellLongBills(world, devices[0]);
+  if (plan.longBills && (await reachBilling(world, devices[0]))) await sellLongBills(world, devices[0]);
   world.isCalm = false;
   for (let at = 0; at < STEPS; at += 1) {
     if (plan.restores && at === backUpAt) await events.backUpServer(world);

@@ -31,6 +31,7 @@ async function addDevice(world, number) {
     clock,
     learnsTime: true,
     newId: () => v7({ msecs: clock.now(), random: ids.bytes(16) }),
+    random: createRandom(world.seed, `codes ${number}`).next,
     wrapDatabase: disk.wrap,
   });
   device.disk = disk;

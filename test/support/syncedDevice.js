@@ -63,7 +63,7 @@ export async function openSyncedDevice(server, options = {}) {
       const adapter = server.adapterThrough?.((request, deliver) =>
         device.network(request, deliver).then(heard),
       );
-      const parts = { storage, secrets, adapter, openShop, deleteDatabase };
+      const parts = { storage, secrets, adapter, openShop, deleteDatabase, newId, random: options.random };
       device.session = device.app.createSession({ ...parts, defaultServerUrl: serverUrl });
       await device.session.start();
     },

@@ -17,8 +17,8 @@ export const PUSH_TYPE = 'application/vnd.shop-rows+json';
 export const MAX_PUSH_ROWS = 25_000;
 export const MAX_PUSH_BYTES = 32 * MIB;
 
-// The most that one row may hold. A bill is under 4 KB, and no form takes a text of over 1,000 characters.
-export const MAX_ROW_BYTES = 32 * 1024;
+// The most that one row may hold. A purchase of 300 lines is under 400 KB, and no form takes a text of over 1,000 characters.
+export const MAX_ROW_BYTES = MIB / 2;
 export const MAX_ROW_FIELDS = 100;
 export const MAX_TEXT_LENGTH = 5_000;
 

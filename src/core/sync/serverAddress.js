@@ -4,6 +4,8 @@ import { parseOwnerLink } from './protocol.js';
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?)(:\d{1,5})?(?:[/#]\S*)?$/i;
 const LOOPBACK = ['localhost', '127.0.0.1'];
 
+export const isLoopbackUrl = (url) => LOOPBACK.includes(ADDRESS.exec(url)?.[2]);
+
 // The { origin, secret } of a server's address or owner link. Only a link has a secret.
 export function parseServerAddress(text) {
   const match = ADDRESS.exec(text.trim());

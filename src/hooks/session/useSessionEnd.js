@@ -1,29 +1,43 @@
-import { useEffect } from 'react';
-import { OPEN_CART } from '../../services/billing/bills.js';
-import { useServices } from '../common/useService.js';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import { createCounter } from '../../services/billing/counter.js';
+import { useService } from '../common/useService.js';
 import { useSession, useSessionState } from './useSession.js';
 
-const LOOK_EVERY_MS = 400;
+const GRACE_MS = 10 * 60 * 1000;
+const SALE_ROUTES = ['Billing', 'Printer'];
+const IS_FORM = /(Form|Profile|Adjust)$/;
 
-// Leaves the shop once the server has ended the session, but never during a sale or while `isBusy()`.
-// It waits for two quiet looks in a row, since a sale's cart goes a moment before its Bill Done shows.
-export function useSessionEnd(isBusy) {
+// Once the server has ended the session, the device may be in a stranger's hands. It finishes the sale and the
+// form that it had in hand at that moment, shows nothing else, and then leaves the shop.
+export function useSessionEnd() {
   const session = useSession();
-  const { store } = useServices();
+  const counter = useService(createCounter);
+  const navigation = use(NavigationContainerRefContext);
   const { ended } = useSessionState();
 
   useEffect(() => {
     if (!ended) return;
-    let quietLooks = 0;
-    const timer = setInterval(async () => {
-      const cart = await store.getLocal(OPEN_CART);
-      quietLooks = cart?.lines.length > 0 || isBusy() ? 0 : quietLooks + 1;
-      if (quietLooks !== 2) return;
-      clearInterval(timer);
-      await session.acceptEnd();
-    }, LOOK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [ended, isBusy, session, store]);
+    const { cart: lastCart } = counter.state.get();
+    const lastRoute = navigation.getCurrentRoute();
+
+    function check() {
+      const { cart, stage } = counter.state.get();
+      const { key, name } = navigation.getCurrentRoute();
+      if (key === lastRoute.key && IS_FORM.test(name)) return;
+      const isSelling = cart.id === lastCart.id && cart.lines.length > 0 && lastCart.lines.length > 0;
+      if (!isSelling && stage !== 'done') session.acceptEnd();
+      else if (!SALE_ROUTES.includes(name)) navigation.navigate('Tabs', { screen: 'Billing' }, { pop: true });
+    }
+
+    const timer = setTimeout(session.acceptEnd, GRACE_MS);
+    const watchers = [counter.state.subscribe(check), navigation.addListener('state', check)];
+    check();
+    return () => {
+      clearTimeout(timer);
+      for (const unwatch of watchers) unwatch();
+    };
+  }, [ended, session, counter, navigation]);
 
   return ended;
 }

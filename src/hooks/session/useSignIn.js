@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { askGoogle } from '../../context/account.js';
 import { useSession, useSessionState } from './useSession.js';
 
 // The ways to sign in that a server offers: { methods, error }, both unset while it is being asked.
@@ -25,20 +26,20 @@ function useMethods(serverUrl) {
   return { methods, methodsError: error, askAgain: () => setAttempt(attempt + 1) };
 }
 
+// While a shop with no account is open, a sign-in ends with an `arrival` for the owner to decide on.
 export function useSignIn() {
   const session = useSession();
   const { ended } = useSessionState();
   const [serverUrl, setServerUrl] = useState(session.serverUrl);
-  const [{ busy, failure }, setProgress] = useState({ busy: false });
+  const [{ busy, failure, wasByLink, arrival }, setProgress] = useState({ busy: false });
   const found = useMethods(serverUrl);
 
-  const attempt = useCallback(async (signIn) => {
+  const attempt = useCallback(async (signIn, { wasByLink = true } = {}) => {
     setProgress({ busy: true });
     try {
-      await signIn();
-      setProgress({ busy: false });
+      setProgress({ busy: false, arrival: await signIn() });
     } catch (error) {
-      setProgress({ busy: false, failure: error });
+      setProgress({ busy: false, failure: error, wasByLink });
     }
   }, []);
 
@@ -49,7 +50,6 @@ export function useSignIn() {
       session.openedLink.set(null);
       attempt(() => session.signInByLink(session.serverUrl(), secret));
     }
-    session.forgetScreen();
     signInByOpenedLink();
     return session.openedLink.subscribe(signInByOpenedLink);
   }, [session, attempt]);
@@ -63,6 +63,8 @@ export function useSignIn() {
     ended,
     busy,
     failure,
+    wasByLink,
+    arrival,
     byLink,
 
     async chooseServer({ origin, secret }) {
@@ -73,9 +75,12 @@ export function useSignIn() {
     },
 
     withGoogle: () =>
-      attempt(async () => {
-        const idToken = await session.askGoogle(serverUrl, found.methods.google);
-        if (idToken) await session.signInWithGoogle(serverUrl, idToken);
-      }),
+      attempt(
+        async () => {
+          const idToken = await askGoogle(session, serverUrl, found.methods.google);
+          if (idToken) await session.signInWithGoogle(serverUrl, idToken);
+        },
+        { wasByLink: false },
+      ),
   };
 }

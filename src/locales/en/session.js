@@ -3,19 +3,19 @@ export const signIn = {
   withGoogle: 'Sign in with Google',
   withLink: 'Sign in',
   ownerLink: 'Owner link',
-  ownerLinkHint: 'Paste the link that the server showed when it started',
-  badLink: 'Paste the whole link. It has #owner= in it',
-  oldLink: 'The link changes each time the server starts, so use the latest one.',
   failed: 'Sign-in failed, try again',
   expired: 'Sign in again to carry on. Your bills and the open cart are safe on this device.',
   deleted: 'This shop’s data has been deleted.',
-  noGoogle: 'Google sign-in appears here once the server has a Google client id.',
   noMethod: 'This server needs Google sign-in, and it is not set up. Tell the person who runs the server.',
   server: 'Server address',
   serverHint: 'Type or scan the address, or the owner link',
   badAddress: 'Type an address like https://shop.example.com',
   connect: 'Connect',
   scan: 'Scan QR',
+  ownerLinkHint: 'Paste the server’s link, or one from Add a device',
+  badLink: 'Paste the whole link. It has #owner= or #device= in it',
+  oldLink: 'This link is used or out of date. Get a new one from Add a device, or use the server’s latest.',
+  withQrOrLink: 'Sign in with a QR or link',
 };
 
 export const session = {
@@ -26,16 +26,19 @@ export const session = {
   failedTitle: 'Could not open your shop',
   failedMessage:
     'Nothing has been deleted. Free some storage space, leave private browsing if it is on, and try again.',
-  expired: 'You have been signed out. Finish what you are doing, then sign in again.',
+  expired: 'You have been signed out. Finish this sale, then sign in again.',
   deleted: 'This shop was deleted on another device.',
   deletedTitle: 'This shop was deleted',
-  deletedMessage_one: '{{count, grouped}} bill on this device was never sent. Save it before it is removed.',
-  deletedMessage_other:
-    '{{count, grouped}} bills on this device were never sent. Save them before they are removed.',
-  saveUnsent: 'Save unsent bills as CSV',
   removeCopy: 'Remove from this device',
   removeUnsavedTitle: 'Remove without saving?',
-  removeUnsavedMessage: 'These bills exist nowhere else.',
+  nothingDeleted: 'Nothing has been deleted.',
+  stillHeld: 'Another window still has the shop open. Close it, then try again.',
+  storageCleared:
+    'Not saved: this browser’s data was cleared. In Settings, export or back up what is still open, then reload the page.',
+  deletedMessage: 'This device has work that was never sent. Save it before it is removed.',
+  saveUnsent: 'Save unsent work as CSV',
+  savePhotos: 'Save unsent photos',
+  removeUnsavedMessage: 'This work exists nowhere else.',
 };
 
 export const account = {
@@ -52,12 +55,6 @@ export const account = {
   signInAgain: 'Sign in',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
-  signOutMessage:
-    'If the server confirms its backup, the shop is removed from this device until you sign in again. The open cart and held bills are not backed up, and go with it.',
-  signOutPending_one:
-    '{{count, grouped}} change is not backed up yet. It stays on this device, and is sent when you sign in here again.',
-  signOutPending_other:
-    '{{count, grouped}} changes are not backed up yet. They stay on this device, and are sent when you sign in here again.',
   signOutOthers: 'Sign out other devices',
   signOutOthersHint: 'Use this if a phone is lost',
   signOutOthersMessage: 'Every other device must sign in again. Their unsent bills stay on them until then.',
@@ -67,6 +64,15 @@ export const account = {
     'This deletes every bill, product, customer and photo from the server and from all your devices. It cannot be undone, and it needs internet.',
   deleteLabel: 'Type DELETE to confirm',
   deleteMismatch: 'Type the word DELETE',
+  signOutMessage:
+    'Everything is on the server. The shop is removed from this device, and signing in again needs internet.',
+  signOutOffline:
+    'The server is not answering. You cannot bill on this device until you sign in again, and that needs the server.',
+  signOutPending_one:
+    '{{count, grouped}} change is not synced yet. It stays on this device, and is sent when you sign in here again.',
+  signOutPending_other:
+    '{{count, grouped}} changes are not synced yet. They stay on this device, and are sent when you sign in here again.',
+  signOutDrafts: 'Unfinished, and only on this device: {{drafts}}. Sign in here again to finish.',
 };
 
 export const unsentBills = {
@@ -78,4 +84,85 @@ export const unsentBills = {
   total: 'Bill total',
   item: 'Item',
   itemAmount: 'Item amount',
+  what: 'What',
+  name: 'Name',
+  amount: 'Amount',
+  details: 'Details',
+};
+
+export const drafts = {
+  openCart: 'Open cart',
+  heldCarts: 'Held bills',
+  openOrders: 'Open orders',
+  openDelivery: 'Half-entered delivery',
+  shelfCount: 'Stock count',
+};
+
+export const localShop = {
+  start: 'Start without an account',
+  startHint: 'No internet needed. You can sign in later.',
+  onlyHere: 'Only on this device',
+  warning:
+    'This shop is only on this device. If the device is lost or the app’s data is cleared, only a backup file brings it back.',
+  signIn: 'Sign in to sync',
+  signInHint: 'Keep the shop on a server, and use it on more devices',
+  signInMessage: 'Nothing is uploaded until you have checked the server and the account.',
+  linksAccount: 'The account that this link belongs to',
+  accountsShop: 'The shop in this account',
+  uploadMessage:
+    'All of {{name}} will be uploaded here: bills, khata, stock and photos. Go on only if you trust this server.',
+  upload: 'Upload my shop',
+  otherShopMessage:
+    'This account has another shop, and two shops are never mixed. {{name}} stays on this device: sign out of the account to open it again.',
+  openOther: 'Open the account’s shop',
+  close: 'Open or restore another shop',
+  closeHint: 'This one stays on this device',
+  deleteMessage:
+    'This deletes every bill, product, customer and photo from this device. Only a backup file can bring them back.',
+  tooMany: 'This device already holds {{most}} shops. Open one and delete it first.',
+};
+
+export const backupFile = {
+  title: 'Backup',
+  none: 'No backup file yet',
+  last: 'Last backup file: {{when}}',
+  due: 'Only here. Back up now',
+  dueMessage: 'A week of work is only on this device, and in no backup. Make a backup file now.',
+  make: 'Make a backup file',
+  makeMessage:
+    'The file holds the whole shop. Keep it off this device, as on Drive or WhatsApp. Write the password down: nobody can open the file without it.',
+  made: 'Backup file made. Keep it off this device',
+  password: 'Password',
+  again: 'Type it again',
+  tooShort: 'Use at least {{least}} characters',
+  mismatch: 'The two passwords differ',
+  restoreTitle: 'Restore from a backup file',
+  restoreMessage: '{{name}} opens as a shop of its own. Nothing on this device is replaced.',
+  restore: 'Restore',
+  wrongPassword: 'Wrong password, or the file is damaged',
+  damaged: 'The file is damaged or cut short. Nothing was changed. Try another copy.',
+  notABackup: 'This is not a backup file of this app. Its name ends in .shopbackup',
+  newer: 'A newer app made this file. Update the app first.',
+};
+
+export const serverBackup = {
+  title: 'Server backup',
+  last: 'Last backup: {{when}}',
+  none: 'This shop is in no daily backup yet',
+  inFolder: 'On the server, in {{folder}}. If that disk fails, only a copy kept elsewhere helps.',
+  onServer: 'In the server’s backup folder',
+  unknown: 'Not known: the server did not say',
+  off: 'Daily backups are turned off on this server.',
+  failed: 'The latest backup failed. The server’s disk may be full. Tell the person who runs it.',
+};
+
+export const addDevice = {
+  title: 'Add a device',
+  hint: 'Bill from another phone or PC',
+  message: 'On the other device, scan this from the app’s Sign-in screen, or open the link in a browser.',
+  qr: 'Sign-in QR code',
+  limits: 'It works once, for 10 minutes. Whoever uses it gets the whole shop.',
+  copy: 'Copy link',
+  copied: 'Link copied',
+  thisPcOnly: 'This address works only on this PC. For a phone, the server needs an https:// address.',
 };

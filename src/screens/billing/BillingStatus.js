@@ -5,30 +5,47 @@ import { Icon } from '../../components/common/Icon.js';
 import { Text } from '../../components/common/Text.js';
 import { Touchable } from '../../components/common/Touchable.js';
 import { formatCount, formatRupeesShort } from '../../core/money/format.js';
+import { useServices } from '../../hooks/common/useService.js';
 import { useTodaySales } from '../../hooks/reports/useTodaySales.js';
+import { useBackupState } from '../../hooks/session/useBackupState.js';
 import { usePendingCount } from '../../hooks/sync/usePendingCount.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, size, space, tones } from '../../styles/theme.js';
+
+function Unsynced({ onPress }) {
+  const { t } = useTranslation();
+  const count = usePendingCount();
+  if (count === 0) return null;
+  return (
+    <Touchable label={t('billing.unsynced', { count })} onPress={onPress} style={styles.item}>
+      <Icon name="cloud-upload-outline" size={18} tone="warning" />
+      <Text variant="small" tone="warning">
+        {formatCount(count)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function OnlyHere({ onPress }) {
+  const { t } = useTranslation();
+  const { isDue } = useBackupState();
+  return (
+    <Touchable onPress={onPress} style={[styles.item, styles.onlyHere, isDue && styles.due]}>
+      <Text center variant="small" tone={isDue ? 'danger' : 'warning'}>
+        {t(isDue ? 'backupFile.due' : 'localShop.onlyHere')}
+      </Text>
+    </Touchable>
+  );
+}
 
 export const BillingStatus = memo(function BillingStatus() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const amount = formatRupeesShort(useTodaySales());
-  const count = usePendingCount();
+  const Safety = useServices().device.isLocal ? OnlyHere : Unsynced;
   return (
     <>
-      {count > 0 && (
-        <Touchable
-          label={t('billing.unsynced', { count })}
-          onPress={() => navigation.navigate('Settings')}
-          style={styles.item}
-        >
-          <Icon name="cloud-upload-outline" size={18} tone="warning" />
-          <Text variant="small" tone="warning">
-            {formatCount(count)}
-          </Text>
-        </Touchable>
-      )}
+      <Safety onPress={() => navigation.navigate('Settings')} />
       <Touchable
         label={t('billing.todaySales', { amount })}
         onPress={() => navigation.navigate('DailySummary')}
@@ -47,5 +64,7 @@ export const BillingStatus = memo(function BillingStatus() {
 
 const styles = StyleSheet.create({
   item: { minWidth: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
+  onlyHere: { maxWidth: 92, marginRight: space.xs, paddingHorizontal: space.xs, borderRadius: radius.card },
+  due: { backgroundColor: tones.danger.tint },
   today: { paddingHorizontal: space.sm, borderRadius: radius.card, backgroundColor: tones.primary.tint },
 });

@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Notice } from '../../components/sync/Notice.js';
 import { Progress } from '../../components/common/Progress.js';
-import { useSessionEnd } from '../../hooks/session/useSessionEnd.js';
-import { useSessionState } from '../../hooks/session/useSession.js';
+import { useServices } from '../../hooks/common/useService.js';
+import { useSession, useSessionState } from '../../hooks/session/useSession.js';
 import { useSignOut } from '../../hooks/session/useSignOut.js';
 import { useFilling } from '../../hooks/sync/useFilling.js';
 import { useSyncRunner } from '../../hooks/sync/useSyncRunner.js';
@@ -12,13 +13,14 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { problemText } from '../../utils/serverProblemText.js';
 import { ShopSetupScreen } from '../shop/ShopSetupScreen.js';
 
-const neverBusy = () => false;
-
 // For an owner who chose the wrong Google account, or can't reach the server.
 function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  return <Button small kind="plain" label={t('account.signOut')} onPress={signOut} />;
+  const { isLocal } = useServices().device;
+  return (
+    <Button small kind="plain" label={t(isLocal ? 'common.cancel' : 'account.signOut')} onPress={signOut} />
+  );
 }
 
 function FirstSync() {
@@ -41,8 +43,11 @@ function FirstSync() {
 
 // Sync runs during Shop Setup too, in case another device sets the shop up first.
 export function NoShopScreen() {
-  const { hasShop } = useSessionState();
+  const session = useSession();
+  const { hasShop, ended } = useSessionState();
   useSyncRunner();
-  useSessionEnd(neverBusy);
+  useEffect(() => {
+    if (ended) session.acceptEnd();
+  }, [ended, session]);
   return hasShop ? <FirstSync /> : <ShopSetupScreen actions={<SignOutButton />} />;
 }

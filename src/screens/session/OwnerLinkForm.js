@@ -22,12 +22,7 @@ export function OwnerLinkForm({ signIn }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button
-        kind={signIn.methods.google ? 'outlined' : 'solid'}
-        label={t('signIn.withLink')}
-        busy={signIn.busy}
-        onPress={form.submit}
-      />
+      <Button kind="outlined" label={t('signIn.withLink')} busy={signIn.busy} onPress={form.submit} />
     </Column>
   );
 }

@@ -2,61 +2,73 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Card, Column } from '../../components/common/Layout.js';
-import { Loading } from '../../components/common/Loading.js';
+import { ListRow } from '../../components/common/ListRow.js';
 import { View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { Notice } from '../../components/sync/Notice.js';
+import { useAttempt } from '../../hooks/common/useAttempt.js';
+import { useLocalShops } from '../../hooks/session/useLocalShops.js';
 import { useSignIn } from '../../hooks/session/useSignIn.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { serverProblemText } from '../../utils/serverProblemText.js';
 import { LanguageChips } from '../common/LanguageChips.js';
-import { OwnerLinkForm } from './OwnerLinkForm.js';
-import { ServerForm } from './ServerForm.js';
-
-function failureText(t, { failure, methods }) {
-  if (failure.code !== 'sign_in_failed') return `${t('signIn.failed')}\n${serverProblemText(t, failure)}`;
-  return methods?.ownerLink ? `${t('signIn.failed')}\n${t('signIn.oldLink')}` : t('signIn.failed');
-}
-
-function Methods({ signIn }) {
-  const { t } = useTranslation();
-  const { methods, methodsError, busy } = signIn;
-  if (methodsError) {
-    const retry = { label: t('common.retry'), onPress: signIn.askAgain };
-    return <Banner tone="danger" message={serverProblemText(t, methodsError)} action={retry} />;
-  }
-  if (!methods) return <Loading />;
-  if (!methods.google && !methods.ownerLink) return <Banner tone="warning" message={t('signIn.noMethod')} />;
-  return (
-    <>
-      {methods.google && (
-        <Button icon="logo-google" label={t('signIn.withGoogle')} busy={busy} onPress={signIn.withGoogle} />
-      )}
-      {methods.ownerLink && <OwnerLinkForm signIn={signIn} />}
-    </>
-  );
-}
+import { PasswordDialog } from './PasswordDialog.js';
+import { SignInWays } from './SignInWays.js';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const signIn = useSignIn();
+  const local = useLocalShops();
+  const { attempt } = useAttempt();
   return (
     <Notice icon="storefront" title={t('common.appName')} message={t('signIn.tagline')}>
       <View style={styles.centre}>
         <LanguageChips />
       </View>
       {signIn.ended && <Banner message={t(`signIn.${signIn.ended}`)} />}
-      {signIn.failure && <Banner tone="danger" message={failureText(t, signIn)} />}
-      <Card>
-        <Column gap="lg">
-          {signIn.canChooseServer && <ServerForm signIn={signIn} />}
-          {signIn.serverUrl ? <Methods signIn={signIn} /> : null}
+      {local.shops.length > 0 && (
+        <Card flush>
+          {local.shops.map((copy) => (
+            <ListRow
+              key={copy.databaseId}
+              chevron
+              icon="storefront-outline"
+              title={copy.name ?? t('account.shopSection')}
+              subtitle={`${t('localShop.onlyHere')} · ${copy.deviceCode}`}
+              onPress={() => attempt(() => local.open(copy))}
+            />
+          ))}
+        </Card>
+      )}
+      <SignInWays signIn={signIn}>
+        <Column gap="xs">
+          <Button
+            kind={
+              signIn.methods?.google || signIn.ended === 'expired' || local.shops.length > 0
+                ? 'tinted'
+                : 'solid'
+            }
+            label={t('localShop.start')}
+            onPress={() => attempt(() => local.open())}
+          />
+          <Text center variant="caption" tone="neutral">
+            {t('localShop.startHint')}
+          </Text>
         </Column>
-      </Card>
-      {signIn.methods?.ownerLink && !signIn.methods.google && (
-        <Text center variant="caption" tone="neutral">
-          {t('signIn.noGoogle')}
-        </Text>
+      </SignInWays>
+      <Button
+        kind="plain"
+        icon="folder-open-outline"
+        label={t('backupFile.restoreTitle')}
+        onPress={() => attempt(local.pickFile)}
+      />
+      {local.file && (
+        <PasswordDialog
+          title={t('backupFile.restoreTitle')}
+          message={t('backupFile.restoreMessage', { name: local.file.name })}
+          saveLabel={t('backupFile.restore')}
+          onPassword={local.restore}
+          onClose={local.dropFile}
+        />
       )}
     </Notice>
   );

@@ -16,7 +16,7 @@ const RULES = {
   }),
 };
 
-export function DeleteAllDialog({ onDelete, onClose }) {
+export function DeleteAllDialog({ isLocal, onDelete, onClose }) {
   const { t } = useTranslation();
   const form = useForm({ rules: RULES, onSave: onDelete });
   const { exportShop, busy } = useExports();
@@ -28,7 +28,7 @@ export function DeleteAllDialog({ onDelete, onClose }) {
   );
   return (
     <Dialog title={t('account.delete')} actions={actions} onClose={onClose}>
-      <Text>{t('account.deleteMessage')}</Text>
+      <Text>{t(isLocal ? 'localShop.deleteMessage' : 'account.deleteMessage')}</Text>
       <Button
         kind="tinted"
         icon="download-outline"

@@ -1,5 +1,6 @@
 import { ListRow } from '../../components/common/ListRow.js';
 import { printerName } from '../../components/printing/printerWords.js';
+import { useServices } from '../../hooks/common/useService.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useExports } from '../../hooks/imports/useExports.js';
 import { usePrinterSettings } from '../../hooks/printing/usePrinterSettings.js';
@@ -7,16 +8,19 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { Screen } from '../common/Screen.js';
 import { AccountSection } from './AccountSection.js';
+import { BackupFileSection, ServerBackupSection } from './BackupSection.js';
 import { Section } from './Section.js';
 import { SyncSection } from './SyncSection.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
+  const { isLocal } = useServices().device;
   const shop = useShop();
   const printer = usePrinterSettings().settings.device;
   const { exportShop, busy } = useExports();
   return (
     <Screen width="form" title={t('common.settings')}>
+      {isLocal && <BackupFileSection />}
       <Section flush title={t('account.shopSection')}>
         <ListRow
           chevron
@@ -43,7 +47,8 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('common.language')}>
         <LanguageChips />
       </Section>
-      <SyncSection />
+      {!isLocal && <SyncSection />}
+      {!isLocal && <ServerBackupSection />}
       <AccountSection />
     </Screen>
   );

@@ -1,1 +1,1 @@
-export const SETTINGS_ROUTES = ['Settings'];
+export const SETTINGS_ROUTES = ['Settings', 'JoinAccount'];

@@ -1,11 +1,13 @@
-import { hasText } from './http.js';
+import { hasText, isEmpty } from './http.js';
 
 // `copies` are the databases on this device, the latest first. Any of them may be the new arrival's.
 const naming = ([held, ...heldEarlier]) => held && { held, heldEarlier };
 
-// The calls that need no token.
+// The calls that need no open shop.
 export function createSignInApi(http) {
-  const post = async (url, data, expect) => (await http({ method: 'post', url, data, expect })).data;
+  const post = async (url, data, expect, headers) =>
+    (await http({ method: 'post', url, data, expect, headers })).data;
+  const as = (token) => ({ Authorization: `Bearer ${token}` });
   const isSession = hasText('token', 'refreshToken', 'deviceCode');
   const isMethods = ({ data }) => typeof data?.ownerLink === 'boolean';
 
@@ -15,5 +17,8 @@ export function createSignInApi(http) {
     byLink: (secret, copies) => post('/auth/link', { secret, ...naming(copies) }, isSession),
     byGoogle: (idToken, copies) => post('/auth/google', { idToken, ...naming(copies) }, isSession),
     refresh: (refreshToken) => post('/auth/refresh', { refreshToken }, hasText('token', 'refreshToken')),
+    checkCopy: (accountId) => post('/auth/check-copy', { accountId }, isEmpty),
+    claimAccount: (token, originId) => post('/account/origin', { originId }, hasText('originId'), as(token)),
+    signOut: (token) => post('/auth/sign-out', {}, isEmpty, as(token)),
   };
 }

@@ -1,13 +1,19 @@
 const KEY = 'session';
 const REFRESH_TOKEN = 'refreshToken';
 
+// A copy is a shop's database on this device: { accountId, deviceCode }. One begun with no account also has a
+// `databaseId`, which it keeps when it joins one, and from then on its `originId`.
+export const databaseIdOf = (copy) => copy.databaseId ?? copy.accountId;
+
 const NOTHING_SAVED = {
   serverUrl: null,
-  // Who is signed in: { accountId, deviceCode, hasShop, token, ended }, where `ended` is unset, 'expired' or 'deleted'.
+  // The copy that is open, with { hasShop, token, ended }, where `ended` is unset, 'expired' or 'deleted'.
   account: null,
-  // The databases on this device, as { accountId, deviceCode, serverUrl }, the latest first.
+  // The copies of accounts, each with its `serverUrl`, the latest first.
   held: [],
-  // The accounts whose databases are to be removed, so that a crash can't leave one behind.
+  // The copies that have no account, each with `isLocal` and a `name`. Their `accountId` is the shop's origin id.
+  localShops: [],
+  // The ids of the databases that are to be removed, so that a crash can't leave one behind.
   discarded: [],
 };
 
@@ -23,6 +29,16 @@ export async function openSavedSession({ storage, secrets }) {
   return {
     get: () => saved,
     update,
+    // The changes that take a copy off the lists, and with `discard` have its database removed.
+    without(copy, { discard }) {
+      const isOther = (other) => databaseIdOf(other) !== databaseIdOf(copy);
+      const discarded = saved.discarded.filter((id) => id !== databaseIdOf(copy));
+      return {
+        held: saved.held.filter(isOther),
+        localShops: saved.localShops.filter(isOther),
+        discarded: discard ? [...discarded, databaseIdOf(copy)] : discarded,
+      };
+    },
     updateAccount: (changes) => update({ account: { ...saved.account, ...changes } }),
     refreshToken: async () => (await secrets.getItem(REFRESH_TOKEN)) ?? '',
     saveRefreshToken: (refreshToken) => secrets.setItem(REFRESH_TOKEN, refreshToken),

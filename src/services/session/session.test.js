@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { networks, onCalls } from '../../../test/fakes/standInServer.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
+import { unsentRows } from '../../core/sync/unsentRows.js';
 import { createAccountApi } from '../api/accountApi.js';
+import { createCounter } from '../billing/counter.js';
+import { createShelfCount } from '../stock/shelfCount.js';
 import { readUnsentBills } from '../sync/unsentBills.js';
-import { deleteAllData, signOut } from './accountActions.js';
+import { readUnsentWork } from '../sync/unsentWork.js';
+import { deleteAllData, dropDeletedCopies, signOut, weighSignOut } from './accountActions.js';
 import { createSession } from './session.js';
 
 const HOUR_MS = 3_600_000;
@@ -126,4 +130,77 @@ test('a database that will not open is reported, and nothing is removed', async 
   await session.start();
   assert.deepEqual(session.state.get(), { status: 'failed', error });
   assert.equal(deleteDatabase.mock.callCount(), 0);
+});
+
+test('unsent work of any table is offered after a deletion, and not only bills', async (t) => {
+  const { device, addDevice } = await openSyncedShop(t);
+  const asha = await device.shop.addCustomer({ name: 'Asha' });
+  await device.sync();
+  const common = { day: '2027-01-06', createdAt: 1, mode: 'cash' };
+  await device.shop.store.write(async (tx) => {
+    await tx.save('ledgerEntries', [
+      { ...common, id: 'paid', customerId: asha.id, type: 'payment', amountPaise: -10_050 },
+    ]);
+    await tx.save('expenses', [
+      { ...common, id: 'rent', category: 'Rent', amountPaise: 500_000, deleted: false },
+    ]);
+  });
+  await deleteAllData((await addDevice()).session);
+  await device.sync();
+  await device.session.acceptEnd();
+  assert.deepEqual(unsentRows(await readUnsentWork(device.shop.store), String).slice(1), [
+    [
+      'syncedThings.ledgerEntries',
+      '2027-01-06',
+      'Asha',
+      -100.5,
+      'customer: Asha; type: payment; amount: -100.5; mode: cash',
+    ],
+    ['syncedThings.expenses', '2027-01-06', 'Rent', 5000, 'category: Rent; amount: 5000; mode: cash'],
+  ]);
+});
+
+test('devices with no session learn of a deletion, and nothing else wipes them', async (t) => {
+  const { device, addDevice, sellSugar } = await openSyncedShop(t);
+  const others = [await addDevice(), await addDevice(), await addDevice()];
+  const [cutOff, leftOffline, leftWithBill] = others;
+  for (const other of others) await other.sync();
+  await sellSugar(leftWithBill);
+  await signOut(leftWithBill.session);
+  leftOffline.network = networks.dropRequest;
+  await signOut(leftOffline.session);
+  await device.shop.use(createAccountApi).signOutOthers();
+  await cutOff.sync();
+  await cutOff.restart();
+
+  async function statesOver(network) {
+    for (const other of others) await dropDeletedCopies(Object.assign(other, { network }).session);
+    return others.map(({ state, databases }) => `${state.status} ${databases.size}`);
+  }
+  assert.deepEqual(await statesOver(networks.perfect), Array(3).fill('signedOut 1'));
+  assert.deepEqual(await statesOver(networks.captivePortal(410)), Array(3).fill('signedOut 1'));
+  await deleteAllData(device.session);
+  assert.deepEqual(await statesOver(networks.perfect), ['deleted 1', 'signedOut 0', 'signedOut 1']);
+});
+
+test('signing out names each kind of unfinished work, and keeps it', async (t) => {
+  const { device, sugar } = await openSyncedShop(t);
+  const counter = device.shop.use(createCounter);
+  await counter.add([{ product: sugar }]);
+  counter.hold();
+  await counter.add([{ product: sugar }]);
+  const lines = [{ productId: sugar.id, qtyMilli: 5000 }];
+  await device.shop.store.write(async (tx) => {
+    await tx.setLocal('openOrders', [{ id: 'order', draft: true, lines }]);
+    await tx.setLocal('openDelivery', { lines });
+  });
+  await device.shop.use(createShelfCount).record(sugar.id, 7000);
+  await device.sync();
+  const drafts = ['openCart', 'heldCarts', 'openOrders', 'openDelivery', 'shelfCount'];
+  assert.deepEqual(await weighSignOut(device.shop), { isUnconfirmed: false, pendingCount: 0, drafts });
+
+  await signOut(device.session);
+  await device.signIn();
+  device.network = networks.dropRequest;
+  assert.deepEqual(await weighSignOut(device.shop), { isUnconfirmed: true, pendingCount: 0, drafts });
 });

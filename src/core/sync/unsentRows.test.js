@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { unsentBillRows } from './unsentBillRows.js';
+import { unsentBillRows } from './unsentRows.js';
 
 test('every line has its bill’s number, and only the first has its figures', () => {
   const bill = {

@@ -1,0 +1,1 @@
+// A browser runs nothing of the app's once its page has closed.
