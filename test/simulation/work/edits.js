@@ -38,18 +38,26 @@ async function editField(world, shop) {
   const edits = tally.of('edits');
   const value = valueOf(edits.size + 1);
   await EDITABLE[table].save(shop, row.id, { [name]: value });
-  edits.set(edits.size, { table, id: row.id, name, value, replaced: row[name], at: world.nowMs });
+  // The shop's row takes another id at a late sign-in.
+  edits.set(edits.size, {
+    table,
+    id: table === 'shops' ? null : row.id,
+    name,
+    value,
+    replaced: row[name],
+    at: world.nowMs,
+  });
 }
 
 export const work = { editField: { weight: 16, run: editField, readsBack: true } };
 
 // A field ends with an edit that nobody saw and replaced. With right clocks it is the latest of those.
-export async function check({ tally, hasWrongClocks, removedCustomers }, { store }) {
+export async function check({ tally, hasWrongClocks, removedCustomers }, { store, device }) {
   for (const edits of Map.groupBy(tally.of('edits').values(), ({ id, name }) => id + name).values()) {
     const standing = edits.filter(({ value }) => !edits.some(({ replaced }) => replaced === value));
     const allowed = standing.filter(({ at }) => hasWrongClocks || at > standing.at(-1).at - 1000);
     const [{ table, id, name }] = edits;
-    const held = (await store.row(table, id))[name];
+    const held = (await store.row(table, id ?? device.accountId))[name];
     assert.ok(
       allowed.some(({ value }) => value === held),
       `an edit of ${table}.${name} is lost`,
