@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppUpdateProvider } from './src/context/AppUpdateProvider.js';
 import { DeviceProvider } from './src/context/DeviceProvider.js';
 import { SessionProvider } from './src/context/SessionProvider.js';
+import { LaterCodeProvider } from './src/navigation/LaterCode.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { LookProvider } from './src/screens/common/LookProvider.js';
 import { IS_DARK } from './src/styles/theme.js';
@@ -12,13 +13,15 @@ export function App() {
     <SafeAreaProvider>
       <StatusBar style={IS_DARK ? 'light' : 'dark'} />
       <DeviceProvider>
-        <LookProvider>
-          <AppUpdateProvider>
-            <SessionProvider>
-              <RootNavigator />
-            </SessionProvider>
-          </AppUpdateProvider>
-        </LookProvider>
+        <LaterCodeProvider>
+          <LookProvider>
+            <AppUpdateProvider>
+              <SessionProvider>
+                <RootNavigator />
+              </SessionProvider>
+            </AppUpdateProvider>
+          </LookProvider>
+        </LaterCodeProvider>
       </DeviceProvider>
     </SafeAreaProvider>
   );

@@ -9,12 +9,6 @@ const config = getDefaultConfig(__dirname);
 // SQLite and the barcode decoder are WebAssembly on the web.
 config.resolver.assetExts.push('wasm');
 
-// Paper's own few icons would bring a second icon font, of 1.3 MB.
-config.resolver.resolveRequest = (context, name, platform) =>
-  name.endsWith('vector-icons/MaterialCommunityIcons')
-    ? { type: 'sourceFile', filePath: require.resolve('./src/components/common/PaperBuiltInIcon.js') }
-    : context.resolveRequest(context, name, platform);
-
 // A module runs when it is first used rather than at start, which gets Billing on screen sooner.
 // The later screens' files import at once instead, so that naming a screen in an idle moment readies all of it.
 const FIRST_AREAS = 'billing|common|media|scanner|session|shop|sync|voice';

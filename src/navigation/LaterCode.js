@@ -1,12 +1,8 @@
-import { createContext, createElement, use, useCallback, useEffect, useMemo, useState } from 'react';
+import { createElement, useCallback, useMemo, useState } from 'react';
 import { Loading } from '../components/common/Loading.js';
+import { LaterContext, useLaterCode } from '../hooks/common/useLaterCode.js';
 
-const LaterContext = createContext(null);
-
-// Long enough for the first products to be drawn, and shorter than anyone takes to reach Pay.
-const HEAD_START_MS = 500;
-
-// Billing is in the first bundle. Every other screen is in one chunk, fetched soon after or when wanted.
+// Billing is in the first bundle, and everything else is in one later chunk.
 // React.lazy would hold each screen's first showing back for 300 ms.
 export function LaterCodeProvider({ children }) {
   const [loaded, setLoaded] = useState({});
@@ -18,26 +14,19 @@ export function LaterCodeProvider({ children }) {
       ),
     [],
   );
-  useEffect(() => {
-    const timer = setTimeout(refetch, HEAD_START_MS);
-    return () => clearTimeout(timer);
-  }, [refetch]);
   const later = useMemo(() => ({ ...loaded, refetch }), [loaded, refetch]);
   return <LaterContext value={later}>{children}</LaterContext>;
 }
 
 export function LaterScreen(props) {
-  const { code, error, refetch } = use(LaterContext);
-  useEffect(() => {
-    if (!code) refetch();
-  }, [code, refetch]);
-  return code ? (
-    createElement(code.screens[props.route.name](), props)
+  const later = useLaterCode();
+  return later.code ? (
+    createElement(later.code.screens[props.route.name](), props)
   ) : (
-    <Loading query={{ error, refetch }} />
+    <Loading query={later} />
   );
 }
 
 export function BackgroundWork() {
-  return use(LaterContext).code?.background.map((Work, at) => <Work key={at} />);
+  return useLaterCode().code?.background.map((Work, at) => <Work key={at} />);
 }

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { View } from '../components/common/primitives';
 import { colors, painting } from '../styles/theme.js';
 import { SEE_THROUGH_ROUTE } from './routes.js';
@@ -31,9 +31,6 @@ export function Scenes({ state, descriptors, isOpened = () => true }) {
     </View>
   );
 }
-
-// A navigator's `layout`, for the web alone.
-export const onWeb = (Layout) => (Platform.OS === 'web' ? (props) => <Layout {...props} /> : undefined);
 
 const styles = StyleSheet.create({
   stage: { flex: 1, position: 'relative', zIndex: 0 },

@@ -1,45 +1,44 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useShop } from '../hooks/common/useShop.js';
+import { useTranslation } from '../locales/useTranslation.js';
 import { ScannerInput } from '../screens/scanner/ScannerInput.js';
-import { navigationTheme } from '../styles/libraryThemes.js';
-import { BackgroundWork, LaterCodeProvider, LaterScreen } from './LaterCode.js';
+import { colors, IS_DARK } from '../styles/theme.js';
+import { Frame } from './Frame.js';
+import { BackgroundWork, LaterScreen } from './LaterCode.js';
 import { linking } from './linking.js';
 import { MainTabs } from './MainTabs.js';
+import { Stack } from './navigators';
 import { SEE_THROUGH_ROUTE, STACK_ROUTES } from './routes.js';
-import { onWeb, Scenes } from './Scenes.js';
 import { screenLayout } from './screenLayout.js';
 
-const Stack = createStackNavigator();
-
+const THEME = { ...DefaultTheme, dark: IS_DARK, colors: { ...DefaultTheme.colors, background: colors.page } };
 const OPTIONS = { headerShown: false };
 const OVER_BILLING = { presentation: 'transparentModal', animation: 'none' };
-const layout = onWeb(Scenes);
+const layout = (props) => <Frame {...props} />;
 
 export function ShopNavigator() {
+  const { t } = useTranslation();
   const shop = useShop();
   return (
     <NavigationContainer
-      theme={navigationTheme}
+      theme={THEME}
       linking={linking}
-      documentTitle={{ formatter: () => shop.name }}
+      documentTitle={{ formatter: () => `${shop.name} · ${t('common.appName')}` }}
     >
-      <LaterCodeProvider>
-        <ScannerInput>
-          <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout} layout={layout}>
-            <Stack.Screen name="Tabs" component={MainTabs} />
-            {STACK_ROUTES.map((name) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={LaterScreen}
-                options={name === SEE_THROUGH_ROUTE ? OVER_BILLING : undefined}
-              />
-            ))}
-          </Stack.Navigator>
-        </ScannerInput>
-        <BackgroundWork />
-      </LaterCodeProvider>
+      <ScannerInput>
+        <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout} layout={layout}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {STACK_ROUTES.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={LaterScreen}
+              options={name === SEE_THROUGH_ROUTE ? OVER_BILLING : undefined}
+            />
+          ))}
+        </Stack.Navigator>
+      </ScannerInput>
+      <BackgroundWork />
     </NavigationContainer>
   );
 }

@@ -1,17 +1,11 @@
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/common/Icon.js';
-import { Pill } from '../components/common/Pill.js';
 import { View } from '../components/common/primitives';
-import { Text } from '../components/common/Text.js';
-import { Touchable } from '../components/common/Touchable.js';
-import { formatCount } from '../core/money/format.js';
 import { useIsWide } from '../hooks/common/useIsWide.js';
-import { useLowStockCount } from '../hooks/stock/useLowStockCount.js';
-import { useTranslation } from '../locales/useTranslation.js';
-import { colors, painting, space } from '../styles/theme.js';
+import { colors, painting } from '../styles/theme.js';
 import { TAB_ICONS } from './routes.js';
+import { Tab } from './Tab.js';
 
 const BAR_HEIGHT = 58;
 
@@ -28,37 +22,11 @@ function useIsKeyboardUp() {
   return isUp;
 }
 
-const Badge = ({ count, style }) => (
-  <Pill solid tone="danger" label={formatCount(count)} style={[styles.badge, style]} />
-);
-
-const Tab = memo(function Tab({ name, selected, count, wide, navigation }) {
-  const { t } = useTranslation();
-  const tone = selected ? 'primary' : 'muted';
-  return (
-    <Touchable
-      role="tab"
-      aria-selected={selected}
-      onPress={() => navigation.navigate(name)}
-      style={[styles.tab, wide && styles.wideTab]}
-    >
-      <View style={!wide && styles.icon}>
-        <Icon name={`${TAB_ICONS[name]}${selected ? '' : '-outline'}`} size={24} tone={tone} />
-        {count > 0 && !wide && <Badge count={count} style={styles.overIcon} />}
-      </View>
-      <Text variant={wide ? 'label' : 'small'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {t(`tabs.${name}`)}
-      </Text>
-      {count > 0 && wide && <Badge count={count} />}
-    </Touchable>
-  );
-});
-
+// A wide window has the rail instead.
 export function TabBar({ state, navigation }) {
   const { bottom } = useSafeAreaInsets();
   const wide = useIsWide();
-  const lowCount = useLowStockCount();
-  if (useIsKeyboardUp()) return null;
+  if (useIsKeyboardUp() || wide) return null;
   return (
     <View role="tablist" style={[styles.bar, { height: BAR_HEIGHT + bottom, paddingBottom: bottom }]}>
       {state.routes.map(({ name }, at) => (
@@ -66,9 +34,9 @@ export function TabBar({ state, navigation }) {
           key={name}
           name={name}
           selected={at === state.index}
-          count={name === 'Products' ? lowCount : 0}
-          wide={wide}
-          navigation={navigation}
+          icon={TAB_ICONS[name]}
+          onPress={navigation.navigate}
+          style={styles.tab}
         />
       ))}
     </View>
@@ -83,10 +51,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  wideTab: { flexDirection: 'row', gap: space.sm },
-  // As wide as the longest badge, since Android cuts an absolute text to its parent's width.
-  icon: { position: 'relative', width: 60, alignItems: 'center' },
-  badge: { paddingHorizontal: 6, paddingVertical: 0 },
-  overIcon: { position: 'absolute', top: -space.xs, right: 0 },
+  tab: { flex: 1 },
 });

@@ -2,7 +2,10 @@ import { useIdleSteps } from '../hooks/common/useIdleSteps.js';
 import { PrintingHost } from '../screens/printing/PrintingHost.js';
 import { SyncWork } from '../screens/session/SyncWork.js';
 import { LowStockWatcher } from '../screens/stock/LowStockWatcher.js';
+import { ClockNotice } from '../screens/sync/ClockNotice.js';
 import { STACK_ROUTES, TAB_ICONS } from './routes.js';
+
+export { LATER_PARTS } from '../screens/laterParts.js';
 
 const screenFile = require.context('../screens', true, /\wScreen\.js$/);
 
@@ -23,4 +26,4 @@ function WarmUp() {
 }
 
 // Components that stay mounted while a shop is open.
-export const background = [WarmUp, PrintingHost, LowStockWatcher, SyncWork];
+export const background = [WarmUp, PrintingHost, LowStockWatcher, SyncWork, ClockNotice];

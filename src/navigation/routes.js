@@ -21,6 +21,9 @@ export const TAB_ICONS = {
   Products: 'cube',
 };
 
+// The rail has room for more.
+export const RAIL_ICONS = { ...TAB_ICONS, Reports: 'pie-chart', Expenses: 'wallet', Settings: 'settings' };
+
 // The one screen that lets the screen under it show.
 export const SEE_THROUGH_ROUTE = 'Payment';
 

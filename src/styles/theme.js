@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, PixelRatio, Platform } from 'react-native';
 import { DARK, LIGHT, PAPER } from './palettes.js';
 
 // Chosen once, at start, so that styles stay constants and no screen pays for a theme context.
@@ -28,17 +28,32 @@ export const size = {
   row: HAS_MOUSE ? 36 : 48,
 };
 
+// Android enlarges text by itself. A browser's text size reaches only the page's root, so it is applied here.
+const MOST_TEXT_SCALE = 1.5;
+const rootPoints =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) : 16;
+const webScale = Math.min(Math.max(rootPoints / 16, 1), MOST_TEXT_SCALE);
+export const TEXT_SCALE =
+  Platform.OS === 'web' ? webScale : Math.min(Math.max(PixelRatio.getFontScale(), 1), MOST_TEXT_SCALE);
+
+const font = (points, line, fontWeight) => ({
+  fontSize: Math.round(points * webScale),
+  lineHeight: Math.round(line * webScale),
+  fontWeight,
+});
+
 // The line heights leave room for Devanagari marks above and below.
 export const type = {
-  hero: { fontSize: 32, lineHeight: 44, fontWeight: '700' },
-  title: { fontSize: 24, lineHeight: 34, fontWeight: '700' },
-  section: { fontSize: 18, lineHeight: 28, fontWeight: '600' },
-  price: { fontSize: 18, lineHeight: 26, fontWeight: '700' },
-  strong: { fontSize: 16, lineHeight: 24, fontWeight: '600' },
-  body: { fontSize: 16, lineHeight: 24, fontWeight: '400' },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
-  caption: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
-  small: { fontSize: 12, lineHeight: 18, fontWeight: '500' },
+  hero: font(32, 44, '700'),
+  title: font(24, 34, '700'),
+  section: font(18, 28, '600'),
+  price: font(18, 26, '700'),
+  strong: font(16, 24, '600'),
+  body: font(16, 24, '400'),
+  label: font(14, 20, '600'),
+  caption: font(14, 20, '400'),
+  small: font(12, 18, '500'),
+  tab: { fontSize: 12, lineHeight: 18, fontWeight: '500' },
 };
 
 // For the web. The browser paints an `island` apart from the page, and skips a `covered` part altogether:

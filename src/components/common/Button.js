@@ -1,12 +1,10 @@
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, size, space, tones } from '../../styles/theme.js';
+import { ButtonSurface } from './ButtonSurface';
 import { Icon } from './Icon.js';
 import { KeyHint } from './KeyHint.js';
 import { View } from './primitives';
 import { inkOf, Text } from './Text.js';
-import { Touchable } from './Touchable.js';
-import { useGuardedPress } from './useGuardedPress.js';
 
 const SKINS = {
   solid: (tone) => ({ backgroundColor: tone.solid }),
@@ -15,27 +13,11 @@ const SKINS = {
   plain: () => null,
 };
 
-function Ripple({ label, onPress, ...props }) {
-  return (
-    <TouchableRipple
-      borderless
-      role="button"
-      aria-label={label}
-      rippleColor={colors.ripple}
-      {...props}
-      onPress={useGuardedPress(onPress)}
-    />
-  );
-}
-
-// Android draws a ripple by itself. On the web Paper builds one from elements, which slows every press.
-const Surface = Platform.OS === 'web' ? Touchable : Ripple;
-
 // `kind` is solid, tinted, outlined or plain. `keys` shows a keyboard shortcut. A long label wraps.
 export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', small, grow, busy, ...props }) {
   const ink = kind === 'solid' ? 'onSolid' : tone;
   return (
-    <Surface
+    <ButtonSurface
       label={label}
       aria-busy={busy}
       {...props}
@@ -57,7 +39,7 @@ export function Button({ label, icon, keys, kind = 'solid', tone = 'primary', sm
         </Text>
         {keys ? <KeyHint keys={keys} /> : null}
       </View>
-    </Surface>
+    </ButtonSurface>
   );
 }
 

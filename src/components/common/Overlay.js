@@ -1,5 +1,5 @@
 import { Modal } from 'react-native';
-import { OverlayToast } from './TopmostToast.js';
+import { ToastLayer } from './TopmostToast.js';
 
 // Covers the whole window, keeps the focus inside, and closes on Back or Escape.
 export function Overlay({ label, onClose, children }) {
@@ -12,7 +12,7 @@ export function Overlay({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       {children}
-      <OverlayToast />
+      <ToastLayer />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { paperTheme } from '../../styles/paperTheme.js';
 import { size, space } from '../../styles/theme.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
@@ -16,7 +17,7 @@ export function SwitchField({ label, hint, value, onChange }) {
           </Text>
         ) : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      <Switch theme={paperTheme} aria-label={label} value={value} onValueChange={onChange} />
     </Column>
   );
 }

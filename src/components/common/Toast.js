@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, size, space, tones } from '../../styles/theme.js';
 import { Row } from './Layout.js';
@@ -8,8 +8,6 @@ import { Touchable } from './Touchable.js';
 
 // It covers the header, where it hides neither the Pay button nor the keyboard.
 export function Toast({ message, tone = 'neutral', action, onHide }) {
-  // The library measures the window only once, so the toast centres itself.
-  const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
 
   function act() {
@@ -18,7 +16,7 @@ export function Toast({ message, tone = 'neutral', action, onHide }) {
   }
 
   return (
-    <View style={[styles.lane, { width, paddingTop: top }]}>
+    <View style={[styles.lane, { top: top + space.xs }]}>
       <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: tones[tone].solid }]}>
         <Text variant="caption" tone="onSolid" style={styles.message}>
           {message}
@@ -37,7 +35,10 @@ export function Toast({ message, tone = 'neutral', action, onHide }) {
 
 const styles = StyleSheet.create({
   lane: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 100,
     alignItems: 'center',
     paddingHorizontal: space.md,
     pointerEvents: 'box-none',

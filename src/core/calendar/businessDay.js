@@ -14,10 +14,16 @@ export const addDays = (day, count) => businessDay(dayStartMs(day) + count * DAY
 // 06/01/2027
 export const formatDay = (day) => day.split('-').reverse().join('/');
 
-// 2:05 PM
-export function formatTime(timeMs) {
+// { hour: 14, time: '2:05' }
+export function clockTime(timeMs) {
   const [hour, minute] = istStamp(timeMs).slice(11, 16).split(':');
-  return `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`;
+  return { hour: Number(hour), time: `${hour % 12 || 12}:${minute}` };
+}
+
+// 2:05 PM, for a spreadsheet to read. People get dateText.js.
+export function formatTime(timeMs) {
+  const { hour, time } = clockTime(timeMs);
+  return `${time} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 export const formatDateTime = (timeMs) => `${formatDay(businessDay(timeMs))} ${formatTime(timeMs)}`;

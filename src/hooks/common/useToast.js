@@ -1,24 +1,20 @@
-import { useMemo } from 'react';
-import { useToast as useToastList } from 'react-native-toast-notifications';
+import { createContext, use, useMemo } from 'react';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 
-const BRIEF_MS = 2500;
-const LONG_MS = 6000;
+// An observable of the toast last asked for, or null if there has been none.
+export const ToastContext = createContext(null);
 
 // show(message, { tone, action: { label, onPress } }), fail(error) and hide(). A new toast replaces the last.
 export function useToast() {
-  const toasts = useToastList();
+  const wanted = use(ToastContext);
   const { t } = useTranslation();
   return useMemo(() => {
-    function show(message, data = {}) {
-      toasts.hideAll?.();
-      toasts.show?.(message, { data, duration: data.action || data.tone === 'danger' ? LONG_MS : BRIEF_MS });
-    }
+    const show = (message, options) => wanted.set({ ...options, message });
     return {
       show,
-      hide: () => toasts.hideAll?.(),
+      hide: () => void (wanted.get()?.message && wanted.set({})),
       fail: (error, fallbackKey) => show(errorText(t, error, fallbackKey), { tone: 'danger' }),
     };
-  }, [toasts, t]);
+  }, [wanted, t]);
 }

@@ -53,6 +53,9 @@ export const tabs = {
   Bills: 'Bills',
   Customers: 'Customers',
   Products: 'Products',
+  Reports: 'Reports',
+  Expenses: 'Expenses',
+  Settings: 'Settings',
 };
 
 export const modes = { cash: 'Cash', upi: 'UPI', credit: 'Credit', split: 'Split' };

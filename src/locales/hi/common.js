@@ -53,6 +53,9 @@ export const tabs = {
   Bills: 'बिल',
   Customers: 'ग्राहक',
   Products: 'सामान',
+  Reports: 'रिपोर्ट',
+  Expenses: 'खर्च',
+  Settings: 'सेटिंग',
 };
 
 export const modes = { cash: 'नकद', upi: 'UPI', credit: 'उधार', split: 'मिलाकर' };

@@ -18,8 +18,21 @@ export const dates = {
   // Shortened Hindi months are seldom seen, and save little room.
   shortMonths: MONTHS,
   weekdays: { 1: 'सोम', 2: 'मंगल', 3: 'बुध', 4: 'गुरु', 5: 'शुक्र', 6: 'शनि', 7: 'रवि' },
-  kinds: { day: 'दिन', week: 'हफ़्ता', month: 'महीना', range: 'तारीख़ें' },
-  choose: { day: 'दिन चुनें', week: 'हफ़्ता चुनें', month: 'महीना चुनें', range: 'पहला दिन चुनें' },
+  times: {
+    smallHours: 'रात {{time}}',
+    morning: 'सुबह {{time}}',
+    afternoon: 'दोपहर {{time}}',
+    evening: 'शाम {{time}}',
+    night: 'रात {{time}}',
+  },
+  kinds: { day: 'दिन', week: 'हफ़्ता', month: 'महीना', year: 'साल', range: 'तारीख़ें' },
+  choose: {
+    day: 'दिन चुनें',
+    week: 'हफ़्ता चुनें',
+    month: 'महीना चुनें',
+    year: 'वित्त वर्ष का कोई महीना चुनें',
+    range: 'पहला दिन चुनें',
+  },
   chooseLastDay: 'आखिरी दिन चुनें',
   period: 'अवधि',
   previous: {

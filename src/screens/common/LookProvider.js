@@ -1,35 +1,55 @@
-import { useState } from 'react';
-import { PaperProvider } from 'react-native-paper';
-import { ToastProvider } from 'react-native-toast-notifications';
-import { Icon, useIconFont } from '../../components/common/Icon.js';
-import { OverlaysProvider, TopmostToast } from '../../components/common/TopmostToast.js';
+import { useLayoutEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { useIconFont } from '../../components/common/iconFont';
+import { ToastLayers } from '../../components/common/TopmostToast.js';
 import { TapGuardContext } from '../../components/common/useGuardedPress.js';
 import { createTapGuard } from '../../core/forms/tapGuard.js';
-import { paperTheme } from '../../styles/libraryThemes.js';
-import { space } from '../../styles/theme.js';
+import { useOpenQuestion } from '../../hooks/common/useConfirm.js';
+import { useObservable } from '../../hooks/common/useObservable.js';
+import { ToastContext } from '../../hooks/common/useToast.js';
+import { useTranslation } from '../../locales/useTranslation.js';
+import { createObservable } from '../../utils/observable.js';
 import { CrashBoundary } from './CrashBoundary.js';
-import { QuestionDialog } from './QuestionDialog.js';
+import { laterPart } from './laterPart';
 
-const PAPER_SETTINGS = { icon: Icon };
+const QuestionDialog = laterPart('QuestionDialog');
+const ToastQueue = laterPart('ToastQueue');
 
-const renderToast = ({ message, data, onHide }) => (
-  <TopmostToast message={message} {...data} onHide={onHide} />
-);
+function Messages({ wantedToast }) {
+  const question = useOpenQuestion();
+  const toast = useObservable(wantedToast);
+  return (
+    <>
+      {question && <QuestionDialog question={question} />}
+      {toast && <ToastQueue toast={toast} />}
+    </>
+  );
+}
 
-// The theme, toasts and questions that every screen shares.
+// An open shop then puts its own name in the title.
+function useWindowLanguage() {
+  const { t, i18n } = useTranslation();
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') return;
+    document.documentElement.lang = i18n.language;
+    document.title = t('common.appName');
+  }, [t, i18n]);
+}
+
+// The toasts, questions and icons that every screen shares.
 export function LookProvider({ children }) {
   const [tapGuard] = useState(createTapGuard);
+  const [wantedToast] = useState(() => createObservable(null));
+  useWindowLanguage();
   if (!useIconFont()) return null;
   return (
     <TapGuardContext value={tapGuard}>
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        <OverlaysProvider>
-          <ToastProvider placement="top" offset={space.xs} swipeEnabled={false} renderToast={renderToast}>
-            <CrashBoundary>{children}</CrashBoundary>
-            <QuestionDialog />
-          </ToastProvider>
-        </OverlaysProvider>
-      </PaperProvider>
+      <ToastContext value={wantedToast}>
+        <ToastLayers>
+          <CrashBoundary>{children}</CrashBoundary>
+          <Messages wantedToast={wantedToast} />
+        </ToastLayers>
+      </ToastContext>
     </TapGuardContext>
   );
 }

@@ -1,13 +1,10 @@
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { Text } from '../../components/common/Text.js';
-import { useOpenQuestion } from '../../hooks/common/useConfirm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
-export function QuestionDialog() {
+export function QuestionDialog({ question }) {
   const { t } = useTranslation();
-  const question = useOpenQuestion();
-  if (!question) return null;
   const {
     title,
     message,

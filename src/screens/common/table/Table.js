@@ -7,7 +7,7 @@ import { View } from '../../../components/common/primitives';
 import { Text } from '../../../components/common/Text.js';
 import { runShortcut, useKeys } from '../../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../../locales/useTranslation.js';
-import { colors, HAS_MOUSE, size, space, tones } from '../../../styles/theme.js';
+import { colors, HAS_MOUSE, size, space, TEXT_SCALE, tones } from '../../../styles/theme.js';
 import { PaneContext } from '../Screen.js';
 import { columnsThatFit, sortRows } from './columns.js';
 import { HeadingRow, TableRow } from './TableRows.js';
@@ -42,8 +42,8 @@ function Keys({ hints }) {
 // RecordList's form on a wide window.
 export function Table({ label, header, empty, renderDetail, picked, onPick, onOpen, ...props }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const height = Math.round(size.row * Math.min(Math.max(fontScale, 1), 1.25));
+  const { width } = useWindowDimensions();
+  const height = Math.round(size.row * Math.min(TEXT_SCALE, 1.25));
   const paneWidth = renderDetail ? Math.min(size.pane, Math.round(width * 0.38)) : 0;
   const room = width - size.rail - paneWidth - space.xxl - (picked ? size.row : 0);
   const columns = useMemo(() => columnsThatFit(props.columns, room), [props.columns, room]);

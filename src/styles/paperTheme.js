@@ -1,6 +1,5 @@
-import { DefaultTheme } from '@react-navigation/native';
 import { DefaultTheme as MD3LightTheme } from 'react-native-paper';
-import { colors, tones } from './theme.js';
+import { colors, IS_DARK, tones } from './theme.js';
 
 const role = (name, tone) => {
   const capital = name[0].toUpperCase() + name.slice(1);
@@ -12,8 +11,10 @@ const role = (name, tone) => {
   };
 };
 
+// Each Paper component takes this as its `theme`. A provider would put Paper in the first load.
 export const paperTheme = {
   ...MD3LightTheme,
+  dark: IS_DARK,
   colors: {
     ...MD3LightTheme.colors,
     ...role('primary', tones.primary),
@@ -31,17 +32,5 @@ export const paperTheme = {
     inversePrimary: tones.primary.border,
     backdrop: colors.scrim,
     elevation: Object.fromEntries([0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, colors.surface])),
-  },
-};
-
-export const navigationTheme = {
-  ...DefaultTheme,
-  colors: {
-    primary: tones.primary.main,
-    background: colors.page,
-    card: colors.surface,
-    text: colors.text,
-    border: colors.hairline,
-    notification: tones.danger.solid,
   },
 };
