@@ -63,6 +63,7 @@
       }
       :where(.text > .text) {
         display: inline;
+        font: inherit;
       }
       :where(.lines-1) {
         max-width: 100%;

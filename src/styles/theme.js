@@ -50,6 +50,7 @@ export const type = {
   price: font(18, 26, '700'),
   strong: font(16, 24, '600'),
   body: font(16, 24, '400'),
+  name: font(14, 19, '500'),
   label: font(14, 20, '600'),
   caption: font(14, 20, '400'),
   small: font(12, 18, '500'),

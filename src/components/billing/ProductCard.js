@@ -2,22 +2,22 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatQty } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, radius, shadow, size, space, tones, type } from '../../styles/theme.js';
+import { colors, radius, size, space, tones, type } from '../../styles/theme.js';
 import { Pill } from '../common/Pill.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
+import { ProductName } from '../common/ProductName.js';
 import { StockLeft } from './StockLeft.js';
 
-// Characters. A longer price is drawn smaller, and never cut.
-const LONG_PRICE = 9;
+const COMPACT_NAME_LENGTH = 22;
 
 // `compact` is the one-line form for the most-sold row. Tab skips the cards: a keyboard uses the search box.
-export const ProductCard = memo(function ProductCard({ product, inCartMilli, compact, Picture, onPress }) {
+export const ProductCard = memo(function ProductCard({ product, inCartMilli, onPress, ...look }) {
+  const { compact, nameLength = COMPACT_NAME_LENGTH, Picture } = look;
   const { t } = useTranslation();
   const price = priceText(t, product.salePricePaise, product.unit);
-  const priceVariant = compact ? 'label' : 'strong';
   const inCart = inCartMilli ? formatQty(inCartMilli) : null;
   return (
     <Touchable
@@ -29,18 +29,23 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
       onPress={() => onPress(product)}
       style={[styles.card, compact ? styles.compact : styles.full, inCart && styles.inCart]}
     >
-      {!compact && <Picture product={product} size={32} />}
-      <Text variant="small" center={!compact} numberOfLines={compact ? 1 : 2} style={!compact && styles.name}>
-        {product.name}
+      {Picture && product.imageId ? (
+        <View style={styles.photo}>
+          <Picture product={product} size={size.target} />
+        </View>
+      ) : null}
+      <ProductName
+        name={product.name}
+        most={nameLength}
+        variant={compact ? 'small' : 'name'}
+        style={!compact && styles.name}
+      />
+      <Text variant="label" tone="primary">
+        {price}
       </Text>
-      <View style={!compact && styles.foot}>
-        <Text center={!compact} variant={price.length > LONG_PRICE ? 'small' : priceVariant} tone="primary">
-          {price}
-        </Text>
-        {!compact && <StockLeft product={product} />}
-      </View>
+      {!compact && <StockLeft product={product} />}
       {inCart && (
-        <Pill solid tone="danger" label={inCart} style={[styles.count, compact && styles.countLow]} />
+        <Pill solid tone="danger" label={inCart} style={compact ? styles.countInside : styles.count} />
       )}
     </Touchable>
   );
@@ -49,17 +54,18 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, com
 const styles = StyleSheet.create({
   card: {
     position: 'relative',
+    alignItems: 'flex-start',
+    paddingHorizontal: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
-    ...shadow.faint,
   },
-  full: { flex: 1, alignItems: 'center', padding: 6, gap: 2 },
-  compact: { width: 128, minHeight: size.target, justifyContent: 'center', paddingHorizontal: space.sm },
-  inCart: { borderColor: tones.primary.border, backgroundColor: tones.primary.tint },
-  name: { minHeight: type.small.lineHeight * 2 },
-  foot: { alignItems: 'center', maxWidth: '100%' },
-  count: { position: 'absolute', top: space.xs, right: space.xs },
-  countLow: { top: 24 },
+  full: { flexGrow: 1, paddingVertical: 6, gap: 2 },
+  compact: { minWidth: 112, minHeight: size.target, justifyContent: 'center' },
+  inCart: { borderColor: tones.primary.main, backgroundColor: tones.primary.tint },
+  photo: { height: size.target, marginTop: 2 },
+  name: { flexGrow: 1, alignSelf: 'stretch', minHeight: type.name.lineHeight * 2 },
+  count: { position: 'absolute', top: -space.sm, right: -space.xs },
+  countInside: { position: 'absolute', bottom: space.xs, right: space.xs },
 });

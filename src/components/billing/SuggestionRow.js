@@ -5,9 +5,11 @@ import { colors, size, space, tones } from '../../styles/theme.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
+import { ProductName } from '../common/ProductName.js';
 import { StockLeft } from './StockLeft.js';
 
 export const SUGGESTION_HEIGHT = size.target + space.xs;
+const NAME_LENGTH = 120;
 
 // `highlighted` is the one that Enter adds.
 export const SuggestionRow = memo(function SuggestionRow({ product, highlighted, onPress }) {
@@ -18,9 +20,7 @@ export const SuggestionRow = memo(function SuggestionRow({ product, highlighted,
       onPress={() => onPress(product)}
       style={[styles.row, highlighted && styles.highlighted]}
     >
-      <Text grow numberOfLines={2}>
-        {product.name}
-      </Text>
+      <ProductName grow name={product.name} most={NAME_LENGTH} />
       <StockLeft product={product} />
       <Text variant="strong" tone="primary">
         {priceText(t, product.salePricePaise, product.unit)}
@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingVertical: 2,
     paddingHorizontal: space.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,

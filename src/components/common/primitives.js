@@ -4,4 +4,9 @@ import { ScrollView as NativeScrollView } from 'react-native';
 export { KeyboardAvoidingView, Text as BareText, View } from 'react-native';
 
 // Left to itself, Android spends the first tap on closing the keyboard.
-export const ScrollView = (props) => <NativeScrollView keyboardShouldPersistTaps="handled" {...props} />;
+// `onNearEnd` is called when scrolling leaves less than a screenful below.
+export function ScrollView({ onNearEnd, ...props }) {
+  const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+    contentSize.height - contentOffset.y < 2 * layoutMeasurement.height && onNearEnd();
+  return <NativeScrollView keyboardShouldPersistTaps="handled" onScroll={onNearEnd && onScroll} {...props} />;
+}

@@ -43,7 +43,11 @@ export function BareText({ style, numberOfLines, ...given }) {
 export const KeyboardAvoidingView = ({ behavior, ...props }) => View(props);
 
 export function ScrollView({ ref, horizontal, contentContainerStyle, children, ...given }) {
-  const { keyboardShouldPersistTaps, showsHorizontalScrollIndicator, style, ...props } = given;
+  const { keyboardShouldPersistTaps, showsHorizontalScrollIndicator, onNearEnd, style, ...props } = given;
+  if (onNearEnd) {
+    props.onScroll = ({ target }) =>
+      target.scrollHeight - target.scrollTop < 2 * target.clientHeight && onNearEnd();
+  }
   const box = useRef(null);
   useImperativeHandle(ref, () => ({ scrollTo: ({ y }) => box.current.scrollTo(0, y) }), []);
   const direction = horizontal ? 'across' : 'down';

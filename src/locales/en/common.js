@@ -26,6 +26,7 @@ export const common = {
   language: 'Language',
   settings: 'Settings',
   loading: 'Loading',
+  searchForMore: 'Search to find the rest',
   noMatch: 'No match',
   clearSearch: 'Clear search',
   searchState: 'Search for a state',

@@ -26,6 +26,7 @@ export const common = {
   language: 'भाषा',
   settings: 'सेटिंग',
   loading: 'खुल रहा है',
+  searchForMore: 'बाकी सामान खोजकर पाएँ',
   noMatch: 'कुछ नहीं मिला',
   clearSearch: 'खोज साफ़ करें',
   searchState: 'राज्य खोजें',

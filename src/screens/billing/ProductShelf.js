@@ -5,11 +5,13 @@ import { Row } from '../../components/common/Layout.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
+import { laterPart } from '../common/laterPart';
 import { CatalogueLoading } from '../products/CatalogueLoading.js';
 import { CounterExtras } from './CounterExtras.js';
-import { EmptyShop } from './EmptyShop.js';
 import { ProductGrid } from './ProductGrid.js';
 import { WeighBar } from './WeighBar.js';
+
+const EmptyShop = laterPart('EmptyShop');
 
 // The category chips and the grid, the most sold first.
 export const ProductShelf = memo(function ProductShelf({ wide, actions, onShowCart }) {
