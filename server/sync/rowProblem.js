@@ -7,6 +7,13 @@ const IS_TABLE_NAME = new RegExp(`^${TABLE_NAME}$`);
 const IS_ID = /^[\x21-\x7e]{1,128}$/;
 const OPS = ['upsert', 'delete'];
 
+// No more than its bytes as JSON, without making that copy of what may be a huge value.
+function leastBytesOf(value) {
+  if (value === null || typeof value !== 'object') return value?.length ?? 1;
+  const parts = Array.isArray(value) ? value : [...Object.keys(value), ...Object.values(value)];
+  return parts.reduce((sum, part) => sum + leastBytesOf(part) + 1, 1);
+}
+
 function sizeProblem(table, payload) {
   const names = Object.keys(payload);
   if (names.length > MAX_ROW_FIELDS) return `${table}: a row must have at most ${MAX_ROW_FIELDS} fields`;
@@ -15,7 +22,7 @@ function sizeProblem(table, payload) {
       return `${table}.${name.slice(0, 64)} must be at most ${MAX_TEXT_LENGTH} characters`;
     }
   }
-  const isTooLarge = Buffer.byteLength(JSON.stringify(payload)) > MAX_ROW_BYTES;
+  const isTooLarge = leastBytesOf(payload) > MAX_ROW_BYTES;
   return isTooLarge ? `${table}: a row must be at most ${MAX_ROW_BYTES} bytes` : null;
 }
 

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { categoryNamed } from '../../../src/core/products/product.js';
+import { categoryId } from '../../../src/core/products/product.js';
 import { openDeviceSettings } from '../../../src/services/settings/deviceSettings.js';
 import { createShopProfile } from '../../../src/services/shop/shopProfile.js';
 import { openNodeDatabase } from '../../support/nodeDatabase.js';
@@ -25,7 +25,9 @@ async function signIn(page, server) {
 
 async function addProducts(shop, list) {
   const categoryNames = new Set(list.map(({ category }) => category).filter(Boolean));
-  const categories = new Map([...categoryNames].map((name) => [name, categoryNamed(name)]));
+  const categories = new Map(
+    [...categoryNames].map((name) => [name, { id: categoryId(name), name, deleted: false }]),
+  );
   await shop.store.write((tx) => tx.save('categories', [...categories.values()]));
 
   const rows = list.map((product) => ({ categoryId: categories.get(product.category)?.id, ...product }));
