@@ -1,4 +1,5 @@
 import { phone } from './support/bluetooth.js';
+import { AppState } from 'react-native';
 import { encodeSlip } from '../../src/core/receipt/escpos/encodeSlip.js';
 import { BLE_CHANNELS, TOY_SERVICE } from '../../src/core/receipt/printers.js';
 import { qr, slip, text } from '../../src/core/receipt/slip.js';
@@ -6,6 +7,7 @@ import { createPrinterLinks } from '../../src/platform/printerLinks.js';
 import { createPrinterLinks as createWebLinks } from '../../src/platform/printerLinks.web.js';
 import { createPrinterPort } from '../../src/services/printing/printerPort.js';
 import { createFakeSerial } from '../fakes/printer/webSerial.js';
+import { createFakeBluetooth } from '../fakes/printer/webBluetooth.js';
 import { createThermalPrinter, printOnPaper } from '../fakes/printer/thermalPrinter.js';
 import { createFakePrinterLinks } from '../fakes/printerLinks.js';
 
@@ -42,6 +44,10 @@ const LINKS = {
   async 'Web Serial'(printer) {
     const links = createWebLinks({ serial: createFakeSerial(printer) });
     return { links, id: (await links.choose('serial')).id };
+  },
+  async 'Web Bluetooth'(printer) {
+    const links = createWebLinks({ bluetooth: createFakeBluetooth(printer) });
+    return { links, id: (await links.choose('ble')).id };
   },
 };
 
@@ -102,6 +108,30 @@ describe.each(Object.keys(LINKS))('%s', (name) => {
     expect(await print()).toBe('linkLost');
     expect(await print()).toBe('sent');
   });
+});
+
+describe.each(['Bluetooth Classic', 'BLE at an MTU of 23'])('%s with another app in front', (name) => {
+  afterEach(() => (AppState.currentState = 'active'));
+
+  test.each([true, false])(
+    'finishes a job though no timer fires (the printer answers: %s)',
+    async (answersStatus) => {
+      const printer = createThermalPrinter({ answersStatus });
+      const { links, id } = LINKS[name](printer);
+      const printing = createPrinterPort({ links }).printBytes(id, JOB);
+      await jest.advanceTimersByTimeAsync(800);
+      expect(printer.paper.textLines()).toEqual(['Tea']);
+
+      // Time now passes only in native calls.
+      phone.onAsked = () => jest.setSystemTime(Date.now() + 1);
+      AppState.currentState = 'background';
+      AppState.addEventListener.mock.lastCall[1]('background');
+      await (
+        await printing
+      ).printed;
+      expect(printer.paper.looks()).toEqual(printOnPaper(JOB).looks());
+    },
+  );
 });
 
 describe('on a phone', () => {

@@ -6,5 +6,8 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const wasmBinary = readFileSync(fileURLToPath(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')));
 prepareZXingModule({ overrides: { wasmBinary } });
 
-export const readQrCodes = async (png) =>
-  (await readBarcodes(new Uint8Array(png), { formats: ['QRCode'] })).map(({ text }) => text);
+const reading = (formats) => async (png) =>
+  (await readBarcodes(new Uint8Array(png), { formats })).map(({ text }) => text);
+
+export const readQrCodes = reading(['QRCode']);
+export const readProductCodes = reading(['EAN13', 'EAN8', 'UPCA', 'UPCE', 'Code128']);

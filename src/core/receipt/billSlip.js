@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
 import { taxByRate } from '../billing/taxByRate.js';
 import { upiLink } from '../billing/upiLink.js';
-import { businessDay, formatDateTime, formatDay } from '../calendar/businessDay.js';
+import { businessDay, formatDay, formatTime } from '../calendar/businessDay.js';
+import { timeText } from '../calendar/dateText.js';
 import { formatPhone } from '../contacts/phone.js';
 import { stateByCode, stateTaxName } from '../gst/states.js';
 import { formatAmount, formatPercent, formatQty, formatRupees } from '../money/format.js';
@@ -22,6 +23,7 @@ export const nameOf = (bill, t) => t(`printing.titles.${kindOf(bill)}`, { number
 export const isTaxed = (bill) => bill.taxMode !== 'none' && bill.lines.some((line) => line.gstRateBp > 0);
 export const taxOn = ({ cgstPaise, sgstPaise, igstPaise }) => cgstPaise + sgstPaise + igstPaise;
 
+const dateOf = (timeMs) => formatDay(businessDay(timeMs));
 const amountRow = (label, paise, options) => pair(label, formatAmount(paise), options);
 const unlessZero = (label, paise) => Boolean(paise) && amountRow(label, paise);
 
@@ -40,9 +42,13 @@ const titleRows = ({ seller, title, status, returnNo }, { t, printState }) => [
     : heading(t(`receipt.statuses.${status}`)),
 ];
 
-const numberRows = ({ billNo, billDay, returnNo, createdAt }, { t, language, forRoll }) => [
+const numberRows = ({ billNo, billDay, returnNo, createdAt }, { t, forRoll }) => [
   text(returnNo ? t('receipt.returnNo', { returnNo }) : t('receipt.billNo', { billNo })),
-  text(t('receipt.date', { date: formatDateTime(createdAt, forRoll ? 'en' : language) })),
+  text(
+    t('receipt.date', {
+      date: `${dateOf(createdAt)} ${forRoll ? formatTime(createdAt) : timeText(t, createdAt)}`,
+    }),
+  ),
   returnNo &&
     billNo && [
       text(t('receipt.againstBill', { billNo })),
@@ -125,7 +131,7 @@ function paymentRows(bill, t) {
     unlessZero(t('receipt.credit'), bill.creditPaise),
     unlessZero(t('receipt.duesPaid'), duesPaidPaise),
     unlessZero(t('receipt.change'), changePaise),
-    paymentChangedAt && text(t('receipt.paymentChanged', { date: formatDay(businessDay(paymentChangedAt)) })),
+    paymentChangedAt && text(t('receipt.paymentChanged', { date: dateOf(paymentChangedAt) })),
   ];
 }
 

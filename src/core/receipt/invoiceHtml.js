@@ -65,7 +65,11 @@ const STYLES = html`<style>
     border: 0;
     font-size: 0.85em;
   }
+  .item ~ .amount {
+    padding-left: 1em;
+  }
   .item {
+    min-width: 30mm;
     width: 100%;
     overflow-wrap: anywhere;
   }

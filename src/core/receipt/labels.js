@@ -13,7 +13,8 @@ import { MEASURED_UNITS } from '../stock/units.js';
 import { derivedId } from '../sync/derivedId.js';
 import { sellerRows } from './billSlip.js';
 import { html } from './html.js';
-import { bars, centred, pair, rule, slip, text } from './slip.js';
+import { wrap } from './paper/wrap.js';
+import { bars, centred, pair, rule, slip, text, wordsOf } from './slip.js';
 import { rowsHtml } from './slipHtml.js';
 
 // Ten sheets.
@@ -102,7 +103,7 @@ function packedRows(label, { t, shop, fssai }) {
     lastDay && pair(t('receipt.label.bestBefore'), formatDay(lastDay)),
     rule(),
     centred(t('receipt.label.packedBy', { name: shop.name })),
-    sellerRows(shop, t),
+    sellerRows({ ...shop, address: shop.address?.replace(/,?\s*\n\s*/g, ', ') }, t),
     fssai && centred(`FSSAI Lic. No. ${fssai}`),
   ];
 }
@@ -155,17 +156,11 @@ const SHEET_STYLES = html`<style>
     flex-direction: column;
     justify-content: center;
     padding: 1.5mm 2.5mm;
-    overflow: hidden;
     font-size: 7.5pt;
     line-height: 1.25;
   }
-  .label.tall {
+  .label.roomy {
     font-size: 8.5pt;
-  }
-  .label > :first-child {
-    flex: none;
-    max-height: 2.5em;
-    overflow: hidden;
   }
   .label hr {
     width: 100%;
@@ -178,14 +173,26 @@ const SHEET_STYLES = html`<style>
   }
 </style>`;
 
+// Two lines of a sticker.
+const MAX_NAME_LETTERS = 64;
+// A large sticker with more keeps the small one's type.
+const MAX_ROOMY_LETTERS = 300;
+
+function stickerRows(label, context) {
+  const [start, rest] = wrap(label.product.name, (part) => part.length <= MAX_NAME_LETTERS);
+  return labelSlip({ ...label, product: { ...label.product, name: rest ? `${start}…` : start } }, context);
+}
+
 // `skipped` stickers have already been peeled from the first sheet.
 export function labelSheetHtml(labels, context, skipped = 0) {
   const sheet = sheetFor(labels);
-  const stickers = labels.flatMap((label) => Array(label.count).fill(rowsHtml(labelSlip(label, context))));
-  const stickerHtml = (rows) =>
-    html`<div class="label ${sheet === SHEETS.large && 'tall'}" style="height: ${sheet.heightMm}mm">
-      ${rows}
+  const stickers = labels.flatMap((label) => Array(label.count).fill(stickerRows(label, context)));
+  function stickerHtml(rows) {
+    const roomy = sheet === SHEETS.large && rows.flatMap(wordsOf).join('').length <= MAX_ROOMY_LETTERS;
+    return html`<div class="label ${roomy && 'roomy'}" style="height: ${sheet.heightMm}mm">
+      ${rowsHtml(rows)}
     </div>`;
+  }
   const pages = chunk([...Array(skipped).fill([]), ...stickers], sheet.perSheet).map(
     (page) => html`<div class="sheet" style="padding-top: ${sheet.topMm}mm">${page.map(stickerHtml)}</div>`,
   );

@@ -24,13 +24,20 @@ const encode = (rows, options) =>
 const billBytes = (names, count, options) =>
   encode(slipFor(billFrom({ shop: GST_SHOP, lines: linesNamed(names, count) }), options), options);
 const SHORT = encode(slip(heading('Next'), pair('कुल', '₹48')));
+const LONG = billBytes(HINDI_NAMES, 12, { language: 'hi' });
 
 function setUp(t, printerOptions) {
   const printer = createThermalPrinter(printerOptions);
   const links = createFakePrinterLinks([{ id: ID, printer }]);
   const port = createPrinterPort({ links });
   const run = fastForwarder(t);
-  return { printer, links, run, print: (bytes, options) => run(port.printBytes(ID, bytes, options)) };
+  return {
+    printer,
+    links,
+    run,
+    port,
+    print: (bytes, options) => run(port.printBytes(ID, bytes, options).then(({ printed }) => printed)),
+  };
 }
 
 function assertEndsWith({ paper }, bytes, options) {
@@ -64,7 +71,7 @@ test('a printer too slow for the usual pace loses bytes, and keeps up with the s
 for (const options of [{}, { olderImages: true }]) {
   test(`after a job broken at any byte, the next prints clean, with ${JSON.stringify(options)}`, async (t) => {
     t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
-    const job = encode(slip(heading('Hi'), text('घी'), text('Tea')), {
+    const job = encode(slip(heading('Hi'), text('घी', { style: 'strong' }), pair('घी', '5')), {
       ...options,
       cut: true,
       openDrawer: true,
@@ -105,7 +112,7 @@ test('the link is kept between bills, remade when it has gone, and given up when
   printer.dropLink();
   await print(SHORT);
   assert.equal(printer.connections, 2);
-  assert.equal(printer.paper.textLines().length, 3);
+  assert.equal(printer.paper.textLines().filter((line) => line.includes('Next')).length, 3);
   t.mock.timers.tick(60_000);
   await run(Promise.resolve());
   assert.equal(printer.isConnected(), false);
@@ -135,8 +142,8 @@ test('paper that ends in mid-bill is reported, and a new roll prints clean', asy
   printer.paperLeftDots = 200;
   await assert.rejects(print(billBytes(HINDI_NAMES, 20)), { reason: 'paperRanOut' });
   printer.loadPaper();
-  await print(SHORT);
-  assertEndsWith(printer, SHORT);
+  await print(LONG);
+  assertEndsWith(printer, LONG);
 });
 
 test('a printer that never tells its status still prints', async (t) => {
@@ -144,3 +151,46 @@ test('a printer that never tells its status still prints', async (t) => {
   await print(SHORT);
   assertEndsWith(printer, SHORT);
 });
+
+test('a printer that never answers and runs out of paper in mid-image prints the next bill whole', async (t) => {
+  const { printer, print } = setUp(t, { answersStatus: false });
+  await print(SHORT);
+  for (const paperLeftDots of [10, 150, 400]) {
+    printer.paperLeftDots = paperLeftDots;
+    await print(LONG);
+    printer.loadPaper();
+    assert.ok(printer.unreadBytes() > 0);
+    t.mock.timers.tick(5000);
+    await print(SHORT);
+    assertEndsWith(printer, SHORT);
+  }
+});
+
+test('printing again at once after a dropped link waits for what the printer still holds', async (t) => {
+  const { printer, print } = setUp(t);
+  const bytes = billBytes(ENGLISH_NAMES, 100);
+  await print(SHORT);
+  printer.breakLinkAfterBytes = 6000;
+  await assert.rejects(print(bytes), { reason: 'linkLost' });
+  await print(bytes);
+  assert.equal(printer.droppedBytes, 0);
+  assertEndsWith(printer, bytes);
+});
+
+test('bills sent back to back to a printer that never answers lose nothing', async (t) => {
+  const { printer, print } = setUp(t, { answersStatus: false });
+  for (let count = 0; count < 4; count++) await print(billBytes(ENGLISH_NAMES, 20));
+  assert.deepEqual([printer.droppedBytes, printer.paper.faults], [0, []]);
+});
+
+for (const [fault, reason] of [
+  [{ powerLeftBytes: 0 }, 'linkLost'],
+  [{ paperLeftDots: 0 }, 'paperRanOut'],
+]) {
+  test(`${reason} is reported after the last byte too, while the paper is still moving`, async (t) => {
+    const { printer, port, run } = setUp(t);
+    const { printed } = await run(port.printBytes(ID, billBytes(ENGLISH_NAMES, 5)));
+    Object.assign(printer, fault);
+    await assert.rejects(run(printed), { reason });
+  });
+}

@@ -35,7 +35,10 @@ function classicModule(phone) {
   return {
     addListener() {},
     removeListener() {},
-    isBluetoothAvailable: async () => phone.hasAdapter,
+    async isBluetoothAvailable() {
+      phone.onAsked?.();
+      return phone.hasAdapter;
+    },
     isBluetoothEnabled: async () => phone.enabled,
     async requestBluetoothEnabled() {
       phone.enforce('connect');
@@ -156,7 +159,7 @@ export function createBluetoothPhone(emit) {
     reset: (changes) =>
       Object.assign(
         phone,
-        { apiLevel: 34, hasAdapter: true, enabled: true, agreesToEnable: true, refuses: [] },
+        { apiLevel: 34, hasAdapter: true, enabled: true, agreesToEnable: true, refuses: [], onAsked: null },
         { asked: [], granted: [], crashes: [], classic: [], ble: [], endDiscovery: null, bleScanning: false },
         changes,
       ),

@@ -5,7 +5,7 @@ import { ESC, FS, GS, LF } from './commands.js';
 
 // Paper speeds are 40 and 25 mm a second, under what the cheapest printers claim.
 export const PACES = {
-  normal: { writeBytes: 256, burstBytes: 512, bytesPerSecond: 8000, dotsPerSecond: 320, bufferBytes: 3584 },
+  normal: { writeBytes: 256, burstBytes: 512, bytesPerSecond: 8000, dotsPerSecond: 320, bufferBytes: 3072 },
   slow: { writeBytes: 20, burstBytes: 120, bytesPerSecond: 3000, dotsPerSecond: 200, bufferBytes: 1920 },
 };
 

@@ -10,7 +10,28 @@ const SCRIPT_RUNS = new RegExp(
   [...SCRIPTS.map((script) => `(?:${lettersOf(script)}[\u200c\u200d]*)+`), '[^\u0900-\u0d7f]+'].join('|'),
   'g',
 );
+// Malayalam's ra takes no joined form after ya or zha, yet fontkit moves it as if it had.
+const UNJOINED = /[\u0d2f\u0d34]\u0d4d(?=\u0d30)/g;
 const MAX_REMEMBERED = 4000;
+
+const runsOf = (word) =>
+  (word.match(SCRIPT_RUNS) ?? []).flatMap((run) => run.replace(UNJOINED, '$&\n').split('\n'));
+
+// Where fontkit's own shaper differs from HarfBuzz.
+class MendedShaper extends IndicShaper {
+  static planFeatures(plan) {
+    super.planFeatures(plan);
+    // It gives Bengali vowel signs their word-initial form inside a word too.
+    const initAt = plan.stages.findIndex((stage) => stage.includes?.('init'));
+    plan.stages.splice(initAt, 0, (_, glyphs) =>
+      glyphs.slice(1).forEach(({ features }) => delete features.init),
+    );
+    // Where a font splits a conjunct into letters, it hangs a mark on the first of them, not on its own.
+    plan.addStage((_, glyphs) => {
+      for (const glyph of glyphs) if (glyph.isMultiplied && !glyph.isMark) glyph.ligatureComponent = 0;
+    });
+  }
+}
 
 function remembering(make) {
   const known = new Map();
@@ -29,7 +50,7 @@ const toDots = (units, sizeDots) => Math.round((units * sizeDots) / UNITS_PER_EM
 // One font for each script, given with `add` before any of its letters is drawn.
 export function createTypeface() {
   registerFormat(TTFFont);
-  registerShaper(IndicShaper);
+  registerShaper(MendedShaper);
   const faces = {};
 
   function add(script, fontBytes) {
@@ -43,7 +64,7 @@ export function createTypeface() {
   const shapeWord = remembering((word) => {
     const glyphs = [];
     let advance = 0;
-    for (const run of word.match(SCRIPT_RUNS) ?? []) {
+    for (const run of runsOf(word)) {
       const script = scriptOf(run);
       const laidOut = faces[script].font.layout(run);
       laidOut.positions.forEach(({ xAdvance, xOffset, yOffset }, at) => {
