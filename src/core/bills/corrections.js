@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
-import { sharePayment } from '../billing/payment.js';
+import { modeOf, sharePayment } from '../billing/payment.js';
+import { amount, chosen, text } from '../forms/rules.js';
 import { InputError } from '../InputError.js';
 import { standingReturns } from '../returns/returned.js';
 
@@ -12,6 +13,23 @@ export function cancelProblem(bill, today) {
 // Goods taken back in an exchange paid their part of the bill, and no change of payment alters that.
 export const changeablePaise = (bill) => bill.totalPaise - (bill.exchange?.paise ?? 0);
 
+export const changeRules = {
+  mode: chosen('cash'),
+  cashPaise: amount(),
+  upiPaise: amount(),
+  upiRef: text(40),
+  customerId: chosen(),
+};
+
+// A bill's payment, as changeRules hold it.
+export function paymentOf(bill) {
+  const { paidUpiPaise, creditPaise, upiRef, customerId } = bill;
+  const paidCashPaise = changeablePaise(bill) - paidUpiPaise - creditPaise;
+  const mode = modeOf({ paidCashPaise, paidUpiPaise, creditPaise });
+  const parts = mode === 'split' && { cashPaise: paidCashPaise, upiPaise: paidUpiPaise };
+  return { mode, ...parts, upiRef, customerId };
+}
+
 // The sale and its tax stand, so the place of supply stays, and the bill gains no GSTIN.
 function buyerAfterChange(bill, customer) {
   if (bill.buyer?.gstin) throw new InputError('bills.keepsBuyer', {}, 'customerId');
@@ -23,7 +41,11 @@ function buyerAfterChange(bill, customer) {
 // `customer` is who it should have been, and `heldBy` who it is now. Each has a balancePaise, or is null.
 export function paymentChange({ bill, customer, heldBy, payment, nowMs }) {
   if (bill.status !== 'active') throw new InputError('bills.wasCancelled');
-  const { paidUpiPaise, creditPaise } = sharePayment(changeablePaise(bill), payment);
+  const { paidUpiPaise, creditPaise, changePaise } = sharePayment(
+    changeablePaise(bill),
+    payment.mode === 'split' ? payment : { mode: payment.mode },
+  );
+  if (payment.mode === 'split' && changePaise > 0) throw new InputError('bills.overTotal', {}, 'cashPaise');
   const onKhata = creditPaise > 0 || standingReturns(bill).some(({ khataPaise }) => heldBy && khataPaise > 0);
   if (onKhata && !customer) throw new InputError('bills.creditNeedsCustomer', {}, 'customerId');
   const isSame = customer?.id === heldBy?.id;

@@ -50,18 +50,18 @@ const readOpenings = (reader, customerId) =>
 
 const stands = (line) => line.amountPaise !== 0;
 
-export function createCustomers({ store, clock, newId }) {
-  // Every device must write the same row here, or two that each put an opening balance right would add both.
-  async function saveOpeningBalance(tx, customerId, amountPaise) {
-    const earlier = await readOpenings(tx, customerId);
-    if (earlier.some(stands)) throw new InputError('customers.openingExists');
-    const removed = earlier.find(({ reversed }) => !reversed);
-    if (removed) return correctEntry(tx, removed.id, { amountPaise }, clock.now());
-    const entry = openingEntry(customerId, amountPaise, clock.now());
-    const id = earlier.length > 0 ? derivedId(`opening-balance-${earlier.length}`, customerId) : entry.id;
-    return tx.save('ledgerEntries', [{ ...entry, id }]);
-  }
+// Every device must write the same row here, or two that each put an opening balance right would add both.
+export async function saveOpeningBalance(tx, customerId, amountPaise, nowMs) {
+  const earlier = await readOpenings(tx, customerId);
+  if (earlier.some(stands)) throw new InputError('customers.openingExists');
+  const removed = earlier.find(({ reversed }) => !reversed);
+  if (removed) return correctEntry(tx, removed.id, { amountPaise }, nowMs);
+  const entry = openingEntry(customerId, amountPaise, nowMs);
+  const id = earlier.length > 0 ? derivedId(`opening-balance-${earlier.length}`, customerId) : entry.id;
+  return tx.save('ledgerEntries', [{ ...entry, id }]);
+}
 
+export function createCustomers({ store, clock, newId }) {
   // Adds a customer, or with `id` edits one.
   const save = ({ id = newId(), openingBalancePaise, ...fields }) =>
     store.write(async (tx) => {
@@ -71,7 +71,7 @@ export function createCustomers({ store, clock, newId }) {
       await tx.save('customers', [
         { ...fields, id, ...(!held && { createdAt: clock.now(), deleted: false }) },
       ]);
-      if (openingBalancePaise) await saveOpeningBalance(tx, id, openingBalancePaise);
+      if (openingBalancePaise) await saveOpeningBalance(tx, id, openingBalancePaise, clock.now());
       return readCustomer(tx, id);
     });
 

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openTestShop } from '../../../test/support/testShop.js';
+import { openTwoShops } from '../../../test/support/twoShops.js';
 import { readForm, showForm } from '../../core/forms/rules.js';
 import { customerRules } from '../../core/khata/customerRules.js';
+import { reversalOf } from '../../core/khata/entries.js';
+import { createBillList } from '../bills/billList.js';
 import { createCustomers } from './customers.js';
 import { createKhata } from './khata.js';
 
@@ -96,5 +99,72 @@ test('an opening balance is set once, and again only after it is removed', async
   assert.deepEqual(
     entries.map((entry) => entry.balanceAfterPaise),
     [50000],
+  );
+});
+
+const listed = async (shop) =>
+  (await shop.use(createCustomers).list()).map((one) => [one.name, one.balancePaise]);
+
+test('two offline devices that each correct an opening balance from 750 to 570 end at 570', async () => {
+  const correct = (shop, { id }) => shop.use(createKhata).correct(id, { amountPaise: 57000 });
+  const enter = (shop, { customerId }) =>
+    shop.use(createCustomers).save({ id: customerId, openingBalancePaise: 57000 });
+  const enterAgain = (shop, entry) =>
+    shop
+      .use(createKhata)
+      .remove(entry.id)
+      .then(() => enter(shop, entry));
+  for (const ways of [
+    [correct, correct],
+    [enterAgain, enterAgain],
+    [correct, enterAgain],
+    [enter, enter],
+  ]) {
+    const { shops, sync, clock } = await openTwoShops();
+    await shops[0].use(createCustomers).save({ name: 'Ramesh', openingBalancePaise: 75000 });
+    const [entry] = await shops[0].store.rows('ledgerEntries');
+    // Release 1.0 undid an entry with its opposite.
+    if (ways[0] === enter)
+      await shops[0].store.write((tx) => tx.save('ledgerEntries', [reversalOf(entry, clock.now())]));
+    await sync();
+    for (const [at, way] of ways.entries()) await way(shops[at], entry);
+    await sync();
+    for (const shop of shops) assert.deepEqual(await listed(shop), [['Ramesh', 57000]]);
+  }
+});
+
+test('merged customers share one khata and history, late rows too, and an undo parts them exactly', async () => {
+  const { shops, sync } = await openTwoShops();
+  const [here, away] = shops;
+  const customers = here.use(createCustomers);
+  const kept = await customers.save({ name: 'Ramesh', openingBalancePaise: 10000 });
+  const gone = await customers.save({ name: 'Ramesh K', phone: PHONE, openingBalancePaise: 2000 });
+  await sync();
+  await customers.merge({ goneId: gone.id, keptId: kept.id });
+  const late = await away.sell([{ product: { name: 'Tea', salePricePaise: 300 } }], {
+    customerId: gone.id,
+    payment: { mode: 'credit' },
+  });
+  await sync();
+  for (const shop of shops) assert.deepEqual(await listed(shop), [['Ramesh', 12300]]);
+  assert.partialDeepStrictEqual(await customers.get(gone.id), { id: kept.id, phone: PHONE });
+  assert.equal((await here.use(createKhata).latestEntries(kept.id, 10)).length, 3);
+  assert.equal((await here.use(createBillList).ofCustomer(kept.id, 10))[0].id, late.id);
+
+  await customers.undoMerge(gone.id);
+  await sync();
+  for (const shop of shops)
+    assert.deepEqual(await listed(shop), [
+      ['Ramesh', 10000],
+      ['Ramesh K', 2300],
+    ]);
+
+  await customers.merge({ goneId: gone.id, keptId: kept.id });
+  await away.use(createCustomers).merge({ goneId: kept.id, keptId: gone.id });
+  await sync();
+  assert.deepEqual(await listed(here), await listed(away));
+  assert.deepEqual(
+    (await listed(here)).map(([, paise]) => paise),
+    [12300],
   );
 });

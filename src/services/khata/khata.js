@@ -102,6 +102,7 @@ export function createKhata({ store, clock, newId }) {
     correct,
     remove: (entryId) => correct(entryId, { amountPaise: 0 }),
     reverse: (entryId) => correct(entryId, { amountPaise: 0 }),
+    line: (entryId) => store.first('SELECT * FROM khataLines WHERE id = ?', [entryId]),
     latestEntries,
     statement,
   };

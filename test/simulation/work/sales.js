@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { addLine, cartLine, emptyCart } from '../../../src/core/billing/cart.js';
 import { createBills } from '../../../src/services/billing/bills.js';
+import { createBillCorrections } from '../../../src/services/bills/billCorrections.js';
 import { createClockWatch } from '../../../src/services/sync/clockWatch.js';
 import { anyRow } from '../rows.js';
 import { expectStockChange } from './shelves.js';
@@ -88,7 +89,7 @@ export async function sellLongBills(world, device) {
 async function cancel(world, shop) {
   const bill = await anyRow(world, shop, 'bills', "status = 'active'", 'billNo DESC');
   if (!bill) return;
-  await shop.use(createBills).cancel(bill.id);
+  await shop.use(createBillCorrections).cancel(bill.id);
   const counted = world.tally.bills.get(bill.id);
   if (counted.cancelled) world.saw('doubleCancel');
   counted.cancelled = true;
