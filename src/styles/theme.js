@@ -1,9 +1,12 @@
 import { Appearance, PixelRatio, Platform } from 'react-native';
 import { DARK, LIGHT, PAPER } from './palettes.js';
 
+const WIDE = 900;
+
 // Chosen once, at start, so that styles stay constants and no screen pays for a theme context.
 export const IS_DARK = Appearance.getColorScheme() === 'dark';
-export const HAS_MOUSE = globalThis.matchMedia?.('(pointer: fine)').matches ?? false;
+export const HAS_MOUSE =
+  globalThis.matchMedia?.(`(pointer: fine) and (min-width: ${WIDE}px)`).matches ?? false;
 
 const palette = IS_DARK ? DARK : LIGHT;
 export const colors = { ...palette.colors, ...PAPER };
@@ -17,8 +20,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { input: 8, card: 12, chip: 16, dialog: 20, round: 999 };
 
 export const size = {
-  target: 48,
-  wide: 900,
+  target: HAS_MOUSE ? 40 : 48,
+  wide: WIDE,
   form: 560,
   list: 840,
   dialog: 440,
@@ -50,7 +53,7 @@ export const type = {
   price: font(18, 26, '700'),
   strong: font(16, 24, '600'),
   body: font(16, 24, '400'),
-  name: font(14, 19, '500'),
+  name: font(15, 20, '500'),
   label: font(14, 20, '600'),
   caption: font(14, 20, '400'),
   small: font(12, 18, '500'),

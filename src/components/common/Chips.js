@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, size, space, tones } from '../../styles/theme.js';
+import { colors, HAS_MOUSE, radius, size, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { ScrollView, View } from './primitives';
 import { Text } from './Text.js';
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   target: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.chip },
   chip: {
     minWidth: size.target,
-    minHeight: 36,
+    minHeight: HAS_MOUSE ? 32 : 36,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

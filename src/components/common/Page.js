@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, painting, size, space } from '../../styles/theme.js';
+import { colors, HAS_MOUSE, painting, size, space } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
@@ -57,7 +57,12 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  bar: { minHeight: 56, paddingLeft: space.lg, paddingRight: space.xs },
+  bar: {
+    minHeight: 56,
+    paddingLeft: space.lg,
+    paddingRight: HAS_MOUSE ? space.md : space.xs,
+    gap: HAS_MOUSE ? space.xs : 0,
+  },
   barWithBack: { paddingLeft: space.xs },
   column: { width: '100%', alignSelf: 'center' },
   body: { gap: space.lg, padding: space.lg },

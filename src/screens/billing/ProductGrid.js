@@ -13,7 +13,7 @@ const LEAST_CARD_HEIGHT = 84;
 // The header, search box, chips and tabs.
 const AROUND_HEIGHT = 200;
 // A name of three lines takes about this much of a card's width for each character.
-const POINTS_PER_LETTER = 3.9;
+const POINTS_PER_LETTER = 4;
 // Nobody scrolls further to find a product, and every card drawn slows each change to the cart.
 const MOST_CARDS = 300;
 

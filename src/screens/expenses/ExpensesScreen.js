@@ -142,5 +142,5 @@ export function ExpensesScreen({ navigation }) {
 const styles = StyleSheet.create({
   header: { padding: space.lg },
   wideHeader: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
-  wideTotal: { flex: 1, paddingVertical: space.sm },
+  wideTotal: { flex: 1, paddingVertical: 7 },
 });

@@ -1,0 +1,47 @@
+// Runs in the page.
+function findFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
+  const front = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
+  const shown = (selector) =>
+    [...front.querySelectorAll(selector)].filter(
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        !element.closest('[aria-hidden=true], [inert]'),
+    );
+  const nameOf = (element) => (element.ariaLabel ?? element.textContent).slice(0, 40);
+  const ancestors = ({ parentElement: parent }) => (parent ? [parent, ...ancestors(parent)] : []);
+  const scrollers = (element, axis) =>
+    ancestors(element).filter((parent) => /auto|scroll/.test(getComputedStyle(parent)[axis]));
+
+  function faultOf(control) {
+    const box = control.getBoundingClientRect();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const isPast = (axis, at, start, end) =>
+      scrollers(control, axis).some((parent) => {
+        const view = parent.getBoundingClientRect();
+        return at <= view[start] + 1 || at >= view[end] - 1;
+      });
+    if (isPast('overflowY', y, 'top', 'bottom') || isPast('overflowX', x, 'left', 'right')) return null;
+    if (y < top || y > innerHeight - bottom || x < left || x > innerWidth - right)
+      return 'is outside the safe area';
+    return control.contains(document.elementFromPoint(x, y)) ? null : 'is covered';
+  }
+
+  // Only a text that asks for an ellipsis, or lies in a row that scrolls, may be cut.
+  const isCut = (text) =>
+    scrollers(text, 'overflowX').length === 0 &&
+    (text.getBoundingClientRect().right > innerWidth + 1 ||
+      (text.scrollWidth > text.clientWidth + 1 &&
+        (!text.matches('.lines-1') || /^[-−+]?₹/.test(text.textContent))));
+
+  return [
+    ...shown('button, input, textarea').flatMap((control) =>
+      faultOf(control) ? `${nameOf(control)} ${faultOf(control)}` : [],
+    ),
+    ...shown('.text')
+      .filter(isCut)
+      .map((text) => `${nameOf(text)} is cut off`),
+  ];
+}
+
+/** Controls that a tap would not reach, and text that is cut off. `insets` are the edges that the system covers. */
+export const layoutFaults = (page, insets = {}) => page.evaluate(findFaults, insets);
