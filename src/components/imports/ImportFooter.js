@@ -6,8 +6,9 @@ export function ImportFooter({ kind, plan, busy, onImport }) {
   const { t } = useTranslation();
   const count = plan.counts.added + plan.counts.changed;
   const waitsForRate = count > 0 && plan.needsRate;
-  const leftOut =
-    count > 0 && plan.errors.length > 0 && t('imports.errorsLeftOut', { count: plan.errors.length });
+  const leftOutCount = plan.errors.length + plan.unsure;
+  const leftOut = count > 0 && leftOutCount > 0 && t('imports.errorsLeftOut', { count: leftOutCount });
+  const nothing = t(plan.unsure > 0 ? 'imports.ask.first' : 'imports.nothingToImport');
   const note = waitsForRate ? t('imports.rateNeeded') : leftOut;
   return (
     <>
@@ -17,7 +18,7 @@ export function ImportFooter({ kind, plan, busy, onImport }) {
         </Text>
       ) : null}
       <Button
-        label={count > 0 ? t(`imports.${kind}.import`, { count }) : t('imports.nothingToImport')}
+        label={count > 0 ? t(`imports.${kind}.import`, { count }) : nothing}
         disabled={count === 0 || waitsForRate}
         busy={busy}
         onPress={onImport}

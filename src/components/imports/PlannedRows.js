@@ -4,17 +4,33 @@ import { formatCount } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, space, tones } from '../../styles/theme.js';
 import { Column, Row } from '../common/Layout.js';
+import { ListRow } from '../common/ListRow.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { Change } from '../products/Change.js';
 import { ShortList } from './ShortList.js';
 
 const STATUSES = ['added', 'changed', 'unchanged'];
 
-// The three counts, each of which opens its rows.
+// Each field that changes, as old and new. `shown` is { field: [label, show(value, record, t)] }.
+export function ChangedRow({ item: { held, patch, result }, shown }) {
+  const { t } = useTranslation();
+  const changes = Object.entries(shown)
+    .filter(([field]) => field in patch)
+    .map(([field, [label, show = String]]) => {
+      const [before, after] = [held, result].map(
+        (record) => record[field] != null && show(record[field], record, t),
+      );
+      return <Change key={field} label={t(`imports.field.${label}`)} before={before} after={after} />;
+    });
+  return <ListRow title={held.name} subtitle={<>{changes}</>} />;
+}
+
+// The three counts, each of which opens its rows. Changes to what the shop already has come first.
 export function PlannedRows({ plan: { items, counts }, ItemRow }) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(null);
-  const open = counts[chosen] > 0 ? chosen : STATUSES.find((status) => counts[status] > 0);
+  const open = counts[chosen] > 0 ? chosen : ['changed', ...STATUSES].find((status) => counts[status] > 0);
   if (!open) return null;
 
   return (

@@ -5,80 +5,118 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { Banner } from '../common/Banner.js';
 import { GstRateField } from '../common/GstRateField.js';
-import { Card, Column } from '../common/Layout.js';
+import { Card } from '../common/Layout.js';
 import { ListRow } from '../common/ListRow.js';
 import { SwitchField } from '../common/SwitchField.js';
 import { Text } from '../common/Text.js';
+import { ChangedRow } from './PlannedRows.js';
 
-// A product as it will be after the import, with the name and price that it had before.
-export function ProductItemRow({ item: { result, held, patch, openingMilli, countedMilli } }) {
+const MOST_GROUPS_NAMED = 12;
+
+const quantity = (qtyMilli, { unit }, t) => quantityText(t, qtyMilli, unit);
+const packText = ({ name, factorMilli, ownPricePaise, ownMrpPaise, barcodes }, product, t) =>
+  [
+    `${name} (${quantity(factorMilli, product, t)})`,
+    ownPricePaise && formatRupeesShort(ownPricePaise),
+    ownMrpPaise && `MRP ${formatRupeesShort(ownMrpPaise)}`,
+    ...barcodes,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+// Everything that an import can change, with its label and how it is shown.
+const SHOWN = {
+  name: ['name'],
+  salePricePaise: ['price', formatRupeesShort],
+  mrpPaise: ['mrp', formatRupeesShort],
+  oldPrice: ['oldMrp', ({ mrpPaise }) => formatRupeesShort(mrpPaise)],
+  costPaise: ['cost', formatRupeesShort],
+  stockMilli: ['stock', (qtyMilli, product, t) => product.tracked && quantity(qtyMilli, product, t)],
+  unit: ['unit', (unit, product, t) => unitText(t, unit)],
+  barcodes: ['barcode', (codes) => codes.join(', ')],
+  packs: ['packs', (packs, product, t) => packs.map((pack) => packText(pack, product, t)).join(', ')],
+  gstRateBp: ['gstRate', formatPercent],
+  priceIncludesGst: ['priceIncludesGst', (isSo, product, t) => t(isSo ? 'sheets.yes' : 'sheets.no')],
+  category: ['category'],
+  brand: ['brand'],
+  hsn: ['hsn'],
+  lowStockMilli: ['lowStock', quantity],
+  otherNames: ['otherNames'],
+};
+
+const priceText = (t, { salePricePaise, unit }) =>
+  formatRupeesShort(salePricePaise) +
+  ((unit ?? DEFAULT_UNIT) === DEFAULT_UNIT ? '' : `/${unitText(t, unit)}`);
+
+// What tells one product, or one row, from another of its name.
+export const productFacts = (t, product) => [
+  product.brand,
+  product.salePricePaise != null && priceText(t, product),
+  product.barcodes.join(', '),
+];
+
+export function ProductItemRow({ item }) {
   const { t } = useTranslation();
-  const priceText = ({ salePricePaise, unit }) =>
-    formatRupeesShort(salePricePaise) + (unit === DEFAULT_UNIT ? '' : `/${unitText(t, unit)}`);
-  const stockMilli = openingMilli ?? countedMilli;
-  const fact = (field, value, show = String) =>
-    value != null && `${t(`imports.field.${field}`)} ${show(value)}`;
+  const { status, result } = item;
+  if (status === 'changed') return <ChangedRow item={item} shown={SHOWN} />;
+  function fact(field) {
+    const [label, show] = SHOWN[field];
+    const text = result[field] != null && show(result[field], result, t);
+    return text && `${t(`imports.field.${label}`)} ${text}`;
+  }
   const facts = [
-    held && patch.name && t('imports.was', { before: held.name }),
-    fact('mrp', result.mrpPaise, formatRupeesShort),
-    fact('stock', stockMilli, (qtyMilli) => quantityText(t, qtyMilli, result.unit)),
-    fact('cost', result.costPaise, formatRupeesShort),
+    ...['mrpPaise', 'stockMilli', 'costPaise'].map(fact),
     result.gstRateBp != null &&
       `${result.priceIncludesGst ? '' : '+ '}GST ${formatPercent(result.gstRateBp)}`,
-    result.barcode,
+    result.barcodes.join(', '),
+    ...result.packs.map((pack) => packText(pack, result, t)),
   ];
   const price = (
-    <Column gap="none" style={styles.price}>
-      <Text variant="price" tone="primary">
-        {priceText(result)}
-      </Text>
-      {held && priceText(held) !== priceText(result) ? (
-        <Text variant="small" tone="warning">
-          {t('imports.was', { before: priceText(held) })}
-        </Text>
-      ) : null}
-    </Column>
+    <Text variant="price" tone="primary" style={styles.price}>
+      {priceText(t, result)}
+    </Text>
   );
   return <ListRow title={result.name} subtitle={facts.filter(Boolean).join(' · ') || null} right={price} />;
 }
 
-export function ProductQuestions({ plan, choices, onChoose }) {
+export function ProductChoices({ reading: { groups = [] }, plan, choices, onChoose }) {
   const { t } = useTranslation();
-  const { withoutRate, withCost, otherStock, free } = plan;
+  const switches = [
+    { name: 'addsUnpriced', count: plan.unpriced },
+    { name: 'costIncludesGst', count: plan.withCost, value: choices.costIncludesGst ?? plan.costIncludesGst },
+    { name: 'recount', count: plan.otherStock },
+    { name: 'keepsOldPrices', count: plan.newMrps },
+    { name: 'keepsGroups', count: groups.length },
+  ].filter(({ count }) => count > 0);
+  const names = groups.slice(0, MOST_GROUPS_NAMED).join(', ');
   return (
     <>
-      {withoutRate + withCost + otherStock > 0 && (
+      {plan.withoutRate + switches.length > 0 && (
         <Card>
-          {withoutRate > 0 && (
+          {plan.withoutRate > 0 && (
             <GstRateField
-              label={t('imports.rateQuestion', { count: withoutRate })}
+              label={t('imports.rateQuestion', { count: plan.withoutRate })}
               hint={t('imports.rateHint')}
               value={choices.gstRateBp}
               onChange={(gstRateBp) => onChoose({ gstRateBp })}
             />
           )}
-          {withCost > 0 && (
+          {switches.map(({ name, count, value = choices[name] }) => (
             <SwitchField
-              label={t('imports.costIncludesGst')}
-              value={Boolean(choices.costIncludesGst)}
-              onChange={(costIncludesGst) => onChoose({ costIncludesGst })}
+              key={name}
+              label={t(`imports.choice.${name}`)}
+              hint={t(`imports.choiceHint.${name}`, { count, names })}
+              value={Boolean(value)}
+              onChange={(isOn) => onChoose({ [name]: isOn })}
             />
-          )}
-          {otherStock > 0 && (
-            <SwitchField
-              label={t('imports.recount')}
-              hint={t('imports.recountHint', { count: otherStock })}
-              value={Boolean(choices.recount)}
-              onChange={(recount) => onChoose({ recount })}
-            />
-          )}
+          ))}
         </Card>
       )}
-      {free > 0 && <Banner tone="warning" message={t('imports.notice.free', { count: free })} />}
+      {plan.free > 0 && <Banner tone="warning" message={t('imports.notice.free', { count: plan.free })} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  price: { alignItems: 'flex-end' },
+  price: { flexShrink: 0 },
 });

@@ -1,6 +1,8 @@
+import { businessDay, DAY_MS, dayStartMs } from '../calendar/businessDay.js';
 import { plainAmount, plainQty } from '../money/format.js';
 
 // A cell is text, a number, null, or a code: digits that a spreadsheet must not take for a number.
+// In a workbook it may also be a day or a time, which Excel counts in days.
 
 export const amountCell = (paise) => (paise == null ? null : Number(plainAmount(paise)));
 
@@ -10,7 +12,15 @@ export const percentCell = (rateBp) => (rateBp == null ? null : rateBp / 100);
 
 export const codeCell = (code) => (code ? { code } : null);
 
-export const yesNoCell = (flag) => (flag ? 'Yes' : 'No');
+const EXCEL_DAYS_TO_1970 = 25_569;
+
+export const dayCell = (day) =>
+  day ? { format: 'day', days: Date.parse(day) / DAY_MS + EXCEL_DAYS_TO_1970 } : null;
+
+export const timeCell = (timeMs) => ({
+  format: 'time',
+  days: (timeMs - dayStartMs(businessDay(timeMs))) / DAY_MS,
+});
 
 // Apostrophes count too, so that reading takes off exactly the one that writing put on.
 const LIKE_A_FORMULA = /^'*[=+\-@\t\r]/;

@@ -14,29 +14,46 @@ const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const TYPES = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
+// Each is a place among the `cellXfs` of STYLES.
+const STYLE_OF = { heading: 1, day: 2, time: 3 };
+const STYLES = `<styleSheet ${MAIN}>
+  <numFmts count="1"><numFmt numFmtId="164" formatCode="dd/mm/yyyy"/></numFmts>
+  <fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts>
+  <fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
+  <borders count="1"><border/></borders>
+  <cellStyleXfs count="1"><xf numFmtId="0" fontId="0"/></cellStyleXfs>
+  <cellXfs count="4"><xf numFmtId="0" fontId="0"/><xf numFmtId="0" fontId="1" applyFont="1"/>
+    <xf numFmtId="164" fontId="0" applyNumberFormat="1"/><xf numFmtId="18" fontId="0" applyNumberFormat="1"/></cellXfs>
+  <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
+  </styleSheet>`;
+const FROZEN_HEADINGS =
+  '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
+
 // XML can't hold control characters. Excel writes them as _x001D_, so text of that form needs escaping too.
 const UNWRITABLE = /[\0-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[\da-f]{4}_)/gi;
 const asCode = (letter) => `_x${letter.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
 
 // A workbook's cells have types, so text is never run as a formula.
-function cellXml(cell, address) {
+function cellXml(cell, address, style) {
+  if (cell?.format) return `<c r="${address}" s="${STYLE_OF[cell.format]}"><v>${cell.days}</v></c>`;
   const value = cell?.code ?? cell;
   if (value == null) return '';
   if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
   const text = escape(value.replace(UNWRITABLE, asCode));
-  return `<c r="${address}" t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
+  return `<c r="${address}"${style} t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
 }
 
 function rowXml(cells, row) {
-  return `<row r="${row}">${cells.map((cell, at) => cellXml(cell, columnLetter(at) + row)).join('')}</row>`;
+  const style = row === 1 ? ` s="${STYLE_OF.heading}"` : '';
+  return `<row r="${row}">${cells.map((cell, at) => cellXml(cell, columnLetter(at) + row, style)).join('')}</row>`;
 }
 
 function sheetStart(headings) {
   const columns = headings.map((heading, at) => {
-    const width = /name|product|customer|note/i.test(heading) ? 32 : 18;
+    const width = /name|product|address|supplier|note|नाम|सामान|पता|सप्लायर|नोट/i.test(heading) ? 32 : 18;
     return `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"/>`;
   });
-  return `${XML}<worksheet ${MAIN}><cols>${columns.join('')}</cols><sheetData>${rowXml(headings, 1)}`;
+  return `${XML}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${columns.join('')}</cols><sheetData>${rowXml(headings, 1)}`;
 }
 
 // The parts that list the sheets, by path.
@@ -51,12 +68,15 @@ function indexParts(titles) {
     '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
       <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
       <Default Extension="xml" ContentType="application/xml"/>
-      ${typed('workbook', 'sheet.main')}${eachSheet((id) => typed(`worksheets/sheet${id}`, 'worksheet'))}
+      ${typed('workbook', 'sheet.main')}${typed('styles', 'styles')}
+      ${eachSheet((id) => typed(`worksheets/sheet${id}`, 'worksheet'))}
       </Types>`,
     '_rels/.rels': links(link(1, 'officeDocument', 'xl/workbook.xml')),
     'xl/_rels/workbook.xml.rels': links(
-      eachSheet((id) => link(id, 'worksheet', `worksheets/sheet${id}.xml`)),
+      eachSheet((id) => link(id, 'worksheet', `worksheets/sheet${id}.xml`)) +
+        link(titles.length + 1, 'styles', 'styles.xml'),
     ),
+    'xl/styles.xml': STYLES,
     'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${LINKS}"><sheets>
       ${eachSheet((id, title) => `<sheet name="${escape(title)}" sheetId="${id}" r:id="rId${id}"/>`)}
       </sheets></workbook>`,

@@ -6,6 +6,7 @@ import { customerRules } from '../khata/customerRules.js';
 import { readAmount, readCode, readWords } from './cells.js';
 import { customerColumnNotices, customerHeadings, guessCustomerColumns, sideOf } from './customerColumns.js';
 import { customerIdentity } from './identity.js';
+import { productHeadings } from './productColumns.js';
 import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './rows.js';
 import { readTable } from './table.js';
 import { keywords } from './text.js';
@@ -111,8 +112,25 @@ export function readCustomerRows(table, columns) {
   return { table, columns, notices, ...refuseRepeats(read, customerIdentity) };
 }
 
+const isUsualSheet = keywords({ yes: 'customers, customer, parties, party, khata, ग्राहक, खाता' });
+
+function isProductList({ headings }) {
+  const count = ({ fieldOf }, fields) =>
+    fields.filter((field) => headings.some((one) => fieldOf(one) === field)).length;
+  return (
+    count(productHeadings, ['price', 'mrp', 'cost', 'stock', 'hsn']) > 1 &&
+    count(customerHeadings, ['phone', 'balance']) === 0
+  );
+}
+
 // Rejects with an InputError if the file as a whole can't be read.
-export async function readCustomerFile(bytes, fileName) {
-  const table = await readTable(bytes, fileName, customerHeadings.fieldOf);
+export async function readCustomerFile(bytes, fileName, { sheet } = {}) {
+  const table = await readTable(bytes, fileName, customerHeadings.fieldOf, { sheet, isUsualSheet });
+  if (isProductList(table)) {
+    throw Object.assign(new InputError('imports.file.notCustomers'), {
+      sheet: table.sheet,
+      sheets: table.sheets,
+    });
+  }
   return readCustomerRows(table, guessCustomerColumns(table));
 }

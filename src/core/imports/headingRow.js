@@ -5,6 +5,8 @@ import { wordKey } from './text.js';
 
 export const countHeadings = (cells, fieldOf) => new Set(cells.map(fieldOf).filter(Boolean)).size;
 
+const DATED = /\d[-/. ]([a-z]{3,9}|\d\d?)[-/. ]\d\d/i;
+
 const isNumber = (cell) => /^[\d.,+ ]+$/.test(cell);
 
 // "Tea, 10, unit" is a product. In a tie, "Item, Price" beats a title such as "Name, Ganesh Kirana, GST, 27…".
@@ -21,11 +23,15 @@ function findHeadingLine(top, fieldOf) {
     const widest = maxBy(top, ({ cells }) => cells.filter(Boolean).length);
     return widest.cells.some(isNumber) ? -1 : top.indexOf(widest);
   }
-  const at = top.indexOf(best);
+  // Under "Particulars", Tally may put the period, then "Closing Balance", and only then "Quantity".
   const nameAt = best.cells.findIndex((cell) => fieldOf(cell) === 'name');
-  const next = top[at + 1]?.cells ?? [];
-  const continues = !next[nameAt] && countHeadings(next, fieldOf) > 0 && !/\d/.test(next.join());
-  return continues ? at + 1 : at;
+  const isMore = ({ cells }) => !cells[nameAt] && cells.every((cell) => !/\d/.test(cell) || DATED.test(cell));
+  let last = top.indexOf(best);
+  for (let at = last + 1; at < top.length && isMore(top[at]); at += 1) {
+    if (countHeadings(top[at].cells, fieldOf) > 0) last = at;
+    if (nameAt < 0) break;
+  }
+  return last;
 }
 
 // Headings may span rows, as Tally's do. A blank one is looked for above. One that recurs, as Rate does under

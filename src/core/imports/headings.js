@@ -5,12 +5,23 @@ const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
 // "Quantity (Opening Balance)" is read only where the file has no later figure.
 const EARLIER_FIGURE = /[([](opening|outwards|transactions)/i;
 const LAST_RANK = 1000;
+const LONGEST_HEADING = 200;
 
 const withoutBrackets = (heading) => heading.replace(BRACKETS, '');
 
+const QUALIFIER =
+  /(?:\bper |\bin (?!stock|hand)|प्रति |\/ ?(?=(?:kg|l|ltr|doz|dozen|box|case|pc|pcs|unit)\b)|\b(?:incl?|excl?|including|excluding|with|without)\b\.? ?(?:of )?(?:gst|tax))[^()]*$/i;
+
+// "Cost per dozen" and "weightInGms" as "Cost (per dozen)" and "weight (In Gms)".
+export const withBrackets = (heading) =>
+  heading
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/_/g, ' ')
+    .replace(QUALIFIER, (qualifier, at) => (at > 0 ? `(${qualifier})` : qualifier));
+
 // Whether a heading is one of `names`, which are separated by commas.
 export const isAmong = (names, heading = '') =>
-  names.split(',').some((name) => wordKey(name) === wordKey(withoutBrackets(heading)));
+  names.split(',').some((name) => wordKey(name) === wordKey(withoutBrackets(withBrackets(heading))));
 
 // `namesByField` lists each field's usual headings, the surest first. Only whole names match, with or
 // without their brackets. `rulesOut` holds, by field, the bracketed words that make it something else.
@@ -21,7 +32,9 @@ export function createHeadings(namesByField, rulesOut = {}) {
     ),
   );
 
-  function lookUp(heading) {
+  function lookUp(written) {
+    if (written.length > LONGEST_HEADING) return undefined;
+    const heading = withBrackets(written);
     const bare = withoutBrackets(heading);
     const plain = known.get(wordKey(bare));
     // "Rate (Purchase)" is the purchase rate, but "Name (Hindi)" may be the only name that there is.

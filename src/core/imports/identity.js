@@ -1,32 +1,51 @@
 import { barcodeKey } from '../search/barcode.js';
 import { DEFAULT_UNIT } from '../stock/units.js';
-import { nameKey } from './text.js';
+import { looseNameKey, nameKey } from './text.js';
 
-// What makes two rows, or a row and a record, the same thing: a code, or else a name and its details.
-function createIdentity({ codeOf, detailOf = () => '', ...rest }) {
+// What makes two rows, or a row and a record, the same thing. Of a record's codes, one that `tellsApart` belongs
+// to no other thing of the same name, and one that `identifies` names the thing whatever it is called.
+function createIdentity({ codesOf, identifies, detailOf = () => '', differs = () => false, ...rest }) {
   const labelOf = (record) => `${nameKey(record.name)}|${detailOf(record)}`;
-  function keyOf(record) {
-    // An export gives this to the products that nothing else tells apart.
-    if (record.namesakeId) return `id:${record.namesakeId}`;
-    const code = codeOf(record);
-    return code ? `code:${code}` : `name:${labelOf(record)}`;
+
+  // No two rows of a file may share one of these. An export gives a namesakeId to the products that would.
+  function claimsOf(record) {
+    if (record.namesakeId) return [`id:${record.namesakeId}`];
+    const codes = codesOf(record);
+    return codes.length > 0 ? codes.map((code) => `code:${code}`) : [`name:${labelOf(record)}`];
   }
-  return { codeOf, labelOf, keyOf, ...rest };
+
+  // The same for one thing in any file.
+  function keyOf(record) {
+    const [code] = codesOf(record);
+    return (
+      claimsOf(record)[0] + (code && !identifies(code) && !record.namesakeId ? `|${labelOf(record)}` : '')
+    );
+  }
+
+  return { codesOf, identifies, differs, detailOf, labelOf, claimsOf, keyOf, ...rest };
 }
+
+// A maker's barcode, unlike an item code or a serial number, which the next file may give to something else.
+const isGtin = (key) => /^\d{14}$/.test(key) && !key.startsWith('0000000');
 
 export const productIdentity = createIdentity({
   purpose: 'imported-product',
-  codeOf: ({ barcode }) => barcode && barcodeKey(barcode),
+  codesOf: ({ barcodes }) => barcodes.map(barcodeKey),
+  identifies: isGtin,
+  tellsApart: isGtin,
   detailOf: ({ brand, unit }) => nameKey(`${brand ?? ''}|${unit ?? DEFAULT_UNIT}`),
+  differs: (row, product) =>
+    row.brand && product.brand && looseNameKey(row.brand) !== looseNameKey(product.brand),
   repeatedCodeKey: 'imports.row.repeatedBarcode',
   repeatedNameKey: 'imports.row.repeatedProduct',
-  ambiguousKey: 'imports.row.ambiguousProduct',
 });
 
+// A family shares a phone, and a number is easily mistyped, so it never settles who is meant.
 export const customerIdentity = createIdentity({
   purpose: 'imported-customer',
-  codeOf: ({ phone }) => phone,
+  codesOf: ({ phone }) => (phone ? [phone] : []),
+  identifies: () => false,
+  tellsApart: () => true,
   repeatedCodeKey: 'imports.row.repeatedPhone',
   repeatedNameKey: 'imports.row.repeatedCustomer',
-  ambiguousKey: 'imports.row.ambiguousCustomer',
 });

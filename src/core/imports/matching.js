@@ -1,90 +1,119 @@
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 
 import { derivedId } from '../sync/derivedId.js';
-import { nameKey } from './text.js';
+import { looseNameKey, looseWords } from './text.js';
 
-function indexBy(records, keyOf) {
+const MOST_CANDIDATES = 4;
+
+export function indexBy(records, keysOf) {
   const index = new Map();
   for (const record of records) {
-    const key = keyOf(record);
-    if (index.has(key)) index.get(key).push(record);
-    else if (key) index.set(key, [record]);
-  }
-  return (key) => index.get(key) ?? [];
-}
-
-// Pairs each row with at most one of the shop's records, deleted ones included in `records`, and each
-// record with at most one row. Gives { row, held }, { row, id } for a new one, or { row, ambiguous }.
-export function matchRows(rows, records, identity) {
-  const { purpose, labelOf, keyOf } = identity;
-  const codeOf = memoize(identity.codeOf);
-  const live = records.filter((record) => !record.deleted);
-  const nameOf = (record) => nameKey(record.name);
-  const heldByRow = new Map();
-  const taken = new Set();
-
-  // Two different codes are two different things, whatever their names.
-  const clash = (row, record) => codeOf(row) && codeOf(record) && codeOf(row) !== codeOf(record);
-  const openTo = (row, candidates) =>
-    candidates.filter((record) => !taken.has(record) && !clash(row, record));
-  const untaken = () => live.filter((record) => !taken.has(record));
-  const pair = (row, record) => heldByRow.set(row, record) && taken.add(record);
-
-  const byId = new Map(records.map((record) => [record.id, record]));
-  const idOf = (row, generation) => derivedId(purpose, `${generation}:${keyOf(row)}`);
-  for (const row of rows.filter(({ namesakeId }) => namesakeId)) {
-    const record = byId.get(row.namesakeId) ?? byId.get(idOf(row, 0));
-    if (record && !record.deleted && !taken.has(record)) pair(row, record);
-  }
-
-  // From the surest likeness to the loosest, and only where one row meets one record.
-  const codeAndLabelOf = (record) => codeOf(record) && `${codeOf(record)}|${labelOf(record)}`;
-  for (const likeness of [codeAndLabelOf, keyOf, labelOf, nameOf].map((keyFor) => memoize(keyFor))) {
-    const left = rows.filter((row) => !heldByRow.has(row));
-    if (left.length === 0 || taken.size === live.length) break;
-    const recordsLike = indexBy(untaken(), likeness);
-    const rowsLike = indexBy(left, likeness);
-    for (const row of left) {
-      const [record, another] = openTo(row, recordsLike(likeness(row)));
-      if (!record || another) continue;
-      if (rowsLike(likeness(row)).every((other) => other === row || clash(other, record))) pair(row, record);
+    for (const key of keysOf(record)) {
+      if (index.has(key)) index.get(key).push(record);
+      else index.set(key, [record]);
     }
   }
+  return (keys) =>
+    keys.length === 1
+      ? (index.get(keys[0]) ?? [])
+      : [...new Set(keys.flatMap((key) => index.get(key) ?? []))];
+}
 
-  const open = untaken();
-  const byCode = indexBy(open, codeOf);
-  const byName = indexBy(open, nameOf);
+/**
+ * Pairs each row with the one record that it surely means, and each record with at most one row. `records` include
+ * those that were deleted or merged away. Gives for each row `{ row, newId() }` and, unless it is plainly new:
+ *   held        the record, with `keepsName` if the row has a name that the owner has since replaced
+ *   candidates  records that it may mean, for the owner to choose from by `answerOf(row)`
+ *   joined      the record that this row's was merged into, which another row speaks for
+ */
+export function matchRows(rows, records, identity, answerOf) {
+  const [codesOf, labelOf] = [identity.codesOf, identity.labelOf].map((keysOf) => memoize(keysOf));
+  const nameOf = memoize((record) => looseNameKey(record.name));
+  const byId = new Map(records.map((record) => [record.id, record]));
+  const open = new Set(records.filter(({ deleted, keptId }) => !deleted && !keptId));
+  const matches = new Map();
+  const unmatched = () => rows.filter((row) => !matches.has(row));
+
+  function pair(row, held, more) {
+    if (open.delete(held)) matches.set(row, { held, ...more });
+  }
 
   // An id follows from its row, so two devices that import one file offline make the same records. It also
   // finds a record that was renamed since. A deleted one keeps its id, and its moves or entries with it.
-  return rows.map((row) => {
-    if (heldByRow.has(row)) return { row, held: heldByRow.get(row) };
-    if (open.length > 0 && openTo(row, [...byCode(codeOf(row)), ...byName(nameOf(row))]).length > 0) {
-      return { row, ambiguous: true };
-    }
+  function ownId(row, isFree) {
     for (let generation = 0; ; generation += 1) {
-      const id = idOf(row, generation);
-      const record = byId.get(id);
-      if (!record) return { row, id };
-      if (!record.deleted && !taken.has(record))
-        return pair(row, record) && { row, held: record, renamed: true };
+      const id = derivedId(identity.purpose, `${generation}:${identity.keyOf(row)}`);
+      if (!byId.has(id) || isFree?.(byId.get(id))) return id;
     }
-  });
-}
-
-// What the row says of a record. A missing column or a blank cell says nothing.
-export function statedFields(row, names) {
-  const fields = {};
-  for (const name of names) if (row[name] != null) fields[name] = row[name];
-  return fields;
-}
-
-// The fields that differ. Spelling a name or a code another way is no change, nor is undoing a rename.
-export function changedFields(fields, { held, renamed }, { codeOf }, codeField) {
-  function isChange(name) {
-    if (fields[name] === held[name]) return false;
-    if (name === 'name') return !renamed && nameKey(fields.name) !== nameKey(held.name);
-    return name !== codeField || (!renamed && codeOf(fields) !== codeOf(held));
   }
-  return statedFields(fields, Object.keys(fields).filter(isChange));
+  const ownRecord = (row) => byId.get(ownId(row, (record) => open.has(record)));
+
+  const sureCodesOf = (record) => codesOf(record).filter(identity.identifies);
+  const holdersOf = indexBy(open, sureCodesOf);
+  const marksOf = memoize((record) => codesOf(record).filter(identity.tellsApart));
+  function clash(row, record) {
+    if (identity.differs(row, record)) return true;
+    if (marksOf(row).some((code) => marksOf(record).includes(code))) return false;
+    return (marksOf(row).length > 0 && marksOf(record).length > 0) || holdersOf(sureCodesOf(row)).length > 0;
+  }
+
+  // Only where one row meets one record.
+  function pairBy(likeness, fits = () => true) {
+    if (open.size === 0 || matches.size === rows.length) return;
+    const keysOf = memoize(likeness);
+    const [recordsLike, rowsLike] = [open, unmatched()].map((list) => indexBy(list, keysOf));
+    for (const row of unmatched()) {
+      const alike = recordsLike(keysOf(row));
+      const record = alike.find((each) => fits(row, each));
+      if (!record || alike.some((each) => each !== record && fits(row, each))) continue;
+      if (!rowsLike(keysOf(record)).some((other) => other !== row && fits(other, record))) pair(row, record);
+    }
+  }
+
+  const namedAs = (list) => {
+    const index = indexBy(list, (record) => [nameOf(record)]);
+    return (row) => index([nameOf(row)]);
+  };
+  const agree = (row, record) => !clash(row, record);
+  const stillOpenNamed = once(() => namedAs(open));
+  const merged = records.filter(({ keptId }) => open.has(byId.get(keptId)));
+  const mergedNamed = merged.length > 0 ? namedAs(merged) : () => [];
+
+  for (const row of rows) if (row.namesakeId) pair(row, byId.get(row.namesakeId) ?? ownRecord(row));
+  pairBy((record) => codesOf(record).map((code) => `${code}|${labelOf(record)}`));
+  pairBy((record) => codesOf(record).map((code) => `${code}|${nameOf(record)}`));
+  // A barcode beside another product's name may be a column that was sorted by itself.
+  pairBy(sureCodesOf, (row) => stillOpenNamed()(row).length === 0 && mergedNamed(row).length === 0);
+  pairBy((record) => [labelOf(record)], agree);
+  pairBy((record) => [`${nameOf(record)}|${identity.detailOf(record)}`], agree);
+  pairBy((record) => [nameOf(record)], agree);
+
+  for (const row of unmatched()) {
+    const kept = byId.get(mergedNamed(row).find((gone) => agree(row, gone))?.keptId);
+    if (kept && !open.has(kept)) matches.set(row, { joined: kept });
+    else if (open.size > 0)
+      pair(row, kept ?? (holdersOf(sureCodesOf(row)).length === 0 && ownRecord(row)), { keepsName: true });
+  }
+
+  const hintsOf = (record) => [
+    ...codesOf(record),
+    `name ${nameOf(record)}`,
+    `words ${looseWords(record.name).sort()}`,
+  ];
+  const suspectsOf = indexBy(open, hintsOf);
+  for (const row of open.size > 0 ? unmatched() : []) {
+    const candidates = [
+      ...new Set(hintsOf(row).flatMap((hint) => suspectsOf([hint]).slice(0, MOST_CANDIDATES))),
+    ];
+    if (candidates.length === 0) continue;
+    matches.set(row, { candidates });
+    pair(
+      row,
+      candidates.find(({ id }) => id === answerOf(row)),
+      { candidates },
+    );
+  }
+
+  return rows.map((row) => ({ row, newId: () => ownId(row), ...matches.get(row) }));
 }

@@ -1,113 +1,199 @@
+import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
+import partition from 'lodash/partition.js';
 
-import { MAX_NAME_LENGTH } from '../products/product.js';
-import { parseBarcode } from '../products/productRules.js';
-import { PRODUCT_SHEET } from '../exports/sheets.js';
+import { PRODUCT_SHEET } from '../exports/listSheets.js';
 import { InputError } from '../InputError.js';
+import { distinctCodes } from '../products/codes.js';
+import { MAX_NAME_LENGTH } from '../products/product.js';
+import { isHsn, parseBarcode } from '../products/productRules.js';
 import { isLoose } from '../stock/units.js';
 import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
 import { productIdentity } from './identity.js';
+import { readPacks } from './packsCell.js';
 import {
   guessProductColumns,
   headingIncludesGst,
+  isFromTally,
   productColumnNotices,
   productHeadings,
 } from './productColumns.js';
-import { readRecords, refuseRepeats, totalNotices, withoutNameColumn } from './rows.js';
+import {
+  byRow,
+  readRecords,
+  refuseRepeats,
+  rowError,
+  rowsNotice,
+  totalNotices,
+  withoutNameColumn,
+} from './rows.js';
 import { readTable } from './table.js';
-import { nameKey } from './text.js';
-import { knownUnit, measureInHeading, readQuantity, readUnit } from './units.js';
+import { findTallyGroups } from './tallyGroups.js';
+import { looseWords } from './text.js';
+import { knownUnit, measureInHeading, readQuantity, readUnit, splitRate } from './units.js';
 import { withVariantsNamed } from './variants.js';
 
 const MONEY_FIELDS = ['price', 'mrp', 'cost'];
+const NUMBER_FIELDS = [...MONEY_FIELDS, 'stock', 'lowStock'];
+const NO_GROUPS = { lines: new Set(), groupOf: new Map() };
+const NONE = Object.freeze([]);
 
 const words = (text) => readWords(text, MAX_NAME_LENGTH);
-const code = (text) => words(readCode(text));
-const barcode = (text) => parseBarcode(code(/^[\d ]+$/.test(text) ? text.replace(/ /g, '') : text));
+
+// A comma, a space or a slash may also be part of one code: 8,901,000,000,019 or 8 901000 000019 or A/12.
+function splitCodes(text) {
+  if (/^\d{7,}(\s*[,;|/ ]\s*\d{7,})+$/.test(text)) return text.match(/\d+/g);
+  if (/^[\d ]+$/.test(text)) return [text.replace(/ /g, '')];
+  return /^\d{1,3}(,\d{2,3})*,\d{3}(\.0+)?$|^\d,\d+e/i.test(text) ? [text] : text.split(/ ?[,;|] ?/);
+}
+
+const readBarcodes = (text) =>
+  distinctCodes(
+    splitCodes(text)
+      .filter((code) => !/^0*$/.test(code))
+      .map((code) => parseBarcode(words(readCode(code)))),
+  );
 
 // An HSN has an even number of digits, and a spreadsheet turns the 0401 of milk into 401.
-const hsn = (text) => code(text).replace(/^(\d\d){1,3}\d$/, '0$&');
+const readHsn = (text) =>
+  readCode(text)
+    .replace(/[ .]/g, '')
+    .replace(/^(\d\d){1,3}\d$/, '0$&')
+    .replace(/^0+$/, '');
 
-// A size of 5 beside a unit of kg is a pack of 5 kg, and the price is for the pack.
-function readSizeAndUnit(cell, unitOf) {
+// A size of 5 beside a unit of kg, or under "Weight (kg)", is a pack of 5 kg, and the price is for the pack.
+function readSizeAndUnit(cell, { unitOf, measures }) {
   const size = cell('packSize', words);
-  const isSplit = /^[\d.]+$/.test(size) && isLoose(cell('unit', knownUnit));
-  return isSplit
+  const ownUnit = cell('unit', unitOf);
+  if (!/^[\d.]+$/.test(size)) return { size, ownUnit };
+  if (Number(size) === 0) return { size: null, ownUnit };
+  if (measures.packSize) return { size: `${size} ${measures.packSize}`, ownUnit };
+  return isLoose(cell('unit', knownUnit))
     ? { size: `${size} ${cell('unit')}`, ownUnit: null }
-    : { size, ownUnit: cell('unit', unitOf) };
+    : { size, ownUnit };
 }
 
 function readName(cell, size) {
   const name = cell('name', words);
   if (!name) throw new InputError('imports.row.missingName');
-  return size && !` ${nameKey(name)} `.includes(` ${nameKey(size)} `) ? words(`${name} ${size}`) : name;
+  const spaced = (text) => ` ${looseWords(text).join(' ')} `;
+  return size && !spaced(name).includes(spaced(size)) ? words(`${name} ${size}`) : name;
 }
 
-// Null stands for what the file doesn't say.
-function readProduct(cell, row, { hasPrice, includesGst, measures, known, amountOf, unitOf, gstRateOf }) {
-  const { size, ownUnit } = readSizeAndUnit(cell, unitOf);
+// Null stands for what the file doesn't say. A figure in another measure than the row's unit, such as a cost by
+// the dozen, is null too, and waits in `measured` until the product's own unit and packs are known.
+function readProduct(cell, row, options) {
+  const { hasPrice, isOwnSheet, measures, rateOf, costOf } = options;
+  const { size, ownUnit } = readSizeAndUnit(cell, options);
   const name = readName(cell, size);
-  const pricePaise = cell('price', amountOf);
-  if (hasPrice && pricePaise == null) throw new InputError('imports.row.missingPrice');
-  const mrpPaise = known(cell('mrp', amountOf));
-  const soldBy = ownUnit ?? measures.price;
-  if (measures.price && soldBy !== measures.price) throw new InputError('imports.row.otherUnit');
-  const stock = cell('stock', (text) =>
-    readQuantity(text, { unit: soldBy, measure: measures.stock, signed: true }),
-  );
-  const unit = stock?.unit ?? soldBy;
-  const scanned = cell('barcode', barcode);
+  const price = cell('price', rateOf);
+  const pricedBy = price?.measure ?? measures.price;
+  if (pricedBy && ownUnit && ownUnit !== pricedBy) throw new InputError('imports.row.otherUnit');
+  const soldBy = ownUnit ?? pricedBy ?? null;
+  const quantity = (field, unit, signed) =>
+    cell(field, (text) => readQuantity(text, { unit, measure: measures[field], signed }));
+  const stock = quantity('stock', soldBy, true);
+  const unit = soldBy ?? stock?.unit ?? null;
+
+  const measured = [];
+  function inOwnUnit(field, figure, headingMeasure) {
+    const measure = figure?.measure ?? headingMeasure;
+    if (!figure || !measure || measure === unit) return figure?.value ?? null;
+    measured.push({ field, measure, value: figure.value });
+    return null;
+  }
+  // Other apps write 0 for an amount never typed. Our own export leaves it blank.
+  const known = (figure) => (figure?.value === 0 && !isOwnSheet ? null : figure);
+
+  const mrpPaise = inOwnUnit('mrpPaise', known(cell('mrp', rateOf)), measures.mrp);
+  const barcodes = cell('barcode', readBarcodes) ?? NONE;
+  const hsn = cell('hsn', readHsn) || null;
   return {
     row,
     name,
-    barcode: scanned === '0' ? null : scanned,
-    salePricePaise: pricePaise ?? mrpPaise,
-    sellsAtMrp: !hasPrice,
+    barcode: barcodes[0] ?? null,
+    barcodes,
+    salePricePaise: price?.value ?? (hasPrice ? null : mrpPaise),
+    statesPrice: known(price) != null,
+    lacksPrice: hasPrice && !price,
     mrpPaise,
-    costPaise: known(cell('cost', (text) => readAmount(text, { roundFrom: 3 }))),
-    gstRateBp: cell('gstRate', gstRateOf),
-    priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? includesGst,
+    costPaise: inOwnUnit('costPaise', known(cell('cost', costOf)), measures.cost),
+    costIncludesGst: options.costIncludesGst,
+    gstRateBp: cell('gstRate', options.gstRateOf),
+    priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? options.priceIncludesGst,
     unit,
-    stockMilli: stock?.qtyMilli ?? null,
-    lowStockMilli: cell('lowStock', (text) => readQuantity(text, { unit }).qtyMilli),
+    stockMilli: inOwnUnit('stockMilli', stock),
+    lowStockMilli: inOwnUnit('lowStockMilli', quantity('lowStock', unit)),
+    measured,
     tracked: cell('tracked', readYesNo),
-    category: cell('category', words),
+    category: cell('category', words) ?? options.groupOf.get(row) ?? null,
     brand: cell('brand', words),
-    hsn: cell('hsn', hsn),
+    hsn: isHsn(hsn) ? hsn : null,
+    hasBadHsn: hsn !== null && !isHsn(hsn),
     otherNames: cell('otherNames', words),
+    packs: cell('packs', readPacks) ?? NONE,
     namesakeId: cell('namesakeId', words),
   };
 }
 
-// Reads a table again whenever the owner changes which column is which field.
-export function readProductRows(table, columns) {
+// A few spellings and prices recur over thousands of rows.
+const rateReader = (options) =>
+  memoize((text) => {
+    const { amount, measure } = splitRate(text);
+    return { value: readAmount(amount, options), measure };
+  });
+
+// Reads a table again whenever the owner changes which column is which field, or says that it `keepsGroups`.
+export function readProductRows(table, columns, { keepsGroups = false } = {}) {
   if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
-  const isOwnSheet = Object.keys(PRODUCT_SHEET).every((heading) => table.headings.includes(heading));
+  const headings = mapValues(columns, (at) => table.headings[at]);
+  const found =
+    isFromTally(table.headings, columns) && columns.stock != null
+      ? findTallyGroups(table, columns)
+      : NO_GROUPS;
+  const groups = keepsGroups ? NO_GROUPS : found;
   const options = {
-    // Other apps write 0 for an MRP or cost never typed. Our own export leaves it blank.
-    known: (paise) => (paise === 0 && !isOwnSheet ? null : paise),
+    isOwnSheet: Object.keys(PRODUCT_SHEET).every((field, at) => columns[field] === at),
     hasPrice: columns.price != null,
-    includesGst: headingIncludesGst(table.headings[columns.price]),
-    measures: {
-      price: measureInHeading(table.headings[columns.price]),
-      stock: measureInHeading(table.headings[columns.stock]),
-    },
-    // A few spellings and prices recur over thousands of rows.
+    priceIncludesGst: headingIncludesGst(headings.price),
+    costIncludesGst: headingIncludesGst(headings.cost),
+    measures: mapValues(headings, measureInHeading),
+    groupOf: groups.groupOf,
     unitOf: memoize(readUnit),
     gstRateOf: memoize(readGstRate),
-    amountOf: memoize(readAmount),
+    rateOf: rateReader(),
+    costOf: rateReader({ roundFrom: 3 }),
   };
-  const read = readRecords(withVariantsNamed(table, columns), columns, {
-    numberFields: [...MONEY_FIELDS, 'stock', 'lowStock'],
+  const items = { ...table, lines: table.lines.filter((line) => !groups.lines.has(line)) };
+  const read = readRecords(withVariantsNamed(items, columns), columns, {
+    numberFields: NUMBER_FIELDS,
     moneyFields: MONEY_FIELDS,
+    isPartial: ({ lacksPrice }) => lacksPrice,
     readRecord: (cell, row) => readProduct(cell, row, options),
   });
-  const notices = [...productColumnNotices(table, columns), ...read.notices, ...totalNotices(table)];
-  return { table, columns, notices, ...refuseRepeats(read, productIdentity) };
+  const distinct = refuseRepeats(read, productIdentity);
+  const [unpriced, rows] = partition(distinct.rows, 'lacksPrice');
+  const priceErrors = unpriced.map((record) => ({ ...rowError(record, 'imports.row.missingPrice'), record }));
+  return {
+    table,
+    columns,
+    rows,
+    errors: byRow([...distinct.errors, ...priceErrors]),
+    groups: [...found.lines].map(({ cells }) => cells[columns.name]),
+    notices: [
+      ...productColumnNotices(table, columns),
+      ...read.notices,
+      ...rowsNotice(
+        'badHsn',
+        distinct.rows.filter(({ hasBadHsn }) => hasBadHsn).map(({ row }) => row),
+      ),
+      ...totalNotices(table),
+    ],
+  };
 }
 
-// Rejects with an InputError if the file as a whole can't be read.
-export async function readProductFile(bytes, fileName) {
-  const table = await readTable(bytes, fileName, productHeadings.fieldOf);
+// Rejects with an InputError if the file as a whole can't be read. `sheet` names one of a workbook's sheets.
+export async function readProductFile(bytes, fileName, { sheet } = {}) {
+  const table = await readTable(bytes, fileName, productHeadings.fieldOf, { sheet });
   return readProductRows(table, guessProductColumns(table));
 }

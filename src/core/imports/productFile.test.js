@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { utils, write } from 'xlsx';
 
 import { assignColumn } from './headings.js';
@@ -362,4 +363,170 @@ test("a workbook's hidden sheet is passed over, a formula is rounded, and an HSN
   book.Workbook = { Sheets: [{ Hidden: 1 }, { Hidden: 0 }] };
   const reading = await readProductFile(write(book, { type: 'buffer' }), 'items.xlsx');
   assert.deepEqual(pick(reading, 'salePricePaise', 'hsn'), [[4778, '0401']]);
+});
+
+test('words for nothing are blanks, and an HSN that is none is left out', async () => {
+  const reading = await readCsv(
+    'Item,Barcode,HSN,Brand,Price',
+    'Wick,N.A.,Nil,NA,2',
+    'Wax,N.A.,n/a,None,3',
+    'Dhoop,Nil,misc,-,4',
+  );
+  assert.deepEqual(pick(reading, 'barcode', 'hsn', 'brand').flat(), Array(9).fill(null));
+  assert.deepEqual(reading.notices, [{ key: 'imports.notice.badHsn', values: { rows: '4' } }]);
+});
+
+test('a cell may hold several barcodes, or one with marks in it', async () => {
+  const barcodesIn = async (cell) =>
+    (await readCsv('Item,Price,Barcode', `Tea,9,"${cell}"`)).rows[0].barcodes;
+  for (const mark of [', ', ',', ';', ' / ', '|', ' ', '\n']) {
+    assert.deepEqual(await barcodesIn(`8901000000019${mark}8901000000033`), [
+      '8901000000019',
+      '8901000000033',
+    ]);
+  }
+  for (const cell of ['8,901,000,000,019', '8 901000 000019'])
+    assert.deepEqual(await barcodesIn(cell), ['8901000000019']);
+  assert.deepEqual(await barcodesIn('A/12'), ['A/12']);
+  assert.deepEqual(await barcodesIn('T01,8901000000019'), ['T01', '8901000000019']);
+});
+
+test("Zoho's stock on hand beats its opening stock, and its empty EAN doesn't hide the SKU", async () => {
+  const reading = await readCsv(
+    'Item Name,SKU,EAN,Selling Price,Intra State Tax Rate,Opening Stock,Stock On Hand',
+    'Tea,T1,,INR 120.00,5,100,37',
+  );
+  assert.deepEqual(pick(reading, 'barcode', 'salePricePaise', 'gstRateBp', 'stockMilli'), [
+    ['T1', 12000, 500, 37000],
+  ]);
+});
+
+test('a weight in a heading makes a product of each size', async () => {
+  const reading = await readCsv(
+    'name,mrp,availableQuantity,discountedSellingPrice,weightInGms,quantity',
+    'Onion,25,3,21,1000,1',
+    'Onion,75,2,57,3000,3',
+    'Curd 400g,35,1,33,400,400',
+    'Broom,99,1,90,0,1',
+  );
+  assert.deepEqual(pick(reading, 'name', 'salePricePaise', 'stockMilli'), [
+    ['Onion 1000 g', 2100, 3000],
+    ['Onion 3000 g', 5700, 2000],
+    ['Curd 400g', 3300, 1000],
+    ['Broom', 9000, 1000],
+  ]);
+});
+
+test('a price may name its unit', async () => {
+  const reading = await readCsv(
+    'Item,Price',
+    'Sugar,48/kg',
+    'Oil,Rs. 150/- per ltr',
+    'Egg,7 / pc',
+    'Tea,9/xyz',
+  );
+  assert.deepEqual(pick(reading, 'salePricePaise', 'unit'), [
+    [4800, 'kg'],
+    [15000, 'l'],
+    [700, 'pcs'],
+  ]);
+  assert.deepEqual(causes(reading), ['5 badAmount']);
+});
+
+const TALLY_TOP = ['Ganesh Kirana', 'Stock Summary', 'Particulars,1-Apr-26 to 6-Jan-27', ',Closing Balance'];
+
+test("Tally's group subtotals are categories, not items, unless the owner says so", async () => {
+  const reading = await readCsv(
+    ...TALLY_TOP,
+    ',Quantity',
+    ...['Staples,60 kg', 'Rice,30 kg', 'Salt,10 kg', 'Sugar,20 kg', 'Soaps,4 Nos', 'Lux,4 Nos'],
+    ...['Others,', 'Oil,2 ltr', 'Pen,2 Nos', 'Grand Total,'],
+  );
+  assert.deepEqual(pick(reading, 'name', 'stockMilli', 'category').map(String), [
+    'Rice,30000,Staples',
+    'Salt,10000,Staples',
+    'Sugar,20000,Staples',
+    'Lux,4000,Soaps',
+    'Oil,2000,Others',
+    'Pen,2000,Others',
+  ]);
+  assert.equal(readProductRows(reading.table, reading.columns, { keepsGroups: true }).rows.length, 9);
+});
+
+test("Tally's groups may hold groups, and items that add up by chance stay", async () => {
+  const nested = [
+    'Food,,,1000',
+    'Dals,8 kg,,700',
+    'Moong,3 kg,100,300',
+    'Toor,5 kg,80,400',
+    'Tea,2 Nos,150,300',
+    'Pen,5 Nos,10,50',
+  ];
+  assert.deepEqual(
+    (await readCsv(...TALLY_TOP, ',Quantity,Rate,Value', ...nested, 'Grand Total,,,1050')).groups,
+    ['Food', 'Dals'],
+  );
+  const flat = ['Jam,30 Nos', 'Pen,10 Nos', 'Tea,20 Nos', 'Grand Total,60 Nos'];
+  assert.deepEqual((await readCsv(...TALLY_TOP, ',Quantity', ...flat)).groups, []);
+});
+
+test('any sheet can be chosen, and the first that holds a list is the usual one', async () => {
+  const book = utils.book_new(utils.aoa_to_sheet([['Price lists, January']]), 'Cover');
+  for (const name of ['Oils', 'दालें & rice']) {
+    utils.book_append_sheet(
+      book,
+      utils.aoa_to_sheet([
+        ['Name', 'Price'],
+        [name, 40],
+      ]),
+      name,
+    );
+  }
+  for (const bookType of ['xlsx', 'biff8']) {
+    const bytes = write(book, { type: 'buffer', bookType });
+    const usual = await readProductFile(bytes, 'lists');
+    assert.deepEqual(
+      [usual.table.sheets, pick(usual, 'name')],
+      [['Cover', 'Oils', 'दालें & rice'], [['Oils']]],
+    );
+    assert.deepEqual(pick(await readProductFile(bytes, 'lists', { sheet: 'दालें & rice' }), 'name'), [
+      ['दालें & rice'],
+    ]);
+    await assert.rejects(readProductFile(bytes, 'lists', { sheet: 'Cover' }), {
+      key: 'imports.file.empty',
+      sheets: usual.table.sheets,
+    });
+  }
+});
+
+test('links, merges and empty cells by the million are passed over or refused', async () => {
+  function withSheet(change) {
+    const parts = unzipSync(
+      workbook([
+        ['Name', 'Price'],
+        ['Tea', 9],
+      ]),
+    );
+    const path = 'xl/worksheets/sheet1.xml';
+    return zipSync(
+      { ...parts, [path]: strToU8(strFromU8(parts[path]).replace('</sheetData>', change)) },
+      { level: 1 },
+    );
+  }
+  const everywhere = 'ref="A1:XFD1048576"';
+  for (const bytes of [
+    withSheet(
+      `</sheetData><mergeCells><mergeCell ${everywhere}/></mergeCells><hyperlinks><hyperlink ${everywhere} location="A1"/></hyperlinks>`,
+    ),
+    withSheet(`<row r="3">${'<c r="C3" s="0"/>'.repeat(400_000)}</row></sheetData>`),
+    Buffer.from(`Name,Price\nTea,9\n${',,,,,,,,\n'.repeat(1_000_000)}`),
+  ]) {
+    assert.deepEqual(pick(await readProductFile(bytes, 'items'), 'name', 'salePricePaise'), [['Tea', 900]]);
+  }
+  for (const bytes of [
+    withSheet(`<row r="3">${'<c/>'.repeat(400_000)}</row></sheetData>`),
+    Buffer.from(`Name,Price\nTea,9${','.repeat(9_000_000)}x`),
+  ]) {
+    await assert.rejects(readProductFile(bytes, 'items'), { key: 'imports.file.tooManyCells' });
+  }
 });

@@ -3,7 +3,15 @@ import { createSplitFinder } from './splitAmounts.js';
 
 // Excel's accounting format writes nothing as "₹ -".
 const DASH = /^(?:₹ ?)?[-–—]+$/;
-const DASH_OR_NOT_KNOWN = /^(?:(?:₹ ?)?[-–—]+|n\/?a|null)$/i;
+const DASH_OR_NOT_KNOWN =
+  /^(?:(?:₹ ?)?[-–—]+|n[./ ]{0,2}a\.?|null|not (?:available|applicable|known)|unknown|लागू नहीं)$/i;
+const DASH_OR_NOTHING = new RegExp(
+  `${DASH_OR_NOT_KNOWN.source}|^(?:nill?\\.?|none|no (?:barcode|code|hsn)|\\?|कोई नहीं)$`,
+  'i',
+);
+const CODE_FIELDS = ['barcode', 'hsn', 'phone', 'gstin'];
+const LABEL_FIELDS = ['category', 'brand', 'otherNames', 'packSize', 'packs', 'unit', 'address', 'state'];
+const NO_CODE = new RegExp(`${DASH_OR_NOTHING.source}|^(?:no|x+|नहीं|#n/a)$`, 'i');
 const DECIMAL_COMMA = /^\D*\d[\d.]*,\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 
@@ -15,10 +23,17 @@ export const rowError = ({ row, name }, key, values = {}) => ({ row, name, key, 
 const lineError = ({ row, cells }, columns, key, values) =>
   rowError({ row, name: cells[columns.name] ?? '' }, key, values);
 
-// A dash is a blank. So is "n/a", except in `exactFields`, where a blank would be taken for 0.
+// A dash is a blank. So is "N.A.", except in `exactFields`, where a blank would be taken for 0.
+// So is "Nil", except in a number, a rate or an answer.
+function blankFor(field, exactFields) {
+  if (exactFields.includes(field)) return DASH;
+  if (CODE_FIELDS.includes(field)) return NO_CODE;
+  return LABEL_FIELDS.includes(field) ? DASH_OR_NOTHING : DASH_OR_NOT_KNOWN;
+}
+
 function describeColumns(columns, { numberFields, exactFields = [] }) {
   const describe = (field, at) => {
-    const blank = exactFields.includes(field) ? DASH : DASH_OR_NOT_KNOWN;
+    const blank = blankFor(field, exactFields);
     function textOf({ cells }) {
       const text = cells[at] ?? '';
       return field !== 'name' && blank.test(text) ? '' : text;
@@ -72,12 +87,13 @@ function createLineReader(table, columns, { readRecord, ...kinds }) {
 export function readRecords(table, columns, kinds) {
   const readLine = createLineReader(table, columns, kinds);
   const findSplits = table.mayHideSplits ? createSplitFinder(table, columns, kinds) : () => [];
+  const isWhole = ({ record }) => record && !kinds.isPartial?.(record);
   const rows = [];
   const errors = [];
   const doubts = [];
   for (const line of table.lines) {
     // A split counts only if the row would make sense with the number whole.
-    const splits = findSplits(line).filter(({ cells }) => readLine({ ...line, cells }).record);
+    const splits = findSplits(line).filter(({ cells }) => isWhole(readLine({ ...line, cells })));
     const likely = splits.find(({ isLikely }) => isLikely);
     const { record, error } = likely
       ? { error: lineError(line, columns, 'imports.row.splitAmount', likely.values) }
@@ -97,10 +113,11 @@ export function refuseRepeats({ rows, errors }, identity) {
   const firstRows = new Map();
   const repeats = [];
   const kept = rows.filter((row) => {
-    const key = identity.keyOf(row);
-    if (!firstRows.has(key)) return firstRows.set(key, row.row);
-    const cause = identity.codeOf(row) ? identity.repeatedCodeKey : identity.repeatedNameKey;
-    repeats.push(rowError(row, cause, { first: firstRows.get(key) }));
+    const claims = identity.claimsOf(row);
+    const taken = claims.find((claim) => firstRows.has(claim));
+    if (!taken) return claims.every((claim) => firstRows.set(claim, row.row));
+    const cause = taken.startsWith('code') ? identity.repeatedCodeKey : identity.repeatedNameKey;
+    repeats.push(rowError(row, cause, { first: firstRows.get(taken) }));
     return false;
   });
   return { rows: kept, errors: byRow([...errors, ...repeats]) };
@@ -112,5 +129,12 @@ export const withoutNameColumn = (table) => ({
   notices: [],
 });
 
-export const totalNotices = ({ totalRows }) =>
-  totalRows.length > 0 ? [{ key: 'imports.notice.totalRows', values: { rows: totalRows.join(', ') } }] : [];
+const MOST_ROWS_NAMED = 12;
+
+// A list of one notice about these row numbers, or of none.
+export function rowsNotice(key, rows) {
+  const named = rows.slice(0, MOST_ROWS_NAMED).join(', ') + (rows.length > MOST_ROWS_NAMED ? ' …' : '');
+  return rows.length > 0 ? [{ key: `imports.notice.${key}`, values: { rows: named } }] : [];
+}
+
+export const totalNotices = ({ totalRows }) => rowsNotice('totalRows', totalRows);

@@ -3,34 +3,22 @@ import maxBy from 'lodash/maxBy.js';
 
 import { InputError } from '../InputError.js';
 import { hasLostLetters } from './cells.js';
-import { readCsvLines } from './csv.js';
+import { readCsvLines } from './files/csv.js';
+import { isWorkbook, workbookSheets } from './files/workbook.js';
 import { countHeadings, findHeadings } from './headingRow.js';
 import { checkFileSize, HEADING_ROWS, MAX_ROWS, tooManyRows } from './limits.js';
 import { linesOfOneList } from './oneList.js';
 import { findTotals } from './totals.js';
-import { readWorkbookLines } from './workbook.js';
-import { checkZipSize } from './zipSize.js';
 
-const ZIP = [0x50, 0x4b, 0x03, 0x04];
-const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
 const MANY = 10;
+const MOST_SHEETS_TRIED = 4;
 const LIST_FILE = /\.(csv|tsv|txt|xlsx?)$|^[^.]*$/i;
-
-const startsWith = (bytes, mark) => mark.every((byte, at) => bytes[at] === byte);
 
 function decode(bytes, fileName) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw new InputError(LIST_FILE.test(fileName) ? 'imports.file.notUtf8' : 'imports.file.notAList');
-  }
-}
-
-async function checkZip(bytes) {
-  try {
-    await checkZipSize(bytes);
-  } catch (error) {
-    throw error instanceof RangeError ? new InputError('imports.file.damaged') : error;
   }
 }
 
@@ -51,20 +39,14 @@ function checkWidths(lines, headingCount, delimiter) {
 }
 
 // The content decides how a file is read, since apps save CSV as .xls and pickers drop extensions.
-async function readLines(bytes, fileName, fieldOfHeading) {
-  if (startsWith(bytes, ZIP)) await checkZip(bytes);
-  if (startsWith(bytes, ZIP) || startsWith(bytes, OLD_EXCEL))
-    return { lines: await readWorkbookLines(bytes) };
+async function sheetsOf(bytes, fileName, fieldOfHeading) {
+  if (isWorkbook(bytes)) return workbookSheets(bytes);
   const text = decode(bytes, fileName);
-  if (/^\s*<(\?xml|!doctype|html|table)/i.test(text)) return { lines: await readWorkbookLines(text.trim()) };
-  return readCsvLines(text, (cells) => countHeadings(cells, fieldOfHeading));
+  if (/^\s*<(\?xml|!doctype|html|table)/i.test(text)) return workbookSheets(text.trim());
+  return [{ name: '', read: () => readCsvLines(text, (cells) => countHeadings(cells, fieldOfHeading)) }];
 }
 
-// A file as { headings, headingRow, lines, totalRows }, with every cell as text.
-export async function readTable(file, fileName, fieldOfHeading) {
-  const bytes = new Uint8Array(file);
-  checkFileSize(bytes.length);
-  const { lines, delimiter } = await readLines(bytes, fileName ?? '', fieldOfHeading);
+function tableOf({ lines, delimiter }, fieldOfHeading) {
   if (lines.length === 0) throw new InputError('imports.file.empty');
 
   const top = lines.slice(0, HEADING_ROWS);
@@ -78,6 +60,7 @@ export async function readTable(file, fileName, fieldOfHeading) {
   const body = linesOfOneList(lines, found, fieldOfHeading);
   const totals = findTotals(body, nameAt);
   const records = body.filter((line) => !totals.has(line));
+  const totalLines = body.filter((line) => totals.has(line));
   if (records.length === 0) throw new InputError('imports.file.empty');
   if (records.length > MAX_ROWS) throw tooManyRows();
 
@@ -85,7 +68,39 @@ export async function readTable(file, fileName, fieldOfHeading) {
     headings,
     headingRow: top[headingAt]?.row ?? 1,
     lines: records,
-    totalRows: body.filter((line) => totals.has(line)).map(({ row }) => row),
+    totalLines: totalLines.filter(({ cells }) => cells.filter(Boolean).length > 1),
+    totalRows: totalLines.map(({ row }) => row),
     ...(delimiter && checkWidths(records, written.length || headings.length, delimiter)),
   };
+}
+
+/**
+ * A file as { headings, headingRow, lines, totalRows, sheet, sheets }, with every cell as text. Of a workbook's
+ * `sheets` it reads the one named `sheet`, or else one that `isUsualSheet`, or else the first that holds a list.
+ * An InputError about one sheet also has `sheet` and `sheets`, so that another can be chosen.
+ */
+export async function readTable(file, fileName, fieldOfHeading, { sheet, isUsualSheet = () => false } = {}) {
+  const bytes = new Uint8Array(file);
+  checkFileSize(bytes.length);
+  const all = await sheetsOf(bytes, fileName ?? '', fieldOfHeading);
+  const sheets = all.map(({ name }) => name);
+  const likely = new Set([...all.filter(({ name }) => isUsualSheet(name)), ...all]);
+  const wanted = sheets.includes(sheet)
+    ? [all[sheets.indexOf(sheet)]]
+    : [...likely].slice(0, MOST_SHEETS_TRIED);
+
+  let unnamed;
+  for (const { name, read } of wanted) {
+    try {
+      const table = { ...tableOf(read(), fieldOfHeading), sheet: name, sheets };
+      if (table.headings.some((heading) => fieldOfHeading(heading) === 'name')) return table;
+      unnamed ??= table;
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      if (unnamed) break;
+      if (error.key !== 'imports.file.empty') throw Object.assign(error, { sheet: name, sheets });
+    }
+  }
+  if (unnamed) return unnamed;
+  throw Object.assign(new InputError('imports.file.empty'), { sheet: wanted[0]?.name, sheets });
 }

@@ -1,3 +1,5 @@
+import { toAsciiDigits } from '../money/parse.js';
+
 // Joiners (U+200C and U+200D) stay, because they shape Hindi letters.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
@@ -9,6 +11,30 @@ export const tidy = (text) =>
 
 // Two names are the same whatever their case and spacing.
 export const nameKey = (name) => tidy(name).normalize('NFC').toLowerCase();
+
+const SIZE_WORDS = {
+  gm: 'g',
+  gms: 'g',
+  gram: 'g',
+  grams: 'g',
+  kgs: 'kg',
+  lt: 'l',
+  ltr: 'l',
+  litre: 'l',
+  liter: 'l',
+};
+const SIZE_WORD = new RegExp(`(\\d) ?(${Object.keys(SIZE_WORDS).join('|')})\\b`, 'g');
+
+// A name's words and numbers, with none of the marks between them. Those that change its meaning stay: 1.5, A+, 1/2.
+export const looseWords = (name) =>
+  toAsciiDigits(nameKey(name))
+    .replace(/['’`\u200c\u200d]/g, '')
+    .replace(SIZE_WORD, (_, digit, word) => digit + SIZE_WORDS[word])
+    .match(/\d+(?:[./]\d+)*|[^\d\s\-–_.,:;/()[\]"]+/g) ?? [nameKey(name)];
+
+// The same for "Parle G 100 gm" and "Parle-G 100g", but not for "Vim 1 5kg" and "Vim 15kg".
+export const looseNameKey = (name) =>
+  looseWords(name).reduce((key, word) => key + (/^\d/.test(word) && /\d$/.test(key) ? ' ' : '') + word, '');
 
 // Only letters and digits count in a heading or a keyword. The nukta is written as often as it is left out.
 export const wordKey = (text) =>

@@ -25,9 +25,11 @@ export function parseBarcode(typedCode) {
   return code;
 }
 
-export function parseHsn(typedCode) {
+export const isHsn = (code) => /^(\d\d){2,4}$/.test(code);
+
+function parseHsn(typedCode) {
   const code = toAsciiDigits(typedCode).replace(/[ .]/g, '');
-  if (!/^(\d\d){2,4}$/.test(code)) throw new InputError('products.badHsn');
+  if (!isHsn(code)) throw new InputError('products.badHsn');
   return code;
 }
 

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { createFiles } from '../../context/files.js';
+import { useTranslation } from '../../locales/useTranslation.js';
 import { createExports } from '../../services/imports/exports.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
 
 // Each action resolves to true once the file is handed over, or to false after saying what went wrong.
 export function useExports() {
+  const { t } = useTranslation();
   const exports = useService(createExports);
   const files = useService(createFiles);
   const toast = useToast();
@@ -26,9 +28,9 @@ export function useExports() {
 
   return {
     busy,
-    exportProducts: () => save(exports.products),
-    exportShop: () => save(exports.shop),
-    saveTemplate: (kind) => save(() => exports.template(kind)),
+    exportProducts: () => save(() => exports.products(t)),
+    exportShop: () => save(() => exports.shop(t)),
+    saveTemplate: (kind) => save(() => exports.template(t, kind)),
     // The first row holds the headings. See core/exports/cells.js for amounts and codes.
     saveCsv: (baseName, rows) => save(() => exports.csv(baseName, rows)),
   };

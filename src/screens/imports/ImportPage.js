@@ -2,13 +2,18 @@ import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/n
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
+import { Card } from '../../components/common/Layout.js';
+import { ListRow } from '../../components/common/ListRow.js';
+import { Progress } from '../../components/common/Progress.js';
 import { Text } from '../../components/common/Text.js';
-import { CustomerItemRow, CustomerTotals } from '../../components/imports/CustomerParts.js';
+import { customerFacts, CustomerItemRow, CustomerTotals } from '../../components/imports/CustomerParts.js';
 import { ImportFooter } from '../../components/imports/ImportFooter.js';
-import { ImportPreview } from '../../components/imports/ImportPreview.js';
-import { ImportProgress } from '../../components/imports/ImportProgress.js';
-import { ProductItemRow, ProductQuestions } from '../../components/imports/ProductParts.js';
+import { ImportPreview, SheetChoice } from '../../components/imports/ImportPreview.js';
+import { ProductChoices, productFacts, ProductItemRow } from '../../components/imports/ProductParts.js';
 import { RowErrors } from '../../components/imports/RowErrors.js';
+import { Section } from '../../components/imports/Section.js';
+import { ShortList } from '../../components/imports/ShortList.js';
+import { momentText } from '../../core/calendar/dateText.js';
 import { MAX_FILE_MB, MAX_ROWS } from '../../core/imports/limits.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useExports } from '../../hooks/imports/useExports.js';
@@ -18,8 +23,8 @@ import { errorText } from '../../utils/errorText.js';
 import { Screen } from '../common/Screen.js';
 
 const PARTS = {
-  products: { Summary: ProductQuestions, ItemRow: ProductItemRow },
-  customers: { Summary: CustomerTotals, ItemRow: CustomerItemRow },
+  products: { kind: 'products', factsOf: productFacts, Summary: ProductChoices, ItemRow: ProductItemRow },
+  customers: { kind: 'customers', factsOf: customerFacts, Summary: CustomerTotals, ItemRow: CustomerItemRow },
 };
 
 function ChooseFile({ kind, busy, onChooseFile }) {
@@ -44,7 +49,7 @@ function ChooseFile({ kind, busy, onChooseFile }) {
   );
 }
 
-function Outcome({ kind, outcome: { counts, errors } }) {
+function Outcome({ kind, outcome: { counts, errors }, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cameFrom = navigation.getState().routes.at(-2);
@@ -60,8 +65,24 @@ function Outcome({ kind, outcome: { counts, errors } }) {
         icon="checkmark-circle"
         message={message.filter(Boolean).join(' ') || t('imports.nothingToImport')}
         action={{ label, onPress: navigation.goBack }}
-      />
+      >
+        {children}
+      </EmptyState>
       <RowErrors errors={errors} />
+    </>
+  );
+}
+
+function Undone({ undone: { undone, kept } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner tone="success" message={t('imports.undo.done', { count: undone })} />
+      {kept.length > 0 && (
+        <Section title={t('imports.undo.kept', { count: kept.length })} hint={t('imports.undo.keptHint')}>
+          <ShortList rows={kept} renderRow={(name, at) => <ListRow key={at} title={name} />} />
+        </Section>
+      )}
     </>
   );
 }
@@ -69,29 +90,60 @@ function Outcome({ kind, outcome: { counts, errors } }) {
 export function ImportPage({ kind }) {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const { preview, outcome, work, progress, failure, fields, chooseFile, choose, assign, run } =
+  const { file, preview, outcome, undone, last, work, progress, failure, fields, ...actions } =
     useImport(kind);
   const title = t(`imports.${kind}.title`);
   const failed = failure && (
     <Banner tone="danger" message={errorText(t, failure.error, failure.fallbackKey)} />
   );
 
+  // No spinner: on the web its frames take the time that the import needs.
   if (work === 'saving') {
     return (
       <Screen title={title} width="form">
-        <ImportProgress progress={progress} />
+        <EmptyState icon="download-outline" message={t('imports.saving')}>
+          <Progress label={t('imports.saving')} share={progress} />
+        </EmptyState>
       </Screen>
     );
   }
 
   if (!preview) {
+    const undo = last && (
+      <Button
+        kind="outlined"
+        icon="arrow-undo-outline"
+        label={t('imports.undo.start')}
+        busy={work === 'undoing'}
+        onPress={actions.undo}
+      />
+    );
     return (
       <Screen title={title} width="form">
         {failed}
+        <SheetChoice
+          sheets={failure?.error.sheets}
+          sheet={failure?.error.sheet}
+          onChange={actions.chooseSheet}
+        />
+        {undone && <Undone undone={undone} />}
         {outcome ? (
-          <Outcome kind={kind} outcome={outcome} />
+          <Outcome kind={kind} outcome={outcome}>
+            {undo}
+          </Outcome>
         ) : (
-          <ChooseFile kind={kind} busy={work === 'reading'} onChooseFile={chooseFile} />
+          <ChooseFile kind={kind} busy={work === 'reading'} onChooseFile={actions.chooseFile} />
+        )}
+        {last && !outcome && (
+          <Card>
+            <Text variant="label">{t('imports.undo.last')}</Text>
+            <Text tone="neutral">
+              {[last.fileName, t('imports.rowCount', { count: last.count }), momentText(t, last.madeAt)]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+            {undo}
+          </Card>
         )}
       </Screen>
     );
@@ -100,19 +152,22 @@ export function ImportPage({ kind }) {
   const footer = (
     <>
       {failed}
-      <ImportFooter kind={kind} plan={preview.plan} busy={work === 'planning'} onImport={run} />
+      <ImportFooter kind={kind} plan={preview.plan} busy={work === 'planning'} onImport={actions.run} />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
       <ImportPreview
+        fileName={file.name}
         preview={preview}
         fields={fields}
         parts={PARTS[kind]}
         wide={wide}
-        onChooseFile={chooseFile}
-        onChoose={choose}
-        onAssign={assign}
+        onChooseFile={actions.chooseFile}
+        onChooseSheet={actions.chooseSheet}
+        onChoose={actions.choose}
+        onAnswer={actions.answer}
+        onAssign={actions.assign}
       />
     </Screen>
   );

@@ -7,11 +7,16 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
 import { readProductFile } from '../../core/imports/productFile.js';
-import { ledgerEntry } from '../../core/khata/entries.js';
+import { ledgerEntry, openingEntry } from '../../core/khata/entries.js';
 import { COMMON_UNITS } from '../../core/stock/units.js';
+import { createI18n } from '../../locales/createI18n.js';
 import { createExports } from './exports.js';
-import { createProductImport } from './imports.js';
+import { createProductImport } from './productImport.js';
+import { createProducts } from '../products/products.js';
+import { createCustomerImport } from './customerImport.js';
 import { readProducts } from './records.js';
+
+const { t } = createI18n('en');
 
 const PIECES = [
   'चीनी',
@@ -62,7 +67,7 @@ for (const format of ['products', 'shop']) {
     const comesBack = fc.asyncProperty(catalogues, async (products) => {
       const [shop, fresh] = [await openTestShop(), await openTestShop()];
       await shop.addProducts(products);
-      const { bytes, name } = await shop.use(createExports)[format]();
+      const { bytes, name } = await shop.use(createExports)[format](t);
       const reading = await readProductFile(bytes, name);
 
       assert.deepEqual((await fresh.use(createProductImport).run(reading)).errors, []);
@@ -89,19 +94,66 @@ test('a CSV opens in Excel with Hindi and barcodes intact, and runs no formula',
     salePricePaise: 4850,
     stockMilli: -2000,
   });
-  const text = Buffer.from((await shop.use(createExports).products()).bytes).toString();
+  const text = Buffer.from((await shop.use(createExports).products(t)).bytes).toString();
   assert.ok(text.startsWith('\ufeffName,'));
   assert.equal(text.split('\r\n')[1], `'=1+1 चीनी,48.5,,,-2,pcs,"=""0012345678905""",,,,Yes,,,`);
 });
 
-test('every column of a template is known to its reader', async () => {
-  const shop = await openTestShop();
-  for (const [kind, readFile] of Object.entries({ products: readProductFile, customers: readCustomerFile })) {
-    const { bytes, name } = shop.use(createExports).template(kind);
-    const { table, columns } = await readFile(Buffer.concat([bytes, Buffer.from('Sugar')]), name);
-    assert.equal(Object.keys(columns).length, table.headings.length);
-  }
-});
+for (const language of ['en', 'hi']) {
+  const { t } = createI18n(language);
+
+  test(`every column of a template is known to its reader (${language})`, async () => {
+    const shop = await openTestShop();
+    for (const [kind, readFile] of Object.entries({
+      products: readProductFile,
+      customers: readCustomerFile,
+    })) {
+      const { bytes, name } = shop.use(createExports).template(t, kind);
+      const { table, columns } = await readFile(Buffer.concat([bytes, Buffer.from('Sugar')]), name);
+      assert.equal(Object.keys(columns).length, table.headings.length);
+    }
+  });
+
+  test(`packs, barcodes and customers survive an export and import (${language})`, async () => {
+    const shop = await openTestShop();
+    await shop.use(createProducts).add({
+      name: 'Dolo 650',
+      salePricePaise: 200,
+      priceIncludesGst: false,
+      barcode: '8901000000019',
+      moreBarcodes: ['D-650', '8901000000033'],
+      packs: [
+        { name: 'पत्ता', factorMilli: 15_000, ownPricePaise: 2850, ownMrpPaise: 3000, barcodes: ['S1', 'S2'] },
+        { name: 'Box, large', factorMilli: 1500_000 },
+      ],
+    });
+    await shop.addCustomer({ name: 'Imran', phone: '+919876543210' });
+    const held = async ({ store }) =>
+      (await readProducts(store)).map(({ barcodes, packs, priceIncludesGst }) => [
+        barcodes,
+        priceIncludesGst,
+        packs.map(({ id, ...pack }) => pack),
+      ]);
+
+    for (const format of ['products', 'shop']) {
+      const fresh = await openTestShop();
+      const { bytes, name } = await shop.use(createExports)[format](t);
+      const reading = await readProductFile(bytes, name);
+      await fresh.use(createProductImport).run(reading);
+      assert.deepEqual(await held(fresh), await held(shop));
+      assert.equal((await shop.use(createProductImport).preview(reading)).counts.unchanged, 1);
+    }
+    const { bytes, name } = await shop.use(createExports).shop(t);
+    const { reading } = await shop.use(createCustomerImport).open(bytes, name);
+    assert.deepEqual(
+      reading.rows.map((row) => [row.name, row.phone]),
+      [['Imran', '+919876543210']],
+    );
+    await assert.rejects(readCustomerFile(bytes, name, { sheet: reading.table.sheets[0] }), {
+      key: 'imports.file.notCustomers',
+    });
+  });
+}
 
 test('the workbook holds the whole shop', async () => {
   const shop = await openTestShop();
@@ -115,21 +167,32 @@ test('the workbook holds the whole shop', async () => {
     customerId: customer.id,
     payment: { mode: 'credit' },
   });
-  const rent = { id: 'rent', day: '2027-01-06', category: 'Rent', amountPaise: 500050, mode: 'upi' };
+  await shop.store.write((tx) =>
+    tx.save('ledgerEntries', [openingEntry(customer.id, 400, shop.clock.now() - 1)]),
+  );
+  const rent = { id: 'rent', day: '2027-01-06', category: 'salary', amountPaise: 500050, mode: 'upi' };
   await shop.store.write((tx) => tx.save('expenses', [{ ...rent, createdAt: 0, deleted: false }]));
 
-  const { Sheets } = read((await shop.use(createExports).shop()).bytes);
+  const { Sheets } = read((await shop.use(createExports).shop(t)).bytes);
   const column = (sheet, heading) => utils.sheet_to_json(Sheets[sheet]).map((row) => row[heading]);
   assert.deepEqual([Sheets.Products.A2.v, Sheets.Products.A2.f], ['=Sugar', undefined]);
   assert.deepEqual(column('Products', 'Stock'), [8]);
-  assert.deepEqual(column('Customers', 'Balance'), [96]);
+  assert.deepEqual(column('Customers', 'Balance'), [100]);
   assert.deepEqual(column('Customers', 'Address'), ['4, Tilak Road']);
   assert.deepEqual(column('Bills', 'Customer address'), ['4, Tilak Road']);
   assert.deepEqual(column('Bills', 'Credit'), [96]);
   assert.deepEqual(column('Bill lines', 'Quantity'), [2]);
-  assert.deepEqual(column('Ledger', 'Customer name'), ['सुनीता']);
-  assert.deepEqual(column('Ledger', 'Bill no'), column('Bills', 'Bill no'));
+  assert.deepEqual(column('Ledger', 'Type'), ['Opening balance', 'Bill on credit']);
+  assert.deepEqual(column('Ledger', 'Bill no').slice(1), column('Bills', 'Bill no'));
   assert.deepEqual(column('Stock moves', 'Change').sort(), [-2, 10]);
+  assert.deepEqual(column('Expenses', 'Category'), ['Wages']);
+  assert.deepEqual(
+    [Sheets.Bills.B2, Sheets.Bills.C2].map((cell) => [cell.t, cell.w]),
+    [
+      ['n', '06/01/2027'],
+      ['n', '10:00 AM'],
+    ],
+  );
   assert.deepEqual(column('Expenses', 'Amount'), [5000.5]);
 });
 
@@ -145,13 +208,13 @@ test('a long history is read in pages, and comes out whole and in order', async 
   const pageSizes = [];
   async function all(sql, params) {
     const records = await shop.store.all(sql, params);
-    if (sql.includes('ledgerEntries')) pageSizes.push(records.length);
+    if (sql.includes('khataLines')) pageSizes.push(records.length);
     return records;
   }
-  const { Sheets } = read((await createExports({ ...shop, store: { ...shop.store, all } }).shop()).bytes);
+  const { Sheets } = read((await createExports({ ...shop, store: { ...shop.store, all } }).shop(t)).bytes);
   assert.deepEqual(
     utils.sheet_to_json(Sheets.Ledger).map((row) => row.Amount),
     rupees,
   );
-  assert.deepEqual(pageSizes, [500, 500, 200]);
+  assert.deepEqual(pageSizes, Array(6).fill(200));
 });

@@ -6,8 +6,9 @@ import { readCustomerFile } from '../../core/imports/customerFile.js';
 import { readProductFile } from '../../core/imports/productFile.js';
 import { countMove } from '../../core/stock/moves.js';
 import { saveMoves } from '../stock/stockMoves.js';
-import { createCustomerImport, createProductImport } from './imports.js';
-import { readCustomers, readProducts } from './records.js';
+import { createCustomerImport } from './customerImport.js';
+import { createProductImport } from './productImport.js';
+import { readCatalogue, readCustomers } from './records.js';
 
 const GST_SHOP = { gstRegistered: true, gstin: '27AAPFU0939F1ZV' };
 const ITEMS = 'Name,Barcode,Price,Stock,Category\nSugar,111,48,10,Staples\nSalt,,20,5,staples';
@@ -15,13 +16,14 @@ const DUES = 'Name,Phone,Balance\nSunita,9876543210,300\nImran,,-50';
 
 const importProducts = async (shop, text, ...more) =>
   shop.use(createProductImport).run(await readProductFile(Buffer.from(text), 'items.csv'), ...more);
-const importCustomers = async (shop, text) =>
-  shop.use(createCustomerImport).run(await readCustomerFile(Buffer.from(text), 'dues.csv'));
+const importCustomers = async (shop, text, choices) =>
+  shop.use(createCustomerImport).run(await readCustomerFile(Buffer.from(text), 'dues.csv'), choices);
 
-const live = async (shop) => (await readProducts(shop.store)).filter((product) => !product.deleted);
+const live = (shop) => readCatalogue(shop.store);
 const shelf = async (shop) => (await live(shop)).map((one) => [one.name, one.salePricePaise, one.stockMilli]);
 const named = async (shop, name) => (await live(shop)).find((product) => product.name === name);
-const khata = async (shop) => (await readCustomers(shop.store)).map((one) => [one.name, one.balancePaise]);
+const khata = async (shop) =>
+  (await readCustomers(shop.store)).filter((one) => !one.deleted).map((one) => [one.name, one.balancePaise]);
 const edit = (shop, patch) => shop.store.write((tx) => tx.save('products', [patch]));
 
 async function copyRows(from, to) {
@@ -53,12 +55,12 @@ test('a barcode matches before a name, and a missing column or blank cell change
   const shop = await openTestShop();
   await shop.addProduct({
     name: 'Sugar',
-    barcode: '111',
+    barcode: '8901000000019',
     salePricePaise: 4800,
     costPaise: 4000,
     brand: 'Madhur',
   });
-  const done = await importProducts(shop, 'Name,Barcode,Price,Cost\nSugar,,44,\nSugar 1kg,111,50,');
+  const done = await importProducts(shop, 'Name,Barcode,Price,Cost\nSugar,,44,\nSugar 1kg,8901000000019,50,');
   assert.deepEqual(done.counts, { added: 1, changed: 1, unchanged: 0 });
   const { salePricePaise, costPaise, brand } = await named(shop, 'Sugar 1kg');
   assert.deepEqual([salePricePaise, costPaise, brand], [5000, 4000, 'Madhur']);
@@ -88,7 +90,11 @@ test('a row that fits two products, or is priced above the MRP, changes nothing'
   const done = await importProducts(shop, 'Name,Price\nSoap,15\nTea,15');
   assert.deepEqual(
     done.errors.map(({ key }) => key),
-    ['imports.row.ambiguousProduct', 'products.aboveMrp'],
+    ['products.aboveMrp'],
+  );
+  assert.deepEqual(
+    done.questions.map(({ candidates }) => candidates.length),
+    [2],
   );
   assert.ok((await live(shop)).every((product) => product.salePricePaise === 1000));
 });
@@ -137,24 +143,110 @@ test('a product that arrives between the preview and the import is not doubled',
 test('a failure part of the way through leaves nothing behind', async () => {
   const shop = await openTestShop();
   const fail = () => assert.fail('disk full');
-  await assert.rejects(importProducts(shop, ITEMS, {}, fail), /disk full/);
+  await assert.rejects(importProducts(shop, ITEMS, {}, { onProgress: fail }), /disk full/);
   assert.deepEqual(await shelf(shop), []);
 });
 
-test('dues open the khata of new customers only', async () => {
+test('dues open a khata once, also for a customer who came in without any', async () => {
   const shop = await openTestShop();
+  await importCustomers(shop, 'Name,Phone\nSunita,9876543210\nImran,');
   const first = await importCustomers(shop, DUES);
-  assert.deepEqual([first.duesPaise, first.advancePaise], [30000, 5000]);
+  assert.deepEqual([first.counts.changed, first.duesPaise, first.advancePaise], [2, 30000, 5000]);
 
-  const again = await importCustomers(
-    shop,
-    'Name,Phone,Balance\nSunita Devi,9876543210,900\nimran,9000000001,70',
-  );
-  assert.deepEqual([again.counts.changed, again.duesPaise, again.balancesLeftOut], [2, 0, 2]);
+  const again = await importCustomers(shop, 'Name,Phone,Balance\nSunita,9876543210,900\nimran,9000000001,70');
+  assert.deepEqual([again.counts.changed, again.duesPaise, again.balancesLeftOut], [1, 0, 2]);
   assert.deepEqual(await khata(shop), [
     ['Imran', -5000],
-    ['Sunita Devi', 30000],
+    ['Sunita', 30000],
   ]);
+});
+
+test('dues for a khata that already has lines are asked about', async () => {
+  const shop = await openTestShop();
+  const { id: customerId } = await shop.addCustomer({ name: 'Imran' });
+  const product = await shop.addProduct({ name: 'Tea', salePricePaise: 1000 });
+  await shop.sell([{ product }], { customerId, payment: { mode: 'credit' } });
+  const { questions } = await importCustomers(shop, 'Name,Balance\nImran,200');
+  assert.deepEqual(await khata(shop), [['Imran', 1000]]);
+  await importCustomers(shop, 'Name,Balance\nImran,200', { answers: { [questions[0].id]: 'add' } });
+  assert.deepEqual(await khata(shop), [['Imran', 21000]]);
+});
+
+test('another name with a saved phone is a question, and never takes that khata or phone', async () => {
+  const shop = await openTestShop();
+  await importCustomers(shop, 'Name,Phone,Balance\nSunita,9876543210,300');
+  const text = 'Name,Phone,Balance\nRavi,9876543210,80';
+  const { questions } = await importCustomers(shop, text);
+  assert.deepEqual(await khata(shop), [['Sunita', 30000]]);
+  const done = await importCustomers(shop, text, { answers: { [questions[0].id]: 'new' } });
+  assert.deepEqual(done.codesLeftOut, [2]);
+  assert.deepEqual((await importCustomers(shop, text)).counts, { added: 0, changed: 0, unchanged: 1 });
+  assert.deepEqual(await khata(shop), [
+    ['Ravi', 8000],
+    ['Sunita', 30000],
+  ]);
+});
+
+test('an undo puts products back, but for those edited or first sold since', async () => {
+  const shop = await openTestShop();
+  const importer = shop.use(createProductImport);
+  await importProducts(shop, ITEMS);
+  const sugar = await named(shop, 'Sugar');
+  const text = `Name,Barcode,Price,Cost,Stock,Category,Also sold as
+Sugar,8901000000019,55,40,25,Sweet,Bag = 50
+Salt,,25,,,,
+Tea,,90,70,4,Drinks,
+Jam,,70,,2,,`;
+  await importProducts(shop, text, { recount: true }, { fileName: 'second.csv' });
+  assert.partialDeepStrictEqual(await importer.last(), { fileName: 'second.csv', count: 4 });
+  await shop.sell([{ product: await named(shop, 'Sugar') }, { product: await named(shop, 'Jam') }]);
+  await edit(shop, { id: (await named(shop, 'Salt')).id, salePricePaise: 2200 });
+
+  assert.deepEqual(await importer.undo(), { undone: 2, kept: ['Salt', 'Jam'] });
+  assert.deepEqual(await shelf(shop), [
+    ['Jam', 7000, 1000],
+    ['Salt', 2200, 5000],
+    ['Sugar', 4800, 9000],
+  ]);
+  const details = ({ barcodes, packs, costPaise, category }) => ({ barcodes, packs, costPaise, category });
+  assert.deepEqual(details(await named(shop, 'Sugar')), details(sugar));
+  assert.equal(await importer.last(), null);
+
+  await importProducts(shop, text);
+  assert.deepEqual(
+    [(await named(shop, 'Tea')).stockMilli, (await named(shop, 'Sugar')).packs.length],
+    [4000, 1],
+  );
+});
+
+test('an undo takes out the dues that came in, and they can come in again', async () => {
+  const shop = await openTestShop();
+  await shop.addCustomer({ name: 'Sunita' });
+  await importCustomers(shop, DUES);
+  assert.deepEqual(await shop.use(createCustomerImport).undo(), { undone: 2, kept: [] });
+  assert.deepEqual(await khata(shop), [['Sunita', 0]]);
+  await importCustomers(shop, DUES);
+  assert.deepEqual(await khata(shop), [
+    ['Imran', -5000],
+    ['Sunita', 30000],
+  ]);
+});
+
+test('columns, choices and box sizes are remembered for the same headings, but a recount is not', async () => {
+  const shop = await openTestShop({ shop: GST_SHOP });
+  const importer = shop.use(createProductImport);
+  const fileAt = (price) => Buffer.from(`Item,Counter,Cost,GST,Stock (boxes)\nSurf,${price},118,18,2`);
+  const { table, columns } = (await importer.open(fileAt(150), 'list.csv')).reading;
+  const reading = importer.readRows(table, { ...columns, price: 1 });
+  const [{ id }] = (await importer.preview(reading)).questions;
+  await importer.run(reading, { costIncludesGst: true, recount: true, answers: { [id]: 6000 } });
+
+  const later = await importer.open(fileAt(160), 'later.csv');
+  assert.deepEqual(later.choices, { costIncludesGst: true, answers: { [id]: 6000 } });
+  const { items } = await importer.run(later.reading, later.choices);
+  assert.deepEqual(items[0].patch, { salePricePaise: 16000 });
+  assert.partialDeepStrictEqual(await named(shop, 'Surf'), { costPaise: 10000, stockMilli: 12000 });
+  assert.deepEqual((await importer.open(Buffer.from(ITEMS), 'other.csv')).choices, {});
 });
 
 test('two devices that import one file offline end with one list, and keep what happened between', async () => {

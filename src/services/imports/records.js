@@ -1,23 +1,30 @@
+import { byName } from '../../core/products/productList.js';
 import { decodeRow } from '../database/rowCodec.js';
+import { createProductRows } from '../products/productRows.js';
 
-// Deleted ones too. The disk is read, not the catalogue in memory, so a transaction sees its own state.
-export async function readProducts(reader) {
-  const records = await reader.all(`
-    SELECT products.*, categories.name AS category, coalesce(stockMilli, 0) AS stockMilli FROM products
-    LEFT JOIN categories ON categories.id = categoryId
-    LEFT JOIN productStock ON productId = products.id
-    ORDER BY products.name COLLATE NOCASE`);
-  return records.map((record) => decodeRow('products', record));
-}
+// Deleted and merged ones too. The disk is read, not the catalogue in memory, so a transaction sees its own state.
+export const readProducts = async (reader) => (await createProductRows(reader).all()).products;
+
+export const readCatalogue = async (reader) =>
+  byName((await readProducts(reader)).filter(({ deleted, keptId }) => !deleted && !keptId));
 
 export async function readCustomers(reader) {
   const records = await reader.all(`
-    SELECT customers.*, coalesce(balancePaise, 0) AS balancePaise FROM customers
+    SELECT customers.*, coalesce(balancePaise, 0) AS balancePaise, keptId,
+      (SELECT min(phone) FROM mergedRecords AS gone JOIN customers AS twin USING (id)
+       WHERE gone.keptId = customers.id) AS joinedPhone,
+      (SELECT count(*) FROM khataLines WHERE partyId = customers.id AND amountPaise != 0) AS lineCount,
+      (SELECT coalesce(sum(amountPaise), 0) FROM khataLines
+       WHERE partyId = customers.id AND type = 'adjust') AS openingPaise,
+      EXISTS (SELECT 1 FROM bills WHERE bills.customerId = customers.id) AS hasBills
+    FROM customers
     LEFT JOIN customerBalances ON customerId = customers.id
+    LEFT JOIN mergedRecords USING (id)
     ORDER BY name COLLATE NOCASE`);
   // One deleted here who was given credit elsewhere is still in the khata.
   return records.map((record) => ({
     ...decodeRow('customers', record),
+    phone: record.phone ?? record.joinedPhone,
     deleted: Boolean(record.deleted) && record.balancePaise === 0,
   }));
 }

@@ -133,7 +133,7 @@ test('a new barcode and a renamed category take effect', async () => {
   await catalogue.settled();
   await edit(shop, 'categories', { id: 'c', name: 'Chilled' });
   await catalogue.settled();
-  assert.deepEqual(catalogue.categories(), [{ id: 'c', name: 'Chilled' }]);
+  assert.deepEqual(catalogue.categories(), [{ id: 'c', name: 'Chilled', count: 1 }]);
   assert.deepEqual(names(catalogue.search('chilled')), ['Fizz']);
 
   await edit(shop, 'products', { id, barcode: 'CD34', categoryId: null });

@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { exchangeRows, shownProduct, stockOf } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
+import { newProduct } from '../../core/products/product.js';
 import { sampleProducts } from '../../core/products/sampleProducts.js';
 import { createBills } from '../billing/bills.js';
+import { createBillCorrections } from '../bills/billCorrections.js';
 import { createCatalogue } from './catalogue.js';
+import { createBulkChanges } from './bulkChanges.js';
+import { createCategories } from './categories.js';
+import { savePrices } from './prices.js';
+import { createProductMerges } from './productMerges.js';
 import { createProducts } from './products.js';
 import { createSampleCatalogue } from './sampleCatalogue.js';
 
@@ -104,4 +110,201 @@ test("the samples go without the shop's own products, and come back with their f
 
   await samples.add(sampleProducts('en'));
   assert.deepEqual([await samples.isPresent(), await stockOf(shop, sugar.id)], [true, 40_000]);
+});
+
+const scanned = async (shop, code) =>
+  (await shop.use(createCatalogue).readCode(code)).map(({ product, pack }) => pack?.name ?? product.name);
+
+test('codes and packs given on two devices all stay, and so does a barcode that an old app sends later', async () => {
+  const shop = await openTestShop();
+  const products = shop.use(createProducts);
+  const released = newProduct({ ...SUGAR, id: 'sugar', barcode: 'FIRST', updatedAt: 1, updatedBy: 'C3' }, 1);
+  await shop.store.write((tx) => tx.merge('products', [released]));
+  const product = await shownProduct(shop, 'sugar');
+  const other = await openTestShop({ deviceCode: 'B2', clock: shop.clock });
+  await exchangeRows(shop, other);
+
+  await other
+    .use(createProducts)
+    .update(product.id, { packs: [{ name: 'Bag', factorMilli: 25_000, barcodes: ['BAG'] }] });
+  await other.use(createProducts).addCode(product.id, ']d201089010308652751727013110AB12');
+  await exchangeRows(shop, other);
+  // This form was opened before those arrived.
+  await products.update(
+    product.id,
+    { moreBarcodes: ['HERE'], packs: [{ name: 'Box', factorMilli: 5000 }] },
+    product,
+  );
+  await shop.store.write((tx) =>
+    tx.merge('products', [
+      { ...released, barcode: 'OLD', updatedAt: released.updatedAt + 99, updatedBy: 'C3' },
+    ]),
+  );
+  await exchangeRows(shop, other);
+
+  for (const device of [shop, other]) {
+    const { barcodes, packs } = await shownProduct(device, product.id);
+    assert.deepEqual([...barcodes].sort(), ['8901030865275', 'HERE', 'OLD']);
+    assert.deepEqual(
+      packs.map(({ name, salePricePaise }) => [name, salePricePaise]),
+      [
+        ['Box', 24000],
+        ['Bag', 120000],
+      ],
+    );
+    assert.deepEqual(await scanned(device, 'bag'), ['Bag']);
+  }
+});
+
+test('a code can move from the product to its pack, and goes with the pack', async () => {
+  const { shop, products, product } = await openShopWith({
+    barcode: 'ONE',
+    moreBarcodes: ['TWO'],
+    mrpPaise: 5000,
+  });
+  const box = { name: 'Box', factorMilli: 10_000, barcodes: ['TWO'] };
+  await assert.rejects(products.update(product.id, { packs: [box] }), { key: 'products.barcodeTwice' });
+  const moved = { barcode: null, moreBarcodes: [] };
+  await assert.rejects(products.update(product.id, { ...moved, packs: [{ ...box, ownPricePaise: 50001 }] }), {
+    key: 'products.packs.aboveMrp',
+  });
+  await products.update(product.id, { ...moved, packs: [box] });
+  assert.deepEqual([await scanned(shop, 'ONE'), await scanned(shop, 'TWO')], [[], ['Box']]);
+  await products.update(product.id, { packs: [] });
+  assert.deepEqual(await scanned(shop, 'TWO'), []);
+});
+
+async function openWithOldStock() {
+  const opened = await openShopWith({ mrpPaise: 5000, stockMilli: 3000 });
+  const { shop, products, product } = opened;
+  shop.clock.advance(1000);
+  const newPrices = { id: product.id, salePricePaise: 5500, mrpPaise: 5500, keepsOldPrice: true };
+  await shop.store.write((tx) => savePrices(tx, [newPrices], { nowMs: shop.clock.now() }));
+  const renewed = await products.update(product.id, { stockMilli: 13_000 });
+  const oldLeft = async () => (await shownProduct(shop, product.id)).oldPrice?.leftMilli;
+  return { ...opened, renewed, oldLeft };
+}
+
+test('the old price goes when its stock is sold, and is back if that bill is cancelled', async () => {
+  const { shop, products, product, renewed, oldLeft } = await openWithOldStock();
+  assert.deepEqual(renewed.oldPrice, { mrpPaise: 5000, salePricePaise: 4800, leftMilli: 3000 });
+  await shop.sell([{ product: renewed, qtyMilli: 4000 }]);
+  await shop.sell([{ product, qtyMilli: 1000 }]);
+  assert.equal(await oldLeft(), 2000);
+  const pair = { id: 'pair', name: 'Pair', factorMilli: 2000, salePricePaise: 9600, mrpPaise: 10000 };
+  const bill = await shop.sell([{ product, pack: pair }]);
+  assert.equal(await oldLeft(), undefined);
+  await shop.use(createBillCorrections).cancel(bill.id);
+  assert.equal(await oldLeft(), 2000);
+  assert.equal((await products.update(product.id, { oldPrice: null })).oldPrice, null);
+});
+
+test('once the shelf has been empty, new stock does not bring the old price back', async () => {
+  const { shop, products, renewed, oldLeft } = await openWithOldStock();
+  await shop.sell([{ product: renewed, qtyMilli: 13_000 }]);
+  await products.update(renewed.id, { stockMilli: 20_000 });
+  assert.equal(await oldLeft(), undefined);
+});
+
+test('kg cannot become g once there are moves, and a typed cost is a move', async () => {
+  const { shop, products, product } = await openShopWith({ unit: 'kg', stockMilli: 7250, costPaise: 4000 });
+  await assert.rejects(products.update(product.id, { unit: 'g' }), {
+    key: 'products.unitIsFixed.kg',
+    field: 'unit',
+  });
+  const unused = await products.add({ name: 'Kesar', salePricePaise: 100, unit: 'kg' });
+  assert.equal((await products.update(unused.id, { unit: 'g' })).unit, 'g');
+
+  assert.equal((await products.update(product.id, { costPaise: 4200 })).costPaise, 4200);
+  assert.deepEqual(
+    (await shop.store.rows('stockMoves', "WHERE reason = 'cost'")).map((move) => move.valuePaise),
+    [4200],
+  );
+});
+
+test('merged products join their stock, codes and packs, also those that arrive later, and part again', async () => {
+  const box = (code) => ({ name: 'Box', factorMilli: 6000, barcodes: [code] });
+  const { shop, products, product } = await openShopWith({
+    barcode: 'KEPT',
+    stockMilli: 10_000,
+    packs: [box('BOX1')],
+  });
+  const twin = await products.add({
+    name: 'Cheeni',
+    salePricePaise: 4700,
+    barcode: 'TWIN',
+    stockMilli: 5000,
+    packs: [box('BOX2')],
+  });
+  const other = await openTestShop({ deviceCode: 'B2', clock: shop.clock });
+  await exchangeRows(shop, other);
+
+  await shop.use(createProductMerges).merge({ goneId: twin.id, keptId: product.id });
+  await other.sell([{ product: twin, qtyMilli: 2000 }]);
+  await other.use(createProducts).addCode(twin.id, 'LATE');
+  await exchangeRows(shop, other);
+  for (const device of [shop, other]) {
+    const { id, stockMilli, salesCount, barcodes, packs } = await shownProduct(device, twin.id);
+    assert.deepEqual(
+      [id, stockMilli, salesCount, [...barcodes].sort()],
+      [product.id, 13_000, 1, ['KEPT', 'LATE', 'TWIN']],
+    );
+    assert.deepEqual(
+      packs.map((pack) => pack.barcodes),
+      [['BOX1', 'BOX2']],
+    );
+    assert.deepEqual(
+      [device.use(createCatalogue).all().length, await scanned(device, 'TWIN')],
+      [1, ['Sugar 1kg']],
+    );
+  }
+
+  await products.update(product.id, { moreBarcodes: ['LATE'] });
+  assert.deepEqual(await scanned(shop, 'TWIN'), []);
+  await shop.use(createProductMerges).undo(twin.id);
+  assert.deepEqual(
+    [await stockOf(shop, product.id), await stockOf(shop, twin.id), await scanned(shop, 'LATE')],
+    [10_000, 3000, ['Cheeni']],
+  );
+
+  const loose = await products.add({ name: 'Sugar', salePricePaise: 4400, unit: 'kg' });
+  await assert.rejects(shop.use(createProductMerges).merge({ goneId: loose.id, keptId: product.id }), {
+    key: 'products.merge.otherUnit',
+  });
+});
+
+test('a category is renamed, merged and deleted, and each can be undone', async () => {
+  const { shop, products, product } = await openShopWith({ category: 'Staples' });
+  const categories = shop.use(createCategories);
+  const catalogue = shop.use(createCatalogue);
+  const filed = () => catalogue.settled().then(() => catalogue.all().map(({ category }) => category));
+  await categories.rename({ id: product.categoryId, name: 'Staples' }, 'Ration');
+  assert.equal((await products.add({ ...SUGAR, category: 'ration' })).categoryId, product.categoryId);
+  const later = await products.add({ ...SUGAR, category: 'Staples' });
+  assert.deepEqual(await filed(), ['Ration', 'Ration', 'Staples']);
+
+  const part = await categories.merge(later.categoryId, product.categoryId);
+  assert.deepEqual(await filed(), ['Ration', 'Ration', 'Ration']);
+  const restore = await categories.remove(product.categoryId);
+  assert.deepEqual([await filed(), catalogue.categories()], [[null, null, null], []]);
+  await restore();
+  await part();
+  assert.deepEqual(await filed(), ['Ration', 'Ration', 'Staples']);
+});
+
+test('a change to many prices passes over any that it would take above the MRP, and can be undone', async () => {
+  const { shop, products } = await openShopWith({ mrpPaise: 4900 });
+  await products.add({ name: 'Tea', salePricePaise: 12550 });
+  const jam = await products.add({ name: 'Jam', salePricePaise: 7000 });
+  const catalogue = shop.use(createCatalogue);
+  const prices = () => catalogue.all().map(({ salePricePaise }) => salePricePaise);
+  const change = { field: 'salePricePaise', direction: 1, by: 'percent', step: 500, wholeRupees: true };
+  const { count, undo } = await shop.use(createBulkChanges).apply(
+    catalogue.all().map(({ id }) => id),
+    change,
+  );
+  assert.deepEqual([count, prices()], [2, [4800, 13200, 7400]]);
+  await products.update(jam.id, { salePricePaise: 7500 });
+  await undo();
+  assert.deepEqual(prices(), [4800, 12550, 7500]);
 });

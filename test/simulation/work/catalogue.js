@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readProductFile } from '../../../src/core/imports/productFile.js';
-import { createProductImport } from '../../../src/services/imports/imports.js';
+import { createProductImport } from '../../../src/services/imports/productImport.js';
 import { createImages } from '../../../src/services/media/images.js';
 import { createProducts } from '../../../src/services/products/products.js';
 
