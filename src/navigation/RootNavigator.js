@@ -1,16 +1,12 @@
 import { ShopProvider } from '../context/ShopProvider.js';
 import { useShop } from '../hooks/common/useShop.js';
 import { useSessionState } from '../hooks/session/useSession.js';
-import { LaterCodeProvider, LaterScreen } from './LaterCode.js';
+import { LaterScreen } from './LaterCode.js';
 import { ShopNavigator } from './ShopNavigator.js';
 
 const SCREEN_OF_STATUS = { elsewhere: 'OtherWindow', failed: 'OpenFailed', signedOut: 'SignIn' };
 
-const Alone = ({ name }) => (
-  <LaterCodeProvider>
-    <LaterScreen route={{ name }} />
-  </LaterCodeProvider>
-);
+const Alone = ({ name }) => <LaterScreen route={{ name }} />;
 
 function ShopRoot({ isDeleted }) {
   const shop = useShop();

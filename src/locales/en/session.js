@@ -107,7 +107,7 @@ export const localShop = {
   signIn: 'Sign in to sync',
   signInHint: 'Keep the shop on a server, and use it on more devices',
   signInMessage: 'Nothing is uploaded until you have checked the server and the account.',
-  linksAccount: 'The account that this link belongs to',
+  linksAccount: 'The account of this link',
   accountsShop: 'The shop in this account',
   uploadMessage:
     'All of {{name}} will be uploaded here: bills, khata, stock and photos. Go on only if you trust this server.',
@@ -126,7 +126,7 @@ export const backupFile = {
   title: 'Backup',
   none: 'No backup file yet',
   last: 'Last backup file: {{when}}',
-  due: 'Only here. Back up now',
+  due: 'Only here: back it up',
   dueMessage: 'A week of work is only on this device, and in no backup. Make a backup file now.',
   make: 'Make a backup file',
   makeMessage:

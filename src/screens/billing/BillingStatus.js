@@ -64,7 +64,7 @@ export const BillingStatus = memo(function BillingStatus() {
 
 const styles = StyleSheet.create({
   item: { minWidth: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
-  onlyHere: { maxWidth: 92, marginRight: space.xs, paddingHorizontal: space.xs, borderRadius: radius.card },
+  onlyHere: { maxWidth: 76, paddingHorizontal: space.xs, borderRadius: radius.card },
   due: { backgroundColor: tones.danger.tint },
   today: { paddingHorizontal: space.sm, borderRadius: radius.card, backgroundColor: tones.primary.tint },
 });

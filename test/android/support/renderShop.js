@@ -6,6 +6,7 @@ import { DeviceContext } from '../../../src/context/DeviceProvider.js';
 import { ShopProvider } from '../../../src/context/ShopProvider.js';
 import { createI18n } from '../../../src/locales/createI18n.js';
 import { TranslationProvider } from '../../../src/locales/useTranslation.js';
+import { LaterCodeProvider } from '../../../src/navigation/LaterCode.js';
 import { LookProvider } from '../../../src/screens/common/LookProvider.js';
 import { createObservable } from '../../../src/utils/observable.js';
 
@@ -18,9 +19,11 @@ export function renderInShop(shop, element, { language = 'en' } = {}) {
     <SafeAreaProvider>
       <DeviceContext value={{ settings: shop.settings, i18n, question: createObservable(null) }}>
         <TranslationProvider i18n={i18n}>
-          <LookProvider>
-            <ShopProvider services={shop}>{element}</ShopProvider>
-          </LookProvider>
+          <LaterCodeProvider>
+            <LookProvider>
+              <ShopProvider services={shop}>{element}</ShopProvider>
+            </LookProvider>
+          </LaterCodeProvider>
         </TranslationProvider>
       </DeviceContext>
     </SafeAreaProvider>,
