@@ -43,6 +43,13 @@ export const notices = {
     });
   },
 
+  isShown: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).some(
+      ({ request }) => request.identifier === CHANNEL_ID,
+    ),
+
+  dismiss: () => Notifications.dismissNotificationAsync(CHANNEL_ID),
+
   // Also reports the tap that started the app.
   onTap(listener) {
     function handleTap() {

@@ -7,6 +7,8 @@ const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'unasked' }
 // Both are missing from a page that is not served securely.
 const isAvailable = () => 'Notification' in window && 'serviceWorker' in navigator;
 
+const shown = async () => (await navigator.serviceWorker.ready).getNotifications({ tag: TAG });
+
 export const notices = {
   permission: async () => (isAvailable() ? PERMISSIONS[Notification.permission] : 'denied'),
 
@@ -17,6 +19,10 @@ export const notices = {
     const registration = await navigator.serviceWorker.ready;
     await registration.showNotification(title, { body, tag: TAG, icon: '/icons/192.png', silent: true });
   },
+
+  isShown: async () => (await shown()).length > 0,
+
+  dismiss: async () => (await shown()).forEach((notice) => notice.close()),
 
   onTap(listener) {
     const handleMessage = ({ data }) => data === TAPPED && listener();

@@ -1,7 +1,7 @@
 import { generateCatalogue } from '../support/generatedCatalogue.js';
 import { addBySearch, button, choice, field, payCash, searchBox } from './support/counter.js';
 import { expect, test } from './support/fixtures.js';
-import { openProducts, productRow, productsTab } from './support/stockScreens.js';
+import { openProducts, pickProduct, productRow, productsTab } from './support/stockScreens.js';
 
 const SUGAR = { name: 'Sugar', salePricePaise: 4800, stockMilli: 4000, lowStockMilli: 3000 };
 const SALT = { name: 'Salt', salePricePaise: 2600, stockMilli: 1000, lowStockMilli: 0 };
@@ -59,13 +59,13 @@ test('with notices not allowed, going from 4 to 3 raises the badge, and cancelli
   await expect(productsTab(page)).not.toContainText('1');
 });
 
-test('a product gets one notice a day, across a restart, and the notice opens the list', async ({
+test('a product gets one notice a day, across a restart, which opens the list and goes when it is restocked', async ({
   page,
   context,
   openShop,
 }) => {
   await context.grantPermissions(['notifications']);
-  await openShop({ products: [SUGAR, SALT] });
+  await openShop({ products: [SUGAR, SALT, { ...SUGAR, name: 'Tea' }] });
   await sellOne(page, 'Sugar');
   await searchBox(page).click();
   await expectNotices(page, ['Sugar is running low: 3 pcs left']);
@@ -83,6 +83,16 @@ test('a product gets one notice a day, across a restart, and the notice opens th
     self.dispatchEvent(Object.assign(tap, { waitUntil: (work) => work.catch(() => {}) }));
   });
   await expect(page.getByRole('heading', { name: 'Low stock' })).toBeVisible();
+
+  await page.goto('/');
+  await sellOne(page, 'Tea');
+  await expectNotices(page, ['Tea is running low: 3 pcs left · 3 low in all']);
+  await page.goto('/delivery');
+  await pickProduct(page, 'Tea');
+  await field(page, 'Quantity received').fill('20');
+  await button(page, 'Add').click();
+  await button(page, 'Save delivery').click();
+  await expectNotices(page, []);
 });
 
 test('thousands of low products make one notice', async ({ page, context, openShop }) => {

@@ -37,6 +37,9 @@ export function createAndroidNotifications() {
       if (!phone.permission.granted || !(behaviour?.shouldShowList || behaviour?.shouldShowBanner)) return;
       phone.tray.set(identifier, { ...content, channel: channels.get(trigger.channelId) });
     },
+    getPresentedNotificationsAsync: async () =>
+      [...phone.tray.keys()].map((identifier) => ({ request: { identifier } })),
+    dismissNotificationAsync: async (identifier) => void phone.tray.delete(identifier),
     getLastNotificationResponse: () => lastResponse,
     clearLastNotificationResponse: () => void (lastResponse = null),
     addNotificationResponseReceivedListener(listener) {

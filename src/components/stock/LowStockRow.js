@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatQty } from '../../core/money/format.js';
+import { inWholePacks } from '../../core/purchases/packs.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
@@ -9,6 +10,7 @@ import { Row } from '../common/Layout.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { boughtText, joined } from '../purchases/purchaseWords.js';
 import { cardStyles } from './CardList.js';
 import { stockPillProps } from './stockLevels.js';
 
@@ -21,15 +23,17 @@ function urgencyOf(t, { product, daysLeft }) {
   return { label, tone: daysLeft <= URGENT_DAYS ? 'danger' : 'warning' };
 }
 
-function adviceOf(t, { product, orderMilli, onOrderMilli }) {
-  const advise = (tone, key, qtyMilli) => ({
-    variant: 'label',
-    tone,
-    children: t(key, { quantity: quantityText(t, qtyMilli, product.unit) }),
-  });
-  if (onOrderMilli > 0) return advise('success', 'stock.low.onOrder', onOrderMilli);
-  if (orderMilli !== null) return advise('primary', 'stock.low.suggestion', orderMilli);
-  return { variant: 'caption', tone: 'muted', children: t('stock.low.tooLittleHistory') };
+function adviceOf(t, { product, supply, orderMilli, onOrderMilli }) {
+  if (orderMilli === null)
+    return { variant: 'caption', tone: 'muted', children: t('stock.low.tooLittleHistory') };
+  const words = joined(
+    onOrderMilli > 0 && t('stock.low.onOrder', { quantity: quantityText(t, onOrderMilli, product.unit) }),
+    orderMilli > 0 &&
+      t('stock.low.suggestion', {
+        quantity: boughtText(t, inWholePacks(orderMilli, supply?.pack), product.unit),
+      }),
+  );
+  return { variant: 'label', tone: orderMilli > 0 ? 'primary' : 'success', children: words };
 }
 
 export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle, onOpen }) {

@@ -14,5 +14,6 @@ export function withRunningStock(moves, stockMilli) {
 // A move's reason, with counts and returns to a supplier told apart from the rest.
 export function historyKind({ reason, countedMilli, deltaMilli }) {
   if (reason === 'correction' && countedMilli !== null) return 'count';
+  if (reason === 'return' && deltaMilli < 0) return 'returnVoided';
   return reason === 'purchase' && deltaMilli < 0 ? 'returned' : reason;
 }

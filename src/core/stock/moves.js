@@ -5,10 +5,13 @@ import { derivedId } from '../sync/derivedId.js';
 export const setsCost = ({ reason, deltaMilli, valuePaise }) =>
   reason === 'cost' || (['purchase', 'return'].includes(reason) && deltaMilli > 0 && valuePaise != null);
 
-// Clocks are wrong and differ, and order matters around a count or a new cost. So those are dated after
-// every move that this device knows of, and any other move after the last of those (`markAt`).
+// Clocks are wrong and differ, and order matters around a count, a purchase or a new cost. So those are dated
+// after every move that this device knows of, and any other move after the last count or cost (`markAt`).
 export function dateMove(move, known, nowMs) {
-  const knownAt = move.countedMilli != null || setsCost(move) ? known?.lastMoveAt : known?.markAt;
+  const knownAt =
+    move.countedMilli != null || move.reason === 'purchase' || setsCost(move)
+      ? known?.lastMoveAt
+      : known?.markAt;
   return Math.max(nowMs, (knownAt ?? -1) + 1);
 }
 

@@ -5,10 +5,13 @@ import { useForm, useFormValue } from '../common/useForm.js';
 import { useService } from '../common/useService.js';
 
 // `deltaMilli` is the change as typed so far, or 0 while it is blank or wrong.
-export function useAdjustForm(productId, onSaved) {
+export function useAdjustForm(productId, damagedMilli, onSaved) {
   const adjustments = useService(createAdjustments);
   const form = useForm({
     rules: adjustRules,
+    initial: Number.isSafeInteger(damagedMilli)
+      ? { direction: 'remove', reason: 'damage', qtyMilli: damagedMilli }
+      : {},
     async onSave(values) {
       await adjustments.adjust({ ...values, productId, deltaMilli: adjustmentMilli(values) });
       onSaved();

@@ -2,12 +2,20 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { useForm } from '../common/useForm.js';
 
 // The dialog in which a delivery or a count takes one product's figures. It is given `key` and `ref`.
+// `open` takes { product } and whatever else the dialog needs, which is then `opened`.
 // `finish` saves it if it is open, and resolves to false if what is typed there can't be saved.
 export function useLineDialog() {
   const ref = useRef(null);
-  const [{ product, key }, setOpened] = useState({ product: null, key: 0 });
-  const open = (next) => setOpened((last) => ({ product: next, key: last.key + 1 }));
-  return { product, key, ref, open, close: () => open(null), finish: () => ref.current?.finish() ?? true };
+  const [{ key, ...opened }, setOpened] = useState({ product: null, key: 0 });
+  const open = (next) => setOpened((last) => ({ ...next, key: last.key + 1 }));
+  return {
+    opened,
+    key,
+    ref,
+    open,
+    close: () => open({ product: null }),
+    finish: () => ref.current?.finish() ?? true,
+  };
 }
 
 // `useForm` for that dialog.

@@ -26,9 +26,10 @@ export function useLowStockNotices(onTap) {
   useEffect(() => {
     async function notify() {
       if ((await notifier.refresh()) !== 'granted') return;
-      const due = await lowStockNotices.claimDue();
-      if (due.length === 0) return;
-      await notifier.show({ ...noticeText(t, due, lowStock.count()), channelName: t('stock.low.title') });
+      await lowStockNotices.update(notifier, (concerns) => ({
+        ...noticeText(t, concerns, lowStock.count()),
+        channelName: t('stock.low.title'),
+      }));
     }
     // The badges still show what a failed notice would have said.
     const notifySoon = debounce(() => notify().catch(console.warn), QUIET_MS);

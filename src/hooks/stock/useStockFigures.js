@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { OPEN_ORDERS } from '../../services/stock/orders.js';
+import { ORDER_TOPICS } from '../../services/purchases/orders.js';
+import { createExpiring } from '../../services/stock/expiring.js';
 import { createReordering } from '../../services/stock/reordering.js';
 import { createStockValue } from '../../services/stock/stockValue.js';
 import { useIdleSteps } from '../common/useIdleSteps.js';
@@ -11,7 +12,7 @@ import { useNoticePermission } from './useNoticePermission.js';
 // These figures move with the day as well as with the stock.
 function useStockFigures(key, read) {
   const today = useToday();
-  return useStoreQuery({ key: [...key, today], watch: ['products', 'stockMoves', OPEN_ORDERS], read });
+  return useStoreQuery({ key: [...key, today], watch: ['products', ...ORDER_TOPICS], read });
 }
 
 export const useLowStockItems = () =>
@@ -33,10 +34,12 @@ export function useSetLevels() {
   return (suggestions) => acceptLevels(suggestions).then(() => void askIfNeverAsked());
 }
 
-// { soldMilli, days }, null with too little history, or undefined while it is read.
+// { soldMilli, days } with a suggested levelMilli, null with too little history, or undefined while it is read.
 export function useSalesPace(productId) {
   const { paceOf } = useService(createReordering);
   return useStockFigures(['salesPace', productId], () => paceOf(productId)).data;
 }
+
+export const useExpiring = () => useStockFigures(['expiring'], useService(createExpiring).list);
 
 export const useStockValue = () => useStockFigures(['stockValue'], useService(createStockValue).read);

@@ -8,7 +8,7 @@ export function useStockHistory(productId) {
   const [limit, setLimit] = useState(HISTORY_PAGE);
   const query = useStoreQuery({
     key: ['stockHistory', productId, limit],
-    watch: ['stockMoves', 'bills'],
+    watch: ['stockMoves', 'bills', 'purchases', 'mergedRecords'],
     read: () => history.latest(productId, limit),
   });
   return { query, showMore: () => query.data?.hasMore && setLimit(query.data.entries.length * 2) };

@@ -1,16 +1,19 @@
-import { createDelivery, OPEN_DELIVERY } from '../../services/stock/delivery.js';
-import { createShelfCount, SHELF_COUNT } from '../../services/stock/shelfCount.js';
-import { useService } from '../common/useService.js';
+import { createPurchases } from '../../services/purchases/purchases.js';
+import { OPEN_DELIVERY, readUnfinishedStockWork, SHELF_COUNT } from '../../services/stock/unfinishedWork.js';
+import { useService, useServices } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 
-// How many lines wait in a half-entered delivery and in an unfinished count.
+// By route, how many lines wait in a half-entered delivery and in an unfinished count; and whether the shop `hasPurchases`.
 export function useUnfinishedWork() {
-  const delivery = useService(createDelivery);
-  const count = useService(createShelfCount);
+  const { store } = useServices();
+  const purchases = useService(createPurchases);
   const { data } = useStoreQuery({
     key: ['unfinishedStockWork'],
-    watch: [OPEN_DELIVERY, SHELF_COUNT, 'products'],
-    read: async () => ({ Delivery: (await delivery.draft()).lines.length, StockCount: await count.size() }),
+    watch: [OPEN_DELIVERY, SHELF_COUNT, 'products', 'purchases', 'suppliers'],
+    async read() {
+      const [work, hasPurchases] = await Promise.all([readUnfinishedStockWork(store), purchases.isInUse()]);
+      return { Delivery: work.deliveryLineCount, StockCount: work.countLineCount, hasPurchases };
+    },
   });
   return data ?? {};
 }

@@ -1,1 +1,10 @@
-export const PURCHASES_ROUTES = [];
+export const PURCHASES_ROUTES = [
+  'StockOrder',
+  'Delivery',
+  'SupplierBill',
+  'Purchases',
+  'PurchaseDetail',
+  'SupplierDetail',
+  'SupplierForm',
+  'SupplierReturn',
+];

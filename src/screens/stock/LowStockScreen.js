@@ -2,22 +2,33 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/common/Chips.js';
 import { formatCount } from '../../core/money/format.js';
+import { useOrders } from '../../hooks/purchases/useOrders.js';
 import { useLowStockCount } from '../../hooks/stock/useLowStockCount.js';
-import { useOrders } from '../../hooks/stock/useOrders.js';
+import { useExpiring } from '../../hooks/stock/useStockFigures.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
+import { OpenOrders } from '../purchases/OpenOrders.js';
+import { ExpiringLots } from './ExpiringLots.js';
 import { LowStockItems } from './LowStockItems.js';
 import { MissingLevels } from './MissingLevels.js';
-import { OpenOrders } from './OpenOrders.js';
 
-const VIEWS = { items: LowStockItems, orders: OpenOrders, levels: MissingLevels };
+const VIEWS = { items: LowStockItems, orders: OpenOrders, expiring: ExpiringLots, levels: MissingLevels };
 
 export function LowStockScreen({ navigation }) {
   const { t } = useTranslation();
-  const [view, setView] = useState('items');
-  const counts = { items: useLowStockCount(), orders: useOrders().query.data?.length };
-  const options = Object.keys(VIEWS).map((value) => ({
+  const [chosen, setView] = useState(null);
+  const counts = {
+    items: useLowStockCount(),
+    orders: useOrders().data?.length,
+    expiring: useExpiring().data?.length,
+  };
+  // A notice opens this screen, and may have been about expiry alone.
+  const view = chosen ?? (counts.items === 0 && counts.expiring > 0 ? 'expiring' : 'items');
+  const views = Object.keys(VIEWS).filter(
+    (name) => name !== 'expiring' || counts.expiring > 0 || view === name,
+  );
+  const options = views.map((value) => ({
     value,
     label: `${t(`stock.low.tabs.${value}`)}${counts[value] ? ` ${formatCount(counts[value])}` : ''}`,
   }));
@@ -36,11 +47,7 @@ export function LowStockScreen({ navigation }) {
         onChange={setView}
         style={styles.tabs}
       />
-      <Shown
-        onOpenProduct={openProduct}
-        onOpenOrder={({ id }) => navigation.navigate('StockOrder', { orderId: id })}
-        onShowLevels={() => setView('levels')}
-      />
+      <Shown onOpenProduct={openProduct} onShowLevels={() => setView('levels')} />
     </Screen>
   );
 }

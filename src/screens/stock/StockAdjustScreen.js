@@ -48,10 +48,10 @@ function Result({ product, deltaMilli }) {
   );
 }
 
-function StockAdjust({ product, navigation }) {
+function StockAdjust({ product, damagedMilli, navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { form, direction, setDirection, deltaMilli } = useAdjustForm(product.id, () => {
+  const { form, direction, setDirection, deltaMilli } = useAdjustForm(product.id, damagedMilli, () => {
     toast.show(t('stock.adjust.saved'), { tone: 'success' });
     navigation.goBack();
   });
@@ -100,7 +100,13 @@ export function StockAdjustScreen({ route, navigation }) {
   const { t } = useTranslation();
   return (
     <WithProduct productId={route.params?.productId} title={t('stock.adjust.title')}>
-      {(product) => <StockAdjust product={product} navigation={navigation} />}
+      {(product) => (
+        <StockAdjust
+          product={product}
+          damagedMilli={Number(route.params.damagedMilli)}
+          navigation={navigation}
+        />
+      )}
     </WithProduct>
   );
 }

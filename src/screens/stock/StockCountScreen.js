@@ -1,4 +1,5 @@
 import { Button } from '../../components/common/Button.js';
+import { ChipsField } from '../../components/common/ChipsField.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
@@ -9,6 +10,7 @@ import { countRules } from '../../core/stock/stockRules.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useLineDialog, useLineDialogForm } from '../../hooks/stock/useLineDialog.js';
 import { useShelfCount } from '../../hooks/stock/useShelfCount.js';
+import { useUnpaidMilli } from '../../hooks/stock/useUnpaidGoods.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
@@ -17,13 +19,14 @@ import { DiscardButton } from './DiscardButton.js';
 import { ProductFinder } from '../products/ProductFinder.js';
 
 // The box starts empty even for an item counted before: saving dates the count now, so it must be a fresh one.
-function CountDialog({ ref, product, line, count, onClose }) {
+function CountDialog({ ref, product, line, count, unpaidMilli, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const form = useLineDialogForm({
     ref,
     rules: countRules,
-    onSave: ({ countedMilli }) => count.record(product.id, countedMilli).then(onClose),
+    onSave: ({ countedMilli, includesUnpaid }) =>
+      count.record(product.id, countedMilli + (includesUnpaid ? 0 : unpaidMilli)).then(onClose),
   });
   const forget = () => count.forget(product.id).then(onClose, toast.fail);
   const earlier =
@@ -45,6 +48,18 @@ function CountDialog({ ref, product, line, count, onClose }) {
         suffix={unitText(t, product.unit)}
         hint={product.tracked ? earlier : t('stock.startsTracking')}
       />
+      {unpaidMilli > 0 && (
+        <FormField
+          form={form}
+          name="includesUnpaid"
+          as={ChipsField}
+          label={t('stock.count.unpaidTitle', { quantity: quantityText(t, unpaidMilli, product.unit) })}
+          options={[
+            { value: false, label: t('stock.count.unpaidExtra') },
+            { value: true, label: t('stock.count.unpaidIncluded') },
+          ]}
+        />
+      )}
     </FormDialog>
   );
 }
@@ -52,7 +67,10 @@ function CountDialog({ ref, product, line, count, onClose }) {
 export function StockCountScreen({ navigation }) {
   const { t } = useTranslation();
   const { count, query } = useShelfCount();
-  const { product: counting, key, ref, open, close, finish } = useLineDialog();
+  const { opened, key, ref, open, close, finish } = useLineDialog();
+  const unpaidOf = useUnpaidMilli();
+  const counting = opened.product;
+  const pick = (product) => open({ product });
   const lines = query.data ?? [];
   const hasLines = lines.length > 0;
   const review = () => navigation.navigate('CountReview');
@@ -66,11 +84,11 @@ export function StockCountScreen({ navigation }) {
         hasLines && <Button label={t('stock.count.review', { count: lines.length })} onPress={review} />
       }
     >
-      <ProductFinder paused={counting !== null} makeWay={finish} onPick={open}>
+      <ProductFinder paused={counting !== null} makeWay={finish} onPick={pick}>
         <CardList
           data={lines}
           keyExtractor={({ productId }) => productId}
-          renderItem={({ item }) => <CountRow line={item} onPress={() => open(item.product)} />}
+          renderItem={({ item }) => <CountRow line={item} onPress={() => pick(item.product)} />}
           ListEmptyComponent={
             query.data ? (
               <EmptyState icon="clipboard-outline" message={t('stock.count.empty')} />
@@ -87,6 +105,7 @@ export function StockCountScreen({ navigation }) {
           product={counting}
           line={lineOf(lines, counting.id)}
           count={count}
+          unpaidMilli={unpaidOf(counting)}
           onClose={close}
         />
       )}

@@ -1,9 +1,1 @@
-export const STOCK_ROUTES = [
-  'StockAdjust',
-  'LowStock',
-  'StockOrder',
-  'Delivery',
-  'StockCount',
-  'CountReview',
-  'StockValue',
-];
+export const STOCK_ROUTES = ['StockAdjust', 'LowStock', 'StockCount', 'CountReview', 'StockValue'];

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AndroidImportance, phone } from 'expo-notifications';
 import { createElement } from 'react';
 import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
-import { stockOf } from '../../../test/support/stockShop.js';
+import { buy, stockOf } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { DAY_MS } from '../../core/calendar/businessDay.js';
 import { screens } from '../../navigation/later.js';
@@ -51,8 +51,8 @@ test('a product is opened from the list and adjusted', async () => {
   expect(await stockOf(shop, product.id)).toBe(6500);
 });
 
-test('setting a level asks for notices, and a quiet notice then opens the list', async () => {
-  await open('ProductDetail', { fields: { lowStockMilli: null } });
+test('setting a level asks for notices, and a quiet notice opens the list, and goes on restocking', async () => {
+  const { shop, product } = await open('ProductDetail', { fields: { lowStockMilli: null } });
   await press('Edit');
   await fill('Low-stock level', '4');
   expect(phone.questions).toBe(0);
@@ -67,6 +67,8 @@ test('setting a level asks for notices, and a quiet notice then opens the list',
   ]);
   await act(phone.tap);
   await screen.findByText('4 kg left · level 4');
+  await act(() => buy(shop, [[product, 20]]));
+  await waitFor(() => expect(phone.tray.size).toBe(0), NOTICE_WAIT);
 });
 
 test('when notices are refused the list says so, and still works', async () => {

@@ -1,15 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
+import { buy } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { createI18n } from '../../locales/createI18n.js';
+import { noticeText } from '../../utils/noticeText.js';
 import { FILLING } from '../sync/position.js';
 import { createLowStock } from './lowStock.js';
 import { createLowStockNotices } from './lowStockNotices.js';
 
 const SUGAR = { name: 'Sugar', salePricePaise: 4800, stockMilli: 4000, lowStockMilli: 3000 };
 
-const dueNames = async (shop) => (await shop.use(createLowStockNotices).claimDue()).map(({ name }) => name);
+const dueNames = async (shop) =>
+  (await shop.use(createLowStockNotices).claimDue()).map(({ product }) => product.name);
 
 test('going from 4 to 3 with a level of 3 is low, and is noticed once that business day', async () => {
   const database = openNodeDatabase();
@@ -55,4 +59,37 @@ test('a new device gives no notice until its stock moves have all arrived', asyn
   assert.deepEqual(await dueNames(shop), []);
   await shop.store.write((tx) => tx.setLocal(FILLING, null));
   assert.deepEqual(await dueNames(shop), ['Sugar']);
+});
+
+test('a notice loses each product that is restocked, keeps what is expiring, and goes with the last', async () => {
+  const shop = await openTestShop();
+  const [sugar, salt, curd] = await shop.addProducts([
+    { ...SUGAR, stockMilli: 1000 },
+    { ...SUGAR, name: 'Salt', stockMilli: 1000 },
+    { name: 'Curd', salePricePaise: 3000, stockMilli: 0 },
+  ]);
+  let tray = null;
+  const notifier = {
+    show: (words) => (tray = words),
+    dismiss: () => (tray = null),
+    isShown: () => tray !== null,
+  };
+  const { t } = createI18n('en');
+  async function trayAfter(action) {
+    await action;
+    await shop.use(createLowStockNotices).update(notifier, (concerns) => noticeText(t, concerns, 0));
+    return tray && `${tray.title}: ${tray.body}`;
+  }
+
+  assert.equal(
+    await trayAfter(buy(shop, [[curd, 2, 25, { expiryDay: '2027-01-09' }]])),
+    '2 products are running low: Sugar, Salt · Check the expiry: Curd',
+  );
+  assert.equal(
+    await trayAfter(buy(shop, [[sugar, 10]])),
+    'Salt is running low: 1 pcs left · Check the expiry: Curd',
+  );
+  assert.match(await trayAfter(buy(shop, [[salt, 1]])), /2 pcs left/);
+  assert.equal(await trayAfter(buy(shop, [[salt, 9]])), 'Check the expiry: Curd: 2 pcs · expiry 9 Jan 2027');
+  assert.equal(await trayAfter(shop.sell([{ product: curd, qtyMilli: 2000 }])), null);
 });

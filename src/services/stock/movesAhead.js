@@ -2,9 +2,10 @@ import groupBy from 'lodash/groupBy.js';
 import { businessDay, DAY_MS } from '../../core/calendar/businessDay.js';
 import { bringBack } from '../../core/stock/moves.js';
 import { keptIdOf } from '../sync/merges.js';
+import { replayProducts } from './replayStale.js';
 import { shelfIdsSql } from './stockSql.js';
 
-// All that has a place in the order of a shelf's moves: a move, a count not applied yet, or a merge.
+// All that has a place in the order of a shelf's moves: a move, a count not applied yet, a merge or an order.
 // `notBefore` is the shelf's last move that is rightly dated.
 const AHEAD = `
   WITH edge(at) AS (VALUES (?)), ahead AS (
@@ -13,35 +14,38 @@ const AHEAD = `
     WHERE lastMoveAt > at AND createdAt > at
     UNION ALL SELECT 'shelfCount', moveId, productId, countedAt, countedAt FROM edge, shelfCount WHERE countedAt > at
     UNION ALL SELECT 'merges', id, keptId, mergedAt, updatedAt FROM edge, merges
-    WHERE tableName = 'products' AND mergedAt > at)
+    WHERE tableName = 'products' AND mergedAt > at
+    UNION ALL SELECT 'orderLines', id, productId, orderedAt, updatedAt FROM edge, orderLines WHERE orderedAt > at)
   SELECT ahead.*, ${keptIdOf('ahead.productId')} AS keptId, (
     SELECT max(createdAt) FROM stockMoves AS move
     WHERE move.productId IN ${shelfIdsSql('ahead.productId')} AND move.createdAt <= at) AS notBefore
   FROM edge, ahead`;
 
+const TIME_FIELDS = { stockMoves: 'createdAt', merges: 'mergedAt', orderLines: 'orderedAt' };
+
+export const readMovesAhead = (reader, nowMs) => reader.all(AHEAD, [nowMs + DAY_MS]);
+
 // A count dated a year ahead by a wrong clock would swallow a year's sales. This gives it, and what was dated
 // after it, times that have passed, in the same order. Call it only when `nowMs` can be believed.
 export async function redateMovesAhead(tx, nowMs) {
-  const shelves = Object.values(groupBy(await tx.all(AHEAD, [nowMs + DAY_MS]), 'keptId'));
-  const {
-    stockMoves = [],
-    merges = [],
-    shelfCount = [],
-  } = groupBy(
+  const shelves = Object.values(groupBy(await readMovesAhead(tx, nowMs), 'keptId'));
+  const { shelfCount = [], ...synced } = groupBy(
     shelves.flatMap((moves) => bringBack(moves, moves[0].notBefore ?? -1, nowMs)),
     'source',
   );
-  await tx.save(
-    'stockMoves',
-    stockMoves.map(({ id, createdAt }) => ({ id, createdAt })),
-  );
-  await tx.save(
-    'merges',
-    merges.map(({ id, createdAt }) => ({ id, mergedAt: createdAt })),
-  );
+  for (const [table, rows] of Object.entries(synced)) {
+    await tx.save(
+      table,
+      rows.map(({ id, createdAt }) => ({ id, [TIME_FIELDS[table]]: createdAt })),
+    );
+  }
   for (const { id, createdAt } of shelfCount) {
     await tx.run('UPDATE shelfCount SET countedAt = ? WHERE moveId = ?', [createdAt, id]);
   }
+  await replayProducts(
+    tx,
+    shelves.map(([{ keptId }]) => keptId),
+  );
 }
 
 // With no server to ask, it is the clock that is wrong if it is before the shop began, or before whole days of bills.

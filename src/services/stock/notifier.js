@@ -23,5 +23,5 @@ export function createNotifierOn({ notices, settings }) {
     if (!settings.get(ASKED) && (await refresh()) === 'unasked') await ask(wording);
   }
 
-  return { permission, refresh, ask, askIfNeverAsked, show: notices.show, onTap: notices.onTap };
+  return { ...notices, permission, refresh, ask, askIfNeverAsked };
 }

@@ -1,31 +1,48 @@
-import { salesPace } from '../../core/stock/demand.js';
-import { quantitiesByProduct } from '../../core/stock/lines.js';
-import { levelSuggestions, lowStockList } from '../../core/stock/reorder.js';
+import { salesPace, suggestedLevel } from '../../core/stock/demand.js';
+import { levelSuggestions, needsOrdering, orderOf, reorderList } from '../../core/stock/reorder.js';
 import { createCatalogue } from '../products/catalogue.js';
+import { createOrders } from '../purchases/orders.js';
+import { createSupplies } from '../purchases/supplies.js';
 import { createLowStock } from './lowStock.js';
-import { createOrders } from './orders.js';
 import { createRecentSales } from './recentSales.js';
 
 export function createReordering({ store, clock, use }) {
   const catalogue = use(createCatalogue);
   const lowStock = use(createLowStock);
   const recentSales = use(createRecentSales);
+  const orders = use(createOrders);
+  const supplied = use(createSupplies);
+
+  async function factsOf(products) {
+    const nowMs = clock.now();
+    const [sales, supplies] = await Promise.all([recentSales.of(products, nowMs), supplied.of(products)]);
+    return { products, sales, supplies, nowMs };
+  }
+
+  async function itemsOf(products) {
+    const [facts, onOrder] = await Promise.all([factsOf(products), orders.onOrder()]);
+    return reorderList({ ...facts, onOrder });
+  }
 
   async function lowStockItems() {
     await catalogue.settled();
-    const nowMs = clock.now();
-    const products = lowStock.products();
-    const [sales, orders] = await Promise.all([recentSales.of(products, nowMs), use(createOrders).list()]);
-    const onOrderMilli = quantitiesByProduct(orders.flatMap(({ draft, lines }) => (draft ? [] : lines)));
-    return lowStockList({ products, sales, onOrderMilli, nowMs });
+    return itemsOf(lowStock.products());
+  }
+
+  // Starts an order of all that this supplier last brought which is low, or won't last until their next visit.
+  async function startOrderFor(supplierId) {
+    const ids = await supplied.productIdsOf(supplierId);
+    await catalogue.settled();
+    const products = [...new Set(ids.map((id) => catalogue.get(id)))].filter((product) => product?.tracked);
+    const theirs = (await itemsOf(products)).filter(({ supply }) => supply?.supplier.id === supplierId);
+    return orders.start({ ...orderOf(theirs.filter(needsOrdering)), supplierId });
   }
 
   // `unknownCount` products have no level either, but too little history to suggest one.
   async function missingLevels() {
     await catalogue.settled();
-    const nowMs = clock.now();
     const products = catalogue.all().filter(({ tracked, lowStockMilli }) => tracked && lowStockMilli == null);
-    const suggestions = levelSuggestions({ products, sales: await recentSales.of(products, nowMs), nowMs });
+    const suggestions = levelSuggestions(await factsOf(products));
     return { suggestions, unknownCount: products.length - suggestions.length };
   }
 
@@ -33,8 +50,9 @@ export function createReordering({ store, clock, use }) {
     await catalogue.settled();
     const product = catalogue.get(productId);
     if (!product?.tracked) return null;
-    const nowMs = clock.now();
-    return salesPace(product.stockMilli, (await recentSales.of([product], nowMs)).get(product), nowMs);
+    const { sales, supplies, nowMs } = await factsOf([product]);
+    const pace = salesPace(product.stockMilli, sales.get(product), nowMs);
+    return pace && { ...pace, levelMilli: suggestedLevel(pace, supplies.get(product)) };
   }
 
   const acceptLevels = (suggestions) =>
@@ -45,5 +63,5 @@ export function createReordering({ store, clock, use }) {
       ),
     );
 
-  return { lowStockItems, missingLevels, paceOf, acceptLevels };
+  return { lowStockItems, startOrderFor, missingLevels, paceOf, acceptLevels };
 }

@@ -138,3 +138,12 @@ export async function replayStale(tx) {
     stale.map(({ id }) => ({ productId: id })),
   );
 }
+
+// Customers are merged too. A product's own row may not have arrived yet, so they are the ones told apart.
+export async function replayProducts(tx, ids) {
+  await tx.run(
+    'REPLACE INTO staleStock SELECT value, -1 FROM json_each(?) WHERE value NOT IN (SELECT id FROM customers)',
+    [JSON.stringify(ids)],
+  );
+  await replayStale(tx);
+}

@@ -4,17 +4,13 @@ import { valueAtCost } from '../../core/stock/valuation.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { prepareToDate, saveMoves } from './stockMoves.js';
 import { stockBeforeSql } from './stockSql.js';
-
-export const SHELF_COUNT = 'shelfCount';
+import { SHELF_COUNT } from './unfinishedWork.js';
 
 // What was expected is the stock at the moment of counting, as known now: it takes in another device's
 // earlier sales when they arrive, and none made since.
 const LINES = `
   SELECT line.*, ${stockBeforeSql('line.productId', 'line.countedAt', 'line.moveId')} AS expectedMilli
   FROM shelfCount AS line ORDER BY countedAt DESC, moveId DESC`;
-
-const SIZE =
-  'SELECT count(*) AS size FROM shelfCount JOIN products ON products.id = productId WHERE NOT deleted';
 
 const RECORD = `
   INSERT INTO shelfCount VALUES (?, ?, ?, ?, ?)
@@ -74,6 +70,12 @@ export function createShelfCount({ store, clock, newId, use }) {
   // A line that matches is saved too: it stops a late sale from being taken off twice.
   const apply = () =>
     change(async (tx) => {
+      const counted = await tx.all('SELECT productId FROM shelfCount');
+      await prepareToDate(
+        tx,
+        counted.map(({ productId }) => productId),
+        clock.now(),
+      );
       const records = await tx.all(LINES);
       const moves = records.map((line) => ({
         ...countMove({ ...line, id: line.moveId }),
@@ -86,7 +88,6 @@ export function createShelfCount({ store, clock, newId, use }) {
 
   return {
     lines,
-    size: async () => (await store.first(SIZE)).size,
     record,
     apply,
     forget,

@@ -4,7 +4,7 @@ import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { copyRows, exchangeRows, stockOf } from '../../../test/support/stockShop.js';
 import { createTestClock, openTestShop } from '../../../test/support/testShop.js';
 import { openingMove } from '../../core/stock/moves.js';
-import { createDelivery } from './delivery.js';
+import { createDelivery } from '../purchases/delivery.js';
 import { createShelfCount } from './shelfCount.js';
 import { createStockHistory } from './stockHistory.js';
 import { saveMoves } from './stockMoves.js';
@@ -106,13 +106,13 @@ test('dropping the count of an untracked product untracks it again, unless it wa
     Promise.all([tea, copy, pen, rice].map(async ({ id }) => (await shop.store.row('products', id)).tracked));
   for (const { id } of [tea, copy, copy, pen, rice]) await count.record(id, 5000);
   await shop.sell([{ product: copy }]);
-  await shop.use(createDelivery).addOne(pen.id);
+  await shop.use(createDelivery).addScanned(pen.id);
   await shop.use(createDelivery).receive();
 
   await count.forget(tea.id);
-  assert.deepEqual([await tracked(), await count.size()], [[false, true, true, true], 3]);
+  assert.deepEqual([await tracked(), (await count.lines()).length], [[false, true, true, true], 3]);
   await count.discard();
-  assert.deepEqual([await tracked(), await count.size()], [[false, false, true, true], 0]);
+  assert.deepEqual([await tracked(), (await count.lines()).length], [[false, false, true, true], 0]);
 });
 
 test('an unfinished count survives a restart, and a discarded one changes nothing', async () => {

@@ -17,11 +17,14 @@ const OF_ONE_PRODUCT = `
 
 // The opening stock is the oldest entry, whatever its date.
 const latestMoves = (ids) => `
-  SELECT move.id, deltaMilli, countedMilli, valuePaise, reason, refId, move.note, move.createdAt, billNo,
+  SELECT move.id, deltaMilli, countedMilli, valuePaise, reason, refId, move.note, move.createdAt,
+    coalesce(bills.billNo, purchase.billNo, (SELECT returnNo FROM returns WHERE id = move.refId)) AS billNo, coalesce(suppliers.name, purchase.note) AS supplierName,
     iif(move.countedMilli IS NULL, NULL, ${stockBeforeSql('move.productId', 'move.createdAt', 'move.id')})
       AS beforeMilli
   FROM (${ids.map(() => OF_ONE_PRODUCT).join(' UNION ALL ')}) AS move
   LEFT JOIN bills ON bills.id = move.refId
+  LEFT JOIN standingPurchases AS purchase ON purchase.firstId = move.refId
+  LEFT JOIN suppliers ON suppliers.id = purchase.supplierId
   ORDER BY reason = 'opening', move.createdAt DESC, move.id DESC`;
 
 export function createStockHistory({ store }) {

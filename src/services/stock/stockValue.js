@@ -2,8 +2,10 @@ import { idleSinceMs, isOnShelf, shelfLine, totalValue } from '../../core/stock/
 import { createCatalogue } from '../products/catalogue.js';
 
 const IDLE = `
-  SELECT json_group_array(json_array(productId, nullif(lastSaleAt, 0))) AS list FROM productStock
-  WHERE stockMilli > 0 AND max(firstMoveAt, lastSaleAt) <= ?`;
+  SELECT json_group_array(json_array(id, nullif(soldAt, 0))) AS list FROM (
+    SELECT coalesce(keptId, productId) AS id, max(lastSaleAt) AS soldAt
+    FROM productStock LEFT JOIN mergedRecords ON mergedRecords.id = productId
+    GROUP BY 1 HAVING sum(stockMilli) > 0 AND max(min(firstMoveAt), max(lastSaleAt)) <= ?)`;
 
 export function createStockValue({ store, clock, use }) {
   const catalogue = use(createCatalogue);

@@ -49,9 +49,13 @@ export const work = {
 };
 
 // Only the moves' own times can say whether a count came before an offline sale. So the moves are held to the tally,
-// and the stock to a plain replay of them.
+// and the stock to a plain replay of them. A purchase's moves are checked with it.
 export async function check({ tally, nowMs }, { store }) {
-  const moved = await pairs(store, 'SELECT productId, deltaMilli FROM stockMoves WHERE countedMilli IS NULL');
+  const moved = await pairs(
+    store,
+    `SELECT productId, deltaMilli FROM stockMoves
+ WHERE countedMilli IS NULL AND NOT (reason = 'purchase' AND refId IS NOT NULL)`,
+  );
   assert.deepEqual(
     await sumByKeptId(store, moved),
     await sumByKeptId(store, tally.totals().stock),

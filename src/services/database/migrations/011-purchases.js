@@ -1,4 +1,5 @@
 import { FIRST_MONDAY_MS, WEEK_MS } from '../../../core/stock/weeks.js';
+import { STAMP } from './001-tables.js';
 
 const markStale = (productId, fromAt) => `
   INSERT INTO staleStock VALUES (${productId}, ${fromAt})
@@ -50,4 +51,87 @@ CREATE TRIGGER salesAfterReturn AFTER INSERT ON stockMoves WHEN NEW.reason = 're
 BEGIN ${tallyReturn('NEW', 1)} END;
 `;
 
-export const purchases = COSTS;
+const afterWrite = (name, table, when, statements) =>
+  ['Insert', 'Update']
+    .map(
+      (event) =>
+        `CREATE TRIGGER ${name}${event} AFTER ${event} ON ${table} WHEN ${when} BEGIN ${statements} END;`,
+    )
+    .join('\n');
+
+const markUnfilled = (productIds) => `INSERT INTO staleFills ${productIds} ON CONFLICT DO NOTHING;`;
+
+const ORDERS = `
+CREATE TABLE suppliers (${STAMP},
+  name TEXT, phone TEXT, gstin TEXT, leadDays INTEGER, everyDays INTEGER, createdAt INTEGER, deleted INTEGER);
+
+CREATE TABLE supplierMatches (${STAMP}, supplierId TEXT, name TEXT, productId TEXT, pack TEXT);
+
+CREATE TABLE orders (${STAMP}, supplierId TEXT, closedAt INTEGER);
+
+CREATE TABLE orderLines (${STAMP},
+  orderId TEXT, productId TEXT, position INTEGER, qtyMilli INTEGER, pack TEXT, orderedAt INTEGER, deleted INTEGER);
+CREATE INDEX orderLinesByOrder ON orderLines (orderId);
+CREATE INDEX orderLinesByProduct ON orderLines (productId);
+CREATE INDEX orderLinesByTime ON orderLines (orderedAt);
+CREATE INDEX arrivalsByProduct ON stockMoves (productId, createdAt) WHERE reason IN ('purchase', 'damage');
+
+-- How much of each order line has yet to come, and the products for which that must be worked out again.
+CREATE TABLE orderFills (
+  lineId TEXT PRIMARY KEY, leftMilli INTEGER, cameAt INTEGER, isOpen INTEGER NOT NULL) WITHOUT ROWID;
+CREATE INDEX openFills ON orderFills (lineId) WHERE isOpen = 1;
+CREATE TABLE staleFills (productId TEXT PRIMARY KEY) WITHOUT ROWID;
+
+${afterWrite('fillsAfterLine', 'orderLines', 'true', markUnfilled('VALUES (NEW.productId)'))}
+${afterWrite('fillsAfterMove', 'stockMoves', "NEW.reason = 'purchase'", markUnfilled('VALUES (NEW.productId)'))}
+${afterWrite('fillsAfterOrder', 'orders', 'true', markUnfilled('SELECT productId FROM orderLines WHERE orderId = NEW.id'))}
+
+CREATE TRIGGER fillsAfterMerge AFTER INSERT ON mergedRecords BEGIN ${markUnfilled('VALUES (NEW.id)')} END;
+CREATE TRIGGER fillsAfterParting AFTER DELETE ON mergedRecords
+BEGIN ${markUnfilled('VALUES (OLD.id), (OLD.keptId)')} END;
+`;
+
+const LIST_ITEMS = `
+  DELETE FROM purchaseItems WHERE purchaseId = NEW.firstId;
+  INSERT INTO purchaseItems
+  SELECT firstId, line.key, value ->> 'productId', supplierId, day, createdAt, value ->> 'receivedMilli',
+    value ->> 'expiryDay', value
+  FROM standingPurchases, json_each(lines) AS line WHERE firstId = NEW.firstId AND kind = 'purchase' AND NOT voided;
+  ${markUnfilled('SELECT productId FROM purchaseItems WHERE purchaseId = NEW.firstId')}`;
+
+const markCorrected = (firstId) => `
+  INSERT INTO correctedPurchases SELECT firstId FROM purchases WHERE firstId = ${firstId} AND version > 1
+  ON CONFLICT DO NOTHING;`;
+
+const PURCHASES = `
+CREATE TABLE purchases (${STAMP},
+  firstId TEXT, version INTEGER, kind TEXT, voided INTEGER, supplierId TEXT, supplierGstin TEXT, orderId TEXT,
+  againstId TEXT, billNo TEXT, billDay TEXT, day TEXT, taxMode TEXT, billDiscountPaise INTEGER, taxablePaise INTEGER,
+  cgstPaise INTEGER, sgstPaise INTEGER, igstPaise INTEGER, otherPaise INTEGER, totalPaise INTEGER,
+  paidPaise INTEGER, paidMode TEXT, note TEXT, createdAt INTEGER, lines TEXT, moves TEXT);
+CREATE INDEX purchaseVersions ON purchases (firstId, version);
+CREATE INDEX purchasesByDay ON purchases (day);
+CREATE INDEX purchasesBySupplier ON purchases (supplierId, day) WHERE supplierId IS NOT NULL;
+CREATE INDEX returnsByPurchase ON purchases (againstId) WHERE againstId IS NOT NULL;
+CREATE INDEX movesByPurchase ON stockMoves (refId) WHERE reason = 'purchase';
+
+CREATE VIEW standingPurchases AS SELECT * FROM purchases WHERE NOT EXISTS (
+  SELECT 1 FROM purchases AS later WHERE later.firstId = purchases.firstId AND later.version > purchases.version);
+
+-- The lines of the purchases that stand, to be found by product.
+CREATE TABLE purchaseItems (
+  purchaseId TEXT NOT NULL, position INTEGER NOT NULL, productId TEXT, supplierId TEXT, day TEXT NOT NULL,
+  createdAt INTEGER NOT NULL, qtyMilli INTEGER, expiryDay TEXT, line TEXT, PRIMARY KEY (purchaseId, position));
+CREATE INDEX itemsByProduct ON purchaseItems (productId, day, createdAt);
+CREATE INDEX itemsBySupplier ON purchaseItems (supplierId, productId) WHERE supplierId IS NOT NULL;
+CREATE INDEX itemsByExpiry ON purchaseItems (expiryDay, productId) WHERE expiryDay IS NOT NULL;
+
+-- Those whose moves and entries may be left over from a correction that lost to another device's.
+CREATE TABLE correctedPurchases (firstId TEXT PRIMARY KEY) WITHOUT ROWID;
+
+${afterWrite('itemsAfterPurchase', 'purchases', 'true', LIST_ITEMS + markCorrected('NEW.firstId'))}
+${afterWrite('correctedAfterMove', 'stockMoves', "NEW.reason = 'purchase'", markCorrected('NEW.refId'))}
+${afterWrite('correctedAfterEntry', 'ledgerEntries', "NEW.type LIKE 'supplier%'", markCorrected('NEW.refId'))}
+`;
+
+export const purchases = COSTS + ORDERS + PURCHASES;

@@ -1,9 +1,8 @@
 import { slipText } from '../../core/receipt/slipText.js';
-import { orderSlip } from '../../core/stock/orderSlip.js';
+import { orderSlip } from '../../core/purchases/orderSlip.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { createDelivery } from '../../services/stock/delivery.js';
-import { createOrders } from '../../services/stock/orders.js';
-import { quantityText } from '../../utils/quantityText.js';
+import { createDelivery } from '../../services/purchases/delivery.js';
+import { createOrders } from '../../services/purchases/orders.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useService, useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
@@ -14,7 +13,7 @@ import { useAttempt } from '../common/useAttempt.js';
 
 // What can be done with an order, whose `lines` have their products. `receive` and `remove` resolve to
 // whether they happened.
-export function useOrderActions(order, lines) {
+export function useOrderActions(order, lines, describeQuantity) {
   const { t } = useTranslation();
   const shop = useShop();
   const { clock } = useServices();
@@ -40,31 +39,32 @@ export function useOrderActions(order, lines) {
     });
   }
 
-  const describeQuantity = ({ qtyMilli, product }) => quantityText(t, qtyMilli, product.unit);
   const slip = () => orderSlip({ shop, order, lines: filled, nowMs: clock.now(), t, describeQuantity });
 
   const placeBy = (deliver) => async () => {
     if (!(await isReady())) return;
     // First, because a browser opens WhatsApp only straight after a tap.
     deliver();
-    await orders.place(order.id).catch(toast.fail);
+    await orders.markSent(order.id).catch(toast.fail);
   };
 
   async function remove() {
+    const action = order.sentAt ? 'close' : 'delete';
     const agreed = await confirm({
-      title: t('stock.order.deleteTitle'),
-      message: t('stock.order.deleteMessage'),
-      confirmLabel: t('common.delete'),
+      title: t(`stock.order.${action}Title`),
+      message: t(`stock.order.${action}Message`),
+      confirmLabel: t(`stock.order.${action}`),
       tone: 'danger',
     });
-    return agreed && attempt(() => orders.remove(order.id));
+    return agreed && attempt(() => orders.close(order.id));
   }
 
   return {
     printing: printer.busy,
     print: placeBy(() => printer.print({ title: t('stock.order.title'), slip: slip() })),
-    send: placeBy(() => whatsApp.send({ phone: order.phone, text: slipText(slip()) })),
-    receive: async () => (await isReady()) && attempt(() => delivery.startFromOrder(order)),
+    send: placeBy(() => whatsApp.send({ phone: order.supplier?.phone, text: slipText(slip()) })),
+    markSent: placeBy(() => {}),
+    receive: async () => (await isReady()) && attempt(() => delivery.startFromOrder(order.id)),
     remove,
   };
 }

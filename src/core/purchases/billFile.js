@@ -1,0 +1,189 @@
+import { readAmount, readCode, readGstRate, readWords } from '../imports/cells.js';
+import { createHeadings } from '../imports/headings.js';
+import { headingIncludesGst } from '../imports/productColumns.js';
+import { readRecords, totalNotices, withoutNameColumn } from '../imports/rows.js';
+import { readTable } from '../imports/table.js';
+import { measureInHeading, readUnit } from '../imports/units.js';
+import { InputError } from '../InputError.js';
+import { scale } from '../money/integers.js';
+import { parsePercentBp, parseQtyMilli } from '../money/parse.js';
+import { MAX_NAME_LENGTH } from '../products/product.js';
+import { isLoose, MEASURED_UNITS } from '../stock/units.js';
+import { parseExpiry } from './expiry.js';
+import { factorOf, packsOf } from './packs.js';
+import { amountOf } from './pricePurchase.js';
+
+const IN_RUPEES = /\b(amount|amt|rs)\b|₹/i;
+
+export const billHeadings = createHeadings(
+  {
+    name: `description of goods, item name, product name, item description, product description, name of item,
+      particulars, item, items, product, description, name, सामान का नाम, सामान, वस्तु, विवरण, नाम`,
+    barcode: 'barcode, ean, ean code, upc, gtin, बारकोड',
+    quantity: 'billed qty, billed quantity, invoice qty, quantity, qty, qnty, मात्रा',
+    unit: 'unit, uom, units, per, इकाई',
+    free: 'free qty, free quantity, free, scheme qty, sch qty, bonus, मुफ़्त, फ्री',
+    rate: `purchase rate, purchase price, rate, unit price, price per unit, price unit, basic rate, cost price, cost,
+      ptr, price, rate rs, rate incl gst, rate excl gst, भाव, दर, रेट, कीमत`,
+    discount: 'discount, disc, dis, discount amount, discount amt, disc amt, disc amount, छूट',
+    gstRate: 'gst rate, gst, gst percent, tax rate, igst rate, igst, tax, जीएसटी',
+    cgstRate: 'cgst rate, cgst',
+    amount:
+      'taxable value, taxable amount, taxable amt, taxable, amount, amt, value, net amount, total, रकम, राशि',
+    mrp: 'mrp, एमआरपी',
+    expiry: 'expiry date, expiry, exp date, exp dt, exp, best before, use by, एक्सपायरी',
+  },
+  { gstRate: IN_RUPEES, cgstRate: IN_RUPEES },
+);
+
+const RATE_READERS = {
+  gstRate: readGstRate,
+  cgstRate: (text) => readGstRate(`${(2 * parsePercentBp(text)) / 100}%`),
+};
+
+const QUANTITY = /^([^+]*?\d)(?: ?\+ ?([\d.]+))? ?([a-z\u0900-\u0963]+)?\.?$/i;
+const TAX_OR_CHARGE = /^((add|less|output)\W+)?([csi]?gst|utgst|round(ed|ing)?[ -]?off)\b/i;
+const BULK_UNIT = /^(box|cases?|cs|cartons?|ctn|bags?|bundles?|bdl|dozen|crates?|peti|qtl|पेटी|बोरी)$/i;
+
+// 10, 10 kg, or 10+1 with one free.
+function readQuantities(text) {
+  const [, bought = text, free = '0', unit] = QUANTITY.exec(text) ?? [];
+  return { qtyMilli: parseQtyMilli(bought), freeMilli: parseQtyMilli(free), unit: unit && readUnit(unit) };
+}
+
+const money = (text) => readAmount(text, { roundFrom: 3 });
+
+// Whether a row's own amount is what its rate comes to, before or after its discount and its GST.
+function addsUp(row, { afterDiscount = false } = {}) {
+  const grossPaise = amountOf(row);
+  const netPaise =
+    grossPaise - (row.lineDiscountPaise ?? Math.round((grossPaise * (row.lineDiscountBp ?? 0)) / 10000));
+  const tax = 1 + (row.gstRateBp ?? 0) / 10000;
+  return [netPaise, netPaise * tax, netPaise / tax, ...(afterDiscount ? [] : [grossPaise])].some(
+    (paise) => Math.abs(paise - row.writtenPaise) <= 50 + row.qtyMilli / 2000,
+  );
+}
+
+function readLine(cell, row, { inPercent, measure }) {
+  const name = cell('name', (text) => readWords(text, MAX_NAME_LENGTH));
+  const bought = cell('quantity', readQuantities) ?? { qtyMilli: 0, freeMilli: 0 };
+  const freeMilli = bought.freeMilli + (cell('free', readQuantities)?.qtyMilli ?? 0);
+  const { qtyMilli } = bought;
+  if (qtyMilli + freeMilli === 0 && (!name || TAX_OR_CHARGE.test(name))) return { row, isTotal: true };
+  if (!name) throw new InputError('imports.row.missingName');
+  if (qtyMilli + freeMilli === 0) throw new InputError('purchases.file.noQuantity');
+  const ratePaise = cell('rate', money);
+  const writtenPaise = cell('amount', money);
+  const discount = cell('discount', (text) =>
+    inPercent || text.includes('%')
+      ? { lineDiscountBp: parsePercentBp(text) }
+      : { lineDiscountPaise: money(text) },
+  );
+  // A rate is printed rounded, so an amount that differs by no more than that is the truer one.
+  const takesAmount =
+    writtenPaise !== null &&
+    qtyMilli > 0 &&
+    (ratePaise === null || Math.abs((writtenPaise * 1000) / qtyMilli - ratePaise) <= 0.5);
+  const [gstRateBp, doubledBp] = Object.entries(RATE_READERS).map(([field, read]) => cell(field, read));
+  return {
+    row,
+    name,
+    barcode: cell('barcode', readCode),
+    unit: bought.unit ?? cell('unit', readUnit) ?? measure,
+    qtyMilli,
+    freeMilli,
+    exactRatePaise: takesAmount ? (writtenPaise * 1000) / qtyMilli : (ratePaise ?? (qtyMilli > 0 ? null : 0)),
+    ...(ratePaise !== null && discount),
+    gstRateBp: doubledBp || (gstRateBp ?? doubledBp),
+    writtenPaise,
+    mrpPaise: cell('mrp', money) || null,
+    expiryDay: cell('expiry', parseExpiry),
+  };
+}
+
+// Reads a table again whenever the owner changes which column is which field.
+export function readBillRows(table, columns) {
+  if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
+  const measure = measureInHeading(table.headings[columns.quantity]);
+  const readAs = (inPercent) =>
+    readRecords(table, columns, {
+      numberFields: ['quantity', 'free', 'rate', 'discount', 'amount', 'mrp'],
+      moneyFields: ['rate', 'amount', 'mrp'],
+      readRecord: (cell, row) => readLine(cell, row, { inPercent, measure }),
+    });
+  // "Disc" may be rupees or a percentage, and the amounts tell which.
+  const [rupees, percent] = [false, true].map(readAs);
+  const fitOf = ({ rows }) =>
+    rows.filter((row) => row.writtenPaise && addsUp(row, { afterDiscount: true })).length;
+  const read =
+    table.headings[columns.discount]?.includes('%') || fitOf(percent) > fitOf(rupees) ? percent : rupees;
+
+  const rows = read.rows.filter(({ isTotal }) => !isTotal);
+  const totalRows = [...table.totalRows, ...read.rows.filter(({ isTotal }) => isTotal).map(({ row }) => row)];
+  const odd = rows.filter((row) => row.writtenPaise !== null && !addsUp(row)).map(({ row }) => row);
+  const notices = [
+    ...read.notices,
+    ...(odd.length > 0 ? [{ key: 'purchases.file.amountsDiffer', values: { rows: odd.join(', ') } }] : []),
+    ...totalNotices({ totalRows: totalRows.sort((a, b) => a - b) }),
+  ];
+  const includesGst = headingIncludesGst(table.headings[columns.rate]) ?? false;
+  return { table, columns, rows, errors: read.errors, notices, includesGst };
+}
+
+function isReadable(read, text) {
+  try {
+    read(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+// A bill often has two columns called GST: the rate, and the tax in rupees.
+function guessColumns({ headings, lines }) {
+  const columns = billHeadings.matchColumns(headings);
+  for (const [field, read] of Object.entries(RATE_READERS)) {
+    columns[field] = headings.findIndex((heading, at) => {
+      const cells =
+        billHeadings.fieldOf(heading) === field ? lines.map((line) => line.cells[at]).filter(Boolean) : [];
+      const unread = cells.filter((text) => !isReadable(read, text));
+      return cells.length > 0 && (unread.length === 0 || /%|rate/i.test(heading));
+    });
+    if (columns[field] < 0) delete columns[field];
+  }
+  return columns;
+}
+
+// Rejects with an InputError if the file as a whole can't be read.
+export async function readBillFile(bytes, fileName) {
+  const table = await readTable(bytes, fileName, billHeadings.fieldOf);
+  return readBillRows(table, guessColumns(table));
+}
+
+// The pack that a bill's unit means for a product: null for its own unit, or undefined if only the owner knows.
+export function packForUnit(unit, product) {
+  if (!unit || unit === product.unit) return null;
+  const named = packsOf(product).find(({ name }) => name.toLowerCase() === unit.toLowerCase());
+  if (named) return named;
+  if (MEASURED_UNITS[product.unit]?.base === unit) return { name: unit, factorMilli: 1 };
+  if (unit === 'dozen' && product.unit === 'pcs') return { name: unit, factorMilli: 12_000 };
+  return BULK_UNIT.test(unit) || isLoose(unit) || isLoose(product.unit) ? undefined : null;
+}
+
+export const isMatched = ({ product, pack }) => Boolean(product) && pack !== undefined;
+
+// A matched row as a delivery line. A pack's MRP may be the box's or one piece's, so it is not taken.
+export function deliveryLineOf({ row, product, pack }, costIncludesGst) {
+  const { qtyMilli, exactRatePaise, lineDiscountPaise, lineDiscountBp, gstRateBp, expiryDay, mrpPaise } = row;
+  return {
+    productId: product.id,
+    qtyMilli,
+    pack,
+    freeMilli: scale(row.freeMilli, factorOf(pack), 1000),
+    ...(exactRatePaise !== null && { exactRatePaise, costIncludesGst, gstRateBp }),
+    lineDiscountPaise,
+    lineDiscountBp,
+    expiryDay,
+    prices: mrpPaise && !pack && mrpPaise !== product.mrpPaise ? { mrpPaise } : {},
+  };
+}

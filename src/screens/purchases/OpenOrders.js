@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Loading } from '../../components/common/Loading.js';
+import { Pill } from '../../components/common/Pill.js';
+import { CardList, CardRow } from '../../components/stock/CardList.js';
+import { ListAction } from '../../components/stock/ListAction.js';
+import { businessDay } from '../../core/calendar/businessDay.js';
+import { dayText } from '../../core/calendar/dateText.js';
+import { useOrders, useStartOrder } from '../../hooks/purchases/useOrders.js';
+import { useTranslation } from '../../locales/useTranslation.js';
+
+export function OrderStatus({ order: { sentAt, lines } }) {
+  const { t } = useTranslation();
+  if (!sentAt) return <Pill tone="warning" label={t('stock.order.draft')} />;
+  if (lines.every(({ leftMilli }) => leftMilli === 0))
+    return <Pill tone="success" label={t('stock.order.allCame')} />;
+  const hasBegun = lines.some(({ qtyMilli, leftMilli }) => leftMilli < qtyMilli);
+  return <Pill tone="primary" label={t(hasBegun ? 'stock.order.partCame' : 'stock.order.sent')} />;
+}
+
+export function OpenOrders() {
+  const { t } = useTranslation();
+  const query = useOrders();
+  const navigation = useNavigation();
+  const { start, busy } = useStartOrder();
+  if (!query.data) return <Loading query={query} />;
+
+  const startEmpty = () => start({ lines: [] });
+  const renderOrder = ({ item: order }) => (
+    <CardRow
+      chevron
+      title={order.supplier?.name ?? t('stock.order.title')}
+      subtitle={`${t('stock.items', { count: order.lines.length })} · ${dayText(t, businessDay(order.sentAt ?? order.createdAt))}`}
+      right={<OrderStatus order={order} />}
+      onPress={() => navigation.navigate('StockOrder', { orderId: order.id })}
+    />
+  );
+  return (
+    <>
+      <CardList
+        data={query.data}
+        renderItem={renderOrder}
+        ListEmptyComponent={<EmptyState icon="cart-outline" message={t('stock.order.none')} />}
+      />
+      <ListAction kind="tinted" icon="add" label={t('stock.order.new')} busy={busy} onPress={startEmpty} />
+    </>
+  );
+}

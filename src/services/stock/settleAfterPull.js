@@ -1,3 +1,0 @@
-import { redateMovesAhead } from './movesAhead.js';
-
-export const settleStockAfterPull = (store, nowMs) => store.write((tx) => redateMovesAhead(tx, nowMs));
