@@ -155,8 +155,8 @@ function guessColumns({ headings, lines }) {
 }
 
 // Rejects with an InputError if the file as a whole can't be read.
-export async function readBillFile(bytes, fileName) {
-  const table = await readTable(bytes, fileName, billHeadings.fieldOf);
+export async function readBillFile(bytes, fileName, sheet) {
+  const table = await readTable(bytes, fileName, billHeadings.fieldOf, { sheet });
   return readBillRows(table, guessColumns(table));
 }
 

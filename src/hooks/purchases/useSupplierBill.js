@@ -31,15 +31,23 @@ export function useSupplierBill(supplierId) {
     ? undefined
     : query.data?.map((match) => ({ ...match, ...choices[keyOf(match.row)] }));
 
+  async function read({ name, bytes }, sheet) {
+    try {
+      const reading = await readBillFile(bytes, name, sheet);
+      if (reading.rows.length > MAX_PURCHASE_LINES)
+        throw new InputError('purchases.full', { most: MAX_PURCHASE_LINES });
+      setFile({ name, bytes, reading, includesGst: reading.includesGst });
+    } catch (failure) {
+      setFile({ name, bytes, failure });
+    }
+  }
+
   async function readChosenFile() {
     const picked = await files.pick({ extensions: EXTENSIONS });
     if (!picked) return;
     update({ isReading: true });
     checkFileSize(picked.size);
-    const reading = await readBillFile(await picked.read(), picked.name);
-    if (reading.rows.length > MAX_PURCHASE_LINES)
-      throw new InputError('purchases.full', { most: MAX_PURCHASE_LINES });
-    setFile({ name: picked.name, reading, includesGst: reading.includesGst });
+    await read({ name: picked.name, bytes: await picked.read() });
   }
 
   return {
@@ -47,6 +55,7 @@ export function useSupplierBill(supplierId) {
     query,
     matches,
     chooseFile: () => readChosenFile().catch((failure) => setFile({ failure })),
+    chooseSheet: (sheet) => read(file, sheet),
     assign: (at, field) =>
       update({ reading: readBillRows(file.reading.table, assignColumn(file.reading.columns, at, field)) }),
     setIncludesGst: (includesGst) => update({ includesGst }),

@@ -13,6 +13,7 @@ import { SearchBox } from '../../components/common/SearchBox.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
 import { Text } from '../../components/common/Text.js';
 import { ColumnChoices } from '../../components/imports/ColumnChoices.js';
+import { SheetChoice } from '../../components/imports/ImportPreview.js';
 import { RowErrors } from '../../components/imports/RowErrors.js';
 import { Section } from '../../components/imports/Section.js';
 import { joined, packText } from '../../components/purchases/purchaseWords.js';
@@ -199,9 +200,8 @@ export function SupplierBillScreen({ navigation }) {
   const { attempt, busy } = useAttempt();
   const { delivery, query: draft } = useDelivery();
   const supplier = draft.data?.supplier ?? null;
-  const { file, query, matches, chooseFile, assign, setIncludesGst, choose, fill } = useSupplierBill(
-    supplier?.id,
-  );
+  const { file, query, matches, chooseFile, chooseSheet, assign, setIncludesGst, choose, fill } =
+    useSupplierBill(supplier?.id);
   const [picksSupplier, setPicksSupplier] = useState(false);
   const [openRow, setOpenRow] = useState(null);
   const isFilled = useRef(false);
@@ -210,6 +210,7 @@ export function SupplierBillScreen({ navigation }) {
     isSaving: () => isFilled.current,
   });
   const { reading } = file;
+  const source = reading?.table ?? file.failure;
   const matched = matches?.filter(isMatched) ?? [];
   const opened = matches?.find(({ row }) => row.row === openRow);
 
@@ -248,6 +249,7 @@ export function SupplierBillScreen({ navigation }) {
         onPress={() => setPicksSupplier(true)}
       />
       {file.failure && <Banner tone="danger" message={errorText(t, file.failure, 'imports.readFailed')} />}
+      <SheetChoice sheets={source?.sheets} sheet={source?.sheet} onChange={chooseSheet} />
       {reading ? (
         <>
           <CardRow
