@@ -17,7 +17,7 @@ const test = base.extend({
     await use(async ({ recogniser, settings } = {}) => {
       await context.addInitScript(installBrowserRecogniser, recogniser);
       await context.grantPermissions(['microphone']);
-      await openShop({ products: PRODUCTS, settings });
+      await openShop({ products: PRODUCTS, customers: [{ name: 'Ramesh Kumar' }], settings });
     });
     expect((await starts(page)).filter(({ isOnDevice }) => !isOnDevice)).toEqual([]);
   },
@@ -194,4 +194,69 @@ test('a product made for an unmatched line is added once, with the order', async
   await expect(page.getByLabel('Quantity of cement')).toHaveValue('2');
   await button(page, 'Add 2 items · ₹714').click();
   await expectTotal(page, /714/);
+});
+
+test('the mic adds to a pasted list and corrects it, and the rate and khata that were said reach Payment', async ({
+  page,
+  context,
+  openCounter,
+}) => {
+  await openCounter();
+  await context.grantPermissions(['microphone', 'clipboard-read', 'clipboard-write']);
+  await page.evaluate(() =>
+    navigator.clipboard.writeText('Namaste\n1. cheeni 2 kg\n2. maggi 3\n3. dhaniya 250 g\n'),
+  );
+  await searchBox(page).press('ControlOrMeta+v');
+  await expect(button(page, 'Add 3 items · ₹178')).toBeVisible();
+  await page.getByLabel('Quantity of Maggi 2-Minute Noodles 70 g').fill('5');
+
+  await tapMic(page);
+  await hear(page, ['dhaniya nahi chahiye'], false);
+  await hear(page, ['dhaniya nahi chahiye'], false);
+  await page.evaluate(() => globalThis.recogniser.fail('audio-capture'));
+  await expect(page.getByText('Listening broke off')).toBeVisible();
+  await expect(button(page, 'Add 2 items · ₹166')).toBeVisible();
+
+  await tapMic(page);
+  await hear(page, ['nahi cheeni teen kilo 45 rupaye kilo Ramesh ke khate mein']);
+  await expect(page.getByRole('radio', { name: 'Ramesh Kumar' })).toBeChecked();
+  await expect(button(page, 'Add 2 items · ₹214')).toBeVisible();
+  await page.getByRole('radio', { name: 'As said ₹45' }).click();
+  await expectAccessible(page);
+  await button(page, 'Add 2 items · ₹205').click();
+  await expectTotal(page, /205/);
+  await page.getByRole('button', { name: /^Pay/ }).click();
+  await expect(page.getByRole('radio', { name: /Credit/ })).toBeChecked();
+  await expect(page.getByText('Ramesh Kumar').last()).toBeVisible();
+});
+
+test('a product chosen for a word keeps its quantity, and is found first until it is forgotten', async ({
+  page,
+  openCounter,
+}) => {
+  const firstSuggestion = page.getByTestId('suggestion').first();
+  await openCounter();
+  await searchBox(page).fill('2 colgate');
+  await page.getByLabel(/^Quantity of Colgate Strong/).fill('3');
+  await page.getByRole('button', { name: /^Change Colgate/ }).click();
+  await page.getByRole('dialog').getByText('Colgate Max Fresh Toothpaste 150 g').click();
+  await button(page, 'Add 1 item · ₹330').click();
+  await expect(page.getByText('“colgate” now means Colgate Max Fresh')).toBeVisible();
+
+  await page.reload();
+  await searchBox(page).fill('colgate');
+  await expect(firstSuggestion).toContainText('Max Fresh');
+  await searchBox(page).fill('manjan');
+  await page.getByTestId('suggestion').nth(1).click();
+  await expect(page.getByText('“manjan” now means')).toBeVisible();
+
+  await button(page, 'Settings').click();
+  await page.getByText('Learned words').click();
+  await expect(button(page, 'Forget “manjan”')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Forget “colgate”').click();
+  await expect(page.getByText('“colgate” is forgotten')).toBeVisible();
+  await page.goto(new URL('/', page.url()).href);
+  await searchBox(page).fill('colgate');
+  await expect(firstSuggestion).toContainText('Strong Teeth');
 });

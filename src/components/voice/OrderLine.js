@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, size, space } from '../../styles/theme.js';
+import { colors, size, space, tones } from '../../styles/theme.js';
 import { errorText } from '../../utils/errorText.js';
 import { quantityText, unitText } from '../../utils/quantityText.js';
 import { priceText } from '../billing/priceText.js';
 import { Button } from '../common/Button.js';
+import { Chips } from '../common/Chips.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Layout.js';
@@ -16,8 +17,8 @@ import { Touchable } from '../common/Touchable.js';
 
 const MOST_NEAREST = 3;
 
-function figuresText(t, { product, item, isByValue, totalPaise }) {
-  const rate = priceText(t, product.salePricePaise, product.unit);
+function figuresText(t, { product, pack, item, isByValue, pricePaise, totalPaise }) {
+  const rate = priceText(t, pricePaise, pack?.name ?? product.unit);
   if (!item || (item.qtyMilli === 1000 && !isByValue)) return rate;
   return `${rate} · ${isByValue ? quantityText(t, item.qtyMilli, product.unit) : formatRupeesShort(totalPaise)}`;
 }
@@ -27,16 +28,36 @@ function RemoveButton({ name, onPress }) {
   return <IconButton icon="close" label={t('order.remove', { name })} onPress={onPress} />;
 }
 
-export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
+// The rate that was said, beside the shop's own.
+function RateOffer({ line: { product, pack, offeredPricePaise, takesOffer }, onChange }) {
+  const { t } = useTranslation();
+  const options = [
+    {
+      value: false,
+      label: t('order.shopRate', { price: formatRupeesShort((pack ?? product).salePricePaise) }),
+    },
+    { value: true, label: t('order.saidRate', { price: formatRupeesShort(offeredPricePaise) }) },
+  ];
+  return (
+    <Chips
+      label={t('order.rateOf', { name: product.name })}
+      options={options}
+      value={takesOffer}
+      onChange={onChange}
+    />
+  );
+}
+
+export function OrderLine({ line, onChoose, onQuantity, onOffer, onRemove, onSubmit }) {
   const { t } = useTranslation();
   const { product, isByValue, error } = line;
   const unit = (
     <Text variant="caption" tone="muted" numberOfLines={1} style={styles.unit}>
-      {isByValue ? '₹' : unitText(t, product.unit)}
+      {isByValue ? '₹' : unitText(t, line.pack?.name ?? product.unit)}
     </Text>
   );
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, line.check && styles.marked]}>
       <Row gap="xs">
         <Touchable
           label={t('order.change', { name: product.name })}
@@ -46,7 +67,7 @@ export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
           <View style={styles.words}>
             <Text>{product.name}</Text>
             <Text variant="caption" tone="neutral">
-              {figuresText(t, line)}
+              {[figuresText(t, line), line.learnedWord && t('learned.tag')].filter(Boolean).join(' · ')}
             </Text>
           </View>
           <Icon name="chevron-down" size={18} tone="primary" />
@@ -65,11 +86,12 @@ export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
         />
         <RemoveButton name={product.name} onPress={onRemove} />
       </Row>
-      {error || line.isGuess ? (
+      {error || line.check ? (
         <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'danger' : 'warning'}>
-          {error ? errorText(t, error) : t('order.checkQuantity')}
+          {error ? errorText(t, error) : t(`order.checks.${line.check}`, { words: line.unread })}
         </Text>
       ) : null}
+      {line.offeredPricePaise ? <RateOffer line={line} onChange={onOffer} /> : null}
     </View>
   );
 }
@@ -77,7 +99,7 @@ export function OrderLine({ line, onChoose, onQuantity, onRemove, onSubmit }) {
 export function UnmatchedLine({ name, nearest, isLoading, onPick, onChoose, onAddProduct, onRemove }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, !isLoading && styles.marked]}>
       <Row gap="xs">
         <Text grow tone={isLoading ? 'neutral' : 'warning'} numberOfLines={3}>
           {t(isLoading ? 'order.looking' : 'order.noMatch', { name })}
@@ -112,6 +134,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  marked: { backgroundColor: tones.warning.tint },
   product: {
     flex: 1,
     minHeight: size.target,

@@ -18,6 +18,7 @@ const LANGUAGES = [
 const HINTS = {
   silence: { action: 'start', offersLanguage: true },
   failed: { action: 'start', offersLanguage: true },
+  brokeOff: { action: 'start' },
   needsDownload: { action: 'download', offersLanguage: true, tone: 'primary' },
   downloading: { tone: 'primary' },
   downloaded: { action: 'start', tone: 'success' },

@@ -1,6 +1,7 @@
 import { toAsciiDigits } from '../money/parse.js';
+import { codesOf } from '../products/codes.js';
 import { barcodeKey } from './barcode.js';
-import { matchTerms, queryTerms } from './index/query.js';
+import { matchTerms, queryTerms, wordKey } from './index/query.js';
 import { rankMatches } from './index/ranking.js';
 import { createReader } from './index/readings.js';
 import { createWordIndex } from './index/wordIndex.js';
@@ -21,6 +22,7 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   const index = createWordIndex(getVocabulary);
   const reader = createReader(index.lexicon, getVocabulary);
   const remembered = new Map();
+  let meanings = new Map();
   let waiting = [];
 
   function warmUp() {
@@ -43,12 +45,52 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
     return matches.length > 0 ? matches : attempt(true);
   }
 
+  function withLearned(text, matches) {
+    const document = meanings.size > 0 && index.documentOf(meanings.get(wordKey(text)));
+    if (!document) return matches;
+    const { record, popularity } = document;
+    const learned = {
+      record,
+      popularity,
+      score: matches[0]?.score ?? 0,
+      fit: 0,
+      hasLastTerm: true,
+      learnedWord: wordKey(text),
+    };
+    return [learned, ...matches.filter((match) => match.record !== record)];
+  }
+
+  /** Makes each word, in the spelling of `wordKey`, find its product first. Takes `[[word, productId], …]`. */
+  function setMeanings(pairs) {
+    meanings = new Map(pairs);
+    remembered.clear();
+  }
+
+  function hasWord(text) {
+    warmUp();
+    return index.lexicon.get(text)?.postings.length > 0;
+  }
+
+  function hasSound(text) {
+    warmUp();
+    return reader.spellingsOf(text).size > 0;
+  }
+
+  /** Whether some product's name has these two words side by side. */
+  function areNeighbours(word, next) {
+    warmUp();
+    const [firsts, seconds] = [word, next].map((text) => [...reader.spellingsOf(text).keys()]);
+    if (firsts.length === 0 || seconds.length === 0) return false;
+    const postings = new Set(firsts.flatMap((first) => first.postings));
+    return seconds.some((second) => second.postings.some((posting) => postings.has(posting - 1)));
+  }
+
   /** Matches on words alone, best first, each with its `record` and how well it fits. */
   function rank(text, limit) {
     // An order is read afresh at each key, and asks again about all its earlier words.
     if (remembered.size > MOST_REMEMBERED) remembered.clear();
     if (!(remembered.get(text)?.limit >= limit))
-      remembered.set(text, { limit, matches: findMatches(text, limit) });
+      remembered.set(text, { limit, matches: withLearned(text, findMatches(text, limit)) });
     return remembered.get(text).matches.slice(0, limit);
   }
 
@@ -59,10 +101,13 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
     const whole = [];
     const partial = [];
     for (const document of index.documents) {
-      const barcode = document?.record.barcode;
-      if (!barcode?.includes(significant)) continue;
-      if (barcodeKey(barcode) === key) whole.push(document.record);
-      else if (barcode.startsWith(code) || barcode.endsWith(code)) partial.push(document.record);
+      const record = document?.record;
+      if (!record?.barcode && !record?.packs?.length) continue;
+      for (const barcode of record.barcodes ? codesOf(record) : [record.barcode]) {
+        if (!barcode?.includes(significant)) continue;
+        if (barcodeKey(barcode) === key) whole.push(record);
+        else if (barcode.startsWith(code) || barcode.endsWith(code)) partial.push(record);
+      }
     }
     return { whole, partial };
   }
@@ -89,5 +134,5 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   }
 
   upsert(products);
-  return { search, rank, upsert, remove, warmUp };
+  return { search, rank, hasWord, hasSound, areNeighbours, setMeanings, upsert, remove, warmUp };
 }

@@ -341,3 +341,70 @@ test('a Hindi speaker finds a thing by what it is for', () => {
   const index = indexOf(...Object.values(wanted).map((name) => ({ name })));
   for (const [text, name] of Object.entries(wanted)) assert.deepEqual(names(index, text), [name], text);
 });
+
+const HALF_TYPED = {
+  कोलगेट: 'Colgate Toothpaste',
+  साबुन: 'Lux Soap',
+  ब्रिटानिया: 'Britannia Rusk',
+  कुरकुरे: 'Kurkure Masala Munch',
+  मक्खन: 'Amul Butter',
+  शैम्पू: 'Dove Shampoo',
+  शैंपू: 'Dove Shampoo',
+  पेप्सोडेंट: 'Pepsodent Germicheck',
+  हिमालया: 'Himalaya Face Wash',
+  मूंगफली: 'Peanuts',
+  अगरबत्ती: 'Cycle Incense',
+  shakkar: 'Sugar',
+  makkhan: 'Amul Butter',
+};
+const SOUND_ALIKES = [
+  'Krack Cream',
+  'Make Up Spray',
+  'French Beans',
+  'Shubh Camphor',
+  'Hakka Noodles',
+  'Star Bright',
+];
+
+test('every beginning of a word, from its fourth character, finds what the whole word does', () => {
+  const anyOthers = fc.shuffledSubarray([...SOUND_ALIKES, ...new Set(Object.values(HALF_TYPED))]);
+  fc.assert(
+    fc.property(fc.constantFrom(...Object.entries(HALF_TYPED)), anyOthers, ([word, name], others) => {
+      const index = createProductSearch(
+        [...new Set([...others, name])].map((each) => ({ id: each, name: each })),
+      );
+      for (let length = 4; length <= word.length; length++) {
+        const typed = word.slice(0, length);
+        assert.ok(
+          index.search(typed, 2).some(({ id }) => id === name),
+          typed,
+        );
+      }
+    }),
+    { seed: 4, numRuns: 150 },
+  );
+});
+
+test('a word that starts with what was typed beats one that sounds like it', () => {
+  const names = [
+    ...SOUND_ALIKES,
+    'Curd',
+    'Cardamom',
+    'Magic Masala',
+    'Maggi',
+    ...new Set(Object.values(HALF_TYPED)),
+  ];
+  const index = createProductSearch(names.map((name) => ({ id: name, name })));
+  const firsts = {
+    card: 'Cardamom',
+    shakka: 'Sugar',
+    magi: 'Maggi',
+    कोलग: 'Colgate Toothpaste',
+    साबु: 'Lux Soap',
+    ब्रिटा: 'Britannia Rusk',
+    कुरक: 'Kurkure Masala Munch',
+    मक्ख: 'Amul Butter',
+    शैम्: 'Dove Shampoo',
+  };
+  for (const [typed, name] of Object.entries(firsts)) assert.equal(index.search(typed)[0]?.name, name, typed);
+});

@@ -3,16 +3,39 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { KIRANA_PRODUCTS } from '../../../test/support/kiranaProducts.js';
 import { MAX_QTY_MILLI } from '../money/parse.js';
-import { reviewLine } from './order/review.js';
+import { keptQuantity, reviewLine } from './order/review.js';
 import { createProductSearch } from './productSearch.js';
-import { parseSpokenOrder } from './spokenOrder.js';
-import { bestTranscript, isOnlyNear, readTypedOrder } from './typedOrder.js';
+import { parseSpokenOrder, readOrder } from './spokenOrder.js';
+import { bestTranscript, isOnlyNear, readTypedOrder, teachesMeaning } from './typedOrder.js';
 
-const shop = createProductSearch(KIRANA_PRODUCTS);
+const shop = createProductSearch([
+  ...KIRANA_PRODUCTS,
+  ...[
+    ['राजमा', 'kg', 150],
+    ['Sabudana', 'kg', 80],
+    ['लौकी', 'kg', 30],
+    ['Daliya', 'kg', 48],
+    ['सेंधा नमक', 'kg', 20],
+    ['Besan Mota', 'kg', 95],
+    ['गोंद', 'kg', 500],
+    ['Masoor Dal', 'kg', 95],
+    ['Toor Dal', 'kg', 150],
+    ['Bread', 'pcs', 40],
+    ['Tic Tac Mint', 'pcs', 15],
+    ['Kissan Tomato Ketchup 500 g', 'pcs', 110],
+    ['Kissan No Onion No Garlic Tomato Sauce 500 g', 'pcs', 120],
+  ].map(([name, unit, rupees]) => ({ id: name, name, unit, salePricePaise: rupees * 100 })),
+]);
 const MAGGI = 'Maggi 2-Minute Noodles 70 g';
 
-const describeItem = ({ product, name, qtyMilli, amountPaise, isGuess }) =>
-  [qtyMilli / 1000, product?.name ?? `<${name}>`, amountPaise && `for ₹${amountPaise / 100}`, isGuess && '?']
+const describeItem = ({ product, name, qtyMilli, amountPaise, offeredPricePaise, isGuess }) =>
+  [
+    qtyMilli / 1000,
+    product?.name ?? `<${name}>`,
+    amountPaise && `for ₹${amountPaise / 100}`,
+    offeredPricePaise && `at ₹${offeredPricePaise / 100}`,
+    isGuess && '?',
+  ]
     .filter(Boolean)
     .join(' ');
 const understood = (text) => parseSpokenOrder(text, shop).map(describeItem).join('; ');
@@ -77,7 +100,7 @@ const ORDERS = {
     'cheeni, do kilo, teen lux': '2 Sugar; 3 Lux 100 g',
     'ek lux, do kilo, cheeni': '1 Lux 100 g; 2 Sugar',
     'do kilo, cheeni, ek kilo, gud': '2 Sugar; 1 गुड़',
-    'aloo pyaz': '1 आलू; 1 प्याज़',
+    'aloo pyaz': '1 आलू ?; 1 प्याज़ ?',
     'one hide and seek and two kitkat': '1 Hide & Seek 120 g; 2 KitKat 18 g',
   },
   'what recognisers write': {
@@ -85,7 +108,7 @@ const ORDERS = {
     '2:30 किलो आलू': '2.5 आलू',
     '1:30 सौ ग्राम जीरा': '0.15 Jeera',
     '2 के जी प्याज': '2 प्याज़',
-    '250 कि.ग्रा. आलू': '250 आलू',
+    '25 कि.ग्रा. आलू': '25 आलू',
     'एक काम करो दो बिसलेरी की बोतलें': '2 Bisleri 1 L',
     'can you add a couple of kitkat': '2 KitKat 18 g',
     'तीन पारलेजी दसवाला': '3 Parle-G 100 g',
@@ -130,7 +153,73 @@ const ORDERS = {
   },
   'a price beside a weight': {
     'do kilo jeera chaar sau wala': '2 Jeera',
-    'do kilo jeera 90 ka': '2 Jeera ?',
+    'do kilo jeera 90 ka': '2 Jeera at ₹90 ?',
+  },
+  'a rate said with the item': {
+    'राजमा 9 किलो ₹150 किलो': '9 राजमा',
+    '9 किलो राजमा 150 रुपये किलो': '9 राजमा',
+    'राजमा 9 किलो 150 किलो': '9 राजमा',
+    '9 किलो राजमा 140 रुपये किलो 2 किलो लौकी': '9 राजमा at ₹140; 2 लौकी',
+    'rajma 140 ke bhav se do kilo': '2 राजमा at ₹140',
+    'sugar 2kg @45, jeera 200 g ₹50/100 g': '2 Sugar at ₹45; 0.2 Jeera at ₹500',
+    'do kilo cheeni 96 rupaye': '2 Sugar',
+    'cheeni 2 kg 90, lauki 1 kg 30, total 120': '2 Sugar at ₹45; 1 लौकी',
+    'do darjan ande 72 rupaye darjan': '24 Eggs at ₹6',
+  },
+  'list numbers, bullets and headings': {
+    '1. sabudana 9 kg\n2. rajma 11 kg': '9 Sabudana; 11 राजमा',
+    '1) sabudana 9 kg; 2) rajma 11 kg': '9 Sabudana; 11 राजमा',
+    '1. sabudana 9 kg 2. rajma 11 kg': '9 Sabudana; 11 राजमा',
+    '1 sabudana 9 kg\n2 rajma 11 kg': '9 Sabudana; 11 राजमा',
+    '1 bread\n2 lux': '1 Bread; 2 Lux 100 g',
+    '1 tata salt 1 kg\n2 amul butter 100 g': '1 Tata Salt 1 kg; 1 Amul Butter 100 g ?',
+    '1.5 kg rajma\n2.5 kg lauki': '1.5 राजमा; 2.5 लौकी',
+    '*Vegetables*\n- Lauki ½ kg\nDairy:\n• Amul butter 100g x 2': '0.5 लौकी; 2 Amul Butter 100 g',
+    '[06/01, 9:12 am] Flat 4: rajma\n[06/01, 9:13 am] Flat 4: 2 kg': '2 राजमा',
+  },
+  'greetings and chatter': {
+    'theek hai, 9 kilo rajma': '9 राजमा',
+    '9 kilo rajma likh lo': '9 राजमा',
+    'Good morning 🙏\n2 bread\nDeliver by 6 pm at flat B-204\n9000000000': '2 Bread',
+    'kheer ke liye do kilo cheeni, 500 udhar': '2 Sugar',
+    'cheeni khatam ho gayi, do kilo cheeni bhej do': '2 Sugar',
+  },
+  'the plain word as the plain thing': {
+    '9 kilo namak': '9 Tata Salt 1 kg',
+    '9 kilo sendha namak': '9 सेंधा नमक',
+    'do kilo dal': '2 Toor Dal',
+  },
+  'a correction that names its item': {
+    'दो किलो चीनी तीन मैगी नहीं चीनी तीन किलो': `3 Sugar; 3 ${MAGGI}`,
+    '9 kilo rajma, 11 kilo lauki, rajma nahi chahiye': '11 लौकी',
+    '9 kilo rajma 11 kilo lauki rajma hata do': '11 लौकी',
+    '2 kg sugar and 3 lux, remove the sugar': '3 Lux 100 g',
+    'nine kissan ketchup no eleven kissan ketchup': '11 Kissan Tomato Ketchup 500 g',
+    'do kilo cheeni teen lux cheeni ki jagah gud': '2 गुड़; 3 Lux 100 g',
+    'do kilo cheeni teen lux; cheeni paanch kilo kar do': '5 Sugar; 3 Lux 100 g',
+    'teen lux do bread; ek lux kam karo': '2 Lux 100 g; 2 Bread',
+    'two bread; make it three': '3 Bread',
+  },
+  'quantities after, or on both sides': {
+    'अंडे 30 ब्रेड 2': '30 Eggs; 2 Bread',
+    '9 किलो राजमा दलिया 11 किलो लौकी 13 किलो': '9 राजमा; 11 Daliya; 13 लौकी',
+    'do doodh ke packet': '2 Amul Taaza Milk 500 ml',
+  },
+  'a description after a pause': {
+    'sabudana chahiye, mota wala, 9 kilo': '9 Sabudana',
+    'ek kilo namak, sendha wala': '1 सेंधा नमक',
+  },
+  'misheard, joined and misspelt words': {
+    '9 किलो गोद': '9 गोंद',
+    'देड किलो राजमा': '1.5 राजमा',
+    'de do kilo lauki': '2 लौकी',
+    'एक्किलो मसूल दाल': '1 Masoor Dal',
+    '2kgrajma': '2 राजमा',
+  },
+  'what needs a look': {
+    '150 kilo rajma': '150 राजमा ?',
+    'do kilo cheeni do kilo shakkar': '2 Sugar; 2 Sugar ?',
+    'ek kilo cheeni aur do kilo': '1 Sugar ?',
   },
   'what the shop lacks': {
     'do kilo cement ek maggi': `2 <cement>; 1 ${MAGGI}`,
@@ -157,24 +246,30 @@ test('items said together are understood as each is alone', () => {
   );
   const anyBreak = fc.constantFrom(' aur ', ', ', ' and ', ' और ', ' ');
   fc.assert(
-    fc.property(fc.array(anyItem, { minLength: 1, maxLength: 5 }), anyBreak, (items, between) => {
-      const phrases = items.map((words) => words.join(' '));
-      assert.equal(understood(phrases.join(between)), phrases.map(understood).join('; '));
-    }),
+    fc.property(
+      fc.uniqueArray(anyItem, { minLength: 1, maxLength: 5, selector: ([, name]) => name }),
+      anyBreak,
+      (items, between) => {
+        const phrases = items.map((words) => words.join(' '));
+        assert.equal(understood(phrases.join(between)), phrases.map(understood).join('; '));
+      },
+    ),
     { seed: 4, numRuns: 400 },
   );
 });
 
 test('any words give whole, positive quantities that a bill can take', () => {
   const words =
-    'do 0 99999999999999999999 0.0001 sau sawa paune kilo gram pav ₹ ka wala and a x / , dozen packet nahi';
+    'do 0 99999999999999999999 0.0001 sau sawa paune kilo gram pav ₹ ka wala and a x / , dozen packet nahi no hata cancel rupaye @ ; ke khate 1. per each kar';
   const anyWord = fc.constantFrom(...words.split(' '), 'cheeni', 'maggi', 'laung', 'kele', 'xyz');
   fc.assert(
     fc.property(fc.array(anyWord, { maxLength: 9 }), (said) => {
       readTypedOrder(said.join(' '), shop);
       for (const item of parseSpokenOrder(said.join(' '), shop)) {
         assert.ok(Number.isInteger(item.qtyMilli) && item.qtyMilli > 0 && item.qtyMilli <= MAX_QTY_MILLI);
-        assert.ok(!item.product || Number.isSafeInteger(reviewLine(item).totalPaise));
+        assert.ok(
+          !item.product || Number.isSafeInteger(reviewLine(item, { product: item.product }).totalPaise),
+        );
       }
     }),
     { seed: 4, numRuns: 1500 },
@@ -295,7 +390,7 @@ test('a loose good takes the amount that follows it, though a pack bears that nu
     'half kg each sugar and onion': '0.5 Sugar; 0.5 प्याज़',
   };
   for (const [text, lines] of Object.entries(expected))
-    assert.equal(readTypedOrder(text, index)?.map(describeItem).join('; '), lines, text);
+    assert.equal(readTypedOrder(text, index)?.items.map(describeItem).join('; '), lines, text);
 });
 
 test('"chhota" picks the smallest of what the brand is known for', () => {
@@ -306,14 +401,16 @@ test('"chhota" picks the smallest of what the brand is known for', () => {
       ['Colgate Toothpaste 50 g', 2000],
     ].map(([name, salePricePaise], id) => ({ id, name, unit: 'pcs', salePricePaise })),
   );
-  assert.deepEqual(readTypedOrder('chhota colgate', index).map(describeItem), ['1 Colgate Toothpaste 50 g']);
+  assert.deepEqual(readTypedOrder('chhota colgate', index).items.map(describeItem), [
+    '1 Colgate Toothpaste 50 g',
+  ]);
 });
 
 const isNear = (text, index) => isOnlyNear(text, index.search(text, 1)[0], index);
 
 test('a product that is only near what was asked for waits to be picked', () => {
   const index = shopOf('Nutraj Almonds', 'Vicks Inhaler', 'Soda');
-  const [heard] = readTypedOrder('2 nataraj', index);
+  const [heard] = readTypedOrder('2 nataraj', index).items;
   const { item, choices } = reviewLine(heard);
   assert.equal(item, undefined);
   assert.equal(reviewLine(heard, { product: choices[0] }).item.product.name, 'Nutraj Almonds');
@@ -344,4 +441,98 @@ test('a well-known brand that the shop lacks is not a word like it, in either sc
     near,
   );
   assert.equal(isNear('निरमा', shopOf('Nirmal Agarbatti', 'Nirma Powder')), false);
+});
+
+test('a list is read as its lines are, however it is laid out', () => {
+  const anyLine = fc.constantFrom(
+    'rajma 2 kg',
+    '500 g sabudana',
+    'lux 3',
+    '4 bread',
+    'लौकी डेढ़ किलो',
+    'eggs - 30',
+  );
+  const anyLayout = fc.constantFrom('N. ', 'N) ', '(N) ', '- ', '• ', '* ', '✅ ', '');
+  const anyLines = fc.uniqueArray(anyLine, { minLength: 1 });
+  fc.assert(
+    fc.property(anyLines, anyLayout, fc.constantFrom('\n', '\r\n\r\n', '; '), (lines, layout, between) => {
+      const list = lines.map((line, at) => layout.replace('N', at + 1) + line);
+      const message = ['Namaste bhaiya', 'Aaj ki list:', ...list, 'Jaldi bhej dena'].join(between);
+      assert.equal(understood(message), lines.map(understood).join('; '));
+    }),
+    { seed: 4, numRuns: 200 },
+  );
+});
+
+test('what is beyond the longest order is shown as unread', () => {
+  const items = parseSpokenOrder(`${'ek lux; '.repeat(500)}do bread`, shop);
+  assert.deepEqual([items.length, items.at(-1).product, items.at(-1).name], [501, null, 'do bread…']);
+});
+
+test("the shop's own sales say how much is too much", () => {
+  const checks = (usual) =>
+    readOrder('150 kilo rajma, 9 kilo jeera', shop, { usualQtyMilli: () => usual }).items.map(
+      ({ check }) => check,
+    );
+  assert.deepEqual(checks(undefined), ['large', undefined]);
+  assert.deepEqual(checks(50000), [undefined, undefined]);
+  assert.deepEqual(checks(100), ['large', 'large']);
+});
+
+test('a case is the pack that the shop has set up', () => {
+  const pack = { id: 'case', name: 'Carton', factorMilli: 40000, salePricePaise: 38000 };
+  const index = createProductSearch([{ id: 1, name: 'Frooti 150 ml', salePricePaise: 1000, packs: [pack] }]);
+  const line = reviewLine(parseSpokenOrder('do peti frooti', index)[0]);
+  assert.deepEqual(
+    [line.item.pack, line.item.qtyMilli, line.totalPaise, line.check],
+    [pack, 2000, 76000, undefined],
+  );
+});
+
+test('an order names whose khata it goes in, and the name is no item', () => {
+  const names = {
+    'Ramesh ke khate mein do good day': 'ramesh',
+    'do good day Tulsi ke khate mein likh do': 'tulsi',
+    'दो गुड डे, शर्मा जी के खाते में': 'शर्मा जी',
+    'Ram Lal ko do good day udhar': 'ram lal',
+    "two good day on Ramesh's account": 'rameshs',
+    'do good day khate mein daal do': null,
+  };
+  for (const [text, name] of Object.entries(names)) {
+    const { items, customerName } = readOrder(text, shop);
+    assert.deepEqual(
+      [items.map(describeItem), customerName],
+      [['2 Britannia Good Day Cookies 100 g'], name],
+      text,
+    );
+  }
+  const isCustomer = (name) => name === 'ram lal';
+  assert.equal(readOrder('ek lux Ram Lal ke khate mein', shop, { isCustomer }).customerName, 'ram lal');
+});
+
+test('a rate that was said is charged only when the owner takes it', () => {
+  const [heard] = parseSpokenOrder('9 kilo rajma 140 rupaye kilo', shop);
+  assert.deepEqual(
+    [reviewLine(heard).totalPaise, reviewLine(heard).item.unitPricePaise],
+    [135000, undefined],
+  );
+  const taken = reviewLine(heard, { takesOffer: true });
+  assert.deepEqual([taken.totalPaise, taken.item.unitPricePaise], [126000, 14000]);
+});
+
+test('a typed quantity is kept when the line gets another product', () => {
+  function after(text, typed, name) {
+    const [heard] = parseSpokenOrder(text, shop);
+    const [product] = shop.search(name);
+    return reviewLine(heard, { product, ...keptQuantity(reviewLine(heard, { typed }), product) }).text;
+  }
+  assert.equal(after('do lux', '7', 'lifeboy'), '7');
+  assert.equal(after('ek kilo cheeni', '0.75', 'gud'), '0.75');
+  assert.equal(after('ek kilo cheeni', '0.3', 'amul butter 100 g'), '3');
+  assert.equal(after('teen kilo cheeni', undefined, 'bread'), '3');
+});
+
+test('only a whole word and another product than the first teach a meaning', () => {
+  const teaches = (text, place) => teachesMeaning(text, shop.search(text)[place], shop);
+  assert.deepEqual([teaches('namak', 1), teaches('namak', 0), teaches('colg', 1)], [true, false, false]);
 });

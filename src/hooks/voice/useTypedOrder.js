@@ -1,40 +1,125 @@
 import { useMemo, useState } from 'react';
-import { reviewLine } from '../../core/search/order/review.js';
+import { createCustomerSearch } from '../../core/search/customerSearch.js';
+import { keptQuantity, reviewLine } from '../../core/search/order/review.js';
+import { MOST_ORDER_LENGTH } from '../../core/search/text/lineBreaks.js';
 import { readTypedOrder } from '../../core/search/typedOrder.js';
+import { createLearnedWords } from '../../services/voice/learnedWords.js';
+import { createShopHabits } from '../../services/voice/shopHabits.js';
 import { useCatalogue } from '../common/useCatalogue.js';
+import { useObservable } from '../common/useObservable.js';
+import { useService } from '../common/useService.js';
+import { useStoreQuery } from '../common/useStoreQuery.js';
+import { useLearning } from './useLearning.js';
+
+const MOST_CUSTOMERS = 4;
+
+// Sales and customers are read only once an order needs them, so that a plain search pays for neither.
+function useReading(text) {
+  const { catalogue, state } = useCatalogue();
+  const learned = useObservable(useService(createLearnedWords).state);
+  const habits = useService(createShopHabits);
+  const [needs, setNeeds] = useState({ sales: false, customers: false });
+  const usual = useStoreQuery({
+    key: ['usualQuantities'],
+    watch: [],
+    read: habits.usualQuantities,
+    enabled: needs.sales,
+  }).data;
+  const everyone = useStoreQuery({
+    key: ['customerNames'],
+    watch: ['customers', 'mergedRecords'],
+    read: habits.customers,
+    enabled: needs.customers,
+  });
+  const people = useMemo(() => everyone.data && createCustomerSearch(everyone.data), [everyone.data]);
+
+  const reading = useMemo(
+    () =>
+      state &&
+      learned &&
+      text &&
+      readTypedOrder(text, catalogue.index(), {
+        usualQtyMilli: (productId) => usual?.get(productId),
+        isCustomer: (name) => people?.search(name, 1).length > 0,
+      }),
+    [text, catalogue, state, learned, usual, people],
+  );
+  const [sales, customers] = [Boolean(reading), Boolean(reading?.customerName)];
+  if (sales !== needs.sales || customers !== needs.customers) setNeeds({ sales, customers });
+  return {
+    reading,
+    people,
+    catalogue,
+    isLoading: !state.loaded,
+    awaitsCustomers: customers && everyone.isPending,
+  };
+}
+
+// One customer of that name is chosen already. Between several, the owner chooses.
+function khataOffer(name, people, chosenId) {
+  if (!name || !people) return null;
+  const customers = people.search(name, MOST_CUSTOMERS);
+  const isChosen = chosenId === null || customers.some(({ id }) => id === chosenId);
+  return {
+    name,
+    customers,
+    customerId: isChosen ? chosenId : customers.length === 1 ? customers[0].id : null,
+  };
+}
 
 /**
  * What the search box's text orders, with the owner's corrections, or null when it is a plain search.
- * `items` are `[{ product, qtyMilli, amountPaise? }]` for the cart, and are empty while any line has an error.
+ * `items` are `[{ product, qtyMilli, amountPaise?, pack?, unitPricePaise? }]`, and are empty while a line has an error.
+ * `accept()` gives `{ items, customerId }` for the cart, and learns from the products that the owner chose.
  */
 export function useTypedOrder(text) {
-  const { catalogue, state } = useCatalogue();
-  const heard = useMemo(() => state && readTypedOrder(text, catalogue), [text, catalogue, state]);
+  const { reading, people, catalogue, isLoading, awaitsCustomers } = useReading(text);
+  const { learn, forget } = useLearning();
   const [edits, setEdits] = useState({});
-  if (!heard) {
-    if (Object.keys(edits).length > 0) setEdits({});
+  if (!reading) {
+    if (!text && Object.keys(edits).length > 0) setEdits({});
     return null;
   }
 
-  // A correction holds while its item's words stay the same, so more can be typed after it.
-  const lines = heard.flatMap((item, at) => {
-    const key = `${at} ${item.name} ${JSON.stringify(item.asked)}`;
-    const { isRemoved, productId, typed } = edits[key] ?? {};
-    return isRemoved ? [] : { key, ...reviewLine(item, { product: catalogue.get(productId), typed }) };
+  // An edit outlives whatever is typed or said after its item, except that a newly said amount replaces a typed one.
+  const lines = reading.items.flatMap((heard) => {
+    const key = `${heard.place} ${heard.name}`;
+    const amountKey = `${key} ${JSON.stringify(heard.asked)}`;
+    const { isRemoved, ...amountEdits } = edits[amountKey] ?? {};
+    const product = catalogue.get(edits[key]?.productId);
+    const teaches =
+      Boolean(product) && heard.words.length > 0 && (product !== heard.product || heard.isDoubtful);
+    return isRemoved ? [] : { key, amountKey, teaches, ...reviewLine(heard, { product, ...amountEdits }) };
   });
   const edit = (key, changes) => setEdits((held) => ({ ...held, [key]: { ...held[key], ...changes } }));
-  const isWaiting = !state.loaded && lines.some(({ product }) => !product);
+  const isWaiting = awaitsCustomers || (isLoading && lines.some(({ product }) => !product));
+  const items = isWaiting || lines.some(({ error }) => error) ? [] : lines.flatMap(({ item }) => item ?? []);
+  const khata = khataOffer(reading.customerName, people, edits.khata?.customerId);
 
   return {
     lines,
-    items: isWaiting || lines.some(({ error }) => error) ? [] : lines.flatMap(({ item }) => item ?? []),
+    items,
+    khata,
+    passedOver: reading.passedOver,
+    isCutShort: text.length >= MOST_ORDER_LENGTH - 1,
     // Null when tax may be added to a price, since the bill would then show another figure.
     totalPaise: lines.some(({ product }) => product?.priceIncludesGst === false)
       ? null
       : lines.reduce((sum, { totalPaise = 0 }) => sum + totalPaise, 0),
-    isLoading: !state.loaded,
-    setProduct: (key, product) => edit(key, { productId: product.id, typed: undefined }),
-    setQuantity: (key, typed) => edit(key, { typed }),
-    remove: (key) => edit(key, { isRemoved: true }),
+    isLoading,
+    setProduct(line, product) {
+      edit(line.key, { productId: product.id });
+      if (product !== line.product)
+        edit(line.amountKey, { ...keptQuantity(line, product), takesOffer: false });
+    },
+    setQuantity: (line, typed) => edit(line.amountKey, { typed }),
+    takeOffer: (line, takesOffer) => edit(line.amountKey, { takesOffer }),
+    remove: (line) => edit(line.amountKey, { isRemoved: true }),
+    forget: (line) => forget(line.learnedWord, line.product.id),
+    setCustomer: (customerId) => edit('khata', { customerId }),
+    accept() {
+      learn(lines.filter(({ teaches }) => teaches).map(({ name, product }) => ({ text: name, product })));
+      return { items, customerId: khata?.customerId ?? null };
+    },
   };
 }

@@ -7,8 +7,8 @@ import { useNewest } from '../common/useNewest.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 
-/** Everything that MicButton and VoiceStatus need. `onText` gets all the words so far, each time they change. */
-export function useVoiceSearch({ onText }) {
+/** Everything that MicButton and VoiceStatus need. `getText` reads the search box, and `onText` fills it. */
+export function useVoiceSearch({ onText, getText }) {
   const voice = useService(createVoice);
   const { phase, words, hint, isDenied } = useObservable(voice.state);
   const { i18n } = useTranslation();
@@ -23,7 +23,7 @@ export function useVoiceSearch({ onText }) {
 
   function listenIn(chosen) {
     if (isDenialSeen) setDenialSeen(false);
-    voice.startListening({ language: chosen, onText: newestOnText });
+    voice.startListening({ language: chosen, onText: newestOnText, textBefore: getText?.() });
   }
 
   return {

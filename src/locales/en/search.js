@@ -12,6 +12,7 @@ export const voice = {
   hints: {
     silence: 'Nothing was heard. Try again, closer to the mic.',
     failed: 'Voice search stopped working. Try again, or type.',
+    brokeOff: 'Listening broke off, so the end may be missing. Check what was heard, and say the rest.',
     needsDownload:
       'Download {{language}} once, and voice search works without internet. Your voice stays on this device.',
     downloading: '{{language}} is downloading. Type for now, and try the mic again in a few minutes.',
@@ -30,7 +31,7 @@ export const voice = {
 
 export const order = {
   title: 'Check this order',
-  empty: 'Every item was removed. Type or say the order again.',
+  empty: 'There is nothing in this order. Type or say the items.',
   add_one: 'Add {{count}} item',
   add_other: 'Add {{count}} items',
   leftOut: 'Not found, and left out: {{names}}',
@@ -39,7 +40,24 @@ export const order = {
   remove: 'Leave out {{name}}',
   quantityOf: 'Quantity of {{name}}',
   amountOf: 'Rupees’ worth of {{name}}',
-  checkQuantity: 'This may not be the amount asked for. Check the quantity.',
+  checks: {
+    quantity: 'This may not be the amount asked for. Check the quantity.',
+    noQuantity: 'No quantity was given for this.',
+    large: 'This is much more than usual. Check the quantity.',
+    price: 'The price given doesn’t fit this product. Check both.',
+    repeated: 'This is in the order twice.',
+    unread: '“{{words}}” was not understood. Check this item.',
+  },
+  toCheck_one: '{{count}} item to check',
+  toCheck_other: '{{count}} items to check',
+  passedOver: 'Not taken as items: {{words}}',
+  cutShort: 'The list was too long to fit. Add these, then paste the rest.',
+  rateOf: 'Rate of {{name}}',
+  shopRate: 'Your rate {{price}}',
+  saidRate: 'As said {{price}}',
+  khata: 'On credit, in the khata of',
+  noKhata: 'No khata',
+  noCustomer: 'No customer is called “{{name}}”. Choose or add one after Pay.',
   noMatch: 'No match for “{{name}}”',
   onlyNear: 'No match for “{{name}}”. Did you mean:',
   didYouMean: 'Did you mean {{name}}?',
@@ -48,4 +66,17 @@ export const order = {
   addProduct: 'Add product',
   chooseFor: 'Which “{{name}}”?',
   searchOther: 'Search for another product',
+};
+
+export const learned = {
+  title: 'Learned words',
+  hint: 'Which product each of your words means',
+  empty: 'When you pick another product for a word, search remembers it. Those words show here.',
+  nowMeans: '“{{word}}” now means {{name}}',
+  several: 'Remembered your choice for: {{word}}',
+  tag: 'Your choice',
+  used: 'You chose {{name}} for “{{word}}” before.',
+  forget: 'Forget',
+  forgetWord: 'Forget “{{word}}”',
+  forgotten: '“{{word}}” is forgotten',
 };

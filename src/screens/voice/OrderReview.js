@@ -3,11 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { ScrollView, View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
+import { KhataOffer } from '../../components/voice/KhataOffer.js';
 import { OrderLine, UnmatchedLine } from '../../components/voice/OrderLine.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, space } from '../../styles/theme.js';
 import { ProductChooser } from './ProductChooser.js';
+
+const LINES_IN_VIEW = 3;
 
 function addLabel(t, { items, totalPaise }) {
   if (items.length === 0) return t('order.addNone');
@@ -15,18 +18,28 @@ function addLabel(t, { items, totalPaise }) {
   return totalPaise === null ? label : `${label} · ${formatRupeesShort(totalPaise)}`;
 }
 
-/** What was understood of an order from `useTypedOrder`. Nothing reaches the cart until `onAdd(items)`. */
+// Said beside the button, since the lines themselves may be scrolled out of sight.
+function warningsFor(t, { lines, items, isCutShort }) {
+  const unmatched = lines.filter(({ product }) => !product).map(({ name }) => name);
+  const marked = lines.filter(({ check }) => check).length;
+  return [
+    isCutShort && t('order.cutShort'),
+    marked > 0 && lines.length > LINES_IN_VIEW && t('order.toCheck', { count: marked }),
+    items.length > 0 && unmatched.length > 0 && t('order.leftOut', { names: unmatched.join(', ') }),
+  ].filter(Boolean);
+}
+
+/** What was understood of an order from `useTypedOrder`. Nothing reaches the cart until `onAdd(accepted)`. */
 export function OrderReview({ order, onAdd, onAddProduct }) {
   const { t } = useTranslation();
   const [choosingKey, setChoosingKey] = useState(null);
   const choosing = order.lines.find(({ key }) => key === choosingKey);
   const count = order.items.length;
-  // Named beside the button, since their own lines may be scrolled out of sight.
-  const unmatched = order.lines.filter(({ product }) => !product).map(({ name }) => name);
-  const add = () => count > 0 && onAdd(order.items);
+  const warnings = warningsFor(t, order);
+  const add = () => count > 0 && onAdd(order.accept());
 
   function choose(product) {
-    order.setProduct(choosingKey, product);
+    order.setProduct(choosing, product);
     setChoosingKey(null);
   }
 
@@ -42,8 +55,9 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
               key={line.key}
               line={line}
               onChoose={() => setChoosingKey(line.key)}
-              onQuantity={(text) => order.setQuantity(line.key, text)}
-              onRemove={() => order.remove(line.key)}
+              onQuantity={(text) => order.setQuantity(line, text)}
+              onOffer={(takesOffer) => order.takeOffer(line, takesOffer)}
+              onRemove={() => order.remove(line)}
               onSubmit={add}
             />
           ) : (
@@ -52,17 +66,23 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
               name={line.name}
               nearest={line.choices}
               isLoading={order.isLoading}
-              onPick={(product) => order.setProduct(line.key, product)}
+              onPick={(product) => order.setProduct(line, product)}
               onChoose={() => setChoosingKey(line.key)}
               onAddProduct={() => onAddProduct(line.name)}
-              onRemove={() => order.remove(line.key)}
+              onRemove={() => order.remove(line)}
             />
           ),
         )}
+        {order.passedOver.length > 0 && (
+          <Text variant="caption" tone="neutral" style={styles.title}>
+            {t('order.passedOver', { words: order.passedOver.join(', ') })}
+          </Text>
+        )}
       </ScrollView>
-      {count > 0 && unmatched.length > 0 && (
-        <Text center variant="caption" tone="danger" numberOfLines={2}>
-          {t('order.leftOut', { names: unmatched.join(', ') })}
+      {order.khata && <KhataOffer khata={order.khata} onChange={order.setCustomer} />}
+      {warnings.length > 0 && (
+        <Text center variant="caption" tone="warning" numberOfLines={4} style={styles.title}>
+          {warnings.join(' · ')}
         </Text>
       )}
       <Button
@@ -73,7 +93,12 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
         style={styles.add}
       />
       {choosing ? (
-        <ProductChooser line={choosing} onChoose={choose} onClose={() => setChoosingKey(null)} />
+        <ProductChooser
+          line={choosing}
+          onChoose={choose}
+          onForget={() => order.forget(choosing)}
+          onClose={() => setChoosingKey(null)}
+        />
       ) : null}
     </View>
   );

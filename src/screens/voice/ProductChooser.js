@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
+import { Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { View } from '../../components/common/primitives';
 import { SearchBox } from '../../components/common/SearchBox.js';
@@ -8,7 +10,7 @@ import { formatRupeesShort } from '../../core/money/format.js';
 import { useProductChoices } from '../../hooks/voice/useProductChoices.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
-export function ProductChooser({ line, onChoose, onClose }) {
+export function ProductChooser({ line, onChoose, onForget, onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { products, isLoading } = useProductChoices(line, text);
@@ -23,6 +25,14 @@ export function ProductChooser({ line, onChoose, onClose }) {
   );
   return (
     <Dialog tall title={t('order.chooseFor', { name: line.name })} header={searchBox} onClose={onClose}>
+      {line.learnedWord && !text ? (
+        <Row>
+          <Text grow variant="caption" tone="neutral">
+            {t('learned.used', { word: line.learnedWord, name: line.product.name })}
+          </Text>
+          <Button small kind="plain" label={t('learned.forget')} onPress={onForget} />
+        </Row>
+      ) : null}
       <View>
         {products.map((product) => (
           <ListRow

@@ -1,1 +1,1 @@
-export const VOICE_ROUTES = [];
+export const VOICE_ROUTES = ['LearnedWords'];

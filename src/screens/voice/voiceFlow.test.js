@@ -54,3 +54,30 @@ test('a refused microphone hides the mic and offers the settings', async () => {
   await press('Hide this hint');
   expect(screen.queryByText(/needs the microphone/)).toBeNull();
 });
+
+test('a turn that breaks off says so, and later turns add to the order and correct it', async () => {
+  await openCounter();
+  await screen.findByText('Listening…');
+  await act(async () => {
+    for (const words of ['two', 'two Maggi', 'two Maggi', 'two Maggi and']) phone.hear([words], false);
+    phone.fail('client');
+  });
+  await screen.findByText(/Listening broke off/);
+  await fill('Quantity of Maggi Noodles 70 g', '4');
+
+  await press('Speak now');
+  await screen.findByText('Listening…');
+  // Some phones give no last result, and report silence instead.
+  await act(async () => {
+    phone.hear(['1 kg sugar'], false);
+    phone.fail('no-speech');
+  });
+  await screen.findByRole('button', { name: 'Add 2 items · ₹104' });
+  expect(screen.queryByText(/broke off|Nothing was heard/)).toBeNull();
+
+  await press('Search by voice');
+  await screen.findByText('Listening…');
+  await act(async () => phone.hear(['no'], false));
+  await act(async () => phone.hear(['no 2 kg sugar'], true));
+  await screen.findByRole('button', { name: 'Add 2 items · ₹152' });
+});

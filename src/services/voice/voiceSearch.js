@@ -1,4 +1,4 @@
-import { bestTranscript } from '../../core/search/typedOrder.js';
+import { bestTranscript, readTypedOrder } from '../../core/search/typedOrder.js';
 import { createObservable } from '../../utils/observable.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { listenOnce } from './listening.js';
@@ -13,7 +13,7 @@ const spokenName = ({ name }) => name.replace(/\s+\d.*$/, '');
  * The microphone of the search box. Its state has:
  * - `phase`: idle, starting or listening,
  * - `words`: those heard so far in this turn,
- * - `hint`: why nothing was heard, or how a download went,
+ * - `hint`: why nothing or not all was heard, or how a download went,
  * - `isDenied`: whether the owner has refused the microphone.
  */
 export function createVoiceSearch({ speech, use }) {
@@ -49,10 +49,16 @@ export function createVoiceSearch({ speech, use }) {
     return (await speech.askPermission()) ? null : 'denied';
   }
 
-  /** Resolves to the words heard, or '' if there were none. `onText` gets them as they come, and at the end. */
-  async function startListening({ language, onText }) {
+  /**
+   * Resolves to the box's new text, or '' if nothing was heard. `onText` gets it as words come, and at the end.
+   * They go on a new line after `textBefore` if that is an order, and replace it if it is only a search.
+   */
+  async function startListening({ language, onText, textBefore = '' }) {
     turn?.listening?.cancel();
-    const thisTurn = {};
+    // A change of language starts the same turn again, without the words heard in the wrong one.
+    const kept =
+      turn?.kept ?? (readTypedOrder(textBefore, catalogue.index()) ? `${textBefore.trim()}; ` : '');
+    const thisTurn = { kept };
     turn = thisTurn;
     update({ phase: 'starting', words: '', hint: null });
 
@@ -70,7 +76,7 @@ export function createVoiceSearch({ speech, use }) {
       onStart: () => update({ phase: 'listening' }),
       onWords(words) {
         update({ words });
-        onText(words);
+        onText(kept + words);
       },
     });
     const { transcripts, problem } = await thisTurn.listening.heard;
@@ -79,8 +85,13 @@ export function createVoiceSearch({ speech, use }) {
       end(thisTurn.isStopped ? null : (problem ?? 'silence'));
       return '';
     }
-    end(null);
-    const text = bestTranscript(transcripts, catalogue);
+    // Android reports silence after the last words as an error.
+    const brokeOff = problem && problem !== 'silence' && !thisTurn.isStopped;
+    end(problem === 'denied' ? problem : brokeOff ? 'brokeOff' : null);
+    const text = bestTranscript(
+      transcripts.map((words) => kept + words),
+      catalogue.index(),
+    );
     onText(text);
     return text;
   }

@@ -5,6 +5,7 @@ const SLOT_SHIFT = Math.log2(PLACES_PER_SLOT);
 const PLACE_BITS = PLACES_PER_SLOT - 1;
 const CATEGORY = placesOf(FIELDS.category);
 const APART_COST = 6;
+const FAR_WEAKER = 15;
 
 /** The records that one typed term matches: their slots and, by slot, the best quality and the places matched. */
 export const createHits = (slotCount) => ({
@@ -19,6 +20,9 @@ function addPostings({ slots, qualities, places }, postings, quality, flag) {
     const held = qualities[slot];
     if (held === 0) slots.push(slot);
     if (quality > held) qualities[slot] = quality;
+    // "sugar" has matched the Sugar of "Sugarlite Sugar", and gets no credit for the first word too.
+    if (flag === 0 && quality < held - FAR_WEAKER) continue;
+    if (flag === 0 && quality > held + FAR_WEAKER) places[slot] = 0;
     places[slot] |= (1 << (postings[at] & PLACE_BITS)) | flag;
   }
 }

@@ -1,18 +1,21 @@
 import { hasAtMostBits, letterBits, soundDistance, typoDistance } from '../text/distance.js';
+import { openingSounds } from '../text/sounds.js';
 import { isDevanagari } from '../text/tokens.js';
 import { QUALITY } from './quality.js';
 
 const VOWEL_BITS = letterBits('aeiouh');
 const ALIKE_AT_START = ['aeiou', 'jg', 'kC', 'sC', 'vb', 'fp'];
 const NONE = [];
-// मोमबत्तियां, अंडों, बोतलें, दीये
-const HINDI_PLURAL = /(?:ियां|ियों|ों|ें|े|iyaa?n|iyon)$/;
+// मोमबत्तियां, अंडों, बोतलें, दीये, एग्स
+const HINDI_PLURAL = /(?:ियां|ियों|ों|ें|े|्स|iyaa?n|iyon)$/;
 const HINDI_SINGULARS = ['', 'ी', 'ा', 'i'];
+// Writers and recognisers often leave this dot out: गोद for गोंद.
+const NASAL = 'ं';
 const VOWELS = /[aeiou]/g;
 
 const consonantBits = (sound) => letterBits(sound) & ~VOWEL_BITS;
 const mostTypos = (length) => (length < 4 ? 0 : length < 8 ? 1 : 2);
-// By the length of a sound. Another script is a looser guide to spelling than the same one.
+// The greatest `soundDistance` allowed, by the length of the sound. It is wider between scripts than within one.
 const mostAcrossScripts = (length) => [0, 0, 0, 3, 5, 7, 9, 11][length] ?? 13;
 const mostInOneScript = (length) => [0, 0, 0, 0, 0, 3, 5, 7][length] ?? 9;
 
@@ -22,7 +25,7 @@ function file(shelves, key, entry) {
   else if (shelf[shelf.length - 1] !== entry) shelf.push(entry);
 }
 
-function otherNumbers(text) {
+function singularsAndPlurals(text) {
   if (text.length < 3) return NONE;
   if (HINDI_PLURAL.test(text)) return HINDI_SINGULARS.map((ending) => text.replace(HINDI_PLURAL, ending));
   const singulars = text.endsWith('s') ? [text.slice(0, -1), text.replace(/es$/, '')] : NONE;
@@ -37,7 +40,10 @@ export function createLexicon() {
   const entries = [];
   const byText = new Map();
   const bySound = new Map();
+  const byTextWithoutNasal = new Map();
   const byFirstLetter = new Map();
+  const byFirstLetters = new Map();
+  const byLastLetters = new Map();
   const byFirstSound = new Map();
 
   function add(entry) {
@@ -45,7 +51,11 @@ export function createLexicon() {
     entry.isHindi = isDevanagari(entry.text);
     entries.push(entry);
     byText.set(entry.text, entry);
+    if (entry.isHindi && entry.text.includes(NASAL))
+      file(byTextWithoutNasal, entry.text.replaceAll(NASAL, ''), entry);
     file(byFirstLetter, entry.text[0], entry);
+    file(byFirstLetters, entry.text.slice(0, 2), entry);
+    if (entry.text.length > 6) file(byLastLetters, entry.text.slice(-2), entry);
     for (const sound of entry.sounds) {
       file(bySound, sound, entry);
       file(byFirstSound, sound[0], entry);
@@ -53,9 +63,10 @@ export function createLexicon() {
   }
 
   function findSame({ text, sounds }, offer) {
-    for (const form of [text, ...otherNumbers(text)]) {
+    for (const form of [text, ...singularsAndPlurals(text)]) {
       if (byText.has(form)) offer(byText.get(form), form === text ? QUALITY.exact : QUALITY.plural);
     }
+    for (const entry of byTextWithoutNasal.get(text) ?? NONE) offer(entry, QUALITY.sameSound);
     for (const sound of sounds) {
       for (const entry of bySound.get(sound) ?? NONE) {
         if (isDevanagari(text) || entry.isHindi) offer(entry, QUALITY.otherScript);
@@ -66,18 +77,34 @@ export function createLexicon() {
 
   function findLonger({ text }, offer) {
     const letters = letterBits(text);
-    for (const entry of byFirstLetter.get(text[0]) ?? NONE) {
+    const shelf = text.length > 1 ? byFirstLetters.get(text.slice(0, 2)) : byFirstLetter.get(text);
+    for (const entry of shelf ?? NONE) {
       if ((letters & ~entry.letters) === 0 && entry.text.startsWith(text)) offer(entry, QUALITY.prefix);
     }
   }
 
-  function findLongerBySound({ text, sounds }, offer, inAnyScript) {
-    const isHindi = isDevanagari(text);
-    for (const sound of isHindi ? sounds : [sounds[0]]) {
-      for (const entry of (sound && byFirstSound.get(sound[0])) || NONE) {
-        if (!inAnyScript && isHindi === entry.isHindi) continue;
-        if (entry.sounds[0].startsWith(sound) || entry.sounds[1]?.startsWith(sound)) {
-          offer(entry, QUALITY.soundPrefix);
+  // Half-typed Latin, against Devanagari words, or against all with `inAnyScript`.
+  function findLongerBySound({ sounds: [sound] }, offer, inAnyScript) {
+    for (const entry of (sound && byFirstSound.get(sound[0])) || NONE) {
+      if (!inAnyScript && !entry.isHindi) continue;
+      if (entry.sounds[0].startsWith(sound) || entry.sounds[1]?.startsWith(sound))
+        offer(entry, QUALITY.soundPrefix);
+    }
+  }
+
+  // Half-typed Devanagari, against words in any script. English spelling is a loose guide to vowels, so they may differ.
+  function findOpenings(text, offer) {
+    for (const sound of openingSounds(text)) {
+      const most = mostAcrossScripts(sound.length);
+      const consonants = consonantBits(sound);
+      for (const entry of byFirstSound.get(sound[0]) ?? NONE) {
+        const entryConsonants = (entry.consonants ??= entry.sounds.map(consonantBits));
+        for (let at = 0; at < entryConsonants.length; at++) {
+          if ((consonants & ~entryConsonants[at]) !== 0) continue;
+          if (entry.sounds[at].startsWith(sound))
+            offer(entry, sound.length > 3 ? QUALITY.longSoundPrefix : QUALITY.soundPrefix);
+          else if (most > 0 && soundDistance(sound, entry.sounds[at], most, true) <= most)
+            offer(entry, QUALITY.nearSoundPrefix);
         }
       }
     }
@@ -114,6 +141,7 @@ export function createLexicon() {
     const letters = letterBits(text);
     // A short word with another first letter is another word: "wine" is no slip for "pine".
     for (const entry of text.length < 6 ? (byFirstLetter.get(text[0]) ?? NONE) : entries) {
+      // Each typo can bring in one letter that the word lacks. `missing &= missing - 1` forgives one such letter.
       let missing = letters & ~entry.letters;
       missing &= missing - 1;
       if (most === 2) missing &= missing - 1;
@@ -149,7 +177,7 @@ export function createLexicon() {
   function findEndings({ text }, offer) {
     if (text.length < 4) return;
     const letters = letterBits(text);
-    for (const entry of entries) {
+    for (const entry of byLastLetters.get(text.slice(-2)) ?? NONE) {
       if ((letters & ~entry.letters) !== 0 || entry.text.length < text.length + 3) continue;
       if (entry.text.endsWith(text) && byText.has(entry.text.slice(0, -text.length)))
         offer(entry, QUALITY.ending);
@@ -163,6 +191,7 @@ export function createLexicon() {
     findSame,
     findLonger,
     findLongerBySound,
+    findOpenings,
     findNearSounds,
     findTypos,
     findWithMoreVowels,

@@ -14,6 +14,7 @@ const { last: LAST_PLACE } = FIELDS.name;
  * - `flavours`, other things that it names ("Sugar"),
  * - `content`, every word but sizes and packaging.
  * `isUsual` says that it is what its brand is known for, as noodles are for Maggi.
+ * `isMade` says that it is made from its flavours, as Lemon Soap is, and is not a kind of them, as Basmati Rice is.
  */
 export function describeName(words, record, popularity) {
   let head = 0;
@@ -56,5 +57,16 @@ export function describeName(words, record, popularity) {
   // An unknown word after the head may be the real one: "Aloo Lachha" is less plainly potato than "Pahadi Aloo".
   const afterHead = head === 0 ? 0 : unknown & -head & ~head;
   const isUsual = headName !== null && isKindOf(words[0].text, headName);
-  return { record, popularity, isUsual, head, flavours: things & ~head, afterHead, content, length: place };
+  const isMade = headRole > ROLE.ingredient && !headName.things[0].isForm;
+  return {
+    record,
+    popularity,
+    isUsual,
+    isMade,
+    head,
+    flavours: things & ~head,
+    afterHead,
+    content,
+    length: place,
+  };
 }

@@ -7,10 +7,13 @@ export const QUALITY = {
   sameSound: 92,
   nearSound: 92, // less its distance
   prefix: 84,
+  longSoundPrefix: 83, // कुरक for Kurkure
+  translatedPrefix: 81, // "shakka" for Sugar, by way of shakkar
   soundPrefix: 78,
   typo: 80,
   nearSpelling: 79, // the most for a near sound typed in English letters
   ending: 78,
+  nearSoundPrefix: 72,
   twoTypos: 68,
   typoInPrefix: 66,
 };

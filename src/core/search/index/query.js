@@ -57,6 +57,9 @@ export const queryTerms = (text) =>
     .slice(0, MOST_TERMS)
     .map((term) => term.slice(0, MOST_TERM_LENGTH));
 
+/** One spelling for a word or phrase that the shop has given a meaning. */
+export const wordKey = (text) => queryTerms(text).join(' ');
+
 // A lone "d" is as much the start of Dove as the D of Glucon-D, so what sells decides.
 const asBeginning = ({ words }) => ({
   words: new Map([...words].map(([word, quality]) => [word, Math.min(quality, QUALITY.prefix)])),

@@ -2,6 +2,7 @@ import { QUALITY } from './quality.js';
 import { FIELDS, JOINED, placesOf } from './places.js';
 
 const OTHER_NAMES = placesOf(FIELDS.otherNames);
+const BRAND = placesOf(FIELDS.brand);
 const OUTSIDE_CATEGORY = ~placesOf(FIELDS.category) & ~JOINED;
 
 // On the scale of a word's quality. Popularity adds up to 11, so it orders equal matches and never lifts a
@@ -38,7 +39,14 @@ function scoreShape({ head, flavours, afterHead, content }, places) {
   return (flavours | afterHead) & ~places ? score + POINTS.otherThingNamed : score;
 }
 
-const isPrefix = (quality) => quality === QUALITY.prefix || quality === QUALITY.soundPrefix;
+const PREFIXES = new Set([
+  QUALITY.prefix,
+  QUALITY.longSoundPrefix,
+  QUALITY.translatedPrefix,
+  QUALITY.soundPrefix,
+  QUALITY.nearSoundPrefix,
+]);
+const isPrefix = (quality) => PREFIXES.has(quality);
 
 const isDoubtful = (terms, slot) =>
   terms.some(
@@ -52,10 +60,34 @@ function keepIfAmongBest(best, match, limit) {
   best[at] = match;
 }
 
+function describeMatch({ slot, score, fit, places }, terms, document) {
+  const { record, popularity, isUsual, isMade, head, flavours, content } = document;
+  const isWholeName = (content & ~places) === 0 || (places & OTHER_NAMES) !== 0;
+  const isFlavoursOnly = !isWholeName && (places & OUTSIDE_CATEGORY & ~flavours) === 0;
+  const isOtherThing = isFlavoursOnly && (isMade || (places & OUTSIDE_CATEGORY) === 0);
+  const lastQuality = terms[terms.length - 1].qualities[slot];
+  return {
+    record,
+    score,
+    fit,
+    popularity,
+    isUsual,
+    isFlavoursOnly,
+    isOtherThing,
+    isOtherKind: isOtherThing || (!isWholeName && (head & places) !== 0 && (head & ~places) !== 0),
+    isDoubtful: fit < 0 && isDoubtful(terms, slot),
+    isMidName: !isWholeName && (places & (1 | head | BRAND)) === 0,
+    isPrefix: isPrefix(lastQuality),
+    hasLastTerm: lastQuality > 0,
+  };
+}
+
 /**
- * The records that match every needed term, best first, as `{ record, score, fit, isWholeName, … }`.
- * `fit` is 0 when each term is matched exactly, and falls with each guess. `termsInOrder` has a bit for each term
- * that matched the word right after the one that the term before it matched.
+ * The records that match every needed term, best first. Each match has its `record`, and:
+ * - `fit`, which is 0 when each term is matched exactly, and falls with each guess,
+ * - `score`, which adds the shape of the name and the record's `popularity`,
+ * - `isOtherThing` for Lemon Soap found by "lemon", and `isOtherKind` for that or for Rock Salt found by "salt",
+ * - `isDoubtful` when it is only the nearest that the shop has.
  */
 export function rankMatches(terms, documents, limit) {
   const needed = terms.filter((hits) => hits.costOfMissing === null);
@@ -73,7 +105,6 @@ export function rankMatches(terms, documents, limit) {
     let score = 0;
     let allPlaces = 0;
     let previous = 0;
-    let termsInOrder = 0;
     for (let at = 0; at < terms.length; at++) {
       const { qualities, costOfMissing } = terms[at];
       const cost = QUALITY.exact - qualities[slot];
@@ -88,10 +119,11 @@ export function rankMatches(terms, documents, limit) {
         if (qualities[slot] < QUALITY.prefix && terms.length > 1) continue candidates;
         score += POINTS.categoryOnly;
       }
+      // Shifting by one bit moves a place on by one word, so this asks whether the terms are side by side.
       if ((previous << 1) & places || previous & places & JOINED) {
-        termsInOrder |= 1 << at;
         score += POINTS.inOrder;
       } else if ((places & ~allPlaces) === 0 && (places & (places - 1)) === 0) {
+        // This term's only match is a word that an earlier term has taken.
         fit += POINTS.sameWordTwice;
       }
       allPlaces |= places;
@@ -105,25 +137,15 @@ export function rankMatches(terms, documents, limit) {
     score += scoreShape(document, allPlaces) * (terms.length > 1 && fit < ROUGH_FIT ? 0.4 : 1);
     if (score <= lowestKept) continue;
 
-    const isWholeName = (document.content & ~allPlaces) === 0 || (allPlaces & OTHER_NAMES) !== 0;
-    const hasLastTerm = terms[terms.length - 1].qualities[slot] > 0;
-    const isFlavoursOnly = !isWholeName && (allPlaces & OUTSIDE_CATEGORY & ~document.flavours) === 0;
-    const match = {
-      record: document.record,
-      score,
-      fit,
-      isWholeName,
-      isFlavoursOnly,
-      isUsual: document.isUsual,
-      isDoubtful: isDoubtful(terms, slot),
-      hasLastTerm,
-      termsInOrder,
-    };
+    const match = { slot, score, fit, places: allPlaces };
     if (sortsAtEnd) best.push(match);
     else keepIfAmongBest(best, match, limit);
     if (!sortsAtEnd && best.length === limit) lowestKept = best[limit - 1].score;
   }
 
   if (sortsAtEnd) best.sort((one, other) => other.score - one.score);
-  return best.filter(({ fit }) => fit >= bestFit - NOISE_MARGIN).slice(0, limit);
+  return best
+    .filter(({ fit }) => fit >= bestFit - NOISE_MARGIN)
+    .slice(0, limit)
+    .map((match) => describeMatch(match, terms, documents[match.slot]));
 }

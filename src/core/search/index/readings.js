@@ -5,7 +5,7 @@ import { isDevanagari, isDigits } from '../text/tokens.js';
 import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
 import { doubtAbout } from './doubt.js';
 import { createJoinedReader } from './joinedReadings.js';
-import { atLeast, bestOf, collect, lessIfBySound, QUALITY } from './quality.js';
+import { atLeast, bestOf, collect, keepBest, lessIfBySound, QUALITY } from './quality.js';
 import { createTranslator } from './translation.js';
 
 const COST = {
@@ -15,6 +15,10 @@ const COST = {
   unfinishedNumber: 10,
 };
 const LONGEST_FRAGMENT = 4;
+const BEST_GUESS_BESIDE_PREFIX = QUALITY.soundPrefix - 3;
+const ONE_VOWEL_OFF = QUALITY.nearSound - 5;
+// No Hindi word ends in a half letter, as शैम् does.
+const HALF_LETTER = /\u094d$/;
 // A guess may stray further when other words must match the same product.
 const SLACK_IN_CONTEXT = 3;
 const ROMAN_NUMERALS = { 2: 'ii', 3: 'iii' };
@@ -45,14 +49,18 @@ export function createReader(lexicon, getVocabulary) {
   const translate = createTranslator(lexicon, getVocabulary, cached);
   const isHeld = (text) => lexicon.get(text)?.postings.length > 0;
 
-  // A few letters that begin one of the shop's words are that, sooner than a word that they sound like:
-  // "bal" is Balaji before it is baal.
-  const isFragment = (text) =>
-    text.length <= LONGEST_FRAGMENT &&
-    !isDevanagari(text) &&
-    cached(`fragment ${text}`, () => collect((offer) => lexicon.findLonger({ text }, offer)).size > 0);
-  const asFragment = ({ text }, offer) =>
-    text.length < LONGEST_FRAGMENT && isFragment(text) ? lessIfBySound(COST.soundOfFragment, offer) : offer;
+  const beginsShopWord = (text) =>
+    cached(`begins ${text}`, () => collect((offer) => lexicon.findLonger({ text }, offer)).size > 0);
+  const isFragment = (text) => text.length <= LONGEST_FRAGMENT && !isDevanagari(text) && beginsShopWord(text);
+
+  // Letters that begin one of the shop's words are that word, sooner than one that they sound like: "bal" is Balaji
+  // before baal, and "card" cardamom before curd. Another spelling of a whole word keeps its place: "magi" is Maggi.
+  function asFragment({ text, sounds }, offer) {
+    if (isDevanagari(text) || !beginsShopWord(text)) return offer;
+    const offerLess = lessIfBySound(COST.soundOfFragment, offer);
+    const isRespelt = (word) => text.length >= LONGEST_FRAGMENT && word.sounds[0] === sounds[0];
+    return (word, quality) => (isRespelt(word) ? offer : offerLess)(word, quality);
+  }
 
   // A bare number may be part of a name or a size in any unit, and the last one typed may be unfinished.
   function findNumber(text, offer, isLast) {
@@ -83,22 +91,49 @@ export function createReader(lexicon, getVocabulary) {
     );
     lexicon.findLonger(typed, offer);
     lexicon.findEndings(typed, offer);
+    if (insists && isDevanagari(typed.text) && !listed.isSeldomStocked)
+      lexicon.findOpenings(
+        typed.text,
+        (word, quality) => quality >= QUALITY.soundPrefix && !word.meaning && offer(word, quality),
+      );
     if (insists && typed.text.length > 4 && !listed.isSeldomStocked)
       lexicon.findNearSounds(typed, atLeast(QUALITY.nearSpelling, offerIfAlike), true);
   }
 
-  function findOtherWord(typed, offer, { mayGuess, insists, hasContext }) {
-    lexicon.findSame(typed, asFragment(typed, offer));
-    let guessCost = 0; // An unfinished word is likelier than a mistyped one.
+  // `beginsName` says that the text begins the vocabulary's name for something in the shop.
+  function findOtherWord(typed, offer, { mayGuess, insists, hasContext }, beginsName) {
+    const isHindi = isDevanagari(typed.text);
+    const isCutShort = HALF_LETTER.test(typed.text);
+    lexicon.findSame(
+      typed,
+      isCutShort ? (word) => offer(word, QUALITY.nearSoundPrefix) : asFragment(typed, offer),
+    );
+    // An unfinished word is likelier than a mistyped one, so guesses stay below any word that the text begins.
+    let guessCost = 0;
+    let bestGuess = beginsName || isCutShort ? BEST_GUESS_BESIDE_PREFIX : QUALITY.exact;
     lexicon.findLonger(typed, (word, quality) => {
-      if (word.postings.length > 0) guessCost = COST.typoOfPrefix;
+      if (word.postings.length > 0) [guessCost, bestGuess] = [COST.typoOfPrefix, BEST_GUESS_BESIDE_PREFIX];
       offer(word, quality);
     });
-    lexicon.findLongerBySound(typed, offer, insists && typed.text.length > 5);
+    const begun = new Set();
+    if (isHindi) {
+      lexicon.findOpenings(typed.text, (word, quality) => {
+        if (quality >= QUALITY.soundPrefix && word.postings.length > 0) begun.add(word);
+        // A name that is spelt as typed comes before one that only starts with the same sounds.
+        offer(word, beginsName && quality === QUALITY.soundPrefix ? QUALITY.nearSoundPrefix : quality);
+      });
+    } else lexicon.findLongerBySound(typed, offer, insists && typed.text.length > 5);
     if (!mayGuess) return;
     lexicon.findEndings(typed, offer);
     if (isHeld(typed.text) && !insists) return;
-    const offerGuess = (word, quality) => offer(word, quality - guessCost + commonness(word));
+    function offerGuess(word, quality) {
+      // A whole word that differs by one vowel is as likely as the start of a longer one: ओरियो is Oreo, not Orion.
+      const yields = begun.size > 0 && !begun.has(word) && quality < ONE_VOWEL_OFF;
+      offer(
+        word,
+        Math.min(yields ? BEST_GUESS_BESIDE_PREFIX : bestGuess, quality - guessCost + commonness(word)),
+      );
+    }
     const slack = hasContext && typed.text.length > 2 && !isHeld(typed.text) ? SLACK_IN_CONTEXT : 0;
     lexicon.findNearSounds(typed, offerGuess, true, slack);
     lexicon.findTypos(typed, offerGuess, slack);
@@ -107,7 +142,7 @@ export function createReader(lexicon, getVocabulary) {
 
   function findNames(typed, offer, { mayGuess, insists }, bestInShop) {
     const vocabulary = getVocabulary();
-    if (typed.text.length < 3) return;
+    if (typed.text.length < 3 || HALF_LETTER.test(typed.text)) return;
     // A fragment is not said as an English word would be: "sug" is not saag.
     const [said, cost] = isFragment(typed.text)
       ? [{ ...typed, sounds: typed.sounds.slice(0, 1) }, COST.soundOfFragment]
@@ -125,19 +160,36 @@ export function createReader(lexicon, getVocabulary) {
     vocabulary.findTypos(typed, atLeast(QUALITY.twoTypos, offer));
   }
 
+  // साबु is on its way to साबुन, and so finds soap. A few Latin letters are likelier to begin one of the shop's own words.
+  function readAsBeginning(text, listed, insists) {
+    const reading = { words: new Map(), phrases: [] };
+    const isHindi = isDevanagari(text);
+    const isLongEnough = isHindi ? text.length > 1 : text.length >= LONGEST_FRAGMENT && !beginsShopWord(text);
+    if (!isLongEnough || (listed && !(insists && isHindi))) return reading;
+    const names = collect((offer) => getVocabulary().findLonger({ text }, offer));
+    // A name of several words counts once its first word is behind: "kalimi", but not "kal".
+    for (const name of names.keys())
+      if (name.words.length > 1 && text.length <= name.words[0].length) names.delete(name);
+    translate(reading, names, false, true);
+    return reading;
+  }
+
   const readWord = (text, effort) =>
     cached(`word ${effort.mayGuess} ${effort.insists} ${effort.hasContext} ${text}`, () => {
       const typed = toSpoken(text);
       const listed = getVocabulary().get(text);
+      const begun = readAsBeginning(text, listed, effort.insists);
+      const beginsName = begun.words.size + begun.phrases.length > 0;
       const words = collect((offer) => {
         if (listed) findListedWord(typed, listed, offer, effort.insists);
-        else findOtherWord(typed, offer, effort);
+        else findOtherWord(typed, offer, effort, beginsName);
         if (valueOfWord(text)) findNumber(String(valueOfWord(text)), offer, false);
       });
       const names = collect((offer) =>
         listed ? offer(listed, QUALITY.exact) : findNames(typed, offer, effort, bestOf(words)),
       );
-      const reading = { words, phrases: [] };
+      for (const [word, quality] of begun.words) keepBest(words, word, quality);
+      const reading = { words, phrases: begun.phrases, beginsName };
       translate(reading, names, effort.insists);
       return reading;
     });
@@ -150,16 +202,26 @@ export function createReader(lexicon, getVocabulary) {
       }),
     );
 
+  // The shop's words that are this word, in any spelling or as a numeral.
+  function spellingsOf(text) {
+    const number = isDigits(text) ? text : valueOfWord(text);
+    if (!number) return wholeWordsFor(text);
+    const forms = [String(number), englishWordFor(Number(number)), ROMAN_NUMERALS[number]];
+    return new Map(forms.filter(isHeld).map((form) => [lexicon.get(form), QUALITY.exact]));
+  }
+
   // "parleg" is "parle" and then "g". Short pieces are everywhere, so they must be side by side in the name.
   function splitsOf(text, insists, before = []) {
     const phrases = [];
+    // A word that is already known is cut only into words spelt as the shop spells them.
+    const isKnown = !insists && !isDevanagari(text) && (isHeld(text) || getVocabulary().get(text));
     for (let cut = 1; cut < text.length; cut++) {
-      if (INSIDE_SYLLABLE.test(text[cut])) continue;
+      if (INSIDE_SYLLABLE.test(text[cut]) || (isKnown && !isHeld(text.slice(0, cut)))) continue;
       const parts = [...before, wholeWordsFor(text.slice(0, cut))];
       if (parts.at(-1).size === 0) continue;
       const after = text.slice(cut);
       for (const rest of new Set([after, after.replace(LEADING_AND, '')])) {
-        const mayGuess = isDevanagari(rest) || (cut > 2 && rest.length > 3);
+        const mayGuess = isDevanagari(rest) || (!isKnown && cut > 2 && rest.length > 3);
         const last = readWord(rest, { mayGuess, insists: false }).words;
         const mustAdjoin = cut < (insists ? 3 : 4) || rest.length < 3;
         if (last.size > 0) phrases.push({ parts: [...parts, last], quality: QUALITY.respaced, mustAdjoin });
@@ -174,17 +236,19 @@ export function createReader(lexicon, getVocabulary) {
     return cached(`term ${insists} ${hasContext} ${text}`, () => {
       // An order tries its "teen" and "kilo" as parts of names, and they are no slips.
       const mayGuess = !startsNumber(text) && !MEASURE_WORDS.has(text);
-      const { words, phrases } = readWord(text, { mayGuess, insists, hasContext });
+      const { words, phrases, beginsName } = readWord(text, { mayGuess, insists, hasContext });
       const listed = getVocabulary().get(text);
       const maySplit =
         mayGuess &&
+        (insists || !beginsName) &&
         !listed?.isSeldomStocked &&
         text.length > (isHeld(text) || listed || (isFragment(text) && !insists) ? 5 : 2);
       return { words, phrases: maySplit ? [...phrases, ...splitsOf(text, insists)] : phrases };
     });
   }
 
-  // Not where it is part of another thing's name: "meetha soda" is not soda, nor "milk powder" milk.
+  // Whether a term only describes, and so may be left out. It may not when it is part of a thing's name:
+  // "meetha soda" is not soda, nor "milk powder" milk.
   function isQuality(terms, at) {
     const { get } = getVocabulary();
     const isPaired = (first) =>
@@ -205,6 +269,7 @@ export function createReader(lexicon, getVocabulary) {
   return {
     read,
     doubt,
+    spellingsOf,
     ...createJoinedReader({ lexicon, getVocabulary, cached, translate, splitsOf }),
     isPackaging: (text) => getVocabulary().get(text)?.role === ROLE.packaging,
     isQuality,

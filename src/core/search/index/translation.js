@@ -45,18 +45,22 @@ export function createTranslator(lexicon, getVocabulary, cached) {
     reading.phrases.push({ parts, quality, mustAdjoin: false });
   }
 
-  /** `names` maps the vocabulary's entries to how well each matched what was typed. */
-  return function translate(reading, names, insists) {
+  /** `names` maps the vocabulary's entries to how well each matched what was typed. `areBegun` trusts an unfinished one. */
+  return function translate(reading, names, insists, areBegun = false) {
     const best = bestOf(names);
-    const isGuess = best < QUALITY.sameSound;
+    const isGuess = best < QUALITY.sameSound && !areBegun;
     const things = new Set();
     for (const [name, quality] of names) {
-      if (quality < best - 2 || (isGuess && name.role <= ROLE.description)) continue;
+      if (
+        quality < best - 2 ||
+        ((isGuess || (areBegun && !name.things[0].isBrand)) && name.role <= ROLE.description)
+      )
+        continue;
       name.things.forEach((thing) => things.add(thing));
     }
     const quality = isGuess ? best - COST.guessedName : best;
     // Each typed word bears this cost, and "chai masala" is Tea Masala no less than "chai" is tea.
-    const isPhrase = !isGuess && [...names.keys()].every(({ words }) => words.length > 1);
+    const isPhrase = !isGuess && !areBegun && [...names.keys()].every(({ words }) => words.length > 1);
     const cost = isPhrase ? COST.translatedPhrase : COST.translation;
     for (const thing of things) {
       for (const words of thing.names) addName(reading, words, quality - cost, insists);

@@ -149,5 +149,5 @@ export function createWordIndex(getVocabulary) {
     return added.length > 0;
   }
 
-  return { lexicon, documents, upsert, remove };
+  return { lexicon, documents, documentOf: (id) => documents[slots.get(id)], upsert, remove };
 }

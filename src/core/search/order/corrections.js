@@ -1,51 +1,125 @@
-import { readNumber } from '../text/numbers.js';
-import { amountsAt } from './amounts.js';
-import { isSoftBreak, RETRACTION } from './phrasing.js';
+import { hasQuantity } from './amounts.js';
 
-function longestAmountAt(tokens, at) {
-  const amounts = amountsAt(tokens, at);
-  return amounts.find(({ end }) => amounts.every((other) => other.end <= end));
+const sharesWords = (one, other) => one.words.every((word) => other.words.includes(word));
+
+// The line that a later mention is about: the same product, or else the same words, or else a product that fits them.
+function lineMeantBy(mention, lines) {
+  const others = lines.filter((line) => line !== mention && line.words);
+  return (
+    others.findLast(({ product }) => product && product === mention.product) ??
+    others.findLast((line) => sharesWords(mention, line)) ??
+    others.findLast(({ product }) => mention.choices.includes(product))
+  );
 }
 
-function lastAmountIn(tokens) {
-  let last;
-  for (let at = 0; at < tokens.length; at = Math.max(at + 1, last?.end ?? 0)) {
-    last = longestAmountAt(tokens, at) ?? last;
+// "do kilo nahi, teen" is still in kilos, and "das wale do nahi, teen" still the ₹10 pack.
+function correctedAmounts(old, fresh) {
+  if (fresh.count?.isBare && !old.count && old.measure && !old.measure.namesVariant) {
+    const { value } = fresh.count;
+    return { ...old, measure: { ...old.measure, amount: value >= 50 ? value : value * 1000 } };
   }
-  return last;
+  if (fresh.count?.isBare && !old.count && old.money && !old.money.namesVariant)
+    return { ...old, money: { ...old.money, value: fresh.count.value } };
+  if (fresh.count?.isBare && old.count)
+    return {
+      ...old,
+      ...fresh,
+      count: { ...old.count, isRange: false, value: fresh.count.value * (old.count.ofDozens ? 12 : 1) },
+    };
+  if (
+    !hasQuantity(fresh) ||
+    (fresh.count && old.count) ||
+    fresh.measure?.namesVariant ||
+    fresh.money?.namesVariant
+  )
+    return { ...old, ...fresh };
+  return old.rate ? { rate: old.rate, ...fresh } : fresh;
 }
 
-// Null when what follows the retraction is another item, and not only another amount.
-function withNewAmount(said, instead) {
-  const old = lastAmountIn(said);
-  if (!old) return null;
-  const fresh = longestAmountAt(instead, 0);
-  if (!fresh) return null;
-  const rest = instead.slice(fresh.end);
-  const namesItem = rest.length > 0 && !isSoftBreak(rest[0]) && !longestAmountAt(rest, 0);
-  if (old.end < said.length && namesItem) return null;
-  // "do kilo nahi, teen" is still in kilos.
-  const unitStart = fresh.isBare ? (readNumber(said, old.start)?.end ?? old.start) : old.end;
-  return [...said.slice(0, old.start), ...instead.slice(0, fresh.end), ...said.slice(unitStart), ...rest];
+// What a cue does depends on which side its item is: "Maggi cancel", "cancel Maggi", "no Maggi", "no, three".
+function actionOf({ kind, followsWord, leadsWord }, next) {
+  const leadsName = leadsWord && Boolean(next?.words);
+  const leadsBareName = leadsName && !hasQuantity(next.asked);
+  if (kind === 'no') return leadsBareName ? 'removeNext' : 'replace';
+  if (kind === 'removeEither')
+    return leadsBareName || (leadsName && !followsWord) ? 'removeNext' : 'removeLast';
+  return kind === 'removeLast' && leadsBareName && !followsWord ? 'removeNext' : kind;
 }
 
-/** Applies corrections of an amount. One that takes back a whole item stays, for `withoutRetracted`. */
-export function correctAmounts(clauses) {
-  const corrected = [];
-  for (const clause of clauses) {
-    const merged = clause[0] === RETRACTION && withNewAmount(corrected.at(-1) ?? [], clause.slice(1));
-    if (merged) corrected.pop();
-    corrected.push(merged || clause);
+/**
+ * Joins passages into one order, applying the corrections between them. Each passage has `cues` and `lines`, where a
+ * line is an item or else amounts with no name. `withAmounts(item, asked)` reads an item again.
+ */
+export function applyCorrections(passages, withAmounts) {
+  const lines = [];
+  const drop = (line) => lines.includes(line) && lines.splice(lines.indexOf(line), 1);
+  const swap = (line, fresh) => lines.splice(lines.indexOf(line), 1, fresh);
+  const restate = (line, { asked }) => swap(line, withAmounts(line, correctedAmounts(line.asked, asked)));
+
+  // "ek Maggi hata do" takes one from three, and "Maggi hata do" takes them all.
+  function remove(mention) {
+    const line = mention.words && lineMeantBy(mention, lines);
+    drop(mention);
+    if (!line) return;
+    const [kind, field] = mention.asked.count ? ['count', 'value'] : ['measure', 'amount'];
+    const left = line.asked[kind]?.[field] - mention.asked[kind]?.[field];
+    if (left > 0)
+      swap(line, withAmounts(line, { ...line.asked, [kind]: { ...line.asked[kind], [field]: left } }));
+    else drop(line);
   }
-  return corrected;
-}
 
-/** The items of clauses, less those taken back. "do kilo cheeni, nahi, gud" passes its amount on to the gud. */
-export function withoutRetracted(plans, withAmount) {
-  const kept = [];
-  for (const { items, retracts } of plans) {
-    const dropped = retracts && kept.pop();
-    kept.push(...items.map((item, at) => (dropped && at === 0 ? withAmount(item, dropped.asked) : item)));
+  // Each action may take the first of the `coming` lines.
+  const actions = {
+    removeLast: () => lines.length > 0 && remove(lines.at(-1)),
+
+    removeNext: (coming) => coming.length > 0 && remove(coming.shift()),
+
+    // "cheeni teen kilo kar do"
+    restateLast() {
+      const last = lines.at(-1);
+      const line = last && (last.words ? lineMeantBy(last, lines) : lines.at(-2));
+      if (!line?.words || !hasQuantity(last.asked)) return;
+      drop(last);
+      restate(line, last);
+    },
+
+    // "make it three", "actually three kilo sugar"
+    restateNext(coming) {
+      const [next] = coming;
+      const line = next && (next.words ? lineMeantBy(next, lines) : lines.at(-1));
+      if (!line?.words || Object.keys(next.asked).length === 0) return false;
+      restate(line, coming.shift());
+      return true;
+    },
+
+    replace(coming, { followsWord }) {
+      let wrong = lines.at(-1);
+      if (!wrong) return;
+      // In "…, cheeni nahi, gud", the cheeni only points at a line said earlier.
+      const earlier = wrong.words && followsWord && lineMeantBy(wrong, lines);
+      if (earlier || !wrong.words) drop(wrong);
+      wrong = earlier || wrong;
+      const [next] = coming;
+      // With nothing after it, "do kilo cheeni nahi" may be half a correction.
+      if (!next && !earlier && wrong.words && hasQuantity(wrong.asked))
+        return swap(wrong, { ...wrong, isGuess: true, check: 'quantity' });
+      if (!next) return followsWord && drop(wrong);
+      if (!next.words) return wrong.words && restate(wrong, coming.shift());
+      if (actions.restateNext(coming)) return;
+      if (!wrong.words) return (coming[0] = withAmounts(next, correctedAmounts(wrong.asked, next.asked)));
+      coming.shift();
+      swap(wrong, hasQuantity(next.asked) ? next : withAmounts(next, wrong.asked));
+    },
+  };
+
+  for (const passage of passages) {
+    const coming = [...passage.lines];
+    // "nahi nahi" is one correction, and so is "nahi, rehne do". Only "kar do" leaves room for another after it.
+    const named = passage.cues.map((cue) => ({ ...cue, action: actionOf(cue, coming[0]) }));
+    if (named[0]?.action === 'restateLast') actions[named.shift().action]();
+    const cue = named.find(({ action }) => action.startsWith('remove')) ?? named[0];
+    if (cue) actions[cue.action](coming, cue);
+    lines.push(...coming);
   }
-  return kept;
+  return lines;
 }

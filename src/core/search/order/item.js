@@ -1,166 +1,157 @@
-import { queryTerms } from '../index/query.js';
-import { startsNumber } from '../text/numbers.js';
-import { packSizeOf, sizeOfTerm } from '../text/sizes.js';
-import { isDigits, wordMap } from '../text/tokens.js';
-import { groceryVocabulary, ROLE } from '../vocabulary/vocabulary.js';
-import { isGive } from './phrasing.js';
-import { isWeighedOut, quantityFor } from './quantity.js';
+import { isDigits, wordSet } from '../text/tokens.js';
+import { isDescription, namesGoods, roleOf, thingsNamed } from '../vocabulary/meanings.js';
+import { ROLE } from '../vocabulary/vocabulary.js';
+import { hasQuantity, sortAmounts } from './amounts.js';
+import { CANDIDATES, findNamed, isChanceMatch, isLooseMatch } from './naming.js';
+import { POINTS } from './points.js';
+import { isWeighedOut, MISFIT, quantityFor } from './quantity.js';
 
 const MOST_CHOICES = 6;
-const CANDIDATES = 40;
-const LARGEST_BARE_COUNT = 24;
-const SAME_THING_MARGIN = 12;
-
-const SIZE_WORDS = wordMap([
-  [-1, 'small chhota chota chhoti choti chhote chote छोटा छोटी छोटे स्मॉल'],
-  [1, 'big large bada badi bade बड़ा बड़ी बड़े लार्ज'],
-]);
-
-// An order takes the reading whose items score most.
-const POINTS = {
-  item: -6,
-  noAmount: -5,
-  secondAmount: -2,
-  amountAfterName: -1,
-  amountOfEach: -3,
-  range: -2,
-  flavoursOnly: -16,
-  strayNumber: -14,
-  numberedName: 7,
-  bareSize: 3,
-  sizeInName: -3,
-  unknownItem: -45,
-  unknownWord: -6,
-};
-
-/** Sorts an item's amounts by kind, or gives null when they can't belong to one item. */
-function sortAmounts(amounts) {
-  const asked = {};
-  for (const amount of amounts) {
-    const held = asked[amount.kind];
-    if (!held) asked[amount.kind] = amount;
-    else if (amount.kind !== 'measure' || asked.size || held.namesVariant === amount.namesVariant)
-      return null;
-    else [asked.size, asked.measure] = held.namesVariant ? [held, amount] : [amount, held];
-  }
-  return (asked.size && asked.count) || (asked.money && asked.measure && (asked.count || asked.size))
-    ? null
-    : asked;
-}
+const BUNCHES = wordSet('bunch bunches gaddi guchha गड्डी गुच्छा');
+const GUESSED_NAME = -8;
+const LARGEST_PLAIN_COUNT = 12;
+// Enough that no convenient pack size turns salt into rock salt.
+const OTHER_KIND_COST = 12;
+const SIDELINE_COST = 1.5;
+// Nobody gets one of these without asking for it. When it was asked for, every match bears the same cost.
+const VARIETY =
+  /\b(?:brown|black|raw|organic|lite|diet|dark|mix|frozen|roasted|kids|baby|tukda|basmati|multi ?grains?|with)\b/i;
+const VARIETY_COST = 3;
+// Of two products that fit alike, the cheaper is the plainer. These points multiply the log of the ratio.
+const THRIFT = { sameWeight: 2.5, otherwise: 0.5, most: 3 };
+// A learned product gives way only when it doesn't come in the size or at the price asked for.
+const LEARNED_LEAD = { withSize: 13, otherwise: 40 };
 
 // "ek kilo cheeni do" ends in "give", and "Bisleri 5 litre wali do" and "Colgate 100 gram do" in "two".
-function withoutGive({ before, after, tokens }, [match]) {
+function withoutGive({ before, after, endsClause }, [match]) {
   const last = after.at(-1);
   const others = [...before, ...after.slice(0, -1)];
-  const mayBeGive = last?.isBare && last.end === tokens.length && isGive(tokens[last.start]);
+  const mayBeGive = last?.isBare && endsClause && ['do', 'दो'].includes(last.word) && last.value === 2;
   const isPackSize = (amount) =>
     amount.kind === 'measure' &&
     after.includes(amount) &&
-    isDigits(tokens[amount.start]) &&
+    isDigits(amount.word) &&
     match &&
     !isWeighedOut(match.record);
-  return mayBeGive && others.some((amount) => !amount.namesVariant && !isPackSize(amount))
-    ? others
-    : [...before, ...after];
+  const isQuantity = (amount) => amount.kind !== 'packing' && !amount.namesVariant && !isPackSize(amount);
+  return mayBeGive && others.some(isQuantity) ? others : [...before, ...after];
 }
 
-// "5 Star" and "Seven Up" hold a number, and show it by matching word for word. "Colgate 100" ends in a size.
-function scoreNumbersInName(name, { termsInOrder }) {
-  const terms = queryTerms(name);
-  const followsInName = (at) => (termsInOrder & (1 << at)) !== 0;
-  const points = terms.map((term, at) => {
-    const isLast = at === terms.length - 1;
-    if (!startsNumber(term)) return 0;
-    if (sizeOfTerm(term)) return POINTS.sizeInName;
-    if (followsInName(at + 1)) return POINTS.numberedName;
-    if (at > 0 && isLast && term > LARGEST_BARE_COUNT) return POINTS.bareSize;
-    if (followsInName(at)) return isLast ? POINTS.strayNumber / 2 : 0;
-    return POINTS.strayNumber;
-  });
-  return points.reduce((sum, each) => sum + each, 0);
-}
+const isProduce = (words) =>
+  words.every((word) => roleOf(word) === ROLE.ingredient || isDescription(word)) &&
+  words.some((word) => thingsNamed(word)[0]?.isProduce);
 
-const isLargeBareCount = (amount) => amount.isBare && amount.value > LARGEST_BARE_COUNT;
-
-function scoreAmounts(amounts, after) {
-  if (amounts.length === 0) return POINTS.noAmount;
-  if (amounts.some(isLargeBareCount)) return POINTS.strayNumber;
-  if (amounts.some(({ isEach }) => isEach)) return POINTS.amountOfEach * amounts.length;
-  const range = amounts.some(({ isRange }) => isRange) ? POINTS.range : 0;
-  return range + (amounts.length - 1) * POINTS.secondAmount + (after.length > 0 ? POINTS.amountAfterName : 0);
-}
-
-function isProduce(words) {
-  const names = words.map(
-    (word) => groceryVocabulary().get(word) ?? groceryVocabulary().get(word.slice(0, -1)),
-  );
-  return (
-    names.every((name) => name?.role <= ROLE.ingredient) && names.some(({ things }) => things[0].isProduce)
-  );
-}
-
-// "chhota Colgate" is the smallest one, unless the word is part of a name, as in "chhoti elaichi".
-function findMatches(words, rank) {
-  const matches = rank(words.join(' '), CANDIDATES);
-  const direction = words.map((word) => SIZE_WORDS.get(word)).find(Boolean);
-  if (!direction || (matches.length > 0 && !matches[0].isDoubtful)) return matches;
-  const sizeOf = ({ record }) => record.salePricePaise ?? packSizeOf(record.name)?.amount ?? 0;
-  const all = rank(words.filter((word) => !SIZE_WORDS.has(word)).join(' '), CANDIDATES);
-  return all
-    .filter(({ score, isUsual }) => score >= all[0].score - SAME_THING_MARGIN && (isUsual || !all[0].isUsual))
-    .sort((one, other) => direction * (sizeOf(other) - sizeOf(one)))
-    .map((match, place) => ({ ...match, score: -place }));
+// The match whose name and quantity suit best together. Matches come best name first, so most are never weighed.
+function choose(matches, asked, shop) {
+  const lead = LEARNED_LEAD[asked.measure || asked.money ? 'withSize' : 'otherwise'];
+  const thrift = asked.money || asked.rate ? 0 : THRIFT[asked.measure ? 'sameWeight' : 'otherwise'];
+  let best = null;
+  for (const match of matches) {
+    const { record } = match;
+    const named =
+      match.score +
+      (match.learnedWord ? lead : 0) -
+      (match.isOtherKind ? OTHER_KIND_COST : 0) -
+      (match.isUsual ? 0 : SIDELINE_COST);
+    if (best && named + THRIFT.most - (isWeighedOut(record) ? MISFIT.weighedOut : 0) <= best.worth) continue;
+    const quantity = quantityFor(record, asked, shop.usualQtyMilli(record.id));
+    const worth = named - quantity.misfit - (VARIETY.test(record.name) ? VARIETY_COST : 0);
+    const cost = record.salePricePaise * quantity.qtyMilli;
+    const isComparable =
+      cost > 0 && best?.cost > 0 && !(quantity.isGuess && asked.measure) && !best.match.popularity;
+    const saving = isComparable
+      ? Math.max(-THRIFT.most, Math.min(THRIFT.most, thrift * Math.log(best.cost / cost)))
+      : 0;
+    if (!best || worth + saving > best.worth) best = { match, quantity, worth, cost };
+  }
+  return best;
 }
 
 /**
- * Reads one item from its name's `words` and the amounts said `before` and `after` them.
- * Gives `{ item, score, isWholeName }`, or null when the amounts can't belong together.
+ * The item for a name's `words` and the amounts `asked`, with a `score` of 0 or less for how well this shop serves it.
+ * `said` may be an earlier item with other amounts.
  */
-export function readItem(parts, rank) {
-  const { words, after } = parts;
-  const matches = findMatches(words, rank);
-  const amounts = withoutGive(parts, matches);
-  const asked = sortAmounts(amounts);
-  if (!asked) return null;
-  if (asked.count && !asked.count.ofPacks && isProduce(words))
-    asked.count = { ...asked.count, ofProduce: true };
-
+export function toItem(said, shop, found = findNamed(said.words, shop)) {
+  const { words, mayBeUnfinished, place } = said;
+  const { count, measure, size = measure, money, rate } = said.asked;
+  const asked =
+    count && !count.ofPacks && isProduce(words)
+      ? { ...said.asked, count: { ...count, ofProduce: true } }
+      : said.asked;
   const name = words.join(' ');
-  const score = POINTS.item + scoreAmounts(amounts, after);
-  const choices = matches
-    .map((match) => ({ match, ...quantityFor(match.record, asked) }))
-    .sort((one, other) => other.match.score - other.misfit - (one.match.score - one.misfit));
-  if (choices.length === 0) {
-    const strays = words.filter(startsNumber).length * 2 * POINTS.strayNumber;
+  const item = { name, words, asked, mayBeUnfinished, place };
+  const hasBareNumber = [measure, money, rate].some((amount) => amount?.isBare);
+  let best = choose(found.matches, asked, shop);
+  if (!best) {
+    const { qtyMilli } = quantityFor({ name: '', unit: measure ? 'kg' : 'pcs' }, asked);
     return {
-      item: {
-        name,
-        asked,
-        product: null,
-        qtyMilli: quantityFor({ name: '', unit: 'kg' }, asked).qtyMilli,
-        choices,
-      },
-      score: score + POINTS.unknownItem + words.length * POINTS.unknownWord + strays,
-      isWholeName: false,
+      item: { ...item, product: null, qtyMilli, choices: [] },
+      score: found.score + (hasBareNumber ? POINTS.loneAmount / 2 : 0),
     };
   }
+  // Among many products of one name, the pack of the right size may not have been in the first few.
+  if (
+    size &&
+    best.quantity.misfit > MISFIT.slight &&
+    found.matches.length >= CANDIDATES &&
+    found.score === 0
+  ) {
+    const sized = choose(shop.rank(`${name} ${size.amount} ${size.base}`, MOST_CHOICES), asked, shop);
+    if (sized?.worth - MISFIT.slight > best.worth) best = sized;
+  }
 
-  const [{ match, misfit, ...quantity }] = choices;
-  // A large bare number after a packet's name is a size that this shop lacks, not a count: "Colgate 150".
-  if (after.some(isLargeBareCount) && !isWeighedOut(match.record)) return null;
-  const products = choices.slice(0, MOST_CHOICES).map((choice) => choice.match.record);
-  // "aloo pyaz" is two things sooner than "Potato Crackers, Cream and Onion".
-  const shape = words.length > 1 && match.isFlavoursOnly ? POINTS.flavoursOnly : 0;
-  return {
-    item: {
-      name,
-      asked,
-      product: match.record,
-      ...quantity,
-      isDoubtful: match.isDoubtful,
-      choices: products,
-    },
-    score: score + shape + match.fit - misfit / 2 + scoreNumbersInName(name, match),
-    isWholeName: match.isWholeName,
-  };
+  const { match } = best;
+  const { misfit, ...quantity } = best.quantity;
+  const others = found.matches.slice(0, 2 * MOST_CHOICES).map(({ record }) => record);
+  // "do kilo Nasik pyaz" is onions, though a "sweet potato" is no potato.
+  const isOnlyVariety =
+    words.length === 2 &&
+    hasQuantity(asked) &&
+    !match.isOtherKind &&
+    isProduce(words.slice(1)) &&
+    !namesGoods(words[0]) &&
+    !namesGoods(words.join(''));
+  // A guessed name and an odd quantity would each pass alone.
+  const isOddTwice =
+    found.score + match.fit <= GUESSED_NAME && count?.isBare && count.value > LARGEST_PLAIN_COUNT;
+  Object.assign(item, quantity, {
+    product: match.record,
+    isDoubtful:
+      (found.isDoubtful && !isOnlyVariety) ||
+      isOddTwice ||
+      isLooseMatch(found.words ?? words, match, mayBeUnfinished),
+    learnedWord: match.learnedWord,
+    choices: [...new Set([match.record, ...others])].slice(0, MOST_CHOICES),
+  });
+  const score =
+    found.score +
+    match.fit -
+    Math.max(0, misfit) / 2 +
+    (hasBareNumber && quantity.check === 'price' ? POINTS.loneAmount : 0) +
+    (words.length > 1 && match.isFlavoursOnly ? POINTS.flavoursOnly : 0) +
+    (isChanceMatch(found.words ?? words, match) ? POINTS.chanceMatch : 0) +
+    (match.popularity > 0 ? 0 : POINTS.neverSold);
+  return { item, score };
+}
+
+/** Looks up an item piece of `listPieces`. */
+export function readItem(piece, shop, mayBeUnfinished) {
+  const { main, late } = piece;
+  // A description said late belongs before the name: "namak, kala wala" is kala namak.
+  const words = !late
+    ? main.name
+    : late.describes
+      ? [...late.name, ...main.name]
+      : [...main.name, ...late.name];
+  // A bunch of dhaniya is the leaves, not the seeds.
+  const isBunch = [...piece.before, ...piece.after].some(({ unit }) => BUNCHES.has(unit));
+  const leaves = isBunch
+    ? shop.rank(`${words.join(' ')} leaves`, CANDIDATES).filter((match) => !match.isDoubtful)
+    : [];
+  const found = leaves.length > 0 ? { matches: leaves, score: 0 } : findNamed(words, shop);
+  const asked = sortAmounts(withoutGive(piece, found.matches));
+  const read = toItem({ words, asked, mayBeUnfinished }, shop, found);
+  // Only the catalogue can show that words said apart are one name.
+  const isUnproven = late && !late.describes && (!read.item.product || read.item.isDoubtful);
+  return isUnproven ? { ...read, score: read.score + POINTS.unknownItem } : read;
 }

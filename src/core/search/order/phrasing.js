@@ -1,113 +1,233 @@
+import once from 'lodash/once.js';
 import { startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS } from '../text/sizes.js';
-import { isMark, tokenise, wordMap, wordSet } from '../text/tokens.js';
+import { fold, isDigits, isMark, tokenise, wordSet } from '../text/tokens.js';
+import * as talk from '../vocabulary/talk.js';
+import { namesGoods, thingsNamed } from '../vocabulary/meanings.js';
+import { groceryVocabulary } from '../vocabulary/vocabulary.js';
+import { amountsAt, isLink, isUnit, PACKETS } from './amounts.js';
+import { findKhataName } from './khata.js';
+import { MAYBE_A_COUNT, withoutLayout } from './layout.js';
+import { mendAmounts } from './mishearing.js';
 
-const MOST_TOKENS = 80;
+/** What parted a word from the one before it, weakest first. */
+export const GAP = { none: 0, talk: 1, pause: 2, conjunction: 3, line: 4 };
 
+const MARK_GAPS = { '(': GAP.talk, ',': GAP.pause, '।': GAP.pause, '+': GAP.conjunction, '\n': GAP.line };
 // "and" may also be part of a name, as in "Hide and Seek".
-const SOFT_BREAKS = wordSet('and & plus एंड एण्ड ऐंड प्लस');
-const BREAKS = new Set([...wordSet('aur or phir fir then also tatha और फिर तथा , ; + ।'), '\n']);
+const ANDS = wordSet('and & n nd एंड एण्ड ऐंड');
+const PLUS = wordSet('plus प्लस');
+const HEADINGS = wordSet(talk.HEADINGS);
+const LENTILS = wordSet('dal daal डाल');
+// A number beside one of these is a time, an address or a payment.
+const AFTER_OTHER_NUMBER = wordSet(`
+  baje bje am pm oclock minute minutes min mins ghanta ghante hour hours din days km tarikh baat baar th nd rd st floor
+  january february march april june july august september october november december
+  udhar udhaar cash nakad nagad upi baki baaki jama advance note
+  बजे मिनट घंटा घंटे दिन तारीख बात उधार नकद नगद कैश बाकी जमा नोट`);
+const BEFORE_OTHER_NUMBER = wordSet(`
+  flat house room plot sector block gali ward tower wing phase makan pin total paid baki baaki balance
+  फ्लैट मकान सेक्टर गली वार्ड टोटल कुल बाकी`);
+const NUMBER_SIGNS = wordSet('no number नंबर rs ₹ rupaye rupay rupees रुपये रुपए a b c d');
+const LONGEST_PHRASE = 4;
+const LEAST_FIT_OF_NAME = -10;
 
-const ONE_MORE = wordSet('aur और more');
+export const isAnd = (token) => ANDS.has(token);
 
-const COURTESIES = wordSet(`
-  bhaiya bhaiyya bhai bhaisahab uncle please plz mujhe humko hame hamein zara jara bhi bas chahiye chaiye chahie
-  dena dedo dediye dijiye dijie dijiyega deejiye dedena haan han ok okay accha achha get give me want need add some of thoda thodi
-  भैया भइया भाई भाईसाहब अंकल प्लीज मुझे हमको हमें जरा भी बस चाहिए चाहिये देना देदो दीजिए दीजिये दीजिएगा ऐड ऑफ
-  थोड़ा थोड़ी हां अच्छा ओके
-  hello sir madam didi bhaiyaji mereko muje hume yaar dijiyo dijiega kardo karo dalo daalo likho jodo lena lene hai hain
-  sahab saab suno suniye aunty beta sethji साहब सुनो सुनिए आंटी बेटा सेठजी arre are अरे matlab मतलब balki बल्कि tha na naa ना toh तो you kindly thanks हेलो सर मैडम दीदी मेरेको यार करो डालो लिखो जोड़ो लेना लेने लेनी है हैं था कृपया गिव
-  sirf keval lagbhag kareeb karib jaldi abhi dikhao dikhana dikha lao lana laao laiye milega milegi milenge kya thi bhejo bhejna nikalo tolo
-  सिर्फ केवल लगभग करीब जल्दी अभी दिखाओ दिखाना लाओ लाना लाइए मिलेगा मिलेगी मिलेंगे क्या थी थे भेजो भेजना निकालो तोलो`);
-// The "do" after one of these means "give", not "two".
-const VERB_STEMS = wordSet(
-  'de kar likh rakh tol bhej nikal jod laga la pakda pakad bandh baandh dikha dila taul chadha ला पकड़ा बांध दिखा दिला चढ़ा लगा दे डाल कर लिख रख तोल तौल भेज निकाल जोड़',
-);
-const VERB_ENDINGS = wordSet(
-  'do dena dijiye dijie dijiyega dein den dijiyo दीजिएगा दियो दो देना दीजिए दीजिये दें',
-);
-const phraseSet = (phrases) => new Set(phrases.split(', '));
-const SET_PHRASES = phraseSet(
-  'i want, i need, id like, ill take, can i, can you, could you, i have, i would, would like, i will, will take, thank you, mere ko, mere liye, pack kar, ' +
-    'मेरे को, मेरे लिए, पैक कर, भैया जी, bhaiya ji, aur nahi, और नहीं, daal dena, daal dijiye, aur kuch, bas itna, बस इतना, thats all',
-);
-const TWO_WORD_BREAKS = phraseSet(
-  'uske baad, uske bad, iske baad, iske bad, saath me, saath mein, sath me, sath mein, after that, ' +
-    'उसके बाद, इसके बाद, साथ में, इसके अलावा',
-);
+const spellOut = (pattern) =>
+  pattern
+    .trim()
+    .split(/\s+/)
+    .map((choices) => choices.split('|'))
+    .reduce((starts, words) => starts.flatMap((start) => words.map((word) => `${start} ${word}`)));
 
-export const RETRACTION = 'nahi';
-const RETRACTIONS = wordSet('nahi nahin nhi sorry cancel नहीं नही सॉरी कैंसिल');
-// "no" by itself is in too many names: "Godrej No 1", "No Onion".
-const RETRACTING_PHRASES = /\b(?:no,? (?:no|wait)|i mean|make (?:it|that)|rehne do)\b|रहने दो/gi;
+/** Each phrase that is no part of an item, with its kind. */
+export const talkPhrases = once(() => {
+  const lists = {
+    smallTalk: talk.SMALL_TALK,
+    filler: talk.FILLERS,
+    asking: `${talk.ASKING},${talk.COMPOUND_VERBS}`,
+    address: talk.FORMS_OF_ADDRESS,
+    conjunction: talk.CONJUNCTIONS,
+    afterPurpose: talk.AFTER_PURPOSE,
+    beforePurpose: talk.BEFORE_PURPOSE,
+    ...talk.CUES,
+  };
+  const kinds = new Map();
+  for (const [kind, list] of Object.entries(lists)) {
+    for (const pattern of fold(list).trim().split(/,\s*/)) {
+      for (const phrase of pattern.includes('|') ? spellOut(pattern) : [pattern]) kinds.set(phrase, kind);
+    }
+  }
+  return kinds;
+});
 
-// Recognisers write डेढ़, ढाई and सवा दो as times of day.
-const CLOCK_TIME = /\b(\d{1,2}):(00|15|30|45)\b/g;
-const withoutClockTimes = (text) =>
-  text.replace(CLOCK_TIME, (_, hours, minutes) => Number(hours) + minutes / 60);
+const isPlainWord = (token) =>
+  token !== undefined &&
+  !isMark(token) &&
+  !startsNumber(token) &&
+  !MEASURE_WORDS.has(token) &&
+  !isLink(token);
 
-const LEAD_INS = /\bek kaa?m (?:karo|karna|kijiye)|एक काम (?:करो|करना|कीजिए|कीजिये)/gi;
+/** Whether two words come side by side in the name of a product or of a thing: "Uncle Chipps", "5 Star". */
+export const goTogether = (word, next, shop) =>
+  word !== undefined &&
+  next !== undefined &&
+  (groceryVocabulary().get(word + next)?.words.length > 1 || shop.areNeighbours(word, next));
 
-// Before a unit, these are numbers misheard: "to kg onion".
-const MISHEARD_NUMBERS = wordMap([
-  ['two', 'to too tu'],
-  ['four', 'for फॉर'],
-  ['sau', 'so'],
-  ['do', 'तो'],
-]);
-const asNumberBeforeUnit = (token, at, tokens) =>
-  (MEASURE_WORDS.has(tokens[at + 1]) && MISHEARD_NUMBERS.get(token)) || token;
-
-// "दसवाला", "आधाकिलो"
-const NUMBER_AND_UNIT = /^(.+)(वाल[ाीे]|किलो|ग्राम|पाव|सौ|[vw]al[aie]|kilo|gram|sau)$/;
-function unglue(token) {
-  const [, number, unit] = NUMBER_AND_UNIT.exec(token) ?? [];
-  return number && startsNumber(number) ? [number, unit] : token;
+function isInName(tokens, at, kind, shop) {
+  const [before, word, after] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (kind === 'conjunction') return PLUS.has(word) && isPlainWord(before) && goTogether(before, word, shop);
+  if (kind === 'no') {
+    // "Godrej No 1", though not "two Godrej, no, one".
+    const isPossible = isPlainWord(before) && goTogether(word, after, shop);
+    return isPossible && shop.rank(`${before} ${word} ${after}`, 1)[0]?.fit >= LEAST_FIT_OF_NAME;
+  }
+  const mayBeName = (token) => isPlainWord(token) && !isAnd(token) && !talkPhrases().has(token);
+  // A name may start or end with a small word, as "All Out" does, but seldom with one that joins a sentence.
+  if (kind === 'filler' || kind === 'beforePurpose')
+    return (
+      mayBeName(before) && mayBeName(after) && goTogether(before, word, shop) && goTogether(word, after, shop)
+    );
+  return (
+    (mayBeName(after) && goTogether(word, after, shop)) ||
+    (mayBeName(before) && goTogether(before, word, shop))
+  );
 }
 
-const isTwoWordCourtesy = (first, second) =>
-  (VERB_STEMS.has(first) && VERB_ENDINGS.has(second)) || SET_PHRASES.has(`${first} ${second}`);
+// "5 baje", "flat no 204", "500 rupaye udhar"
+function endOfOtherNumber(tokens, at, shop) {
+  let end = at + 1;
+  if (BEFORE_OTHER_NUMBER.has(tokens[at])) {
+    while (NUMBER_SIGNS.has(tokens[end]) || tokens[end] === ' - ') end += 1;
+    if (!isDigits(tokens[end]) || MEASURE_WORDS.has(tokens[end + 1]) || namesGoods(tokens[at - 1]))
+      return null;
+    return end + (NUMBER_SIGNS.has(tokens[end + 1]) ? 2 : 1);
+  }
+  if (!startsNumber(tokens[at])) return null;
+  if (NUMBER_SIGNS.has(tokens[end])) end += 1;
+  if (isLink(tokens[end])) end += 1;
+  if (!AFTER_OTHER_NUMBER.has(tokens[end])) return null;
+  const isInGoods = namesGoods(tokens[at - 1]) || namesGoods(tokens[end + 1]);
+  return isInGoods && goTogether(tokens[at], tokens[end], shop) ? null : end + 1;
+}
 
-export const isSoftBreak = (token) => SOFT_BREAKS.has(token);
+// The longest phrase of talk that starts at a token, as `{ kind, end }`, or null.
+function talkAt(tokens, at, shop) {
+  const numberEnd = endOfOtherNumber(tokens, at, shop);
+  if (numberEnd) return { kind: 'smallTalk', end: numberEnd };
+  let found = null;
+  let phrase = tokens[at];
+  for (let end = at + 1; end <= Math.min(tokens.length, at + LONGEST_PHRASE); phrase += ` ${tokens[end++]}`) {
+    // In "de do kilo lauki", one "do" serves twice.
+    const takesNumber =
+      startsNumber(tokens[end - 1]) && (MEASURE_WORDS.has(tokens[end]) || PACKETS.has(tokens[end]));
+    if (talkPhrases().has(phrase))
+      found = { kind: talkPhrases().get(phrase), end: takesNumber ? end - 1 : end };
+  }
+  if (!found) return null;
+  if (LENTILS.has(tokens[at])) {
+    // "cheeni daal do" ends in "put it in", and "chana daal do" in lentils.
+    const before = tokens[at - 1];
+    if (found.end === at + 1 || !isPlainWord(before) || thingsNamed(before)[0]?.isPulse) return null;
+    const followsTalk = (talkPhrases().get(before) ?? 'conjunction') !== 'conjunction';
+    return (followsTalk && !startsNumber(tokens[found.end])) || namesGoods(before) ? found : null;
+  }
+  return found.end === at + 1 && isInName(tokens, at, found.kind, shop) ? null : found;
+}
 
-export const isGive = (token) => token === 'do' || token === 'दो';
+// Runs of words that may be part of an item, each with the `gap` and the kinds of talk on either side of it.
+function toRuns(words, shop) {
+  const tokens = words.map(({ text }) => text);
+  const runs = [{ words: [], gap: GAP.line, cues: [] }];
+  let amountEnd = 0;
 
-// "cheeni daal do" ends in "put it in", and "chana dal do" in lentils.
-const withoutPutItIn = (clause) =>
-  clause.at(-1) === 'do' && clause.at(-2) === 'daal' && clause.length > 2 ? clause.slice(0, -2) : clause;
+  function part(gap, kind, isTalkNext) {
+    if (runs.at(-1).words.length > 0) {
+      runs.at(-1).after = kind;
+      runs.push({ words: [], gap, cues: [] });
+    }
+    const run = runs.at(-1);
+    // The "nahi" of "paise abhi nahi hain" corrects nothing.
+    if (kind === 'replace' && run.before === 'smallTalk' && isTalkNext) return;
+    if (kind in talk.CUES) run.cues.push({ kind, followsWord: run.gap < GAP.pause, leadsWord: true });
+    else if (gap >= GAP.pause) run.cues.forEach((cue) => (cue.leadsWord = false));
+    run.gap = Math.max(run.gap, gap);
+    if (kind !== 'filler') run.before = kind;
+  }
+
+  for (let at = 0; at < tokens.length; at++) {
+    const token = tokens[at];
+    const amounts = at < amountEnd ? [] : amountsAt(tokens, at);
+    const mayBeTalk = at >= amountEnd && (amounts.length === 0 || startsNumber(token) || isUnit(token));
+    const phrase = mayBeTalk && talkAt(tokens, at, shop);
+    const isFirst = runs.at(-1).words.length === 0;
+    if (phrase) {
+      part(
+        phrase.kind === 'conjunction' ? GAP.conjunction : GAP.talk,
+        phrase.kind,
+        talkPhrases().has(tokens[phrase.end]),
+      );
+      at = phrase.end - 1;
+    } else if (at < amountEnd || amounts.length > 0) {
+      amountEnd = Math.max(amountEnd, ...amounts.map(({ end }) => end));
+      runs.at(-1).words.push(words[at]);
+    } else if (isAnd(token) && (isFirst || !isPlainWord(tokens[at - 1]) || !isPlainWord(tokens[at + 1]))) {
+      part(GAP.conjunction, 'conjunction');
+    } else if (isMark(token) && !isAnd(token)) {
+      if (token === MAYBE_A_COUNT) runs.at(-1).mayLackCount = true;
+      if (token in MARK_GAPS) part(MARK_GAPS[token], token === '(' ? 'bracket' : 'mark');
+    } else if (!isFirst || !isLink(token)) runs.at(-1).words.push(words[at]);
+  }
+  return runs;
+}
+
+function settingOf({ words, before, after }) {
+  if (after === 'afterPurpose' || before === 'beforePurpose') return 'purpose';
+  if (after !== 'asking' && words.every(({ text }) => HEADINGS.has(text))) return 'heading';
+  if (before === 'bracket') return 'bracket';
+  const isTalk =
+    after === 'smallTalk' || after === 'address' || (before === 'smallTalk' && after !== 'asking');
+  return isTalk ? 'talk' : null;
+}
+
+function isLoneAmount({ words }) {
+  const tokens = words.map(({ text }) => text);
+  return amountsAt(tokens, 0).some(({ end }) => end === tokens.length);
+}
 
 /**
- * An order as runs of tokens, cut where the speaker surely moved to the next item, and without courtesies.
- * A run that takes back what came before it starts with `RETRACTION`.
- * `isInName(word, next)` keeps a courtesy that is part of a product's name, as in "Uncle Chipps".
+ * An order as `passages` that can be read apart from each other, and the `customerName` whose khata it goes in.
+ * A passage starts at each line, and after the `cues` of a correction. Its `words` leave out the talk, and each has
+ * its `text`, the `gap` before it, and the `setting` that it was said in: talk, purpose, heading, bracket or null.
  */
-export function toClauses(text, isInName = () => false) {
-  const tokens = tokenise(
-    withoutClockTimes(text)
-      .replaceAll('/-', ' rs ')
-      .replace(LEAD_INS, '')
-      .replace(RETRACTING_PHRASES, RETRACTION),
-  )
-    .slice(0, MOST_TOKENS)
-    .flatMap(unglue)
-    .map(asNumberBeforeUnit);
-  const clauses = [[]];
-  tokens.forEach((token, at) => {
-    if (isTwoWordCourtesy(token, tokens[at + 1]) || isTwoWordCourtesy(tokens[at - 1], token)) return;
-    if (TWO_WORD_BREAKS.has(`${token} ${tokens[at + 1]}`)) return;
-    // "ek aur Lux" is one more.
-    if (ONE_MORE.has(token) && clauses.flat().length === 1 && startsNumber(clauses[0][0])) return;
-    const isAfterRetraction = clauses.at(-1).at(-1) === RETRACTION;
-    if (RETRACTIONS.has(token)) {
-      if (!isAfterRetraction) clauses.push([RETRACTION]);
-    } else if (BREAKS.has(token) || TWO_WORD_BREAKS.has(`${tokens[at - 1]} ${token}`)) {
-      // "nahi, teen kilo" goes on with the same item, and "nahi chahiye, ek Lux" with the next.
-      if (!isAfterRetraction || !isMark(token) || !RETRACTIONS.has(tokens[at - 1])) clauses.push([]);
-    } else if (
-      isMark(token) ? '&/₹'.includes(token) : !COURTESIES.has(token) || isInName(token, tokens[at + 1])
-    ) {
-      clauses.at(-1).push(token);
-    }
-  });
-  return clauses.map(withoutPutItIn).filter((clause) => clause.length > 0);
+export function toPassages(text, shop, isCustomer = () => false) {
+  const isGoods = (token) =>
+    namesGoods(token) || Boolean(groceryVocabulary().get(token)) || shop.hasWord(token);
+  const words = mendAmounts(
+    tokenise(withoutLayout(text)),
+    (token) => isGoods(token) || isLink(token) || talkPhrases().has(token),
+    shop.hasSound,
+  );
+  const name = findKhataName(
+    words.map((word) => word.text),
+    {
+      isCustomer,
+      isGoods: (token) => isGoods(token) && !talkPhrases().has(token),
+      isTalk: (token) => isAnd(token) || (talkPhrases().get(token) ?? 'address') !== 'address',
+    },
+  );
+  const nameWords = name ? words.splice(name.start, name.end - name.start, { text: ',' }) : [];
+
+  const passages = [];
+  for (const run of toRuns(words, shop)) {
+    const startsLine = run.gap === GAP.line && !isLoneAmount(run);
+    if (passages.length === 0 || run.cues.length > 0 || startsLine)
+      passages.push({ cues: run.cues, mayLackCount: run.mayLackCount, words: [] });
+    const setting = settingOf(run);
+    run.words.forEach(({ text, isUnsure }, at) =>
+      passages.at(-1).words.push({ text, isUnsure, setting, gap: at === 0 ? run.gap : GAP.none }),
+    );
+  }
+  return { passages, customerName: nameWords.map((word) => word.text).join(' ') || null };
 }

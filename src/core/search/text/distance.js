@@ -43,7 +43,7 @@ const DIFFERENT = 10;
 const SWAP_COSTS = {};
 for (const [cost, pairs] of [
   [3, 'ae ei ou ao au sj'],
-  [5, 'ai eo eu io iu jg Ck Cs Ct vb dr nm fp uv ov'],
+  [5, 'ai eo eu io iu jg Ck Cs Ct vb dr lr nm fp uv ov'],
 ]) {
   for (const [one, other] of pairs.split(' ')) {
     (SWAP_COSTS[one] ??= {})[other] = cost;
@@ -53,8 +53,11 @@ for (const [cost, pairs] of [
 const GAP_COSTS = { a: 3, e: 4, i: 4, o: 4, u: 4, h: 4, v: 6, n: 7, r: 8, s: 8 };
 const NO_SWAPS = {};
 
-/** How unlike two sounds are. Vowels count for little, since English spelling says little about them. */
-export function soundDistance(one, other, most) {
+/**
+ * How unlike two sounds are. Vowels count for little, since English spelling says little about them.
+ * With `asStart`, `one` is compared with the beginning of `other` that is most like it.
+ */
+export function soundDistance(one, other, most, asStart = false) {
   let last = [0];
   for (let column = 1; column <= other.length; column++) {
     last[column] = last[column - 1] + (GAP_COSTS[other[column - 1]] ?? DIFFERENT);
@@ -78,5 +81,5 @@ export function soundDistance(one, other, most) {
     if (least > most) return Infinity;
     last = current;
   }
-  return last[other.length];
+  return asStart ? Math.min(...last) : last[other.length];
 }

@@ -3,7 +3,7 @@ import { wordMap } from './tokens.js';
 // Hindi has a word of its own for every number below a hundred.
 export const HINDI = wordMap([
   [1, 'ek एक'],
-  [2, 'do दो'],
+  [2, 'do दो दोन'],
   [3, 'teen तीन'],
   [4, 'char chaar चार'],
   [5, 'panch paanch paach pach पांच पाच'],
@@ -101,7 +101,7 @@ export const HINDI = wordMap([
   [97, 'sattanve सत्तानवे'],
   [98, 'atthanve अट्ठानवे'],
   [99, 'ninyanve निन्यानवे'],
-  [0.5, 'aadha adha aadhi adhi aadhe adhe आधा आधी आधे aadah aada adhaa aadhaa addha'],
+  [0.5, 'aadha adha aadhi adhi aadhe adhe आधा आधी आधे aadah aada adhaa aadhaa addha ardha अर्धा'],
   [1.5, 'dedh ded derh dhed deedh dhedh डेढ़ डेढ डेड़ डेड'],
   [2.5, 'dhai dhaai dhayi dhaee adhai arhai ढाई अढ़ाई ढाइ'],
 ]);

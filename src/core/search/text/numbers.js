@@ -47,7 +47,7 @@ const SCALES = wordMap([
 
 const POINT = wordSet('point dashamlav पॉइंट प्वाइंट पाइंट दशमलव');
 const AND = wordSet('and एंड');
-const NUMBER_WORDS = new Set(
+export const NUMBER_WORDS = new Set(
   [HINDI, ENGLISH, ADJUSTERS, SCALES, POINT].flatMap((words) => [...words.keys()]),
 );
 

@@ -1,14 +1,15 @@
 import { MEASURED_UNITS } from '../../stock/units.js';
 import { readNumber, startsNumber } from './numbers.js';
+import { remembering } from './remember.js';
 import { isDigits, tokenise, wordMap } from './tokens.js';
 
 export const MEASURE_WORDS = wordMap([
   [
     MEASURED_UNITS.kg,
-    'kg kgs kilo kilos killo kilogram kilograms किलो किलोग्राम केजी किग्रा कीलो kilogramme keelo',
+    'kg kgs kilo kilos killo kilogram kilograms किलो किलोग्राम केजी किग्रा कीलो kilogramme keelo किलों',
   ],
-  [MEASURED_UNITS.g, 'g gm gms gr grm grms gram grams gramme graam ग्राम ग्रा'],
-  [MEASURED_UNITS.l, 'l lt ltr ltrs lit litre litres liter liters litar leetar लीटर लिटर ली'],
+  [MEASURED_UNITS.g, 'g gm gms gr grm grms gram grams gramme graam ग्राम ग्रा जीएम'],
+  [MEASURED_UNITS.l, 'l lt lts ltr ltrs lit litre litres liter liters litar leetar लीटर लिटर ली'],
   [
     MEASURED_UNITS.ml,
     'ml mls mili milli millilitre millilitres milliliter mililiter mililitre एमएल मिली मिलीलीटर',
@@ -47,11 +48,11 @@ export function sizeOfTerm(term) {
 }
 
 /** What one pack of a product holds, by its name. `each` differs from `amount` in a multipack: "4x100 g". */
-export function packSizeOf(name) {
+export const packSizeOf = remembering((name) => {
   const terms = toTerms(name);
   const at = terms.map(sizeOfTerm).findLastIndex(Boolean);
   if (at < 0) return null;
   const { amount, base } = sizeOfTerm(terms[at]);
   const pieces = (terms[at - 1] === 'x' && Number(terms[at - 2])) || 1;
   return { amount: amount * pieces, each: amount, base };
-}
+}, 2000);

@@ -1,6 +1,8 @@
 // A word's sound is a spelling that its variants share: चीनी, chini and cheeni are all "Cini".
 // Each rule runs once over many words joined by spaces, which is several times faster than word by word.
 
+import { remembering } from './remember.js';
+
 const pairUp = (letters, spellings) =>
   Object.fromEntries(spellings.split(' ').map((spelling, at) => [letters[at], spelling]));
 
@@ -105,7 +107,21 @@ export function allSounds(words) {
   });
 }
 
-export const toSpoken = (text) => ({ text, sounds: allSounds([text])[0] });
+export const toSpoken = remembering((text) => ({ text, sounds: allSounds([text])[0] }), 2000);
+
+/**
+ * How a word may start, if this half-typed Devanagari is its beginning. The vowel after the last letter is not known
+ * yet, and it decides whether an earlier "a" is said: कोलग alone is "kolag", but it begins "kolget".
+ */
+export function openingSounds(text) {
+  const goingOn = /[क-ह\u093c\u094d\u093e]$/.test(text)
+    ? allSounds([text.replace(/[\u094d\u093e]?$/, 'ी')])[0]
+    : [];
+  const beforeLips = text.endsWith('ं') ? toSpoken(text.replace(/ं$/, 'म')).sounds : [];
+  const sounds = [...toSpoken(text).sounds, ...beforeLips, ...goingOn.map((sound) => sound.slice(0, -1))];
+  // A typed "ा" is dropped only where Latin spelling may hide it, after the first syllable.
+  return [...new Set(sounds)].filter((sound) => sound && (!text.endsWith('ा') || /[aeiou]/.test(sound)));
+}
 
 /** The sound of a short word said letter by letter, as "MDH" is एमडीएच, or null. */
 export const soundOfInitials = (word) =>

@@ -20,7 +20,7 @@ nescafe, नेस्कैफे, नेसकैफे
 nestle, नेस्ले, नेसले
 nycil, नाइसिल, नायसिल
 parachute, पैराशूट
-parleg, पारलेजी
+parle g, parle ji, पारले जी
 pears, पियर्स, पीयर्स
 perk, पर्क
 real, रियल, रीयल

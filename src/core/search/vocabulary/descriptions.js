@@ -13,7 +13,7 @@ piece, pc, pcs, unit, u, nos, पीस, नग
 bunch, gaddi, गड्डी
 rs, mrp
 x
-fresh, taza, taja, ताजा, ताजी, फ्रेश
+fresh, taza, taaza, tazi, taazi, taja, ताजा, ताजी, फ्रेश
 pure, shudh, shuddh, शुद्ध, प्योर
 desi, deshi, देसी, देशी
 plain, sada, saada, सादा, सादी, प्लेन

@@ -8,7 +8,7 @@ brown rice, ब्राउन राइस
 wheat, gehu, gehun, gehoon, gahu, kanak, गेहूं, गेहू, व्हीट, gehoo, genhu, godhuma, gahun > lokwan, sharbati, sihori
 corn, maize, makka, makki, makai, makke, bhutta, makkai, bhutte, मक्का, मक्की, मकई, मक्के, भुट्टा, कॉर्न, भुट्टे
 pearl millet, bajra, bajri, bajre, बाजरा, बाजरे, बाजरी
-sorghum, jowar, jwar, jawar, jwari, ज्वार, जवार
+sorghum, jowar, jwar, jawar, jwari, ज्वार, जवार, jawari, ज्वारी, जवारी
 finger millet, ragi, nachni, nachani, mandua, रागी, नाचनी, मडुआ
 barley, jau, jav, जौ
 millet, mota anaj, मिलेट > bajra, jowar, ragi
@@ -49,10 +49,14 @@ makka atta, makki atta, makai atta, maize flour, मक्का आटा
 arrowroot, ararot, arrarot, अरारोट
 bran, chokar, चोकर, bhusi, husk, भूसी
 soya chunks, soya badi, soya bari, soya wadi, soya vadi, soyabean badi, nutrela, सोया बड़ी, सोयाबीन बड़ी, न्यूट्रेला
-dal, daal, dhal, lentil, pulses, दाल, दालें
 oats, jai, ओट्स, जई
 multigrain, मल्टीग्रेन
 bread crumbs, ब्रेड क्रम्ब्स
+`;
+
+// A form that a thing is sold in, which leaves it that thing: "toor" alone asks for Toor Dal.
+export const FORMS = `
+dal, daal, dhal, lentil, pulses, दाल, दालें, डाल, mogar, मोगर
 `;
 
 export const PULSES = `
@@ -154,7 +158,7 @@ dates, date, khajur, khajoor, खजूर, khajoor pind, pind khajur
 dry dates, chhuhara, chuhara, chuara, kharik, kharek, chhuare, chhuhare, छुहारा, छुआरा, खारक, छुहारे, छुआरे
 fig, anjeer, anjir, अंजीर
 apricot, khubani, khumani, jardalu, खुबानी
-peanut, groundnut, ground nut, moongfali, mungfali, moongphali, singdana, shengdana, sing dana, shing, sing, shenga, mumfali, मूंगफली, सींगदाना, पीनट, मूंगफल्ली, मूमफली, mungphali, falli, fali dana, chiniya badam, moongfalli
+peanut, groundnut, ground nut, moongfali, mungfali, moongphali, singdana, shengdana, sing dana, shing, sing, shenga, mumfali, मूंगफली, सींगदाना, पीनट, मूंगफल्ली, मूमफली, mungphali, falli, fali dana, falli dana, फल्ली, फल्ली दाना, फली दाना, chiniya badam, moongfalli
 fox nut, foxnut, makhana, makhane, lotus seeds, मखाना, मखाने
 chironji, charoli, चिरौंजी
 pine nut, chilgoza, चिलगोजा

@@ -9,7 +9,7 @@ import { HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY, TOILETRIES } from './goods.js'
 import { OTHER_TRADES } from './otherTrades.js';
 import { HONORIFICS, SHORT_FORMS } from './people.js';
 import { FRUIT, HERBS, VEGETABLES } from './produce.js';
-import { DRY_FRUIT, GRAINS, MILLED_GOODS, PULSES, SEASONINGS } from './staples.js';
+import { DRY_FRUIT, FORMS, GRAINS, MILLED_GOODS, PULSES, SEASONINGS } from './staples.js';
 
 /** What a word says about a product. The highest role in a name is what the product is: "Lemon Soap" is soap. */
 export const ROLE = { packaging: -1, description: 0, ingredient: 1, flavouring: 2, goods: 3 };
@@ -21,8 +21,11 @@ const GROCERY = [
   [ROLE.description, [DESCRIPTIONS]],
   [ROLE.description, [BRANDS], { isBrand: true }],
   [ROLE.description, [QUALITIES], { isQuality: true }],
-  [ROLE.ingredient, [GRAINS, PULSES, SEASONINGS, DRY_FRUIT, HERBS]],
+  [ROLE.ingredient, [GRAINS]],
+  [ROLE.ingredient, [PULSES], { isPulse: true }],
+  [ROLE.ingredient, [SEASONINGS, DRY_FRUIT, HERBS]],
   [ROLE.ingredient, [VEGETABLES, FRUIT], { isProduce: true }],
+  [ROLE.flavouring, [FORMS], { isForm: true }],
   [ROLE.flavouring, [MILLED_GOODS, FLAVOURING_FOODS]],
   [ROLE.goods, [PREPARED_FOODS, TOILETRIES, HOUSEHOLD_GOODS, PUJA_GOODS, STATIONERY]],
   [ROLE.description, [OTHER_TRADES], { isSeldomStocked: true }],
@@ -52,7 +55,8 @@ function readThings(sections) {
 
 function buildVocabulary(sections) {
   const entries = new Map();
-  for (const thing of readThings(sections)) {
+  const things = readThings(sections);
+  for (const thing of things) {
     for (const words of thing.names) {
       const text = words.join(''); // so that "kali mirch" and "kalimirch" are one name
       const { role, isSeldomStocked = false } = thing;
@@ -82,7 +86,7 @@ function buildVocabulary(sections) {
     if (!pairsByLastWord.has(last)) pairsByLastWord.set(last, new Map());
     pairsByLastWord.get(last).set(first, entry);
   });
-  return { ...lexicon, pairsEndingIn: (word) => pairsByLastWord.get(word) };
+  return { ...lexicon, things, pairsEndingIn: (word) => pairsByLastWord.get(word) };
 }
 
 /** The grocery vocabulary as a lexicon, built on first use so that it costs nothing as the app loads. */

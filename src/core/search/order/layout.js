@@ -1,0 +1,67 @@
+import { fold } from '../text/tokens.js';
+
+const LINE_BREAK = /[\r\n;|\u2028\u2029]+/;
+// WhatsApp puts "[06/01, 9:12 am] Name: " or "06/01/27, 9:12 am - Name: " before each copied message.
+const MESSAGE_HEADER =
+  /^\W*(?:\[[\d\s/.,:apm-]{8,30}\]|\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d\s?(?:[ap]m)? -)(?:[^:]{1,40}:)?/;
+const LINK_PHONE_OR_DATE =
+  /https?:\S+|(?:\+91[ -]?)?\b[6-9]\d{4}[ -]?\d{5}\b|\b\d\d?[/.-]\d\d?[/.-]\d{2,4}\b/g;
+const BULLET = /^(?:\d\ufe0f?\u20e3|\[[ x]?\]|[a-z]\)|[^a-z\d₹.\u0900-\u1fff])+/;
+const LIST_NUMBER = /^\d{1,3} ?(?:[.:](?!\d)|\.?[)\]])/;
+const FIRST_NUMBER = /^(\d{1,3})(?![\d/])(\.|\s*-)?/;
+const UNIT_FIRST = /^\s*(?:kg|kilo|g|gm|l|ltr|litre|किलो|लीटर)(?:\s|$)/;
+const NUMBER_IN_LINE = /(^|[\s,:])(\d\d?)[.)]\s+(?=\S)/g;
+const HEADING = /^[^\d,]*:[\s*_-]*$/;
+
+/** Left where a list number was taken out that may have been a count: "2 Amul butter 100 g" on a second line. */
+export const MAYBE_A_COUNT = ';';
+
+const SPELLINGS = [
+  // Recognisers write डेढ़, ढाई and सवा दो as times of day.
+  [/\b(\d{1,2}):(00|15|30|45)\b/g, (_, hours, minutes) => Number(hours) + minutes / 60],
+  [/((?:₹|\brs\.?) ?\d+),(\d{3})\b/g, '$1$2'],
+  [/\/-/g, ' rs '],
+  [/@/g, ' rate '],
+  [/×|\*(?= ?\d)/g, ' x '],
+  [/(\b(?:rs|kgs?|gms?|ltr?|pkts?|pcs?|nos?|dr|mr|doz)|रु|कि|ग्रा|ली)\./g, '$1 '],
+  [/\.+(?=\s|$)|\.{2,}|[?!•]/g, ','],
+];
+
+// "1. sabudana 9 kg 2. rajma 11 kg" is a list that has lost its line breaks.
+function breakAtListNumbers(line) {
+  let next = 1;
+  const broken = line.replace(NUMBER_IN_LINE, (whole, _, number) => {
+    if (Number(number) !== next) return whole;
+    next += 1;
+    return `\n${number}. `;
+  });
+  return next > 2 ? broken.split('\n') : line;
+}
+
+// With no dot after them, numbers that count up are list numbers only if the lines have quantities besides.
+function withoutListNumbers(lines) {
+  const numbered = lines.filter((line) => FIRST_NUMBER.test(line));
+  const rests = numbered.map((line) => line.replace(FIRST_NUMBER, ''));
+  const countsUp =
+    numbered.length > (numbered.every((line) => /^\d+\.\d/.test(line)) ? 2 : 1) &&
+    numbered.every((line, at) => parseInt(line, 10) === at + 1 && !UNIT_FIRST.test(rests[at])) &&
+    rests.filter((rest) => /\d/.test(rest)).length > numbered.length / 2;
+  return lines.map((line) =>
+    countsUp && !LIST_NUMBER.test(line)
+      ? line.replace(FIRST_NUMBER, (_, number) => (number > 1 ? `${MAYBE_A_COUNT} ` : ''))
+      : line.replace(LIST_NUMBER, ''),
+  );
+}
+
+/** The text of a message without what only lays it out: senders, list numbers, bullets and headings. */
+export function withoutLayout(text) {
+  const lines = fold(text)
+    .split(LINE_BREAK)
+    .map((line) => line.replace(MESSAGE_HEADER, '').replace(LINK_PHONE_OR_DATE, ',').replace(BULLET, ''))
+    .flatMap(breakAtListNumbers)
+    .filter((line, at, all) => at === all.length - 1 || !HEADING.test(line));
+  return SPELLINGS.reduce(
+    (plain, [from, to]) => plain.replace(from, to),
+    withoutListNumbers(lines).join('\n'),
+  );
+}
