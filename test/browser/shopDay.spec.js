@@ -1,6 +1,7 @@
 import { formatRupees, formatRupeesShort } from '../../src/core/money/format.js';
 import { createI18n } from '../../src/locales/createI18n.js';
 import { catalogueCsv, generateCatalogue } from '../support/generatedCatalogue.js';
+import { travelTo } from './support/clock.js';
 import { button, choice, expectTotal, field, scanByKeyboard } from './support/counter.js';
 import { expect, LAPTOP, SMALL_PHONE, test, waitUntilInstalled } from './support/fixtures.js';
 
@@ -97,7 +98,7 @@ for (const [title, language, hands, options] of [
     const tab = (name) => page.getByRole('tab', { name: new RegExp(`${t(`tabs.${name}`)}$`) });
     // The day stays clear of midnight, whenever the test runs.
     const openingMs = new Date().setUTCHours(4, 0, 0, 0);
-    await page.clock.setSystemTime(openingMs);
+    await travelTo(page, openingMs);
     await page.goto(server.ownerLink);
     await setUp(page, t, hands, language);
     await waitUntilInstalled(page);
@@ -106,7 +107,7 @@ for (const [title, language, hands, options] of [
     for (let number = 0; number < BILLS; number += 1) {
       if (number === 20) await context.setOffline(true);
       if (number === 30) {
-        await page.clock.setSystemTime(openingMs + HOUR_MS);
+        await travelTo(page, openingMs + HOUR_MS);
         await page.reload();
       }
       if (number === 40) await context.setOffline(false);
@@ -114,12 +115,13 @@ for (const [title, language, hands, options] of [
     }
 
     await press(tab('Bills'));
-    await press(page.getByTestId('bill-row').first());
+    // On a PC the newest bill is already open beside the table.
+    if (hands === byTouch) await press(page.getByTestId('bill-row').first());
     await press(button(page, t('bills.cancel')));
     await press(page.getByRole('dialog').getByRole('button', { name: t('bills.cancel') }));
     await expect(page.getByText(t('bills.wasCancelled'))).toBeVisible();
     tally.pop();
-    await page.goBack();
+    if (hands === byTouch) await page.goBack();
 
     await press(tab('Products'));
     await press(button(page, t('stock.tools.Delivery')));
@@ -134,7 +136,7 @@ for (const [title, language, hands, options] of [
     await expect(page.getByTestId('figure-netCash')).toHaveText(formatRupees(sum('cashPaise')));
 
     const second = await newDevice();
-    await second.page.clock.setSystemTime(openingMs + HOUR_MS);
+    await travelTo(second.page, openingMs + HOUR_MS);
     await second.page.goto(server.ownerLink);
     await expect(button(second.page, `Today's sales ${amount}`)).toBeVisible({ timeout: 60_000 });
   });

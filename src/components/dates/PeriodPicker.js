@@ -63,7 +63,7 @@ export function PeriodPicker({ period, today, onChange, kinds, inRow }) {
 
 const styles = StyleSheet.create({
   inRow: { flexDirection: 'row', alignItems: 'center' },
-  half: { flex: 1 },
+  half: { flex: 1, minWidth: 290 },
   stepper: {
     borderRadius: radius.card,
     borderWidth: 1,

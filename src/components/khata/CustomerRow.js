@@ -1,17 +1,29 @@
 import { memo } from 'react';
+import { dayText } from '../../core/calendar/dateText.js';
 import { formatPhone } from '../../core/contacts/phone.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { Initials } from '../common/Initials.js';
 import { ListCard } from '../common/ListCard.js';
+import { Text } from '../common/Text.js';
 import { BalanceBadge } from './BalanceBadge.js';
 
-export const CustomerRow = memo(function CustomerRow({ customer, hasTwin, onPress }) {
+export const CustomerRow = memo(function CustomerRow({ customer, isHighlighted, onPress }) {
   const { t } = useTranslation();
-  const details = [customer.phone && formatPhone(customer.phone), hasTwin && t('customers.twin')];
+  const details = [
+    customer.phone && formatPhone(customer.phone),
+    customer.dueSince && t('customers.dueSinceDay', { day: dayText(t, customer.dueSince) }),
+    customer.hasTwin && t('customers.twin'),
+  ];
   return (
     <ListCard
       title={customer.name}
-      subtitle={details.filter(Boolean).join('\n') || null}
+      tone={isHighlighted ? 'primary' : undefined}
+      chevron={isHighlighted}
+      subtitle={details.filter(Boolean).map((line) => (
+        <Text key={line} variant="caption" tone="neutral">
+          {line}
+        </Text>
+      ))}
       left={<Initials round name={customer.name} />}
       right={<BalanceBadge balancePaise={customer.balancePaise} />}
       onPress={() => onPress(customer)}

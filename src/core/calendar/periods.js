@@ -3,6 +3,8 @@ import moment from 'moment';
 // A period is { kind, from, to }, both days included. Its kind is day, week, month, year or range.
 const UNITS = { day: 'day', week: 'isoWeek', month: 'month', year: 'year' };
 
+export const PERIOD_KINDS = [...Object.keys(UNITS), 'range'];
+
 // A business day is a plain date. UTC keeps the device's zone and its summer time out of the sums.
 const dateOf = (day) => moment.utc(day);
 const dayOf = (date) => date.format('YYYY-MM-DD');

@@ -44,5 +44,3 @@ export function entryKind({ type, billId }) {
   if (billId) return 'bill';
   return Object.keys(ENTRY_KINDS).find((kind) => ENTRY_KINDS[kind].type === type) ?? type;
 }
-
-export const canReverse = ({ billId, refId, amountPaise }) => !billId && !refId && amountPaise !== 0;

@@ -2,13 +2,15 @@ import { aboveZero, amount, chosen, readForm, required, text } from '../forms/ru
 
 export const MONEY_MODES = ['cash', 'upi'];
 
-export const udharRules = {
+export const entryRules = {
   amountPaise: aboveZero(required(amount(), 'khata.amountRequired')),
+  mode: chosen('cash'),
+  day: chosen(),
   note: text(200),
 };
 
-export const repaymentRules = { ...udharRules, mode: chosen('cash') };
+export const correctionRules = { ...entryRules, sign: chosen(1), customerId: chosen() };
 
 // For a preview while typing: 0 until the text is an amount.
 export const typedAmountPaise = (typed) =>
-  readForm({ amountPaise: udharRules.amountPaise }, { amountPaise: typed }).values.amountPaise ?? 0;
+  readForm({ amountPaise: entryRules.amountPaise }, { amountPaise: typed }).values.amountPaise ?? 0;

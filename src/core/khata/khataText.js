@@ -1,4 +1,6 @@
+import groupBy from 'lodash/groupBy.js';
 import { formatRupees, formatRupeesShort } from '../money/format.js';
+import { sumOf } from '../money/integers.js';
 import { balanceSide } from './balance.js';
 import { entryKind } from './entries.js';
 
@@ -27,3 +29,14 @@ export const reminderText = (t, shop, customer) =>
   ]
     .filter(Boolean)
     .join('\n');
+
+// What a statement's lines come to, as { label, paise }: bought, paid, returned and so on, each apart.
+export function totalsByKind(t, entries) {
+  const byKind = groupBy(entries, entryKind);
+  return ['bill', 'udhar', 'paidOut', 'payment', 'return', 'writeOff']
+    .filter((kind) => byKind[kind])
+    .map((kind) => ({
+      label: t(`khata.totals.${kind}`),
+      paise: Math.abs(sumOf(byKind[kind], 'amountPaise')),
+    }));
+}

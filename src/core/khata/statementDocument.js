@@ -2,7 +2,7 @@ import { formatDay } from '../calendar/businessDay.js';
 import { formatRupees } from '../money/format.js';
 import { html } from '../receipt/html.js';
 import { contactLine, figureTable, shopDocument } from '../reports/documentParts.js';
-import { balanceText, entryText } from './khataText.js';
+import { balanceText, entryText, totalsByKind } from './khataText.js';
 
 const amountIf = (paise) => (paise > 0 ? formatRupees(paise) : '');
 
@@ -26,8 +26,10 @@ export function statementDocument(t, { shop, customer, statement, nowMs }) {
     ],
     foot: ['', t('khata.closing'), formatRupees(upPaise), formatRupees(downPaise), balance(closingPaise)],
   });
+  const totals = totalsByKind(t, entries).map(({ label, paise }) => `${label} ${formatRupees(paise)}`);
   const body = html`<p class="large">${customer.name}</p>
-    ${contactLine(customer)} ${table} ${entries.length === 0 && html`<p>${t('khata.noneInPeriod')}</p>`}
+    ${contactLine(customer)} ${table}
+    <p>${totals.join(' · ') || t('khata.noneInPeriod')}</p>
     ${closingPaise > 0 && shop.upiId && html`<p>${t('khata.reminderUpi', { upiId: shop.upiId })}</p>`}`;
   const page = shopDocument(t, { shop, title: t('khata.statementTitle'), period, nowMs }, body);
   return { ...page, title: `${customer.name}, ${page.title}` };

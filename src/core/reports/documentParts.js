@@ -1,5 +1,4 @@
-import { formatDateTime } from '../calendar/businessDay.js';
-import { periodText } from '../calendar/dateText.js';
+import { momentText, periodText } from '../calendar/dateText.js';
 import { formatPhone } from '../contacts/phone.js';
 import { html } from '../receipt/html.js';
 
@@ -15,7 +14,7 @@ export const shopDocument = (t, { shop, title, period, nowMs }, body) => ({
     ${contactLine(shop)}
     <h2>${title} · ${periodText(t, period)}</h2>
     ${body}
-    <p class="muted">${t('reports.madeAt', { time: formatDateTime(nowMs) })}</p>`,
+    <p class="muted">${t('reports.madeAt', { time: momentText(t, nowMs) })}</p>`,
 });
 
 // The first `wordColumns` columns hold words, and the rest figures.

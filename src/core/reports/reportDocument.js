@@ -63,3 +63,17 @@ export const reportDocument = (t, { nowMs, ...contents }) =>
     { shop: contents.shop, title: t('reports.documentTitle'), period: contents.report.period, nowMs },
     reportBody(t, contents),
   );
+
+// Sales and margin by item or by category. `columns` are { title, numeric, text(row) }.
+export function itemSalesDocument(t, { columns, rows, total, ...page }) {
+  const cellsOf = (row) => columns.map(({ text }) => text(row));
+  const table = figureTable({
+    wordColumns: columns.filter(({ numeric }) => !numeric).length,
+    header: columns.map(({ title }) => title),
+    rows: rows.map(cellsOf),
+    foot: cellsOf(total),
+  });
+  const body = html`<p class="muted">${t('reports.marginNote')}</p>
+    ${table}`;
+  return shopDocument(t, { ...page, title: t('reports.itemsTitle') }, body);
+}

@@ -1,23 +1,27 @@
 import { useDeferredValue, useState } from 'react';
 import { createBillList } from '../../services/bills/billList.js';
+import { BILL_TOPICS } from '../../services/bills/readBill.js';
+import { isCurrent } from '../../utils/isCurrent.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 
 const PAGE = 50;
 
-export function useBillList({ from, to, mode, text }) {
+// `filter` is what the bill list takes. `isFresh` is false while the rows are still those of an earlier filter.
+export function useBillList(filter) {
   const { list } = useService(createBillList);
-  const filter = { from, to, mode, text: useDeferredValue(text.trim()) };
-  const filterKey = JSON.stringify(filter);
+  const wantedKey = JSON.stringify(filter);
+  const filterKey = useDeferredValue(wantedKey);
   const [grown, setGrown] = useState({});
   const limit = grown.filterKey === filterKey ? grown.limit : PAGE;
   const query = useStoreQuery({
     key: ['billList', filterKey, limit],
-    watch: ['bills', 'customers'],
-    read: () => list({ ...filter, limit }),
+    watch: [...BILL_TOPICS, 'customers', 'mergedRecords'],
+    read: () => list({ ...JSON.parse(filterKey), limit }),
   });
   return {
     query,
+    isFresh: filterKey === wantedKey && isCurrent(query),
     showMore: () => query.data?.length === limit && setGrown({ filterKey, limit: limit + PAGE }),
   };
 }

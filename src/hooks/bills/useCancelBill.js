@@ -1,34 +1,46 @@
+import { cancelProblem } from '../../core/bills/corrections.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { createBills } from '../../services/billing/bills.js';
+import { createBillCorrections } from '../../services/bills/billCorrections.js';
+import { useAttempt } from '../common/useAttempt.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useService } from '../common/useService.js';
-import { useToast } from '../common/useToast.js';
+import { useToday } from '../common/useToday.js';
 
+// `problem` says why the bill can't be cancelled, and `refunds` what a cancel hands back.
 export function useCancelBill(bill) {
   const { t } = useTranslation();
-  const bills = useService(createBills);
+  const bills = useService(createBillCorrections);
   const confirm = useConfirm();
-  const toast = useToast();
+  const { attempt } = useAttempt();
+  const problem = cancelProblem(bill, useToday());
+  const { id, billNo, paidCashPaise, paidUpiPaise, creditPaise, duesPaidPaise } = bill;
 
-  const refunds = [
-    ['handBackCash', bill.paidCashPaise],
-    ['handBackUpi', bill.paidUpiPaise],
-    ['creditReversed', bill.creditPaise],
-  ]
-    .filter(([, paise]) => paise > 0)
-    .map(([key, paise]) => t(`bills.${key}`, { amount: formatRupees(paise), name: bill.buyer?.name }));
+  const sentences = (amounts) =>
+    Object.entries({ ...amounts, creditReversed: creditPaise, duesStand: duesPaidPaise })
+      .filter(([, paise]) => paise > 0)
+      .map(([key, paise]) => t(`bills.${key}`, { amount: formatRupees(paise), name: bill.buyer?.name }));
+  const refunds = sentences({ handBackCash: paidCashPaise, handBackUpi: paidUpiPaise });
 
-  async function cancel() {
-    const agreed = await confirm({
-      title: t('bills.cancelTitle', { billNo: bill.billNo }),
-      message: [...refunds, t('bills.stockReturns')].join('\n'),
+  const cancelIfAgreed = async ({ lines, ...question }) =>
+    (await confirm({ ...question, message: lines.join('\n'), cancelLabel: t('bills.keep') })) &&
+    attempt(() => bills.cancel(id));
+
+  const cancel = () =>
+    cancelIfAgreed({
+      title: t('bills.cancelTitle', { billNo }),
+      lines: [...refunds, t('bills.stockReturns')],
       confirmLabel: t('bills.cancel'),
-      cancelLabel: t('bills.keep'),
       tone: 'danger',
     });
-    if (agreed) await bills.cancel(bill.id).catch(toast.fail);
+
+  async function correct() {
+    await cancelIfAgreed({
+      title: t('bills.correctTitle', { billNo }),
+      lines: [t('bills.correctMessage'), ...sentences({ alreadyPaid: paidCashPaise + paidUpiPaise })],
+      confirmLabel: t('bills.correct'),
+    });
   }
 
-  return { refunds, cancel, canCancel: bills.canCancel(bill) };
+  return { refunds, cancel, correct, problem: problem && t(problem) };
 }

@@ -3,6 +3,7 @@ import { customerRules } from '../../core/khata/customerRules.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { KHATA_TOPICS } from '../../services/khata/balances.js';
 import { createCustomers } from '../../services/khata/customers.js';
+import { useAttempt } from '../common/useAttempt.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useForm } from '../common/useForm.js';
 import { useService } from '../common/useService.js';
@@ -62,4 +63,11 @@ export function useDeleteCustomer(customer, onDeleted) {
     if (customer.balancePaise !== 0 || (await ask()))
       customers.remove(customer.id).then(onDeleted, toast.fail);
   };
+}
+
+// A customer with only a name, made in the middle of another task.
+export function useAddCustomer(onAdded) {
+  const customers = useService(createCustomers);
+  const { attempt, busy } = useAttempt();
+  return { busy, add: (name) => attempt(async () => onAdded(await customers.save({ name }))) };
 }

@@ -8,6 +8,12 @@ import { useStoreQuery } from '../common/useStoreQuery.js';
 
 const NONE = [];
 
+// The day of the oldest unpaid credit, by customer id. Undefined until it has been read.
+export function useDueSince(enabled) {
+  const service = useService(createCustomers);
+  return useStoreQuery({ key: ['dueSince'], watch: KHATA_TOPICS, read: service.dueSince, enabled }).data;
+}
+
 // `customers` match the text, best first, or are `everyone` by name while it is blank.
 // `query.data` is undefined until the list has loaded.
 export function useCustomerSearch(text) {

@@ -1,4 +1,4 @@
-import { reportDocument } from '../../core/reports/reportDocument.js';
+import { itemSalesDocument, reportDocument } from '../../core/reports/reportDocument.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { useServices } from '../common/useService.js';
@@ -13,6 +13,7 @@ export function useShareReport() {
   const quantityOf = ({ qtyMilli, unit }) => quantityText(t, qtyMilli, unit);
   return {
     busy,
+    shareItems: (table) => share(itemSalesDocument(t, { ...table, shop, nowMs: clock.now() })),
     share: (report, ranking) =>
       share(reportDocument(t, { shop, report, ranking, quantityOf, nowMs: clock.now() })),
   };

@@ -72,7 +72,7 @@ export const reports = {
   noCategory: 'No category',
   margin: 'Margin',
   marginShare: 'Margin %',
-  marginIs: 'Margin {{margin}}',
+  marginIs: 'Margin: {{margin}}',
   marginNote:
     'After returns. Sales include GST and the margin does not. * marks a margin that leaves out sales with no cost price.',
   noSales: 'Nothing was sold in this period.',

@@ -72,7 +72,7 @@ export const reports = {
   noCategory: 'बिना श्रेणी',
   margin: 'मार्जिन',
   marginShare: 'मार्जिन %',
-  marginIs: 'मार्जिन {{margin}}',
+  marginIs: 'मार्जिन: {{margin}}',
   marginNote:
     'वापसी घटाकर। बिक्री में GST शामिल है, मार्जिन में नहीं। * वाले मार्जिन में बिना खरीद दाम की बिक्री नहीं गिनी गई।',
   noSales: 'इस अवधि में कुछ नहीं बिका।',

@@ -1,23 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
+import { Dialog } from '../../components/common/Dialog.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
-import { Column, Row } from '../../components/common/Layout.js';
+import { Card, Column, Row } from '../../components/common/Layout.js';
+import { List } from '../../components/common/List.js';
+import { ListRow } from '../../components/common/ListRow.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Segments } from '../../components/common/Segments.js';
 import { BalanceCard } from '../../components/khata/BalanceCard.js';
 import { EntryRow, PurchaseRow } from '../../components/khata/HistoryRows.js';
+import { formatPhone } from '../../core/contacts/phone.js';
+import { entryKind } from '../../core/khata/entries.js';
 import { reminderText } from '../../core/khata/khataText.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useCustomerQuery } from '../../hooks/khata/useCustomer.js';
 import { useCustomerHistory } from '../../hooks/khata/useCustomerHistory.js';
+import { useMerging } from '../../hooks/khata/useMerging.js';
 import { useWhatsApp } from '../../hooks/printing/useWhatsApp.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { routeOfRow } from '../bills/routeOfRow.js';
 import { RecordGate } from '../common/RecordGate.js';
 import { Screen } from '../common/Screen.js';
-import { EntryDialog, RepaymentDialog, UdharDialog } from './EntryDialogs.js';
+import { EntryDialog, NewEntryDialog } from './EntryDialogs.js';
+import { MergeDialog } from './MergeDialog.js';
 import { StatementDialog } from './StatementDialog.js';
 
 const VIEWS = ['entries', 'bills'];
@@ -28,20 +37,62 @@ const EMPTY = {
   bills: { icon: 'receipt-outline', key: 'khata.noBills' },
 };
 
-function CustomerDetail({ customer, history, view, onView, navigation }) {
+function MoreDialog({ customer, onOpen, onClose }) {
+  const { t } = useTranslation();
+  const { joined, separate } = useMerging(customer.id);
+  const entryRow = (kind, icon) => (
+    <ListRow
+      icon={icon}
+      title={t(`khata.add.${kind}`)}
+      subtitle={t(`khata.hints.${kind}`)}
+      onPress={() => onOpen(NewEntryDialog, { kind })}
+    />
+  );
+  return (
+    <Dialog title={customer.name} onClose={onClose}>
+      <Card flush>
+        {entryRow('paidOut', 'cash-outline')}
+        {customer.balancePaise > 0 && entryRow('writeOff', 'cut-outline')}
+        <ListRow
+          icon="git-merge-outline"
+          title={t('customers.merge')}
+          subtitle={t('customers.mergeHint')}
+          onPress={() => onOpen(MergeDialog)}
+        />
+        {joined.map((gone) => (
+          <ListRow
+            key={gone.id}
+            icon="arrow-undo-outline"
+            title={t('customers.separate', { name: gone.name })}
+            subtitle={gone.phone && formatPhone(gone.phone)}
+            onPress={() => separate(gone).then(onClose)}
+          />
+        ))}
+      </Card>
+    </Dialog>
+  );
+}
+
+function Khata({ customer, history, view, onView }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const shop = useShop();
   const whatsApp = useWhatsApp();
   const [dialog, setDialog] = useState(null);
-  const openBill = (billId) => navigation.push('BillDetail', { billId });
-  const openEntry = (entry) =>
-    entry.billId ? openBill(entry.billId) : setDialog({ Shown: EntryDialog, entry });
+  const openDialog = (Shown, props) => setDialog({ Shown, props });
+  const openRow = (row) => navigation.push(...routeOfRow(row));
+
+  function openEntry(entry) {
+    const id = entry.billId ?? entry.refId;
+    if (id) openRow({ kind: entryKind(entry), id });
+    else openDialog(EntryDialog, { entry });
+  }
 
   const renderRow = ({ item }) =>
     view === 'entries' ? (
       <EntryRow entry={item} onPress={() => openEntry(item)} />
     ) : (
-      <PurchaseRow row={item} onPress={() => openBill(item.id)} />
+      <PurchaseRow row={item} onPress={() => openRow(item)} />
     );
 
   const header = (
@@ -49,7 +100,7 @@ function CustomerDetail({ customer, history, view, onView, navigation }) {
       <BalanceCard
         customer={customer}
         onRemind={() => whatsApp.send({ phone: customer.phone, text: reminderText(t, shop, customer) })}
-        onStatement={() => setDialog({ Shown: StatementDialog })}
+        onStatement={() => openDialog(StatementDialog)}
       />
       <Segments
         label={t('khata.view')}
@@ -64,14 +115,14 @@ function CustomerDetail({ customer, history, view, onView, navigation }) {
       <Button
         kind="tinted"
         tone="danger"
-        label={t('khata.give')}
-        onPress={() => setDialog({ Shown: UdharDialog })}
+        label={t('khata.add.udhar')}
+        onPress={() => openDialog(NewEntryDialog, { kind: 'udhar' })}
       />
       <Button
         grow
         tone="success"
-        label={t('khata.receive')}
-        onPress={() => setDialog({ Shown: RepaymentDialog })}
+        label={t('khata.add.payment')}
+        onPress={() => openDialog(NewEntryDialog, { kind: 'payment' })}
       />
     </Row>
   );
@@ -82,14 +133,22 @@ function CustomerDetail({ customer, history, view, onView, navigation }) {
       title={customer.name}
       width="form"
       scroll={false}
-      actions={<IconButton icon="create-outline" label={t('customers.edit')} onPress={edit} />}
+      actions={
+        <>
+          <IconButton icon="create-outline" label={t('customers.edit')} onPress={edit} />
+          <IconButton
+            icon="ellipsis-vertical"
+            label={t('bills.more')}
+            onPress={() => openDialog(MoreDialog)}
+          />
+        </>
+      }
       footer={footer}
     >
-      <FlatList
+      <List
         data={history.rows}
         renderItem={renderRow}
         initialNumToRender={ROWS_IN_SIGHT}
-        windowSize={5}
         onEndReached={history.loadMore}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -101,15 +160,19 @@ function CustomerDetail({ customer, history, view, onView, navigation }) {
         }
       />
       {dialog ? (
-        <dialog.Shown customer={customer} entry={dialog.entry} onClose={() => setDialog(null)} />
+        <dialog.Shown
+          customer={customer}
+          {...dialog.props}
+          onOpen={openDialog}
+          onClose={() => setDialog(null)}
+        />
       ) : null}
     </Screen>
   );
 }
 
-export function CustomerDetailScreen({ navigation, route }) {
+export function CustomerDetail({ customerId }) {
   const { t } = useTranslation();
-  const customerId = route.params?.customerId ?? '';
   const [view, setView] = useState('entries');
   const query = useCustomerQuery(customerId);
   const history = useCustomerHistory(customerId, view);
@@ -117,18 +180,14 @@ export function CustomerDetailScreen({ navigation, route }) {
   const awaited = history.query.isPending ? history.query : query;
   return (
     <RecordGate query={awaited} title={t('tabs.Customers')} missing={t('customers.missing')}>
-      {(customer) => (
-        <CustomerDetail
-          customer={customer}
-          history={history}
-          view={view}
-          onView={setView}
-          navigation={navigation}
-        />
-      )}
+      {(customer) => <Khata customer={customer} history={history} view={view} onView={setView} />}
     </RecordGate>
   );
 }
+
+export const CustomerDetailScreen = ({ route }) => (
+  <CustomerDetail customerId={route.params?.customerId ?? ''} />
+);
 
 const styles = StyleSheet.create({
   header: { padding: space.lg, paddingBottom: space.md },

@@ -1,44 +1,48 @@
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
-import { Column, Row } from '../../components/common/Layout.js';
+import { Column } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
-import { Text } from '../../components/common/Text.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
-import { BalanceBadge } from '../../components/khata/BalanceBadge.js';
+import { BalanceRow } from '../../components/khata/BalanceBadge.js';
+import { totalsByKind } from '../../core/khata/khataText.js';
 import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useStatement } from '../../hooks/khata/useStatement.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
 
-const KINDS = ['month', 'range'];
-
-function BalanceRow({ label, balancePaise }) {
-  return (
-    <Row>
-      <Text grow>{label}</Text>
-      <BalanceBadge balancePaise={balancePaise} />
-    </Row>
-  );
-}
+const KINDS = ['month', 'year', 'range'];
 
 export function StatementDialog({ customer, onClose }) {
   const { t } = useTranslation();
   const picker = usePeriod('month');
-  const { query, share, busy } = useStatement(customer, picker.period);
+  const { query, share, send, busy } = useStatement(customer, picker.period);
   const statement = query.data;
   return (
     <Dialog
       title={t('khata.statementTitle')}
       actions={
-        <Button
-          grow
-          icon="share-outline"
-          label={t('reports.sharePdf')}
-          busy={busy}
-          disabled={!isCurrent(query)}
-          onPress={share}
-        />
+        <>
+          <Button
+            grow
+            small
+            kind="tinted"
+            tone="success"
+            icon="logo-whatsapp"
+            label={t('khata.whatsApp')}
+            disabled={!isCurrent(query)}
+            onPress={send}
+          />
+          <Button
+            small
+            grow
+            icon="share-outline"
+            label={t('reports.sharePdf')}
+            busy={busy}
+            disabled={!isCurrent(query)}
+            onPress={share}
+          />
+        </>
       }
       onClose={onClose}
     >
@@ -46,8 +50,9 @@ export function StatementDialog({ customer, onClose }) {
       {statement ? (
         <Column gap="sm">
           <BalanceRow label={t('khata.opening')} balancePaise={statement.openingPaise} />
-          <AmountRow label={t('khata.added')} paise={statement.upPaise} />
-          <AmountRow label={t('khata.taken')} paise={statement.downPaise} />
+          {totalsByKind(t, statement.entries).map((total) => (
+            <AmountRow key={total.label} {...total} />
+          ))}
           <BalanceRow label={t('khata.closing')} balancePaise={statement.closingPaise} />
         </Column>
       ) : (

@@ -9,6 +9,7 @@ import { Figures } from '../../components/reports/Figures.js';
 import { FigureTiles } from '../../components/reports/FigureTiles.js';
 import { resultTone, SectionCard } from '../../components/reports/SectionCard.js';
 import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
+import { PERIOD_KINDS } from '../../core/calendar/periods.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { hasActivity } from '../../core/reports/figures.js';
 import { figureText, profitLabel, reportSections, uncostedNote } from '../../core/reports/sections.js';
@@ -20,8 +21,6 @@ import { useShareReport } from '../../hooks/reports/useShareReport.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
 import { Screen } from '../common/Screen.js';
-
-const KINDS = ['day', 'week', 'month', 'range'];
 
 function tilesOf(t, { sales, returns, profit: { grossPaise, netPaise }, expenses }) {
   const tile = (id, label, paise, tone) => ({
@@ -43,7 +42,7 @@ function tilesOf(t, { sales, returns, profit: { grossPaise, netPaise }, expenses
   ];
 }
 
-function Report({ report, sellers, ranking, onRank }) {
+function Report({ report, sellers, ranking, onRank, onItems }) {
   const { t } = useTranslation();
   const shop = useShop();
   const wide = useIsWide();
@@ -52,6 +51,9 @@ function Report({ report, sellers, ranking, onRank }) {
     <Column>
       <FigureTiles tiles={tilesOf(t, report)} wide={wide} />
       {report.profit.uncostedPaise > 0 && <Banner tone="warning" message={uncostedNote(t, report.profit)} />}
+      {report.sales.billCount + report.returns.count > 0 && (
+        <Button kind="tinted" icon="list-outline" label={t('reports.byItem')} onPress={onItems} />
+      )}
       <CardColumns wide={wide}>
         {reportSections(t, report, shop).map((section) => (
           <SectionCard key={section.id} section={section} />
@@ -69,12 +71,14 @@ function Report({ report, sellers, ranking, onRank }) {
   );
 }
 
-export function ReportsScreen() {
+export function ReportsScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const wide = useIsWide();
   const picker = usePeriod('day');
   const { figures, sellers } = useReport(picker.period);
   const [ranking, setRanking] = useState('quantity');
   const { share, busy } = useShareReport();
+  const openItems = () => navigation.navigate('ItemSales', { period: route.params?.period ?? 'day' });
   const footer = (
     <Button
       icon="share-outline"
@@ -86,9 +90,17 @@ export function ReportsScreen() {
   );
   return (
     <Screen title={t('reports.title')} footer={footer}>
-      <PeriodPicker {...picker} kinds={KINDS} />
+      <PeriodPicker {...picker} kinds={PERIOD_KINDS} inRow={wide} />
       <Figures query={figures}>
-        {(report) => <Report report={report} sellers={sellers} ranking={ranking} onRank={setRanking} />}
+        {(report) => (
+          <Report
+            report={report}
+            sellers={sellers}
+            ranking={ranking}
+            onRank={setRanking}
+            onItems={openItems}
+          />
+        )}
       </Figures>
     </Screen>
   );

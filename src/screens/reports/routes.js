@@ -1,1 +1,1 @@
-export const REPORTS_ROUTES = ['DailySummary', 'Reports'];
+export const REPORTS_ROUTES = ['DailySummary', 'Reports', 'ItemSales'];

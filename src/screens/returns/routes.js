@@ -1,1 +1,1 @@
-export const RETURNS_ROUTES = [];
+export const RETURNS_ROUTES = ['Return', 'ReturnDetail'];

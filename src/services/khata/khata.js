@@ -101,7 +101,6 @@ export function createKhata({ store, clock, newId }) {
     writeOff: adderOf(ENTRY_KINDS.writeOff),
     correct,
     remove: (entryId) => correct(entryId, { amountPaise: 0 }),
-    reverse: (entryId) => correct(entryId, { amountPaise: 0 }),
     line: (entryId) => store.first('SELECT * FROM khataLines WHERE id = ?', [entryId]),
     latestEntries,
     statement,

@@ -1,10 +1,10 @@
 import { splitBySign } from '../../core/khata/balance.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { Card, Column } from '../common/Layout.js';
+import { Column } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 
-export function DuesCard({ customers }) {
+export function Dues({ customers, style }) {
   const { t } = useTranslation();
   const balances = customers.map((customer) => customer.balancePaise);
   const { upPaise: duesPaise, downPaise: advancesPaise } = splitBySign(balances);
@@ -13,18 +13,16 @@ export function DuesCard({ customers }) {
     advancesPaise > 0 && t('customers.advancesHeld', { amount: formatRupees(advancesPaise) }),
   ];
   return (
-    <Card>
-      <Column gap="none">
-        <Text variant="caption" tone="neutral">
-          {t('customers.totalDue')}
-        </Text>
-        <Text variant="title" tone={duesPaise > 0 ? 'danger' : 'text'} testID="totalDue">
-          {formatRupees(duesPaise)}
-        </Text>
-        <Text variant="caption" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
-    </Card>
+    <Column gap="none" style={style}>
+      <Text variant="caption" tone="neutral">
+        {t('customers.totalDue')}
+      </Text>
+      <Text variant="title" tone={duesPaise > 0 ? 'danger' : 'text'} testID="totalDue">
+        {formatRupees(duesPaise)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </Column>
   );
 }
