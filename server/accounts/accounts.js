@@ -1,6 +1,7 @@
 import { lockAccount } from '../database/locks.js';
-import { accountCipher, newWrappedKey } from '../encryption/accountKeys.js';
+import { newWrappedKey } from '../encryption/accountKeys.js';
 import { ApiError } from '../errors.js';
+import { openRowPacking } from '../sync/rowPacking.js';
 import { identityAfterDeletion, LINK_IDENTITY } from './identity.js';
 
 // The tables that hold a shop's data, each with an accountId.
@@ -38,7 +39,7 @@ async function readShop(db, masterKey, account) {
     .select('sealed')
     .where((eb) => eb.and({ accountId: account.id, tableName: 'shops', rowId: account.id }))
     .executeTakeFirst();
-  return row && JSON.parse(accountCipher(masterKey, account).openRow('shops', account.id, row.sealed));
+  return row && openRowPacking(masterKey, account).open('shops', account.id, row.sealed);
 }
 
 export async function describeAccount(db, masterKey, account) {
@@ -66,7 +67,14 @@ export const claimAccount = ({ db, masterKey }, id, originId) =>
 // The account's token hashes stay, so that its other devices are told 410 and wipe their copies.
 export async function eraseAccount(tx, { id, identity, deletedAt }) {
   for (const table of SHOP_DATA_TABLES) await tx.deleteFrom(table).where('accountId', '=', id).execute();
-  await updateAccount(tx, id, { identity, wrappedKey: null, originId: null, storedBytes: 0, deletedAt });
+  await updateAccount(tx, id, {
+    identity,
+    wrappedKey: null,
+    rowLayouts: null,
+    originId: null,
+    storedBytes: 0,
+    deletedAt,
+  });
 }
 
 export async function deleteAccount({ db, clock, forgetDeleted, listDeletions }, id) {

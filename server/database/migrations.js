@@ -103,6 +103,7 @@ async function addLimitsAndBackups(db, bytes) {
   await db.insertInto('healthProbe').values({ filler: null }).execute();
 
   await add('accounts', 'createdAt', 'bigint');
+  await add('accounts', 'rowLayouts', bytes);
   await add('accounts', 'originId', 'text');
   await add('accounts', 'storedBytes', 'bigint', (column) => column.notNull().defaultTo(0));
   const bytesIn = (table) =>

@@ -12,6 +12,8 @@ export function accountCipher(masterKey, { id: accountId, wrappedKey }) {
   return {
     sealRow: (table, rowId, json) => seal(key, rowPlace(table, rowId), json),
     openRow: (table, rowId, sealed) => unseal(key, rowPlace(table, rowId), sealed),
+    sealLayouts: (json) => seal(key, `layouts/${accountId}`, json),
+    openLayouts: (sealed) => unseal(key, `layouts/${accountId}`, sealed),
     sealImage: (imageId, bytes) => seal(key, imagePlace(imageId), bytes),
     openImage: (imageId, sealed) => unseal(key, imagePlace(imageId), sealed),
   };

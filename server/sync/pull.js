@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { accountDeleted } from '../database/locks.js';
-import { accountCipher } from '../encryption/accountKeys.js';
 import { commitAt, findCommit, markOf } from './commits.js';
+import { openRowPacking } from './rowPacking.js';
 
 // A page ends with the commit that takes it past this size, or past its limit of rows.
 const PAGE_BYTES = 8 * 1024 * 1024;
@@ -14,13 +14,12 @@ async function fullPageEnd(changed, limit) {
   return rows.find(({ bytes }, index) => (pageBytes += bytes) >= PAGE_BYTES || index + 1 === limit)?.commitNo;
 }
 
-// Rows were sealed as JSON, so they are joined as they are: parsing them again would double the work.
-function pageJson(cipher, rows, facts) {
-  const tables = [...Map.groupBy(rows, (row) => row.tableName)].map(([table, tableRows]) => {
-    const payloads = tableRows.map(({ rowId, sealed }) => cipher.openRow(table, rowId, sealed).toString());
-    return `${JSON.stringify(table)}:[${payloads.join(',')}]`;
-  });
-  return `{"tables":{${tables.join(',')}},${JSON.stringify(facts).slice(1)}`;
+function pageJson(packing, rows, facts) {
+  const tables = [...Map.groupBy(rows, (row) => row.tableName)].map(([table, tableRows]) => [
+    table,
+    tableRows.map(({ rowId, sealed }) => packing.open(table, rowId, sealed)),
+  ]);
+  return JSON.stringify({ tables: Object.fromEntries(tables), ...facts });
 }
 
 // `account` is as it stood when the request arrived. Later commits are left for the next pull.
@@ -47,7 +46,7 @@ export async function pull({ db, masterKey }, account, { mark, since, tables, li
   if (!newest) throw accountDeleted();
 
   const more = endNo < lastCommitNo;
-  return pageJson(accountCipher(masterKey, account), rows, {
+  return pageJson(openRowPacking(masterKey, account), rows, {
     cursor: markOf(end),
     more,
     progress: more ? end.rowsSoFar / newest.rowsSoFar : 1,

@@ -1,11 +1,12 @@
 import { mergeRows } from '../../src/core/sync/merge.js';
 import { MAX_PUSH_ROWS, MAX_ROW_BYTES, MAX_ROW_FIELDS } from '../../src/core/sync/protocol.js';
+import { updateAccount } from '../accounts/accounts.js';
 import { chargeStorage, RECORD_BYTES } from '../accounts/storage.js';
 import { inBatches } from '../database/batches.js';
 import { lockAccount } from '../database/locks.js';
-import { accountCipher } from '../encryption/accountKeys.js';
 import { ApiError } from '../errors.js';
 import { addCommit, commitAt, findCommit, markOf } from './commits.js';
+import { openRowPacking } from './rowPacking.js';
 import { rowProblem } from './rowProblem.js';
 
 function rejectionOf({ id, rows }, accountId) {
@@ -54,7 +55,7 @@ function mergeVersions(table, held, versions, applied) {
 }
 
 // A batch at a time, so that few held rows are open at once. Each row is written once, as PostgreSQL's upsert requires.
-async function mergeIn(tx, cipher, { accountId, commitNo, rows, applied }) {
+async function mergeIn(tx, packing, { accountId, commitNo, rows, applied }) {
   let [rowCount, addedBytes] = [0, 0];
   for (const [table, tableRows] of Map.groupBy(rows, (row) => row.table)) {
     const versions = Map.groupBy(tableRows, (row) => row.rowId);
@@ -62,12 +63,11 @@ async function mergeIn(tx, cipher, { accountId, commitNo, rows, applied }) {
       const stored = await readHeld(tx, accountId, table, rowIds);
       const records = rowIds.flatMap((rowId) => {
         const before = stored.get(rowId);
-        const held = before && JSON.parse(cipher.openRow(table, rowId, before));
+        const held = before && packing.open(table, rowId, before);
         const merged = mergeVersions(table, held, versions.get(rowId), applied);
         if (merged === held) return [];
-        const json = Buffer.from(JSON.stringify(merged));
-        if (json.length > MAX_ROW_BYTES) throw outgrown(table);
-        const sealed = cipher.sealRow(table, rowId, json);
+        if (Buffer.byteLength(JSON.stringify(merged)) > MAX_ROW_BYTES) throw outgrown(table);
+        const sealed = packing.seal(table, merged);
         addedBytes += sealed.length + (before ? -before.length : RECORD_BYTES);
         const { updatedAt, updatedBy } = merged;
         return { accountId, tableName: table, rowId, updatedAt, updatedBy, commitNo, sealed };
@@ -97,7 +97,10 @@ export async function push(context, accountId, { mark, since, groups }) {
     const pulledTo = await known(since);
 
     const merging = { accountId, commitNo: previous.commitNo + 1, rows: soundRows, applied };
-    const { rowCount, addedBytes } = await mergeIn(tx, accountCipher(masterKey, account), merging);
+    const packing = openRowPacking(masterKey, account);
+    const { rowCount, addedBytes } = await mergeIn(tx, packing, merging);
+    const newLayouts = packing.changes();
+    if (newLayouts) await updateAccount(tx, accountId, newLayouts);
     if (rowCount > 0) await chargeStorage(tx, context, account, addedBytes);
     const newest = rowCount > 0 ? await addCommit(tx, accountId, previous, rowCount) : previous;
 

@@ -31,11 +31,11 @@ function addFullRow(sqlite, table) {
   sqlite.exec(`INSERT INTO ${table} VALUES (${values})`);
 }
 
-// A migration may add columns, but may neither lose nor repeat a row.
+// A migration may add columns and local values, but may neither lose nor repeat a row.
 function assertKept(sqlite, contents) {
   for (const [table, rows] of contents) {
     const kept = rowsOf(sqlite, table);
-    assert.equal(kept.length, rows.length, table);
+    if (table !== 'localValues') assert.equal(kept.length, rows.length, table);
     assert.partialDeepStrictEqual(kept, rows, table);
   }
 }

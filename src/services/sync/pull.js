@@ -2,8 +2,8 @@ import chunk from 'lodash/chunk.js';
 import { FIRST_TABLES } from '../../core/sync/protocol.js';
 import { FILLING, readPosition, savePosition } from './position.js';
 
-const PAGE_ROWS = 1_000;
-const SLICE_ROWS = 250;
+const PAGE_ROWS = 4_000;
+const SLICE_ROWS = 500;
 // Long enough for a slow phone to draw Bill Done.
 const GIVE_WAY_MS = 1_500;
 const GAVE_WAY = new Error('A write of the owner’s was waiting.');

@@ -3,6 +3,7 @@ import { singleFlight } from '../../utils/singleFlight.js';
 import { createAccountApi } from '../api/accountApi.js';
 import { ApiError, hasCode } from '../api/ApiError.js';
 import { readFailedImages, retryFailedImages } from '../media/imageUploads.js';
+import { followCorrections } from '../purchases/purchaseRecords.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { isClockBehind, redateMovesAhead } from '../stock/movesAhead.js';
 import { readFailedGroups, retryFailedGroups } from './outbox.js';
@@ -34,7 +35,9 @@ export function createSyncEngine({ store, clock, use, pause = sleep }) {
       hasCode(error, 'account_full', 'disk_full') ? error : Promise.reject(error),
     );
     await pullChanges(parts);
-    if ((await readPosition(store)).cursor !== before.cursor) await store.write(undoWrongClocks);
+    if ((await readPosition(store)).cursor !== before.cursor) {
+      await store.write((tx) => followCorrections(tx).then(() => undoWrongClocks(tx)));
+    }
     if (refusal) throw refusal;
   }
 
