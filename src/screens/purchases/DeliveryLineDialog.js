@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Chips } from '../../components/common/Chips.js';
 import { FormDialog } from '../../components/common/FormDialog.js';

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Column } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { MarginNote } from '../../components/purchases/MarginNote.js';

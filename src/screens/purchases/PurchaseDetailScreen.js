@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../components/common/AmountRow.js';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
