@@ -7,6 +7,7 @@ import { getItemAsync } from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
 import { App } from '../../App.js';
+import { PROTOCOL_VERSION, VERSION_HEADER } from '../../src/core/sync/protocol.js';
 import { openDatabase } from '../../src/platform/database.js';
 import { openTestShop } from '../support/testShop.js';
 import { fill, press } from './support/renderShop.js';
@@ -46,7 +47,7 @@ beforeEach(async () => {
   };
   axios.request.mockImplementation(async (call) => ({
     status: 200,
-    headers: {},
+    headers: { [VERSION_HEADER]: PROTOCOL_VERSION },
     config: call,
     ...answers[call.url](call),
   }));
@@ -70,6 +71,7 @@ async function saveShopWithBill(account) {
 
 test('a typed address leads to Google, whose token carries the nonce, and on to Shop Setup', async () => {
   await render(<App />);
+  await press('Sign in with a QR or link');
   await fill('Server address', 'http://shop.example.com');
   await press('Connect');
   await screen.findByText('The address must start with https://');
@@ -101,6 +103,7 @@ test('an owner link gives the address and signs in, and a second device waits fo
   answers['/auth/link'] = () => ({ data: { ...SIGNED_IN, account: { id: 'account-1', hasShop: true } } });
   delete answers['/sync/pull'];
   await render(<App />);
+  await press('Sign in with a QR or link');
   await fill('Server address', `${SERVER}/#owner=secret`);
   await press('Connect');
   await screen.findByText('Getting your shop', {}, SLOW);
@@ -130,7 +133,7 @@ test('Settings counts what is pending, and it is sent when the network returns',
 test('a deleted shop offers its unsent bill, and asks before removing it unsaved', async () => {
   await saveShopWithBill({ ended: 'deleted' });
   await render(<App />);
-  await screen.findByText(/1 bill on this device was never sent/, {}, SLOW);
+  await screen.findByText(/work that was never sent/, {}, SLOW);
   await press('Remove from this device');
   await press('Remove');
   await screen.findByText('This shop’s data has been deleted.');

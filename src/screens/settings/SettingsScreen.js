@@ -37,6 +37,13 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('Printer')}
         />
         <ListRow
+          chevron
+          icon="search"
+          title={t('learned.title')}
+          subtitle={t('learned.hint')}
+          onPress={() => navigation.navigate('LearnedWords')}
+        />
+        <ListRow
           icon="download-outline"
           title={t('account.export')}
           subtitle={t(busy ? 'common.loading' : 'account.exportHint')}

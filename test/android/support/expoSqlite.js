@@ -3,10 +3,12 @@
 import { openNodeDatabase } from '../../support/nodeDatabase.js';
 
 const databases = new Map();
+export const openNames = new Set();
 
 export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, openNodeDatabase());
   const database = databases.get(name);
+  openNames.add(name);
   return {
     execAsync: database.exec,
     prepareAsync: async (sql) => ({
@@ -18,7 +20,7 @@ export async function openDatabaseAsync(name) {
       },
       finalizeAsync: async () => {},
     }),
-    closeAsync: async () => {},
+    closeAsync: async () => void openNames.delete(name),
   };
 }
 

@@ -23,6 +23,25 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// The library's own web half stands in for its Android half.
+jest.mock('../../../node_modules/expo-crypto/src/aes/ExpoCryptoAES.ts', () =>
+  require('../../../node_modules/expo-crypto/src/aes/ExpoCryptoAES.web.ts'),
+);
+
+jest.mock('expo-task-manager', () => {
+  const tasks = new Map();
+  return { tasks, defineTask: (name, work) => tasks.set(name, work) };
+});
+jest.mock('expo-background-task', () => {
+  const registered = new Set();
+  return {
+    registered,
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: async (name) => void registered.add(name),
+    unregisterTaskAsync: async (name) => void registered.delete(name),
+  };
+});
+
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {

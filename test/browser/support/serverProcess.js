@@ -7,7 +7,8 @@ import { inProject } from '../../../scripts/support/project.js';
 const OWN_SERVER = [process.execPath, inProject('server/main.js')];
 
 // A developer's own settings must never point a test at a real shop's data.
-const SERVER_SETTING = /^(DATABASE_URL|GOOGLE_|HOST$|MASTER_KEY|PUBLIC_URL|TLS_|TRUST_PROXY|WEB_ROOT)/;
+const SERVER_SETTING =
+  /^(ACCOUNT_LIMIT|BACKUP|DATABASE_URL|GOOGLE_|HOST$|MASTER_KEY|PUBLIC_URL|TLS_|TRUST_PROXY|WEB_ROOT)/;
 const PLAIN_ENV = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)),
 );

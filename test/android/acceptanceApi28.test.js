@@ -1,0 +1,3 @@
+import { defineAcceptanceChecks } from './support/acceptanceChecks.js';
+
+defineAcceptanceChecks(28);
