@@ -1,11 +1,12 @@
+import { sql } from 'kysely';
 import { lockAccount } from '../database/locks.js';
 import { newWrappedKey } from '../encryption/accountKeys.js';
 import { ApiError } from '../errors.js';
 import { openRowPacking } from '../sync/rowPacking.js';
 import { identityAfterDeletion, LINK_IDENTITY } from './identity.js';
 
-// The tables that hold a shop's data, each with an accountId.
-export const SHOP_DATA_TABLES = ['syncedRows', 'commits', 'images'];
+const BY_ACCOUNT_ID = ['commits', 'images'];
+export const SHOP_DATA_TABLES = ['syncedRows', ...BY_ACCOUNT_ID];
 
 export const findAccount = (db, column, value) =>
   db.selectFrom('accounts').selectAll().where(column, '=', value).executeTakeFirst();
@@ -13,11 +14,13 @@ export const findAccount = (db, column, value) =>
 export const updateAccount = (tx, id, changes) =>
   tx.updateTable('accounts').set(changes).where('id', '=', id).execute();
 
+// Only under the server's lock, so that no two get one number.
 export const createAccount = (tx, masterKey, { id, identity, createdAt, devicesIssued = 0 }) =>
   tx
     .insertInto('accounts')
     .values({
       id,
+      accountNo: sql`(select coalesce(max(account_no), 0) + 1 from accounts)`,
       identity,
       createdAt,
       devicesIssued,
@@ -37,7 +40,7 @@ async function readShop(db, masterKey, account) {
   const row = await db
     .selectFrom('syncedRows')
     .select('sealed')
-    .where((eb) => eb.and({ accountId: account.id, tableName: 'shops', rowId: account.id }))
+    .where((eb) => eb.and({ accountNo: account.accountNo, tableName: 'shops', rowId: account.id }))
     .executeTakeFirst();
   return row && openRowPacking(masterKey, account).open('shops', account.id, row.sealed);
 }
@@ -66,7 +69,9 @@ export const claimAccount = ({ db, masterKey }, id, originId) =>
 
 // The account's token hashes stay, so that its other devices are told 410 and wipe their copies.
 export async function eraseAccount(tx, { id, identity, deletedAt }) {
-  for (const table of SHOP_DATA_TABLES) await tx.deleteFrom(table).where('accountId', '=', id).execute();
+  const { accountNo } = await findAccount(tx, 'id', id);
+  await tx.deleteFrom('syncedRows').where('accountNo', '=', accountNo).execute();
+  for (const table of BY_ACCOUNT_ID) await tx.deleteFrom(table).where('accountId', '=', id).execute();
   await updateAccount(tx, id, {
     identity,
     wrappedKey: null,

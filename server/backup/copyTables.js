@@ -5,7 +5,7 @@ const TABLES = {
   accounts: { key: ['id'], batchRows: 1_000 },
   tokens: { key: ['hash'], batchRows: 1_000 },
   commits: { key: ['accountId', 'commitNo'], batchRows: 1_000 },
-  syncedRows: { key: ['accountId', 'tableName', 'rowId'], batchRows: 1_000 },
+  syncedRows: { key: ['accountNo', 'tableName', 'rowId'], batchRows: 1_000 },
   images: { key: ['accountId', 'id'], batchRows: 20 },
 };
 

@@ -114,7 +114,41 @@ async function addLimitsAndBackups(db, bytes) {
     .execute();
 }
 
-const STEPS = { '001-create-tables': createTables, '002-limits-and-backups': addLimitsAndBackups };
+// A row names its account three times over, counting its indexes, so it does so by a small number.
+async function numberAccounts(db, bytes) {
+  const { schema } = db;
+  await schema.alterTable('accounts').addColumn('accountNo', 'integer').execute();
+  await sql`update accounts set account_no = numbered.n
+    from (select id, row_number() over (order by id) as n from accounts) as numbered
+    where numbered.id = accounts.id`.execute(db);
+  await schema.createIndex('accountsByNumber').unique().on('accounts').column('accountNo').execute();
+
+  await schema.dropIndex('syncedRowsByCommit').execute();
+  await schema.alterTable('syncedRows').renameTo('earlierRows').execute();
+  await schema
+    .createTable('syncedRows')
+    .addColumn('accountNo', 'integer', required)
+    .addColumn('tableName', 'text', required)
+    .addColumn('rowId', 'text', required)
+    .addColumn('commitNo', 'bigint', required)
+    .addColumn('sealed', bytes, required)
+    .addPrimaryKeyConstraint('syncedRowsByNumber', ['accountNo', 'tableName', 'rowId'])
+    .execute();
+  await sql`insert into synced_rows select account_no, table_name, row_id, commit_no, sealed
+    from earlier_rows join accounts on accounts.id = account_id`.execute(db);
+  await schema.dropTable('earlierRows').execute();
+  await schema
+    .createIndex('syncedRowsByCommit')
+    .on('syncedRows')
+    .columns(['accountNo', 'commitNo', 'tableName'])
+    .execute();
+}
+
+const STEPS = {
+  '001-create-tables': createTables,
+  '002-limits-and-backups': addLimitsAndBackups,
+  '003-number-accounts': numberAccounts,
+};
 
 // Kysely runs migrations in a transaction on PostgreSQL only, and a half-made SQLite schema could not resume.
 const inTransaction = (db, step) => (db.isTransaction ? step(db) : db.transaction().execute(step));

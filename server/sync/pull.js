@@ -24,14 +24,14 @@ function pageJson(packing, rows, facts) {
 
 // `account` is as it stood when the request arrived. Later commits are left for the next pull.
 export async function pull({ db, masterKey }, account, { mark, since, tables, limit }) {
-  const { id: accountId, lastCommitNo } = account;
+  const { id: accountId, accountNo, lastCommitNo } = account;
   await commitAt(db, accountId, mark);
   const start = await commitAt(db, accountId, since);
 
   const changedUpTo = (commitNo) =>
     db
       .selectFrom('syncedRows')
-      .where('accountId', '=', accountId)
+      .where('accountNo', '=', accountNo)
       .where('commitNo', '>', start.commitNo)
       .where('commitNo', '<=', commitNo)
       .$if(tables !== undefined, (query) => query.where('tableName', 'in', tables));

@@ -16,11 +16,11 @@ function rejectionOf({ id, rows }, accountId) {
   return { id, accepted: false, results: problems.map((found) => (found ? 'invalid' : 'skipped')), problem };
 }
 
-async function readHeld(tx, accountId, tableName, rowIds) {
+async function readHeld(tx, accountNo, tableName, rowIds) {
   const held = await tx
     .selectFrom('syncedRows')
     .select(['rowId', 'sealed'])
-    .where((eb) => eb.and({ accountId, tableName }))
+    .where((eb) => eb.and({ accountNo, tableName }))
     .where('rowId', 'in', rowIds)
     .execute();
   return new Map(held.map(({ rowId, sealed }) => [rowId, sealed]));
@@ -31,9 +31,7 @@ const store = (tx, records) =>
     .insertInto('syncedRows')
     .values(records)
     .onConflict((conflict) =>
-      conflict.columns(['accountId', 'tableName', 'rowId']).doUpdateSet(({ ref }) => ({
-        updatedAt: ref('excluded.updatedAt'),
-        updatedBy: ref('excluded.updatedBy'),
+      conflict.columns(['accountNo', 'tableName', 'rowId']).doUpdateSet(({ ref }) => ({
         commitNo: ref('excluded.commitNo'),
         sealed: ref('excluded.sealed'),
       })),
@@ -55,12 +53,12 @@ function mergeVersions(table, held, versions, applied) {
 }
 
 // A batch at a time, so that few held rows are open at once. Each row is written once, as PostgreSQL's upsert requires.
-async function mergeIn(tx, packing, { accountId, commitNo, rows, applied }) {
+async function mergeIn(tx, packing, { accountNo, commitNo, rows, applied }) {
   let [rowCount, addedBytes] = [0, 0];
   for (const [table, tableRows] of Map.groupBy(rows, (row) => row.table)) {
     const versions = Map.groupBy(tableRows, (row) => row.rowId);
     for (const rowIds of inBatches([...versions.keys()])) {
-      const stored = await readHeld(tx, accountId, table, rowIds);
+      const stored = await readHeld(tx, accountNo, table, rowIds);
       const records = rowIds.flatMap((rowId) => {
         const before = stored.get(rowId);
         const held = before && packing.open(table, rowId, before);
@@ -69,8 +67,7 @@ async function mergeIn(tx, packing, { accountId, commitNo, rows, applied }) {
         if (Buffer.byteLength(JSON.stringify(merged)) > MAX_ROW_BYTES) throw outgrown(table);
         const sealed = packing.seal(table, merged);
         addedBytes += sealed.length + (before ? -before.length : RECORD_BYTES);
-        const { updatedAt, updatedBy } = merged;
-        return { accountId, tableName: table, rowId, updatedAt, updatedBy, commitNo, sealed };
+        return { accountNo, tableName: table, rowId, commitNo, sealed };
       });
       if (records.length > 0) await store(tx, records);
       rowCount += records.length;
@@ -96,7 +93,12 @@ export async function push(context, accountId, { mark, since, groups }) {
     await known(mark);
     const pulledTo = await known(since);
 
-    const merging = { accountId, commitNo: previous.commitNo + 1, rows: soundRows, applied };
+    const merging = {
+      accountNo: account.accountNo,
+      commitNo: previous.commitNo + 1,
+      rows: soundRows,
+      applied,
+    };
     const packing = openRowPacking(masterKey, account);
     const { rowCount, addedBytes } = await mergeIn(tx, packing, merging);
     const newLayouts = packing.changes();

@@ -52,7 +52,7 @@ describeOnEachEngine('encryption at rest', (newStorage) => {
     await asha.push([[customer('c1')]]);
     await bala.push([[customer('c2')]]);
     const db = await openStorage(t, storage);
-    const place = { accountId: asha.account.id, tableName: 'customers', rowId: 'c1' };
+    const place = { accountNo: 1, tableName: 'customers', rowId: 'c1' };
     const move = (from, to) =>
       db
         .updateTable('syncedRows')
@@ -63,7 +63,7 @@ describeOnEachEngine('encryption at rest', (newStorage) => {
     for (const [reader, change] of [
       [asha, { rowId: 'c9' }],
       [asha, { tableName: 'products' }],
-      [bala, { accountId: bala.account.id }],
+      [bala, { accountNo: 2 }],
     ]) {
       await move(place, change);
       assertRefused(await reader.pull(), 500, 'server_error');
