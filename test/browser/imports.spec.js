@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { utils, write } from 'xlsx';
-import { button } from './support/counter.js';
+import { button, choice, field } from './support/counter.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 
 async function chooseFile(page, name, content, label = 'Choose a file') {
@@ -95,4 +95,54 @@ test('in Hindi, a file that is not UTF-8 is explained, and the template brings i
   await expectAccessible(page);
   await button(page, '2 ग्राहक इम्पोर्ट करें').click();
   await expect(page.getByText('2 ग्राहक जुड़े।')).toBeVisible();
+});
+
+test('a chosen sheet shows each change, asks what is unsure, and is undone as a whole', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({
+    products: [
+      { name: 'Toor Dal', unit: 'kg', salePricePaise: 16000, stockMilli: 25_500 },
+      { name: 'Parle-G 100g', barcode: '8901719101038', salePricePaise: 1000 },
+    ],
+  });
+  const book = utils.book_new(
+    utils.aoa_to_sheet([
+      ['Item', 'Price'],
+      ['Old list', 1],
+    ]),
+    'Last year',
+  );
+  const rows = [
+    ['Code', 'Item', 'Unit', 'Sale price', 'Stock (boxes)'],
+    ['P01', 'Parle G 100 gm', null, 12],
+    [null, 'Toor Dal', 'Pkt', 85],
+    [null, 'Match box', null, 2, 5],
+    [null, 'Candle', null, 10, 3],
+  ];
+  utils.book_append_sheet(book, utils.aoa_to_sheet(rows), 'January');
+  await page.goto('/import-products');
+  await chooseFile(page, 'lists.xlsx', write(book, { type: 'buffer' }));
+  await choice(page, 'January').click();
+
+  await expect(page.getByText('Sale price: ₹10 → ₹12')).toBeVisible();
+  await expect(page.getByText('Barcode: 8901719101038 → 8901719101038, P01')).toBeVisible();
+  await expect(page.getByText('3 rows will be left out')).toBeVisible();
+  await choice(page, 'Add it as a new product').click();
+  await field(page, 'How many in one box?').first().fill('10');
+  await expectAccessible(page);
+  await button(page, 'Same answer for 1 more').click();
+  await button(page, 'New: 3').click();
+  await expect(page.getByText('Stock 30 pcs')).toBeVisible();
+  await button(page, 'Import 4 products').click();
+  await expect(page.getByText('3 products added. 1 product changed.')).toBeVisible();
+
+  await page.goto('/import-products');
+  await button(page, 'Undo this import').click();
+  await button(page, 'Undo the import').click();
+  await expect(page.getByText('The import is undone for 4 rows.')).toBeVisible();
+  await chooseFile(page, 'lists.xlsx', write(book, { type: 'buffer' }));
+  await expect(page.getByText('Sale price: ₹10 → ₹12')).toBeVisible();
+  await expect(button(page, 'New: 2')).toBeVisible();
 });

@@ -60,7 +60,7 @@ test('a product is added with every field, found by its filters, edited and dele
   await field(page, 'Search, or type a new one').fill('Desi Farm');
 
   await button(page, 'Save').click();
-  await expect(page.getByText('Sugar 1kg already has this barcode')).toBeVisible();
+  await expect(page.getByText('Sugar 1kg already has the barcode')).toBeVisible();
   await field(page, 'Barcode').fill('TD-1');
   await button(page, 'Save').click();
   await expect(page.getByText('₹150 is above the MRP of ₹140')).toBeVisible();
