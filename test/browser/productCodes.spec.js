@@ -42,7 +42,7 @@ test('an unknown code is given to a product in two taps, and a scale is set up f
   await expect(page.getByText('No product is item 124 of the weighing scale.')).toBeVisible();
   await field(page, 'Name').fill('Jeera');
   await field(page, 'Price').fill('400');
-  await answer(page, 'Add to bill');
+  await answer(page, 'Save and add to bill');
   await expectTotal(page, /₹456/);
   await expect(cartLines(page)).toHaveCount(3);
 });

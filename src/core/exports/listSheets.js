@@ -5,9 +5,9 @@ import { stateByCode } from '../gst/states.js';
 import { productIdentity } from '../imports/identity.js';
 import { writePacks } from '../imports/packsCell.js';
 import { amountCell, codeCell } from './cells.js';
-import { amount, code, gstRate, quantity, text, yesNo } from './columns.js';
+import { amount, code, dayAt, gstRate, quantity, text, yesNo } from './columns.js';
 
-// The sheets that can be imported again. Their columns have the names of the importer's fields.
+// Products and customers can be imported again, so their columns have the names of the importer's fields.
 
 export const PRODUCT_SHEET = {
   name: text('name'),
@@ -53,3 +53,5 @@ export const CUSTOMER_SHEET = {
   gstin: text('gstin'),
   address: text('address'),
 };
+
+export const WORD_SHEET = { word: text('word'), product: text('name'), date: dayAt('learnedAt') };

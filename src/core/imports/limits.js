@@ -1,6 +1,7 @@
 import { InputError } from '../InputError.js';
 import { formatCount } from '../money/format.js';
 
+export const LIST_EXTENSIONS = ['.csv', '.xlsx', '.xls', '.tsv', '.txt'];
 export const MAX_ROWS = 5000;
 export const MAX_FILE_MB = 10;
 const MAX_UNPACKED_MB = 30;

@@ -79,7 +79,7 @@ export const areOneMeasure = (unit, other) =>
 
 // For a product with moves, whose numbers must keep their meaning, since an offline device may be selling it.
 export function checkUnitChange(from, to) {
-  if (areOneMeasure(from, to)) throw new InputError(`products.unitIsFixed.${from}`, {}, 'unit');
+  if (areOneMeasure(from, to)) throw new InputError(`products.unitIsFixed.${from}`);
 }
 
 export function mergeProblem(gone, kept) {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { createFiles } from '../../context/files.js';
 import { assignColumn } from '../../core/imports/headings.js';
-import { checkFileSize } from '../../core/imports/limits.js';
+import { checkFileSize, LIST_EXTENSIONS } from '../../core/imports/limits.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { createCustomerImport } from '../../services/imports/customerImport.js';
 import { createProductImport } from '../../services/imports/productImport.js';
@@ -9,7 +9,6 @@ import { useConfirm } from '../common/useConfirm.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 
-const EXTENSIONS = ['.csv', '.xlsx', '.xls', '.tsv', '.txt'];
 const IMPORTERS = { products: createProductImport, customers: createCustomerImport };
 
 // From choosing a `file`, through its `preview`, to the `outcome` or what was `undone`.
@@ -46,7 +45,7 @@ export function useImport(kind) {
   }
 
   async function readChosenFile() {
-    const picked = await files.pick({ extensions: EXTENSIONS });
+    const picked = await files.pick({ extensions: LIST_EXTENSIONS });
     if (!picked) return;
     setState({ work: 'reading' });
     checkFileSize(picked.size);

@@ -9,6 +9,7 @@ import { useConfirm } from '../common/useConfirm.js';
 import { useForm } from '../common/useForm.js';
 import { useShop } from '../common/useShop.js';
 import { useNoticePermission } from '../stock/useNoticePermission.js';
+import { useUnpaidQuestion } from '../stock/useUnpaidGoods.js';
 import { useProductActions } from './useProductActions.js';
 
 // Edits `product`, or with none adds one that starts from `prefill`. `shown` is the product as the form opened.
@@ -18,6 +19,7 @@ export function useProductForm({ product, prefill, onSaved }) {
   const products = useProductActions();
   const confirm = useConfirm();
   const { askIfNeverAsked } = useNoticePermission();
+  const withUnpaid = useUnpaidQuestion();
   const [shown] = useState(product);
 
   // A new unit only corrects the name of the old one, so the owner first sees how the numbers will read.
@@ -45,6 +47,7 @@ export function useProductForm({ product, prefill, onSaved }) {
     initial: productFormValues(shown ?? newProduct(prefill)),
     async onSave(values, edited) {
       if (product && 'unit' in edited && !(await agreesToUnit(values, edited))) return;
+      if (product && 'stockMilli' in edited) edited.stockMilli = await withUnpaid(product, edited.stockMilli);
       await (product ? products.update(product.id, edited, shown) : products.add(values));
       if (values.lowStockMilli != null) askIfNeverAsked();
       onSaved(values.name);

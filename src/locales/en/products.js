@@ -73,10 +73,10 @@ export const products = {
   taxBasis: { mrp: 'Yes', price: 'No' },
   keepOldPrice: 'Keep the MRP of {{mrp}} for the old stock',
   unitIsFixed: {
-    kg: 'Its stock, price and history are in kg, and would all be wrong in grams. To sell grams, type 250g on the bill',
-    g: 'Its stock, price and history are in grams, and would all be wrong in kg. To sell kilos, type 2kg on the bill',
-    l: 'Its stock, price and history are in litres, and would all be wrong in ml. To sell ml, type 250ml on the bill',
-    ml: 'Its stock, price and history are in ml, and would all be wrong in litres. To sell litres, type 2l on the bill',
+    kg: 'The unit cannot change. Its stock, price and history are in kg, and would all be wrong in grams. To sell grams, type 250g on the bill',
+    g: 'The unit cannot change. Its stock, price and history are in grams, and would all be wrong in kg. To sell kilos, type 2kg on the bill',
+    l: 'The unit cannot change. Its stock, price and history are in litres, and would all be wrong in ml. To sell ml, type 250ml on the bill',
+    ml: 'The unit cannot change. Its stock, price and history are in ml, and would all be wrong in litres. To sell litres, type 2l on the bill',
   },
   unitChange: {
     title: 'Change the unit to {{unit}}?',

@@ -9,6 +9,7 @@ import { useStockHistory } from '../../hooks/stock/useStockHistory.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { Screen } from '../common/Screen.js';
 import { LabelsButton } from '../printing/LabelsButton.js';
+import { ProductSupply } from '../stock/ProductSupply.js';
 import { MergeDialog } from './MergeParts.js';
 import { ProductSummary } from './ProductSummary.js';
 import { WithProduct } from './WithProduct.js';
@@ -18,11 +19,11 @@ export function ProductDetail({ product, navigation }) {
   const { query, showMore } = useStockHistory(product.id);
   const [isMerging, setMerging] = useState(false);
   const open = (route) => () => navigation.navigate(route, { productId: product.id });
-  const openBill = (billId) => navigation.navigate('BillDetail', { billId });
 
   const header = (
     <Column>
       <ProductSummary product={product} />
+      <ProductSupply product={product} />
       <Row wrap gap="xs">
         <LabelsButton small kind="plain" items={[{ productId: product.id }]} />
         <Button
@@ -56,7 +57,9 @@ export function ProductDetail({ product, navigation }) {
         testID="stock-history"
         initialNumToRender={4}
         data={query.data?.entries}
-        renderItem={({ item }) => <HistoryRow entry={item} unit={product.unit} onOpenBill={openBill} />}
+        renderItem={({ item }) => (
+          <HistoryRow entry={item} unit={product.unit} onOpen={navigation.navigate} />
+        )}
         onEndReached={showMore}
         ListHeaderComponent={header}
         ListEmptyComponent={

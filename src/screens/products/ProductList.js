@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
+import { View } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { StockTools } from '../../components/stock/StockTools.js';
 import { formatCount } from '../../core/money/format.js';
@@ -59,26 +60,34 @@ export const ProductList = memo(function ProductList({ rows, filter, picked, onP
   const isWide = useIsWide();
   const open = useCallback(({ id }) => navigation.navigate('ProductDetail', { productId: id }), [navigation]);
   return (
-    <RecordList
-      testID="product-list"
-      label={t('tabs.Products')}
-      rows={rows}
-      columns={useProductColumns()}
-      renderCard={(row) =>
-        row.isHeading ? <CategoryHeading row={row} /> : <ProductRow product={row} onPress={open} />
-      }
-      renderDetail={(product) => <ProductDetail product={product} navigation={navigation} />}
-      onOpen={({ id }) => navigation.navigate('ProductForm', { productId: id })}
-      onEndReached={onEnd}
-      header={filter.query || isWide ? null : <Tools />}
-      empty={<NoMatch filter={filter} onFilter={onFilter} />}
-      picked={picked}
-      onPick={onPick}
-      pickedActions={<PickedActions picked={picked} onPick={onPick} />}
-    />
+    <View testID="product-list" style={styles.list}>
+      <RecordList
+        label={t('tabs.Products')}
+        rows={rows}
+        columns={useProductColumns()}
+        renderCard={(row) => (
+          <View style={styles.card}>
+            {row.isHeading ? <CategoryHeading row={row} /> : <ProductRow product={row} onPress={open} />}
+          </View>
+        )}
+        renderDetail={(product) => <ProductDetail product={product} navigation={navigation} />}
+        onOpen={({ id }) => navigation.navigate('ProductForm', { productId: id })}
+        onEndReached={onEnd}
+        header={
+          isWide ? null : <View style={[styles.card, styles.top]}>{filter.query ? null : <Tools />}</View>
+        }
+        empty={<NoMatch filter={filter} onFilter={onFilter} />}
+        picked={picked}
+        onPick={onPick}
+        pickedActions={<PickedActions picked={picked} onPick={onPick} />}
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
+  card: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  top: { paddingTop: space.xs },
   heading: { paddingTop: space.xs },
 });

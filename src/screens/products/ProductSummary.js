@@ -9,7 +9,7 @@ import { OldPriceRow, PackRow } from '../../components/products/PriceRows.js';
 import { Figure } from '../../components/stock/Figure.js';
 import { stockPillProps } from '../../components/stock/stockLevels.js';
 import { formatRupeesShort } from '../../core/money/format.js';
-import { daysLeft, suggestedLevel, weeklySales } from '../../core/stock/demand.js';
+import { daysLeft, weeklySales } from '../../core/stock/demand.js';
 import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useProductActions } from '../../hooks/products/useProductActions.js';
 import { useUndoToast } from '../../hooks/products/useUndoToast.js';
@@ -33,7 +33,7 @@ function Outlook({ product }) {
     );
   }
   const days = daysLeft(product.stockMilli, pace);
-  const levelMilli = suggestedLevel(pace);
+  const { levelMilli } = pace;
   return (
     <>
       <Row>

@@ -1,15 +1,21 @@
 import { useDeferredValue, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/common/Button.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useProductList } from '../../hooks/products/useProductList.js';
 import { useProductScanner } from '../../hooks/products/useProductScanner.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { space } from '../../styles/theme.js';
 import { EmptyShop } from '../billing/EmptyShop.js';
 import { Screen } from '../common/Screen.js';
 import { CatalogueLoading } from './CatalogueLoading.js';
 import { NO_FILTER, ProductFilters } from './ProductFilters.js';
 import { ProductList, Tools } from './ProductList.js';
 import { ProductsMenu } from './ProductsMenu.js';
+
+// Narrower than this, the stock tools fill the header.
+const WIDTH_FOR_LABEL = 1200;
 
 export function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -20,7 +26,12 @@ export function ProductsScreen({ navigation }) {
   const { view, rows, counts, loaded, isEmptyShop, showMore } = useProductList(shownFilter, {
     isTable: isWide,
   });
-  const add = () => navigation.navigate('ProductForm');
+  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_LABEL;
+  const addProps = {
+    icon: 'add',
+    label: t('products.add'),
+    onPress: () => navigation.navigate('ProductForm'),
+  };
 
   // A scan that began outside the search box has left its code there.
   function openScanned(screen, params) {
@@ -37,9 +48,12 @@ export function ProductsScreen({ navigation }) {
   const actions = (
     <>
       {isWide && !isEmptyShop && <Tools inline />}
-      {!isEmptyShop && (
-        <IconButton tinted tone="primary" icon="add" label={t('products.add')} onPress={add} />
-      )}
+      {!isEmptyShop &&
+        (hasRoom ? (
+          <Button small {...addProps} style={styles.add} />
+        ) : (
+          <IconButton tinted tone="primary" {...addProps} style={styles.add} />
+        ))}
       <ProductsMenu />
     </>
   );
@@ -64,3 +78,7 @@ export function ProductsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  add: { marginLeft: space.sm },
+});

@@ -4,8 +4,10 @@ import { chargesGst } from '../../core/gst/rates.js';
 import { formatPercent, formatRupeesShort } from '../../core/money/format.js';
 import { CELL_RULES, productFormValues } from '../../core/products/productRules.js';
 import { stockLevel } from '../../core/stock/level.js';
+import { useNewest } from '../../hooks/common/useNewest.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useProductActions } from '../../hooks/products/useProductActions.js';
+import { useUnpaidQuestion } from '../../hooks/stock/useUnpaidGoods.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 
@@ -13,6 +15,7 @@ import { quantityText } from '../../utils/quantityText.js';
 export function useProductColumns() {
   const { t } = useTranslation();
   const products = useProductActions();
+  const withUnpaid = useNewest(useUnpaidQuestion());
   const gstCharged = chargesGst(useShop());
 
   return useMemo(() => {
@@ -26,11 +29,16 @@ export function useProductColumns() {
     const money = (key, more) => column(key, formatRupeesShort, { width: 104, numeric: true, ...more });
     const edit = (key) => ({
       text: (product) => CELL_RULES[key].show(productFormValues(product)[key]),
-      save: async ({ id }, typed) => products.update(id, { [key]: CELL_RULES[key].read(typed) }),
+      async save(product, typed) {
+        const value = CELL_RULES[key].read(typed);
+        await products.update(product.id, {
+          [key]: key === 'stockMilli' ? await withUnpaid(product, value) : value,
+        });
+      },
     });
     return [
       column('name', String),
-      column('category', String, { width: 120, optional: true, tone: () => 'neutral' }),
+      column('category', String, { width: 150, optional: true, tone: () => 'neutral' }),
       money('salePricePaise', { edit: edit('salePricePaise'), tone: () => 'primary' }),
       money('mrpPaise', { edit: edit('mrpPaise'), optional: true, width: 92 }),
       column('stockMilli', null, {
@@ -45,5 +53,5 @@ export function useProductColumns() {
         ? column('gstRateBp', formatPercent, { width: 68, numeric: true, optional: true })
         : money('costPaise', { optional: true }),
     ];
-  }, [t, products, gstCharged]);
+  }, [t, products, withUnpaid, gstCharged]);
 }

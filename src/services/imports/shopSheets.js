@@ -1,10 +1,11 @@
 import chunk from 'lodash/chunk.js';
 
-import { CUSTOMER_SHEET, productSheetFor } from '../../core/exports/listSheets.js';
+import { CUSTOMER_SHEET, productSheetFor, WORD_SHEET } from '../../core/exports/listSheets.js';
 import * as sales from '../../core/exports/salesSheets.js';
 import * as stock from '../../core/exports/stockSheets.js';
 import { IN_LIST } from '../database/reader.js';
 import { decodeRow } from '../database/rowCodec.js';
+import { readPurchaseRegister } from '../purchases/purchaseRegister.js';
 import { keptIdOf } from '../sync/merges.js';
 import { readCatalogue, readCustomers } from './records.js';
 
@@ -42,7 +43,7 @@ const DOCUMENTS = {
   },
   khata: {
     sheet: sales.KHATA_SHEET,
-    table: 'khataLines',
+    table: "khataLines WHERE type NOT GLOB 'supplier_*'",
     query: `
       SELECT line.*, name, phone, bills.billNo, returnNo FROM khataLines AS line
       JOIN customers ON customers.id = partyId
@@ -66,12 +67,64 @@ const DOCUMENTS = {
       LEFT JOIN returns ON returns.id = refId
       WHERE move.id ${IN_LIST} ORDER BY move.createdAt, move.id`,
   },
+  suppliers: {
+    sheet: stock.SUPPLIER_SHEET,
+    table: 'suppliers',
+    query: `
+      SELECT suppliers.*, coalesce(balancePaise, 0) AS balancePaise FROM suppliers
+      LEFT JOIN customerBalances ON customerId = id
+      WHERE id ${IN_LIST} AND (NOT deleted OR balancePaise != 0) ORDER BY createdAt, id`,
+  },
+  supplierKhata: {
+    sheet: stock.SUPPLIER_KHATA_SHEET,
+    table: "khataLines WHERE type GLOB 'supplier_*' AND amountPaise != 0",
+    query: `
+      SELECT line.*, name FROM khataLines AS line LEFT JOIN suppliers ON suppliers.id = partyId
+      WHERE line.id ${IN_LIST} ORDER BY line.createdAt, line.id`,
+  },
+  purchases: {
+    sheet: stock.PURCHASE_SHEET,
+    table: 'standingPurchases GROUP BY day',
+    key: 'day',
+    order: 'day',
+    pageSize: 10,
+    read: (store, days) => readPurchaseRegister(store, { from: days[0], to: days.at(-1) }),
+  },
+  orders: {
+    sheet: stock.ORDER_SHEET,
+    table: 'orderLines WHERE NOT deleted',
+    order: 'orderedAt, orderId, position',
+    query: `
+      SELECT line.*, products.name, unit, suppliers.name AS supplierName, iif(isOpen, leftMilli, 0) AS leftMilli,
+        iif(isOpen, 'onOrder', 'closed') AS status
+      FROM orderLines AS line JOIN orders ON orders.id = orderId
+      LEFT JOIN orderFills ON lineId = line.id
+      LEFT JOIN suppliers ON suppliers.id = supplierId
+      LEFT JOIN products ON products.id = ${keptIdOf('line.productId')}
+      WHERE line.id ${IN_LIST} ORDER BY orderedAt, orderId, position`,
+  },
+  words: {
+    sheet: WORD_SHEET,
+    table: 'learnedWords WHERE NOT deleted',
+    order: 'word',
+    query: `
+      SELECT word, learnedAt, name FROM learnedWords JOIN products ON products.id = ${keptIdOf('productId')}
+      WHERE learnedWords.id ${IN_LIST} ORDER BY word`,
+  },
 };
 
-// A table's ids, oldest first, in pages that each suit IN_LIST.
-async function readIdPages(reader, { table, order = 'createdAt' }) {
-  const records = await reader.all(`SELECT id FROM ${table} ORDER BY ${order}, id`);
-  return chunk(records, PAGE_SIZE).map((page) => JSON.stringify(page.map(({ id }) => id)));
+// A table's ids, or other keys, oldest first and in pages. One JSON text is far quicker to bring than as many rows.
+async function readIdPages(reader, { table, key = 'id', order = 'createdAt', pageSize = PAGE_SIZE }) {
+  const { ids } = await reader.first(
+    `SELECT json_group_array(${key}) AS ids FROM (SELECT ${key} FROM ${table} ORDER BY ${order}, id)`,
+  );
+  return chunk(JSON.parse(ids), pageSize);
+}
+
+async function readPage(store, { query, decode, read }, ids) {
+  if (read) return read(store, ids);
+  const records = await store.all(query, [JSON.stringify(ids)]);
+  return decode ? records.map(decode) : records;
 }
 
 /**
@@ -89,9 +142,9 @@ export const readShopSheets = (store) =>
     };
     const idPages = {};
     for (const [name, documents] of Object.entries(DOCUMENTS)) {
-      const { sheet, table, query, decode = (record) => record } = documents;
+      const { sheet, table } = documents;
       idPages[table] ??= await readIdPages(reader, documents);
-      const pages = idPages[table].map((ids) => async () => (await store.all(query, [ids])).map(decode));
+      const pages = idPages[table].map((ids) => () => readPage(store, documents, ids));
       if (pages.length > 0) sheets[name] = { sheet, pages };
     }
     return sheets;
