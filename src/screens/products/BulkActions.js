@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { FormFailure, FormField } from '../../components/common/FormField.js';
@@ -122,22 +123,31 @@ export function BulkActions({ products, onClear }) {
     });
   return (
     <>
-      <Text grow variant="label" tone="primary">
-        {t('products.bulk.chosen', { count: products.length })}
-      </Text>
-      {Object.keys(BULK_RULES).map((name) => (
-        <Button
-          key={name}
-          small
-          kind="outlined"
-          label={t(`products.bulk.change.${name}`)}
-          onPress={() => open(name)}
-        />
-      ))}
-      <IconButton icon="close" label={t('products.bulk.clear')} onPress={onClear} />
+      <Row gap="xs" style={styles.count}>
+        <IconButton icon="close" label={t('products.bulk.clear')} onPress={onClear} />
+        <Text variant="label" tone="primary">
+          {t('products.bulk.chosen', { count: products.length })}
+        </Text>
+      </Row>
+      <Row wrap style={styles.buttons}>
+        {Object.keys(BULK_RULES).map((name) => (
+          <Button
+            key={name}
+            small
+            kind="outlined"
+            label={t(`products.bulk.change.${name}`)}
+            onPress={() => open(name)}
+          />
+        ))}
+      </Row>
       {field && (
         <BulkDialog field={field} products={products} onDone={onClear} onClose={() => setField(null)} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1 },
+  buttons: { flexShrink: 1 },
+});

@@ -1,7 +1,7 @@
 import { Fragment, useMemo, useState } from 'react';
 import { SuggestionRow } from '../../components/billing/SuggestionRow.js';
 import { Dialog } from '../../components/common/Dialog.js';
-import { Card } from '../../components/common/Layout.js';
+import { Card, Column } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
@@ -47,10 +47,10 @@ export function ProductChoiceDialog({
   const pick = (product, pack) => busy || attempt(() => onPick({ product, pack }));
   const highlighted = useListKeys(products, (product) => pick(product));
   const header = (
-    <>
+    <Column gap="sm">
       {note ? <Text tone="neutral">{note}</Text> : null}
       <SearchBox autoFocus={hasKeyboard} label={t('products.search')} value={query} onChange={setQuery} />
-    </>
+    </Column>
   );
   return (
     <Dialog tall title={t('products.whichProduct')} header={header} {...props}>

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { read, utils } from 'xlsx';
 
+import { buy, sendOrder } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
@@ -13,6 +14,8 @@ import { createI18n } from '../../locales/createI18n.js';
 import { createExports } from './exports.js';
 import { createProductImport } from './productImport.js';
 import { createProducts } from '../products/products.js';
+import { createSuppliers } from '../purchases/suppliers.js';
+import { createReturns } from '../returns/returns.js';
 import { createCustomerImport } from './customerImport.js';
 import { readProducts } from './records.js';
 
@@ -194,6 +197,33 @@ test('the workbook holds the whole shop', async () => {
     ],
   );
   assert.deepEqual(column('Expenses', 'Amount'), [5000.5]);
+});
+
+test('returns, purchases, orders and suppliers have their sheets once there are any', async () => {
+  const shop = await openTestShop();
+  const exported = async () => read((await shop.use(createExports).shop(t)).bytes);
+  assert.deepEqual((await exported()).SheetNames, ['Products', 'Customers']);
+
+  const oil = await shop.use(createProducts).add({ name: 'Oil', salePricePaise: 10000, stockMilli: 5000 });
+  const bill = await shop.sell([{ product: oil, qtyMilli: 3000 }]);
+  await shop
+    .use(createReturns)
+    .save({ billId: bill.id, items: [{ lineId: bill.lines[0].id, qtyMilli: 1000 }] });
+  const { id: supplierId } = await shop.use(createSuppliers).add({ name: 'Gupta' });
+  await sendOrder(shop, [[oil, 24]], supplierId);
+  await buy(shop, [[oil, 10, 80]], { supplierId, paidMode: 'cash', paidPaise: 30000 });
+
+  const { Sheets } = await exported();
+  const expected = {
+    Returns: [{ 'Bill no': bill.billNo, Total: 100, Cash: 100 }],
+    'Return lines': [{ Product: 'Oil', Quantity: 1, Damaged: 'No' }],
+    Suppliers: [{ Name: 'Gupta', 'To pay': 500 }],
+    Purchases: [{ Supplier: 'Gupta', Type: 'Purchase', Quantity: 10, 'Bill total': 800, Paid: 300 }],
+    Orders: [{ Supplier: 'Gupta', Status: 'On order', Quantity: 24, 'Still to come': 14 }],
+    'Supplier ledger': [{ Type: 'Payment', Amount: -300, Mode: 'Cash' }],
+  };
+  for (const [name, rows] of Object.entries(expected))
+    assert.partialDeepStrictEqual(utils.sheet_to_json(Sheets[name]), rows);
 });
 
 test('a long history is read in pages, and comes out whole and in order', async () => {
