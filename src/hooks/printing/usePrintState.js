@@ -9,14 +9,14 @@ const createStateReader = ({ store }) => ({
 
 // Gives never, begun or sent, or null until it has been read. A bill that was `justSaved` starts as never,
 // so that Confirm waits for no query.
-export function usePrintState({ id, createdAt }, justSaved) {
+export function usePrintState({ id }, justSaved) {
   const states = useService(createStateReader);
   const [known, setKnown] = useState(null);
 
   useEffect(() => {
     let current = true;
     const read = () =>
-      states.read({ id, createdAt }).then(
+      states.read({ id }).then(
         (state) => current && setKnown({ id, state }),
         // Only a closing shop refuses a read.
         () => {},
@@ -27,7 +27,7 @@ export function usePrintState({ id, createdAt }, justSaved) {
       current = false;
       stop();
     };
-  }, [states, id, createdAt, justSaved]);
+  }, [states, id, justSaved]);
 
   const assumed = justSaved ? 'never' : null;
   return known?.id === id ? known.state : assumed;

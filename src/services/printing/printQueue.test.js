@@ -8,6 +8,7 @@ import { readQrCodes } from '../../../test/support/readQr.js';
 import { readTypeface } from '../../../test/support/receiptFont.js';
 import { SYSTEM_PRINTER } from '../../core/receipt/printers.js';
 import { createBillCorrections } from '../bills/billCorrections.js';
+import { createReturns } from '../returns/returns.js';
 import { createUnprinted, readPrintState } from './printStates.js';
 
 const ID = 'classic:00:11';
@@ -196,4 +197,25 @@ test('the system dialog gets the slip as a page of roll width, which counts as p
   await shop.print(bill);
   assert.match(pages[0], /size: 58mm[^]*>Sugar 1kg<\/p>/);
   assert.deepEqual([await stateOf(bill), waiting()], ['sent', '']);
+});
+
+test('a return waits and prints as a bill does', async (t) => {
+  const { shop, printer, sell, unprinted } = await setUp(t);
+  const bill = await sell();
+  await shop.queue.changeSettings({ autoPrint: true });
+  printer.inRange = false;
+  const items = [{ lineId: bill.lines[0].id, qtyMilli: 1000 }];
+  const note = await shop.use(createReturns).save({ billId: bill.id, items });
+  await shop.queue.idle();
+  printer.inRange = true;
+  unprinted().printAll();
+  await shop.queue.idle();
+  await shop.print(note, 'return');
+  assert.deepEqual(
+    printer.paper
+      .textLines()
+      .join()
+      .match(/Credit Note|DUPLICATE|REFUND +Rs.48.00/g),
+    ['Credit Note', 'REFUND  Rs.48.00', 'Credit Note', 'DUPLICATE', 'REFUND  Rs.48.00'],
+  );
 });

@@ -21,10 +21,13 @@ export function forgetPrint(tx, id) {
   return tx.run('DELETE FROM wantedPrints WHERE id = ?', [id]);
 }
 
-export async function readPrintState(reader, { id, createdAt }) {
+export async function readPrintState(reader, { id }) {
   const held = await reader.row('printStates', id);
   if (held) return held.state;
-  return createdAt <= (await reader.getLocal('printedUntil')) ? 'sent' : 'never';
+  const last = await reader.getLocal('lastUntrackedBill');
+  const isUntracked =
+    last && (await reader.first('SELECT 1 FROM bills WHERE id = ? AND rowid <= ?', [id, last]));
+  return isUntracked ? 'sent' : 'never';
 }
 
 export async function savePrintState(tx, { kind, id }, state) {
