@@ -124,3 +124,29 @@ test("an open Dashboard takes in another device's bill", async ({ page, server, 
   await button(page, 'Print').click();
   await expect(page.getByRole('dialog')).toContainText(/printer/i);
 });
+
+test('a financial year shows sales and margin by item and category, and no profit without costs', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({
+    products: [
+      { name: 'Tea', category: 'Drinks', salePricePaise: 4000 },
+      { name: '<b>Soda', category: 'Drinks', salePricePaise: 2000 },
+    ],
+    fill: ({ sell }, { products }) => sell(products.map((product) => ({ product }))),
+  });
+  await openTab(page, 'Dashboard');
+  await button(page, 'Reports').click();
+  await choice(page, 'Year').click();
+  await expect(page.getByTestId('tile-net')).toHaveText('Not known');
+  await button(page, 'Sales and margin by item').click();
+  await expect(page.getByRole('button', { name: /^Period: 1 Apr \d+ – 31 Mar/ })).toBeVisible();
+  await button(page, 'Share PDF').click();
+  await expect(page.frameLocator('#print-frame').locator('body')).toContainText(
+    /<b>Soda\s*Drinks\s*1 pcs\s*₹20\.00/,
+  );
+  await choice(page, 'Categories').click();
+  await expect(page.getByTestId('itemSales').last()).toHaveText('DrinksMargin: Not known₹60.00');
+  await expectAccessible(page);
+});

@@ -1,7 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { createBillList } from '../../services/bills/billList.js';
 import { BILL_TOPICS } from '../../services/bills/readBill.js';
-import { isCurrent } from '../../utils/isCurrent.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 
@@ -17,11 +16,13 @@ export function useBillList(filter) {
   const query = useStoreQuery({
     key: ['billList', filterKey, limit],
     watch: [...BILL_TOPICS, 'customers', 'mergedRecords'],
-    read: () => list({ ...JSON.parse(filterKey), limit }),
+    read: async () => ({ filterKey, rows: await list({ ...JSON.parse(filterKey), limit }) }),
   });
+  const rows = query.data?.rows;
   return {
     query,
-    isFresh: filterKey === wantedKey && isCurrent(query),
-    showMore: () => query.data?.length === limit && setGrown({ filterKey, limit: limit + PAGE }),
+    rows,
+    isFresh: query.data?.filterKey === wantedKey,
+    showMore: () => rows?.length === limit && setGrown({ filterKey, limit: limit + PAGE }),
   };
 }

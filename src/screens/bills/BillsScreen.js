@@ -79,14 +79,14 @@ function useSearch() {
         toast.fail,
       );
   useKeyboardScanner(scan);
-  const isWord = !products && /\p{L}\p{M}*\p{L}/u.test(text);
+  const mayBeItem = !products && /\p{L}\p{M}*\p{L}|^\d{8}/u.test(text);
   return {
     text,
     products,
     type,
     scan,
     findWith,
-    offered: isWord ? catalogue.search(text, ITEMS_OFFERED) : NONE,
+    offered: mayBeItem ? catalogue.search(text, ITEMS_OFFERED) : NONE,
   };
 }
 
@@ -99,7 +99,7 @@ export function BillsScreen({ navigation }) {
   const [sort, setSort] = useState(null);
   const text = search.text.trim();
   const productIds = search.products?.map(({ id }) => id);
-  const { query, isFresh, showMore } = useBillList({ ...picker.period, mode, sort, text, productIds });
+  const { query, rows, isFresh, showMore } = useBillList({ ...picker.period, mode, sort, text, productIds });
   const [clash] = useClashes();
   const columns = useMemo(() => columnsIn(t), [t]);
   const open = useCallback((row) => navigation.navigate(...routeOfRow(row)), [navigation]);
@@ -110,10 +110,10 @@ export function BillsScreen({ navigation }) {
   const enter = (row) => (isFresh ? row && open(row) : (enteredText.current = text));
   useEffect(() => {
     if (!isFresh) return;
-    if (enteredText.current === text && query.data[0]) open(query.data[0]);
+    if (enteredText.current === text && rows[0]) open(rows[0]);
     enteredText.current = null;
-  }, [isFresh, text, query.data, open]);
-  const keys = useCardKeys(query.data ?? NONE, text, enter);
+  }, [isFresh, text, rows, open]);
+  const keys = useCardKeys(rows ?? NONE, text, enter);
 
   const modes = [
     { value: null, label: t('common.all') },
@@ -155,7 +155,7 @@ export function BillsScreen({ navigation }) {
           label={t('bills.search')}
           value={search.text}
           onChange={search.type}
-          onSubmitEditing={() => (query.data?.length ? keys.submit() : enter(null))}
+          onSubmitEditing={() => (rows?.length ? keys.submit() : enter(null))}
           right={<ScanButton onCode={search.scan} />}
           style={styles.box}
         />
@@ -192,12 +192,12 @@ export function BillsScreen({ navigation }) {
     >
       <RecordList
         label={t('tabs.Bills')}
-        rows={query.data}
+        rows={rows}
         columns={columns}
         sort={sort}
         onSort={setSort}
         header={header}
-        empty={query.data ? empty : <Loading query={query} />}
+        empty={rows ? empty : <Loading query={query} />}
         onEndReached={showMore}
         onOpen={enter}
         renderCard={(row) => (

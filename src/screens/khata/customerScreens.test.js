@@ -28,7 +28,7 @@ test('a customer is added with an opening balance, and pays it in full', async (
   expect(await shop.use(createCustomers).list()).toMatchObject([{ name: 'Ramesh', balancePaise: 0 }]);
 });
 
-test('the statement shows an advance in Hindi', async () => {
+test('the statement starts and ends with an opening advance, in Hindi', async () => {
   const shop = await openTestShop();
   const { id } = await shop.use(createCustomers).save({ name: 'सुनीता', openingBalancePaise: -20000 });
   await renderScreens(
@@ -37,7 +37,7 @@ test('the statement shows an advance in Hindi', async () => {
     { params: { customerId: id }, language: 'hi' },
   );
   await press('स्टेटमेंट');
-  expect(await screen.findByText('₹200 एडवांस')).toBeOnTheScreen();
+  expect(await screen.findAllByText('₹200 एडवांस')).toHaveLength(2);
   expect(screen.getByText('जनवरी 2027')).toBeOnTheScreen();
 });
 

@@ -6,6 +6,7 @@ import { numbered } from '../../utils/numbered.js';
 import { IN_LIST } from '../database/reader.js';
 
 const MOST_CUSTOMERS = 30;
+const LONGEST_TEXT = 80;
 const SHORTEST_REFERENCE = 4;
 
 const partsUsed = (parts) => parts.map((part) => `(${part} > 0)`).join(' + ');
@@ -38,13 +39,14 @@ const SORT_KEYS = ['number', 'customer', 'mode', 'totalPaise'];
 
 const ofCustomers = (ids) => {
   const params = [JSON.stringify(ids)];
+  const moved = `(SELECT id FROM paymentChanges WHERE customerId ${IN_LIST})`;
   return [
     {
       bills: `firstCustomerId ${IN_LIST} AND paymentChangedAt IS NULL`,
-      returns: `customerId ${IN_LIST}`,
+      returns: `customerId ${IN_LIST} AND (SELECT customerId FROM paymentChanges WHERE id = billId) IS NULL`,
       params,
     },
-    { bills: `id IN (SELECT id FROM paymentChanges WHERE customerId ${IN_LIST})`, params },
+    { bills: `id IN ${moved}`, returns: `billId IN ${moved}`, params },
   ];
 };
 
@@ -54,7 +56,7 @@ const runningNumber = (column) =>
 
 // "4", "A1-4" and "RAM-A1-000004" all name one bill.
 function byNumber(typed) {
-  const [, series, running] = /^#?(.*?)(\d{1,9})$/.exec(typed) ?? [];
+  const [, series, running] = /^#?(|.*[a-z].*?)(\d{1,9})$/.exec(typed) ?? [];
   if (!running) return [];
   const named = (column) =>
     `${runningNumber(column)} = ? AND instr(replace(replace(lower(rtrim(${column}, '0123456789')), '-', ''), '/', ''), ?)`;
@@ -125,8 +127,8 @@ export function createBillList({ store }) {
       return [
         { bills: 'day BETWEEN ? AND ?', returns: 'day BETWEEN ? AND ?', params: [from, to], byDay: true },
       ];
-    const typed = toAsciiDigits(text).trim().toLowerCase();
-    return [...byNumber(typed), ...byReference(typed), ...ofCustomers(await findCustomers(text))];
+    const typed = toAsciiDigits(text.slice(0, LONGEST_TEXT)).trim().toLowerCase();
+    return [...byNumber(typed), ...byReference(typed), ...ofCustomers(await findCustomers(typed))];
   }
 
   // Bills and returns, the newest first or by `sort`, { key, descending }. All but a period look through

@@ -4,6 +4,7 @@ import { openTwoShops } from '../../../test/support/twoShops.js';
 import { cartLine, emptyCart } from '../../core/billing/cart.js';
 import { clashOf } from '../../core/returns/returned.js';
 import { createBillCorrections } from '../bills/billCorrections.js';
+import { createBillList } from '../bills/billList.js';
 import { readBalancePaise } from '../khata/balances.js';
 import { createKhata } from '../khata/khata.js';
 import { createReports } from '../reports/reports.js';
@@ -80,6 +81,17 @@ test('a refund first clears what the customer owes now', async () => {
   await shop.use(createKhata).receivePayment(customerId, { amountPaise: 25000, mode: 'cash' });
   const { khataPaise, refundUpiPaise } = await takeBack(bill, 1000, { mode: 'upi' });
   assert.deepEqual([khataPaise, refundUpiPaise, await balance()], [4000, 5700, 0]);
+});
+
+test('a return follows its bill to the right customer', async () => {
+  const { shop, sellThree, takeBack, customerId, balance } = await open();
+  const wrong = await shop.addCustomer({ name: 'Rakesh' });
+  const bill = await sellThree({ customerId: wrong.id, payment: { mode: 'credit' } });
+  await takeBack(bill, 1000);
+  await shop.use(createBillCorrections).changePayment(bill.id, { mode: 'credit', customerId });
+  assert.deepEqual([await balance(), await readBalancePaise(shop.store, wrong.id)], [19300, 0]);
+  const historyOf = async (id) => (await shop.use(createBillList).ofCustomer(id, 10)).length;
+  assert.deepEqual([await historyOf(customerId), await historyOf(wrong.id)], [2, 0]);
 });
 
 test('one piece comes back from a box, at its share of the price and the cost', async () => {
