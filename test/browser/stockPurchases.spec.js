@@ -126,7 +126,7 @@ test('a salesman’s order takes two taps, and his file receives part of it, wit
   await button(page, 'To order').click();
   await expect(page.getByTestId('low-stock-list')).toContainText('Order 2 box (24 pcs)');
   await expectAccessible(page);
-  await button(page, 'Order from Gupta Traders').click();
+  await button(page, 'Order: Gupta Traders').click();
   await expect(field(page, 'Quantity of Soap')).toHaveValue('24');
   await button(page, 'Mark as sent').click();
 

@@ -89,7 +89,7 @@ function readLine(cell, row, { inPercent, measure }) {
     row,
     name,
     barcode: cell('barcode', readCode),
-    unit: bought.unit ?? cell('unit', readUnit) ?? measure,
+    unit: (bought.unit ?? cell('unit', readUnit))?.toLowerCase() ?? measure,
     qtyMilli,
     freeMilli,
     exactRatePaise: takesAmount ? (writtenPaise * 1000) / qtyMilli : (ratePaise ?? (qtyMilli > 0 ? null : 0)),

@@ -27,6 +27,7 @@ import { useForm } from '../../hooks/common/useForm.js';
 import { useDateField } from '../../hooks/dates/useDateField.js';
 import { useStartOrder } from '../../hooks/purchases/useOrders.js';
 import { useSupplier, useSupplierActions, useSupplierKhata } from '../../hooks/purchases/useSuppliers.js';
+import { useScanGuard } from '../../hooks/scanner/useScanGuard.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { RecordGate } from '../common/RecordGate.js';
@@ -37,6 +38,7 @@ function PayDialog({ supplier, entry, onClose }) {
   const { t } = useTranslation();
   const suppliers = useSupplierActions();
   const dates = useDateField();
+  useScanGuard();
   const confirm = useConfirm();
   const { attempt } = useAttempt();
   const form = useForm({

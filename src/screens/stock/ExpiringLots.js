@@ -93,10 +93,7 @@ export function ExpiringLots() {
   const renderLot = ({ item: lot }) => (
     <ProductCardRow
       product={lot.product}
-      subtitle={t('stock.expiring.lot', {
-        quantity: quantityText(t, lot.qtyMilli, lot.product.unit),
-        day: dayText(t, lot.expiryDay),
-      })}
+      subtitle={`${quantityText(t, lot.qtyMilli, lot.product.unit)} · ${dayText(t, lot.expiryDay)}`}
       onPress={() => setOpened(lot)}
     >
       <Pill {...daysPill(t, lot.expiryDay, today)} />

@@ -35,10 +35,11 @@ function NoticesBanner() {
 }
 
 // For a salesman at the counter: his order is one tap away, even if none of his goods is low yet.
-function SupplierChips({ onOrder }) {
+// The supplier at the top of the list has a button in view already.
+function SupplierChips({ topId, onOrder }) {
   const { t } = useTranslation();
   const suppliers = useSuppliers().data ?? [];
-  if (suppliers.length === 0) return null;
+  if (suppliers.every(({ id }) => id === topId)) return null;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <Row>
@@ -75,6 +76,7 @@ function GroupHeading({ group: { supplier, items }, onOrder }) {
       {items.some(needsOrdering) && (
         <Button
           small
+          icon="cart-outline"
           label={t('suppliers.order')}
           aria-label={`${t('suppliers.order')}: ${name}`}
           onPress={onOrder}
@@ -134,7 +136,7 @@ export function LowStockItems({ onOpenProduct, onShowLevels }) {
         ListHeaderComponent={
           <>
             <NoticesBanner />
-            <SupplierChips onOrder={startFor} />
+            <SupplierChips topId={rows[0]?.supplier?.id} onOrder={startFor} />
           </>
         }
         ListEmptyComponent={empty}

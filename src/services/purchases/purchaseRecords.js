@@ -1,4 +1,6 @@
 import { entriesOf, moveOf } from '../../core/purchases/documents.js';
+import { lineOf } from '../../core/stock/lines.js';
+import { isFarAhead } from '../../core/sync/clockRules.js';
 
 // The version of a purchase that stands, or null.
 export const readPurchase = async (reader, firstId) =>
@@ -18,8 +20,13 @@ export const readReturnsOf = (reader, firstId) =>
 // Makes the stock and the khata say what this version says. Every version writes to the same moves and entries, so
 // a corrected cost takes effect from the day that the goods came.
 async function follow(tx, purchase) {
-  const moves = purchase.voided ? [] : purchase.moves.map((move) => moveOf(purchase, move));
-  const emptied = (await readMovesOf(tx, purchase.firstId))
+  const heldMoves = await readMovesOf(tx, purchase.firstId);
+  const moves = (purchase.voided ? [] : purchase.moves).map((move) => {
+    const held = lineOf(heldMoves, move.productId);
+    const wasBroughtBack = held && isFarAhead(move.createdAt, held.updatedAt);
+    return moveOf(purchase, wasBroughtBack ? { ...move, createdAt: held.createdAt } : move);
+  });
+  const emptied = heldMoves
     .filter((held) => !moves.some(({ id }) => id === held.id))
     .map(({ id, countedMilli }) => ({
       id,

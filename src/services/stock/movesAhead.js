@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import { businessDay, DAY_MS } from '../../core/calendar/businessDay.js';
+import { entriesOf } from '../../core/purchases/documents.js';
 import { bringBack } from '../../core/stock/moves.js';
 import { keptIdOf } from '../sync/merges.js';
 import { replayProducts } from './replayStale.js';
@@ -23,12 +24,25 @@ const AHEAD = `
 
 const TIME_FIELDS = { stockMoves: 'createdAt', merges: 'mergedAt', orderLines: 'orderedAt' };
 
-export const readMovesAhead = (reader, nowMs) => reader.all(AHEAD, [nowMs + DAY_MS]);
+// Left a year ahead, a purchase would be its goods' last price until then.
+async function redatePurchases(tx, nowMs) {
+  const purchases = await tx.rows('purchases', 'WHERE day > ?', [businessDay(nowMs + DAY_MS)]);
+  if (purchases.length === 0) return;
+  const entries = await tx.rowsById(
+    'ledgerEntries',
+    purchases.flatMap(entriesOf).map(({ id }) => id),
+  );
+  const today = ({ id }) => ({ id, day: businessDay(nowMs), createdAt: nowMs });
+  await tx.save('purchases', purchases.map(today));
+  await tx.save('ledgerEntries', entries.map(today));
+}
 
 // A count dated a year ahead by a wrong clock would swallow a year's sales. This gives it, and what was dated
 // after it, times that have passed, in the same order. Call it only when `nowMs` can be believed.
 export async function redateMovesAhead(tx, nowMs) {
-  const shelves = Object.values(groupBy(await readMovesAhead(tx, nowMs), 'keptId'));
+  await redatePurchases(tx, nowMs);
+  const shelves = Object.values(groupBy(await tx.all(AHEAD, [nowMs + DAY_MS]), 'keptId'));
+  if (shelves.length === 0) return;
   const { shelfCount = [], ...synced } = groupBy(
     shelves.flatMap((moves) => bringBack(moves, moves[0].notBefore ?? -1, nowMs)),
     'source',

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {
   buy,
   copyRows,
+  correct,
   exchangeRows,
   sendOrder,
   shownProduct,
@@ -14,6 +15,7 @@ import { DAY_MS } from '../../core/calendar/businessDay.js';
 import { countMove, returnMoves } from '../../core/stock/moves.js';
 import { mergeOf } from '../../core/sync/mergedRecords.js';
 import { createOrders } from '../purchases/orders.js';
+import { followCorrections } from '../purchases/purchaseRecords.js';
 import { mergeRecords, undoMerge } from '../sync/merges.js';
 import { createAdjustments } from './adjustments.js';
 import { readStockLosses } from './losses.js';
@@ -158,13 +160,15 @@ test('a count, purchase or order made with the clock a year ahead does no lastin
   const [shop, oil] = await openShelves([10, 100]);
   shop.clock.advance(YEAR_MS);
   await count(shop, oil, 8);
-  await buy(shop, [[oil, 2, 130]]);
+  const purchase = await correct(shop, await buy(shop, [[oil, 3, 130]]), [{ qtyMilli: 2000 }]);
   await sendOrder(shop, [[oil, 5]]);
   shop.clock.advance(60_000 - YEAR_MS);
   await shop.sell([{ product: oil }]);
   const { stockMilli, costPaise } = await shownProduct(shop, oil.id);
   assert.deepEqual([stockMilli, costPaise], [9000, 10_600]);
   await count(shop, oil, 7);
+  await shop.store.write(followCorrections);
+  assert.equal((await shop.store.row('purchases', purchase.id)).day, '2027-01-06');
   await buy(shop, [[oil, 5]]);
   assert.deepEqual([await stockOf(shop, oil.id), await shop.use(createOrders).list()], [12_000, []]);
   assert.ok((await historyOf(shop, oil)).every(({ createdAt }) => createdAt < shop.clock.now() + 1000));

@@ -45,6 +45,7 @@ async function receive(world, shop, { product, supplierId, quantity, rupees }) {
     async () => {
       const purchase = await buy(shop, [[product, quantity, rupees]], {
         supplierId,
+        untaxed: true,
         paidMode: 'cash',
         paidPaise,
       });
