@@ -7,7 +7,9 @@ import { GAP, toPassages } from './order/phrasing.js';
 import { listPieces } from './order/pieces.js';
 import { isWeighedOut } from './order/quantity.js';
 import { MOST_ORDER_LENGTH } from './text/lineBreaks.js';
+import { namesGoods } from './vocabulary/meanings.js';
 
+const MOST_MISSES = 150;
 const SHOWN_OF_REST = 30;
 
 const marked = (item, check, more) => ({ ...item, isGuess: true, check, ...more });
@@ -21,6 +23,19 @@ const unknownItem = (name, place) => ({
   qtyMilli: 1000,
   choices: [],
 });
+
+// A search that finds nothing is the slowest kind. Text with this many is no order, so its unknown words stay unknown.
+function withLimitedGuessing({ rank, hasWord }) {
+  const misses = new Set();
+  return (text, limit) => {
+    const isKnown = (word) => hasWord(word) || namesGoods(word);
+    if (misses.size > MOST_MISSES && (text.split(' ').length > 2 || !text.split(' ').every(isKnown)))
+      return [];
+    const matches = rank(text, limit);
+    if (matches.length === 0) misses.add(text);
+    return matches;
+  };
+}
 
 function readPassage({ words, cues }, next, shop) {
   const ends = {
@@ -100,7 +115,7 @@ function withRepeatsMarked(items) {
  * `habits` may tell `usualQtyMilli(productId)` and `isCustomer(name)`.
  */
 export function readOrder(text, productSearch, { usualQtyMilli = () => undefined, isCustomer } = {}) {
-  const shop = { ...productSearch, usualQtyMilli };
+  const shop = { ...productSearch, rank: withLimitedGuessing(productSearch), usualQtyMilli };
   const withAmounts = (item, asked) => toItem({ ...item, asked }, shop).item;
   const { passages, customerName } = toPassages(text.slice(0, MOST_ORDER_LENGTH), shop, isCustomer);
   const readings = passages.map((passage, at) => readPassage(passage, passages[at + 1], shop));

@@ -48,7 +48,8 @@ function isBetterAsSearch({ product, qtyMilli, amountPaise, asked, isDoubtful, u
   return isWeighedOut(product) ? !asked.measure : qtyMilli === 1000;
 }
 
-const partsItems = (token) => ',;+।\n'.includes(token) || talkPhrases().get(token) === 'conjunction';
+const partsItems = (token) =>
+  ',;+।\n'.includes(token) || (token !== 'plus' && talkPhrases().get(token) === 'conjunction');
 
 /** What `readOrder` gives for the text in a search box, if it holds a quantity or several items. Null for a plain search. */
 export function readTypedOrder(text, productSearch, habits) {
@@ -65,7 +66,8 @@ export function readTypedOrder(text, productSearch, habits) {
   // "Ramesh ke khate mein", with the goods still to come.
   if (customerName) return match ? null : order;
   // With no amount, unknown words are likelier to be a new product's name than talk.
-  const mayBeNewName = passedOver.length > 0 && !tokens.some(mayHoldAmount);
+  // So is a last short one: "dove sa".
+  const mayBeNewName = (passedOver.length > 0 || tokens.at(-1).length < 3) && !tokens.some(mayHoldAmount);
   return items.length > 1 || (items.length === 1 && !mayBeNewName && !isBetterAsSearch(items[0], match))
     ? order
     : null;

@@ -44,14 +44,22 @@ function bestPath(piecesAt, words) {
  */
 export function bestReading(piecesAt, words, lookUp) {
   if (words.length === 0) return [];
+  const nameOf = ({ main, late }) => `${main.name} ${late?.name} ${late?.describes}`;
+  const unweighed = {};
+  for (const piece of piecesAt.flat())
+    if (piece.kind === 'item') (unweighed[nameOf(piece)] ??= []).push(piece);
   for (;;) {
     const path = bestPath(piecesAt, words);
     const unchecked = path.filter((piece) => piece.kind === 'item' && !piece.item);
     if (unchecked.length === 0) return path;
     for (const piece of unchecked) {
-      const { item, score } = lookUp(piece);
+      const { item, score, nameScore } = lookUp(piece);
+      for (const namesake of unweighed[nameOf(piece)].splice(0)) {
+        namesake.formScore = namesake.score;
+        namesake.score += nameScore;
+      }
       piece.item = item;
-      piece.score += Math.min(0, score);
+      piece.score = piece.formScore + Math.min(0, score);
     }
   }
 }

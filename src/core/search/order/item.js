@@ -134,7 +134,7 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
   return { item, score };
 }
 
-/** Looks up an item piece of `listPieces`. */
+/** Looks up an item piece of `listPieces`. `nameScore` is the most that its name could score with any amounts. */
 export function readItem(piece, shop, mayBeUnfinished) {
   const { main, late } = piece;
   // A description said late belongs before the name: "namak, kala wala" is kala namak.
@@ -153,5 +153,11 @@ export function readItem(piece, shop, mayBeUnfinished) {
   const read = toItem({ words, asked, mayBeUnfinished }, shop, found);
   // Only the catalogue can show that words said apart are one name.
   const isUnproven = late && !late.describes && (!read.item.product || read.item.isDoubtful);
-  return isUnproven ? { ...read, score: read.score + POINTS.unknownItem } : read;
+  const nameScore =
+    found.score + Math.max(...found.matches.map(({ fit }) => fit), found.matches[0]?.fit ?? 0);
+  return {
+    ...read,
+    score: read.score + (isUnproven ? POINTS.unknownItem : 0),
+    nameScore: leaves.length > 0 ? 0 : nameScore,
+  };
 }

@@ -14,6 +14,7 @@ import { POINTS } from './points.js';
 
 export const CANDIDATES = 40;
 const SAME_THING_MARGIN = 12;
+const LONG_WORD = 7;
 const SIZE_STEP = 2;
 const USUAL_KIND_LEAD = 6;
 const MOST_LEFT_OUT = 2;
@@ -162,8 +163,9 @@ export const nearestTo = (words, shop) =>
     .reverse()
     .flatMap((word) => shop.rank(word, NEAREST_PER_WORD).map(({ record }) => record));
 
-/** Whether words that name no goods were found only in the middle of a name, as most any word can be. */
-export const isChanceMatch = (words, match) => match.isMidName && !holdsGoods(words);
+/** Whether words that name no goods were found only in the middle of a name, as most any short or guessed word can be. */
+export const isChanceMatch = (words, match) =>
+  match.isMidName && !holdsGoods(words) && (words.join('').length < LONG_WORD || match.fit <= SOUND_FIT);
 
 /**
  * Whether a match is too loose to bill unasked. A search forgives more, since the owner then picks from a list.

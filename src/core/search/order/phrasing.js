@@ -29,6 +29,8 @@ const BEFORE_OTHER_NUMBER = wordSet(`
   flat house room plot sector block gali ward tower wing phase makan pin total paid baki baaki balance
   फ्लैट मकान सेक्टर गली वार्ड टोटल कुल बाकी`);
 const NUMBER_SIGNS = wordSet('no number नंबर rs ₹ rupaye rupay rupees रुपये रुपए a b c d');
+// Reading takes time in the square of a passage's length. A long one ends at its next pause, or at twice this many words.
+const LONG_PASSAGE = 60;
 const LONGEST_PHRASE = 4;
 const LEAST_FIT_OF_NAME = -10;
 
@@ -221,13 +223,15 @@ export function toPassages(text, shop, isCustomer = () => false) {
 
   const passages = [];
   for (const run of toRuns(words, shop)) {
-    const startsLine = run.gap === GAP.line && !isLoneAmount(run);
+    const isLong = passages.at(-1)?.words.length > LONG_PASSAGE;
+    const startsLine = run.gap >= (isLong ? GAP.pause : GAP.line) && !isLoneAmount(run);
     if (passages.length === 0 || run.cues.length > 0 || startsLine)
       passages.push({ cues: run.cues, mayLackCount: run.mayLackCount, words: [] });
     const setting = settingOf(run);
-    run.words.forEach(({ text, isUnsure }, at) =>
-      passages.at(-1).words.push({ text, isUnsure, setting, gap: at === 0 ? run.gap : GAP.none }),
-    );
+    run.words.forEach(({ text, isUnsure }, at) => {
+      if (passages.at(-1).words.length === 2 * LONG_PASSAGE) passages.push({ cues: [], words: [] });
+      passages.at(-1).words.push({ text, isUnsure, setting, gap: at === 0 ? run.gap : GAP.none });
+    });
   }
   return { passages, customerName: nameWords.map((word) => word.text).join(' ') || null };
 }
