@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { space } from '../../styles/theme.js';
+import { colors, space } from '../../styles/theme.js';
 import { Chips } from '../common/Chips.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
@@ -20,12 +20,17 @@ export function KhataOffer({ khata: { name, customers, customerId }, onChange })
         {customers.length > 0 ? t('order.khata') : t('order.noCustomer', { name })}
       </Text>
       {customers.length > 0 && (
-        <Chips label={t('order.khata')} options={options} value={customerId} onChange={onChange} />
+        <Chips scroll label={t('order.khata')} options={options} value={customerId} onChange={onChange} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  offer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 });
