@@ -1,7 +1,8 @@
 import { createKeyboard } from '../platform/keyboard';
+import { createInputStream } from '../services/scanner/inputStream.js';
 import { createKeyRouter } from '../services/scanner/keyRouter.js';
 
-export { createCamera } from '../platform/camera';
 export { createFeedback } from '../platform/feedback';
 
-export const createKeys = () => createKeyRouter({ keyboard: createKeyboard() });
+export const createKeys = (services) =>
+  createKeyRouter({ keyboard: createKeyboard(), stream: services.use(createInputStream) });

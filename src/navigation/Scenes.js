@@ -1,11 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { View } from '../components/common/primitives';
 import { colors, painting } from '../styles/theme.js';
-import { SEE_THROUGH_ROUTE } from './routes.js';
-
-function isInView({ routes, index, type }, at) {
-  return at === index || (type === 'stack' && at === index - 1 && routes[index].name === SEE_THROUGH_ROUTE);
-}
 
 // Draws a navigator's screens on the web, where there are no gestures or transitions. The libraries' own views
 // would restyle and measure the whole page at each change. A screen is drawn from its first showing on.
@@ -18,11 +13,7 @@ export function Scenes({ state, descriptors, isOpened = () => true }) {
             <View
               key={route.key}
               aria-hidden={at !== state.index || undefined}
-              style={[
-                styles.scene,
-                route.name !== SEE_THROUGH_ROUTE && styles.opaque,
-                !isInView(state, at) && styles.covered,
-              ]}
+              style={[styles.scene, at !== state.index && styles.covered]}
             >
               {descriptors[route.key].render()}
             </View>
@@ -34,7 +25,6 @@ export function Scenes({ state, descriptors, isOpened = () => true }) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, position: 'relative', zIndex: 0 },
-  scene: { position: 'absolute', inset: 0, contain: 'strict' },
-  opaque: { backgroundColor: colors.page },
+  scene: { position: 'absolute', inset: 0, contain: 'strict', backgroundColor: colors.page },
   covered: { ...painting.covered, zIndex: -1 },
 });

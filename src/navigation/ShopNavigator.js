@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useShop } from '../hooks/common/useShop.js';
 import { useTranslation } from '../locales/useTranslation.js';
+import { LaterCheckout } from '../screens/payment/LaterCheckout.js';
 import { ScannerInput } from '../screens/scanner/ScannerInput.js';
 import { colors, IS_DARK } from '../styles/theme.js';
 import { Frame } from './Frame.js';
@@ -8,12 +9,11 @@ import { BackgroundWork, LaterScreen } from './LaterCode.js';
 import { linking } from './linking.js';
 import { MainTabs } from './MainTabs.js';
 import { Stack } from './navigators';
-import { SEE_THROUGH_ROUTE, STACK_ROUTES } from './routes.js';
+import { STACK_ROUTES } from './routes.js';
 import { screenLayout } from './screenLayout.js';
 
 const THEME = { ...DefaultTheme, dark: IS_DARK, colors: { ...DefaultTheme.colors, background: colors.page } };
 const OPTIONS = { headerShown: false };
-const OVER_BILLING = { presentation: 'transparentModal', animation: 'none' };
 const layout = (props) => <Frame {...props} />;
 
 export function ShopNavigator() {
@@ -29,14 +29,10 @@ export function ShopNavigator() {
         <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout} layout={layout}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           {STACK_ROUTES.map((name) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={LaterScreen}
-              options={name === SEE_THROUGH_ROUTE ? OVER_BILLING : undefined}
-            />
+            <Stack.Screen key={name} name={name} component={LaterScreen} />
           ))}
         </Stack.Navigator>
+        <LaterCheckout />
       </ScannerInput>
       <BackgroundWork />
     </NavigationContainer>

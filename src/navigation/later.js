@@ -19,7 +19,7 @@ export const screens = Object.fromEntries(
 
 const SCREEN_LOADERS = [...STACK_ROUTES, ...Object.keys(TAB_ICONS)].map((name) => screens[name]);
 
-// Runs each screen's modules ahead of its first opening, Payment's first.
+// Runs each screen's modules ahead of its first opening.
 function WarmUp() {
   useIdleSteps(SCREEN_LOADERS);
   return null;

@@ -2,7 +2,6 @@ import { BILLS_ROUTES } from '../screens/bills/routes.js';
 import { EXPENSES_ROUTES } from '../screens/expenses/routes.js';
 import { IMPORTS_ROUTES } from '../screens/imports/routes.js';
 import { KHATA_ROUTES } from '../screens/khata/routes.js';
-import { PAYMENT_ROUTES } from '../screens/payment/routes.js';
 import { PRINTING_ROUTES } from '../screens/printing/routes.js';
 import { PRODUCTS_ROUTES } from '../screens/products/routes.js';
 import { PURCHASES_ROUTES } from '../screens/purchases/routes.js';
@@ -24,12 +23,8 @@ export const TAB_ICONS = {
 // The rail has room for more.
 export const RAIL_ICONS = { ...TAB_ICONS, Reports: 'pie-chart', Expenses: 'wallet', Settings: 'settings' };
 
-// The one screen that lets the screen under it show.
-export const SEE_THROUGH_ROUTE = 'Payment';
-
 // Each area lists its own. The route X shows XScreen.js, which is in the later chunk.
 export const STACK_ROUTES = [
-  ...PAYMENT_ROUTES,
   ...BILLS_ROUTES,
   ...SHOP_ROUTES,
   ...PRODUCTS_ROUTES,

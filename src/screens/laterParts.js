@@ -2,6 +2,7 @@
 // the libraries that only they use. Each name is an export of its file; `laterPart(name)` stands in for it.
 export const LATER_PARTS = {
   CameraScanner: () => require('./scanner/CameraScanner.js'),
+  Checkout: () => require('./payment/Checkout.js'),
   CounterDialog: () => require('./billing/CounterDialog.js'),
   EmptyShop: () => require('./billing/EmptyShop.js'),
   OrderReview: () => require('./voice/OrderReview.js'),

@@ -84,12 +84,13 @@ test('a failed save says so and keeps the cart', async () => {
   jest.spyOn(store, 'write').mockRejectedValueOnce(new Error('disk full'));
   await fireEvent.press(confirm);
   await screen.findByText(/सेव नहीं हो पाया \(disk full\)/);
+  await press('ठीक है');
   await press('पक्का करें');
   await screen.findByText('₹48.00 मिल गए');
   expect(await store.rows('bills')).toHaveLength(1);
 });
 
-test('a save that fails after a scan has closed the sheet still says so', async () => {
+test('a scan during a save that fails does not join that bill', async () => {
   const { store } = await openBilling();
   await fireEvent.press(screen.getByTestId('product-card'));
   await press('Pay');
@@ -100,8 +101,9 @@ test('a save that fails after a scan has closed the sheet still says so', async 
   await scanInto(screen.getByLabelText('Cash received'), SUGAR.barcode);
   await act(() => fail(new Error('disk full')));
   await screen.findByText('The bill of ₹48.00 was not saved');
+  await screen.findByText(/after Confirm was not taken/);
   await press('OK');
-  await expectTotal('₹96.00');
+  expect(screen.getByTestId('payment-total')).toHaveTextContent('₹48.00');
 });
 
 test('a price edit from elsewhere waits until the Payment sheet is closed', async () => {
@@ -129,12 +131,44 @@ test('a keyboard scanner is heard with no field in use, and leaves an amount as 
   await expectTotal('₹90.00');
 });
 
+test('blind sales come out right when a busy phone hears all their keys at once, in one field', async () => {
+  const { store } = await openBilling();
+  const { onChange, onChangeText, onSubmitEditing, onEndEditing } = screen.getByTestId('scanner-field').props;
+  let [text, timeStamp] = ['', 0];
+  await act(() => {
+    for (const key of `${SUGAR.barcode}\n\n500\n${SUGAR.barcode}\t${SUGAR.barcode}\n\n\n`) {
+      const event = { nativeEvent: { timeStamp: (timeStamp += 30) }, target: { focus() {} } };
+      if (key === '\n') onSubmitEditing(event);
+      else if (key === '\t') onEndEditing(event);
+      else {
+        onChange(event);
+        onChangeText((text += key));
+      }
+    }
+  });
+  await screen.findByText('₹96.00 received');
+  expect(await store.rows('bills', 'ORDER BY billNo')).toMatchObject([
+    { changePaise: 45200 },
+    { totalPaise: 9600 },
+  ]);
+});
+
 test('the camera counts a code in view once, and has a torch', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   await openBilling();
   await press('Scan a barcode');
   const { onBarcodeScanned, barcodeScannerSettings } = (await screen.findByTestId('camera')).props;
-  expect(barcodeScannerSettings.barcodeTypes).toEqual(['ean13', 'ean8', 'upc_a', 'upc_e', 'code128']);
+  expect(barcodeScannerSettings.barcodeTypes).toEqual([
+    'ean13',
+    'ean8',
+    'upc_a',
+    'upc_e',
+    'code128',
+    'code39',
+    'itf14',
+    'datamatrix',
+    'qr',
+  ]);
   await act(() => [1, 2, 3].forEach(() => onBarcodeScanned({ data: SUGAR.barcode })));
   await press('Turn the torch on');
   expect(screen.getByTestId('camera').props.enableTorch).toBe(true);

@@ -1,3 +1,4 @@
+import { createProducts } from '../../src/services/products/products.js';
 import { generateCatalogue } from '../support/generatedCatalogue.js';
 import {
   addBySearch,
@@ -163,6 +164,22 @@ test('a 200-line bill draws only the lines in view, and saves whole', async ({ p
 test.describe('on a PC', () => {
   test.use({ viewport: LAPTOP });
 
+  test('the cart shows eight lines, which stay in view beside Payment', async ({ page, openShop }) => {
+    const products = [...'ABCDEFGH'].map((code) => ({
+      ...SUGAR,
+      name: `Sugar ${code}`,
+      barcode: `${code}-101`,
+    }));
+    await openShop({ ...COUNTER_SHOP, products });
+    await page.keyboard.type(products.map(({ barcode }) => `${barcode}\n`).join(''));
+    await expect(cartLines(page).nth(7)).toBeInViewport({ ratio: 1 });
+    await button(page, 'Pay').click();
+    await expect(button(page, 'Confirm')).toBeInViewport({ ratio: 1 });
+    await button(page, 'One more Sugar A').click();
+    await expect(page.getByTestId('payment-total')).toHaveText('₹432.00');
+    await expectAccessible(page);
+  });
+
   test('a whole sale needs no mouse, and a letter on Bill Done starts the next', async ({
     page,
     openShop,
@@ -188,6 +205,7 @@ test.describe('on a PC', () => {
     await expect(field(page, 'Name or phone')).toBeFocused();
     await typeKeys(page, 'ram');
     await expect(page.getByText('Ramesh')).toBeVisible();
+    await page.keyboard.press('ArrowDown');
     await page.keyboard.press('Enter');
     await expect(page.getByText('After this bill: ₹100 due')).toBeVisible();
     await page.keyboard.press('Enter');
@@ -219,4 +237,59 @@ test('loose goods tapped in the grid are weighed there, and a sale by value show
   await choice(page, 'By ₹').click();
   await choice(page, 'Quantity').click();
   await expect(field(page, 'Quantity')).toHaveValue('');
+});
+
+test('a pack, an old MRP, a line discount and a note reach the slip', async ({ page, openShop }) => {
+  async function fill(shop, { products: [sugar] }) {
+    const products = shop.use(createProducts);
+    const packs = [{ name: 'Strip', factorMilli: 16_000, ownPricePaise: 3000 }];
+    await products.add({ name: 'Shampoo', salePricePaise: 200, packs });
+    await products.update(sugar.id, {
+      salePricePaise: 5400,
+      mrpPaise: 5500,
+      oldPrice: { salePricePaise: 4800, mrpPaise: 5000 },
+    });
+  }
+  await openShop({ products: [SUGAR], fill });
+  await addBySearch(page, 'shampoo');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Strip \(16 pcs\)/ }).click();
+  await addBySearch(page, 'sugar');
+  await page.getByRole('button', { name: /^Old MRP ₹50/ }).click();
+  await button(page, 'Change Sugar 1kg').click();
+  await field(page, 'Item discount').fill('25');
+  await choice(page, 'Percent').click();
+  await button(page, 'Save').click();
+  await expect(cartLines(page)).toHaveText([/Old MRP ₹50 · 25% off₹36\.00/, /₹30\/Strip/]);
+  await button(page, 'Note').click();
+  await field(page, 'Note').fill('Flat 4, Shanti Nagar');
+  await button(page, 'Save').click();
+  await payCash(page);
+  for (const text of [/Strip.*12\.00.*66\.00/, 'Flat 4, Shanti Nagar']) {
+    await expect(page.getByLabel('Bill preview')).toContainText(text);
+  }
+});
+
+test('a 40% product with no HSN is asked about once, and tobacco is taxed on its MRP', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({
+    ...COUNTER_SHOP,
+    products: [{ name: 'Cigarette', salePricePaise: 9500, gstRateBp: 4000 }],
+  });
+  await addBySearch(page, 'cig');
+  await button(page, 'Pay').click();
+  await choice(page, 'Yes').click();
+  await field(page, 'MRP printed on the pack').fill('100');
+  await field(page, 'Item discount').fill('70');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/less than the tax on its MRP/);
+  await field(page, 'Item discount').fill('');
+  await button(page, 'Save').click();
+  await payCash(page);
+  await button(page, 'New bill').click();
+  await addBySearch(page, 'cig');
+  await expect(page.getByTestId('cart-totals')).toContainText('CGST₹14.29SGST₹14.29Taxable value₹66.42');
+  await payCash(page);
 });

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { filmBarcodes } from '../fakes/barcodeVideo.js';
+import { BLIND_PRODUCTS } from '../support/blindSales.js';
 import {
   addBySearch,
   button,
@@ -144,4 +145,30 @@ test('a product that is being added by name takes a new barcode from the scanner
   await expect(field(page, 'Barcode')).toHaveValue('8909999999990');
   await button(page, 'Save and add to bill').click();
   await expectTotal(page, '₹60.00');
+});
+
+test('scanners may end with Tab or CR LF, on a Hindi layout too, and a code that could be cash is asked about', async ({
+  page,
+  openShop,
+}) => {
+  await openShop({ products: BLIND_PRODUCTS });
+  const layout = { Z: 'ऎ', X: 'ँ', K: 'ख', B: '\u0934', 0: '०', 1: '१' };
+  for (const ending of ['\t', '\n\n']) {
+    for (const code of ['ZXKB', '101']) await scanByKeyboard(page, code, { ending, layout });
+  }
+  await expectTotal(page, '₹194.00');
+  await expect(searchBox(page)).toBeFocused();
+
+  await button(page, 'Pay').click();
+  await scanByKeyboard(page, '89012344', { gapMs: 60 });
+  await expectTotal(page, '₹224.00');
+  await button(page, 'Clear').click();
+  await scanByKeyboard(page, '101');
+  await button(page, 'Pay').click();
+  await scanByKeyboard(page, '101');
+  await expectAccessible(page);
+  await button(page, 'Add the item').click();
+  await button(page, 'Pay').click();
+  await scanByKeyboard(page, '2000', { gapMs: 45 });
+  await expect(page.getByTestId('bill-outcome')).toHaveText('Give back ₹1,986.00');
 });

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatQty, formatRupees, formatRupeesShort } from '../../core/money/format.js';
-import { isLoose } from '../../core/stock/units.js';
+import { isWeighed } from '../../core/billing/cartLine.js';
+import { formatPercent, formatQty, formatRupees, formatRupeesShort } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, radius, size, space, tones } from '../../styles/theme.js';
+import { colors, HAS_MOUSE, radius, size, space, tones } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Icon } from '../common/Icon.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { LineChoices } from './LineChoices.js';
 import { priceText } from './priceText.js';
-import { LineWeights } from './QuickWeights.js';
 
 function Step({ icon, tone, ...props }) {
   return (
@@ -22,74 +22,82 @@ function Step({ icon, tone, ...props }) {
   );
 }
 
-function Warning({ line, problem, stockMilli }) {
-  const { t } = useTranslation();
-  const message = {
-    rate: () => t('billing.chooseRate'),
-    mrp: () => t('billing.aboveMrp', { mrp: formatRupeesShort(line.mrpPaise) }),
-    null: () =>
-      stockMilli > 0
-        ? t('billing.pastZero', { quantity: quantityText(t, stockMilli, line.unit) })
-        : t('billing.outOfStock'),
-  }[problem]();
-  return (
-    <Text variant="small" tone={problem ? 'danger' : 'warning'}>
-      {message}
-    </Text>
-  );
+function warningText(t, { line, problem, stockMilli }) {
+  if (problem) return t(`billing.problems.${problem}`, { mrp: formatRupeesShort(line.mrpPaise ?? 0) });
+  if (stockMilli === null) return null;
+  return stockMilli > 0
+    ? t('billing.pastZero', { quantity: quantityText(t, stockMilli, line.unit) })
+    : t('billing.outOfStock');
 }
 
-// `qtyMilli` and `amountPaise` are as priced. `stockMilli` is given only when the cart holds more than that.
-export const CartLine = memo(function CartLine(props) {
-  const { line, qtyMilli, amountPaise, gstOnTop, problem, stockMilli, active, onStep, onEdit, onWeigh } =
-    props;
+// ₹90/Strip · old MRP ₹95 · ₹9 off
+function termsText(t, { line, gstOnTop, discountPaise }) {
+  const price = line.packName
+    ? `${formatRupeesShort(line.unitPricePaise)}/${line.packName}`
+    : priceText(t, line.unitPricePaise, line.unit);
+  const off = line.lineDiscountBp ? formatPercent(line.lineDiscountBp) : formatRupeesShort(discountPaise);
+  return [
+    gstOnTop ? t('billing.plusGst', { price }) : price,
+    line.atOldPrice && t('billing.oldMrp', { mrp: formatRupeesShort(line.mrpPaise) }),
+    discountPaise > 0 && t('billing.off', { off }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+// `qtyMilli`, `amountPaise` and the line's own `discountPaise` are as priced.
+// `stockMilli` is given only when the cart holds more than that.
+export const CartLine = memo(function CartLine({ ref, ...props }) {
+  const { line, packs, qtyMilli, amountPaise, discountPaise, problem, active, actions } = props;
   const { t } = useTranslation();
   const { name } = line;
-  const price = priceText(t, line.unitPricePaise, line.unit);
   const isLast = qtyMilli <= 1000 || line.amountPaise !== null;
+  const warning = warningText(t, props);
   return (
-    <View testID="cart-line" style={[styles.line, active && styles.active]}>
+    <View ref={ref} testID="cart-line" style={[styles.line, active && styles.active]}>
       <View style={styles.row}>
-        <Touchable onPress={() => onEdit(line)} style={styles.words}>
+        <Touchable onPress={() => actions.edit(line)} style={styles.words}>
           <Text variant="label" numberOfLines={2}>
             {name}
           </Text>
           <View style={styles.figures}>
-            <Text variant="caption" tone="neutral">
-              {gstOnTop ? t('billing.plusGst', { price }) : price}
+            <Text grow variant="caption" tone={discountPaise > 0 ? 'success' : 'neutral'}>
+              {termsText(t, props)}
             </Text>
             <Text variant="label" tone="primary">
-              {formatRupees(amountPaise)}
+              {formatRupees(amountPaise - discountPaise)}
             </Text>
           </View>
-          {(problem || stockMilli !== null) && (
-            <Warning line={line} problem={problem} stockMilli={stockMilli} />
+          {warning && (
+            <Text variant="small" tone={problem ? 'danger' : 'warning'}>
+              {warning}
+            </Text>
           )}
         </Touchable>
         <Step
           icon={isLast ? 'trash-outline' : 'remove'}
           tone={isLast ? 'danger' : 'text'}
           label={t(isLast ? 'billing.removeLine' : 'billing.less', { name })}
-          onPress={() => onStep(line, -1)}
+          onPress={() => actions.step(line, -1)}
         />
         <Touchable
           testID="line-quantity"
           label={t('billing.editLine', { name })}
-          onPress={() => onEdit(line)}
-          style={styles.quantity}
+          onPress={() => actions.edit(line)}
+          style={styles.step}
         >
           <Text variant="strong">{formatQty(qtyMilli)}</Text>
         </Touchable>
-        <Step icon="add" label={t('billing.more', { name })} onPress={() => onStep(line, 1)} />
+        <Step icon="add" label={t('billing.more', { name })} onPress={() => actions.step(line, 1)} />
       </View>
-      {active && isLoose(line.unit) && (
-        <View style={styles.weights}>
-          <LineWeights line={line} onWeigh={onWeigh} onEdit={onEdit} />
-        </View>
+      {active && (isWeighed(line) || packs?.length > 0) && (
+        <LineChoices line={line} packs={packs} actions={actions} style={styles.choices} />
       )}
     </View>
   );
 });
+
+const DISC = size.row - (HAS_MOUSE ? 8 : 14);
 
 const styles = StyleSheet.create({
   line: {
@@ -99,14 +107,19 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   active: { backgroundColor: tones.primary.tint },
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, minHeight: size.target, justifyContent: 'center', paddingVertical: space.xs },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
-  weights: { paddingRight: space.md, paddingBottom: space.xs },
-  step: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: HAS_MOUSE ? space.xs : 0 },
+  words: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: HAS_MOUSE ? 2 : 6,
+    paddingRight: HAS_MOUSE ? space.sm : 0,
+  },
+  figures: { flexDirection: 'row', columnGap: space.sm },
+  choices: { paddingRight: space.md, paddingBottom: space.xs },
+  step: { minWidth: size.row, height: size.row, alignItems: 'center', justifyContent: 'center' },
   stepDisc: {
-    width: 34,
-    height: 34,
+    width: DISC,
+    height: DISC,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
@@ -114,5 +127,4 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.fill,
   },
-  quantity: { minWidth: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,16 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { formatPercent, formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { space } from '../../styles/theme.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 
 // The parts of the total, two to a row. `taxName` is SGST or UTGST.
 export function CartTotals({ priced, discountBp, taxMode, taxName }) {
   const { t } = useTranslation();
+  // With discounts on lines too, the sum is no longer that percentage.
+  const isPercent = discountBp && priced.lines.every((line) => !line.lineDiscountPaise);
   const parts = [
     [t('billing.subtotal'), priced.subtotalPaise],
-    [`${t('billing.discount')}${discountBp ? ` ${formatPercent(discountBp)}` : ''}`, -priced.discountPaise],
+    [`${t('billing.discount')}${isPercent ? ` ${formatPercent(discountBp)}` : ''}`, -priced.discountPaise],
     taxMode === 'intra' && ['CGST', priced.cgstPaise],
     taxMode === 'intra' && [taxName, priced.sgstPaise],
     taxMode === 'inter' && ['IGST', priced.igstPaise],
@@ -32,6 +33,6 @@ export function CartTotals({ priced, discountBp, taxMode, taxName }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   part: { width: '47%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

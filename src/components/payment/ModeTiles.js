@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PAYMENT_MODES } from '../../core/billing/payment.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, radius, space, tones } from '../../styles/theme.js';
+import { colors, MODE_TONES, radius, space, tones } from '../../styles/theme.js';
 import { Icon } from '../common/Icon.js';
 import { KeyHint } from '../common/KeyHint.js';
 import { Row } from '../common/Layout.js';
@@ -15,14 +16,14 @@ const MODE_ICONS = {
   split: 'pie-chart-outline',
 };
 
-export const modeKey = (mode) => `F${PAYMENT_MODES.indexOf(mode) + 1}`;
+const modeKey = (mode) => `F${PAYMENT_MODES.indexOf(mode) + 1}`;
 
-export function ModeTiles({ value, onChange, showKeys }) {
+export const ModeTiles = memo(function ModeTiles({ value, onChange, showKeys }) {
   const { t } = useTranslation();
   return (
     <Row role="radiogroup" aria-label={t('payment.mode')}>
       {PAYMENT_MODES.map((mode) => {
-        const tone = mode === value ? 'primary' : 'neutral';
+        const tone = mode === value ? MODE_TONES[mode] : 'neutral';
         return (
           <Touchable
             key={mode}
@@ -30,7 +31,7 @@ export function ModeTiles({ value, onChange, showKeys }) {
             label={t(`modes.${mode}`)}
             aria-checked={mode === value}
             onPress={() => onChange(mode)}
-            style={[styles.tile, mode === value && styles.chosen]}
+            style={[styles.tile, mode === value && chosen[mode]]}
           >
             <Row gap="xs">
               <Icon name={MODE_ICONS[mode]} tone={tone} />
@@ -44,7 +45,7 @@ export function ModeTiles({ value, onChange, showKeys }) {
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {
@@ -55,5 +56,17 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  chosen: { borderColor: tones.primary.main, backgroundColor: tones.primary.tint },
 });
+
+const chosen = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(MODE_TONES).map(([mode, tone]) => [
+      mode,
+      {
+        borderColor: tones[tone].text,
+        backgroundColor: tones[tone].tint,
+        boxShadow: `inset 0 0 0 1px ${tones[tone].text}`,
+      },
+    ]),
+  ),
+);

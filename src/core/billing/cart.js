@@ -1,65 +1,40 @@
-import { amountFor } from '../money/integers.js';
-import { isAboveMrp } from '../products/product.js';
-import { DEFAULT_UNIT } from '../stock/units.js';
+import { productFacts } from './cartLine.js';
+
+export { cartLine } from './cartLine.js';
 
 // The cart has its bill's id from the start, so a double tap on Confirm saves once.
-export const emptyCart = (id) => ({ id, lines: [], discountPaise: 0, discountBp: null, customerId: null });
-
-const perPack = (paise, pack) =>
-  paise == null || !pack ? (paise ?? null) : amountFor(paise, pack.factorMilli);
-
-// What a line copies from its product. A pack with no price or MRP of its own has that of the units in it.
-function productFacts(product, { packId, atOldPrice }) {
-  const pack = product.packs?.find(({ id }) => id === packId);
-  const { salePricePaise, mrpPaise } = (atOldPrice && product.oldPrice) || product;
-  return {
-    productId: product.id ?? null,
-    name: product.name,
-    unit: product.unit ?? DEFAULT_UNIT,
-    packId: pack?.id ?? null,
-    packName: pack?.name ?? null,
-    packFactorMilli: pack?.factorMilli ?? null,
-    hsn: product.hsn ?? null,
-    mrpPaise: pack?.mrpPaise ?? perPack(mrpPaise, pack),
-    unitPricePaise: pack?.salePricePaise ?? perPack(salePricePaise, pack),
-    unitCostPaise: perPack(product.costPaise, pack),
-    gstRateBp: product.gstRateBp ?? null,
-    taxBasis: product.taxBasis ?? null,
-    priceIncludesGst: product.priceIncludesGst ?? true,
-  };
-}
-
-// A product with no id is a quick item. With `amountPaise` the line is sold by value.
-export const cartLine = (
+// `payment` is as typed, and stays with the cart while a forgotten item is added or the bill is on hold.
+export const emptyCart = (id) => ({
   id,
-  { product, pack, atOldPrice = false, qtyMilli = 1000, amountPaise = null, lineDiscountPaise = 0 },
-) => ({
-  id,
-  ...productFacts(pack ? { ...product, packs: [pack] } : product, { packId: pack?.id, atOldPrice }),
-  atOldPrice,
-  qtyMilli,
-  amountPaise,
-  lineDiscountPaise,
-  lineDiscountBp: null,
-  ownPrice: false,
+  lines: [],
+  discountPaise: 0,
+  discountBp: null,
+  customerId: null,
+  note: null,
+  payment: { mode: 'cash', cashPaise: '', upiPaise: '', upiRef: '', withDues: false },
+  isPaying: false,
 });
 
-// What must be settled before this line can be sold: 'rate', 'mrp' or null.
-export function lineProblem(line, gstCharged) {
-  if (gstCharged && line.gstRateBp == null) return 'rate';
-  return isAboveMrp({ ...line, pricePaise: line.unitPricePaise }, gstCharged) ? 'mrp' : null;
-}
+// A cart from the database, which an earlier release may have stored. An older copy of the database can hold one that
+// has been sold since, so it takes new ids: the sale must be a new bill.
+export const storedCart = (cart, newId) => ({
+  ...emptyCart(),
+  ...cart,
+  id: newId(),
+  lines: cart.lines.map((line) => ({ packId: null, atOldPrice: false, ...line, id: newId() })),
+});
 
 const joins = (held, line) =>
   line.productId !== null &&
-  held.productId === line.productId &&
-  (held.packId ?? null) === line.packId &&
+  ['productId', 'packId', 'atOldPrice'].every((name) => held[name] === line[name]) &&
   held.amountPaise === null &&
-  line.amountPaise === null;
+  line.amountPaise === null &&
+  !line.lineDiscountPaise &&
+  (!line.ownPrice || held.unitPricePaise === line.unitPricePaise);
 
-export const changeLine = (cart, lineId, changes) => ({
+export const replaceLine = (cart, line) => ({
   ...cart,
-  lines: cart.lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line)),
+  lines: cart.lines.map((held) => (held.id === line.id ? line : held)),
 });
 
 // The line goes last even when it joins one already there, so that the newest is always in view.
@@ -69,26 +44,31 @@ export function addLine(cart, line) {
   return { ...cart, lines: [...cart.lines.filter((other) => other !== held), added] };
 }
 
-// Puts a removed line back where it was.
-export const restoreLine = (cart, line, position) => ({
-  ...cart,
-  lines: [...cart.lines.slice(0, position), line, ...cart.lines.slice(position)],
-});
-
 export function removeLine(cart, lineId) {
   const lines = cart.lines.filter((line) => line.id !== lineId);
   // With the last line goes the customer's deal, or the next customer would inherit it.
   return lines.length > 0 ? { ...cart, lines } : emptyCart(cart.id);
 }
 
+// Undo changes what is sold, not who pays or how, unless it empties the cart or refills an empty one.
+export function undoneTo(cart, before) {
+  if (cart.lines.length === 0 || before.lines.length === 0) return { ...before, isPaying: false };
+  return { ...before, customerId: cart.customerId, payment: cart.payment, isPaying: cart.isPaying };
+}
+
+// The line as its product stands now. One whose pack or old price is gone stays as it was sold.
+function followProduct(line, product) {
+  const pack = product?.packs?.find(({ id }) => id === line.packId);
+  if (!product || (line.packId && !pack) || (line.atOldPrice && !product.oldPrice)) return line;
+  const facts = productFacts({ product, pack, atOldPrice: line.atOldPrice });
+  if (line.ownPrice) {
+    Object.assign(facts, { unitPricePaise: line.unitPricePaise, priceIncludesGst: line.priceIncludesGst });
+  }
+  return Object.keys(facts).every((name) => facts[name] === line[name]) ? line : { ...line, ...facts };
+}
+
 // An open cart follows edits to its products, except for a price set for this bill.
 export function followProducts(cart, productOf) {
-  const lines = cart.lines.map((line) => {
-    const product = line.productId && productOf(line.productId);
-    if (!product) return line;
-    const facts = productFacts(product, line);
-    if (line.ownPrice) facts.unitPricePaise = line.unitPricePaise;
-    return Object.keys(facts).every((name) => facts[name] === line[name]) ? line : { ...line, ...facts };
-  });
+  const lines = cart.lines.map((line) => followProduct(line, line.productId && productOf(line.productId)));
   return lines.every((line, at) => line === cart.lines[at]) ? cart : { ...cart, lines };
 }

@@ -22,8 +22,7 @@ export const priceCart = (cart, shop, customer, { isDraft = true } = {}) =>
 export const mostDiscountPaise = (priced) => priced.subtotalPaise - sumOf(priced.lines, 'lineDiscountPaise');
 
 // Removing lines can leave a discount in rupees larger than the bill, which would then be free.
-export const isDiscountTooLarge = (cart, shop) =>
-  cart.discountPaise > 0 && cart.discountPaise > mostDiscountPaise(priceCart(cart, shop, null));
+export const isDiscountTooLarge = (cart, priced) => cart.discountPaise > mostDiscountPaise(priced);
 
 // Checked in floats before any pricing, since a sum past these limits may not fit an integer.
 export function assertWithinLimits({ lines }) {

@@ -1,35 +1,82 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { insertedText } from './insertedText.js';
-import { createScanBurst } from './scanBurst.js';
+import { keysOf } from '../../../test/support/blindSales.js';
+import { createKeyRuns, looksScanned } from './keyRuns.js';
+import { latinKey } from './latinKey.js';
+import { readEdit } from './readEdit.js';
 import { createSightings } from './sightings.js';
 
-// Each run is [text, the gap before each of its keys]. Gives what each Enter was taken for.
-function scansIn(...runs) {
-  const burst = createScanBurst();
+// Each part is [text, the gap before each of its keys]. Gives what each Enter or Tab was taken for.
+function scansIn(parts, field = {}) {
+  const feed = createKeyRuns();
   let timeMs = 0;
-  return runs.flatMap(([text, gapMs]) =>
-    [...text].flatMap((key) => {
-      const scan = burst.feed({ key: key === '\n' ? 'Enter' : key, timeMs: (timeMs += gapMs) });
-      return key === '\n' ? [scan?.map((press) => press.key).join('') ?? null] : [];
+  return parts.flatMap(([text, gapMs]) =>
+    keysOf(text).flatMap((key) => {
+      const { run, echoOf } = feed({ key, latin: latinKey(key), timeMs: (timeMs += gapMs) });
+      if (echoOf) return 'echo';
+      return run ? [looksScanned(run, field) ? run.code : null] : [];
     }),
   );
 }
 
 test('keys under 50 ms apart are a scan, and a fast typist is not', () => {
-  assert.deepEqual(scansIn(['8901030865275\n', 49]), ['8901030865275']);
-  assert.deepEqual(scansIn(['2000\n', 70]), [null]);
-  assert.deepEqual(scansIn(['500\n', 10], ['sugar\n', 10], ['2 kg rice\n', 10]), [null, null, null]);
+  assert.deepEqual(scansIn([['8901030865275\n8901030865275\t', 49]]), ['8901030865275', '8901030865275']);
+  assert.deepEqual(
+    scansIn([
+      ['2000\n', 70],
+      ['500\nsugar\n2 kg rice\n', 10],
+    ]),
+    [null, null, null, null],
+  );
+});
+
+test('where a number is expected, its length decides and not its speed', () => {
+  const parts = [
+    ['2000\n750g\n12.5%\n', 10],
+    ['89012344\n', 200],
+    ['TEA-250\n', 10],
+  ];
+  assert.deepEqual(scansIn(parts, { expectsNumber: true }), [null, null, null, '89012344', 'TEA-250']);
 });
 
 test('a scan leaves out what was typed before it, and survives one late key', () => {
-  assert.deepEqual(scansIn(['50', 90], ['8', 400], ['9010', 8], ['3', 120], ['0865275\n', 8]), [
-    '8901030865275',
-  ]);
+  const parts = [
+    ['50', 90],
+    ['8', 200],
+    ['9010', 8],
+    ['3', 120],
+    ['0865275\n', 8],
+  ];
+  assert.deepEqual(scansIn(parts), ['8901030865275']);
 });
 
-test("scans back to back stay apart, and a scanner's second Enter is no key press", () => {
-  assert.deepEqual(scansIn(['AB-12\n\n96385074\n', 5], ['\n', 300]), ['AB-12', '', '96385074', null]);
+test('a paste is no scan, since a hand presses the Enter', () => {
+  assert.deepEqual(
+    scansIn([
+      ['parle100', 0],
+      ['\n', 600],
+    ]),
+    [null],
+  );
+});
+
+test("a scanner's second ending is no key press, but a hand's Enter 30 ms later is", () => {
+  assert.deepEqual(
+    scansIn([
+      ['AB-12\n\n96385074\n', 5],
+      ['\n', 30],
+    ]),
+    ['AB-12', 'echo', '96385074'],
+  );
+});
+
+test('on a Hindi layout a key is read as on the US keyboard that a scanner expects', () => {
+  assert.equal([...'ऊआओ-२५०'].map((key) => latinKey(key)).join(''), 'TEA-250');
+  assert.equal([...'पूूजेछययग्.ुे१.दीुय'].map((key) => latinKey(key)).join(''), 'https://id.gs1.org/');
+  assert.deepEqual(
+    [latinKey('क्ष', 'Digit7', true), latinKey('Process', 'KeyZ', true), latinKey('Enter', 'Enter')],
+    ['&', 'Z', undefined],
+  );
 });
 
 test('a code held before the camera counts once, and again after it has been away', () => {
@@ -57,7 +104,18 @@ test('an edit gives up the keys that made it', () => {
     ['123', '12'],
   ];
   assert.deepEqual(
-    edits.map((edit) => insertedText(...edit)),
+    edits.map(([value, text]) => readEdit({ value, reported: value, text }).typed),
     ['3', '78', '8', ''],
   );
+});
+
+test('a field that has not heard of its clearing yet gives only the new key', () => {
+  assert.deepEqual(readEdit({ value: '', reported: '89012344', text: '890123449' }), {
+    typed: '9',
+    text: '9',
+  });
+  assert.deepEqual(readEdit({ value: '9', reported: '890123449', text: '8901234496' }), {
+    typed: '6',
+    text: '96',
+  });
 });

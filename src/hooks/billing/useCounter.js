@@ -1,30 +1,52 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { priceCart } from '../../core/billing/priceCart.js';
-import { chargesGst } from '../../core/gst/rates.js';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { createCartActions } from '../../services/billing/cartActions.js';
 import { createCounter } from '../../services/billing/counter.js';
-import { createSearchText } from '../../services/billing/searchText.js';
+import { createCounterInput } from '../../services/billing/counterInput.js';
+import { createPrompts } from '../../services/billing/prompts.js';
 import { afterFrame } from '../../utils/afterFrame.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
-import { useShop } from '../common/useShop.js';
-import { useCustomer } from '../khata/useCustomer.js';
 
-// These two don't redraw their caller.
+export { fieldId, functionKey } from '../../services/billing/counterKeys.js';
+
+// These don't redraw their caller.
 export const useCounter = () => useService(createCounter);
-export const useSearchText = () => useService(createSearchText);
+export const useCounterInput = () => useService(createCounterInput);
+export const useCounterActions = () => useCounterInput().actions;
+// For work that has its turn in the input stream already.
+export const useCartActions = () => useService(createCartActions).actions;
 
-export const useCounterState = () => useObservable(useCounter().state);
+export const ALWAYS = () => true;
+export const NEVER = () => false;
+export const WHILE_SELLING = ({ stage }) => stage !== 'done';
+export const WHILE_PAYING = ({ stage }) => stage === 'payment';
 
-// For lists, which may follow a frame behind so that the total never waits for them.
-export function useSettledCounterState() {
+const whole = (state) => state;
+
+// The counter's state, or what `select` takes from it. Unless `isUrgent(state)`, the caller is redrawn after the
+// frame, so that what the owner is waiting for never waits for a part that is out of sight.
+export function useCounterState(isUrgent = ALWAYS, select = whole) {
   const { state } = useCounter();
-  const subscribe = useCallback((listener) => state.subscribe(() => afterFrame(listener)), [state]);
-  return useSyncExternalStore(subscribe, state.get);
+  const subscribe = useCallback(
+    (listener) => state.subscribe((now) => (isUrgent(now) ? listener() : afterFrame(listener))),
+    [state, isUrgent],
+  );
+  return useSyncExternalStore(subscribe, () => select(state.get()));
 }
 
-export function usePricedCart(cart) {
-  const shop = useShop();
-  const customer = useCustomer(cart.customerId);
-  const priced = useMemo(() => priceCart(cart, shop, customer), [cart, shop, customer]);
-  return { priced, customer, shop, gstCharged: chargesGst(shop) };
+export const useStage = () => useCounterState(ALWAYS, ({ stage }) => stage);
+
+export const useCounterDialog = () => useObservable(useService(createPrompts).dialog);
+
+// Whether the parts that Billing opens without have come.
+export const useIsWhole = () => useObservable(useService(createPrompts).canDraw);
+
+export function useDrawsDialogs() {
+  const { canDraw } = useService(createPrompts);
+  useEffect(() => canDraw.set(true), [canDraw]);
+}
+
+export function useIsGridOpen() {
+  const gridCartId = useObservable(useService(createCartActions).gridCartId);
+  return useCounterState(WHILE_SELLING, ({ cart }) => cart.lines.length === 0 || cart.id === gridCartId);
 }

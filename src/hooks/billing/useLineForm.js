@@ -1,54 +1,89 @@
+import pickBy from 'lodash/pickBy.js';
 import { useMemo } from 'react';
-import { lineProblem } from '../../core/billing/cart.js';
-import { lineRules } from '../../core/billing/counterRules.js';
-import { priceWithGst } from '../../core/products/product.js';
+import { lineProblem } from '../../core/billing/cartLine.js';
+import { checkDiscount, lineRules } from '../../core/billing/counterRules.js';
+import { assertWithinLimits, priceCart } from '../../core/billing/priceCart.js';
 import { readForm } from '../../core/forms/rules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { formatRupeesShort } from '../../core/money/format.js';
-import { useForm, useFormValue } from '../common/useForm.js';
+import { priceWithGst } from '../../core/products/product.js';
+import { useFormValue } from '../common/useForm.js';
 import { useShop } from '../common/useShop.js';
 import { useProductActions } from '../products/useProductActions.js';
 import { useCounter } from './useCounter.js';
+import { useCounterForm } from './useCounterForm.js';
 
 // Changes one line of the cart. `line` is as it stood when the dialog opened.
-export function useLineForm({ line, soldBy, onDone }) {
+export function useLineForm({ line, soldBy, refused }) {
   const counter = useCounter();
   const products = useProductActions();
-  const gstCharged = chargesGst(useShop());
-  const rules = useMemo(() => lineRules(gstCharged), [gstCharged]);
+  const shop = useShop();
+  const gstCharged = chargesGst(shop);
+  const rules = useMemo(() => lineRules(gstCharged, line), [gstCharged, line]);
 
   // A line sold by value still holds the quantity that it had before, which nobody asked for.
   const opened = line.amountPaise === null ? { soldBy: 'quantity' } : { soldBy: 'value', qtyMilli: null };
-  const form = useForm({
+  const discount = { discountPaise: line.lineDiscountPaise, discountBp: line.lineDiscountBp };
+
+  async function save(values, edited) {
+    const now = counter.state.get().cart.lines.find(({ id }) => id === line.id);
+    // A scan or a sync may have changed the line since, and a field left alone must not undo that.
+    const typed = (...names) => pickBy(edited, (value, name) => value !== null && names.includes(name));
+    const taxFacts = typed('gstRateBp', 'taxBasis', 'mrpPaise');
+    const changes = {
+      ...typed('qtyMilli', 'unitPricePaise'),
+      ...taxFacts,
+      amountPaise: values.amountPaise,
+      ownPrice: now.ownPrice || 'unitPricePaise' in edited,
+      lineDiscountPaise: values.discount?.discountPaise ?? 0,
+      lineDiscountBp: values.discount?.discountBp ?? null,
+    };
+    const changed = { ...now, ...changes };
+    if (lineProblem(changed, gstCharged) === 'mrp') {
+      throw new InputError(
+        'billing.aboveMrp',
+        { mrp: formatRupeesShort(changed.mrpPaise) },
+        'unitPricePaise',
+      );
+    }
+    assertWithinLimits({ lines: [changed] });
+    const alone = priceCart({ lines: [changed] }, shop, counter.state.get().customer);
+    checkDiscount(values.discount, alone.subtotalPaise, alone.lines);
+    // What the tax needed is asked only once.
+    if (line.productId && Object.keys(taxFacts).length > 0) await saveToProduct(taxFacts);
+    counter.changeLine(line.id, changes);
+  }
+
+  async function saveToProduct({ mrpPaise, ...facts }) {
+    if (mrpPaise && line.packId) await products.setPackMrp(line.productId, line.packId, mrpPaise);
+    await products.update(line.productId, mrpPaise && !line.packId ? { ...facts, mrpPaise } : facts);
+  }
+
+  const form = useCounterForm({
     rules,
-    initial: { ...line, ...opened, soldBy: soldBy ?? opened.soldBy },
-    async onSave(values, edited) {
-      const now = counter.state.get().cart.lines.find(({ id }) => id === line.id);
-      // A scan or a sync may have changed the line since, and a field left alone must not undo that.
-      const newest = (name) => (edited[name] ? values[name] : null) ?? now[name];
-      const [qtyMilli, unitPricePaise, gstRateBp] = ['qtyMilli', 'unitPricePaise', 'gstRateBp'].map(newest);
-      const ownPrice = now.ownPrice || unitPricePaise !== now.unitPricePaise;
-      const changes = { qtyMilli, amountPaise: values.amountPaise, unitPricePaise, gstRateBp, ownPrice };
-      if (lineProblem({ ...now, ...changes }, gstCharged) === 'mrp') {
-        throw new InputError('billing.aboveMrp', { mrp: formatRupeesShort(now.mrpPaise) }, 'unitPricePaise');
-      }
-      if (line.productId && gstRateBp !== now.gstRateBp) await products.update(line.productId, { gstRateBp });
-      counter.changeLine(line.id, changes);
-      onDone();
+    refused,
+    initial: {
+      ...line,
+      ...opened,
+      soldBy: soldBy ?? opened.soldBy,
+      discount,
+      kind: line.lineDiscountBp ? 'percent' : 'rupees',
     },
+    onSave: save,
   });
 
   const { unitPricePaise, gstRateBp } = readForm(rules, useFormValue(form)).values;
-  const typed = { ...line, unitPricePaise, pricePaise: unitPricePaise, gstRateBp };
-  const isAboveMrp = unitPricePaise != null && lineProblem(typed, gstCharged) === 'mrp';
-  const neededMrpPaise = isAboveMrp ? priceWithGst(typed, gstCharged) : null;
+  const withGstPaise =
+    unitPricePaise && priceWithGst({ ...line, pricePaise: unitPricePaise, gstRateBp }, gstCharged);
+  // An old packet's MRP is printed on it, and no edit can raise that.
+  const mayRaise = line.productId && !line.atOldPrice && line.mrpPaise > 0 && withGstPaise > line.mrpPaise;
 
   async function raiseMrp() {
-    const product = await products.update(line.productId, { mrpPaise: neededMrpPaise });
-    counter.changeLine(line.id, { mrpPaise: product?.mrpPaise ?? neededMrpPaise });
+    await saveToProduct({ mrpPaise: withGstPaise });
+    counter.changeLine(line.id, { mrpPaise: withGstPaise });
     await form.submit();
   }
 
-  return { form, gstCharged, neededMrpPaise, raiseMrp };
+  return { form, gstCharged, neededMrpPaise: mayRaise ? withGstPaise : null, raiseMrp };
 }

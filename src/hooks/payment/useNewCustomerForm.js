@@ -1,17 +1,20 @@
 import pick from 'lodash/pick.js';
+import { isPhoneLike } from '../../core/billing/namedCustomers.js';
 import { customerRules } from '../../core/khata/customerRules.js';
+import { createCheckout } from '../../services/billing/checkout.js';
 import { createCustomers } from '../../services/khata/customers.js';
-import { useForm } from '../common/useForm.js';
+import { useCounterForm } from '../billing/useCounterForm.js';
 import { useService } from '../common/useService.js';
 
 const RULES = pick(customerRules, ['name', 'phone', 'creditLimitPaise']);
 
 // `typed` is what was being searched for, which is a phone number or a name.
-export function useNewCustomerForm(typed, onSaved) {
+export function useNewCustomerForm(typed) {
   const customers = useService(createCustomers);
-  return useForm({
+  const { chooseCustomer } = useService(createCheckout).actions;
+  return useCounterForm({
     rules: RULES,
-    initial: /^[+\d\s-]+$/.test(typed) ? { phone: typed } : { name: typed },
-    onSave: async (values) => onSaved(await customers.save(values)),
+    initial: isPhoneLike(typed) ? { phone: typed } : { name: typed },
+    onSave: async (values) => chooseCustomer((await customers.save(values)).id),
   });
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { createCamera, createFeedback } from '../../context/counterDevices.js';
+import { createCamera } from '../../context/camera.js';
+import { createFeedback } from '../../context/counterDevices.js';
 import { createSightings } from '../../core/scanner/sightings.js';
 import { barcodeKey } from '../../core/search/barcode.js';
 

@@ -1,27 +1,35 @@
+import { useCounterDialog, useDrawsDialogs } from '../../hooks/billing/useCounter.js';
+import { CounterQuestion } from './CounterQuestion.js';
 import { DiscountDialog } from './DiscountDialog.js';
 import { HeldBillsDialog } from './HeldBillsDialog.js';
 import { LineDialog } from './LineDialog.js';
+import { NewCustomerDialog } from './NewCustomerDialog.js';
 import { NewProductDialog } from './NewProductDialog.js';
+import { NoteDialog } from './NoteDialog.js';
 import { QuickItemDialog } from './QuickItemDialog.js';
-import { SharedCodeDialog } from './SharedCodeDialog.js';
 
 const DIALOGS = {
   discount: DiscountDialog,
   held: HeldBillsDialog,
   line: LineDialog,
+  newCustomer: NewCustomerDialog,
   newProduct: NewProductDialog,
+  note: NoteDialog,
   quickItem: QuickItemDialog,
-  sharedCode: SharedCodeDialog,
 };
 
-export function CounterDialog({ name, onAdded, ...props }) {
-  const Dialog = DIALOGS[name];
-
-  function add(item) {
-    props.onClose();
-    onAdded();
-    props.actions.add([item]);
-  }
-
-  return <Dialog {...props} onAdd={add} />;
+export function CounterDialog({ actions }) {
+  const dialog = useCounterDialog();
+  useDrawsDialogs();
+  if (!dialog) return null;
+  const Dialog = dialog.options ? CounterQuestion : DIALOGS[dialog.name];
+  return (
+    <Dialog
+      key={dialog.serial}
+      {...dialog}
+      actions={actions}
+      onAdd={actions.addFromDialog}
+      onClose={() => actions.answer()}
+    />
+  );
 }

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/common/Chips.js';
 import { Row } from '../../components/common/Layout.js';
-import { useSettledCounterState } from '../../hooks/billing/useCounter.js';
+import { NEVER, useCounterState } from '../../hooks/billing/useCounter.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 
 // What a phone needs from the cart while the grid hides it.
 export function CounterExtras({ actions, onShowCart }) {
   const { t } = useTranslation();
-  const { cart, held } = useSettledCounterState();
-  const count = cart.lines.length;
+  const count = useCounterState(NEVER, ({ cart }) => cart.lines.length);
+  const held = useCounterState(NEVER, (state) => state.held);
   return (
     <Row style={styles.extras}>
       {count > 0 && (

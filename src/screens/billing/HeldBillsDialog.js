@@ -4,12 +4,15 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { Card, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Text } from '../../components/common/Text.js';
-import { businessDay, formatTime } from '../../core/calendar/businessDay.js';
-import { momentText } from '../../core/calendar/dateText.js';
+import { priceCart } from '../../core/billing/priceCart.js';
+import { businessDay } from '../../core/calendar/businessDay.js';
+import { momentText, timeText } from '../../core/calendar/dateText.js';
 import { formatRupees } from '../../core/money/format.js';
-import { useCounter, useCounterState, usePricedCart } from '../../hooks/billing/useCounter.js';
+import { useCounter, useCounterState } from '../../hooks/billing/useCounter.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
+import { useShop } from '../../hooks/common/useShop.js';
 import { useToday } from '../../hooks/common/useToday.js';
+import { useCustomer } from '../../hooks/khata/useCustomer.js';
 import { useListKeys } from '../../hooks/scanner/useListKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { tones } from '../../styles/theme.js';
@@ -18,9 +21,10 @@ function HeldBill({ cart, highlighted, onResume }) {
   const { t } = useTranslation();
   const counter = useCounter();
   const confirm = useConfirm();
-  const { priced, customer } = usePricedCart(cart);
+  const customer = useCustomer(cart.customerId);
+  const priced = priceCart(cart, useShop(), customer);
   const today = useToday();
-  const time = businessDay(cart.heldAt) === today ? formatTime(cart.heldAt) : momentText(t, cart.heldAt);
+  const time = businessDay(cart.heldAt) === today ? timeText(t, cart.heldAt) : momentText(t, cart.heldAt);
   const names = cart.lines.map((line) => line.name).join(', ');
 
   async function discard() {
@@ -51,16 +55,10 @@ function HeldBill({ cart, highlighted, onResume }) {
   );
 }
 
-export function HeldBillsDialog({ onClose }) {
+export function HeldBillsDialog({ actions, onClose }) {
   const { t } = useTranslation();
-  const counter = useCounter();
   const { held } = useCounterState();
-
-  function resume(cart) {
-    onClose();
-    counter.resume(cart.id);
-  }
-
+  const resume = (cart) => actions.resume(cart.id);
   const highlighted = useListKeys(held, resume);
   return (
     <Dialog title={t('billing.heldBills')} onClose={onClose}>

@@ -1,21 +1,24 @@
-import { QuickWeights } from '../../components/billing/QuickWeights.js';
+import { QuickWeights } from '../../components/billing/LineChoices.js';
 import { Button } from '../../components/common/Button.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
-import { GstRateField } from '../../components/common/GstRateField.js';
 import { Segments } from '../../components/common/Segments.js';
+import { isDivisible, isWeighed, lineProblem } from '../../core/billing/cartLine.js';
 import { formatRupeesShort, plainQty } from '../../core/money/format.js';
-import { isLoose } from '../../core/stock/units.js';
 import { useLineForm } from '../../hooks/billing/useLineForm.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { unitText } from '../../utils/quantityText.js';
+import { DiscountFields } from './DiscountDialog.js';
+import { TaxFields } from './TaxFields.js';
 
-export function LineDialog({ line, soldBy, actions, onClose }) {
+export function LineDialog({ line, soldBy, refused, actions, onClose }) {
   const { t } = useTranslation();
-  const { form, gstCharged, neededMrpPaise, raiseMrp } = useLineForm({ line, soldBy, onDone: onClose });
+  const { form, gstCharged, neededMrpPaise, raiseMrp } = useLineForm({ line, soldBy, refused });
   const byValue = useFormValue(form, 'soldBy') === 'value';
-  const unit = unitText(t, line.unit);
+  const unit = line.packName ?? unitText(t, line.unit);
+  const taxFields = gstCharged && <TaxFields form={form} line={line} />;
+  const asksFirst = ['rate', 'taxBasis', 'noMrp'].includes(lineProblem(line, gstCharged));
   const ways = [
     { value: 'quantity', label: t('common.quantity') },
     { value: 'value', label: t('billing.value') },
@@ -38,9 +41,17 @@ export function LineDialog({ line, soldBy, actions, onClose }) {
       action={<Button kind="tinted" tone="danger" label={t('common.remove')} onPress={remove} />}
       onClose={onClose}
     >
+      {asksFirst && taxFields}
       <FormField form={form} name="soldBy" as={Segments} label={t('billing.sellBy')} options={ways} />
       {byValue && (
-        <FormField autoFocus form={form} name="amountPaise" kind="amount" label={t('billing.valueLabel')} />
+        <FormField
+          autoFocus
+          form={form}
+          name="amountPaise"
+          kind="amount"
+          label={t('billing.valueLabel')}
+          hint={isDivisible(line) ? undefined : t('billing.wholePieces')}
+        />
       )}
       {!byValue && (
         <FormField
@@ -52,7 +63,7 @@ export function LineDialog({ line, soldBy, actions, onClose }) {
           suffix={unit}
         />
       )}
-      {!byValue && isLoose(line.unit) && <QuickWeights unit={line.unit} onWeigh={weigh} />}
+      {!byValue && isWeighed(line) && <QuickWeights unit={line.unit} onWeigh={weigh} />}
       <FormField
         form={form}
         name="unitPricePaise"
@@ -68,9 +79,8 @@ export function LineDialog({ line, soldBy, actions, onClose }) {
           onPress={raiseMrp}
         />
       )}
-      {gstCharged && (line.gstRateBp === null || line.productId === null) && (
-        <FormField form={form} name="gstRateBp" as={GstRateField} />
-      )}
+      <DiscountFields form={form} label={t('billing.lineDiscount')} />
+      {!asksFirst && taxFields}
     </FormDialog>
   );
 }

@@ -1,146 +1,169 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Layer } from '../../components/billing/Layer.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Row } from '../../components/common/Layout.js';
 import { View } from '../../components/common/primitives';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { MicButton } from '../../components/voice/MicButton.js';
 import { VoiceStatus } from '../../components/voice/VoiceStatus.js';
-import { useSearchText } from '../../hooks/billing/useCounter.js';
-import { useSuggestions } from '../../hooks/billing/useSuggestions.js';
+import { keepLineBreaks, MOST_ORDER_LENGTH } from '../../core/search/text/lineBreaks.js';
+import { fieldId, useCounterDialog, useStage } from '../../hooks/billing/useCounter.js';
+import { useFinder, useSuggestions } from '../../hooks/billing/useSuggestions.js';
 import { useIsShown } from '../../hooks/common/useIsShown.js';
 import { useNewest } from '../../hooks/common/useNewest.js';
 import { useObservable } from '../../hooks/common/useObservable.js';
-import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
-import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
+import { useLearnFromPick } from '../../hooks/voice/useLearnFromPick.js';
 import { useTypedOrder } from '../../hooks/voice/useTypedOrder.js';
 import { useVoiceSearch } from '../../hooks/voice/useVoiceSearch.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, painting, space } from '../../styles/theme.js';
-import { afterFrame } from '../../utils/afterFrame.js';
-import { CameraScanner } from '../scanner/CameraScanner.js';
-import { OrderReview } from '../voice/OrderReview.js';
+import { laterPart } from '../common/laterPart';
 import { Suggestions } from './Suggestions.js';
 
-// Typed by hand, or by a slow scanner. It must match exactly: a near miss is another product.
-const WHOLE_BARCODE = /^\d{8,}$/;
+const CameraScanner = laterPart('CameraScanner');
+const OrderReview = laterPart('OrderReview');
 
-// It follows the text by itself, so that emptying it redraws nothing else.
-const Box = (props) => <SearchBox {...props} value={useObservable(useSearchText())} />;
+// A browser's one-line field would turn a pasted list's line breaks into spaces.
+function pasteLines(event) {
+  const text = event.clipboardData.getData('text').trim();
+  if (keepLineBreaks(text) === text) return;
+  event.preventDefault();
+  event.target.ownerDocument.execCommand('insertText', false, keepLineBreaks(text));
+}
 
-// The search box with its mic and camera. While it holds text, what it finds covers the `children`.
-// `covered` says that a dialog is open, and `onFound` that something went into the cart from here.
-export function SearchPanel({ wide, actions, covered, onFound, children }) {
-  const { t } = useTranslation();
-  const input = useRef(null);
-  const searchText = useSearchText();
-  const suggestions = useSuggestions();
-  const order = useTypedOrder(suggestions.text);
-  const voice = useVoiceSearch({ onText: searchText.set });
-  const [cameraOpen, setCameraOpen] = useState(false);
+// With a keyboard, the box takes the focus whenever the cart is in front. A phone's keyboard goes down at Pay.
+function Focus({ input }) {
   const { isPhysical } = useKeyRouter().keyboard;
-  const ready = useIsShown() && !covered;
-
+  const isSelling = useStage() === 'cart';
+  const isShown = useIsShown();
+  const isInFront = !useCounterDialog() && isShown && isSelling;
   useEffect(() => {
-    if (ready && isPhysical) input.current.focus();
-  }, [ready, isPhysical]);
+    if (isInFront && isPhysical) input.current.focus();
+    if (!isSelling && !isPhysical) input.current.blur();
+  }, [input, isInFront, isSelling, isPhysical]);
+  return null;
+}
 
-  function type(typed) {
-    voice.cancel();
-    searchText.set(typed);
-  }
-
-  const take = (action) => (found) => {
-    type('');
-    afterFrame(onFound);
-    return action(found);
-  };
-  // The list outlives its text by a frame, and must not be picked from twice.
-  const pick = (action) => (found) => searchText.get() && take(action)(found);
-  const scan = take(actions.scan);
-  const addOrder = pick(actions.add);
-  const addNew = pick((productName) => actions.open('newProduct', { productName }));
-  const addProduct = useNewest((product) => {
-    pick(actions.addProduct)(product);
-    // Even for the field that has it, a browser lays the page out before giving the focus.
-    if (!input.current.isFocused()) input.current.focus();
-  });
-
-  const toggleCamera = useNewest(() => setCameraOpen(!cameraOpen));
-
-  function submit() {
-    const wanted = searchText.get().trim();
-    if (order) return order.items.length > 0 && addOrder(order.items);
-    if (WHOLE_BARCODE.test(wanted)) return scan(wanted);
-    if (wanted) take(actions.addFound)({ found: suggestions.pick(wanted), productName: wanted });
-  }
-
-  const submitNewest = useNewest(submit);
-  useEffect(() => searchText.onEnter(submitNewest), [searchText, submitNewest]);
-  useKeyboardScanner(scan);
-  useKeys((press) => {
-    if (press.key.length === 1 && !press.inField && /[^ +-]/.test(press.key)) {
-      type(searchText.get() + press.key);
-      input.current.focus();
-      return true;
-    }
-    const moves = { ArrowDown: () => suggestions.move(1), ArrowUp: () => suggestions.move(-1) };
-    return searchText.get() !== '' && runShortcut({ Escape: () => type(''), ...(!order && moves) }, press);
-  });
-
-  const isListing = suggestions.text !== '';
-  const results = order ? (
-    <OrderReview
-      order={order}
-      onAdd={addOrder}
-      onAddProduct={(productName) => actions.open('newProduct', { productName, forOrder: true })}
-    />
-  ) : (
-    <Suggestions
-      {...suggestions}
-      onPress={addProduct}
-      onAddNew={addNew}
-      onQuickItem={pick((itemName) => actions.open('quickItem', { itemName }))}
+function Box({ input, wide, actions }) {
+  const { t } = useTranslation();
+  const finder = useFinder();
+  useEffect(() => input.current.addEventListener?.('paste', pasteLines), [input]);
+  return (
+    <SearchBox
+      ref={input}
+      id={fieldId('search')}
+      label={t('billing.search')}
+      placeholder={t(wide ? 'billing.searchHintWide' : 'billing.searchHint')}
+      maxLength={MOST_ORDER_LENGTH}
+      value={useObservable(finder.state).text}
+      onChange={(text) => finder.type(keepLineBreaks(text))}
+      onSubmitEditing={actions.enter}
+      style={styles.fill}
     />
   );
+}
+
+function Camera({ actions }) {
+  const isAsking = useCounterDialog() !== null;
+  return (
+    useStage() === 'cart' && <CameraScanner paused={isAsking} onCode={actions.scan} style={styles.under} />
+  );
+}
+
+// While the box holds text, what it finds covers the `children`.
+function Results({ actions, onTyped, onPick, children }) {
+  const finder = useFinder();
+  const suggestions = useSuggestions();
+  const order = useTypedOrder(suggestions.text);
+  const onPicked = useLearnFromPick();
+  const orderFor = useNewest((text) => text === suggestions.text && order);
+  useLayoutEffect(
+    () => finder.attach({ onTyped, onPicked, orderFor }),
+    [finder, onTyped, onPicked, orderFor],
+  );
+  const isListing = suggestions.text !== '';
+  return (
+    <View style={styles.stage}>
+      <View aria-hidden={isListing} style={[styles.stage, isListing && styles.covered]}>
+        {children}
+      </View>
+      <Layer shown={isListing && !order} style={styles.results}>
+        <Suggestions
+          {...suggestions}
+          isShown={isListing && !order}
+          onPress={onPick}
+          onAddNew={(productName) => actions.addUnlisted('newProduct', { productName })}
+          onQuickItem={(itemName) => actions.addUnlisted('quickItem', { itemName })}
+        />
+      </Layer>
+      {order && (
+        <Layer shown style={styles.results}>
+          <OrderReview
+            order={order}
+            onAdd={actions.addOrder}
+            onAddProduct={(productName) => actions.open('newProduct', { productName, forOrder: true })}
+          />
+        </Layer>
+      )}
+    </View>
+  );
+}
+
+// The search box with its mic and camera. Each part follows the text or the stage by itself.
+export const SearchPanel = memo(function SearchPanel({ wide, actions, children }) {
+  const { t } = useTranslation();
+  const input = useRef(null);
+  const finder = useFinder();
+  const voice = useVoiceSearch({ onText: finder.set, getText: finder.get });
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const { isPhysical } = useKeyRouter().keyboard;
+
+  // Even for the field that has it, a browser lays the page out before giving the focus.
+  const focus = () => input.current.isFocused() || input.current.focus();
+  const onTyped = useNewest((text) => {
+    voice.cancel();
+    if (text && isPhysical) focus();
+  });
+  const onPick = useNewest((product) => {
+    actions.pick(product);
+    focus();
+  });
+
   return (
     <View style={styles.fill}>
       <Row style={styles.bar}>
-        <Box
-          ref={input}
-          label={t('billing.search')}
-          placeholder={t(wide ? 'billing.searchHintWide' : 'billing.searchHint')}
-          maxLength={300}
-          onChange={type}
-          onSubmitEditing={submit}
-          style={styles.fill}
-        />
+        <Box input={input} wide={wide} actions={actions} />
+        <Focus input={input} />
         <MicButton voice={voice} />
         <IconButton
           tinted
           tone="primary"
           icon={cameraOpen ? 'close' : 'barcode-outline'}
           label={t(cameraOpen ? 'scanner.close' : 'scanner.open')}
-          onPress={toggleCamera}
+          onPress={() => setCameraOpen(!cameraOpen)}
         />
       </Row>
       <VoiceStatus voice={voice} style={styles.under} />
-      {cameraOpen && <CameraScanner paused={covered} onCode={scan} style={styles.under} />}
-      <View style={styles.stage}>
-        <View aria-hidden={isListing} style={[styles.fill, isListing && styles.covered]}>
-          {children}
-        </View>
-        {isListing && <View style={styles.results}>{results}</View>}
-      </View>
+      {cameraOpen && <Camera actions={actions} />}
+      <Results actions={actions} onTyped={onTyped} onPick={onPick}>
+        {children}
+      </Results>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: { paddingHorizontal: space.md, paddingVertical: 6, backgroundColor: colors.surface },
+  bar: {
+    ...painting.island,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    backgroundColor: colors.surface,
+  },
   under: { marginHorizontal: space.md, marginTop: space.xs },
-  stage: { flex: 1, position: 'relative' },
+  stage: { flex: 1, position: 'relative', contain: 'strict' },
   covered: painting.covered,
-  results: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
+  results: { backgroundColor: colors.surface },
 });

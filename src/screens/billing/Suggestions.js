@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { SUGGESTION_HEIGHT, SuggestionRow } from '../../components/billing/SuggestionRow.js';
 import { Button } from '../../components/common/Button.js';
@@ -12,7 +12,7 @@ import { space } from '../../styles/theme.js';
 
 const ROWS_ABOVE_HIGHLIGHT = 4;
 
-export function Suggestions({
+function List({
   text,
   products,
   isNear,
@@ -68,6 +68,9 @@ export function Suggestions({
     </ScrollView>
   );
 }
+
+// A list that has left keeps its rows for the next search, which is quicker than making them again.
+export const Suggestions = memo(List, (_, { isShown }) => !isShown);
 
 const styles = StyleSheet.create({
   near: { paddingHorizontal: space.lg, paddingVertical: space.md },

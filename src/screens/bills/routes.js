@@ -1,1 +1,1 @@
-export const BILLS_ROUTES = ['BillDone', 'BillDetail'];
+export const BILLS_ROUTES = ['BillDetail'];

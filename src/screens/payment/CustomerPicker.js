@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Card } from '../../components/common/Layout.js';
@@ -6,67 +5,52 @@ import { ListRow } from '../../components/common/ListRow.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { BalanceBadge } from '../../components/khata/BalanceBadge.js';
 import { formatPhone } from '../../core/contacts/phone.js';
-import { useCustomerSearch } from '../../hooks/khata/useCustomerSearch.js';
-import { runShortcut, useKeys } from '../../hooks/scanner/useKeys.js';
+import { fieldId } from '../../hooks/billing/useCounter.js';
+import { useCustomerPicker } from '../../hooks/payment/usePayment.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { tones } from '../../styles/theme.js';
 
-const MOST_SHOWN = 20;
+const bringIntoView = (row) => void row?.scrollIntoView?.({ block: 'nearest' });
 
-// Nobody is highlighted until something is typed or an arrow is pressed, so a stray Enter can't put a bill
-// on the wrong khata. Past the last customer comes New customer.
-export function CustomerPicker({ text, autoFocus, onType, onChoose, onAdd, onNothingTyped }) {
+export function CustomerPicker({ text, found, row, actions }) {
   const { t } = useTranslation();
-  const [movedTo, setMovedTo] = useState(null);
-  const { customers: found, query } = useCustomerSearch(text);
-  const customers = found.slice(0, MOST_SHOWN);
+  const picker = useCustomerPicker();
+  const { isPhysical } = useKeyRouter().keyboard;
   const isSearching = text.trim() !== '';
-  const at = movedTo ?? (isSearching ? 0 : -1);
-  const move = (step) => setMovedTo(Math.max(0, Math.min(at + step, customers.length)));
-  useKeys((press) => runShortcut({ ArrowDown: () => move(1), ArrowUp: () => move(-1) }, press), {
-    dialogs: 1,
-  });
-
-  function type(typed) {
-    setMovedTo(null);
-    onType(typed);
-  }
-
-  function submit() {
-    if (at < 0) onNothingTyped();
-    else if (customers[at]) onChoose(customers[at].id);
-    else if (query.data) onAdd();
-  }
 
   // It gives way to the matches, for which a phone's keyboard leaves little room.
   const addButton = (
     <Button
-      kind={at === customers.length ? 'tinted' : 'outlined'}
+      kind={row === found.length ? 'tinted' : 'outlined'}
       icon="person-add-outline"
       label={t('payment.newCustomer')}
-      onPress={onAdd}
+      onPress={actions.addCustomer}
     />
   );
   return (
     <>
       <SearchBox
-        autoFocus={autoFocus}
+        id={fieldId('customer')}
+        autoFocus={isPhysical}
         label={t('payment.findCustomer')}
+        maxLength={100}
         value={text}
-        onChange={type}
-        onSubmitEditing={submit}
+        onChange={picker.type}
+        onSubmitEditing={actions.enter}
       />
       {!isSearching && addButton}
-      {customers.length > 0 && (
+      {found.length > 0 && (
         <Card flush>
-          {customers.map((customer, position) => (
+          {found.map((customer, at) => (
             <ListRow
               key={customer.id}
+              ref={at === row ? bringIntoView : null}
               title={customer.name}
               subtitle={customer.phone && formatPhone(customer.phone)}
               right={<BalanceBadge balancePaise={customer.balancePaise} />}
-              onPress={() => onChoose(customer.id)}
-              style={position === at && styles.highlighted}
+              onPress={() => actions.chooseCustomer(customer.id)}
+              style={at === row && styles.highlighted}
             />
           ))}
         </Card>

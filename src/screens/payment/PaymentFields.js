@@ -1,17 +1,51 @@
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { AmountRow } from '../../components/common/AmountRow.js';
 import { Chip, Chips } from '../../components/common/Chips.js';
-import { FormField } from '../../components/common/FormField.js';
 import { Row } from '../../components/common/Layout.js';
+import { TextField } from '../../components/common/TextField.js';
 import { UpiQr } from '../../components/payment/UpiQr.js';
 import { likelyNotesPaise } from '../../core/billing/payment.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
+import { fieldId } from '../../hooks/billing/useCounter.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { errorText } from '../../utils/errorText.js';
 
-export function PaymentFields({ payment, autoFocus, onConfirm, onAddUpiId }) {
+const LABELS = { cashPaise: 'payment.received', upiPaise: 'payment.upiShare', upiRef: 'payment.upiRef' };
+
+// The screen's focus follows the counter's. Keys may have got there first, and must not be selected and lost.
+function PaymentField({ payment, name, ...props }) {
   const { t } = useTranslation();
-  const { form, typed, shop, shares, totalPaise } = payment;
-  const field = (name, label) => ({ form, name, label: t(`payment.${label}`), onSubmitEditing: onConfirm });
+  const { isPhysical } = useKeyRouter().keyboard;
+  const { isOpen, typed, focus, error } = payment;
+  const input = useRef(null);
+  const isCurrent = focus.field === name;
+  useLayoutEffect(() => {
+    if (!isOpen || !isCurrent || !isPhysical) return;
+    input.current.focus();
+    if (focus.isFresh) input.current.select();
+  }, [isOpen, isCurrent, isPhysical, focus]);
+  return (
+    <TextField
+      ref={input}
+      id={fieldId(name)}
+      kind={name === 'upiRef' ? 'code' : 'amount'}
+      label={t(LABELS[name])}
+      value={typed[name]}
+      error={error?.field === name ? errorText(t, error) : undefined}
+      selectTextOnFocus={!isCurrent || focus.isFresh}
+      onChange={(text) => payment.type(name, text)}
+      onFocus={() => isCurrent || payment.focusOn(name)}
+      {...props}
+    />
+  );
+}
+
+export function PaymentFields({ payment, actions, onAddUpiId }) {
+  const { t } = useTranslation();
+  const { typed, shop, shares, totalPaise } = payment;
+  const field = { payment, onSubmitEditing: actions.enter };
+  const upiPaise = shares && shares.paidUpiPaise + (shares.duesMode === 'upi' ? shares.duesPaidPaise : 0);
   const notes = likelyNotesPaise(totalPaise).map((paise) => ({
     value: plainAmount(paise),
     label: formatRupeesShort(paise),
@@ -21,67 +55,33 @@ export function PaymentFields({ payment, autoFocus, onConfirm, onAddUpiId }) {
     <>
       {typed.mode === 'cash' && (
         <>
-          <FormField
-            {...field('cashPaise', 'received')}
-            autoFocus={autoFocus}
-            kind="amount"
-            placeholder={plainAmount(totalPaise)}
-          />
+          <PaymentField {...field} name="cashPaise" placeholder={plainAmount(totalPaise)} />
           <Chips
             label={t('payment.notes')}
             options={[{ value: '', label: t('payment.exact') }, ...notes]}
             value={typed.cashPaise}
-            onChange={(text) => form.set('cashPaise', text)}
+            onChange={(text) => actions.fill('cashPaise', text)}
           />
         </>
       )}
       {typed.mode === 'split' && (
         <Row gap="md" style={styles.pair}>
-          <FormField {...field('cashPaise', 'received')} grow autoFocus={autoFocus} kind="amount" />
-          <FormField {...field('upiPaise', 'upiShare')} grow kind="amount" />
+          <PaymentField {...field} grow name="cashPaise" />
+          <PaymentField {...field} grow name="upiPaise" />
         </Row>
+      )}
+      {upiPaise > 0 && (
+        <UpiQr compact={typed.mode === 'split'} shop={shop} amountPaise={upiPaise} onAddUpiId={onAddUpiId}>
+          <PaymentField {...field} name="upiRef" />
+        </UpiQr>
       )}
       {typed.mode === 'split' && shares?.creditPaise > 0 && (
         <Row>
           <Chip
             label={t('payment.restByUpi')}
-            onPress={() => form.set('upiPaise', plainAmount(shares.paidUpiPaise + shares.creditPaise))}
+            onPress={() => actions.fill('upiPaise', plainAmount(shares.paidUpiPaise + shares.creditPaise))}
           />
         </Row>
-      )}
-      {shares?.paidUpiPaise > 0 && (
-        <>
-          <UpiQr shop={shop} amountPaise={shares.paidUpiPaise} onAddUpiId={onAddUpiId} />
-          <FormField
-            {...field('upiRef', 'upiRef')}
-            autoFocus={autoFocus && typed.mode === 'upi'}
-            kind="code"
-          />
-        </>
-      )}
-    </>
-  );
-}
-
-// What the owner must act on, kept beside Confirm where the keyboard can't hide it.
-export function PaymentOutcome({ mode, shares, customer }) {
-  const { t } = useTranslation();
-  if (!shares) return null;
-  // In a split, the QR pushes the customer's own row out of sight.
-  const onCredit = [t('payment.onCredit'), mode === 'split' && customer?.name].filter(Boolean).join(' · ');
-  return (
-    <>
-      {shares.creditPaise > 0 && (
-        <AmountRow variant="price" tone="danger" label={onCredit} paise={shares.creditPaise} />
-      )}
-      {(mode === 'cash' || shares.changePaise > 0) && (
-        <AmountRow
-          testID="change-due"
-          variant="title"
-          tone="success"
-          label={t('payment.change')}
-          paise={shares.changePaise}
-        />
       )}
     </>
   );

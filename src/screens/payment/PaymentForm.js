@@ -1,157 +1,132 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { AmountRow } from '../../components/common/AmountRow.js';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
-import { FormFailure } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Column, Row } from '../../components/common/Layout.js';
+import { ScrollView } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
-import { modeKey, ModeTiles } from '../../components/payment/ModeTiles.js';
-import { SheetBody } from '../../components/payment/SheetBody.js';
-import { PAYMENT_MODES } from '../../core/billing/payment.js';
-import { formatRupees } from '../../core/money/format.js';
-import { useTypeAhead } from '../../hooks/billing/useTypeAhead.js';
-import { useIsWide } from '../../hooks/common/useIsWide.js';
+import { ModeTiles } from '../../components/payment/ModeTiles.js';
+import { overLimitPaise } from '../../core/billing/payment.js';
+import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
+import { useCounterActions } from '../../hooks/billing/useCounter.js';
 import { usePayment } from '../../hooks/payment/usePayment.js';
-import { runShortcut, useKeyRouter, useKeys } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { space } from '../../styles/theme.js';
+import { colors, space } from '../../styles/theme.js';
+import { errorText } from '../../utils/errorText.js';
+import { overLimitText } from '../billing/CounterQuestion.js';
+import { Notices } from '../billing/Notices.js';
 import { ChosenCustomer } from './ChosenCustomer.js';
 import { CustomerPicker } from './CustomerPicker.js';
-import { NewCustomerForm } from './NewCustomerForm.js';
-import { PaymentFields, PaymentOutcome } from './PaymentFields.js';
+import { PaymentFields } from './PaymentFields.js';
 
-const NO_SEARCH = { open: false, text: '', adding: false };
-
-export function PaymentForm({ cart, mode, onPaid, onAddUpiId, onClose }) {
+// What the owner must act on, kept beside Confirm where the keyboard can't hide it.
+function Outcome({ payment: { typed, shares, customer, payableDuesPaise }, wide, actions }) {
   const { t } = useTranslation();
-  const wide = useIsWide();
-  const { isPhysical } = useKeyRouter().keyboard;
-  const payment = usePayment({ cart, mode, onPaid });
-  const { form, typed, customer, shares } = payment;
-  const typeAhead = useTypeAhead();
-  const [search, setSearch] = useState(NO_SEARCH);
-  const picking = cart.customerId === null && (search.open || typed.mode === 'credit');
-
-  function setMode(next) {
-    form.reset({ ...typed, mode: next });
-    setSearch(NO_SEARCH);
-  }
-
-  function chooseCustomer(id) {
-    payment.setCustomer(id);
-    form.reset(typed);
-    setSearch(NO_SEARCH);
-  }
-
-  function openPicker() {
-    payment.setCustomer(null);
-    setSearch({ ...NO_SEARCH, open: true });
-  }
-
-  function changeSearch(changes) {
-    if (form.failure) form.reset(typed);
-    setSearch({ ...search, ...changes });
-  }
-
-  function confirm() {
-    // The picker covers the amounts, so it closes to show what is wrong with one.
-    if (!shares) setSearch(NO_SEARCH);
-    else if (shares.creditPaise > 0 && cart.customerId === null) setSearch({ ...search, open: true });
-    form.submit();
-  }
-
-  // A quick hand starts on the next bill while this one is being saved. Enter then leaves, as a scan does.
-  function startNextBill(press) {
-    const isTaken = typeAhead(press);
-    if (isTaken && press.key === 'Enter') onClose();
-    return isTaken;
-  }
-
-  useKeys(
-    (press) => {
-      if (search.adding) return false;
-      if (form.isSaving() && !picking) return startNextBill(press);
-      const modes = Object.fromEntries(PAYMENT_MODES.map((name) => [modeKey(name), () => setMode(name)]));
-      return runShortcut(
-        { ...modes, F7: openPicker, Enter: !press.inField && !press.onControl && confirm },
-        press,
-      );
-    },
-    { dialogs: 1 },
-  );
-
-  const foot = (
+  // In a split, the QR pushes the customer's own row out of sight.
+  const onCredit = [t('payment.onCredit'), typed.mode === 'split' && customer?.name]
+    .filter(Boolean)
+    .join(' · ');
+  const overPaise = customer ? overLimitPaise(customer, shares.creditPaise) : 0;
+  return (
     <>
-      <PaymentOutcome mode={typed.mode} shares={shares} customer={customer} />
-      {payment.limitWarning && <Banner tone="warning" message={payment.limitWarning} />}
-      <FormFailure form={form} />
-      <Button
-        tone="success"
-        icon="checkmark-circle"
-        label={t('payment.confirm')}
-        keys={wide && 'Enter'}
-        onPress={confirm}
-      />
+      {payableDuesPaise > 0 && (
+        <Button
+          small
+          role="checkbox"
+          aria-checked={typed.withDues}
+          kind={typed.withDues ? 'tinted' : 'outlined'}
+          tone="warning"
+          icon={typed.withDues ? 'checkbox' : 'square-outline'}
+          label={t(typed.mode === 'upi' ? 'payment.addDues' : 'payment.toDues', {
+            amount: formatRupeesShort(payableDuesPaise),
+          })}
+          keys={wide && 'F9'}
+          onPress={actions.toggleDues}
+        />
+      )}
+      {shares.creditPaise > 0 && (
+        <AmountRow variant="price" tone="warning" label={onCredit} paise={shares.creditPaise} />
+      )}
+      {(typed.mode === 'cash' || shares.changePaise > 0) && (
+        <AmountRow
+          testID="change-due"
+          variant="title"
+          tone="success"
+          label={t('payment.change')}
+          paise={shares.changePaise}
+        />
+      )}
+      {overPaise > 0 && <Banner tone="warning" message={overLimitText(t, customer, overPaise)} />}
     </>
   );
-  const choices = (
-    <SheetBody foot={foot}>
-      {/* Above a phone's keyboard there is room for these or for the customers found. */}
-      {(wide || !search.text) && <ModeTiles value={typed.mode} onChange={setMode} showKeys={wide} />}
-      {picking ? (
-        <CustomerPicker
-          text={search.text}
-          autoFocus={isPhysical}
-          onType={(text) => changeSearch({ text })}
-          onChoose={chooseCustomer}
-          onAdd={() => changeSearch({ adding: true })}
-          onNothingTyped={confirm}
-        />
-      ) : (
-        <>
-          <PaymentFields
-            key={typed.mode}
-            payment={payment}
-            autoFocus={isPhysical}
-            onConfirm={confirm}
-            onAddUpiId={() => onAddUpiId(typed.mode)}
-          />
-          <ChosenCustomer
-            customer={customer}
-            creditPaise={shares?.creditPaise}
-            keys={wide && 'F7'}
-            onPick={openPicker}
-            onRemove={() => chooseCustomer(null)}
-          />
-        </>
-      )}
-    </SheetBody>
-  );
+}
+
+export const PaymentForm = memo(function PaymentForm({ wide }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useCounterActions();
+  const payment = usePayment();
+  const { typed, customer, shares, picking, error } = payment;
   return (
-    <Column grow gap="sm">
+    <>
       <Row style={styles.top}>
         <Text grow role="heading" aria-level={2} variant="section">
-          {t(search.adding ? 'payment.newCustomer' : 'payment.title')}
+          {t('payment.title')}
         </Text>
         <Text testID="payment-total" variant="title" tone="primary">
           {formatRupees(payment.totalPaise)}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <IconButton icon="close" label={t('common.close')} onPress={actions.closePayment} />
       </Row>
-      {search.adding ? (
-        <NewCustomerForm
-          typed={search.text.trim()}
-          onSaved={({ id }) => chooseCustomer(id)}
-          onClose={() => changeSearch({ adding: false })}
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
+        {payment.isOpen && <Notices notices={payment.notices} />}
+        {/* Above a phone's keyboard there is room for these or for the customers found. */}
+        {(wide || !picking?.text) && (
+          <ModeTiles value={typed.mode} onChange={actions.setMode} showKeys={wide} />
+        )}
+        {picking && payment.isOpen ? (
+          <CustomerPicker {...picking} actions={actions} />
+        ) : (
+          <>
+            <PaymentFields
+              payment={payment}
+              actions={actions}
+              onAddUpiId={() => navigation.navigate('ShopProfile')}
+            />
+            <ChosenCustomer
+              customer={customer}
+              khataPaise={shares ? shares.creditPaise - shares.duesPaidPaise : 0}
+              keys={wide && 'F7'}
+              actions={actions}
+            />
+          </>
+        )}
+      </ScrollView>
+      <Column gap="sm" style={styles.foot}>
+        {shares && <Outcome payment={payment} wide={wide} actions={actions} />}
+        {error && !error.field && <Banner tone="danger" message={errorText(t, error)} />}
+        <Button
+          tone="success"
+          icon="checkmark-circle"
+          label={t('payment.confirm')}
+          keys={wide && 'Enter'}
+          onPress={actions.confirm}
         />
-      ) : (
-        choices
-      )}
-    </Column>
+      </Column>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  top: { paddingLeft: space.lg, paddingRight: space.xs },
+  top: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs },
+  body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  foot: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 });

@@ -9,7 +9,7 @@ import { useCamera } from '../../hooks/scanner/useCamera.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, space, tones } from '../../styles/theme.js';
 
-const PRODUCT_CODES = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128'];
+const PRODUCT_CODES = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix', 'qr'];
 
 // A camera panel that stays open from code to code, and reports a code held in view once.
 export function CameraScanner({ onCode, onClose, paused, types = PRODUCT_CODES, style }) {

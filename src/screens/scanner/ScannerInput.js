@@ -9,7 +9,7 @@ const REFOCUS_MS = 300;
 function HiddenField() {
   const input = useRef(null);
   const [value, onChange] = useState('');
-  const typing = useTyping({ value, onChange, onSubmitEditing: () => onChange('') });
+  const typing = useTyping({ value, onChange, isHidden: true, onSubmitEditing: () => onChange('') });
   useEffect(() => {
     const timer = setInterval(
       () => TextInput.State.currentlyFocusedInput() || input.current.focus(),

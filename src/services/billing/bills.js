@@ -1,27 +1,19 @@
 import { billNumber } from '../../core/billing/billNumber.js';
 import { makeBill } from '../../core/billing/makeBill.js';
-import { businessDay } from '../../core/calendar/businessDay.js';
-import { InputError } from '../../core/InputError.js';
-import { billEntry, ledgerEntry, reversalOf } from '../../core/khata/entries.js';
-import { cancelMove, saleMove } from '../../core/stock/moves.js';
+import { billEntry, ledgerEntry } from '../../core/khata/entries.js';
+import { saleMove } from '../../core/stock/moves.js';
 import { derivedId } from '../../core/sync/derivedId.js';
 import { IN_LIST } from '../database/reader.js';
-import { readBalancePaise } from '../khata/balances.js';
+import { readCustomer } from '../khata/customers.js';
+import { notePrintWanted } from '../printing/printStates.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { saveMoves } from '../stock/stockMoves.js';
+import { createRunningNumbers } from '../sync/runningNumbers.js';
 
 export const OPEN_CART = 'openCart';
 
-export async function readBill(reader, billId) {
-  const bill = await reader.row('bills', billId);
-  if (!bill) return null;
-  return { ...bill, lines: await reader.rows('billLines', 'WHERE billId = ? ORDER BY position', [billId]) };
-}
-
-async function readCustomer(reader, customerId) {
-  const customer = customerId && (await reader.row('customers', customerId));
-  return customer ? { ...customer, balancePaise: await readBalancePaise(reader, customerId) } : null;
-}
+const readLines = (reader, billId) =>
+  reader.rows('billLines', 'WHERE billId = ? ORDER BY position', [billId]);
 
 async function readTrackedIds(reader, lines) {
   const tracked = await reader.all(`SELECT id FROM products WHERE tracked AND id ${IN_LIST}`, [
@@ -44,27 +36,25 @@ const duesEntry = ({ id, billNo, customerId, duesPaidPaise, duesMode, createdAt 
     createdAt,
   );
 
-export function createBills({ store, clock, device, use }) {
+export function createBills({ store, clock, device, settings, use }) {
   const shopProfile = use(createShopProfile);
-  const counterKey = `billCounter:${device.deviceCode}`;
+  const runningNumbers = use(createRunningNumbers);
 
   // Saving one cart again gives the bill that it already made.
   async function saveBill(tx, cart, payment) {
-    const [saved, shop, customer, lastRunning, trackedIds] = await Promise.all([
-      readBill(tx, cart.id),
+    const [saved, shop, customer, trackedIds] = await Promise.all([
+      tx.row('bills', cart.id),
       shopProfile.read(tx),
       readCustomer(tx, cart.customerId),
-      tx.getLocal(counterKey),
       readTrackedIds(tx, cart.lines),
     ]);
-    if (saved) return saved;
-    const running = (lastRunning ?? 0) + 1;
+    if (saved) return { ...saved, lines: await readLines(tx, cart.id) };
     const bill = makeBill({
       cart,
       shop,
       customer,
       payment,
-      billNo: billNumber(shop.billPrefix, device.deviceCode, running),
+      billNo: billNumber(shop.billPrefix, device.deviceCode, await runningNumbers.take(tx, 'bill')),
       deviceId: device.deviceCode,
       nowMs: clock.now(),
     });
@@ -72,9 +62,9 @@ export function createBills({ store, clock, device, use }) {
     const lines = await tx.save('billLines', bill.lines);
     const tracked = lines.filter((line) => trackedIds.has(line.productId));
     await saveMoves(tx, tracked.map(saleMove), bill.createdAt);
-    if (bill.creditPaise > 0) await tx.save('ledgerEntries', [billEntry(bill)]);
-    if (bill.duesPaidPaise > 0) await tx.save('ledgerEntries', [duesEntry(bill)]);
-    await tx.setLocal(counterKey, running);
+    const entries = [bill.creditPaise > 0 && billEntry(bill), bill.duesPaidPaise > 0 && duesEntry(bill)];
+    await tx.save('ledgerEntries', entries.filter(Boolean));
+    await notePrintWanted(tx, settings, { kind: 'bill', id: bill.id });
     return { ...row, lines };
   }
 
@@ -85,26 +75,5 @@ export function createBills({ store, clock, device, use }) {
       return bill;
     });
 
-  const canCancel = (bill) => bill.status === 'active' && bill.day === businessDay(clock.now());
-
-  const cancel = (billId) =>
-    store.write(async (tx) => {
-      const bill = await readBill(tx, billId);
-      if (bill.status === 'cancelled') return bill;
-      if (!canCancel(bill)) throw new InputError('bills.tooLateToCancel');
-      const nowMs = clock.now();
-      const saleIds = bill.lines.map((line) => saleMove(line).id);
-      await saveMoves(tx, (await tx.rowsById('stockMoves', saleIds)).map(cancelMove), nowMs);
-      if (bill.creditPaise > 0) await tx.save('ledgerEntries', [reversalOf(billEntry(bill), nowMs)]);
-      const [row] = await tx.save('bills', [{ id: billId, status: 'cancelled', cancelledAt: nowMs }]);
-      return { ...row, lines: bill.lines };
-    });
-
-  return {
-    saveBill,
-    confirm,
-    canCancel,
-    cancel,
-    get: (billId) => store.read((reader) => readBill(reader, billId)),
-  };
+  return { saveBill, confirm };
 }

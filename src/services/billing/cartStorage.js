@@ -1,39 +1,57 @@
+import { storedCart } from '../../core/billing/cart.js';
 import { createObservable } from '../../utils/observable.js';
 import { OPEN_CART } from './bills.js';
 
 const HELD_CARTS = 'heldCarts';
 
-export function createCartStorage({ store }) {
+// A write that raced its own bill's may have left a cart that is sold already.
+const STORED_CARTS = `
+  SELECT cart, held, EXISTS (SELECT 1 FROM bills WHERE id = cart ->> 'id') AS isSold FROM (SELECT
+    (SELECT value FROM localValues WHERE key = '${OPEN_CART}') AS cart,
+    (SELECT value FROM localValues WHERE key = '${HELD_CARTS}') AS held)`;
+
+const toStore = ({ cart, held }) => ({
+  [OPEN_CART]: cart.lines.length > 0 ? cart : null,
+  [HELD_CARTS]: held,
+});
+
+export function createCartStorage({ store, newId }) {
   const failure = createObservable(null);
   let waiting = false;
-  let writtenHeld = null;
+  let written = null;
 
-  const read = () =>
-    store.read(async (reader) => {
-      const [cart, heldCarts] = await Promise.all([reader.getLocal(OPEN_CART), reader.getLocal(HELD_CARTS)]);
-      const held = heldCarts ?? [];
-      // A write that raced its own bill's may have left a cart that is sold already.
-      return cart && !(await reader.row('bills', cart.id)) ? { cart, held } : { held };
-    });
+  const unwritten = (state) =>
+    Object.entries(toStore(state)).filter(([key, value]) => value !== written[key]);
+
+  async function read() {
+    const stored = await store.first(STORED_CARTS);
+    const cart = JSON.parse(stored.cart);
+    const held = (JSON.parse(stored.held) ?? []).map((each) => storedCart(each, newId));
+    written = { [OPEN_CART]: cart, [HELD_CARTS]: held };
+    return cart && !stored.isSold ? { cart: storedCart(cart, newId), held } : { held };
+  }
 
   // Quick changes share one write, which takes the newest state when its turn comes.
   async function write(newest) {
-    if (waiting) return;
+    if (waiting || !written || unwritten(newest()).length === 0) return;
     waiting = true;
     try {
-      writtenHeld = await store.write(async (tx) => {
+      const entries = await store.write(async (tx) => {
         waiting = false;
-        const { cart, held } = newest();
-        await tx.setLocal(OPEN_CART, cart.lines.length > 0 ? cart : null);
-        if (held !== writtenHeld) await tx.setLocal(HELD_CARTS, held);
-        return held;
+        const changed = unwritten(newest());
+        for (const [key, value] of changed) await tx.setLocal(key, value);
+        return changed;
       });
-      failure.set(null);
+      Object.assign(written, Object.fromEntries(entries));
+      if (failure.get()) failure.set(null);
     } catch (error) {
       waiting = false;
       failure.set(error);
     }
   }
 
-  return { read, write, failure };
+  // A sale removes its cart in its own transaction.
+  const forget = () => void (written[OPEN_CART] = null);
+
+  return { read, write, forget, failure };
 }

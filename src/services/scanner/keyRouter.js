@@ -1,36 +1,50 @@
-import { createScanBurst } from '../../core/scanner/scanBurst.js';
+import { createKeyRuns, looksScanned } from '../../core/scanner/keyRuns.js';
+import { isText } from '../../core/scanner/latinKey.js';
 import { createObservable } from '../../utils/observable.js';
 
-// Sends each scan to the newest `onCode`, and every other key to each `onKey`, newest first, until one
-// takes it by returning true. One router sees all keys, so a scan survives a change of screen.
-export function createKeyRouter({ keyboard }) {
-  const burst = createScanBurst();
+// Others, such as F5, are the browser's, and must work even if the database never answers.
+const APP_KEYS = /^(Enter|Tab|Escape|Backspace|Delete|Arrow\w+|F[1-46-9]|Ctrl\+[zpj\]])$/;
+
+// Takes a scan's keys back out of whichever field they went into, and gives its code.
+export function takeScan(run) {
+  run.wasScan = true;
+  run.first.undo?.();
+  return run.code;
+}
+
+// Sends each scan to the newest `onCode`, and every other key to each `onKey`, newest first, until one takes it
+// by returning true. A handler whose `readsRuns(press)` is true tells scans from typing by itself, in `onKey`.
+// A key that comes while the `stream` is busy is kept from the page, and pressed again in its turn.
+export function createKeyRouter({ keyboard, stream }) {
+  const feed = createKeyRuns();
   const handlers = createObservable([]);
-  const passedOn = [];
+
+  function isScanners(press, { onCode, readsRuns }) {
+    // A held Enter would add an item, open Pay and confirm.
+    if (press.echoOf?.wasScan || (press.repeat && press.key === 'Enter')) return true;
+    if (!press.run || readsRuns?.(press) || !looksScanned(press.run, press)) return false;
+    onCode(takeScan(press.run));
+    return true;
+  }
+
+  function isTaken(press) {
+    const scanning = handlers.get().find((handler) => handler.onCode);
+    if (scanning && isScanners(press, scanning)) return true;
+    return !press.isComposing && handlers.get().some((handler) => handler.onKey?.(press));
+  }
 
   function route(press) {
-    const scan = press.repeat ? null : burst.feed(press);
-    const scanHandler = handlers.get().find((handler) => handler.onCode);
-    if (scan && scanHandler) {
-      press.consume();
-      if (scan.length === 0) return;
-      // The digits went into whichever field had the focus.
-      scan[0].undo();
-      scanHandler.onCode(scan.map(({ key }) => key).join(''));
-    } else if (press.repeat && press.key === 'Enter' && scanHandler) {
-      // A held Enter would add an item, open Pay and confirm.
-      press.consume();
-    } else if (handlers.get().some((handler) => handler.onKey?.(press))) press.consume();
+    Object.assign(press, feed(press));
+    press.isLate = stream.isBusy() && !press.isComposing && (isText(press.key) || APP_KEYS.test(press.key));
+    if (press.isLate) stream.run(() => keyboard.pressAgain(press, isTaken));
+    if (press.isLate || isTaken(press)) press.consume();
   }
 
   return {
     keyboard,
     handlers,
     dispose: keyboard.subscribe(route),
-    // Keeps a code for the screen that is about to be shown.
-    passOn: (code) => passedOn.push(code),
     listen(handler) {
-      if (handler.onCode) passedOn.splice(0).forEach((code) => handler.onCode(code));
       handlers.set([handler, ...handlers.get()]);
       return () => handlers.set(handlers.get().filter((other) => other !== handler));
     },

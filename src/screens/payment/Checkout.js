@@ -1,0 +1,79 @@
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Layer } from '../../components/billing/Layer.js';
+import { useBackGesture } from '../../components/common/useBackGesture.js';
+import { Sheet } from '../../components/payment/Sheet.js';
+import { useCounterInput, useStage } from '../../hooks/billing/useCounter.js';
+import { useIsWide } from '../../hooks/common/useIsWide.js';
+import { useObservable } from '../../hooks/common/useObservable.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
+import { useTranslation } from '../../locales/useTranslation.js';
+import { colors, size, space } from '../../styles/theme.js';
+import { BillDone } from './BillDone.js';
+import { PaymentForm } from './PaymentForm.js';
+
+function GoesBack({ onBack }) {
+  useBackGesture(onBack);
+  useEffect(() => {
+    if (Platform.OS === 'web') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+  return null;
+}
+
+function Layers({ actions }) {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const stage = useStage();
+  const { top, bottom } = useSafeAreaInsets();
+  const { isPhysical } = useKeyRouter().keyboard;
+  const isPaying = stage === 'payment';
+  useEffect(() => (isPaying && !isPhysical ? Keyboard.dismiss : undefined), [isPaying, isPhysical]);
+  return (
+    <>
+      {wide ? (
+        <Layer
+          shown={isPaying}
+          role="region"
+          aria-label={t('payment.title')}
+          style={[styles.side, { paddingTop: top + space.xs, paddingBottom: bottom }]}
+        >
+          <PaymentForm wide />
+        </Layer>
+      ) : (
+        <Sheet
+          isOpen={isPaying}
+          label={t('payment.title')}
+          Content={PaymentForm}
+          onClose={actions.closePayment}
+        />
+      )}
+      <Layer shown={stage === 'done'} style={wide && styles.besideRail}>
+        <BillDone wide={wide} />
+      </Layer>
+      {stage !== 'cart' && <GoesBack onBack={isPaying ? actions.closePayment : actions.newBill} />}
+    </>
+  );
+}
+
+// Payment and Bill Done, over the whole window. They are built once, when Billing is shown, and wait out of sight.
+export function Checkout() {
+  const { actions, isShown } = useCounterInput();
+  return useObservable(isShown) && <Layers actions={actions} />;
+}
+
+const styles = StyleSheet.create({
+  side: {
+    left: 'auto',
+    width: size.cart,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  besideRail: { left: size.rail },
+});
