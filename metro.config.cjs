@@ -10,10 +10,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // A module runs when it is first used rather than at start, which gets Billing on screen sooner.
-// The later screens' files import at once instead, so that naming a screen in an idle moment readies all of it.
-const FIRST_AREAS = 'billing|common|media|scanner|session|shop|sync|voice';
-const laterFiles = globSync(`src/{screens,components,hooks}/!(${FIRST_AREAS})/*.js`, { cwd: __dirname });
-const blockList = Object.fromEntries(laterFiles.map((file) => [join(__dirname, file), true]));
+// Files that draw import at once instead, so that naming a screen in an idle moment readies all of it.
+const drawingFiles = globSync('src/{screens,components,hooks}/**/*.js', { cwd: __dirname });
+const blockList = Object.fromEntries(drawingFiles.map((file) => [join(__dirname, file), true]));
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });

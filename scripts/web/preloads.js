@@ -1,11 +1,24 @@
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** Lets the browser fetch the icon font beside the script, rather than after the first screen is drawn. */
+// Runs in the page. expo-sqlite can't be handed a worker, so its one call of `new Worker` is answered with this.
+function startWorkerEarly(address) {
+  const { Worker } = window;
+  const early = new Worker(address);
+  window.Worker = function (wanted, options) {
+    if (!String(wanted).endsWith(address)) return new Worker(wanted, options);
+    window.Worker = Worker;
+    return early;
+  };
+}
+
+/** Has the icon font and SQLite's worker load beside the app's script, rather than after it has run. */
 export function addPreloads(folder) {
+  const addressOf = (pattern) => `/${globSync(pattern, { cwd: folder })[0].replaceAll('\\', '/')}`;
+  const tags = [
+    `<script>(${startWorkerEarly})('${addressOf('_expo/**/worker-*.js')}')</script>`,
+    `<link rel="preload" as="font" crossorigin href="${addressOf('assets/**/Ionicons.*.ttf')}" />`,
+  ];
   const page = join(folder, 'index.html');
-  const links = globSync('assets/**/Ionicons.*.ttf', { cwd: folder }).map(
-    (font) => `<link rel="preload" as="font" crossorigin href="/${font.replaceAll('\\', '/')}" />`,
-  );
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${tags.join('')}</head>`));
 }

@@ -4,6 +4,8 @@ import { createCounter } from '../services/billing/counter.js';
 import { createCatalogue } from '../services/products/catalogue.js';
 import { createShopChoices } from '../services/shop/shopChoices.js';
 import { createShopProfile } from '../services/shop/shopProfile.js';
+import { afterFrame } from '../utils/afterFrame.js';
+import { notIdleUntil } from '../utils/whenIdle.js';
 
 export const ServicesContext = createContext(null);
 export const ShopContext = createContext(null);
@@ -35,11 +37,18 @@ export function ShopProvider({ services, children }) {
     // Billing is drawn once, with its products and cart, which is quicker than drawing it as each arrives.
     const firstReads = [
       readShop(),
-      services.use(createShopChoices).ready(),
+      // A new device takes its language from the shop.
+      services.settings.get('language') ?? services.use(createShopChoices).ready(),
       services.use(createCatalogue).started(),
       services.use(createCounter).ready(),
     ];
-    Promise.allSettled(firstReads).then(() => setStarted(true));
+    notIdleUntil(
+      Promise.allSettled(firstReads).then(() => {
+        setStarted(true);
+        services.use(createShopChoices);
+        return new Promise(afterFrame);
+      }),
+    );
     return services.store.subscribe((changes) => {
       if (changes.shops) readShop();
       refreshQueries(queryClient, changes);

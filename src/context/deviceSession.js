@@ -12,10 +12,11 @@ import { whenIdle } from '../utils/whenIdle.js';
 const clock = { now: () => Date.now() };
 
 // The session of services/session, with what it needs from this device.
-export function createDeviceSession(settings) {
+export function createDeviceSession(settings, { onOpening } = {}) {
   async function openShop(name, more) {
+    onOpening?.();
     const database = await openDatabase(name);
-    appWindow.keepStorage();
+    whenIdle().then(appWindow.keepStorage);
     try {
       return await openShopServices({ database, clock, newId, settings, whenIdle, ...more });
     } catch (error) {

@@ -11,7 +11,8 @@ function remembering(t) {
   return (key, values) => {
     const id = values ? `${key} ${JSON.stringify(values)}` : key;
     if (texts.size > MOST_REMEMBERED) texts.clear();
-    if (!texts.has(id)) texts.set(id, t(key, values));
+    // A text that has yet to load comes back as its key, and is asked for again.
+    if ((texts.get(id) ?? key) === key) texts.set(id, t(key, values));
     return texts.get(id);
   };
 }

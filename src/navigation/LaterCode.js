@@ -1,18 +1,24 @@
 import { createElement, useCallback, useMemo, useState } from 'react';
 import { Loading } from '../components/common/Loading.js';
 import { LaterContext, useLaterCode } from '../hooks/common/useLaterCode.js';
+import { addTexts } from '../locales/i18nOf.js';
+import { useTranslation } from '../locales/useTranslation.js';
 
 // Billing is in the first bundle, and everything else is in one later chunk.
 // React.lazy would hold each screen's first showing back for 300 ms.
 export function LaterCodeProvider({ children }) {
+  const { i18n } = useTranslation();
   const [loaded, setLoaded] = useState({});
   const refetch = useCallback(
     () =>
-      import('./later.js').then(
-        (code) => setLoaded((held) => (held.code ? held : { code })),
+      import('./laterChunk.js').then(
+        (code) => {
+          addTexts(i18n, code.ALL_TEXTS);
+          setLoaded((held) => (held.code ? held : { code }));
+        },
         (error) => setLoaded({ error }),
       ),
-    [],
+    [i18n],
   );
   const later = useMemo(() => ({ ...loaded, refetch }), [loaded, refetch]);
   return <LaterContext value={later}>{children}</LaterContext>;

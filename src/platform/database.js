@@ -8,13 +8,16 @@ const open = (name) => openWhenFree(() => openDatabaseAsync(name));
 
 export async function openDatabase(name) {
   const database = await open(name);
-  const [checkFiles] = await Promise.all([watchFiles(), database.execAsync(PRAGMAS)]);
+  // Not awaited here, so that the first statement is prepared on the same trip. A failure is that statement's.
+  const configured = Promise.all([watchFiles(), database.execAsync(PRAGMAS)]);
+  configured.catch(() => {});
   const statements = new Map();
 
   // Each call to the library is a trip to another thread, and keeping a statement saves two of them.
   // The app's SQL texts are few and fixed.
   async function execute(sql, params, finish) {
     if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
+    await configured;
     const statement = statements.get(sql);
     try {
       return await finish(await statement.executeAsync(params));
@@ -33,6 +36,7 @@ export async function openDatabase(name) {
   // The check runs beside the transaction's work, so a commit doesn't wait for it.
   let filesLost = null;
   async function exec(sql) {
+    const [checkFiles] = await configured;
     if (sql.startsWith('BEGIN')) filesLost = checkFiles();
     const refusal = sql === 'COMMIT' && (await filesLost);
     if (refusal) throw refusal;
