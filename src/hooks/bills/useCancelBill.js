@@ -2,6 +2,7 @@ import { cancelProblem } from '../../core/bills/corrections.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { createBillCorrections } from '../../services/bills/billCorrections.js';
+import { useBillAgain } from '../billing/useBillAgain.js';
 import { useAttempt } from '../common/useAttempt.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useService } from '../common/useService.js';
@@ -11,6 +12,7 @@ import { useToday } from '../common/useToday.js';
 export function useCancelBill(bill) {
   const { t } = useTranslation();
   const bills = useService(createBillCorrections);
+  const billAgain = useBillAgain();
   const confirm = useConfirm();
   const { attempt } = useAttempt();
   const problem = cancelProblem(bill, useToday());
@@ -35,11 +37,12 @@ export function useCancelBill(bill) {
     });
 
   async function correct() {
-    await cancelIfAgreed({
+    const isCancelled = await cancelIfAgreed({
       title: t('bills.correctTitle', { billNo }),
       lines: [t('bills.correctMessage'), ...sentences({ alreadyPaid: paidCashPaise + paidUpiPaise })],
       confirmLabel: t('bills.correct'),
     });
+    if (isCancelled) await billAgain(id, { asBilled: true });
   }
 
   return { refunds, cancel, correct, problem: problem && t(problem) };

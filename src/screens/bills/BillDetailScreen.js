@@ -11,6 +11,7 @@ import { Text } from '../../components/common/Text.js';
 import { momentText } from '../../core/calendar/dateText.js';
 import { formatRupees } from '../../core/money/format.js';
 import { canReturn, clashOf } from '../../core/returns/returned.js';
+import { useBillAgain } from '../../hooks/billing/useBillAgain.js';
 import { useBill } from '../../hooks/bills/useBill.js';
 import { useCancelBill } from '../../hooks/bills/useCancelBill.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -42,7 +43,8 @@ function Returns({ returns, onOpen }) {
 function SavedBill({ bill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { refunds, cancel, problem } = useCancelBill(bill);
+  const billAgain = useBillAgain();
+  const { refunds, cancel, correct, problem } = useCancelBill(bill);
   const [isChanging, setChanging] = useState(false);
   const { id: billId, exchange, returns } = bill;
   const isActive = bill.status === 'active';
@@ -73,6 +75,8 @@ function SavedBill({ bill }) {
       {!isActive && <Banner tone="warning" message={[t('bills.wasCancelled'), ...refunds].join(' ')} />}
       {clash ? <Banner tone="danger" message={t(`returns.clash.${clash}`)} /> : null}
       <Row wrap style={styles.actions}>
+        <Chip icon="repeat" label={t('billing.billAgain')} onPress={() => billAgain(billId)} />
+        {canCancel && <Chip icon="create-outline" label={t('bills.correct')} onPress={correct} />}
         {isActive && (
           <Chip icon="wallet-outline" label={t('bills.change')} onPress={() => setChanging(true)} />
         )}

@@ -15,6 +15,7 @@ import { EntryRow, PurchaseRow } from '../../components/khata/HistoryRows.js';
 import { formatPhone } from '../../core/contacts/phone.js';
 import { entryKind } from '../../core/khata/entries.js';
 import { reminderText } from '../../core/khata/khataText.js';
+import { useBillAgain } from '../../hooks/billing/useBillAgain.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useCustomerQuery } from '../../hooks/khata/useCustomer.js';
 import { useCustomerHistory } from '../../hooks/khata/useCustomerHistory.js';
@@ -75,6 +76,7 @@ function MoreDialog({ customer, onOpen, onClose }) {
 
 function Khata({ customer, history, view, onView }) {
   const navigation = useNavigation();
+  const billAgain = useBillAgain();
   const { t } = useTranslation();
   const shop = useShop();
   const whatsApp = useWhatsApp();
@@ -88,11 +90,24 @@ function Khata({ customer, history, view, onView }) {
     else openDialog(EntryDialog, { entry });
   }
 
+  const againButton = ({ id, number }) => (
+    <IconButton
+      tinted
+      icon="repeat"
+      tone="primary"
+      label={`${t('billing.billAgain')}: ${number}`}
+      onPress={() => billAgain(id)}
+    />
+  );
   const renderRow = ({ item }) =>
     view === 'entries' ? (
       <EntryRow entry={item} onPress={() => openEntry(item)} />
     ) : (
-      <PurchaseRow row={item} onPress={() => openRow(item)} />
+      <PurchaseRow
+        row={item}
+        onPress={() => openRow(item)}
+        action={item.kind === 'bill' && againButton(item)}
+      />
     );
 
   const header = (

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick.js';
 import { billNumber } from '../../core/billing/billNumber.js';
+import { SELLER_FIELDS } from '../../core/billing/makeBill.js';
 import { priceCart } from '../../core/billing/priceCart.js';
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
@@ -82,8 +83,8 @@ export function createReturns({ store, clock, newId, device, settings, use }) {
           day,
           // A credit note is issued under the GSTIN that charged the tax.
           seller: {
-            ...pick(shop, 'name', 'address', 'phone', 'footer'),
-            ...pick(bill?.seller ?? shop, 'gstin', 'composition', 'stateCode'),
+            ...pick(shop, SELLER_FIELDS),
+            ...pick(bill?.seller, 'gstin', 'composition', 'stateCode'),
           },
           buyer: bill?.buyer ?? (customer && pick(customer, 'name', 'address', 'phone')),
           ...goods,
