@@ -42,7 +42,7 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
       return hits ? rankMatches(hits, index.documents, limit) : [];
     }
     const matches = attempt(false);
-    return matches.length > 0 ? matches : attempt(true);
+    return matches.length > 0 ? matches : attempt(true).map((match) => ({ ...match, isStretched: true }));
   }
 
   function withLearned(text, matches) {

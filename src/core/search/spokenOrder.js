@@ -7,7 +7,8 @@ import { GAP, toPassages } from './order/phrasing.js';
 import { listPieces } from './order/pieces.js';
 import { isWeighedOut } from './order/quantity.js';
 import { MOST_ORDER_LENGTH } from './text/lineBreaks.js';
-import { namesGoods } from './vocabulary/meanings.js';
+import { namesGoods, roleOf } from './vocabulary/meanings.js';
+import { ROLE } from './vocabulary/vocabulary.js';
 
 const MOST_MISSES = 150;
 const SHOWN_OF_REST = 30;
@@ -97,10 +98,11 @@ function shareAmountOfEach(items, withAmounts) {
 // A recogniser may write a phrase twice, and a speaker may mean a correction without saying so.
 function withRepeatsMarked(items) {
   const seen = new Set();
+  const thingOf = ({ words }) => words.filter((word) => roleOf(word) !== ROLE.packaging).join(' ');
   // "Cheeni khatam ho gayi, do kilo cheeni bhejo" orders it once.
-  const counted = new Set(items.filter(({ asked }) => hasQuantity(asked)).map(({ name }) => name));
+  const counted = new Set(items.filter(({ asked }) => hasQuantity(asked)).map(thingOf));
   return items
-    .filter(({ name, asked, unread }) => hasQuantity(asked) || unread || !counted.has(name))
+    .filter((item) => hasQuantity(item.asked) || item.unread || !counted.has(thingOf(item)))
     .map((item) => {
       const isRepeat = item.product && seen.has(item.product);
       seen.add(item.product);

@@ -536,3 +536,9 @@ test('only a whole word and another product than the first teach a meaning', () 
   const teaches = (text, place) => teachesMeaning(text, shop.search(text)[place], shop);
   assert.deepEqual([teaches('namak', 1), teaches('namak', 0), teaches('colg', 1)], [true, false, false]);
 });
+
+test('a convenient size never turns a thing into something made from it', () => {
+  const index = shopOf('Apple 4 pcs', 'Tropicana Apple Delight 1 L', 'Pumpkin Seeds 100 g');
+  const [apples, pumpkin] = parseSpokenOrder('2 kg apples, half kg pumpkin', index);
+  assert.deepEqual([describeItem(apples), pumpkin.isDoubtful], ['1 Apple 4 pcs ?', true]);
+});

@@ -76,6 +76,8 @@ function describeMatch({ slot, score, fit, places }, terms, document) {
     isOtherThing,
     isOtherKind: isOtherThing || (!isWholeName && (head & places) !== 0 && (head & ~places) !== 0),
     isDoubtful: fit < 0 && isDoubtful(terms, slot),
+    missesHead: isMade && !isWholeName && (places & (1 | head | BRAND)) === 0,
+    namesMore: (flavours & ~places) !== 0,
     isMidName: !isWholeName && (places & (1 | head | BRAND)) === 0,
     isPrefix: isPrefix(lastQuality),
     hasLastTerm: lastQuality > 0,
@@ -87,6 +89,8 @@ function describeMatch({ slot, score, fit, places }, terms, document) {
  * - `fit`, which is 0 when each term is matched exactly, and falls with each guess,
  * - `score`, which adds the shape of the name and the record's `popularity`,
  * - `isOtherThing` for Lemon Soap found by "lemon", and `isOtherKind` for that or for Rock Salt found by "salt",
+ * - `isMidName` when it was found by neither its first word, its brand nor what it is, and `missesHead` when it is also
+ *   made from other things, which it `namesMore` of if some were not asked for,
  * - `isDoubtful` when it is only the nearest that the shop has.
  */
 export function rankMatches(terms, documents, limit) {

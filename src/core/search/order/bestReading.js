@@ -1,3 +1,4 @@
+import { thingsNamed } from '../vocabulary/meanings.js';
 import { ROLE } from '../vocabulary/vocabulary.js';
 import { GAP } from './phrasing.js';
 import { POINTS } from './points.js';
@@ -10,6 +11,10 @@ function scoreJoin(one, next, gap) {
   const haveAmounts = hasAmount(one) && hasAmount(next);
   const order = haveAmounts && one.before.length > 0 !== next.before.length > 0 ? POINTS.changeOfOrder : 0;
   if (gap !== GAP.none || !one.endsInName || next.before.length > 0) return order;
+  const splitsDal =
+    thingsNamed(one.main.name.at(-1))[0]?.isPulse &&
+    thingsNamed(next.main.name[0]).some(({ isForm }) => isForm);
+  if (splitsDal) return POINTS.compoundSplit;
   if (haveAmounts) return order + POINTS.namesTouch;
   if (!one.main.isGoods || !next.main.isGoods || one.late || one.main.describes) return -Infinity;
   // A "Dove biscuit" that the shop lacks is not something by Dove and somebody else's biscuit.

@@ -1,8 +1,9 @@
+import { packSizeOf } from '../text/sizes.js';
 import { isDigits, wordSet } from '../text/tokens.js';
 import { isDescription, namesGoods, roleOf, thingsNamed } from '../vocabulary/meanings.js';
 import { ROLE } from '../vocabulary/vocabulary.js';
 import { hasQuantity, sortAmounts } from './amounts.js';
-import { CANDIDATES, findNamed, isChanceMatch, isLooseMatch } from './naming.js';
+import { CANDIDATES, findNamed, isChanceMatch, isLooseMatch, unknownScore } from './naming.js';
 import { POINTS } from './points.js';
 import { isWeighedOut, MISFIT, quantityFor } from './quantity.js';
 
@@ -12,10 +13,13 @@ const GUESSED_NAME = -8;
 const LARGEST_PLAIN_COUNT = 12;
 // Enough that no convenient pack size turns salt into rock salt.
 const OTHER_KIND_COST = 12;
+// Nor apples into apple juice, even when the apples aren't sold by weight at all.
+const OTHER_THING_COST = 25;
 const SIDELINE_COST = 1.5;
 // Nobody gets one of these without asking for it. When it was asked for, every match bears the same cost.
 const VARIETY =
   /\b(?:brown|black|raw|organic|lite|diet|dark|mix|frozen|roasted|kids|baby|tukda|basmati|multi ?grains?|with)\b/i;
+const PROCESSED = /\b(?:seeds?|powder|dried|flakes|pulp)\b/i;
 const VARIETY_COST = 3;
 // Of two products that fit alike, the cheaper is the plainer. These points multiply the log of the ratio.
 const THRIFT = { sameWeight: 2.5, otherwise: 0.5, most: 3 };
@@ -41,8 +45,10 @@ const isProduce = (words) =>
   words.every((word) => roleOf(word) === ROLE.ingredient || isDescription(word)) &&
   words.some((word) => thingsNamed(word)[0]?.isProduce);
 
+const isProcessed = ({ name }) => PROCESSED.test(name) || packSizeOf(name)?.base === 'ml';
+
 // The match whose name and quantity suit best together. Matches come best name first, so most are never weighed.
-function choose(matches, asked, shop) {
+function choose(matches, asked, shop, isFresh) {
   const lead = LEARNED_LEAD[asked.measure || asked.money ? 'withSize' : 'otherwise'];
   const thrift = asked.money || asked.rate ? 0 : THRIFT[asked.measure ? 'sameWeight' : 'otherwise'];
   let best = null;
@@ -52,6 +58,7 @@ function choose(matches, asked, shop) {
       match.score +
       (match.learnedWord ? lead : 0) -
       (match.isOtherKind ? OTHER_KIND_COST : 0) -
+      (match.isOtherThing || (isFresh && (match.namesMore || isProcessed(record))) ? OTHER_THING_COST : 0) -
       (match.isUsual ? 0 : SIDELINE_COST);
     if (best && named + THRIFT.most - (isWeighedOut(record) ? MISFIT.weighedOut : 0) <= best.worth) continue;
     const quantity = quantityFor(record, asked, shop.usualQtyMilli(record.id));
@@ -81,7 +88,8 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
   const name = words.join(' ');
   const item = { name, words, asked, mayBeUnfinished, place };
   const hasBareNumber = [measure, money, rate].some((amount) => amount?.isBare);
-  let best = choose(found.matches, asked, shop);
+  const isFresh = isProduce(found.words ?? words);
+  let best = choose(found.matches, asked, shop, isFresh);
   if (!best) {
     const { qtyMilli } = quantityFor({ name: '', unit: measure ? 'kg' : 'pcs' }, asked);
     return {
@@ -96,7 +104,12 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
     found.matches.length >= CANDIDATES &&
     found.score === 0
   ) {
-    const sized = choose(shop.rank(`${name} ${size.amount} ${size.base}`, MOST_CHOICES), asked, shop);
+    const sized = choose(
+      shop.rank(`${name} ${size.amount} ${size.base}`, MOST_CHOICES),
+      asked,
+      shop,
+      isFresh,
+    );
     if (sized?.worth - MISFIT.slight > best.worth) best = sized;
   }
 
@@ -110,6 +123,7 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
     !match.isOtherKind &&
     isProduce(words.slice(1)) &&
     !namesGoods(words[0]) &&
+    !isDescription(words[0]) &&
     !namesGoods(words.join(''));
   // A guessed name and an odd quantity would each pass alone.
   const isOddTwice =
@@ -119,6 +133,7 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
     isDoubtful:
       (found.isDoubtful && !isOnlyVariety) ||
       isOddTwice ||
+      (isFresh && words.length === 1 && !match.learnedWord && isProcessed(match.record)) ||
       isLooseMatch(found.words ?? words, match, mayBeUnfinished),
     learnedWord: match.learnedWord,
     choices: [...new Set([match.record, ...others])].slice(0, MOST_CHOICES),
@@ -131,7 +146,8 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
     (words.length > 1 && match.isFlavoursOnly ? POINTS.flavoursOnly : 0) +
     (isChanceMatch(found.words ?? words, match) ? POINTS.chanceMatch : 0) +
     (match.popularity > 0 ? 0 : POINTS.neverSold);
-  return { item, score };
+  // A far guess is still offered, but never counts for less than knowing nothing.
+  return { item, score: item.isDoubtful ? Math.max(score, unknownScore(words)) : score };
 }
 
 /** Looks up an item piece of `listPieces`. `nameScore` is the most that its name could score with any amounts. */
@@ -143,11 +159,13 @@ export function readItem(piece, shop, mayBeUnfinished) {
     : late.describes
       ? [...late.name, ...main.name]
       : [...main.name, ...late.name];
-  // A bunch of dhaniya is the leaves, not the seeds.
+  // A bunch of dhaniya is the leaves, not the seeds, and so is dhaniya with no weight.
   const isBunch = [...piece.before, ...piece.after].some(({ unit }) => BUNCHES.has(unit));
-  const leaves = isBunch
-    ? shop.rank(`${words.join(' ')} leaves`, CANDIDATES).filter((match) => !match.isDoubtful)
-    : [];
+  const isHerb = () => words.length === 1 && isProduce([`${thingsNamed(words[0])[0]?.names[0][0]}leaves`]);
+  const leaves =
+    isBunch || (piece.before.length + piece.after.length === 0 && isHerb())
+      ? shop.rank(`${words.join(' ')} leaves`, CANDIDATES).filter((match) => !match.isDoubtful)
+      : [];
   const found = leaves.length > 0 ? { matches: leaves, score: 0 } : findNamed(words, shop);
   const asked = sortAmounts(withoutGive(piece, found.matches));
   const read = toItem({ words, asked, mayBeUnfinished }, shop, found);
@@ -158,6 +176,6 @@ export function readItem(piece, shop, mayBeUnfinished) {
   return {
     ...read,
     score: read.score + (isUnproven ? POINTS.unknownItem : 0),
-    nameScore: leaves.length > 0 ? 0 : nameScore,
+    nameScore: leaves.length > 0 ? 0 : Math.max(nameScore, unknownScore(words)),
   };
 }

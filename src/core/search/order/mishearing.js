@@ -7,6 +7,7 @@ import { isMark, wordMap } from '../text/tokens.js';
 import { isLink, isUnit, PACKETS } from './amounts.js';
 
 const NEAR = 5;
+const RUPEE_LIKE = /^(?:r[uo]+p|र[ुू]प).{1,4}$/;
 const SHORTEST_GUESSED = 4;
 
 // Real words, which are numbers when a unit follows: "to kg onion".
@@ -71,6 +72,8 @@ export function mendAmounts(heard, isKnown, soundsKnown) {
     if (!isStrange(text)) return { text };
     const number = isUnit(next) && next.length > 1 && nearest(text, numbers());
     if (number) return { text: number.word, isUnsure: number.distance > 0 };
+    if (RUPEE_LIKE.test(text) && (startsNumber(tokens[at - 1]) || MEASURE_WORDS.has(next)))
+      return { text: 'rupaye' };
     const unit = startsNumber(tokens[at - 1]) && nearest(text, units());
     return { text: unit ? unit.word : text };
   });

@@ -22,6 +22,8 @@ const NEAREST_PER_WORD = 3;
 // The `fit` of a word that sounds the same as the shop's, and of one with a single slip in it.
 const SOUND_FIT = -11;
 const SLIP_FIT = -24;
+// The least for a match that was found only by looking further afield.
+const STRETCHED_FIT = -18;
 // The `soundDistance` of one sound heard as a like one, such as "l" for "r".
 const ONE_LIKE_SOUND = 5;
 const MOST_MENDED_WORDS = 3;
@@ -151,10 +153,18 @@ export function findNamed(words, shop) {
   const [best] = [first && whole, asUngraded(words, find), mayBeMisheard && asMisheard(words, find)]
     .filter(Boolean)
     .sort((one, other) => worth(other) - worth(one));
-  const moreThings = Math.max(0, words.filter(namesGoods).length - 1);
-  const score = POINTS.unknownItem + POINTS.unknownWord * words.length + POINTS.unknownWithGoods * moreThings;
-  return best ?? asShortened(words, find) ?? { matches: [], score };
+  // A far guess at one word is no better than doing without it.
+  const isFar = !best || (best === whole && isLooseMatch(words, first));
+  const shortened = isFar && words.length > 1 ? asShortened(words, find) : null;
+  if (shortened && (!best || first.missesHead || worth(shortened) > worth(best))) return shortened;
+  return best ?? { matches: [], score: unknownScore(words) };
 }
+
+/** The points for a name that the shop has nothing for. */
+export const unknownScore = (words) =>
+  POINTS.unknownItem +
+  POINTS.unknownWord * words.length +
+  POINTS.unknownWithGoods * Math.max(0, words.filter(namesGoods).length - 1);
 
 /** For a name that nothing fits, products that fit one of its words, the last word first. */
 export const nearestTo = (words, shop) =>
@@ -174,6 +184,10 @@ export const isChanceMatch = (words, match) =>
 export function isLooseMatch(words, match, mayBeUnfinished) {
   if (match.learnedWord) return false;
   if (match.isDoubtful || match.isOtherThing || isChanceMatch(words, match)) return true;
+  // "Indian apple" is not Organic India Apple Vinegar.
+  if (match.missesHead && roleOf(words.at(-1)) === ROLE.ingredient && !holdsGoods(words.slice(0, -1)))
+    return true;
+  if (match.isStretched && match.fit < STRETCHED_FIT) return true;
   if (words.length > 1) return match.fit < SLIP_FIT + SOUND_FIT * (words.length - 1);
   const [word] = words;
   if (match.isPrefix) return !mayBeUnfinished || namesGoods(word);

@@ -155,7 +155,8 @@ function toRuns(words, shop) {
     if (kind in talk.CUES) run.cues.push({ kind, followsWord: run.gap < GAP.pause, leadsWord: true });
     else if (gap >= GAP.pause) run.cues.forEach((cue) => (cue.leadsWord = false));
     run.gap = Math.max(run.gap, gap);
-    if (kind !== 'filler') run.before = kind;
+    const keepsTalk = kind === 'filler' || (run.before === 'smallTalk' && gap === GAP.pause);
+    if (!keepsTalk) run.before = kind;
   }
 
   for (let at = 0; at < tokens.length; at++) {

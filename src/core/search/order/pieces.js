@@ -24,11 +24,13 @@ function scoreAmount({ kind, value, isBare, isEach, isRange, isImplied }) {
   return value > LARGEST_USUAL_COUNT ? POINTS.largeCount : 0;
 }
 
+const isPrice = ({ kind }) => kind === 'rate' || kind === 'money';
+
 function scoreAmounts(before, after, asked) {
   let score = 0;
   for (const amount of before) {
     if (amount.isBare && amount.kind !== 'count') return -Infinity;
-    score += scoreAmount(amount) + (amount.kind === 'rate' && !amount.isLinked ? POINTS.rateFirst : 0);
+    score += scoreAmount(amount) + (isPrice(amount) && !amount.isLinked ? POINTS.priceFirst : 0);
   }
   for (const amount of after) score += scoreAmount(amount);
   const { count, measure, money, rate } = asked;
@@ -111,7 +113,18 @@ export function listPieces(words, shop, ends) {
       // "mota wala", "Amul ka", "(basmati)"
       const describes =
         name.length < said.length || words[start].setting === 'bracket' || name.every(isDescription);
-      names.push({ name, end, score, role, isGoods, describes });
+      const joinsThings = name.some(
+        (token, at) =>
+          isAnd(token) && [at - 1, at + 1].every((side) => roleOf(name[side] ?? '') > ROLE.description),
+      );
+      names.push({
+        name,
+        end,
+        score: score + (joinsThings && name.length === 3 ? POINTS.thingAndThing : 0),
+        role,
+        isGoods,
+        describes,
+      });
     }
     return names;
   });
@@ -148,6 +161,9 @@ export function listPieces(words, shop, ends) {
           for (const late of namesAt[after.end]) {
             if (late.name.length > MOST_LATE_WORDS || (gap === GAP.pause && !late.describes)) continue;
             const areTwoThings = main.role > ROLE.description && late.role > ROLE.description;
+            // A price ends an item, and a thing with amounts of its own starts the next.
+            const endsItem = after.run.some((amount) => isPrice(amount) && !amount.isLinked);
+            if (!late.describes && (endsItem || (areTwoThings && gapAt(late.end) === GAP.none))) continue;
             const form = late.describes ? 'lateDescription' : areTwoThings ? 'lateThing' : 'lateName';
             for (const last of runsAt[late.end]) {
               const rest =

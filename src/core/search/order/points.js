@@ -14,13 +14,14 @@ export const POINTS = {
   range: -2,
   largeCount: -2, // "ande 30"
   hugeCount: -8,
-  unitAlone: -3, // "kilo aloo"
+  unitAlone: -7, // "kilo aloo"
   unitUnsaid: -3, // "Colgate 100" for grams, "do kilo cheeni 90" for rupees
-  rateFirst: -3,
+  priceFirst: -6, // "50 rupaye dhaniya", with no "ka"
 
   // How its name was said
   numberLeadsName: 7, // "5 Star"
   numberEndsName: -3, // "Godrej No 1"
+  thingAndThing: -20, // "onions and tomatoes" as one name
   lateDescription: -1, // "chawal do kilo mota wala"
   lateName: -3, // "Amul ke do packet butter"
   lateThing: -8, // "chawal do kilo basmati"
@@ -46,7 +47,7 @@ export const POINTS = {
   flavoursOnly: -16, // "aloo pyaz" as Potato Crackers, Cream and Onion
   chanceMatch: -12,
   misheard: -6, // less the distance
-  wordLeftOut: -18,
+  wordLeftOut: -12,
   gradeLeftOut: -4,
   unknownItem: -30,
   unknownWord: -4,

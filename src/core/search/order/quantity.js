@@ -14,6 +14,8 @@ const MOST_SMALL_PACKS = 5;
 const LARGEST_USUAL = { kilos: 50, packets: 48, pieces: 200, paise: 1500000, timesUsual: 20 };
 // A price further than this factor from the shop's suggests another product, or a misheard number.
 const WIDEST_PRICE_RATIO = 3;
+// "30 kilo" with no "rupaye" is a rate only if it is very near the shop's.
+const WIDEST_UNSAID_RATIO = 1.15;
 // "das wala" is the pack marked ₹10, which a shop may sell for a little less.
 const DEEPEST_DISCOUNT = 0.85;
 const EGGS = wordSet('egg eggs anda ande अंडा अंडे अण्डा');
@@ -171,7 +173,7 @@ function atPrice(product, quantity, { rate, money }) {
   if (saidPaise === pricePaise || (saidPaise === mrpPaise && !rate)) return quantity;
   const priced = { ...quantity, misfit: quantity.misfit + priceMisfit(saidPaise / pricePaise) };
   if (saidPaise > 0 && saidPaise <= MAX_PAISE) priced.offeredPricePaise = saidPaise;
-  return distance(saidPaise) > Math.log(WIDEST_PRICE_RATIO)
+  return distance(saidPaise) > Math.log(rate?.isBare ? WIDEST_UNSAID_RATIO : WIDEST_PRICE_RATIO)
     ? toCheck({ ...priced, misfit: priced.misfit + MISFIT.severalPacks }, 'price')
     : priced;
 }
