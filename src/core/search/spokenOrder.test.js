@@ -179,6 +179,7 @@ const ORDERS = {
   },
   'greetings and chatter': {
     'theek hai, 9 kilo rajma': '9 राजमा',
+    'Gupta ji ko do kilo cheeni diya': '2 Sugar',
     '9 kilo rajma likh lo': '9 राजमा',
     'Good morning 🙏\n2 bread\nDeliver by 6 pm at flat B-204\n9000000000': '2 Bread',
     'kheer ke liye do kilo cheeni, 500 udhar': '2 Sugar',

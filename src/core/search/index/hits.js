@@ -27,7 +27,8 @@ function addPostings({ slots, qualities, places }, postings, quality, flag) {
   }
 }
 
-// The records that hold every part, each with the places used and the quality of its weakest part.
+// The records whose words include every part of a phrase, by slot. Each has the `quality` of its weakest part, the
+// `places` that the parts took, and the places where the phrase so far `ends`, which the next part should follow.
 function matchPhrase({ parts, quality, mustAdjoin }) {
   let matches = null;
   for (const part of parts) {

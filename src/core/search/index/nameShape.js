@@ -34,7 +34,7 @@ export function describeName(words, record, popularity) {
     let { role, meaning } = word;
     if (place < LAST_PLACE) place += 1;
 
-    // Mother Dairy Milk is no Dairy Milk.
+    // Two words may name one thing, unless the first already ends a brand: Mother Dairy Milk is no Dairy Milk.
     const pair = endsBrand ? null : word.pairs?.get(words[at - 1]?.text);
     endsBrand = pair?.things[0].isBrand === true;
     if (pair && !(word.meaning && shareMeaning(pair, word.meaning))) {
@@ -55,6 +55,7 @@ export function describeName(words, record, popularity) {
     }
   }
   // An unknown word after the head may be the real one: "Aloo Lachha" is less plainly potato than "Pahadi Aloo".
+  // `-head & ~head` is every place after the head's first that is not the head's own.
   const afterHead = head === 0 ? 0 : unknown & -head & ~head;
   const isUsual = headName !== null && isKindOf(words[0].text, headName);
   const isMade = headRole > ROLE.ingredient && !headName.things[0].isForm;

@@ -234,7 +234,7 @@ export function createReader(lexicon, getVocabulary) {
   function read(text, { isLast, insists, hasContext }) {
     if (isDigits(text)) return { words: collect((offer) => findNumber(text, offer, isLast)), phrases: [] };
     return cached(`term ${insists} ${hasContext} ${text}`, () => {
-      // An order tries its "teen" and "kilo" as parts of names, and they are no slips.
+      // Number words and units are never taken for typos of a product's word.
       const mayGuess = !startsNumber(text) && !MEASURE_WORDS.has(text);
       const { words, phrases, beginsName } = readWord(text, { mayGuess, insists, hasContext });
       const listed = getVocabulary().get(text);

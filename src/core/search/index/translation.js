@@ -17,7 +17,7 @@ export function createTranslator(lexicon, getVocabulary, cached) {
         lexicon.findSame(spoken, (word, quality) => {
           if (listed?.isSeldomStocked && quality < QUALITY.otherScript) return;
           const isAlike = listed?.things.length === 1 && word.meaning && shareMeaning(listed, word.meaning);
-          // Greens are not everything green.
+          // The singular of a thing may be a mere description: "greens" must not find all that is green.
           const onlyDescribes = listed?.role > ROLE.description && word.meaning?.role === ROLE.description;
           if (quality >= (onlyDescribes ? QUALITY.exact : QUALITY.plural) || isAlike)
             offer(word, QUALITY.exact);
@@ -59,7 +59,7 @@ export function createTranslator(lexicon, getVocabulary, cached) {
       name.things.forEach((thing) => things.add(thing));
     }
     const quality = isGuess ? best - COST.guessedName : best;
-    // Each typed word bears this cost, and "chai masala" is Tea Masala no less than "chai" is tea.
+    // The cost is charged once for each typed word, so it is lower for a name of several words.
     const isPhrase = !isGuess && !areBegun && [...names.keys()].every(({ words }) => words.length > 1);
     const cost = isPhrase ? COST.translatedPhrase : COST.translation;
     for (const thing of things) {

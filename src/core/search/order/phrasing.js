@@ -18,6 +18,7 @@ const MARK_GAPS = { '(': GAP.talk, ',': GAP.pause, '।': GAP.pause, '+': GAP.co
 const ANDS = wordSet('and & n nd एंड एण्ड ऐंड');
 const PLUS = wordSet('plus प्लस');
 const HEADINGS = wordSet(talk.HEADINGS);
+const LAMPS = wordSet('diya diye दिया दिए दिये');
 const LENTILS = wordSet('dal daal डाल');
 // A number beside one of these is a time, an address or a payment.
 const AFTER_OTHER_NUMBER = wordSet(`
@@ -128,6 +129,12 @@ function talkAt(tokens, at, shop) {
       found = { kind: talkPhrases().get(phrase), end: takesNumber ? end - 1 : end };
   }
   if (!found) return null;
+  if (LAMPS.has(tokens[at])) {
+    // "do kilo cheeni diya" ends in "gave", and "das diye" and "mitti ke diye" in lamps.
+    const before = tokens[at - 1];
+    const followsItem = namesGoods(before) || (isLink(before) && startsNumber(tokens[at - 2]) && at > 2);
+    if (!followsItem && talkPhrases().get(before) !== 'smallTalk') return null;
+  }
   if (LENTILS.has(tokens[at])) {
     // "cheeni daal do" ends in "put it in", and "chana daal do" in lentils.
     const before = tokens[at - 1];

@@ -53,7 +53,7 @@ message, msg, phone, door, office, boy, ur, tmrw, tom, sure, great, dues,
 sold, sell, done, confirm, call, possible, usual, same, regards, forwarded, monday, tuesday, wednesday, thursday,
 friday, saturday, sunday, store, stores, shop, market, bazaar, road, street, marg, nagar, colony, society, apartment,
 apartments, near, opposite, pickup, ready, place, bought, purchased, prepare, der, jyada, zyada, kharab, hona, aaya, mila, bhool, bhoolna, mat karna|karo|bhoolna,
-aisa, aise, leke, lekar, aayega, aayegi,
+le, diya, diye, aisa, aise, leke, lekar, aayega, aayegi,
  ek kaam|kam karo|karna|kijiye, aur kuch, aur|kuch nahi, aur|kuch nahi chahiye,
 aur kuch nahi, aur kuch nahi chahiye, nothing else, koi baat nahi, no problem, nahi to|toh, ke saath|sath,
 हेलो, हैलो, हलो, हाय, नमस्ते, नमस्कार, प्रणाम, राम राम, राधे राधे, जय श्री राम|कृष्ण, गुड मॉर्निंग, धन्यवाद, शुक्रिया, थैंक यू, थैंक्स,
@@ -63,7 +63,7 @@ aur kuch nahi, aur kuch nahi chahiye, nothing else, koi baat nahi, no problem, n
 परसों, सुबह, शाम, दोपहर, रात, अभी, अब, जल्दी, तुरंत, बाद, पहले, पिछले, महीने, हफ्ते, घर, दुकान, सामान, राशन, किराना, पैसा, पैसे,
 बाकी, नकद, नगद, कैश, जमा, उधार, उधारी, हिसाब, खाता, खाते, नाम, बनाओ, खत्म, दूंगा, दूंगी, देंगे, आना, सकते, सकता, जाएगा, लिया, लिए,
 बेचा, बेचे, बेची, बिका, खरीदा, ऑर्डर, आर्डर, लिस्ट, सूची, कार्ट, बिल, टोटल, कुल, पेमेंट, डिलीवरी, ग्राहक, पता,
-स्टोर, बाजार, रोड, नगर, कॉलोनी, देर, ज्यादा, खराब, होना, आया, मिला, भूलना, मत, ऐसा, लेके, लेकर, आएगा, आएगी,
+स्टोर, बाजार, रोड, नगर, कॉलोनी, देर, ज्यादा, खराब, होना, आया, मिला, भूलना, मत, ले, दिया, दिए, दिये, ऐसा, लेके, लेकर, आएगा, आएगी,
 एक काम करो|करना|कीजिए|कीजिये, और कुछ, और|कुछ नहीं, और|कुछ नहीं चाहिए, और कुछ नहीं, और कुछ नहीं चाहिए, कोई बात नहीं, नहीं तो, के साथ`;
 
 // The "do" after one of these stems means "give", not "two".
