@@ -21,7 +21,13 @@ export const TAB_ICONS = {
 };
 
 // The rail has room for more.
-export const RAIL_ICONS = { ...TAB_ICONS, Reports: 'pie-chart', Expenses: 'wallet', Settings: 'settings' };
+export const RAIL_ICONS = {
+  ...TAB_ICONS,
+  Purchases: 'cart',
+  Reports: 'pie-chart',
+  Expenses: 'wallet',
+  Settings: 'settings',
+};
 
 // Each area lists its own. The route X shows XScreen.js, which is in the later chunk.
 export const STACK_ROUTES = [

@@ -8,4 +8,5 @@ export const LATER_PARTS = {
   OrderReview: () => require('./voice/OrderReview.js'),
   QuestionDialog: () => require('./common/QuestionDialog.js'),
   ToastQueue: () => require('./common/ToastQueue.js'),
+  UnprintedBills: () => require('./printing/UnprintedBills.js'),
 };

@@ -310,5 +310,5 @@ test('a forgotten item leaves the bill on credit, and the next change goes towar
   await expect(page.getByTestId('change-due')).toHaveText('₹0.00');
   await expectAccessible(page);
   await confirmPayment(page);
-  await expect(page.getByLabel('Bill preview')).toContainText(/548\.00.*400\.00.*148\.00/);
+  await expect(page.getByLabel('Bill preview')).toContainText(/dues paid400\.00.*548\.00.*148\.00/);
 });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { createProductFinder } from '../../services/billing/productFinder.js';
+import { createLearnedWords } from '../../services/voice/learnedWords.js';
 import { useCatalogue } from '../common/useCatalogue.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
@@ -24,6 +25,7 @@ function useTextToSearch(text) {
 export function useSuggestions() {
   const { catalogue, state } = useCatalogue();
   const finder = useFinder();
+  useObservable(useService(createLearnedWords).state);
   const found = finder.suggestions(useTextToSearch(useObservable(finder.state).text.trim()));
   return {
     ...found,

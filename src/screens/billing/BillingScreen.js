@@ -18,7 +18,6 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, painting, size, space } from '../../styles/theme.js';
 import { laterPart } from '../common/laterPart';
 import { Screen } from '../common/Screen.js';
-import { UnprintedBills } from '../printing/UnprintedBills.js';
 import { BillingStatus } from './BillingStatus.js';
 import { CartPanel } from './CartPanel.js';
 import { MostSoldRow } from './MostSoldRow.js';
@@ -41,6 +40,7 @@ function Legend() {
 }
 
 const CounterDialog = laterPart('CounterDialog');
+const UnprintedBills = laterPart('UnprintedBills');
 const MostSold = memo(MostSoldRow);
 
 // On a phone the grid and the cart share one space. The grid is drawn first, and the cart made ready afterwards.

@@ -121,7 +121,7 @@ export const PaymentForm = memo(function PaymentForm({ wide }) {
 });
 
 const styles = StyleSheet.create({
-  top: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs },
+  top: { paddingLeft: space.lg, paddingRight: space.xs },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
   foot: {
     paddingHorizontal: space.lg,

@@ -3,6 +3,7 @@ import { productFacts, scannedItem, waysToSell } from '../../core/billing/cartLi
 import { createObservable } from '../../utils/observable.js';
 import { readBill } from '../bills/readBill.js';
 import { createCatalogue } from '../products/catalogue.js';
+import { createLearnedWords } from '../voice/learnedWords.js';
 import { createCounter } from './counter.js';
 import { createProductFinder } from './productFinder.js';
 import { createPrompts } from './prompts.js';
@@ -92,7 +93,7 @@ export function createCartActions({ store, use }) {
   // Enter in the search box. Unless the owner has moved the highlight, it waits for a full index.
   async function submitSearch() {
     const { row } = finder.state.get();
-    if (row === null) await catalogue.settled();
+    if (row === null) await Promise.all([catalogue.settled(), use(createLearnedWords).settled()]);
     const { text, products, highlight } = finder.suggestions();
     const order = finder.panel()?.orderFor(text);
     if (order) return order.items.length > 0 && addOrder(order.accept());

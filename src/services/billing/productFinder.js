@@ -1,6 +1,7 @@
 import { isOnlyNear } from '../../core/search/typedOrder.js';
 import { createObservable } from '../../utils/observable.js';
 import { createCatalogue } from '../products/catalogue.js';
+import { createLearnedWords } from '../voice/learnedWords.js';
 
 const PAGE = 8;
 const MOST_NEAR = 3;
@@ -9,18 +10,19 @@ const MOST_NEAR = 3;
 // The panel that draws it may `attach` { onTyped, onPicked, orderFor }.
 export function createProductFinder({ use }) {
   const catalogue = use(createCatalogue);
+  const learned = use(createLearnedWords);
   const state = createObservable({ text: '', row: null, limit: PAGE });
   let panel = null;
-  let last = {};
+  let last = null;
 
   // `isNear` says that the shop has only something like the text, which Enter takes only once it is moved onto.
   function find(text, limit) {
-    const version = catalogue.state.get();
-    if (last.text === text && last.limit === limit && last.version === version) return last;
+    const asked = [text, limit, catalogue.state.get(), learned.state.get()];
+    if (last?.asked.every((part, at) => part === asked[at])) return last;
     const found = text ? catalogue.search(text, limit + 1) : [];
     const isNear = found.length > 0 && isOnlyNear(text, found[0], catalogue);
     const products = found.slice(0, isNear ? MOST_NEAR : limit);
-    last = { text, limit, version, products, isNear, hasMore: !isNear && found.length > limit };
+    last = { text, limit, asked, products, isNear, hasMore: !isNear && found.length > limit };
     return last;
   }
 
