@@ -1,6 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
-import partition from 'lodash/partition.js';
 
 import { PRODUCT_SHEET } from '../exports/listSheets.js';
 import { InputError } from '../InputError.js';
@@ -47,12 +46,11 @@ function splitCodes(text) {
   return /^\d{1,3}(,\d{2,3})*,\d{3}(\.0+)?$|^\d,\d+e/i.test(text) ? [text] : text.split(/ ?[,;|] ?/);
 }
 
-const readBarcodes = (text) =>
-  distinctCodes(
-    splitCodes(text)
-      .filter((code) => !/^0*$/.test(code))
-      .map((code) => parseBarcode(words(readCode(code)))),
-  );
+function readBarcodes(text) {
+  if (/^\d{7,13}[1-9]$/.test(text)) return [text];
+  const codes = splitCodes(text).filter((code) => !/^0*$/.test(code));
+  return distinctCodes(codes.map((code) => parseBarcode(words(readCode(code)))));
+}
 
 // An HSN has an even number of digits, and a spreadsheet turns the 0401 of milk into 401.
 const readHsn = (text) =>
@@ -172,7 +170,8 @@ export function readProductRows(table, columns, { keepsGroups = false } = {}) {
     readRecord: (cell, row) => readProduct(cell, row, options),
   });
   const distinct = refuseRepeats(read, productIdentity);
-  const [unpriced, rows] = partition(distinct.rows, 'lacksPrice');
+  const rows = distinct.rows.filter(({ lacksPrice }) => !lacksPrice);
+  const unpriced = distinct.rows.filter(({ lacksPrice }) => lacksPrice);
   const priceErrors = unpriced.map((record) => ({ ...rowError(record, 'imports.row.missingPrice'), record }));
   return {
     table,

@@ -23,6 +23,7 @@ function expandUpcE(digits) {
  * after a spreadsheet has dropped its leading zeros. A short number is a GTIN only if its check digit fits.
  */
 export function barcodeKey(code) {
+  if (/^[1-9]\d{12}$/.test(code)) return `0${code}`;
   const bare = code.trim();
   if (!/^\d{7,14}$/.test(bare)) return bare.toUpperCase();
   const gtin = bare.padStart(14, '0');

@@ -5,6 +5,7 @@ import * as sales from '../../core/exports/salesSheets.js';
 import * as stock from '../../core/exports/stockSheets.js';
 import { IN_LIST } from '../database/reader.js';
 import { decodeRow } from '../database/rowCodec.js';
+import { refreshFills } from '../purchases/orderFills.js';
 import { readPurchaseRegister } from '../purchases/purchaseRegister.js';
 import { keptIdOf } from '../sync/merges.js';
 import { readCatalogue, readCustomers } from './records.js';
@@ -132,8 +133,10 @@ async function readPage(store, { query, decode, read }, ids) {
  * The ids are taken at one moment, so that the sheets agree though sales go on meanwhile. A kind of document that
  * the shop has never made gets no sheet.
  */
-export const readShopSheets = (store) =>
-  store.read(async (reader) => {
+export async function readShopSheets(store) {
+  // This writes, and a full disk must not stop an export.
+  await refreshFills(store).catch(() => {});
+  return store.read(async (reader) => {
     const products = await readCatalogue(reader);
     const customers = (await readCustomers(reader)).filter(({ deleted, keptId }) => !deleted && !keptId);
     const sheets = {
@@ -149,3 +152,4 @@ export const readShopSheets = (store) =>
     }
     return sheets;
   });
+}

@@ -11,7 +11,8 @@ import { createShelves } from './shelves.js';
 // Products are read and indexed a page at a time. Each read is a trip to the database's thread, and the screen
 // is free to draw and take input in between.
 const PAGE = 400;
-const FIRST_PAGE = 100;
+const FIRST_PAGE = 40;
+const WANTED_PAGE = 100;
 const PAGES_PER_REDRAW = 12;
 const MOST_WANTED_WORDS = 4;
 const TABLES_OF_PRODUCTS = ['productCodes', 'packs', 'stockMoves', 'productStock', 'billLines'];
@@ -26,7 +27,6 @@ const isGone = ({ deleted, keptId }) => deleted || keptId !== null;
 export function createCatalogue({ store, whenIdle = async () => {} }) {
   const rows = createProductRows(store);
   const shelves = createShelves();
-  const index = createProductSearch();
   // A new object after any change. Until `loaded`, an empty search proves nothing.
   const state = createObservable({ loaded: false, count: 0, error: null });
   const started = new Promise((resolve) => {
@@ -38,6 +38,7 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
   const keptIds = new Map();
   const unindexed = [];
   const openingSteps = [loadFirstPage, () => drawn, loadBestSellers];
+  let index = null;
   let loaded = false;
   let lastRowId = 0;
   let pageCount = 0;
@@ -59,13 +60,17 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     unindexed.push({ goneIds, kept });
   }
 
+  // It is first made once the first screen is drawn, or something is searched for.
   function currentIndex() {
+    index ??= createProductSearch();
     for (const { goneIds, kept } of unindexed.splice(0)) {
       index.remove(goneIds);
       index.upsert(kept);
     }
     return index;
   }
+
+  const catchIndexUp = () => index && currentIndex();
 
   const takeNew = ({ products }) => take(products.filter(({ id }) => !shelves.get(id)));
 
@@ -110,7 +115,7 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     wanted.isFetched = true;
     const words = tokenise(wanted.text).filter((token) => !isMark(token));
     if (words.length === 0) return;
-    takeNew(await rows.withWords(words.slice(0, MOST_WANTED_WORDS), FIRST_PAGE));
+    takeNew(await rows.withWords(words.slice(0, MOST_WANTED_WORDS), WANTED_PAGE));
     announce();
   }
 
@@ -134,8 +139,8 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
 
   async function work() {
     try {
-      for (let step = nextStep(); step; step = nextStep()) await meanwhile(step(), currentIndex);
-      currentIndex();
+      for (let step = nextStep(); step; step = nextStep()) await meanwhile(step(), catchIndexUp);
+      catchIndexUp();
     } catch (error) {
       announce(error);
       throw error;
@@ -192,7 +197,7 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
   }
 
   catchUp();
-  drawn.then(index.warmUp);
+  drawn.then(() => currentIndex().warmUp());
   return {
     state,
     /** Resolves once there are products to show, or it is known that there are none. */
@@ -209,7 +214,6 @@ export function createCatalogue({ store, whenIdle = async () => {} }) {
     readCode,
     /** The products that have this very barcode, or a pack with it. */
     holdersOf: (code) => settled().then(() => shelves.withKey(barcodeKey(code))),
-    byBarcode: async (code) => (await readCode(code)).map(({ product }) => product),
     /** `mostSold(limit, categoryId)`, where the category is optional. */
     mostSold: shelves.mostSold,
     /** The categories that hold a product, as `{ id, name, count }`. */

@@ -34,6 +34,8 @@ function openPaced({ store }) {
   return { catalogue: createCatalogue({ store: { ...store, first } }), allow };
 }
 
+const scanned = async (catalogue, code) => (await catalogue.readCode(code)).map(({ product }) => product);
+
 test('best sellers can be sold before the rest has loaded', async () => {
   const { shop, products } = await openBigShop();
   await shop.sell([{ product: products.at(-1) }]);
@@ -66,9 +68,9 @@ test('what is searched for while loading jumps the queue', async () => {
 
 test('a barcode is known before its product has loaded', async () => {
   const { catalogue, allow } = openPaced((await openBigShop()).shop);
-  const scanned = catalogue.byBarcode('0049000028911');
+  const scanning = scanned(catalogue, '0049000028911');
   await allow(2);
-  assert.deepEqual([names(await scanned), catalogue.state.get().loaded], [['Zebra Pen'], false]);
+  assert.deepEqual([names(await scanning), catalogue.state.get().loaded], [['Zebra Pen'], false]);
 });
 
 test('changes made while loading are not undone by it', async () => {
@@ -138,7 +140,7 @@ test('a new barcode and a renamed category take effect', async () => {
 
   await edit(shop, 'products', { id, barcode: 'CD34', categoryId: null });
   assert.deepEqual(
-    [await catalogue.byBarcode('AB12'), names(await catalogue.byBarcode('cd34'))],
+    [await scanned(catalogue, 'AB12'), names(await scanned(catalogue, 'cd34'))],
     [[], ['Fizz']],
   );
   assert.deepEqual([catalogue.categories(), catalogue.mostSold(5, 'c')], [[], []]);

@@ -119,7 +119,8 @@ export function createProducts({ store, clock, newId, use }) {
 
   return {
     add: (fields) => save(newId(), fields, NOTHING),
-    update: save,
+    // A cart may still name a product that has been merged away.
+    update: (id, edits, shown) => save(catalogue.get(id)?.id ?? id, edits, shown),
     addCode,
     setPackMrp: (productId, packId, ownMrpPaise) => changePack(productId, packId, () => ({ ownMrpPaise })),
     hasMoves: (id) => hasMoves(store, id),
