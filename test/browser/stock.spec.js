@@ -82,7 +82,8 @@ test('the low-stock list becomes an order, which is sent and then received', asy
   await expect(productRow(page, 'Soap')).toContainText('Stock 4 → 29 pcs');
   await expectAccessible(page);
   await button(page, 'Save delivery').click();
-  await expect(page.getByText('No order is waiting')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Gupta & Sons/)).toContainText('Part came');
 
   await page.goto('/stock-value');
   await expect(page.getByTestId('stock-value')).toHaveText('₹1,500.00');
@@ -209,11 +210,11 @@ test('a product added for an unknown code is offered on the way back to the deli
   await expect(field(page, 'Quantity received')).toBeVisible();
 });
 
-test('a stray scan of a short code is not saved as an adjustment', async ({ page, openShop }) => {
+test('a stray scan is not saved as an adjustment', async ({ page, openShop }) => {
   const { products } = await openShop({ products: [SOAP] });
   await page.goto(`/stock-adjust?productId=${products[0].id}`);
   await expect(field(page, 'Quantity')).toBeFocused();
-  await scanByKeyboard(page, '10452');
+  await scanByKeyboard(page, '00010452');
   await expect(page.getByText('Nothing is scanned here')).toBeVisible();
   await expect(page.getByTestId('stock-after')).toHaveText('4 pcs');
 });

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { createFiles } from '../../context/files.js';
 import { assignColumn } from '../../core/imports/headings.js';
-import { checkFileSize } from '../../core/imports/limits.js';
+import { checkFileSize, LIST_EXTENSIONS } from '../../core/imports/limits.js';
 import { InputError } from '../../core/InputError.js';
 import { readBillFile, readBillRows } from '../../core/purchases/billFile.js';
 import { MAX_PURCHASE_LINES } from '../../core/purchases/pricePurchase.js';
 import { createBillMatching } from '../../services/purchases/billMatching.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
-
-const EXTENSIONS = ['.csv', '.xlsx', '.xls', '.tsv', '.txt'];
 
 // A choice holds for every row of that name and unit, as for two batches of one product.
 const keyOf = ({ name, unit }) => `${unit}/${name}`;
@@ -43,7 +41,7 @@ export function useSupplierBill(supplierId) {
   }
 
   async function readChosenFile() {
-    const picked = await files.pick({ extensions: EXTENSIONS });
+    const picked = await files.pick({ extensions: LIST_EXTENSIONS });
     if (!picked) return;
     update({ isReading: true });
     checkFileSize(picked.size);

@@ -62,12 +62,13 @@ export async function redateMovesAhead(tx, nowMs) {
   );
 }
 
-// With no server to ask, it is the clock that is wrong if it is before the shop began, or before whole days of bills.
+// It is the clock that is wrong if it is before two days of bills, or before both the shop's start and its first bill.
 export async function isClockBehind(reader, nowMs) {
   const { isBehind } = await reader.first(
-    `SELECT EXISTS (SELECT 1 FROM shops WHERE createdAt > ?)
-       OR (SELECT count(*) FROM (SELECT DISTINCT day FROM bills WHERE day > ? LIMIT 2)) = 2 AS isBehind`,
-    [nowMs + DAY_MS, businessDay(nowMs + DAY_MS)],
+    `SELECT (SELECT count(*) FROM (SELECT DISTINCT day FROM bills WHERE day > ? LIMIT 2)) = 2
+       OR (EXISTS (SELECT 1 FROM shops WHERE createdAt > ?) AND NOT EXISTS (SELECT 1 FROM bills WHERE day < ?))
+       AS isBehind`,
+    [businessDay(nowMs + DAY_MS), nowMs + DAY_MS, businessDay(nowMs)],
   );
   return isBehind === 1;
 }

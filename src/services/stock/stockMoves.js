@@ -59,7 +59,8 @@ const productIdsOf = (moves) => moves.map((move) => move.productId);
 // The one way to write moves. A move with no `createdAt` is dated here, against its product's others.
 export async function saveMoves(tx, moves, nowMs) {
   if (moves.length === 0) return [];
-  const known = await prepareToDate(tx, productIdsOf(moves), nowMs);
+  const undated = moves.filter(({ createdAt }) => createdAt === undefined);
+  const known = await prepareToDate(tx, productIdsOf(undated), nowMs);
   const unvalued = moves.filter(takesAverage);
   const stock = unvalued.length > 0 && (await readStock(tx, productIdsOf(unvalued)));
   return tx.save(
