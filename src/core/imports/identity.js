@@ -17,9 +17,8 @@ function createIdentity({ codesOf, identifies, detailOf = () => '', differs = ()
   // The same for one thing in any file.
   function keyOf(record) {
     const [code] = codesOf(record);
-    return (
-      claimsOf(record)[0] + (code && !identifies(code) && !record.namesakeId ? `|${labelOf(record)}` : '')
-    );
+    if (!code || record.namesakeId) return claimsOf(record)[0];
+    return identifies(code) ? `code:${code}` : `code:${code}|${labelOf(record)}`;
   }
 
   return { codesOf, identifies, differs, detailOf, labelOf, claimsOf, keyOf, ...rest };

@@ -115,5 +115,5 @@ export function matchRows(rows, records, identity, answerOf) {
     );
   }
 
-  return rows.map((row) => ({ row, newId: () => ownId(row), ...matches.get(row) }));
+  return rows.map((row) => ({ row, newId: once(() => ownId(row)), ...matches.get(row) }));
 }

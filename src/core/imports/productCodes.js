@@ -10,7 +10,7 @@ import { writePacks } from './packsCell.js';
 import { nameKey } from './text.js';
 
 /**
- * Gives `planCodes(row, held, id)`: the product's `barcodes` and `packs` where the row changes them, and whether a
+ * Gives `planCodes(row, held, idOf)`: the product's `barcodes` and `packs` where the row changes them, and whether a
  * code `isLeftOut`. An import adds codes and packs, and never takes one away or from another product.
  */
 export function createCodePlanner(rows, products) {
@@ -19,7 +19,7 @@ export function createCodePlanner(rows, products) {
   const packHoldersOf = indexBy(live, ({ packs }) => packs.flatMap(productIdentity.codesOf));
   const rowsWith = once(() => indexBy(rows, productIdentity.codesOf));
 
-  return function planCodes(row, held, id) {
+  return function planCodes(row, held, idOf) {
     const [packed] = live.length > 0 && !row.namesakeId ? packHoldersOf(productIdentity.codesOf(row)) : [];
     if (packed) throw new InputError('imports.row.packBarcode', { name: packed.name });
 
@@ -43,7 +43,7 @@ export function createCodePlanner(rows, products) {
     const packsByName = new Map(before.packs.map((pack) => [nameKey(pack.name), pack]));
     for (const pack of row.packs) {
       const key = nameKey(pack.name);
-      const own = packsByName.get(key) ?? { id: derivedId('pack', `${id}/${key}`), barcodes: [] };
+      const own = packsByName.get(key) ?? { id: derivedId('pack', `${idOf()}/${key}`), barcodes: [] };
       packsByName.set(key, { ...pack, id: own.id, barcodes: withCodes(own.barcodes, pack.barcodes) });
     }
     const packs = [...packsByName.values()];

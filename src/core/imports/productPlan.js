@@ -148,8 +148,8 @@ function planWith(reading, { products, gstCharged }, choices) {
       if (answer === AS_NEW) return planItem({ row, newId }, ask);
       if (answer === SKIP) return { id: held.id, status: 'skipped', held, result: held };
     }
-    const id = held?.id ?? newId();
-    const codes = planCodes(row, held, id);
+    const idOf = held ? () => held.id : newId;
+    const codes = planCodes(row, held, idOf);
     const fields = fieldsOf(row, held, codes.patch.packs ?? held.packs, ask);
     const patch = Object.assign(
       held ? changesTo(held, row, fields, keepsName) : asNew(row, fields),
@@ -162,7 +162,16 @@ function planWith(reading, { products, gstCharged }, choices) {
     if (patch.barcodes || patch.packs) checkCodes(result);
     if (patch.salePricePaise === 0) facts.free += 1;
     if (codes.isLeftOut) facts.codesLeftOut.push(row.row);
-    return { id, status, held, patch, result };
+    // A new id is a hash, which the preview need not wait for.
+    return {
+      get id() {
+        return idOf();
+      },
+      status,
+      held,
+      patch,
+      result,
+    };
   }
 
   const plan = planRows(

@@ -30,11 +30,11 @@ export const codesOf = ({ barcodes, packs }) =>
 
 // What a product is looked up by. Shops give loose goods the same short code here and in the scale.
 export function lookupKeys(product) {
-  const ownNumbers = isWeighed(product) ? product.barcodes.filter((code) => /^\d{1,6}$/.test(code)) : [];
-  return new Set([
-    ...codesOf(product).map(barcodeKey),
-    ...[...product.scaleItems, ...ownNumbers].map(scaleKey),
-  ]);
+  const keys = new Set(codesOf(product).map(barcodeKey));
+  for (const item of product.scaleItems) keys.add(scaleKey(item));
+  if (isWeighed(product))
+    for (const code of product.barcodes) if (/^\d{1,6}$/.test(code)) keys.add(scaleKey(code));
+  return keys;
 }
 
 function measured(product, { grams, millilitres, count, amountPaise }) {

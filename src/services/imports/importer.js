@@ -1,3 +1,4 @@
+import once from 'lodash/once.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 
@@ -30,12 +31,21 @@ const memoryOf = ({ table, columns }, choices) => ({
  *   stateOf(record, isAdded)     text that changes if the record is edited, or an added one is used
  *   undo(tx, entries)            each { held, before, after }, where `before` is missing for an added record
  */
-export function createImporter({ store, clock }, kind) {
+export function createImporter({ store, clock, whenIdle }, kind) {
   const [memoryKey, lastKey] = [`importChoices.${kind.name}`, `lastImport.${kind.name}`];
   const undoKey = `${lastKey}.undo`;
   const readMemories = async (reader) => (await reader.getLocal(memoryKey)) ?? [];
-  const plan = async (reader, reading, choices) =>
-    kind.plan(reader, reading, await kind.readRecords(reader), choices);
+
+  function undoEntryOf({ id, held, patch, result }) {
+    const state = kind.stateOf(result, !held);
+    return held ? { id, state, before: pick(held, Object.keys(patch)), after: patch } : { id, state };
+  }
+
+  async function prepare(reader, reading, choices) {
+    const plan = await kind.plan(reader, reading, await kind.readRecords(reader), choices);
+    const items = plan.items.filter(({ status }) => status === 'added' || status === 'changed');
+    return { reading, choices, plan, items, undoEntries: once(() => items.map(undoEntryOf)) };
+  }
 
   // The previewed plan holds until a table that it rests on changes, as it may through sync.
   let previewed = null;
@@ -67,14 +77,13 @@ export function createImporter({ store, clock }, kind) {
     await tx.setLocal(memoryKey, [memory, ...others].slice(0, MOST_REMEMBERED));
   }
 
-  async function keepForUndo(tx, items, fileName) {
-    const entries = items.map(({ id, held, patch, result }) => {
-      const state = kind.stateOf(result, !held);
-      return held ? { id, state, before: pick(held, Object.keys(patch)), after: patch } : { id, state };
+  const preview = (reading, choices) =>
+    store.read(async (reader) => {
+      previewed = await prepare(reader, reading, choices);
+      // What the import will need is made while the owner reads the preview.
+      whenIdle?.().then(() => previewed?.undoEntries());
+      return previewed.plan;
     });
-    await tx.setLocal(undoKey, entries);
-    await tx.setLocal(lastKey, { fileName, madeAt: clock.now(), count: items.length });
-  }
 
   async function run(reading, choices = {}, { fileName, onProgress = () => {} } = {}) {
     // The commit, and what follows it, are steps too.
@@ -82,13 +91,15 @@ export function createImporter({ store, clock }, kind) {
     const reachStep = () => onProgress((step += 1) / (kind.stepCount + 2));
     const done = await store.write(async (tx) => {
       const holds = previewed?.reading === reading && previewed.choices === choices;
-      const planned = holds ? previewed.plan : await plan(tx, reading, choices);
-      const items = planned.items.filter(({ status }) => status === 'added' || status === 'changed');
-      if (planned.needsRate) throw new InputError('imports.rateNeeded');
+      const { plan, items, undoEntries } = holds ? previewed : await prepare(tx, reading, choices);
+      if (plan.needsRate) throw new InputError('imports.rateNeeded');
       await kind.save(tx, items, reachStep);
       await remember(tx, reading, choices);
-      if (items.length > 0) await keepForUndo(tx, items, fileName);
-      return planned;
+      if (items.length > 0) {
+        await tx.setLocal(undoKey, undoEntries());
+        await tx.setLocal(lastKey, { fileName, madeAt: clock.now(), count: items.length });
+      }
+      return plan;
     });
     reachStep();
     await kind.afterWrite?.();
@@ -117,6 +128,7 @@ export function createImporter({ store, clock }, kind) {
 
   return {
     open,
+    preview,
     run,
     undo,
     dispose,
@@ -125,10 +137,5 @@ export function createImporter({ store, clock }, kind) {
     readRows: kind.readRows,
     // The import that `undo` would undo, as { fileName, madeAt, count }, or null.
     last: () => store.getLocal(lastKey),
-    preview: (reading, choices) =>
-      store.read(async (reader) => {
-        previewed = { reading, choices, plan: await plan(reader, reading, choices) };
-        return previewed.plan;
-      }),
   };
 }

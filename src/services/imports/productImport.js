@@ -43,8 +43,8 @@ export function createProductImport(services) {
   const costMovesOf = ({ id, held, patch: { costPaise } }) =>
     held && costPaise !== undefined ? costMove({ id: newId(), productId: id, costPaise }) : [];
 
-  function stockMovesOf({ id, held, patch: { stockMilli } }) {
-    if (!held) return stockMilli ? openingMove(id, stockMilli) : [];
+  function stockMovesOf({ id, held, patch: { stockMilli } }, nowMs) {
+    if (!held) return stockMilli ? { ...openingMove(id, stockMilli), createdAt: nowMs } : [];
     if (stockMilli === undefined) return [];
     return countMove({
       id: newId(),
@@ -65,7 +65,11 @@ export function createProductImport(services) {
     await savePacksAndCodes(tx, items.filter(hasPacksOrCodes).map(packsAndCodesOf), nowMs);
     reachStep();
     await saveMoves(tx, items.flatMap(costMovesOf), nowMs);
-    await saveMoves(tx, items.flatMap(stockMovesOf), nowMs);
+    await saveMoves(
+      tx,
+      items.flatMap((item) => stockMovesOf(item, nowMs)),
+      nowMs,
+    );
     reachStep();
   }
 
