@@ -250,6 +250,7 @@ test('a product chosen for a word keeps its quantity, and is found first until i
   await page.getByTestId('suggestion').nth(1).click();
   await expect(page.getByText('“manjan” now means')).toBeVisible();
 
+  await page.reload();
   await button(page, 'Settings').click();
   await page.getByText('Learned words').click();
   await expect(button(page, 'Forget “manjan”')).toBeVisible();

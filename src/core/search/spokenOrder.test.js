@@ -199,6 +199,7 @@ const ORDERS = {
     'do kilo cheeni teen lux cheeni ki jagah gud': '2 गुड़; 3 Lux 100 g',
     'do kilo cheeni teen lux; cheeni paanch kilo kar do': '5 Sugar; 3 Lux 100 g',
     'teen lux do bread; ek lux kam karo': '2 Lux 100 g; 2 Bread',
+    'do kilo cheeni ek lux; lux nahi chahiye; nahi cheeni teen kilo': '3 Sugar',
     'two bread; make it three': '3 Bread',
   },
   'quantities after, or on both sides': {

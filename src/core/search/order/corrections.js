@@ -114,11 +114,14 @@ export function applyCorrections(passages, withAmounts) {
 
   for (const passage of passages) {
     const coming = [...passage.lines];
-    // "nahi nahi" is one correction, and so is "nahi, rehne do". Only "kar do" leaves room for another after it.
+    // "nahi nahi" is one correction, and so is "nahi, rehne do".
     const named = passage.cues.map((cue) => ({ ...cue, action: actionOf(cue, coming[0]) }));
     if (named[0]?.action === 'restateLast') actions[named.shift().action]();
     const cue = named.find(({ action }) => action.startsWith('remove')) ?? named[0];
     if (cue) actions[cue.action](coming, cue);
+    // After a removal, a further cue is about what follows it: "rajma hata do; nahi, cheeni teen kilo".
+    const further = cue?.action === 'removeLast' && named.at(-1) !== cue && named.at(-1).action;
+    if (further) actions[further === 'removeNext' ? further : 'restateNext'](coming);
     lines.push(...coming);
   }
   return lines;
