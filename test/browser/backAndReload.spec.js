@@ -1,4 +1,4 @@
-import { button, choice, field, searchBox, typeKeys } from './support/counter.js';
+import { button, choice, field, pressBack, searchBox, typeKeys } from './support/counter.js';
 import { COUNTER_SHOP } from './support/counterShop.js';
 import { expect, test } from './support/fixtures.js';
 import { openTab } from './support/syncSteps.js';
@@ -33,13 +33,6 @@ test('a reload asks before it drops a half-typed form', async ({ page, openShop 
   await question.dismiss();
   await expect(field(page, 'Amount')).toHaveValue('450');
 });
-
-// The browser's own button. `page.goBack` would wait for a navigation that the app refuses.
-async function pressBack(page) {
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
-}
 
 test('Back closes a dialog before it leaves a screen, or the app', async ({ page, openShop }) => {
   await openShop(COUNTER_SHOP);

@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../styles/theme.js';
+import { colors, size, space } from '../../styles/theme.js';
+import { fitName } from '../../utils/fitName.js';
 import { Icon } from './Icon.js';
 import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+
+const TITLE_LENGTH = 70;
 
 // `subtitle` is text or an element. `left` and `right` are elements; `icon` and `chevron` are short forms.
 export function ListRow({ title, subtitle, icon, left, right, chevron, tone, style, ...props }) {
@@ -12,11 +15,9 @@ export function ListRow({ title, subtitle, icon, left, right, chevron, tone, sty
     <Container {...props} style={[styles.row, style]}>
       {icon ? <Icon name={icon} tone={tone ?? 'neutral'} /> : left}
       <View style={styles.words}>
-        <Text tone={tone} numberOfLines={2}>
-          {title}
-        </Text>
+        <Text tone={tone}>{typeof title === 'string' ? fitName(title, TITLE_LENGTH).join('') : title}</Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="caption" tone="neutral" numberOfLines={2}>
+          <Text variant="caption" tone="neutral" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : (
@@ -31,7 +32,7 @@ export function ListRow({ title, subtitle, icon, left, right, chevron, tone, sty
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
+    minHeight: size.target + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, HAS_MOUSE, painting, size, space } from '../../styles/theme.js';
+import { colors, HAS_MOUSE, painting, size, space, TEXT_SCALE } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
+
+const LARGE_TITLE_LENGTH = 14;
 
 // A header, a body no wider than `width` (form, list or full) and a footer that stays above the keyboard.
 // The body is padded and scrolls, unless `scroll` is false because it brings its own list.
@@ -14,6 +16,7 @@ export function Page({ title, actions, footer, onBack, children, ...layout }) {
   const { width = 'list', scroll = true, aboveTabs, inPane } = layout;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLarge = !inPane && !onBack && title.length * TEXT_SCALE <= LARGE_TITLE_LENGTH;
   const column = [styles.column, { maxWidth: size[width] }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -24,8 +27,8 @@ export function Page({ title, actions, footer, onBack, children, ...layout }) {
             grow
             role="heading"
             aria-level={inPane ? 2 : 1}
-            variant={inPane || title.length > 14 ? 'section' : 'title'}
-            numberOfLines={inPane ? 2 : 1}
+            variant={isLarge ? 'title' : 'section'}
+            numberOfLines={inPane || onBack ? 2 : 1}
           >
             {title}
           </Text>

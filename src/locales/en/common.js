@@ -54,6 +54,7 @@ export const tabs = {
   Bills: 'Bills',
   Customers: 'Customers',
   Products: 'Products',
+  Purchases: 'Purchases',
   Reports: 'Reports',
   Expenses: 'Expenses',
   Settings: 'Settings',

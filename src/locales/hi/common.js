@@ -54,6 +54,7 @@ export const tabs = {
   Bills: 'बिल',
   Customers: 'ग्राहक',
   Products: 'सामान',
+  Purchases: 'खरीद',
   Reports: 'रिपोर्ट',
   Expenses: 'खर्च',
   Settings: 'सेटिंग',

@@ -40,7 +40,10 @@ async function trade(shop, { products, customers }) {
 export const busyShop = (language = 'en') => ({
   shop: COUNTER_SHOP.shop,
   settings: { language },
-  products: [...LONG_NAMED, ...sampleProducts(language)],
+  products: [
+    ...LONG_NAMED,
+    ...sampleProducts(language).map((product) => ({ ...product, taxBasis: 'price' })),
+  ],
   customers: CUSTOMERS.map((name, at) => ({ name, phone: `+91900000000${at}` })),
   fill: trade,
 });

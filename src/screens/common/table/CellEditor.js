@@ -28,7 +28,12 @@ export function CellEditor({ row, column, onDone }) {
     }
   }
 
-  const finish = async (move) => (await save()) && onDone(row, column.key, move);
+  // Bad typing is refused at once. The disk is not waited for, or the next keys would land in this cell.
+  async function finish(move) {
+    if (isSettled.current) return;
+    const notRefused = new Promise((resolve) => setTimeout(resolve, 0, true));
+    if (await Promise.race([save(), notRefused])) onDone(row, column.key, move);
+  }
 
   function cancel() {
     isSettled.current = true;

@@ -6,11 +6,13 @@ import { Text } from '../../../components/common/Text.js';
 import { Touchable } from '../../../components/common/Touchable.js';
 import { useTranslation } from '../../../locales/useTranslation.js';
 import { colors, size, space, tones } from '../../../styles/theme.js';
+import { fitName } from '../../../utils/fitName.js';
 import { CellEditor } from './CellEditor.js';
 import { canEdit, nextSort } from './columns.js';
 
 // Android knows only the roles of a plain table.
 const CELL_ROLE = Platform.OS === 'web' ? 'gridcell' : 'cell';
+const SHORT_TEXT = 20;
 
 const widthOf = ({ width }) => (width ? { width } : styles.shared);
 const contentOf = ({ numeric }) => [styles.content, numeric && styles.numeric];
@@ -69,14 +71,28 @@ export function HeadingRow({ columns, height, sort, onSort, allPicked, onPickAll
   );
 }
 
+// A long name gives way in its middle, so that its pack size stays.
+function Words({ text, tone }) {
+  const [before, packSize, after] = text?.length > SHORT_TEXT ? fitName(text, Infinity) : [];
+  const keepsSize = Boolean(packSize) && !after;
+  return (
+    <>
+      <Text variant="caption" tone={tone} numberOfLines={1} style={styles.words}>
+        {keepsSize ? before : text}
+      </Text>
+      {keepsSize && (
+        <Text variant="caption" tone={tone}>
+          {packSize}
+        </Text>
+      )}
+    </>
+  );
+}
+
 function Cell({ row, name, column, isChosen, onEdit }) {
   const { t } = useTranslation();
   const value = column.text?.(row);
-  const shown = column.render?.(row) ?? (
-    <Text variant="caption" tone={column.tone?.(row)} numberOfLines={1} style={styles.words}>
-      {value}
-    </Text>
-  );
+  const shown = column.render?.(row) ?? <Words text={value} tone={column.tone?.(row)} />;
   if (!canEdit(column, row)) return <View style={contentOf(column)}>{shown}</View>;
   return (
     <Touchable
