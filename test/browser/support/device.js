@@ -5,6 +5,13 @@ import { PHONE } from './screens.js';
 
 const LOOPBACK = '127.0.0.1';
 const STAY_ON_THIS_MACHINE = [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`, '--disable-quic'];
+// The address bar's own pages cost a second at each launch. This flag replaces Playwright's, so it repeats those of its
+// features that touch the network or a page's loading.
+const FEATURES_OFF = `WebUIOmniboxPopup WebUIOmniboxAimPopup PreloadTopChromeWebUI AimEnabled
+  AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose HttpsUpgrades LensOverlay MediaRouter
+  NetworkTimeServiceQuerying OptimizationHints PaintHolding PreconnectToSearch ThirdPartyStoragePartitioning`.split(
+  /\s+/,
+);
 
 function reportProblems(context, problems, expectedHosts) {
   context.on('weberror', (event) => problems.push(`Uncaught: ${event.error().stack}`));
@@ -30,7 +37,7 @@ export async function openDevice({ profileDir, server, expectedHosts = [], args 
     async launch() {
       device.context = await chromium.launchPersistentContext(profileDir, {
         executablePath: await findBrowser(),
-        args: [...STAY_ON_THIS_MACHINE, ...args],
+        args: [...STAY_ON_THIS_MACHINE, `--disable-features=${FEATURES_OFF}`, ...args],
         baseURL: server.url,
         locale: 'en-IN',
         timezoneId: 'Asia/Kolkata',
