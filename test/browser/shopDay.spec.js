@@ -79,7 +79,7 @@ async function sell(page, t, { pick }, number) {
       await pick(page, button(page, t('payment.newCustomer')), 'Enter');
       await pick(page, button(page, t('common.save')), 'Enter');
     } else await pick(page, page.getByRole('button', { name: /Ramesh/ }), 'Enter');
-    await button(page, t('payment.removeCustomer')).waitFor();
+    await button(page, t('payment.removeCustomer')).last().waitFor();
   }
   await pick(page, button(page, t('payment.confirm')), 'Enter');
   await pick(page, button(page, t('bills.newBill')), 'Enter');
@@ -138,6 +138,6 @@ for (const [title, language, hands, options] of [
     const second = await newDevice();
     await travelTo(second.page, openingMs + HOUR_MS);
     await second.page.goto(server.ownerLink);
-    await expect(button(second.page, `Today's sales ${amount}`)).toBeVisible({ timeout: 60_000 });
+    await expect(button(second.page, t('billing.todaySales', { amount }))).toBeVisible({ timeout: 60_000 });
   });
 }

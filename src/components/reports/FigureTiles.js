@@ -1,12 +1,12 @@
 import chunk from 'lodash/chunk.js';
 import { StyleSheet } from 'react-native';
-import { space } from '../../styles/theme.js';
+import { space, TEXT_SCALE } from '../../styles/theme.js';
 import { Card, Column, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 
 // The largest type in which every value fits half of a small phone.
 function variantFor(tiles) {
-  const longest = Math.max(...tiles.map(({ value }) => value.length));
+  const longest = Math.max(...tiles.map(({ value }) => value.length)) * TEXT_SCALE;
   if (longest <= 9) return 'title';
   if (longest <= 12) return 'price';
   return longest <= 14 ? 'strong' : 'label';
@@ -24,14 +24,7 @@ export function FigureTiles({ tiles, wide }) {
               <Text variant="caption" tone="neutral">
                 {label}
               </Text>
-              <Text
-                variant={variant}
-                tone={tone}
-                testID={`tile-${id}`}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.value}
-              >
+              <Text variant={variant} tone={tone} testID={`tile-${id}`} style={styles.value}>
                 {value}
               </Text>
             </Card>

@@ -5,11 +5,13 @@ import { radius, tones } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { Card, Column, Row } from '../common/Layout.js';
 import { View } from '../common/primitives';
+import { ProductName } from '../common/ProductName.js';
 import { Segments } from '../common/Segments.js';
 import { Text } from '../common/Text.js';
 import { Figures } from './Figures.js';
 import { SectionTitle } from './SectionCard.js';
 
+const LONGEST_NAME = 40;
 const RANKINGS = ['quantity', 'revenue'];
 
 function SellerRow({ seller, rank, ranking }) {
@@ -23,9 +25,7 @@ function SellerRow({ seller, rank, ranking }) {
           {rank}
         </Text>
       </View>
-      <Text grow numberOfLines={2}>
-        {seller.name}
-      </Text>
+      <ProductName grow name={seller.name} most={LONGEST_NAME} />
       <View style={styles.figures}>
         <Text variant="strong">{ranked}</Text>
         <Text variant="small" tone="muted">

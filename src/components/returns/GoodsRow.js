@@ -58,13 +58,28 @@ export const GoodsRow = memo(function GoodsRow({ row, comesBack, onChange, onRem
     else onChange(row, { quantity });
   }
 
+  const price = line && (
+    <InputBox
+      selectTextOnFocus
+      inputMode="decimal"
+      autoFocus={row.price === ''}
+      label={t('returns.priceOf', { name })}
+      left={<Text tone="muted">₹</Text>}
+      right={<Text tone="muted" style={styles.per}>{`/ ${unitText(t, unit)}`}</Text>}
+      value={row.price}
+      onChange={(typed) => onChange(row, { price: typed })}
+      style={styles.price}
+    />
+  );
+
   return (
     <Column gap="xs" testID="goodsRow" style={[styles.row, !line && qtyMilli > 0 && styles.chosen]}>
+      <Text variant="strong" tone={mostMilli > 0 ? 'text' : 'muted'}>
+        {name}
+      </Text>
       <Row>
         <Column grow gap="none">
-          <Text variant="strong" tone={mostMilli > 0 ? 'text' : 'muted'}>
-            {name}
-          </Text>
+          {price}
           {!line &&
             factsOf(t, row).map((fact) => (
               <Text key={fact} variant="caption" tone="neutral">
@@ -101,22 +116,9 @@ export const GoodsRow = memo(function GoodsRow({ row, comesBack, onChange, onRem
           </Row>
         )}
       </Row>
-      {(line || qtyMilli > 0) && (
+      {comesBack && qtyMilli > 0 && (
         <Row wrap gap="md">
-          {line ? (
-            <InputBox
-              selectTextOnFocus
-              inputMode="decimal"
-              autoFocus={row.price === ''}
-              label={t('returns.priceOf', { name })}
-              left={<Text tone="muted">₹</Text>}
-              right={<Text tone="muted" style={styles.per}>{`/ ${unitText(t, unit)}`}</Text>}
-              value={row.price}
-              onChange={(price) => onChange(row, { price })}
-              style={styles.price}
-            />
-          ) : null}
-          {comesBack && <Damaged row={row} onChange={onChange} />}
+          <Damaged row={row} onChange={onChange} />
           {row.packName && qtyMilli < mostMilli ? (
             <Chip
               icon="add"
@@ -140,7 +142,7 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: tones.primary.tint },
   quantity: { width: 72 },
-  price: { width: 170 },
+  price: { maxWidth: 190 },
   per: { paddingRight: space.sm },
   damaged: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

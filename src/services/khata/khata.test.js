@@ -117,7 +117,7 @@ test('dues are as old as the oldest credit that payments have not cleared', asyn
   assert.equal(await after(2000), undefined);
 });
 
-test("a bill's entry cannot be removed from the ledger", async () => {
+test("a bill's entry cannot be removed from the khata", async () => {
   const { khata, id, buy } = await open();
   const bill = await buy('credit');
   const [entry] = await khata.latestEntries(id, 1);
