@@ -3,6 +3,7 @@ import { Camera } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import { ShopNavigator } from '../../src/navigation/ShopNavigator.js';
+import { createCounterInput } from '../../src/services/billing/counterInput.js';
 import { createProducts } from '../../src/services/products/products.js';
 import { openTestShop } from '../support/testShop.js';
 import { fill, press, renderInShop } from './support/renderShop.js';
@@ -155,7 +156,7 @@ test('blind sales come out right when a busy phone hears all their keys at once,
 
 test('the camera counts a code in view once, and has a torch', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  await openBilling();
+  const shop = await openBilling();
   await press('Scan a barcode');
   const { onBarcodeScanned, barcodeScannerSettings } = (await screen.findByTestId('camera')).props;
   expect(barcodeScannerSettings.barcodeTypes).toEqual([
@@ -172,7 +173,8 @@ test('the camera counts a code in view once, and has a torch', async () => {
   await act(() => [1, 2, 3].forEach(() => onBarcodeScanned({ data: SUGAR.barcode })));
   await press('Turn the torch on');
   expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
-  expect(screen.getByTestId('cart-total')).toHaveTextContent('₹48.00');
+  await act(() => shop.use(createCounterInput).inTurn(() => {}));
+  await expectTotal('₹48.00');
 });
 
 test("a denied camera leads to the phone's settings", async () => {

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { memo, useRef } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -73,7 +73,7 @@ function keepFocusInside({ currentTarget, relatedTarget }) {
   if (relatedTarget?.closest('[aria-hidden=true]')) currentTarget.focus();
 }
 
-const MODAL = {
+const MODAL = Platform.OS === 'web' && {
   role: 'dialog',
   'aria-modal': true,
   'data-counter': true,

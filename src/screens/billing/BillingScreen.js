@@ -120,12 +120,14 @@ export function BillingScreen() {
   const wide = useIsWide();
   const actions = useCounterActions();
   return (
-    <UnderCheckout wide={wide}>
-      <Screen title={shop.name} actions={<BillingStatus />} width="full" scroll={false}>
-        {wide ? <WideCounter actions={actions} /> : <PhoneCounter actions={actions} />}
-        <CounterDialog actions={actions} />
-      </Screen>
-    </UnderCheckout>
+    <>
+      <UnderCheckout wide={wide}>
+        <Screen title={shop.name} actions={<BillingStatus />} width="full" scroll={false}>
+          {wide ? <WideCounter actions={actions} /> : <PhoneCounter actions={actions} />}
+        </Screen>
+      </UnderCheckout>
+      <CounterDialog actions={actions} />
+    </>
   );
 }
 

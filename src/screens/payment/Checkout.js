@@ -7,11 +7,13 @@ import { Sheet } from '../../components/payment/Sheet.js';
 import { useCounterInput, useStage } from '../../hooks/billing/useCounter.js';
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useObservable } from '../../hooks/common/useObservable.js';
-import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space } from '../../styles/theme.js';
 import { BillDone } from './BillDone.js';
 import { PaymentForm } from './PaymentForm.js';
+
+// Android leaves the focus in a hidden field. With no keyboard up, that may be the one that hears the scanner.
+const lowerKeyboard = () => void (Keyboard.isVisible() && Keyboard.dismiss());
 
 function GoesBack({ onBack }) {
   useBackGesture(onBack);
@@ -31,9 +33,8 @@ function Layers({ actions }) {
   const wide = useIsWide();
   const stage = useStage();
   const { top, bottom } = useSafeAreaInsets();
-  const { isPhysical } = useKeyRouter().keyboard;
   const isPaying = stage === 'payment';
-  useEffect(() => (isPaying && !isPhysical ? Keyboard.dismiss : undefined), [isPaying, isPhysical]);
+  useEffect(() => (isPaying ? lowerKeyboard : undefined), [isPaying]);
   return (
     <>
       {wide ? (

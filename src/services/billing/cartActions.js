@@ -1,4 +1,5 @@
 import { itemsOfBill } from '../../core/billing/billAgain.js';
+import { emptyCart } from '../../core/billing/cart.js';
 import { productFacts, scannedItem, waysToSell } from '../../core/billing/cartLine.js';
 import { createObservable } from '../../utils/observable.js';
 import { readBill } from '../bills/readBill.js';
@@ -35,7 +36,11 @@ export function createCartActions({ store, use }) {
   }
 
   function askWhich(options, { code, rest = [] }) {
-    const onAnswer = (item) => add(item ? [{ atOldPrice: false, ...item }, ...rest] : rest);
+    function onAnswer(item) {
+      add(item ? [{ atOldPrice: false, ...item }, ...rest] : rest);
+      // An order that came to nothing must not leave its customer for the next bill.
+      if (cart().lines.length === 0 && !prompts.dialog.get()) counter.continueFrom(emptyCart(cart().id));
+    }
     if (!prompts.ask('whichItem', { options, code, row: 0, onAnswer })) refuseScan(options[0].product.name);
   }
 

@@ -1,3 +1,4 @@
+import { MOST_ORDER_LENGTH } from '../../core/search/text/lineBreaks.js';
 import { isOnlyNear } from '../../core/search/typedOrder.js';
 import { createObservable } from '../../utils/observable.js';
 import { createCatalogue } from '../products/catalogue.js';
@@ -51,7 +52,7 @@ export function createProductFinder({ use }) {
     // Unlike `set`, this is the owner's own doing, and stops the microphone.
     type(text) {
       panel?.onTyped(text);
-      set(text);
+      set(text.slice(0, MOST_ORDER_LENGTH));
     },
     attach(shown) {
       panel = shown;
