@@ -1,10 +1,19 @@
 import memoize from 'lodash/memoize.js';
-import { fieldsOf, SYNCED_TABLES } from '../../core/sync/tables.js';
+import { fieldsOf } from '../../core/sync/tables.js';
 
-// Every field as null. Copies of it are far quicker to fill and to encode than rows built a field at a time.
-export const blankRow = memoize((table) =>
-  Object.fromEntries(fieldsOf(table).map(({ name }) => [name, null])),
-);
+const namesOf = memoize((table) => fieldsOf(table).map(({ name }) => name));
+
+// Copies of these are far quicker to fill and to encode than rows built a field at a time.
+const allNull = (names) => Object.fromEntries(names.map((name) => [name, null]));
+const blankRow = memoize((table) => allNull(namesOf(table)));
+const blankStampedRow = memoize((table) => allNull([...namesOf(table), 'stamps']));
+
+// Every field of the table, null where the patch has none, and then the fields of `stamp`.
+export function newRow(table, patch, stamp) {
+  const row = { ...blankStampedRow(table) };
+  for (const name in patch) if (row[name] === null) row[name] = patch[name] ?? null;
+  return Object.assign(row, stamp);
+}
 
 // Turns a record from `SELECT *` into a row. Joined columns pass through.
 export function decodeRow(table, record) {
@@ -17,23 +26,25 @@ export function decodeRow(table, record) {
   return record.extra ? { ...JSON.parse(record.extra), ...row } : row;
 }
 
-function encodeRow(table, row) {
-  let extra = null;
-  for (const name in row) {
-    if (!Object.hasOwn(SYNCED_TABLES[table], name)) extra = { ...extra, [name]: row[name] };
-  }
-  const values = fieldsOf(table).map(({ name }) => row[name]);
-  values.push(extra);
-  return values;
+function encoderOf(table) {
+  const names = namesOf(table);
+  const known = new Set(names);
+  return (row) => {
+    let extra = null;
+    for (const name in row) if (!known.has(name)) extra = { ...extra, [name]: row[name] };
+    const values = names.map((name) => row[name]);
+    values.push(extra);
+    return values;
+  };
 }
 
 // One statement for any number of rows: on the web each statement is a trip to a worker.
 export function upsertStatement(table, rows) {
-  const columns = [...fieldsOf(table).map(({ name }) => name), 'extra'];
+  const columns = [...namesOf(table), 'extra'];
   const edits = columns.filter((name) => name !== 'id').map((name) => `${name} = excluded.${name}`);
   return [
     `INSERT INTO ${table} (${columns}) SELECT ${columns.map((_, at) => `value ->> ${at}`)}
      FROM jsonb_each(?) WHERE true ON CONFLICT (id) DO UPDATE SET ${edits}`,
-    [JSON.stringify(rows.map((row) => encodeRow(table, row)))],
+    [JSON.stringify(rows.map(encoderOf(table)))],
   ];
 }

@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk.js';
 import { editRow, mergeRows, newRowStamp } from '../../core/sync/merge.js';
 import { shapeProblem } from '../../core/sync/rowShape.js';
-import { fieldsOf, isKnownTable } from '../../core/sync/tables.js';
+import { isKnownTable } from '../../core/sync/tables.js';
 import { meanwhile } from './meanwhile.js';
 import { refreshMergedRecords } from './mergedRecordsCache.js';
 import { createReader, IN_LIST } from './reader.js';
-import { blankRow, upsertStatement } from './rowCodec.js';
+import { newRow, upsertStatement } from './rowCodec.js';
 
 const ROWS_PER_STATEMENT = 1000;
 
@@ -43,15 +43,6 @@ export function createWriter({ database, clock, newId, deviceCode }) {
 
   const queue = (table, row) => outgoing.set(`${table}/${row.id}`, [table, row]);
 
-  function newRow(table, patch) {
-    const row = { ...blankRow(table) };
-    for (const { name } of fieldsOf(table)) {
-      const value = patch[name];
-      if (value !== undefined) row[name] = value;
-    }
-    return Object.assign(row, newRowStamp(clock.now(), deviceCode));
-  }
-
   async function announce(table, rows) {
     if (rows.length === 0) return;
     touch(table, rows);
@@ -64,10 +55,13 @@ export function createWriter({ database, clock, newId, deviceCode }) {
     const ids = [...new Set(patches.map((patch) => patch.id))];
     const current = byId(await reader.rowsById(table, ids));
     const written = new Map();
+    const nowMs = clock.now();
     await runInParts(patches, (part) => {
       const rows = part.flatMap((patch) => {
         const held = current.get(patch.id);
-        const row = held ? editRow(table, held, patch, clock.now(), deviceCode) : newRow(table, patch);
+        const row = held
+          ? editRow(table, held, patch, nowMs, deviceCode)
+          : newRow(table, patch, newRowStamp(nowMs, deviceCode));
         if (row === held) return [];
         const problem = shapeProblem(table, row);
         if (problem) throw new TypeError(problem);
