@@ -227,7 +227,7 @@ test('the mic adds to a pasted list and corrects it, and the rate and khata that
   await expectTotal(page, /205/);
   await page.getByRole('button', { name: /^Pay/ }).click();
   await expect(page.getByRole('radio', { name: /Credit/ })).toBeChecked();
-  await expect(page.getByText('Ramesh Kumar').last()).toBeVisible();
+  await expect(page.getByText('Ramesh Kumar').filter({ visible: true }).last()).toBeVisible();
 });
 
 test('a product chosen for a word keeps its quantity, and is found first until it is forgotten', async ({
