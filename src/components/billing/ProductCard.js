@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatQty } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, radius, size, space, tones, type } from '../../styles/theme.js';
+import { colors, radius, size, space, TEXT_SCALE, tones, type } from '../../styles/theme.js';
 import { Pill } from '../common/Pill.js';
 import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
@@ -40,7 +40,7 @@ export const ProductCard = memo(function ProductCard({ product, inCartMilli, onP
         variant={compact ? 'small' : 'name'}
         style={!compact && styles.name}
       />
-      <Text variant="label" tone="primary">
+      <Text variant="label" tone="primary" style={compact && styles.besideCount}>
         {price}
       </Text>
       {!compact && <StockLeft product={product} />}
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
   photo: { height: size.target, marginTop: 2 },
   name: { flexGrow: 1, alignSelf: 'stretch', minHeight: type.name.lineHeight * 2 },
   count: { position: 'absolute', top: -space.sm, right: -space.xs },
+  besideCount: { marginRight: space.xl * TEXT_SCALE },
   countInside: { position: 'absolute', bottom: space.xs, right: space.xs },
 });

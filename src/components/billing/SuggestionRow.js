@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space, tones } from '../../styles/theme.js';
+import { View } from '../common/primitives';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { priceText } from './priceText.js';
@@ -14,6 +15,11 @@ const NAME_LENGTH = 120;
 // `highlighted` is the one that Enter adds.
 export const SuggestionRow = memo(function SuggestionRow({ product, highlighted, onPress }) {
   const { t } = useTranslation();
+  const price = (
+    <Text variant="strong" tone="primary">
+      {priceText(t, product.salePricePaise, product.unit)}
+    </Text>
+  );
   return (
     <Touchable
       testID="suggestion"
@@ -21,10 +27,14 @@ export const SuggestionRow = memo(function SuggestionRow({ product, highlighted,
       style={[styles.row, highlighted && styles.highlighted]}
     >
       <ProductName grow name={product.name} most={NAME_LENGTH} />
-      <StockLeft product={product} />
-      <Text variant="strong" tone="primary">
-        {priceText(t, product.salePricePaise, product.unit)}
-      </Text>
+      {product.tracked ? (
+        <View style={styles.figures}>
+          {price}
+          <StockLeft product={product} />
+        </View>
+      ) : (
+        price
+      )}
     </Touchable>
   );
 });
@@ -41,5 +51,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
     outlineOffset: -2,
   },
+  figures: { alignItems: 'flex-end' },
   highlighted: { backgroundColor: tones.primary.tint },
 });

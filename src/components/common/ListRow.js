@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, size, space } from '../../styles/theme.js';
+import { colors, size, space, TEXT_SCALE } from '../../styles/theme.js';
 import { fitName } from '../../utils/fitName.js';
 import { Icon } from './Icon.js';
 import { View } from './primitives';
@@ -11,10 +11,12 @@ const TITLE_LENGTH = 70;
 // `subtitle` is text or an element. `left` and `right` are elements; `icon` and `chevron` are short forms.
 export function ListRow({ title, subtitle, icon, left, right, chevron, tone, style, ...props }) {
   const Container = props.onPress ? Touchable : View;
+  // With large text, `right` goes below the words rather than squeeze them.
+  const mayWrap = TEXT_SCALE > 1 && !chevron;
   return (
-    <Container {...props} style={[styles.row, style]}>
+    <Container {...props} style={[styles.row, mayWrap && styles.wrapping, style]}>
       {icon ? <Icon name={icon} tone={tone ?? 'neutral'} /> : left}
-      <View style={styles.words}>
+      <View style={[styles.words, mayWrap && styles.roomyWords]}>
         <Text tone={tone}>{typeof title === 'string' ? fitName(title, TITLE_LENGTH).join('') : title}</Text>
         {typeof subtitle === 'string' ? (
           <Text variant="caption" tone="neutral" numberOfLines={3}>
@@ -44,4 +46,6 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   words: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: space.xs },
+  roomyWords: { minWidth: 100 * TEXT_SCALE },
 });

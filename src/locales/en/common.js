@@ -27,6 +27,8 @@ export const common = {
   settings: 'Settings',
   loading: 'Loading',
   searchForMore: 'Search to find the rest',
+  onlyHere: 'Only on this device',
+  backupDue: 'Only here: back it up',
   noMatch: 'No match',
   clearSearch: 'Clear search',
   searchState: 'Search for a state',

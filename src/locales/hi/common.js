@@ -27,6 +27,8 @@ export const common = {
   settings: 'सेटिंग',
   loading: 'खुल रहा है',
   searchForMore: 'बाकी सामान खोजकर पाएँ',
+  onlyHere: 'सिर्फ़ इस डिवाइस पर',
+  backupDue: 'सिर्फ़ यहीं है। बैकअप लें',
   noMatch: 'कुछ नहीं मिला',
   clearSearch: 'खोज साफ़ करें',
   searchState: 'राज्य खोजें',

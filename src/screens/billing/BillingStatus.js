@@ -32,7 +32,7 @@ function OnlyHere({ onPress }) {
   return (
     <Touchable onPress={onPress} style={[styles.item, styles.onlyHere, isDue && styles.due]}>
       <Text center variant="small" tone={isDue ? 'danger' : 'warning'}>
-        {t(isDue ? 'backupFile.due' : 'localShop.onlyHere')}
+        {t(isDue ? 'common.backupDue' : 'common.onlyHere')}
       </Text>
     </Touchable>
   );

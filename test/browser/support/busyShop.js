@@ -2,6 +2,9 @@ import { businessDay } from '../../../src/core/calendar/businessDay.js';
 import { EXPENSE_CATEGORIES } from '../../../src/core/expenses/expenseRules.js';
 import { sampleProducts } from '../../../src/core/products/sampleProducts.js';
 import { createExpenses } from '../../../src/services/expenses/expenses.js';
+import { supplierNamed } from '../../../src/services/purchases/suppliers.js';
+import { createReturns } from '../../../src/services/returns/returns.js';
+import { buy, sendOrder } from '../../support/stockShop.js';
 import { COUNTER_SHOP } from './counterShop.js';
 
 const HOUR_MS = 3_600_000;
@@ -33,7 +36,38 @@ async function trade(shop, { products, customers }) {
     await shop.use(createExpenses).save(expense);
   }
   const [bill] = await shop.store.all('SELECT id FROM bills ORDER BY totalPaise DESC');
-  return { productId: products[0].id, customerId: customers[0].id, billId: bill.id };
+  const [line] = await shop.store.all('SELECT id FROM billLines WHERE billId = ?', [bill.id]);
+  const taken = await shop
+    .use(createReturns)
+    .save({ billId: bill.id, items: [{ lineId: line.id, qtyMilli: 1000 }] });
+  const { id: supplierId } = await shop.store.write((tx) =>
+    supplierNamed(tx, { name: 'Agarwal Wholesale Distributors' }, shop),
+  );
+  const purchase = await buy(
+    shop,
+    [
+      [products[0], 12, 10_400],
+      [products[2], 50, 41],
+    ],
+    { supplierId },
+  );
+  const order = await sendOrder(
+    shop,
+    [
+      [products[1], 24],
+      [products[3], 10],
+    ],
+    supplierId,
+  );
+  return {
+    productId: products[0].id,
+    customerId: customers[0].id,
+    billId: bill.id,
+    returnId: taken.id,
+    supplierId,
+    purchaseId: purchase.id,
+    orderId: order.id,
+  };
 }
 
 /** For `openShop`: a shop with something on every screen, with long names and lakh-sized amounts. */

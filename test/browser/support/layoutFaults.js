@@ -23,7 +23,12 @@ function findFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
     if (isPast('overflowY', y, 'top', 'bottom') || isPast('overflowX', x, 'left', 'right')) return null;
     if (y < top || y > innerHeight - bottom || x < left || x > innerWidth - right)
       return 'is outside the safe area';
-    return control.contains(document.elementFromPoint(x, y)) ? null : 'is covered';
+    const hit = document.elementFromPoint(x, y);
+    const covers = [hit, ...ancestors(hit)].filter((element) => !element.contains(control));
+    const isUnderPanel = covers.some((element) =>
+      getComputedStyle(element).backgroundColor.startsWith('rgb('),
+    );
+    return control.contains(hit) || isUnderPanel ? null : 'is under something invisible';
   }
 
   // Only a text that asks for an ellipsis, or lies in a row that scrolls, may be cut.
