@@ -101,7 +101,6 @@ export const drafts = {
 export const localShop = {
   start: 'Start without an account',
   startHint: 'No internet needed. You can sign in later.',
-  onlyHere: 'Only on this device',
   warning:
     'This shop is only on this device. If the device is lost or the app’s data is cleared, only a backup file brings it back.',
   signIn: 'Sign in to sync',
@@ -126,7 +125,6 @@ export const backupFile = {
   title: 'Backup',
   none: 'No backup file yet',
   last: 'Last backup file: {{when}}',
-  due: 'Only here: back it up',
   dueMessage: 'A week of work is only on this device, and in no backup. Make a backup file now.',
   make: 'Make a backup file',
   makeMessage:

@@ -33,7 +33,7 @@ export function SignInScreen() {
               chevron
               icon="storefront-outline"
               title={copy.name ?? t('account.shopSection')}
-              subtitle={`${t('localShop.onlyHere')} · ${copy.deviceCode}`}
+              subtitle={`${t('common.onlyHere')} · ${copy.deviceCode}`}
               onPress={() => attempt(() => local.open(copy))}
             />
           ))}

@@ -2,6 +2,7 @@
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
 import { MIGRATIONS } from '../database/migrations/index.js';
+import { followCorrections } from '../purchases/purchaseRecords.js';
 import { beginResend } from '../sync/resend.js';
 import { LAST_BACKUP_FILE } from './backupReminder.js';
 import { enterLocalCopy, newLocalCopy } from './localShops.js';
@@ -55,6 +56,7 @@ export const restoreBackupFile = (session, { file, cipher, password, onProgress 
         onProgress?.(done / about.partCount);
       }
       if (done !== about.partCount) throw damaged();
+      await store.write(followCorrections);
       // None of it is in the outbox, and signing in must upload it all.
       await beginResend(store);
       await store.write((tx) => tx.setLocal(LAST_BACKUP_FILE, { madeAt: about.madeAt }));

@@ -2,6 +2,7 @@
 import { InputError } from '../../core/InputError.js';
 import { drawOwnCode } from '../../core/session/ownDeviceCode.js';
 import { ApiError, hasCode } from '../api/ApiError.js';
+import { followCorrections } from '../purchases/purchaseRecords.js';
 import { beginResend } from '../sync/resend.js';
 import { loadPart, shopParts } from './shopParts.js';
 
@@ -61,6 +62,7 @@ async function absorb(services, other) {
   await other.store.read(async (reader) => {
     for await (const part of shopParts(reader)) await services.store.write((tx) => loadPart(tx, part));
   });
+  await services.store.write(followCorrections);
   await beginResend(services.store);
 }
 

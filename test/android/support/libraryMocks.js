@@ -24,8 +24,8 @@ jest.mock('expo-crypto', () => {
 });
 
 // The library's own web half stands in for its Android half.
-jest.mock('../../../node_modules/expo-crypto/src/aes/ExpoCryptoAES.ts', () =>
-  require('../../../node_modules/expo-crypto/src/aes/ExpoCryptoAES.web.ts'),
+jest.mock('../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.js', () =>
+  require('../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web.js'),
 );
 
 jest.mock('expo-task-manager', () => {

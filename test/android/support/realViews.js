@@ -3,7 +3,13 @@
 
 jest.unmock('react-native/Libraries/Components/ScrollView/ScrollView');
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
-jest.unmock('@gorhom/bottom-sheet');
+jest.unmock('react-native/Libraries/Components/View/ViewNativeComponent');
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  dispatchCommand() {},
+}));
+// From its source, as Metro takes it.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
 jest.mock('react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent', () => {
   const { Component, createElement } = require('react');
