@@ -158,7 +158,8 @@ test('the camera counts a code in view once, and has a torch', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   const shop = await openBilling();
   await press('Scan a barcode');
-  const { onBarcodeScanned, barcodeScannerSettings } = (await screen.findByTestId('camera')).props;
+  const { onLayout, onBarcodeScanned, barcodeScannerSettings } = (await screen.findByTestId('camera')).props;
+  onLayout({ nativeEvent: { layout: { width: 360, height: 168 } } });
   expect(barcodeScannerSettings.barcodeTypes).toEqual([
     'ean13',
     'ean8',
@@ -170,7 +171,9 @@ test('the camera counts a code in view once, and has a torch', async () => {
     'datamatrix',
     'qr',
   ]);
-  await act(() => [1, 2, 3].forEach(() => onBarcodeScanned({ data: SUGAR.barcode })));
+  await act(() =>
+    [1, 2, 3].forEach(() => onBarcodeScanned({ data: SUGAR.barcode, cornerPoints: [{ x: 180, y: 80 }] })),
+  );
   await press('Turn the torch on');
   expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
   await act(() => shop.use(createCounterInput).inTurn(() => {}));

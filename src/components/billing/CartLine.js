@@ -7,10 +7,13 @@ import { colors, HAS_MOUSE, radius, size, space, tones } from '../../styles/them
 import { quantityText } from '../../utils/quantityText.js';
 import { Icon } from '../common/Icon.js';
 import { View } from '../common/primitives';
+import { ProductName } from '../common/ProductName.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { LineChoices } from './LineChoices.js';
 import { priceText } from './priceText.js';
+
+const NAME_LENGTH = 60;
 
 function Step({ icon, tone, ...props }) {
   return (
@@ -57,9 +60,7 @@ export const CartLine = memo(function CartLine({ ref, ...props }) {
     <View ref={ref} testID="cart-line" style={[styles.line, active && styles.active]}>
       <View style={styles.row}>
         <Touchable onPress={() => actions.edit(line)} style={styles.words}>
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
+          <ProductName variant="label" name={name} most={NAME_LENGTH} />
           <View style={styles.figures}>
             <Text grow variant="caption" tone={discountPaise > 0 ? 'success' : 'neutral'}>
               {termsText(t, props)}

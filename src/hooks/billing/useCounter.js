@@ -21,15 +21,30 @@ export const NEVER = () => false;
 export const WHILE_SELLING = ({ stage }) => stage !== 'done';
 export const WHILE_PAYING = ({ stage }) => stage === 'payment';
 
+// The parts that can wait share one redraw.
+function createLateRedraws() {
+  const waiting = new Set();
+  function redraw() {
+    const listeners = [...waiting];
+    waiting.clear();
+    listeners.forEach((listener) => listener());
+  }
+  return (listener) => {
+    if (waiting.size === 0) afterFrame(redraw);
+    waiting.add(listener);
+  };
+}
+
 const whole = (state) => state;
 
 // The counter's state, or what `select` takes from it. Unless `isUrgent(state)`, the caller is redrawn after the
 // frame, so that what the owner is waiting for never waits for a part that is out of sight.
 export function useCounterState(isUrgent = ALWAYS, select = whole) {
   const { state } = useCounter();
+  const redrawLater = useService(createLateRedraws);
   const subscribe = useCallback(
-    (listener) => state.subscribe((now) => (isUrgent(now) ? listener() : afterFrame(listener))),
-    [state, isUrgent],
+    (listener) => state.subscribe((now) => (isUrgent(now) ? listener() : redrawLater(listener))),
+    [state, isUrgent, redrawLater],
   );
   return useSyncExternalStore(subscribe, () => select(state.get()));
 }
