@@ -2,6 +2,7 @@ import { pngOf } from '../support/pngOf.js';
 import { readProductCodes, readQrCodes } from '../support/readQr.js';
 import { readTypeface } from '../support/receiptFont.js';
 import { GST_SHOP, slipFor } from '../support/receipts.js';
+import { finishBrokenJob } from '../../src/core/receipt/escpos/commands.js';
 import { encodeSlip } from '../../src/core/receipt/escpos/encodeSlip.js';
 import { centred, heading, text } from '../../src/core/receipt/slip.js';
 import { createI18n } from '../../src/locales/createI18n.js';
@@ -86,6 +87,8 @@ test('check 9: Print with no printer opens the picker; with Bluetooth off the bi
   expect(printer.receivedBytes).toBe(0);
 
   await page.reload();
+  await page.getByRole('tab', { name: /Bills/ }).click();
+  await page.getByText(/-000001/).click();
   await expect(page.getByRole('group', { name: 'Bill preview' })).toContainText('TOTAL₹48.00');
 });
 
@@ -138,7 +141,7 @@ test('an old bill goes through Web Bluetooth as the original, then once for a do
   await expectSent(page);
   expect(printer.paper.marks).toHaveLength(original.length + expected.length);
 
-  printer.breakLinkAfterBytes = 500;
+  printer.breakLinkAfterBytes = finishBrokenJob().length + 500;
   await button(page, 'Reprint').click();
   await expect(page.getByRole('alert')).toContainText('only a part may have printed');
   await expectAccessible(page);
@@ -152,7 +155,7 @@ test('three sales with the printer off wait through a reload, and print when it 
   openShop,
 }) => {
   await openShop(SHOP);
-  const printer = await emulatePrinter(page);
+  const switchedOff = await emulatePrinter(page);
   await page.goto('/printer');
   await page.getByRole('switch', { name: 'Print automatically' }).click();
   await button(page, 'Choose printer').click();
@@ -161,7 +164,7 @@ test('three sales with the printer off wait through a reload, and print when it 
   await expectAccessible(page);
   await button(page, 'Back').click();
 
-  printer.inRange = false;
+  switchedOff.inRange = false;
   for (let count = 0; count < 3; count++) {
     await sellSugar(page);
     await button(page, 'New bill').click();
@@ -176,7 +179,8 @@ test('three sales with the printer off wait through a reload, and print when it 
   await expect(unprinted).toBeVisible();
   await expectAccessible(page);
 
-  printer.inRange = true;
+  await switchedOff.remove();
+  const printer = await emulatePrinter(page);
   await button(page, 'Print now').click();
   // A browser forgets its Bluetooth LE printer at a reload.
   await chooseNearby(page);

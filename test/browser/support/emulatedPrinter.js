@@ -63,5 +63,7 @@ export async function emulatePrinter(page, { state = 'powered-on' } = {}) {
   });
 
   printer.setRadio = (next) => radio('setSimulatedCentralState', { state: (state = next) });
+  // Its adapter, once used, does not outlast a reload, and only one can be emulated at a time.
+  printer.remove = () => radio('disable').then(() => Promise.all([browser.detach(), tab.detach()]));
   return printer;
 }
