@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { withTemporaryFolder } from '../../scripts/support/temporaryFolder.js';
+import { createAccountApi } from '../../src/services/api/accountApi.js';
 import { openLocalShop } from '../../src/services/session/localShops.js';
+import { pushOutbox } from '../../src/services/sync/push.js';
 import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
 import { checkBillsAreWhole, checkOutboxIsEmptyOrFailed, checkSameRows } from './checks.js';
 import * as events from './events.js';
@@ -85,6 +87,8 @@ async function settle(world) {
   world.isCalm = true;
   await syncEveryDevice(world);
   for (const device of world.devices) {
+    // What a pull brings can queue work of its own, which the next push sends.
+    await pushOutbox({ store: device.shop.store, api: device.shop.use(createAccountApi) });
     await checkOutboxIsEmptyOrFailed(device.shop, await device.shop.use(createSyncEngine).readFailed());
     await events.retryFailed(world, device);
   }

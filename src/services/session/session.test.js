@@ -186,6 +186,7 @@ test('devices with no session learn of a deletion, and nothing else wipes them',
 test('signing out names each kind of unfinished work, and keeps it', async (t) => {
   const { device, sugar } = await openSyncedShop(t);
   const counter = device.shop.use(createCounter);
+  await counter.ready();
   await counter.add([{ product: sugar }]);
   counter.hold();
   await counter.add([{ product: sugar }]);
