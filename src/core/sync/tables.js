@@ -1,4 +1,5 @@
 import { BILLING_TABLES } from './tables/billing.js';
+import { DRAWER_TABLES } from './tables/drawer.js';
 import { EXPENSES_TABLES } from './tables/expenses.js';
 import { KHATA_TABLES } from './tables/khata.js';
 import { MERGES_TABLES } from './tables/merges.js';
@@ -23,6 +24,7 @@ const DECLARED = {
   ...EXPENSES_TABLES,
   ...SEARCH_TABLES,
   ...PRINTING_TABLES,
+  ...DRAWER_TABLES,
 };
 
 const STAMP = { id: 'text', updatedAt: 'integer', updatedBy: 'text' };

@@ -13,6 +13,8 @@ export const SHOP_TABLES = {
     footer: 'text?',
     language: 'text?', // with paperWidth, what a device uses until it chooses for itself
     paperWidth: 'integer?',
+    pinHash: 'text? @pin', // see core/lock/secrets.js
+    recoveryHash: 'text? @pin',
     originId: 'text?', // lasts through backup files and sign-ins, and tells copies of one shop from other shops
     createdAt: 'integer',
   },

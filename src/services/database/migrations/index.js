@@ -11,6 +11,7 @@ import { returns } from './010-returns.js';
 import { purchases } from './011-purchases.js';
 import { learnedWords } from './012-learned-words.js';
 import { printState } from './013-print-state.js';
+import { drawerAndPin } from './014-drawer-and-pin.js';
 
 // A database's version is how many of these it has run. A released one never changes: add another.
 export const MIGRATIONS = [
@@ -27,4 +28,5 @@ export const MIGRATIONS = [
   purchases,
   learnedWords,
   printState,
+  drawerAndPin,
 ];
