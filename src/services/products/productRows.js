@@ -6,12 +6,14 @@ import { IN_LIST } from '../database/reader.js';
 import { exactCostSql, stockSql } from '../stock/stockSql.js';
 import { keptIdOf } from '../sync/merges.js';
 
-const column = ({ name, type }) =>
-  `'${name}', ${type === 'boolean' ? `json(iif(p.${name}, 'true', 'false'))` : `p.${name}`}`;
-
-const OWN_COLUMNS = fieldsOf('products')
-  .filter(({ name, group }) => group !== '@oldPrice' && name !== 'categoryId')
-  .map(column);
+const OWN_COLUMNS = Object.fromEntries(
+  fieldsOf('products')
+    .filter(({ group }) => group !== '@oldPrice')
+    .map(({ name, type }) => [
+      name,
+      type === 'boolean' ? `json(iif(p.${name}, 'true', 'false'))` : `p.${name}`,
+    ]),
+);
 
 // The product's rows in `table`, and those of any product merged into it.
 function listOf(table, fields, more = '') {
@@ -49,20 +51,26 @@ const OLD_PRICE = `CASE
   ELSE json_object('mrpPaise', p.oldMrpPaise, 'salePricePaise', p.oldSalePricePaise,
     'leftMilli', iif(p.tracked, min(p.oldStockMilli - ${SOLD_AT_OLD_MRP}, ${stockSql('p')}), NULL)) END`;
 
-// A page comes as one JSON text, which is far quicker to bring from the database's thread than as many rows.
+const COLUMNS = {
+  ...OWN_COLUMNS,
+  categoryId: 'categories.id',
+  category: 'categories.name',
+  keptId: 'mergedRecords.keptId',
+  barcodes: listOf('productCodes', ['code', 'packId', 'isScaleItem', 'createdAt'], MERGED_FIRST_CODES),
+  packs: listOf('packs', ['id', 'name', 'factorMilli', 'salePricePaise', 'mrpPaise', 'productId']),
+  oldPrice: `json(${OLD_PRICE})`,
+  stockMilli: stockSql('p'),
+  exactCostPaise: exactCostSql('p'),
+  salesCount: `coalesce(productSales.salesCount, 0) + (
+    SELECT coalesce(sum(theirs.salesCount), 0) FROM mergedRecords AS gone
+    CROSS JOIN productSales AS theirs ON theirs.productId = gone.id WHERE gone.keptId = p.id)`,
+};
+const NAMES = Object.keys(COLUMNS);
+const BLANK = Object.fromEntries([...NAMES, 'scaleItems'].map((name) => [name, null]));
+
+// A page comes as one JSON text of bare values, which is far quicker to bring from the database's thread than rows.
 const pageOf = (picked) => `
-  SELECT max(p.rowid) AS lastRowId, json_group_array(json_object(${OWN_COLUMNS},
-    'categoryId', categories.id,
-    'category', categories.name,
-    'keptId', mergedRecords.keptId,
-    'barcodes', ${listOf('productCodes', ['code', 'packId', 'isScaleItem', 'createdAt'], MERGED_FIRST_CODES)},
-    'packs', ${listOf('packs', ['id', 'name', 'factorMilli', 'salePricePaise', 'mrpPaise', 'productId'])},
-    'oldPrice', json(${OLD_PRICE}),
-    'stockMilli', ${stockSql('p')},
-    'exactCostPaise', ${exactCostSql('p')},
-    'salesCount', coalesce(productSales.salesCount, 0) + (
-      SELECT coalesce(sum(theirs.salesCount), 0) FROM mergedRecords AS gone
-      CROSS JOIN productSales AS theirs ON theirs.productId = gone.id WHERE gone.keptId = p.id))) AS products
+  SELECT max(p.rowid) AS lastRowId, json_group_array(json_array(${Object.values(COLUMNS)})) AS products
   FROM (${picked}) AS picked
   CROSS JOIN products AS p ON p.rowid = picked.productRowId
   LEFT JOIN categories ON categories.id = ${keptIdOf('p.categoryId')} AND NOT categories.deleted
@@ -82,8 +90,10 @@ function packsOf(product, codesWhere) {
   return joinPacks(packs);
 }
 
-// Fills the parsed record in place, since copying 50,000 of them is felt. A deleted pack's codes go with it.
-function complete(product) {
+// A deleted pack's codes go with it.
+function productOf(values) {
+  const product = { ...BLANK };
+  for (let at = 0; at < NAMES.length; at += 1) if (values[at] !== null) product[NAMES[at]] = values[at];
   const codes = product.barcodes ? sortBy(product.barcodes, 'createdAt', 'code') : NONE;
   const codesWhere = (isWanted) => codes.filter(isWanted).map(({ code }) => code);
   const later = codesWhere(({ packId, isScaleItem }) => !packId && !isScaleItem);
@@ -104,7 +114,7 @@ function complete(product) {
 export function createProductRows(reader) {
   async function read(clause, params) {
     const { products, lastRowId } = await reader.first(pageOf(`${PICK} ${clause}`), params);
-    return { products: JSON.parse(products).map(complete), lastRowId };
+    return { products: JSON.parse(products).map(productOf), lastRowId };
   }
 
   return {
