@@ -8,6 +8,7 @@ import { quantityText } from '../../utils/quantityText.js';
 import { IconButton } from '../common/IconButton.js';
 import { Row } from '../common/Layout.js';
 import { Pill } from '../common/Pill.js';
+import { ProductName } from '../common/ProductName.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { boughtText, joined } from '../purchases/purchaseWords.js';
@@ -51,9 +52,7 @@ export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle,
       />
       <Touchable onPress={() => onOpen(product)} style={styles.words}>
         <Row>
-          <Text grow numberOfLines={2}>
-            {product.name}
-          </Text>
+          <ProductName grow name={product.name} most={60} />
           <Pill {...urgencyOf(t, item)} />
         </Row>
         <Text variant="caption" tone="neutral">

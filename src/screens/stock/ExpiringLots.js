@@ -20,6 +20,7 @@ import { useExpiring } from '../../hooks/stock/useStockFigures.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { quantityText } from '../../utils/quantityText.js';
 import { ProductCardRow } from '../products/ProductCardRow.js';
+import { NoticesBanner } from './LowStockItems.js';
 
 const URGENT_DAYS = 7;
 
@@ -104,7 +105,12 @@ export function ExpiringLots() {
   );
   return (
     <>
-      <CardList data={query.data} renderItem={renderLot} ListHeaderComponent={header} />
+      <CardList
+        data={query.data}
+        renderItem={renderLot}
+        ListHeaderComponent={header}
+        ListFooterComponent={NoticesBanner}
+      />
       {opened && <LotDialog lot={opened} onClose={() => setOpened(null)} />}
     </>
   );

@@ -21,7 +21,7 @@ import { useNoticePermission } from '../../hooks/stock/useNoticePermission.js';
 import { useLowStockItems } from '../../hooks/stock/useStockFigures.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 
-function NoticesBanner() {
+export function NoticesBanner() {
   const { t } = useTranslation();
   const { permission, ask } = useNoticePermission();
   if (permission === 'denied') return <Banner tone="neutral" message={t('stock.low.noticesOff')} />;

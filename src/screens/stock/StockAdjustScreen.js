@@ -3,7 +3,7 @@ import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Icon } from '../../components/common/Icon.js';
 import { Card, Row } from '../../components/common/Layout.js';
-import { Text } from '../../components/common/Text.js';
+import { ProductName } from '../../components/common/ProductName.js';
 import { Figure } from '../../components/stock/Figure.js';
 import { LEVEL_TONES } from '../../components/stock/stockLevels.js';
 import { stockLevel } from '../../core/stock/level.js';
@@ -24,9 +24,7 @@ function Result({ product, deltaMilli }) {
     <Card>
       <Row gap="md">
         <ProductPicture product={product} />
-        <Text grow variant="strong" numberOfLines={2}>
-          {product.name}
-        </Text>
+        <ProductName grow variant="strong" name={product.name} most={60} />
       </Row>
       <Row gap="lg" aria-live="polite">
         <Figure

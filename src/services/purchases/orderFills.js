@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import { fillOrders } from '../../core/purchases/orderFills.js';
 import { SHELVES } from '../stock/memos.js';
+import { shelfIdsSql } from '../stock/stockSql.js';
 import { keptIdOf } from '../sync/merges.js';
 
 // After a first sync every product is stale, and a bill must not wait for them all.
@@ -20,7 +21,12 @@ const ARRIVALS = `
   LEFT JOIN standingPurchases ON firstId = refId
   WHERE reason IN ('purchase', 'damage') AND reason != 'damage' AND deltaMilli > 0`;
 
+const SKIP_UNORDERED = `
+  DELETE FROM staleFills WHERE NOT EXISTS (
+    SELECT 1 FROM orderLines WHERE orderLines.productId IN ${shelfIdsSql('staleFills.productId')})`;
+
 async function fillSome(tx) {
+  await tx.run(SKIP_UNORDERED);
   const { ids } = await tx.first(
     `SELECT json_group_array(DISTINCT ${keptIdOf('stale.productId')}) AS ids FROM (${SOME_STALE}) AS stale`,
   );

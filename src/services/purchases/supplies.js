@@ -41,7 +41,7 @@ const PAID = latestItems(
 // It `isRetyped` if the owner has typed a cost since.
 export async function readLastPaid(reader, productIds, supplierId = null) {
   const from = async (id) => JSON.parse((await reader.first(PAID, [JSON.stringify(productIds), id])).list);
-  return new Map([...(await from(null)), ...(supplierId ? await from(supplierId) : [])]);
+  return new Map((await Promise.all([from(null), supplierId ? from(supplierId) : []])).flat());
 }
 
 // Who last supplied each product, in what pack, and how long they take.
