@@ -62,7 +62,7 @@ test('a discount larger than what is left of the bill must be settled before pay
   await expect(page.getByTestId('payment-total')).toHaveText('₹30.00');
 });
 
-test('a scan takes the credit limit question away with the sheet', async ({ page }) => {
+test('a scan waits in sight for the answer to the credit limit question', async ({ page }) => {
   await addBySearch(page, 'tea');
   await addBySearch(page, 'tea');
   await button(page, 'Pay').click();
@@ -72,6 +72,8 @@ test('a scan takes the credit limit question away with the sheet', async ({ page
   await button(page, 'Confirm').click();
   await expect(button(page, 'Give credit anyway')).toBeVisible();
   await scanByKeyboard(page, SOAP.barcode);
+  await expect(page.getByText('1 scanned item will be added once you answer.')).toBeVisible();
+  await button(page, 'Cancel').click();
   await expectTotal(page, '₹235.00');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
@@ -81,7 +83,7 @@ test('letters typed while a bill is being saved start the next one', async ({ pa
   await button(page, 'Pay').click();
   await expect(field(page, 'Cash received')).toBeFocused();
   await page.keyboard.type('\nne');
-  await expect(page.getByTestId('payment-total')).toHaveCount(0);
+  await expect(page.getByTestId('payment-total')).toBeHidden();
   await page.keyboard.type('em');
   await expect(searchBox(page)).toHaveValue('neem');
 });

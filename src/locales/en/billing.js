@@ -4,6 +4,8 @@ export const scanner = {
   close: 'Close the camera',
   notHere: 'Nothing is scanned here. Go to Billing to sell it.',
   again: '{{code}} was not added. Finish this, then scan it again.',
+  waiting_one: '1 scanned item will be added once you answer.',
+  waiting_other: '{{count}} scanned items will be added once you answer.',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   denied:

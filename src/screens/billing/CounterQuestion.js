@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { KeyHint } from '../../components/common/KeyHint.js';
@@ -30,7 +31,16 @@ function itemWords(t, item, options) {
   return { title: title ?? amount, subtitle: more.join(' · ') || null };
 }
 
-function WhichItem({ options, row, code, actions, onClose }) {
+function WaitingScans({ scans }) {
+  const { t } = useTranslation();
+  return (
+    <ScannerInput>
+      {scans?.length > 0 && <Banner tone="warning" message={t('scanner.waiting', { count: scans.length })} />}
+    </ScannerInput>
+  );
+}
+
+function WhichItem({ options, row, code, scans, actions, onClose }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   return (
@@ -52,7 +62,7 @@ function WhichItem({ options, row, code, actions, onClose }) {
           />
         ))}
       </Card>
-      <ScannerInput />
+      <WaitingScans scans={scans} />
     </Dialog>
   );
 }
@@ -86,7 +96,7 @@ const cancelButton = (t) => ({ label: t('common.cancel'), kind: 'outlined', tone
 export const overLimitText = (t, { name, creditLimitPaise }, overPaise) =>
   t('payment.overLimit', { name, amount: formatRupees(overPaise), limit: formatRupees(creditLimitPaise) });
 
-function Question({ name, options, row, actions, onClose, ...facts }) {
+function Question({ name, options, row, scans, actions, onClose, ...facts }) {
   const { t } = useTranslation();
   const wide = useIsWide();
   const doubtText = useClockDoubt()?.message;
@@ -108,7 +118,7 @@ function Question({ name, options, row, actions, onClose, ...facts }) {
           {t('payment.answerByKeys')}
         </Text>
       )}
-      <ScannerInput />
+      <WaitingScans scans={scans} />
     </Dialog>
   );
 }

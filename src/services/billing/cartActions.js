@@ -58,7 +58,10 @@ export function createCartActions({ store, use }) {
   async function scan(code) {
     const { options, scans } = prompts.dialog.get() ?? {};
     // Which bill it is for may depend on the answer.
-    if (options) return scans?.length < MAX_WAITING_SCANS ? void scans.push(code) : refuseScan(code);
+    if (options)
+      return scans?.length < MAX_WAITING_SCANS
+        ? prompts.change({ scans: [...scans, code] })
+        : refuseScan(code);
     const items = (await catalogue.readCode(code)).map(scannedItem);
     leaveSearch();
     if (items.length === 1) return add(items);
