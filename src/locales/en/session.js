@@ -61,7 +61,7 @@ export const account = {
   othersSignedOut: 'Other devices are signed out',
   delete: 'Delete all data',
   deleteMessage:
-    'This deletes every bill, product, customer and photo from the server and from all your devices. It cannot be undone, and it needs internet.',
+    'This deletes every bill, product, customer and photo from the server and from all your devices. It cannot be undone, and it needs internet. Older server backups hold a copy until they are removed.',
   deleteLabel: 'Type DELETE to confirm',
   deleteMismatch: 'Type the word DELETE',
   signOutMessage:
