@@ -46,8 +46,10 @@ function PayDialog({ supplier, entry, onClose }) {
     initial: entry
       ? { ...entry, amountPaise: Math.abs(entry.amountPaise), isRefund: entry.amountPaise > 0 }
       : { day: dates.today, amountPaise: supplier.balancePaise > 0 ? supplier.balancePaise : null },
-    onSave: (values) =>
-      (entry ? suppliers.correctPayment(entry.id, values) : suppliers.pay(supplier.id, values)).then(onClose),
+    onSave: (values, edited) =>
+      (entry ? suppliers.correctPayment(entry.id, values, edited) : suppliers.pay(supplier.id, values)).then(
+        onClose,
+      ),
   });
 
   async function remove() {

@@ -45,6 +45,11 @@ test('what is not paid is the supplier’s khata, and each payment reaches its o
   shop.clock.advance(DAY_MS);
   const paid = await suppliers.pay(supplierId, { amountPaise: 50_000, mode: 'cash' });
   await suppliers.correctPayment(paid.id, { amountPaise: 20_000, mode: 'upi', day: FIRST_DAY.from });
+  await suppliers.correctPayment(
+    paid.id,
+    { amountPaise: 50_000, mode: 'cash', note: 'Part' },
+    { note: 'Part' },
+  );
   assert.equal((await figures()).owed, 1070);
   assert.deepEqual(await readSupplierPayments(shop.store, FIRST_DAY), {
     cashPaise: 40_000,

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import { nameKey } from '../../core/imports/text.js';
 import { InputError } from '../../core/InputError.js';
 import { ledgerEntry } from '../../core/khata/entries.js';
@@ -77,6 +78,11 @@ export function createSuppliers({ store, clock, newId, use }) {
     note,
   });
 
+  async function correctPayment(entryId, payment, edited = payment) {
+    const names = Object.keys(edited).map((name) => (name === 'isRefund' ? 'amountPaise' : name));
+    if (names.length > 0) await khata.correct(entryId, pick(asEntry(payment), names));
+  }
+
   return {
     list: () => store.all(`${LISTED} ORDER BY name COLLATE NOCASE`),
     get,
@@ -85,7 +91,7 @@ export function createSuppliers({ store, clock, newId, use }) {
     remove,
     entries: khata.latestEntries,
     pay: (supplierId, payment) => khata.add(supplierId, { type: 'supplier_payment', ...asEntry(payment) }),
-    correctPayment: (entryId, payment) => khata.correct(entryId, asEntry(payment)),
+    correctPayment,
     removePayment: khata.remove,
   };
 }
