@@ -1,5 +1,6 @@
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useEffect, useState } from 'react';
+import { Activity, createContext, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { createCounter } from '../services/billing/counter.js';
 import { createCatalogue } from '../services/products/catalogue.js';
 import { createShopChoices } from '../services/shop/shopChoices.js';
@@ -26,6 +27,17 @@ async function refreshQueries(queryClient, changes) {
   await queryClient.cancelQueries(filter);
   await queryClient.invalidateQueries(filter);
 }
+
+const BLANK_SHOP = { name: '' };
+
+// A browser spends much of a first render on running modules and compiling styles. This does that while the first
+// reads are awaited. It shows nothing, runs no effects, gives way to any other work and is then thrown away.
+const Rehearsal = ({ children }) =>
+  Platform.OS === 'web' && (
+    <Activity mode="hidden">
+      <ShopContext value={BLANK_SHOP}>{children}</ShopContext>
+    </Activity>
+  );
 
 export function ShopProvider({ services, children }) {
   const [queryClient] = useState(createQueryClient);
@@ -55,11 +67,14 @@ export function ShopProvider({ services, children }) {
     });
   }, [services, queryClient]);
 
-  if (!started || shop === undefined) return null;
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <ShopContext value={shop}>{children}</ShopContext>
+        {started && shop !== undefined ? (
+          <ShopContext value={shop}>{children}</ShopContext>
+        ) : (
+          <Rehearsal>{children}</Rehearsal>
+        )}
       </QueryClientProvider>
     </ServicesContext>
   );

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -9,7 +9,6 @@ import { Overlay } from './Overlay.js';
 import { KeyboardAvoidingView, ScrollView, View } from './primitives';
 import { Text } from './Text.js';
 import { useBackGesture } from './useBackGesture.js';
-import { useFocusReturn } from './useFocusReturn.js';
 
 // False in a screen that Back or a notice has left. Its dialog waits there, and doesn't cover the next one.
 export const ScreenShownContext = createContext(true);
@@ -17,6 +16,18 @@ export const ScreenShownContext = createContext(true);
 // Render it only while it is open. The children scroll between `header` and the row of `actions`.
 // `tall` fixes the height, for a list that changes as one types. A stray tap outside never closes it.
 export const Dialog = (props) => (use(ScreenShownContext) ? <ShownDialog {...props} /> : null);
+
+// Gives a browser's focus back to what had it before a dialog opened. The Modal looks too late for that
+// when a field inside has `autoFocus`.
+function useFocusReturn() {
+  const [opener] = useState(() => globalThis.document?.activeElement);
+  useEffect(
+    () => () => {
+      if (opener && document.activeElement === document.body) opener.focus();
+    },
+    [opener],
+  );
+}
 
 function ShownDialog({ title, header, actions, tall, onClose, children }) {
   const { t } = useTranslation();
