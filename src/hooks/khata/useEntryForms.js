@@ -60,7 +60,8 @@ export function useCorrectionForm(entry, customerId, onSaved) {
     },
     async onSave({ sign, amountPaise }, edited) {
       if (Object.keys(edited).length > 0) {
-        await khata.correct(entry.id, { ...edited, amountPaise: sign * amountPaise });
+        const amount = ('sign' in edited || 'amountPaise' in edited) && { amountPaise: sign * amountPaise };
+        await khata.correct(entry.id, { ...edited, ...amount });
         toast.show(t('khata.corrected'), { tone: 'success' });
       }
       onSaved();

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { createCustomers } from '../../services/khata/customers.js';
+import { createKhata } from '../../services/khata/khata.js';
 import { CustomerDetailScreen } from './CustomerDetailScreen.js';
 import { CustomerFormScreen } from './CustomerFormScreen.js';
 import { CustomersScreen } from './CustomersScreen.js';
@@ -63,4 +64,19 @@ test('an edit keeps what another device changed while the form was open', async 
   await press('Save');
   await screen.findByRole('heading', { name: 'Ramesh Kumar' });
   expect(await customers.get(id)).toMatchObject({ creditLimitPaise: 50000, stateCode: '27' });
+});
+
+test('correcting a note keeps an amount that was corrected while the form was open', async () => {
+  const shop = await openTestShop();
+  const khata = shop.use(createKhata);
+  const { id: customerId } = await shop.addCustomer({ name: 'Ramesh' });
+  const { id } = await khata.receivePayment(customerId, { amountPaise: 400000, mode: 'cash' });
+  await renderScreens(shop, { CustomerDetail: CustomerDetailScreen }, { params: { customerId } });
+  await press(/Payment · Cash/);
+  await press('Correct');
+  await fill('Note', 'For December');
+  await act(() => khata.correct(id, { amountPaise: -40000 }));
+  await press('Save');
+  await screen.findByText('For December');
+  expect(await khata.line(id)).toMatchObject({ amountPaise: -40000, note: 'For December' });
 });
