@@ -9,7 +9,7 @@ import { MonthCalendar } from './MonthCalendar.js';
 export function PeriodDialog({ period, today, onChange, onClose }) {
   const { t } = useTranslation();
   const [firstDay, setFirstDay] = useState(null);
-  const Calendar = ['month', 'year'].includes(period.kind) ? MonthCalendar : DayCalendar;
+  const Calendar = ['month', 'quarter', 'year'].includes(period.kind) ? MonthCalendar : DayCalendar;
 
   function pick(day) {
     if (period.kind === 'range' && !firstDay) return setFirstDay(day);

@@ -1,9 +1,10 @@
 import moment from 'moment';
 
-// A period is { kind, from, to }, both days included. Its kind is day, week, month, year or range.
-const UNITS = { day: 'day', week: 'isoWeek', month: 'month', year: 'year' };
+// A period is { kind, from, to }, both days included. Its kind is day, week, month, quarter, year or range.
+const UNITS = { day: 'day', week: 'isoWeek', month: 'month', quarter: 'quarter', year: 'year' };
 
-export const PERIOD_KINDS = [...Object.keys(UNITS), 'range'];
+// The kinds that reports offer.
+export const PERIOD_KINDS = ['day', 'week', 'month', 'year', 'range'];
 
 // A business day is a plain date. UTC keeps the device's zone and its summer time out of the sums.
 const dateOf = (day) => moment.utc(day);

@@ -57,3 +57,9 @@ test('a year is the financial one, from April to March', () => {
   for (const day of ['2026-04-01', '2026-05-31', '2027-03-31']) assert.deepEqual(periodOf('year', day), year);
   assert.deepEqual(shiftPeriod(periodOf('year', '2027-04-01'), -1), year);
 });
+
+test('a quarter is three months, from January, April, July or October', () => {
+  const quarter = periodOf('quarter', '2027-02-28');
+  assert.deepEqual(ends(quarter), ['2027-01-01', '2027-03-31']);
+  assert.deepEqual(ends(shiftPeriod(quarter, -1)), ['2026-10-01', '2026-12-31']);
+});
