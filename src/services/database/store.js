@@ -1,6 +1,8 @@
 import { createListeners } from '../../utils/listeners.js';
 import { settleStock } from '../stock/settleStock.js';
 import { migrate } from './migrate.js';
+import { MIGRATIONS } from './migrations/index.js';
+import { readColumns, takeInNewerRows } from './newerRows.js';
 import { createQueue } from './queue.js';
 import { createReader } from './reader.js';
 import { inTransaction } from './transaction.js';
@@ -10,7 +12,13 @@ import { createWriter } from './writer.js';
 // overlap, to share their trips to the database's thread.
 // Inside `write` and `read`, use the argument: a call on the store itself would wait for ever.
 export async function openStore({ database, clock, newId, deviceCode }) {
-  await migrate(database);
+  await migrate(database, MIGRATIONS, async (changeTables) => {
+    const { tx, changes } = createWriter({ database, clock, newId, deviceCode });
+    const columnsBefore = await readColumns(tx);
+    await changeTables();
+    await takeInNewerRows(tx, columnsBefore);
+    await settleStock(tx, changes);
+  });
   const listeners = createListeners();
   const queue = createQueue();
   let waitingWrites = 0;

@@ -6,6 +6,7 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { SYNCED_TABLES } from '../../core/sync/tables.js';
 import { readStock } from '../stock/stockMoves.js';
 import { migrate } from './migrate.js';
+import { MIGRATIONS } from './migrations/index.js';
 
 const category = (fields) => ({
   id: 'c',
@@ -143,4 +144,34 @@ test('stock is the latest count plus later moves, in whatever order the moves ar
     }),
     { seed: 2, numRuns: 150 },
   );
+});
+
+test('an upgrade takes in the rows and fields that were pulled before they had tables', async () => {
+  const database = openNodeDatabase();
+  await migrate(database, MIGRATIONS.slice(0, 6));
+  const stamp = { updatedAt: 5, updatedBy: 'B1' };
+  const merge = {
+    id: 'm',
+    ...stamp,
+    tableName: 'customers',
+    goneId: 'a',
+    keptId: 'b',
+    mergedAt: 5,
+    undone: false,
+  };
+  for (const table of ['merges', 'coupons'])
+    await database.run("INSERT INTO unknownRows VALUES (?, 'm', 5, 'B1', ?)", [table, JSON.stringify(merge)]);
+  await database.run("INSERT INTO shops (id, updatedAt, updatedBy, extra) VALUES ('s', 5, 'B1', ?)", [
+    JSON.stringify({ language: 'hi', paperWidth: 80, motto: 'Fresh' }),
+  ]);
+
+  const { store } = await openTestShop({ database, shop: null });
+  assert.partialDeepStrictEqual(await store.row('shops', 's'), {
+    language: 'hi',
+    paperWidth: 80,
+    motto: 'Fresh',
+  });
+  assert.deepEqual(await store.all('SELECT id, keptId FROM mergedRecords'), [{ id: 'a', keptId: 'b' }]);
+  assert.deepEqual(await store.all('SELECT tableName FROM unknownRows'), [{ tableName: 'coupons' }]);
+  assert.deepEqual(await store.all('SELECT id FROM outbox'), []);
 });
