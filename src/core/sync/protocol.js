@@ -31,8 +31,19 @@ export const MAX_PAGE_ROWS = 5_000;
 export const MAX_IMAGE_BYTES = 5 * MIB;
 export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
-// A second device pulls these first, so that it can bill while the history arrives.
-export const FIRST_TABLES = ['shops', 'categories', 'products'];
+// A second device pulls these first, so that it can bill while the history arrives. They are all that finding,
+// pricing and printing an item needs.
+export const FIRST_TABLES = [
+  'shops',
+  'letterheads',
+  'categories',
+  'products',
+  'productCodes',
+  'packs',
+  'scaleLayouts',
+  'merges',
+  'learnedWords',
+];
 
 // The paths that belong to the API, and never to a screen.
 export const API_PREFIXES = ['/auth', '/sync', '/media', '/account', '/health'];

@@ -4,6 +4,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { networks, onCalls } from '../../../test/fakes/standInServer.js';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
+import { createCatalogue } from '../products/catalogue.js';
+import { createProducts } from '../products/products.js';
 import { createShopChoices } from '../shop/shopChoices.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { mergeRecords, undoMerge } from './merges.js';
@@ -131,4 +133,27 @@ test('a new device starts with the shop’s language and paper, and may then cho
     ['hi', 80],
     ['en', 80],
   ]);
+});
+
+test('before its history comes, a new device knows every code and pack, and lists no merged twin', async (t) => {
+  const { device, addDevice, sugar } = await openSyncedShop(t);
+  const { store, use, clock } = device.shop;
+  const packs = [{ name: 'Sack', factorMilli: 50_000, barcodes: ['SACK1'] }];
+  await use(createProducts).update(sugar.id, { packs });
+  const twin = await use(createProducts).add({ name: 'Cheeni', salePricePaise: 100, barcode: 'TWIN1' });
+  await store.write((tx) => mergeRecords(tx, 'products', { goneId: twin.id, keptId: sugar.id }, clock.now()));
+  await device.sync();
+
+  const other = await addDevice();
+  other.network = (request, deliver) =>
+    request.url.includes('tables=') ? deliver(request) : networks.dropReply(request, deliver);
+  assert.equal((await other.sync()).code, 'unreachable');
+  const catalogue = other.shop.use(createCatalogue);
+  for (const code of ['SACK1', 'TWIN1']) {
+    const holders = await catalogue.holdersOf(code);
+    assert.deepEqual(
+      holders.map(({ id }) => id),
+      [sugar.id],
+    );
+  }
 });
