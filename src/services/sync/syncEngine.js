@@ -19,6 +19,8 @@ export function createSyncEngine({ store, clock, use, pause = sleep }) {
   const parts = { store, clock, pause, api: use(createAccountApi) };
   // `problem` is the last round's: an ApiError's code, 'storage', or null.
   const state = createObservable({ busy: false, problem: null });
+  // Not stored, so that a round cut short after its pull is made up for by the next, or at the next start.
+  let repairedUpTo;
 
   async function pushAll() {
     do {
@@ -28,15 +30,17 @@ export function createSyncEngine({ store, clock, use, pause = sleep }) {
   }
 
   async function exchange() {
-    const before = await readPosition(store);
     if (!(await use(createShopProfile).read())) await pullProductsFirst(parts);
     // A server with no room still has the other devices' work.
     const refusal = await pushAll().catch((error) =>
       hasCode(error, 'account_full', 'disk_full') ? error : Promise.reject(error),
     );
     await pullChanges(parts);
-    if ((await readPosition(store)).cursor !== before.cursor) {
+    const { cursor } = await readPosition(store);
+    if (cursor !== repairedUpTo) {
       await store.write((tx) => followCorrections(tx).then(() => undoWrongClocks(tx)));
+      repairedUpTo = cursor;
+      if (!refusal) await pushOutbox(parts);
     }
     if (refusal) throw refusal;
   }
