@@ -1,4 +1,5 @@
 // Shows that the simulation can fail: runs it with each rule broken in turn, in memory only.
+// An argument picks the rules whose names hold it.
 import { spawnSync } from 'node:child_process';
 import { registerHooks } from 'node:module';
 import { BROKEN_RULES } from './brokenRules.js';
@@ -19,7 +20,7 @@ function breakRule(rule) {
 }
 
 function tryEveryRule() {
-  for (const rule of Object.keys(BROKEN_RULES)) {
+  for (const rule of Object.keys(BROKEN_RULES).filter((name) => name.includes(process.argv[2] ?? ''))) {
     const { stderr } = spawnSync(process.execPath, [import.meta.filename, '--seeds', MOST_SEEDS], {
       env: { ...process.env, BROKEN_RULE: rule },
       encoding: 'utf8',

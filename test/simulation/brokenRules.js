@@ -5,7 +5,7 @@ export const BROKEN_RULES = {
     "await database.exec('BEGIN IMMEDIATE');",
     'return work();',
   ],
-  'a cart is saved once': ['src/services/billing/bills.js', 'if (saved) return saved;', ''],
+  'a cart is saved once': ['src/services/billing/bills.js', 'if (saved) return', 'if (false) return'],
   'the device code is in the bill number': [
     'src/services/billing/bills.js',
     'shop.billPrefix, device.deviceCode,',
@@ -28,7 +28,7 @@ export const BROKEN_RULES = {
   'a slice is measured in rows': ['src/services/sync/resend.js', 'linesBefore < ${PUSH_BATCH_ROWS}', 'true'],
   'a reversal has a derived id': [
     'src/core/stock/moves.js',
-    "derivedId('reversal', sale.id)",
+    "derivedId('reversal', move.id)",
     'crypto.randomUUID()',
   ],
   'an action is one group': [
@@ -65,7 +65,7 @@ export const BROKEN_RULES = {
   'a refresh token outlives a lost reply': ['server/auth/sessions.js', ".where('hash', '!=', hash)", ''],
   'signing out keeps pending changes': [
     'src/services/session/accountActions.js',
-    '(await countPending(services.store)) > 0',
+    '(await countPending(store)) > 0',
     'false',
   ],
 };
