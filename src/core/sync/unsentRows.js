@@ -71,7 +71,7 @@ function otherRow(what, record, names) {
 export function unsentRows({ bills, others, drafts, names }, t) {
   const rest = [
     ...others.map(([table, row]) =>
-      otherRow(t(`syncedThings.${table}`, { defaultValue: table }), row, names),
+      otherRow(t(`syncedThings.${table}`, { defaultValue: t('syncedThings.other') }), row, names),
     ),
     ...Object.entries(drafts).flatMap(([name, draft]) =>
       [draft].flat().map((record) => otherRow(t(`drafts.${name}`), record, names)),
