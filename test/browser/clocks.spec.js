@@ -11,18 +11,20 @@ test('with the clock a year ahead, the owner is told and the bill is today’s',
   await syncNow(page);
   await expect(page.getByText('Bills get the right time')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'My clock is right').click();
+  await answer(page, 'Cancel');
 
   await addBySearch(page, 'sugar');
   await button(page, 'Pay').click();
   await button(page, 'Confirm').click();
-  await answer(page, 'Use this time');
+  await answer(page, 'Continue');
   await button(page, 'New bill').click();
 
   await page.clock.setSystemTime(Date.now());
   await page.reload();
   await openTab(page, 'Bills');
   await expect(page.getByTestId('bill-row')).toHaveCount(1);
-  await expect(button(page, 'Use this time')).toHaveCount(0);
+  await expect(button(page, 'My clock is right')).toHaveCount(0);
 });
 
 test('a new device opens in the shop’s language, with its paper', async ({

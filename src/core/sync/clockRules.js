@@ -22,24 +22,31 @@ export function withServerTime(known, { serverAt, sentAt, receivedAt }) {
 }
 
 // An offset is spent once the clock has been set: it would lead to before the server's last word, or far past it.
-export function correctedTime({ offsetMs = 0, serverAt, trustsDevice }, deviceMs) {
+export function isOffsetSpent({ offsetMs, serverAt }, deviceMs) {
+  if (!offsetMs) return false;
   const isPossible = (timeMs) => timeMs >= serverAt - WORTH_TELLING_MS;
-  const isSpent = !isPossible(deviceMs + offsetMs) || (offsetMs > LONG_SILENCE_MS && isPossible(deviceMs));
-  return trustsDevice || isSpent ? deviceMs : deviceMs + offsetMs;
+  return !isPossible(deviceMs + offsetMs) || (offsetMs > LONG_SILENCE_MS && isPossible(deviceMs));
 }
 
-function doubtOf(nowMs, deviceMs, lastBillAt, serverAt) {
+export const correctedTime = ({ offsetMs = 0, trustsDevice }, deviceMs) =>
+  trustsDevice ? deviceMs : deviceMs + offsetMs;
+
+function doubtOfTime(nowMs, lastBillAt, serverAt) {
   const latestMs = Math.max(lastBillAt, serverAt);
-  if (Math.abs(nowMs - deviceMs) > WORTH_TELLING_MS) return { kind: 'wrong', otherMs: deviceMs };
   if (nowMs < lastBillAt - MINUTE_MS) return { kind: 'beforeLastBill', otherMs: lastBillAt };
   if (nowMs < serverAt - WORTH_TELLING_MS) return { kind: 'beforeLastSync', otherMs: serverAt };
   return latestMs > 0 && nowMs > latestMs + LONG_SILENCE_MS ? { kind: 'longAfter', otherMs: latestMs } : null;
 }
 
 // What to tell the owner before a bill is dated, as { id, kind, nowMs, otherMs }, or null. Each is told once a day.
+// A wrong clock is told again if its corrected time stops making sense, since the owner may have set it.
 export function clockDoubt(known, deviceMs, lastBillAt) {
   const nowMs = correctedTime(known, deviceMs);
-  const doubt = doubtOf(nowMs, deviceMs, lastBillAt ?? 0, known.trustsDevice ? 0 : (known.serverAt ?? 0));
-  const id = doubt && `${doubt.kind} ${businessDay(deviceMs)}`;
-  return doubt && id !== known.accepted ? { ...doubt, id, nowMs } : null;
+  const doubts = [
+    Math.abs(nowMs - deviceMs) > WORTH_TELLING_MS && { kind: 'wrong', otherMs: deviceMs },
+    doubtOfTime(nowMs, lastBillAt ?? 0, known.trustsDevice ? 0 : (known.serverAt ?? 0)),
+  ].filter(Boolean);
+  if (doubts.length === 0) return null;
+  const id = [businessDay(deviceMs), ...doubts.map(({ kind }) => kind)].join(' ');
+  return known.accepted?.startsWith(id) ? null : { ...doubts[0], id, nowMs };
 }

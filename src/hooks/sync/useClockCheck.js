@@ -32,11 +32,24 @@ export function useClockDoubt() {
   const { t } = useTranslation();
   const watch = useService(createClockWatch);
   const doubt = useObservable(watch.doubt);
+  const confirm = useConfirm();
+
+  // One stray tap must not misdate every later bill.
+  async function trustDevice() {
+    const question = {
+      title: t('clock.title'),
+      message: doubtText(t, { ...doubt, kind: 'trustMessage' }),
+      confirmLabel: t('clock.deviceIsRight'),
+      tone: 'warning',
+    };
+    if (await confirm(question)) watch.trustDevice();
+  }
+
   return (
     doubt && {
       message: doubtText(t, doubt),
       accept: () => watch.accept(doubt),
-      trustDevice: doubt.kind === 'wrong' ? watch.trustDevice : null,
+      trustDevice: doubt.kind === 'wrong' ? trustDevice : null,
     }
   );
 }

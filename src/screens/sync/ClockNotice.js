@@ -28,7 +28,13 @@ export function ClockNotice() {
             onPress={doubt.trustDevice}
           />
         )}
-        <Button small kind="outlined" tone="warning" label={t('clock.goOn')} onPress={doubt.accept} />
+        <Button
+          small
+          kind="outlined"
+          tone="warning"
+          label={t(doubt.trustDevice ? 'common.ok' : 'clock.deviceIsRight')}
+          onPress={doubt.accept}
+        />
       </Row>
     </Row>
   );
@@ -42,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     backgroundColor: tones.warning.tint,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

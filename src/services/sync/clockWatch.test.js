@@ -7,6 +7,7 @@ import { createShelfCount } from '../stock/shelfCount.js';
 import { readStock } from '../stock/stockMoves.js';
 import { createClockWatch } from './clockWatch.js';
 
+const HOUR_MS = DAY_MS / 24;
 const YEAR_MS = 365 * DAY_MS;
 
 async function openTill(t) {
@@ -58,6 +59,33 @@ test('the owner can overrule a server whose own clock is wrong', async (t) => {
   watch.trustDevice();
   await till.sync();
   assert.deepEqual([await doubt(), (await sell()).day], [undefined, '2027-01-06']);
+});
+
+async function openFastTill(t) {
+  const opened = await openTill(t);
+  opened.clock.errorMs = HOUR_MS;
+  await opened.till.sync();
+  opened.watch.accept(await opened.watch.check());
+  return opened;
+}
+
+test('a clock that is set right offline stays right', async (t) => {
+  const { clock, trueClock, sell } = await openFastTill(t);
+  clock.errorMs = 0;
+  await sell();
+  trueClock.advance(2 * HOUR_MS);
+  assert.equal((await sell()).createdAt, trueClock.now());
+});
+
+test('a clock that is set right long after the last sync is asked about again', async (t) => {
+  const { clock, trueClock, watch, sell, doubt } = await openFastTill(t);
+  trueClock.advance(2 * HOUR_MS);
+  await sell();
+  assert.equal(await doubt(), undefined);
+  clock.errorMs = 0;
+  assert.equal(await doubt(), 'wrong');
+  watch.trustDevice();
+  assert.deepEqual([await doubt(), (await sell()).createdAt], [undefined, trueClock.now()]);
 });
 
 test('a slow reply does not move the time', async (t) => {
