@@ -81,7 +81,7 @@ const QUESTIONS = {
   }),
   clock: (t, { doubtText }) => ({
     title: t('clock.title'),
-    message: doubtText,
+    message: doubtText ?? t('clock.isRightNow'),
     buttons: [cancelButton(t), { label: t('clock.goOn') }],
   }),
   notSaved: (t, { cause, totalPaise, hasLostKeys }) => ({
