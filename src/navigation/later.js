@@ -1,4 +1,5 @@
 import { useIdleSteps } from '../hooks/common/useIdleSteps.js';
+import { PinPrompt } from '../screens/lock/PinPrompt.js';
 import { PrintingHost } from '../screens/printing/PrintingHost.js';
 import { SyncWork } from '../screens/session/SyncWork.js';
 import { LowStockWatcher } from '../screens/stock/LowStockWatcher.js';
@@ -26,4 +27,4 @@ function WarmUp() {
 }
 
 // Components that stay mounted while a shop is open.
-export const background = [WarmUp, PrintingHost, LowStockWatcher, SyncWork, ClockNotice];
+export const background = [WarmUp, PrintingHost, LowStockWatcher, SyncWork, ClockNotice, PinPrompt];

@@ -1,7 +1,10 @@
+import { ACCOUNTANT_ROUTES } from '../screens/accountant/routes.js';
 import { BILLS_ROUTES } from '../screens/bills/routes.js';
+import { DRAWER_ROUTES } from '../screens/drawer/routes.js';
 import { EXPENSES_ROUTES } from '../screens/expenses/routes.js';
 import { IMPORTS_ROUTES } from '../screens/imports/routes.js';
 import { KHATA_ROUTES } from '../screens/khata/routes.js';
+import { LOCK_ROUTES } from '../screens/lock/routes.js';
 import { PRINTING_ROUTES } from '../screens/printing/routes.js';
 import { PRODUCTS_ROUTES } from '../screens/products/routes.js';
 import { PURCHASES_ROUTES } from '../screens/purchases/routes.js';
@@ -44,4 +47,7 @@ export const STACK_ROUTES = [
   ...RETURNS_ROUTES,
   ...PURCHASES_ROUTES,
   ...VOICE_ROUTES,
+  ...DRAWER_ROUTES,
+  ...ACCOUNTANT_ROUTES,
+  ...LOCK_ROUTES,
 ];

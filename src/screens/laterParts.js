@@ -5,6 +5,7 @@ export const LATER_PARTS = {
   Checkout: () => require('./payment/Checkout.js'),
   CounterDialog: () => require('./billing/CounterDialog.js'),
   EmptyShop: () => require('./billing/EmptyShop.js'),
+  LockButton: () => require('./lock/LockButton.js'),
   OrderReview: () => require('./voice/OrderReview.js'),
   QuestionDialog: () => require('./common/QuestionDialog.js'),
   ToastQueue: () => require('./common/ToastQueue.js'),

@@ -1,11 +1,13 @@
 import { openStore } from './database/store.js';
+import { createLock } from './lock/lock.js';
 import { createCorrectedClock } from './sync/correctedClock.js';
 
 // The services of one open shop. `use(createX)` makes each once, when it is first wanted, so the code of
 // an area loads with its screens. A factory gets { store, clock, newId, device, settings, use, ...more }.
 export async function openShopServices({ database, clock: deviceClock, newId, device, ...more }) {
   const clock = createCorrectedClock(deviceClock, more.settings);
-  const store = await openStore({ database, clock, newId, deviceCode: device.deviceCode });
+  const unguarded = await openStore({ database, clock, newId, deviceCode: device.deviceCode });
+  const store = { ...unguarded, write: (work) => use(createLock).guard(unguarded.write, work) };
   const made = new Map();
 
   function use(factory) {

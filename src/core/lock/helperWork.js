@@ -9,6 +9,8 @@ const MAY_SAVE = {
   billLines: () => true,
   stockMoves: ({ reason }) => reason === 'sale',
   ledgerEntries: (entry, today) => isBillOnCredit(entry) || isPaymentOf(today, entry),
+  // The shop notes the paper width and language that a device chose.
+  shops: ({ id, paperWidth, language, ...others }) => Object.keys(others).length === 0,
   printStates: () => true,
   // Search learns from what is picked while billing.
   learnedWords: () => true,

@@ -6,13 +6,18 @@ import { scale } from '../money/integers.js';
 
 // A section is { id, title, rows, note }, and a row { id, label, paise, detail, kind }, whose kind is
 // plain, total or result. The screen, the PDF and the thermal slip all draw these.
-const row = (id, label, paise, more) => ({ id, label, paise, kind: 'plain', ...more });
-const total = (id, label, paise, more) => row(id, label, paise, { kind: 'total', ...more });
-const section = (id, title, rows, note) => ({ id, title, rows: rows.filter(Boolean), note: note || null });
+export const row = (id, label, paise, more) => ({ id, label, paise, kind: 'plain', ...more });
+export const total = (id, label, paise, more) => row(id, label, paise, { kind: 'total', ...more });
+export const section = (id, title, rows, note) => ({
+  id,
+  title,
+  rows: rows.filter(Boolean),
+  note: note || null,
+});
 
 // Subtracted, since negating nothing would give -0.
-const less = (id, label, paise, more) => row(id, label, 0 - paise, more);
-const unlessZero = (line) => line.paise !== 0 && line;
+export const less = (id, label, paise, more) => row(id, label, 0 - paise, more);
+export const unlessZero = (line) => line.paise !== 0 && line;
 
 // A row's `paise` is null when the figure can't be known.
 export const figureText = (t, paise, format = formatRupees) =>

@@ -13,10 +13,12 @@ const sectionRows = ({ title, rows, note }) => [
   note && text(note),
 ];
 
+export const daySlip = (t, shop, { title, day, sections }) =>
+  slip(heading(shop.name), centred(title, 'strong'), centred(dayText(t, day)), sections.map(sectionRows));
+
 export const summarySlip = (t, shop, summary) =>
-  slip(
-    heading(shop.name),
-    centred(t('reports.summaryTitle'), 'strong'),
-    centred(dayText(t, summary.period.from)),
-    summarySections(t, summary).map(sectionRows),
-  );
+  daySlip(t, shop, {
+    title: t('reports.summaryTitle'),
+    day: summary.period.from,
+    sections: summarySections(t, summary),
+  });

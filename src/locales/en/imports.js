@@ -243,6 +243,8 @@ export const sheets = {
     purchases: 'Purchases',
     orders: 'Orders',
     words: 'Learned words',
+    drawerMoves: 'Cash drawer',
+    drawerCloses: 'Day closes',
     stockMoves: 'Stock moves',
   },
   statuses: {
@@ -340,6 +342,9 @@ export const sheets = {
     otherCharges: 'Round-off and charges',
     billTotal: 'Bill total',
     paid: 'Paid',
+    expected: 'Expected cash',
+    difference: 'Difference',
+    kept: 'Left for the next day',
     toCome: 'Still to come',
     word: 'Word',
     counted: 'Counted',

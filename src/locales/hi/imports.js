@@ -231,6 +231,8 @@ export const sheets = {
     purchases: 'खरीद',
     orders: 'ऑर्डर',
     words: 'सीखे हुए शब्द',
+    drawerMoves: 'गल्ला',
+    drawerCloses: 'गल्ले की गिनती',
     stockMoves: 'स्टॉक का हिसाब',
   },
   statuses: {
@@ -328,6 +330,9 @@ export const sheets = {
     otherCharges: 'राउंड-ऑफ़ और खर्च',
     billTotal: 'बिल का कुल',
     paid: 'भुगतान किया',
+    expected: 'होना चाहिए',
+    difference: 'फ़र्क',
+    kept: 'अगले दिन के लिए छोड़ा',
     toCome: 'आना बाकी',
     word: 'शब्द',
     counted: 'गिनती',

@@ -6,11 +6,14 @@ import { Text } from '../../components/common/Text.js';
 import { Touchable } from '../../components/common/Touchable.js';
 import { formatCount, formatRupeesShort } from '../../core/money/format.js';
 import { useServices } from '../../hooks/common/useService.js';
+import { useShop } from '../../hooks/common/useShop.js';
+import { useIsLocked } from '../../hooks/lock/useLock.js';
 import { useTodaySales } from '../../hooks/reports/useTodaySales.js';
 import { useBackupState } from '../../hooks/session/useBackupState.js';
 import { usePendingCount } from '../../hooks/sync/usePendingCount.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, size, space, tones } from '../../styles/theme.js';
+import { laterPart } from '../common/laterPart';
 
 function Unsynced({ onPress }) {
   const { t } = useTranslation();
@@ -38,26 +41,37 @@ function OnlyHere({ onPress }) {
   );
 }
 
-export const BillingStatus = memo(function BillingStatus() {
+function TodaySales({ onPress }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const amount = formatRupeesShort(useTodaySales());
+  return (
+    <Touchable
+      label={t('billing.todaySales', { amount })}
+      onPress={onPress}
+      style={[styles.item, styles.today]}
+    >
+      <Text variant="small" tone="neutral">
+        {t('common.today')}
+      </Text>
+      <Text variant="label" tone="primary">
+        {amount}
+      </Text>
+    </Touchable>
+  );
+}
+
+const LockButton = laterPart('LockButton');
+
+export const BillingStatus = memo(function BillingStatus() {
+  const navigation = useNavigation();
+  const hasPin = Boolean(useShop().pinHash);
+  const isLocked = useIsLocked();
   const Safety = useServices().device.isLocal ? OnlyHere : Unsynced;
   return (
     <>
       <Safety onPress={() => navigation.navigate('Settings')} />
-      <Touchable
-        label={t('billing.todaySales', { amount })}
-        onPress={() => navigation.navigate('DailySummary')}
-        style={[styles.item, styles.today]}
-      >
-        <Text variant="small" tone="neutral">
-          {t('common.today')}
-        </Text>
-        <Text variant="label" tone="primary">
-          {amount}
-        </Text>
-      </Touchable>
+      {!isLocked && <TodaySales onPress={() => navigation.navigate('DailySummary')} />}
+      {hasPin && <LockButton />}
     </>
   );
 });

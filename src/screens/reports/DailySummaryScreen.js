@@ -29,7 +29,7 @@ function Summary({ summary }) {
   );
 }
 
-export function DailySummaryScreen() {
+export function DailySummaryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const shop = useShop();
   const picker = usePeriod('day');
@@ -48,6 +48,12 @@ export function DailySummaryScreen() {
   return (
     <Screen title={title} footer={footer}>
       <PeriodPicker {...picker} />
+      <Button
+        kind="tinted"
+        icon="cash-outline"
+        label={t('drawer.open')}
+        onPress={() => navigation.navigate('Drawer', { period: route.params?.period ?? 'day' })}
+      />
       <Figures query={query}>{(summary) => <Summary summary={summary} />}</Figures>
     </Screen>
   );

@@ -96,6 +96,17 @@ function LastWeek({ days, sellers, wide, onBill }) {
   );
 }
 
+const LINKS = [
+  [
+    ['Reports', 'document-text-outline', 'reports.title'],
+    ['Expenses', 'wallet-outline', 'expenses.title'],
+  ],
+  [
+    ['Drawer', 'cash-outline', 'drawer.closeDay'],
+    ['Accountant', 'briefcase-outline', 'accountant.short'],
+  ],
+];
+
 export function DashboardScreen({ navigation }) {
   const { t } = useTranslation();
   const wide = useIsWide();
@@ -107,22 +118,23 @@ export function DashboardScreen({ navigation }) {
         <Column style={styles.body}>
           <Today figures={figures.data.today} wide={wide} onPress={open('DailySummary')} />
           <CardColumns wide={wide}>
-            <Row gap="md">
-              <Button
-                grow
-                kind="tinted"
-                icon="document-text-outline"
-                label={t('reports.title')}
-                onPress={open('Reports')}
-              />
-              <Button
-                grow
-                kind="tinted"
-                icon="wallet-outline"
-                label={t('expenses.title')}
-                onPress={open('Expenses')}
-              />
-            </Row>
+            <Column gap="sm">
+              {LINKS.map((links, at) => (
+                <Row key={at} style={styles.links}>
+                  {links.map(([name, icon, key]) => (
+                    <Button
+                      grow
+                      small
+                      key={name}
+                      kind="tinted"
+                      icon={icon}
+                      label={t(key)}
+                      onPress={open(name)}
+                    />
+                  ))}
+                </Row>
+              ))}
+            </Column>
             <LowStockCard onPress={open('LowStock')} />
           </CardColumns>
           <LastWeek days={figures.data.days} sellers={sellers} wide={wide} onBill={open('Billing')} />
@@ -135,6 +147,7 @@ export function DashboardScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  links: { alignItems: 'stretch' },
   // The "Today" row brings its own space.
   body: { marginTop: -space.md },
   today: { minHeight: size.target, flexDirection: 'row', alignItems: 'center' },

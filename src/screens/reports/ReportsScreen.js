@@ -102,6 +102,12 @@ export function ReportsScreen({ navigation, route }) {
           />
         )}
       </Figures>
+      <Button
+        kind="tinted"
+        icon="briefcase-outline"
+        label={t('accountant.title')}
+        onPress={() => navigation.navigate('Accountant')}
+      />
     </Screen>
   );
 }

@@ -38,6 +38,13 @@ export function SettingsScreen({ navigation }) {
         />
         <ListRow
           chevron
+          icon="lock-closed-outline"
+          title={t('lock.title')}
+          subtitle={t(shop.pinHash ? 'lock.isOn' : 'lock.offer')}
+          onPress={() => navigation.navigate('OwnerPin')}
+        />
+        <ListRow
+          chevron
           icon="search"
           title={t('learned.title')}
           subtitle={t('learned.hint')}

@@ -5,6 +5,7 @@ import { isDiscountTooLarge } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { createObservable } from '../../utils/observable.js';
+import { createLock } from '../lock/lock.js';
 import { createInputStream } from '../scanner/inputStream.js';
 import { createClockWatch } from '../sync/clockWatch.js';
 import { createCounter } from './counter.js';
@@ -111,6 +112,12 @@ export function createCheckout({ use }) {
     });
   }
 
+  async function saveOverLimit(payment) {
+    const lock = use(createLock);
+    if (!lock.holdsBack(counter.state.get().shop) || (await lock.approve()))
+      await saveIfClockIsRight(payment);
+  }
+
   async function confirm() {
     if (askToSettle()) return;
     if (!(await counter.followCustomer())) return showMode();
@@ -127,7 +134,7 @@ export function createCheckout({ use }) {
       return picker.state.get() ?? picker.open();
     }
     const overPaise = customer ? overLimitPaise(customer, shares.creditPaise) : 0;
-    if (overPaise > 0) askFirst('overLimit', { customer, overPaise }, () => saveIfClockIsRight(payment));
+    if (overPaise > 0) askFirst('overLimit', { customer, overPaise }, () => saveOverLimit(payment));
     else await saveIfClockIsRight(payment);
   }
 

@@ -10,11 +10,13 @@ import { cartLine, inWholePieces } from '../../core/billing/cartLine.js';
 import { assertWithinLimits, priceCart } from '../../core/billing/priceCart.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
+import { keepsSavedPrices } from '../../core/lock/helperWork.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { priceWithGst } from '../../core/products/product.js';
 import { createObservable } from '../../utils/observable.js';
 import { KHATA_TOPICS } from '../khata/balances.js';
 import { readCustomer } from '../khata/customers.js';
+import { createLock } from '../lock/lock.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { createBills } from './bills.js';
@@ -38,6 +40,7 @@ const pricingOf = ({ cart, shop, customer }) => [
 export function createCounter({ store, clock, newId, use }) {
   const bills = use(createBills);
   const catalogue = use(createCatalogue);
+  const lock = use(createLock);
   const storage = use(createCartStorage);
   const shopProfile = use(createShopProfile);
   const state = createObservable({
@@ -113,10 +116,25 @@ export function createCounter({ store, clock, newId, use }) {
   });
 
   // A change that `undo` can take back.
-  function edit(next, activeLineId = state.get().activeLineId) {
+  function applyEdit(next, activeLineId = state.get().activeLineId) {
     const before = cart();
     set({ cart: next, activeLineId, doneBill: null, ...(next.lines.length === 0 && { notices: [] }) });
     undos = [...undos, before].slice(-MAX_UNDOS);
+  }
+
+  // On a locked device, a typed price or discount waits for the owner's PIN.
+  function edit(next, activeLineId) {
+    const before = cart();
+    if (!lock.holdsBack(state.get().shop) || keepsSavedPrices(before, next))
+      return applyEdit(next, activeLineId);
+    assertWithinLimits(next);
+    const { lines, discountPaise, discountBp, isPaying } = next;
+    lock.approve().then((yes) => {
+      if (cart().lines !== before.lines) return;
+      if (yes) applyEdit({ ...cart(), lines, discountPaise, discountBp, isPaying }, activeLineId);
+      // An order that was not allowed must not leave its customer for the next bill.
+      else if (before.lines.length === 0) set({ cart: before });
+    });
   }
 
   function add(items) {

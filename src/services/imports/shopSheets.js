@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 
+import { DRAWER_CLOSE_SHEET, DRAWER_MOVE_SHEET } from '../../core/drawer/drawerSheets.js';
 import { CUSTOMER_SHEET, productSheetFor, WORD_SHEET } from '../../core/exports/listSheets.js';
 import * as sales from '../../core/exports/salesSheets.js';
 import * as stock from '../../core/exports/stockSheets.js';
@@ -17,6 +18,10 @@ const linesOf = (lines, documents, parentId, number) => `
   SELECT line.*, document.${number}, document.day, document.status
   FROM ${lines} AS line JOIN ${documents} AS document ON document.id = line.${parentId}
   WHERE document.id ${IN_LIST} ORDER BY document.createdAt, document.id, position`;
+
+const DRAWER_CASH = `(
+  SELECT id, day, createdAt, iif(amountPaise > 0, 'putIn', 'takenOut') AS kind, amountPaise, note
+  FROM standingDrawerMoves UNION ALL SELECT id, day, 0, 'float', floatPaise, NULL FROM drawerFloats)`;
 
 // Each sheet of documents, with the table that lists them and the query for a page of their ids.
 const DOCUMENTS = {
@@ -57,6 +62,18 @@ const DOCUMENTS = {
     table: 'expenses',
     order: 'day, createdAt',
     query: `SELECT * FROM expenses WHERE id ${IN_LIST} AND NOT deleted ORDER BY day, createdAt, id`,
+  },
+  drawerMoves: {
+    sheet: DRAWER_MOVE_SHEET,
+    table: DRAWER_CASH,
+    order: 'day, createdAt',
+    query: `SELECT * FROM ${DRAWER_CASH} WHERE id ${IN_LIST} ORDER BY day, createdAt, id`,
+  },
+  drawerCloses: {
+    sheet: DRAWER_CLOSE_SHEET,
+    table: 'drawerCloses',
+    order: 'day',
+    query: `SELECT * FROM drawerCloses WHERE id ${IN_LIST} ORDER BY day`,
   },
   stockMoves: {
     sheet: stock.STOCK_MOVE_SHEET,

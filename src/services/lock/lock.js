@@ -13,7 +13,7 @@ export const isLockedWith = (openedHashes, shop) =>
   Boolean(shop?.pinHash) && !openedHashes.includes(shop.pinHash);
 
 // `opened` holds the hashes of the PINs that have unlocked this device. It is never stored, so a device starts
-// locked, and a PIN changed elsewhere locks it again. `request` is { answer(yes) } while the PIN is being asked.
+// locked, and a PIN changed elsewhere locks it again. `request` is { purpose, answer(yes) } while the PIN is being asked.
 export function createLock({ clock, device, use }) {
   const opened = createObservable([]);
   const request = createObservable(null);
@@ -24,9 +24,10 @@ export function createLock({ clock, device, use }) {
     isLockedWith(opened.get(), shop) && Math.abs(clock.now() - approvedAt) >= APPROVAL_MS;
 
   // Resolves to whether the owner allows one action. The device stays locked.
-  function approve() {
+  function approve(purpose = 'allow') {
     asking ??= new Promise((resolve) => {
       request.set({
+        purpose,
         answer(yes) {
           asking = null;
           if (yes) approvedAt = clock.now();
@@ -38,10 +39,12 @@ export function createLock({ clock, device, use }) {
     return use(createInputStream).standAside(asking);
   }
 
-  const checking = (tx) => ({
+  // `asTheApp` is for repairs that nobody asked for, which must never wait for a PIN.
+  const checking = (tx, isAllowed) => ({
     ...tx,
+    asTheApp: tx,
     async save(table, rows) {
-      if (!helperMaySave(table, rows, businessDay(clock.now()))) {
+      if (!isAllowed && !helperMaySave(table, rows, businessDay(clock.now()))) {
         const shop = await tx.first('SELECT pinHash FROM shops WHERE id = ?', [device.accountId]);
         if (holdsBack(shop)) throw NEEDS_OWNER;
       }
@@ -51,10 +54,10 @@ export function createLock({ clock, device, use }) {
 
   // Every write passes here. One that needs the owner is rolled back, and runs again once they have allowed it.
   const guard = (write, work) =>
-    write((tx) => work(checking(tx))).catch(async (error) => {
+    write((tx) => work(checking(tx, false))).catch(async (error) => {
       if (error !== NEEDS_OWNER) throw error;
       if (!(await approve())) throw new InputError('lock.refused');
-      return write(work);
+      return write((tx) => work(checking(tx, true)));
     });
 
   return {
@@ -64,7 +67,10 @@ export function createLock({ clock, device, use }) {
     approve,
     guard,
     open: (pinHash) => opened.set([...opened.get().slice(-1), pinHash]),
-    close: () => opened.set([]),
+    close() {
+      approvedAt = -Infinity;
+      opened.set([]);
+    },
     dispose: () => request.get()?.answer(false),
   };
 }

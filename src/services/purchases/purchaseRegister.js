@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 // A return's figures are below zero. The bill's own round-off, total and payment are on its first line.
 export async function readPurchaseRegister(reader, { from = '', to = '9999' } = {}) {
   const purchases = await reader.all(
-    `SELECT kind, day, billNo, coalesce(billDay, day) AS billDay, lines, taxMode, otherPaise, totalPaise, paidPaise,
+    `SELECT firstId, kind, day, billNo, coalesce(billDay, day) AS billDay, lines, taxMode, otherPaise, totalPaise, paidPaise,
        name AS supplierName, coalesce(supplierGstin, gstin) AS supplierGstin
      FROM standingPurchases AS purchase LEFT JOIN suppliers ON suppliers.id = supplierId
      WHERE day BETWEEN ? AND ? AND NOT voided ORDER BY day, purchase.createdAt, firstId`,

@@ -45,7 +45,7 @@ const readReturnSums = (reader, { from, to }) =>
     [from, to],
   );
 
-async function readMoney(reader, period, dailySales) {
+export async function readMoney(reader, period, dailySales) {
   const [days, returns, otherSums, suppliers] = await Promise.all([
     dailySales ?? readDailySales(reader, period),
     readReturnSums(reader, period),

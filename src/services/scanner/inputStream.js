@@ -5,6 +5,7 @@ const MOST_WAITING = 10_000;
 export function createInputStream() {
   const waiting = [];
   let unfinished = 0;
+  let asides = 0;
   let isActing = false;
 
   function finish() {
@@ -49,5 +50,11 @@ export function createInputStream() {
     return dropped.length;
   }
 
-  return { run, waitFor, dropWaiting, isBusy: () => unfinished > 0 };
+  // Unfinished work may be waiting for an answer that is typed, so keys get through until it comes.
+  function standAside(answer) {
+    asides += 1;
+    return answer.finally(() => (asides -= 1));
+  }
+
+  return { run, waitFor, dropWaiting, standAside, isBusy: () => unfinished > 0 && asides === 0 };
 }

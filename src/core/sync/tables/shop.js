@@ -18,4 +18,6 @@ export const SHOP_TABLES = {
     originId: 'text?', // lasts through backup files and sign-ins, and tells copies of one shop from other shops
     createdAt: 'integer',
   },
+  // How goods sold with no tax are reported, where the owner has said. It has its product's id.
+  supplyKinds: { kind: 'text' }, // taxable, exempt, nil or nonGst
 };

@@ -1,0 +1,83 @@
+import groupBy from 'lodash/groupBy.js';
+import orderBy from 'lodash/orderBy.js';
+import { required, typed } from '../forms/rules.js';
+import { InputError } from '../InputError.js';
+import { scale, sumOf } from '../money/integers.js';
+import { toAsciiDigits } from '../money/parse.js';
+
+export const TAX_FIELDS = ['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise'];
+
+export const sumTaxes = (rows) => Object.fromEntries(TAX_FIELDS.map((field) => [field, sumOf(rows, field)]));
+
+export const withTaxPaise = (row) => TAX_FIELDS.reduce((sum, field) => sum + row[field], 0);
+
+// The rows that agree in all of `fields`, in the order in which each first came.
+export const groupsOf = (rows, ...fields) =>
+  Object.values(groupBy(rows, (row) => JSON.stringify(fields.map((field) => row[field]))));
+
+export const isUnderGst = ({ taxMode }) => taxMode !== 'none';
+
+const isHsn = (code) => /^(\d\d){2,4}$/.test(code);
+
+export const hsnRules = {
+  hsn: required(
+    typed((text) => {
+      if (!isHsn(toAsciiDigits(text))) throw new InputError('accountant.badHsn');
+      return toAsciiDigits(text);
+    }),
+  ),
+};
+
+// How goods that bore no tax may be reported, the default first. A composition shop's bills hold no rates, so there
+// the product's present rate decides.
+function kindsOf(item) {
+  if (isUnderGst(item)) return item.gstRateBp === 0 ? ['exempt', 'nil', 'nonGst'] : [];
+  return item.isComposition ? ['taxable', 'exempt'] : [];
+}
+
+// A line frozen with no HSN takes its product's present one.
+export function describeItem(item) {
+  const kinds = kindsOf(item);
+  const usualKind = kinds.length > 0 && item.presentRateBp === 0 ? 'exempt' : kinds[0];
+  return {
+    ...item,
+    key: item.productId ?? item.name,
+    hsn: [item.frozenHsn, item.presentHsn].find(isHsn) ?? null,
+    kinds,
+    supplyKind: kinds.includes(item.chosenKind) ? item.chosenKind : usualKind,
+  };
+}
+
+// One row for each product or quick item, the largest sales first.
+export const byProduct = (items) =>
+  orderBy(
+    groupsOf(items, 'key').map((rows) => ({
+      ...rows[0],
+      ...sumTaxes(rows),
+      isB2b: rows.some((row) => row.isB2b),
+    })),
+    ['taxablePaise', 'name'],
+    ['desc', 'asc'],
+  );
+
+export const paiseOfKind = (items, kind) =>
+  sumOf(
+    items.filter(({ supplyKind }) => supplyKind === kind),
+    'taxablePaise',
+  );
+
+// A trader pays 1% of taxable turnover, half to the centre and half to the state.
+const HALF_RATE_BP = 50;
+
+export function cmp08Figures(items) {
+  const sold = items.filter((item) => item.isComposition && !isUnderGst(item));
+  const [taxablePaise, exemptPaise] = ['taxable', 'exempt'].map((kind) => paiseOfKind(sold, kind));
+  const halfPaise = scale(taxablePaise, HALF_RATE_BP, 10000);
+  return {
+    taxablePaise,
+    exemptPaise,
+    turnoverPaise: taxablePaise + exemptPaise,
+    cgstPaise: halfPaise,
+    sgstPaise: halfPaise,
+  };
+}

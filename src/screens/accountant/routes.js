@@ -1,0 +1,1 @@
+export const ACCOUNTANT_ROUTES = ['Accountant'];
