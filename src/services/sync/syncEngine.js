@@ -23,10 +23,9 @@ export function createSyncEngine({ store, clock, use, pause = sleep }) {
   let repairedUpTo;
 
   async function pushAll() {
-    do {
-      await pushOutbox(parts);
-      await resendOversizedGroups(store);
-    } while (await queueNextSlice(store));
+    await pushOutbox(parts);
+    await resendOversizedGroups(store);
+    while (await queueNextSlice(store)) await pushOutbox(parts);
   }
 
   async function exchange() {
