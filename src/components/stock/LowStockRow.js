@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatQty } from '../../core/money/format.js';
 import { inWholePacks } from '../../core/purchases/packs.js';
+import { isLowStock } from '../../core/stock/level.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { quantityText } from '../../utils/quantityText.js';
@@ -56,9 +57,9 @@ export const LowStockRow = memo(function LowStockRow({ item, selected, onToggle,
           <Pill {...urgencyOf(t, item)} />
         </Row>
         <Text variant="caption" tone="neutral">
-          {t('stock.low.stockAndLevel', {
+          {t(isLowStock(product) ? 'stock.low.stockAndLevel' : 'stock.low.runsOutFirst', {
             quantity: quantityText(t, product.stockMilli, product.unit),
-            level: formatQty(product.lowStockMilli),
+            level: formatQty(product.lowStockMilli ?? 0),
           })}
         </Text>
         <Text {...adviceOf(t, item)} />

@@ -13,7 +13,7 @@ const UNKNOWN_DAYS = 1e6;
 // the level that remains as its fraction. One number, because thousands of items are sorted by it.
 function urgencyOf({ stockMilli, lowStockMilli }, pace, days) {
   if (stockMilli <= 0) return -dailyMilli(pace);
-  return (days ?? UNKNOWN_DAYS) + stockMilli / lowStockMilli;
+  return (days ?? UNKNOWN_DAYS) + Math.min(stockMilli / lowStockMilli, 1);
 }
 
 // With too little history for a pace, a low product is ordered as it last came, if that is known. Any other of a
@@ -73,6 +73,10 @@ export const levelSuggestions = ({ products, sales, supplies, nowMs }) =>
     .sort((a, b) => a.daysLeft - b.daysLeft || dailyMilli(b.pace) - dailyMilli(a.pace));
 
 export const needsOrdering = ({ orderMilli }) => orderMilli !== 0;
+
+// Whatever its level, an item is late already if it will be gone by the time that an order sent now could come.
+export const runsOutFirst = (item) =>
+  item.orderMilli > 0 && item.daysLeft <= Math.round(item.supply?.supplier.timing.leadDays);
 
 // A new order of some items. It is their supplier's if they all have the same one.
 export function orderOf(items) {

@@ -1,5 +1,5 @@
 import { createPurchases } from '../../services/purchases/purchases.js';
-import { OPEN_DELIVERY, readUnfinishedStockWork, SHELF_COUNT } from '../../services/stock/unfinishedWork.js';
+import { countWaitingLines, OPEN_DELIVERY, SHELF_COUNT } from '../../services/stock/unfinishedWork.js';
 import { useService, useServices } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 
@@ -11,7 +11,7 @@ export function useUnfinishedWork() {
     key: ['unfinishedStockWork'],
     watch: [OPEN_DELIVERY, SHELF_COUNT, 'products', 'purchases', 'suppliers'],
     async read() {
-      const [work, hasPurchases] = await Promise.all([readUnfinishedStockWork(store), purchases.isInUse()]);
+      const [work, hasPurchases] = await Promise.all([countWaitingLines(store), purchases.isInUse()]);
       return { Delivery: work.deliveryLineCount, StockCount: work.countLineCount, hasPurchases };
     },
   });

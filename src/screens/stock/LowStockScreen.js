@@ -4,7 +4,7 @@ import { Chips } from '../../components/common/Chips.js';
 import { formatCount } from '../../core/money/format.js';
 import { useOrders } from '../../hooks/purchases/useOrders.js';
 import { useLowStockCount } from '../../hooks/stock/useLowStockCount.js';
-import { useExpiring } from '../../hooks/stock/useStockFigures.js';
+import { useExpiring, useLowStockItems } from '../../hooks/stock/useStockFigures.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Screen } from '../common/Screen.js';
@@ -18,8 +18,9 @@ const VIEWS = { items: LowStockItems, orders: OpenOrders, expiring: ExpiringLots
 export function LowStockScreen({ navigation }) {
   const { t } = useTranslation();
   const [chosen, setView] = useState(null);
+  const lowCount = useLowStockCount();
   const counts = {
-    items: useLowStockCount(),
+    items: useLowStockItems().data?.length ?? lowCount,
     orders: useOrders().data?.length,
     expiring: useExpiring().data?.length,
   };

@@ -6,10 +6,11 @@ import { MAX_ORDER_LINES } from '../../core/stock/reorder.js';
 import { derivedId } from '../../core/sync/derivedId.js';
 import { keepUntilChanged } from '../stock/memos.js';
 import { prepareToDate } from '../stock/stockMoves.js';
-import { DRAFT_ORDERS } from '../stock/unfinishedWork.js';
 import { keptIdOf } from '../sync/merges.js';
 import { refreshFills } from './orderFills.js';
 import { supplierNamed } from './suppliers.js';
+
+const DRAFT_ORDERS = 'openOrders';
 
 export const ORDER_TOPICS = [
   DRAFT_ORDERS,
@@ -164,9 +165,9 @@ export function createOrders({ store, clock, newId }) {
     });
 
   // A product that is in the order already comes to the top, where the owner is looking, with its quantity.
-  const addLine = (orderId, productId, pack = null) =>
+  const addLine = (orderId, productId) =>
     change(orderId, (order) => {
-      const line = lineOf(order.lines, productId) ?? { productId, qtyMilli: null, pack };
+      const line = lineOf(order.lines, productId) ?? { productId, qtyMilli: null };
       const lines = [line, ...withoutLine(order.lines, productId)];
       if (lines.length > MAX_ORDER_LINES) throw new InputError('stock.order.full', { most: MAX_ORDER_LINES });
       return { lines };

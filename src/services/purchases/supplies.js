@@ -17,6 +17,9 @@ const WAITS = `
   CROSS JOIN orderFills ON lineId = line.id CROSS JOIN orders ON orders.id = orderId
   WHERE orderedAt > ? GROUP BY orderId HAVING days <= ${LONGEST_WAIT_DAYS} ORDER BY min(orderedAt) DESC`;
 
+const BROUGHT =
+  'SELECT json_group_array(DISTINCT productId) AS ids FROM purchaseItems WHERE supplierId IS NOT NULL';
+
 // Each product's latest item that meets a condition. Of merged products the latest comes last.
 const latestItems = (columns, condition) => `
   WITH ${SHELVES}
@@ -70,9 +73,15 @@ export function createSupplies({ store, clock }) {
     );
   });
 
+  const brought = keepUntilChanged(store, ['purchases'], async () =>
+    JSON.parse((await store.first(BROUGHT)).ids),
+  );
+
+  const longestLeadDays = async () =>
+    Math.max(0, ...[...(await timed.get()).values()].map(({ timing }) => Math.round(timing.leadDays)));
+
   async function productIdsOf(supplierId) {
-    const sql = 'SELECT json_group_array(DISTINCT productId) AS ids FROM purchaseItems WHERE supplierId = ?';
-    return JSON.parse((await store.first(sql, [supplierId])).ids);
+    return JSON.parse((await store.first(`${BROUGHT} AND supplierId = ?`, [supplierId])).ids);
   }
 
   // One product's { supplier, paid }, either of which may be null.
@@ -83,12 +92,14 @@ export function createSupplies({ store, clock }) {
   }
 
   return {
-    dispose: timed.dispose,
+    dispose: () => [timed, brought].forEach((kept) => kept.dispose()),
     // A map from each of the catalogue's objects to its { supplier, pack, boughtMilli }, if it has a supplier.
     of: async (products) => memo(products, await timed.get()),
     timingOf: async (supplierId) => (await timed.get()).get(supplierId)?.timing ?? null,
     lastPaid: (productIds, supplierId) => readLastPaid(store, productIds, supplierId),
     lastOf,
     productIdsOf,
+    allProductIds: brought.get,
+    longestLeadDays,
   };
 }

@@ -159,6 +159,46 @@ test('a supplier’s order has their goods in whole packs, and more of them the 
   assert.deepEqual(await ordered(), []);
 });
 
+test('goods that will run out before their supplier can come are listed, whatever their level, until ordered', async () => {
+  const shop = await openTestShop();
+  const suppliers = shop.use(createSuppliers);
+  const [slow, quick] = [
+    await suppliers.add({ name: 'Slow', leadDays: 6 }),
+    await suppliers.add({ name: 'Quick', leadDays: 1 }),
+  ];
+  const goods = await shop.addProducts([
+    item('Atta', 0, 2),
+    item('Dal', 0, null),
+    item('Tea', 0, 2),
+    item('Milk', 0, 2),
+  ]);
+  const [atta, dal, tea, milk] = goods;
+  await buy(
+    shop,
+    [
+      [atta, 30, 8],
+      [dal, 26, 8],
+      [tea, 40, 8],
+    ],
+    { supplierId: slow.id },
+  );
+  await buy(shop, [[milk, 30, 8]], { supplierId: quick.id });
+  await sellDaily(
+    shop,
+    10,
+    goods.map((product) => [product, 2]),
+  );
+  assert.deepEqual(
+    (await summary(shop)).map(([name, days]) => [name, days]),
+    [
+      ['Dal', 3],
+      ['Atta', 5],
+    ],
+  );
+  await shop.use(createOrders).markSent((await shop.use(createReordering).startOrderFor(slow.id)).id);
+  assert.deepEqual(await summary(shop), []);
+});
+
 test('how long a supplier takes is learned from their deliveries', async () => {
   const shop = await openTestShop();
   const { id: supplierId } = await shop.use(createSuppliers).add({ name: 'Gupta' });
@@ -175,7 +215,7 @@ test('how long a supplier takes is learned from their deliveries', async () => {
   );
 });
 
-test('over a year, ordering as suggested halves the days out of stock of a fixed rule that holds as much', async () => {
+test('over a year, ordering as suggested halves the days out of stock of levels in proportion to pace', async () => {
   const year = makeYear(1, 18);
   const suggested = await orderAsSuggested(year);
   const fixed = tuneFixed(year, FIXED_RULES.byPace, suggested.meanStock);
