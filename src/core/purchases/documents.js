@@ -27,14 +27,12 @@ export const frozenLine = (line) => ({
 
 export const firstVersion = (id, nowMs) => ({ id, firstId: id, version: 1, voided: false, createdAt: nowMs });
 
-// The id is the same on every device, so of two corrections the later wins whole.
-export const nextVersion = ({ firstId, version, createdAt }) => ({
-  id: derivedId('purchase', `${firstId}/${version + 1}`),
-  firstId,
-  version: version + 1,
-  voided: false,
-  createdAt,
-});
+// A correction is numbered by its time, so the latest wins whole, however many another device made before it.
+// It beats the version that it corrects even if the clock is behind.
+export function nextVersion({ firstId, createdAt, ...corrected }, nowMs) {
+  const version = Math.max(nowMs, corrected.version + 1);
+  return { id: derivedId('purchase', `${firstId}/${version}`), firstId, version, voided: false, createdAt };
+}
 
 // One for each product, however many lines it has.
 export const arrivalsOf = (lines) =>

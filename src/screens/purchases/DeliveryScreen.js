@@ -72,6 +72,10 @@ export function DeliveryScreen({ navigation }) {
   const isCorrection = Boolean(draft?.correctsId);
   const section = `stock.${isCorrection ? 'correction' : 'delivery'}`;
   useEffect(() => void delivery.resume().catch(console.warn), [delivery]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => delivery.leave().catch(console.warn)),
+    [navigation, delivery],
+  );
 
   const saving = useSaveDelivery(draft, (purchase) => {
     const see = () => navigation.navigate('PurchaseDetail', { purchaseId: purchase.firstId });

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { addDays, businessDay } from '../../core/calendar/businessDay.js';
@@ -29,6 +30,8 @@ import { readLastPaid } from './supplies.js';
 // Bill numbers start again each year.
 const SAME_BILL_DAYS = 300;
 
+const UNTOUCHED = { ...EMPTY_DELIVERY, untouched: true };
+
 const SAME_BILL = `
   SELECT day FROM standingPurchases
   WHERE supplierId = ? AND day > ? AND billNo = ? COLLATE NOCASE AND kind = 'purchase' AND NOT voided AND firstId IS NOT ?`;
@@ -44,6 +47,17 @@ function checkPrices({ product, prices }, gstCharged) {
   } catch (error) {
     throw new InputError('stock.delivery.aboveMrp', { ...error.values, name: product.name }, error.field);
   }
+}
+
+// As { product, prices }. A file may give a product several lines, and it has one price.
+function checkedPrices({ lines, gstCharged }) {
+  const repriced = lines.filter(({ product, prices }) => !product.deleted && Object.keys(prices).length > 0);
+  const changes = Object.values(groupBy(repriced, 'product.id')).map((same) => ({
+    product: same[0].product,
+    prices: Object.assign({}, ...same.map(({ prices }) => prices)),
+  }));
+  changes.forEach((change) => checkPrices(change, gstCharged));
+  return changes;
 }
 
 // A correction can't take away goods that have gone back, or hand them to another supplier.
@@ -86,10 +100,9 @@ export function createDelivery({ store, clock, newId, use }) {
   const change = (changesFor) =>
     writing(async (tx) => {
       const draft = await readDraft(tx);
-      const changed = { ...draft, ...(await changesFor(draft, tx)) };
+      const changed = { ...draft, ...(await changesFor(draft, tx)), untouched: false };
       checkLimits(changed.lines);
-      const isEmptied = changed.lines.length === 0 && draft.lines.length > 0;
-      await tx.setLocal(OPEN_DELIVERY, isEmptied ? null : changed);
+      await tx.setLocal(OPEN_DELIVERY, changed);
     });
 
   async function readTerms(reader, products, supplierId) {
@@ -156,11 +169,16 @@ export function createDelivery({ store, clock, newId, use }) {
       return { lines: [line, ...lines.filter((other) => other !== held)] };
     });
 
+  // One that was only looked at is `untouched`, and gives way.
   const startWith = (isSame, draftFor) =>
     writing(async (tx) => {
       const draft = await readDraft(tx);
-      if (!isSame(draft) && draft.lines.length > 0) throw new InputError('stock.delivery.anotherOpen');
-      await tx.setLocal(OPEN_DELIVERY, await draftFor(isSame(draft) ? draft : EMPTY_DELIVERY, tx));
+      if (!isSame(draft) && !draft.untouched && draft.lines.length > 0)
+        throw new InputError('stock.delivery.anotherOpen');
+      await tx.setLocal(
+        OPEN_DELIVERY,
+        await draftFor(isSame(draft) && draft.lines.length > 0 ? draft : UNTOUCHED, tx),
+      );
     });
 
   async function startFromOrder(orderId) {
@@ -172,8 +190,16 @@ export function createDelivery({ store, clock, newId, use }) {
     );
   }
 
+  const dropIf = (isIdle) =>
+    writing(async (tx) => isIdle(await readDraft(tx)) && tx.setLocal(OPEN_DELIVERY, null));
+
+  // Left waiting, a correction that was only looked at would take the next goods into an old purchase.
+  const leave = () =>
+    dropIf(({ lines, correctsId, untouched }) => lines.length === 0 || (correctsId && untouched));
+
   // Takes in any change to the order that the waiting delivery was begun from.
   async function resume() {
+    await dropIf(({ lines }) => lines.length === 0);
     const { orderId, correctsId } = await reading(readDraft);
     if (orderId && !correctsId && (await orders.get(orderId))) await startFromOrder(orderId);
   }
@@ -181,7 +207,8 @@ export function createDelivery({ store, clock, newId, use }) {
   const startCorrection = (firstId) =>
     startWith(
       (draft) => draft.correctsId === firstId,
-      async (draft, tx) => (draft.correctsId ? draft : draftOfPurchase(await readPurchase(tx, firstId))),
+      async (draft, tx) =>
+        draft.correctsId ? draft : { ...draft, ...draftOfPurchase(await readPurchase(tx, firstId)) },
     );
 
   // A supplier who charged no GST last time is taken to charge none now.
@@ -205,7 +232,7 @@ export function createDelivery({ store, clock, newId, use }) {
     reading(async (reader) => {
       const delivery = await readPriced(reader);
       const { lines, supplierId, billNo = null, correctsId = null, day } = delivery;
-      lines.forEach((line) => checkPrices(line, delivery.gstCharged));
+      checkedPrices(delivery);
       const counts = await readCountsSince(reader, delivery);
       const same = await reader.first(SAME_BILL, [
         supplierId,
@@ -228,28 +255,29 @@ export function createDelivery({ store, clock, newId, use }) {
       const delivery = { ...(await readPriced(tx)), ...payment };
       const { lines, gstCharged, corrected, paidMode } = delivery;
       if (lines.length === 0) return null;
-      lines.forEach((line) => checkPrices(line, gstCharged));
+      if (corrected?.voided) throw new InputError('stock.correction.wasCancelled');
       checkLimits(lines);
       const frozen = lines.map(frozenLine);
       await checkAgainstReturns(tx, delivery, frozen);
 
-      const onSale = lines.filter(({ product }) => !product.deleted);
-      const repriced = onSale.filter(({ prices }) => Object.keys(prices).length > 0);
       await savePrices(
         tx,
-        repriced.map(({ product, prices }) => ({ id: product.id, ...prices })),
+        checkedPrices(delivery).map(({ product, prices }) => ({ id: product.id, ...prices })),
         { gstCharged, nowMs },
+      );
+      const arrived = lines.filter(
+        ({ product, productId }) => !product.deleted && !lineOf(corrected?.lines ?? [], productId),
       );
       await tx.save(
         'products',
-        onSale.map(({ product }) => ({ id: product.id, tracked: true })),
+        arrived.map(({ product }) => ({ id: product.id, tracked: true })),
       );
       // Goods have come against it, so it was given, and the rest of it is awaited.
       await orders.markSentIn(tx, delivery.orderId);
       await tx.setLocal(OPEN_DELIVERY, null);
       return savePurchase(tx, {
         ...delivery,
-        ...(corrected ? nextVersion(corrected) : firstVersion(newId(), nowMs)),
+        ...(corrected ? nextVersion(corrected, nowMs) : firstVersion(newId(), nowMs)),
         kind: 'purchase',
         supplierGstin: delivery.supplier?.gstin,
         paidPaise: paidMode ? delivery.paidPaise : 0,
@@ -276,6 +304,7 @@ export function createDelivery({ store, clock, newId, use }) {
     startFromOrder,
     startCorrection,
     resume,
+    leave,
     doubts,
     receive,
     discard: () => store.write((tx) => tx.setLocal(OPEN_DELIVERY, null)),

@@ -115,6 +115,15 @@ test('a price above the MRP is refused, whichever of them changes while the deli
   }
 });
 
+test('a price set on one batch of a product is not undone by its other batch', async () => {
+  const { shop, oil } = await openStoreroom();
+  await buy(shop, [
+    [oil, 1, 130, { id: 'first', prices: { mrpPaise: 19_000, salePricePaise: 18_000 } }],
+    [oil, 1, 130, { id: 'second', prices: { mrpPaise: 19_000 } }],
+  ]);
+  assert.equal((await shownProduct(shop, oil.id)).salePricePaise, 18_000);
+});
+
 test('a dearer cost offers the price that keeps the margin, up to the MRP, and a loss is asked about', async () => {
   const { oil, delivery } = await openStoreroom();
   async function marginAt(exactRatePaise, prices = {}) {

@@ -145,9 +145,9 @@ export function createPurchases({ store, clock, newId, use }) {
   const cancel = (firstId) =>
     store.write(async (tx) => {
       const purchase = await readPurchase(tx, firstId);
-      if (purchase.voided) return;
+      if (purchase.voided) return purchase;
       if ((await readReturnsOf(tx, firstId)).length > 0) throw new InputError('purchases.hasReturns');
-      await savePurchase(tx, { ...purchase, ...nextVersion(purchase), voided: true });
+      return savePurchase(tx, { ...purchase, ...nextVersion(purchase, clock.now()), voided: true });
     });
 
   return {

@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { buy, copyRows, correct, exchangeRows, shownProduct } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { createProducts } from '../products/products.js';
+import { createDelivery } from './delivery.js';
 import { readPurchaseRegister } from './purchaseRegister.js';
 import { createPurchases } from './purchases.js';
 import { readSupplierPayments } from './supplierPayments.js';
@@ -159,4 +161,59 @@ test('the register has each line as it stands, with its supplier’s GSTIN and t
       ['27AAPFU0939F1ZV', null, -20_000, -500, -21_000],
     ],
   );
+});
+
+test('the latest correction wins, however many came before it on another device, and so does its own correction', async () => {
+  const { shop, oil, supplierId, figures } = await openStoreroom();
+  const purchase = await buy(shop, [[oil, 2, 100]], { supplierId });
+  const pc = await openTestShop({ deviceCode: 'B2', clock: shop.clock });
+  await copyRows(shop, pc);
+  for (const [device, qtyMilli] of [
+    [shop, 3000],
+    [shop, 4000],
+    [pc, 5000],
+  ]) {
+    shop.clock.advance(1000);
+    await correct(device, purchase, [{ qtyMilli }]);
+  }
+  await exchangeRows(shop, pc);
+  for (const device of [shop, pc])
+    assert.deepEqual(await figures(device), { oil: [13, 100], salt: 0, owed: 500 });
+
+  shop.clock.advance(-60_000);
+  await correct(shop, purchase, [{ qtyMilli: 6000 }]);
+  await exchangeRows(shop, pc);
+  assert.deepEqual(await figures(pc), { oil: [14, 100], salt: 0, owed: 600 });
+});
+
+test('taking out a purchase’s only line and adding the right one corrects it, and makes no second purchase', async () => {
+  const { shop, oil, salt, supplierId, figures } = await openStoreroom();
+  const delivery = shop.use(createDelivery);
+  await delivery.startCorrection((await buy(shop, [[oil, 5, 20]], { supplierId })).firstId);
+  await delivery.removeLine((await delivery.draft()).lines[0].id);
+  await buy(shop, [[salt, 5, 20]]);
+  assert.deepEqual(await figures(), { oil: [8, 100], salt: 5, owed: 100 });
+});
+
+test('a correction waits only once it is begun, and never brings back a purchase cancelled meanwhile', async () => {
+  const { shop, oil, salt, supplierId, purchases } = await openStoreroom();
+  const delivery = shop.use(createDelivery);
+  const { firstId } = await buy(shop, [[oil, 2, 100]], { supplierId });
+  await delivery.startCorrection(firstId);
+  await delivery.leave();
+  assert.notEqual((await buy(shop, [[salt, 5, 20]])).firstId, firstId);
+
+  await delivery.startCorrection(firstId);
+  await delivery.addScanned(salt.id);
+  await delivery.leave();
+  await purchases.cancel(firstId);
+  await assert.rejects(delivery.receive(), { key: 'stock.correction.wasCancelled' });
+});
+
+test('a correction leaves untracked a product that the owner has stopped tracking', async () => {
+  const { shop, oil } = await openStoreroom();
+  const purchase = await buy(shop, [[oil, 2, 100]]);
+  await shop.use(createProducts).update(oil.id, { stockMilli: null });
+  await correct(shop, purchase, [{ exactRatePaise: 9000 }]);
+  assert.equal((await shownProduct(shop, oil.id)).tracked, false);
 });

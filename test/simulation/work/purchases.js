@@ -73,8 +73,7 @@ async function correctPurchase(world, shop, { product, quantity, rupees }) {
 async function cancelPurchase(world, shop) {
   const purchase = await anyRow(world, shop, 'purchases', STANDING);
   if (!purchase) return;
-  await shop.use(createPurchases).cancel(purchase.firstId);
-  note(world, { ...purchase, version: purchase.version + 1 }, {});
+  note(world, await shop.use(createPurchases).cancel(purchase.firstId), {});
 }
 
 async function sendBack(world, shop, { product, supplierId, quantity, rupees }) {

@@ -34,7 +34,7 @@ export const STOCK_TABLES = {
   // A delivery, or goods sent back. A row never changes: a correction is the next version, and the highest stands.
   purchases: {
     firstId: 'text', // the id of version 1, by which all else refers to it
-    version: 'integer',
+    version: 'integer', // 1, and then the time of each correction
     kind: 'text', // purchase or return
     voided: 'boolean',
     supplierId: 'text?',
