@@ -1,6 +1,7 @@
 import escape from 'lodash/escape.js';
 
 import { columnLetter } from '../imports/headings.js';
+import { joinBytes } from '../joinBytes.js';
 import { openZip } from './zip.js';
 
 // The xlsx library holds every cell several times over: 450 MB for 10,000 bills, which a phone doesn't have.
@@ -83,33 +84,51 @@ function indexParts(titles) {
   };
 }
 
-// `sheets` is { title: { headings, pages } }, and each page is a function that gives, or resolves to, some rows.
-// A list too long for one sheet goes on in the next.
-export async function workbookFile(baseName, sheets, lastRow = EXCEL_ROWS) {
-  const zip = await openZip();
+export const WORKBOOK_TYPE = `${TYPES}.sheet`;
+
+// The file goes to `write(bytes)` as it is made. Rows are added one list after another, and a list too long for one
+// sheet goes on in the next.
+export async function openWorkbook(write, lastRow = EXCEL_ROWS) {
+  const zip = await openZip(write);
   const titles = [];
-  let file, row;
+  let file, row, listTitle, part;
 
   const endSheet = () => file?.end('</sheetData></worksheet>');
   function startSheet(title, headings) {
     endSheet();
-    titles.push(title);
+    part = title === listTitle ? part + 1 : 1;
+    listTitle = title;
+    titles.push(part > 1 ? `${title} ${part}` : title);
     file = zip.openFile(`xl/worksheets/sheet${titles.length}.xml`);
     file.write(sheetStart(headings));
     row = 1;
   }
 
-  for (const [title, { headings, pages }] of Object.entries(sheets)) {
-    let part = 1;
-    startSheet(title, headings);
-    for (const page of pages) {
-      for (const cells of await page()) {
-        if (row === lastRow) startSheet(`${title} ${(part += 1)}`, headings);
+  return {
+    add(title, headings, rows) {
+      if (title !== listTitle) startSheet(title, headings);
+      for (const cells of rows) {
+        if (row === lastRow) startSheet(title, headings);
         file.write(rowXml(cells, (row += 1)));
       }
-    }
+    },
+    finish() {
+      endSheet();
+      for (const [path, xml] of Object.entries(indexParts(titles))) zip.openFile(path).end(XML + xml);
+      zip.finish();
+    },
+  };
+}
+
+// A workbook small enough to hold. `sheets` is { title: { headings, pages } }, and each page is a function that gives,
+// or resolves to, some rows.
+export async function workbookFile(baseName, sheets, lastRow) {
+  const pieces = [];
+  const workbook = await openWorkbook((bytes) => pieces.push(bytes), lastRow);
+  for (const [title, { headings, pages }] of Object.entries(sheets)) {
+    workbook.add(title, headings, []);
+    for (const page of pages) workbook.add(title, headings, await page());
   }
-  endSheet();
-  for (const [path, xml] of Object.entries(indexParts(titles))) zip.openFile(path).end(XML + xml);
-  return { name: `${baseName}.xlsx`, mimeType: `${TYPES}.sheet`, bytes: zip.finish() };
+  workbook.finish();
+  return { name: `${baseName}.xlsx`, mimeType: WORKBOOK_TYPE, bytes: joinBytes(pieces) };
 }

@@ -1,12 +1,19 @@
 import { joinBytes } from '../joinBytes.js';
 
-// A zip whose files are packed as their text arrives, so that only the packed bytes are ever held.
-export async function openZip() {
+const PIECE_BYTES = 256 * 1024;
+
+// A zip whose files are packed as their text arrives, and handed to `write(bytes)` a piece at a time.
+export async function openZip(write) {
   const { strToU8, Zip, ZipDeflate } = await import('fflate');
-  const pieces = [];
-  const zip = new Zip((error, piece) => {
+  const waiting = [];
+  let waitingBytes = 0;
+  const zip = new Zip((error, bytes, isLast) => {
     if (error) throw error;
-    pieces.push(piece);
+    waiting.push(bytes);
+    waitingBytes += bytes.length;
+    if (waitingBytes < PIECE_BYTES && !isLast) return;
+    waitingBytes = 0;
+    write(joinBytes(waiting.splice(0)));
   });
   return {
     openFile(path) {
@@ -14,9 +21,6 @@ export async function openZip() {
       zip.add(file);
       return { write: (text) => file.push(strToU8(text)), end: (text) => file.push(strToU8(text), true) };
     },
-    finish() {
-      zip.end();
-      return joinBytes(pieces);
-    },
+    finish: () => zip.end(),
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { createExports } from '../../services/imports/exports.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
+import { useShopExport } from './useShopExport.js';
 
 // Each action resolves to true once the file is handed over, or to false after saying what went wrong.
 export function useExports() {
@@ -11,6 +12,7 @@ export function useExports() {
   const exports = useService(createExports);
   const files = useService(createFiles);
   const toast = useToast();
+  const exporting = useShopExport();
   const [busy, setBusy] = useState(false);
 
   async function save(makeFile) {
@@ -27,9 +29,9 @@ export function useExports() {
   }
 
   return {
-    busy,
+    busy: busy || exporting.busy,
     exportProducts: () => save(() => exports.products(t)),
-    exportShop: () => save(() => exports.shop(t)),
+    exportShop: exporting.start,
     saveTemplate: (kind) => save(() => exports.template(t, kind)),
     // The first row holds the headings. See core/exports/cells.js for amounts and codes.
     saveCsv: (baseName, rows) => save(() => exports.csv(baseName, rows)),

@@ -79,6 +79,8 @@ export const imports = {
   saving: 'Importing. Keep the app open.',
   backTo: 'Back to {{place}}',
   readFailed: 'Could not read the file ({{cause}}). Choose it again.',
+  exporting: '{{percent}}% done. You can go on billing, but keep the app open.',
+  stopExport: 'Stop',
   exportFailed: 'Could not make the file ({{cause}}). Try again.',
   status: { added: 'New', changed: 'Changed', unchanged: 'Unchanged' },
   products: {
@@ -122,6 +124,7 @@ export const imports = {
     brand: 'Brand',
     hsn: 'HSN',
     lowStock: 'Low-stock level',
+    costIncludesGst: 'Cost includes GST',
     tracked: 'Track stock',
     otherNames: 'Other names',
     namesakeId: 'Namesake ID',

@@ -79,6 +79,8 @@ export const imports = {
   saving: 'इम्पोर्ट हो रहा है। ऐप खुला रखें।',
   backTo: '{{place}} पर लौटें',
   readFailed: 'फ़ाइल पढ़ी नहीं जा सकी ({{cause}})। उसे फिर से चुनें।',
+  exporting: '{{percent}}% हो गया। बिल बनाते रहें, बस ऐप खुला रखें।',
+  stopExport: 'रोकें',
   exportFailed: 'फ़ाइल नहीं बन पाई ({{cause}})। फिर कोशिश करें।',
   status: { added: 'नए', changed: 'बदले हुए', unchanged: 'पहले जैसे' },
   products: {
@@ -120,6 +122,7 @@ export const imports = {
     brand: 'ब्रांड',
     hsn: 'HSN',
     lowStock: 'कम स्टॉक की सीमा',
+    costIncludesGst: 'खरीद में GST शामिल',
     tracked: 'स्टॉक गिनें',
     otherNames: 'दूसरे नाम',
     namesakeId: 'हमनाम सामान की ID',

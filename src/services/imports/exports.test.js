@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { read, utils } from 'xlsx';
 
+import { createFakeFiles } from '../../../test/fakes/files.js';
+import { exportedShop } from '../../../test/support/exportedShop.js';
+import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
 import { buy, sendOrder } from '../../../test/support/stockShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
@@ -17,9 +20,13 @@ import { createProducts } from '../products/products.js';
 import { createSuppliers } from '../purchases/suppliers.js';
 import { createReturns } from '../returns/returns.js';
 import { createCustomerImport } from './customerImport.js';
+import { correctEntry } from '../khata/corrections.js';
 import { readProducts } from './records.js';
+import { createShopExport } from './shopExport.js';
 
 const { t } = createI18n('en');
+
+const EXPORTS = { products: (shop, t) => shop.use(createExports).products(t), shop: exportedShop };
 
 const PIECES = [
   'चीनी',
@@ -70,7 +77,7 @@ for (const format of ['products', 'shop']) {
     const comesBack = fc.asyncProperty(catalogues, async (products) => {
       const [shop, fresh] = [await openTestShop(), await openTestShop()];
       await shop.addProducts(products);
-      const { bytes, name } = await shop.use(createExports)[format](t);
+      const { bytes, name } = await EXPORTS[format](shop, t);
       const reading = await readProductFile(bytes, name);
 
       assert.deepEqual((await fresh.use(createProductImport).run(reading)).errors, []);
@@ -140,13 +147,13 @@ for (const language of ['en', 'hi']) {
 
     for (const format of ['products', 'shop']) {
       const fresh = await openTestShop();
-      const { bytes, name } = await shop.use(createExports)[format](t);
+      const { bytes, name } = await EXPORTS[format](shop, t);
       const reading = await readProductFile(bytes, name);
       await fresh.use(createProductImport).run(reading);
       assert.deepEqual(await held(fresh), await held(shop));
       assert.equal((await shop.use(createProductImport).preview(reading)).counts.unchanged, 1);
     }
-    const { bytes, name } = await shop.use(createExports).shop(t);
+    const { bytes, name } = await exportedShop(shop, t);
     const { reading } = await shop.use(createCustomerImport).open(bytes, name);
     assert.deepEqual(
       reading.rows.map((row) => [row.name, row.phone]),
@@ -176,7 +183,7 @@ test('the workbook holds the whole shop', async () => {
   const rent = { id: 'rent', day: '2027-01-06', category: 'salary', amountPaise: 500050, mode: 'upi' };
   await shop.store.write((tx) => tx.save('expenses', [{ ...rent, createdAt: 0, deleted: false }]));
 
-  const { Sheets } = read((await shop.use(createExports).shop(t)).bytes);
+  const { Sheets } = read((await exportedShop(shop, t)).bytes);
   const column = (sheet, heading) => utils.sheet_to_json(Sheets[sheet]).map((row) => row[heading]);
   assert.deepEqual([Sheets.Products.A2.v, Sheets.Products.A2.f], ['=Sugar', undefined]);
   assert.deepEqual(column('Products', 'Stock'), [8]);
@@ -201,7 +208,7 @@ test('the workbook holds the whole shop', async () => {
 
 test('returns, purchases, orders and suppliers have their sheets once there are any', async () => {
   const shop = await openTestShop();
-  const exported = async () => read((await shop.use(createExports).shop(t)).bytes);
+  const exported = async () => read((await exportedShop(shop, t)).bytes);
   assert.deepEqual((await exported()).SheetNames, ['Products', 'Customers']);
 
   const oil = await shop.use(createProducts).add({ name: 'Oil', salePricePaise: 10000, stockMilli: 5000 });
@@ -226,25 +233,75 @@ test('returns, purchases, orders and suppliers have their sheets once there are 
     assert.partialDeepStrictEqual(utils.sheet_to_json(Sheets[name]), rows);
 });
 
-test('a long history is read in pages, and comes out whole and in order', async () => {
-  const shop = await openTestShop();
+async function shopWithLongKhata(count, options) {
+  const shop = await openTestShop(options);
   const { id: customerId } = await shop.addCustomer({ name: 'Imran' });
-  const rupees = Array.from({ length: 1200 }, (_, at) => at + 1);
+  const rupees = Array.from({ length: count }, (_, at) => at + 1);
   const entries = rupees.map((at) =>
-    ledgerEntry({ id: `${at}`, customerId, type: 'credit_sale', amountPaise: at * 100 }, at),
+    ledgerEntry({ id: `${at}`, customerId, type: 'adjust', amountPaise: at * 100 }, at * 1_000_000),
   );
-  await shop.store.write((tx) => tx.save('ledgerEntries', entries));
+  await shop.store.write((tx) => tx.save('ledgerEntries', entries.reverse()));
+  return { shop, customerId, rupees, exporter: shop.use(createShopExport) };
+}
 
-  const pageSizes = [];
-  async function all(sql, params) {
-    const records = await shop.store.all(sql, params);
-    if (sql.includes('khataLines')) pageSizes.push(records.length);
-    return records;
-  }
-  const { Sheets } = read((await createExports({ ...shop, store: { ...shop.store, all } }).shop(t)).bytes);
+const reaching = ({ percent }, wanted) =>
+  new Promise((resolve) => percent.subscribe((reached) => reached >= wanted && resolve()));
+
+test('a bill is saved in the middle of an export, which comes out whole, in order and without it', async () => {
+  const { shop, customerId, rupees, exporter } = await shopWithLongKhata(3000);
+  const product = await shop.addProduct({ name: 'Sugar', salePricePaise: 4800 });
+  const exporting = exportedShop(shop, t);
+  await reaching(exporter, 10);
+  await shop.sell([{ product }], { customerId, payment: { mode: 'credit' } });
+  await shop.store.write((tx) => correctEntry(tx, '2999', { note: 'Checked' }, shop.clock.now()));
+  assert.ok(exporter.percent.get() >= 10 && exporter.percent.get() < 20);
+
+  const { Sheets } = read((await exporting).bytes);
   assert.deepEqual(
     utils.sheet_to_json(Sheets.Ledger).map((row) => row.Amount),
     rupees,
   );
-  assert.deepEqual(pageSizes, Array(6).fill(200));
+  assert.deepEqual([Sheets.Customers.C2.v, Sheets.Bills], [(3000 * 3001) / 2, undefined]);
+  assert.equal(exporter.percent.get(), null);
+});
+
+test('a stopped export leaves no file, a second tap starts nothing, and the next export works', async () => {
+  const { exporter } = await shopWithLongKhata(600);
+  const files = createFakeFiles();
+  const first = exporter.run(t, files);
+  assert.equal(await exporter.run(t, files), false);
+  await reaching(exporter, 10);
+  exporter.cancel();
+  assert.deepEqual([await first, files.saved], [false, []]);
+  assert.deepEqual([await exporter.run(t, files), files.saved.length], [true, 1]);
+});
+
+test('the file is written while it is made, and a full disk ends the export', async () => {
+  const { exporter } = await shopWithLongKhata(12_000);
+  let writtenAt;
+  function write() {
+    writtenAt ??= exporter.percent.get();
+    throw new Error('No space left');
+  }
+  await assert.rejects(exporter.run(t, { saveInPieces: (about, fill) => fill(write) }), /No space left/);
+  assert.ok(writtenAt < 50);
+  assert.equal(exporter.percent.get(), null);
+});
+
+test('no page of an export reads through a table that grows with every bill', async () => {
+  const database = openNodeDatabase();
+  const { all } = database;
+  const { shop, customerId } = await shopWithLongKhata(1, { database });
+  const product = await shop.addProduct({ name: 'Sugar', salePricePaise: 4800, stockMilli: 5000 });
+  await shop.sell([{ product }], { customerId, payment: { mode: 'credit' } });
+
+  const scans = [];
+  database.all = async (sql, params) => {
+    const plan = (await all(`EXPLAIN QUERY PLAN ${sql}`, params)).map(({ detail }) => detail).join();
+    const stopsEarly = sql.includes('LIMIT') && !plan.includes('B-TREE FOR ORDER BY');
+    if (/SCAN (bill|line|document|move|stockMoves|khataLines)/.test(plan) && !stopsEarly) scans.push(sql);
+    return all(sql, params);
+  };
+  await exportedShop(shop, t);
+  assert.deepEqual(scans, []);
 });

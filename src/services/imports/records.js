@@ -5,14 +5,18 @@ import { createProductRows } from '../products/productRows.js';
 // Deleted and merged ones too. The disk is read, not the catalogue in memory, so a transaction sees its own state.
 export const readProducts = async (reader) => (await createProductRows(reader).all()).products;
 
-export const readCatalogue = async (reader) =>
-  byName((await readProducts(reader)).filter(({ deleted, keptId }) => !deleted && !keptId));
+export const asCatalogue = (products) =>
+  byName(products.filter(({ deleted, keptId }) => !deleted && !keptId));
+
+export const readCatalogue = async (reader) => asCatalogue(await readProducts(reader));
+
+export const JOINED_PHONE = `(
+  SELECT min(phone) FROM mergedRecords AS gone JOIN customers AS twin USING (id) WHERE gone.keptId = customers.id)`;
 
 export async function readCustomers(reader) {
   const records = await reader.all(`
     SELECT customers.*, coalesce(balancePaise, 0) AS balancePaise, keptId,
-      (SELECT min(phone) FROM mergedRecords AS gone JOIN customers AS twin USING (id)
-       WHERE gone.keptId = customers.id) AS joinedPhone,
+      ${JOINED_PHONE} AS joinedPhone,
       (SELECT count(*) FROM khataLines WHERE partyId = customers.id AND amountPaise != 0) AS lineCount,
       (SELECT coalesce(sum(amountPaise), 0) FROM khataLines
        WHERE partyId = customers.id AND type = 'adjust') AS openingPaise,
