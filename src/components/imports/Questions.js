@@ -34,10 +34,10 @@ const WORDING = {
       { value: SKIP, label: t('imports.ask.skip') },
     ],
   }),
-  unit: (t, { row, held, mayRename }) => ({
+  unit: (t, { unit, held, mayRename }) => ({
     text: t(mayRename ? 'imports.ask.unit' : 'imports.ask.fixedUnit', {
       from: unitText(t, held.unit),
-      to: unitText(t, row.unit),
+      to: unitText(t, unit),
     }),
     options: [
       { value: AS_NEW, label: t('imports.products.asNew') },
@@ -45,7 +45,7 @@ const WORDING = {
         value: RENAME_UNIT,
         label: t('imports.ask.renameUnit'),
         facts: held.tracked
-          ? [held, row].map(({ unit }) => quantityText(t, held.stockMilli, unit)).join(' → ')
+          ? [held.unit, unit].map((each) => quantityText(t, held.stockMilli, each)).join(' → ')
           : null,
       },
       { value: SKIP, label: t('imports.ask.skip') },

@@ -10,7 +10,7 @@ const LONGEST_HEADING = 200;
 const withoutBrackets = (heading) => heading.replace(BRACKETS, '');
 
 const QUALIFIER =
-  /(?:\bper |\bin (?!stock|hand)|प्रति |\/ ?(?=(?:kg|l|ltr|doz|dozen|box|case|pc|pcs|unit)\b)|\b(?:incl?|excl?|including|excluding|with|without)\b\.? ?(?:of )?(?:gst|tax))[^()]*$/i;
+  /(?:\bper |\bin (?!stock|hand)|प्रति |\/ ?(?=(?:kg|l|ltr|doz|dozen|box|case|ctn|carton|bag|qtl|pack|pkt|strip|piece|pc|pcs|unit)\b)|\b(?:incl?|excl?|including|excluding|inclusive|exclusive|with|without|before|after)\b\.? ?(?:of )?(?:[\d.]+ ?% ?)?(?:gst|tax))[^()]*$/i;
 
 // "Cost per dozen" and "weightInGms" as "Cost (per dozen)" and "weight (In Gms)".
 export const withBrackets = (heading) =>

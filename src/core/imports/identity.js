@@ -1,4 +1,4 @@
-import { barcodeKey } from '../search/barcode.js';
+import { barcodeKey, hasCheckDigit } from '../search/barcode.js';
 import { DEFAULT_UNIT } from '../stock/units.js';
 import { looseNameKey, nameKey } from './text.js';
 
@@ -24,13 +24,17 @@ function createIdentity({ codesOf, identifies, detailOf = () => '', differs = ()
   return { codesOf, identifies, differs, detailOf, labelOf, claimsOf, keyOf, ...rest };
 }
 
-// A maker's barcode, unlike an item code or a serial number, which the next file may give to something else.
 const isGtin = (key) => /^\d{14}$/.test(key) && !key.startsWith('0000000');
+
+// Unlike an item code, which the next file may give to something else. 890 is India's prefix. A shop's own labels
+// begin with 2, and one serial number in ten, being short or full of zeros, has a fitting check digit by chance.
+const isMakersCode = (key) =>
+  isGtin(key) && (/^(\d|0{6})890/.test(key) || (!/^(02|002|0{6})|[1-9]0000/.test(key) && hasCheckDigit(key)));
 
 export const productIdentity = createIdentity({
   purpose: 'imported-product',
   codesOf: ({ barcodes }) => barcodes.map(barcodeKey),
-  identifies: isGtin,
+  identifies: isMakersCode,
   tellsApart: isGtin,
   detailOf: ({ brand, unit }) => nameKey(`${brand ?? ''}|${unit ?? DEFAULT_UNIT}`),
   differs: (row, product) =>

@@ -84,7 +84,14 @@ export function matchRows(rows, records, identity, answerOf) {
   pairBy((record) => codesOf(record).map((code) => `${code}|${labelOf(record)}`));
   pairBy((record) => codesOf(record).map((code) => `${code}|${nameOf(record)}`));
   // A barcode beside another product's name may be a column that was sorted by itself.
-  pairBy(sureCodesOf, (row) => stillOpenNamed()(row).length === 0 && mergedNamed(row).length === 0);
+  // So may a product's name beside another code: the file has numbered its rows anew.
+  const rowsNamed = once(() => namedAs(unmatched()));
+  const isRenumbered = (record) => rowsNamed()(record).some((other) => codesOf(other).length > 0);
+  pairBy(
+    sureCodesOf,
+    (row, record) =>
+      stillOpenNamed()(row).length === 0 && mergedNamed(row).length === 0 && !isRenumbered(record),
+  );
   pairBy((record) => [labelOf(record)], agree);
   pairBy((record) => [`${nameOf(record)}|${identity.detailOf(record)}`], agree);
   pairBy((record) => [nameOf(record)], agree);

@@ -27,8 +27,10 @@ export const productHeadings = createHeadings(
       खरीद दाम, क्रय मूल्य, क्रय दर, लागत मूल्य, लागत`,
     stock: `current stock quantity, current stock, closing stock, stock on hand, stock in hand, quantity on hand,
       qty on hand, quantity in stock, qty in stock, in stock, stock, stock quantity, stock qty,
-      available quantity, available stock, on hand, closing quantity, closing qty, balance stock, balance qty,
-      bal qty, available qty, current qty, current quantity, closing balance, स्टॉक, स्टाक, opening stock quantity, opening stock,
+      available quantity, available stock, stock available, quantity available, qty available, stock left,
+      remaining stock, on hand, closing quantity, closing qty, balance stock, balance qty,
+      bal qty, available qty, current qty, current quantity, closing balance, स्टॉक, स्टाक, closing, balance,
+      opening stock quantity, opening stock, opening quantity, opening qty,
       ${PLAIN_QUANTITIES}`,
     barcode: `barcode, barcodes, barcode no, barcode number, ean, ean code, ean 13, upc, gtin, बारकोड, item code,
       product code, sku, code, कोड`,
@@ -37,6 +39,7 @@ export const productHeadings = createHeadings(
       टैक्स, कर`,
     priceIncludesGst: `price includes gst, inclusive of tax, sales tax inclusive, tax inclusive, includes gst,
       gst included, tax included, कीमत में gst शामिल, दाम में gst शामिल`,
+    costIncludesGst: 'cost includes gst, purchase tax inclusive, purchase price inclusive of tax',
     unit: 'unit, base unit, units, uom, measuring unit, usage unit, इकाई, यूनिट',
     category:
       'category, item category, item category name, product category, item group, stock group, group, श्रेणी, कैटेगरी, वर्ग',
@@ -63,6 +66,13 @@ export const isFromTally = (headings, columns) =>
   isAmong('particulars', headings[columns.name]) &&
   (isAmong('rate', headings[columns.price]) ||
     headings.every((heading) => !heading || isAmong(TALLY_HEADINGS, heading)));
+
+// Beside a quantity and its value, the rate is what the stock is valued at.
+export const hasValuationRate = (headings, columns) =>
+  isFromTally(headings, columns) &&
+  columns.price != null &&
+  columns.stock != null &&
+  headings.some((heading) => isAmong('value', heading));
 
 // Apps export every column that they know. An empty EAN must not hide a filled SKU.
 function withoutEmptyRivals({ lines }, headings) {
@@ -139,10 +149,13 @@ export function productColumnNotices(table, columns) {
     ...notice(price != null && isAmong(PLAIN_PRICES, mrp), 'priceIsMrp'),
     ...notice(packSize != null, 'packSize'),
     ...notice(mayBePacks, 'quantityIsStock'),
-    ...notice(fromTally && price != null, 'tallyRate'),
+    ...notice(
+      fromTally && price != null,
+      hasValuationRate(headings, columns) ? 'valuationRate' : 'tallyRate',
+    ),
     ...notice(looksLikePaise(table, columns.price), 'inPaise'),
     ...rivals('price', fromTally ? 'price' : PLAIN_PRICES),
-    ...rivals('stock', 'opening stock'),
+    ...rivals('stock', 'opening stock, opening quantity, opening qty'),
   ];
 }
 
@@ -150,10 +163,14 @@ export function productColumnNotices(table, columns) {
 export function headingIncludesGst(written = '') {
   const heading = withBrackets(written);
   if (
-    /\b(excl?|excluding|exclusive|without|before|ex|plus)\b.*\b(gst|tax)|\+ ?(gst|tax)|(gst|tax) (excl|extra)|रहित|के बिना/i.test(
+    /\b(excl?|excluding|exclusive|without|before|ex|plus)\b.*\b(gst|tax)|\+ ?(gst|tax)|(gst|tax) (excl|extra|not)|नहीं|रहित|के बिना/i.test(
       heading,
     )
   )
     return false;
-  return /\b(incl?|including|inclusive|with)\b.*\b(gst|tax)|(gst|tax) incl|सहित/i.test(heading) || null;
+  return (
+    /\b(incl?|including|inclusive|with|after)\b.*\b(gst|tax)|(gst|tax) (incl|paid)|सहित|समेत|के साथ|शामिल/i.test(
+      heading,
+    ) || null
+  );
 }

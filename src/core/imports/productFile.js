@@ -1,17 +1,20 @@
+import countBy from 'lodash/countBy.js';
 import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
+import omitBy from 'lodash/omitBy.js';
 
 import { PRODUCT_SHEET } from '../exports/listSheets.js';
 import { InputError } from '../InputError.js';
 import { distinctCodes } from '../products/codes.js';
 import { MAX_NAME_LENGTH } from '../products/product.js';
 import { isHsn, parseBarcode } from '../products/productRules.js';
-import { isLoose } from '../stock/units.js';
+import { DEFAULT_UNIT, isLoose } from '../stock/units.js';
 import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
 import { productIdentity } from './identity.js';
 import { readPacks } from './packsCell.js';
 import {
   guessProductColumns,
+  hasValuationRate,
   headingIncludesGst,
   isFromTally,
   productColumnNotices,
@@ -19,6 +22,7 @@ import {
 } from './productColumns.js';
 import {
   byRow,
+  NO_CODE,
   readRecords,
   refuseRepeats,
   rowError,
@@ -41,15 +45,22 @@ const words = (text) => readWords(text, MAX_NAME_LENGTH);
 
 // A comma, a space or a slash may also be part of one code: 8,901,000,000,019 or 8 901000 000019 or A/12.
 function splitCodes(text) {
-  if (/^\d{7,}(\s*[,;|/ ]\s*\d{7,})+$/.test(text)) return text.match(/\d+/g);
+  if (/^\d{7,}((?: ?(?:[,;|/&+]|or|and) ?| )\d{7,})+$/i.test(text)) return text.match(/\d+/g);
   if (/^[\d ]+$/.test(text)) return [text.replace(/ /g, '')];
-  return /^\d{1,3}(,\d{2,3})*,\d{3}(\.0+)?$|^\d,\d+e/i.test(text) ? [text] : text.split(/ ?[,;|] ?/);
+  return /^\d{1,3}(,\d{2,3})*,\d{3}(\.0+)?$|^\d,\d+e/i.test(text) ? [text] : text.split(/ ?[,;|] ?| \/ /);
 }
 
-function readBarcodes(text) {
+function readBarcodes(text, isFiller) {
   if (/^\d{7,13}[1-9]$/.test(text)) return [text];
-  const codes = splitCodes(text).filter((code) => !/^0*$/.test(code));
+  const codes = splitCodes(text).filter((code) => !/^0*$/.test(code) && !isFiller(code));
   return distinctCodes(codes.map((code) => parseBarcode(words(readCode(code)))));
+}
+
+// A word that stands in several rows, such as "Loose", is the shop's way of saying that there is no code.
+function createFillerTest({ lines }, { barcode, namesakeId }) {
+  const words = lines.filter(({ cells }) => !/\d/.test(cells[barcode]) && !cells[namesakeId]);
+  const counts = countBy(words, ({ cells }) => cells[barcode]?.toLowerCase());
+  return (code) => NO_CODE.test(code) || counts[code.toLowerCase()] > 1;
 }
 
 // An HSN has an even number of digits, and a spreadsheet turns the 0401 of milk into 401.
@@ -75,7 +86,8 @@ function readName(cell, size) {
   const name = cell('name', words);
   if (!name) throw new InputError('imports.row.missingName');
   const spaced = (text) => ` ${looseWords(text).join(' ')} `;
-  return size && !spaced(name).includes(spaced(size)) ? words(`${name} ${size}`) : name;
+  if (!size || spaced(name).includes(spaced(size)) || name.match(/[\d.]+/g)?.includes(size)) return name;
+  return words(`${name} ${size}`);
 }
 
 // Null stands for what the file doesn't say. A figure in another measure than the row's unit, such as a cost by
@@ -104,7 +116,7 @@ function readProduct(cell, row, options) {
   const known = (figure) => (figure?.value === 0 && !isOwnSheet ? null : figure);
 
   const mrpPaise = inOwnUnit('mrpPaise', known(cell('mrp', rateOf)), measures.mrp);
-  const barcodes = cell('barcode', readBarcodes) ?? NONE;
+  const barcodes = cell('barcode', options.barcodesOf) ?? NONE;
   const hsn = cell('hsn', readHsn) || null;
   return {
     row,
@@ -112,17 +124,18 @@ function readProduct(cell, row, options) {
     barcode: barcodes[0] ?? null,
     barcodes,
     salePricePaise: price?.value ?? (hasPrice ? null : mrpPaise),
-    statesPrice: known(price) != null,
+    statesPrice: known(price) != null && !options.hasValuationRate,
     lacksPrice: hasPrice && !price,
     mrpPaise,
     costPaise: inOwnUnit('costPaise', known(cell('cost', costOf)), measures.cost),
-    costIncludesGst: options.costIncludesGst,
+    costIncludesGst: cell('costIncludesGst', readYesNo) ?? options.costIncludesGst,
     gstRateBp: cell('gstRate', options.gstRateOf),
     priceIncludesGst: cell('priceIncludesGst', readYesNo) ?? options.priceIncludesGst,
     unit,
     stockMilli: inOwnUnit('stockMilli', stock),
     lowStockMilli: inOwnUnit('lowStockMilli', quantity('lowStock', unit)),
     measured,
+    inPieces: options.inPieces,
     tracked: cell('tracked', readYesNo),
     category: cell('category', words) ?? options.groupOf.get(row) ?? null,
     brand: cell('brand', words),
@@ -150,12 +163,18 @@ export function readProductRows(table, columns, { keepsGroups = false } = {}) {
       ? findTallyGroups(table, columns)
       : NO_GROUPS;
   const groups = keepsGroups ? NO_GROUPS : found;
+  const isFiller = createFillerTest(table, columns);
+  const measures = mapValues(headings, measureInHeading);
   const options = {
     isOwnSheet: Object.keys(PRODUCT_SHEET).every((field, at) => columns[field] === at),
+    hasValuationRate: hasValuationRate(table.headings, columns),
     hasPrice: columns.price != null,
     priceIncludesGst: headingIncludesGst(headings.price),
     costIncludesGst: headingIncludesGst(headings.cost),
-    measures: mapValues(headings, measureInHeading),
+    // A piece is whatever the product is counted in, unless it is weighed.
+    measures: omitBy(measures, (measure) => measure === DEFAULT_UNIT),
+    inPieces: Object.values(measures).includes(DEFAULT_UNIT),
+    barcodesOf: (text) => readBarcodes(text, isFiller),
     groupOf: groups.groupOf,
     unitOf: memoize(readUnit),
     gstRateOf: memoize(readGstRate),

@@ -7,12 +7,12 @@ import { scale } from '../money/integers.js';
 import { MAX_QTY_MILLI } from '../money/parse.js';
 import { categoryId, mayKeepOldPrice, newProduct, priceAsOld, priceWithGst } from '../products/product.js';
 import { areOneMeasure, checkAgainstMrp, checkCodes } from '../products/productRules.js';
-import { DEFAULT_UNIT } from '../stock/units.js';
+import { DEFAULT_UNIT, isLoose } from '../stock/units.js';
 import { productIdentity } from './identity.js';
 import { AS_NEW, changedFields, planRows, SKIP, statedFields, statusOf } from './plan.js';
 import { createCodePlanner } from './productCodes.js';
 import { byRow } from './rows.js';
-import { unitsInMeasure } from './units.js';
+import { isSameUnit, unitsInMeasure } from './units.js';
 
 export const PRODUCT_FIELDS = [
   'name',
@@ -56,6 +56,12 @@ function priceForMrp(product, held, gstCharged) {
     soldAtMrp || !held.salePricePaise ? Infinity : held.salePricePaise,
     highestUnder(product.mrpPaise),
   );
+}
+
+function withUnitFor(held, row) {
+  if (!held?.unit || held.unit === row.unit) return row;
+  if (row.unit) return isSameUnit(row.unit, held.unit) ? { ...row, unit: held.unit } : row;
+  return row.inPieces && isLoose(held.unit) ? { ...row, unit: DEFAULT_UNIT } : row;
 }
 
 function planWith(reading, { products, gstCharged }, choices) {
@@ -114,6 +120,8 @@ function planWith(reading, { products, gstCharged }, choices) {
 
   function changesTo(held, row, fields, keepsName) {
     if (!row.statesPrice) {
+      // Whether the file's prices include GST says nothing of the price that is kept.
+      delete fields.priceIncludesGst;
       delete fields.salePricePaise;
       if (fields.mrpPaise) fields.salePricePaise = priceForMrp({ ...held, ...fields }, held, gstCharged);
     }
@@ -140,11 +148,12 @@ function planWith(reading, { products, gstCharged }, choices) {
     return newProduct(fields);
   }
 
-  function planItem({ row, held, keepsName, newId }, ask) {
+  function planItem({ row: written, held, keepsName, newId }, ask) {
+    const row = withUnitFor(held, written);
     if (held && row.unit && row.unit !== (held.unit ?? DEFAULT_UNIT)) {
       const mayRename = !areOneMeasure(held.unit, row.unit);
-      const answer =
-        ask({ kind: 'unit', held, mayRename }, (given) => mayRename || given !== RENAME_UNIT) ?? SKIP;
+      const question = { kind: 'unit', held, unit: row.unit, mayRename };
+      const answer = ask(question, (given) => mayRename || given !== RENAME_UNIT) ?? SKIP;
       if (answer === AS_NEW) return planItem({ row, newId }, ask);
       if (answer === SKIP) return { id: held.id, status: 'skipped', held, result: held };
     }

@@ -207,3 +207,104 @@ test('a blank or zero price keeps the price that the shop has', async () => {
   );
   assert.equal((await plan([], lines, { addsUnpriced: true })).free, 3);
 });
+
+test('a long serial number or a label of the shop is no reason to rename', async () => {
+  for (const barcode of ['10000007', '1234565', '100000000014', '2000000000022', '5012345678901']) {
+    const done = await plan([held('Dal', { barcode })], ['Code,Item,Price', `${barcode},Besan,90`]);
+    assert.deepEqual(outline(done), ['unsure'], barcode);
+  }
+  const shifted = await plan(
+    [held('Dal', { barcode: '8901000000019' })],
+    ['Code,Item,Price', '8901000000019,Besan,90', '8901000000026,Dal,10'],
+  );
+  assert.deepEqual(outline(shifted), ['unsure', 'unsure']);
+});
+
+test('a size or a sign written another way is the same name, and another size is not', async () => {
+  for (const [own, written, status = 'unchanged'] of [
+    ['Head & Shoulders', 'Head and Shoulders'],
+    ['Milk 0.5L', 'Milk 500 ml'],
+    ['Milk .5L', 'Milk 500 ml'],
+    ['Rice 1kg', 'Rice 1.0 Kgs'],
+    ['ज़ीरा 100 ग्राम', 'जीरा 100g'],
+    ['Parle-G Rs.5', 'Parle G ₹5'],
+    ['Soap 100gx4', 'Soap 100 gm * 4'],
+    ['Dal 1/2 kg', 'Dal 1/2 g', 'added'],
+    ['Ghee 1 kg', 'Ghee 1 ltr', 'added'],
+    ['Atta 1.5kg', 'Atta 15kg', 'added'],
+  ]) {
+    assert.equal((await plan([held(own)], ['Item,Price', `${written},10`])).items[0].status, status, written);
+  }
+});
+
+test('a unit spelt another way is no question, and a figure by the piece for weighed goods is one', async () => {
+  const products = [
+    held('Coke', { unit: 'bottle' }),
+    held('Pen', { unit: 'Box (10)' }),
+    held('Dal', { unit: 'kg' }),
+  ];
+  const spelt = await plan(products, ['Item,Unit,Price', 'Coke,BOTTLES (Btl),10', 'Pen,Box (20),10']);
+  assert.deepEqual(outline(spelt), [['Coke', {}], 'unsure']);
+  const pieces = await plan(products, ['Item,Price (per piece)', 'Coke,10', 'Dal,3']);
+  assert.deepEqual(outline(pieces), [['Coke', {}], 'unsure']);
+});
+
+test('a row with no price does not add GST to the price that is kept', async () => {
+  const lines = ['Item,Sale price,Inclusive of tax', 'Pen,0,N'];
+  assert.deepEqual(outline(await plan([held('Pen', { gstRateBp: 1800 })], lines, { gstCharged: true })), [
+    ['Pen', {}],
+  ]);
+});
+
+test('a cost is converted however its heading words the measure or the tax', async () => {
+  for (const [heading, cells] of [
+    ['Cost (10 pcs)', '1000'],
+    ['Purchase Price [per dozen]', '1200'],
+    ['Purchase Price (after tax)', '118'],
+    ['Cost incl. 18% GST', '118'],
+    ['Cost Inclusive of GST', '118'],
+    ['Cost (GST के साथ)', '118'],
+    ['Cost (GST शामिल नहीं)', '100'],
+    ['Purchase Price;Purchase Tax inclusive', '118;Inclusive'],
+  ]) {
+    const { items } = await plan([], [`Item;Price;GST;${heading}`, `Pen;200;18;${cells}`], {
+      gstCharged: true,
+    });
+    assert.equal(items[0].result.costPaise, 10000, heading);
+  }
+  for (const heading of ['Stock [boxes]', 'Stock (no. of boxes)', 'Stock (ctns)', 'Purchase Rate / Ctn']) {
+    assert.deepEqual(outline(await plan([], [`Item,Price,${heading}`, 'Pen,12,5'])), ['unsure'], heading);
+  }
+});
+
+test('words that stand for no barcode are blanks, and any mark may part two barcodes', async () => {
+  const cells = {
+    TBD: [],
+    'Own make': [],
+    'own make': [],
+    SUGAR: ['SUGAR'],
+    '8901000000057, N.A.': ['8901000000057'],
+    '8901000000019 & 8901000000026': ['8901000000019', '8901000000026'],
+    '8901000000033 / S9': ['8901000000033', 'S9'],
+  };
+  const lines = Object.keys(cells).map((cell, at) => `Item ${at},10,"${cell}"`);
+  const { items } = await plan([], ['Item,Price,Barcode', ...lines]);
+  assert.deepEqual(
+    items.map(({ result }) => result.barcodes),
+    Object.values(cells),
+  );
+});
+
+test('the rate at which Tally values stock never replaces a sale price, but a rate list does', async () => {
+  const summary = ['Particulars,Quantity,Rate,Value', 'Marie,20 nos,7,140', 'Tea,1 nos,90,90'];
+  assert.deepEqual(outline(await plan([held('Marie')], summary)), [['Marie', {}], 'added']);
+  const list = await plan([held('Marie')], ['Particulars,Rate', 'Marie,12']);
+  assert.deepEqual(outline(list), [['Marie', { salePricePaise: 1200 }]]);
+});
+
+test('a price by the kg is read however it is written', async () => {
+  for (const price of ['48/- kg', '48 Rs/kg', '48/1kg', '48 रु/किलो']) {
+    const [{ result }] = (await plan([], ['Item,Price', `Sugar,${price}`])).items;
+    assert.deepEqual([result.salePricePaise, result.unit], [4800, 'kg'], price);
+  }
+});

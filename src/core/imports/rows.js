@@ -11,7 +11,10 @@ const DASH_OR_NOTHING = new RegExp(
 );
 const CODE_FIELDS = ['barcode', 'hsn', 'phone', 'gstin'];
 const LABEL_FIELDS = ['category', 'brand', 'otherNames', 'packSize', 'packs', 'unit', 'address', 'state'];
-const NO_CODE = new RegExp(`${DASH_OR_NOTHING.source}|^(?:no|x+|नहीं|#n/a)$`, 'i');
+export const NO_CODE = new RegExp(
+  `${DASH_OR_NOTHING.source}|^(?:no|x+|0+|[.*_]+|tb[ad]|nan|undefined|[(]?blank[)]?|loose|खुला|नहीं|#n/a)$`,
+  'i',
+);
 const DECIMAL_COMMA = /^\D*\d[\d.]*,\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 

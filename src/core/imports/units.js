@@ -21,11 +21,11 @@ export const knownUnit = keywords({
 
 // Other apps write these after a quantity, as in 10 BTL. Each becomes a unit of the shop's own.
 const tradeUnit = keywords({
-  bag: 'bag, bags, बोरी',
-  bottle: 'bottle, bottles, btl',
+  bag: 'bag, bags, sack, sacks, बोरी',
+  bottle: 'bottle, bottles, btl, btls, बोतल',
   bundle: 'bundle, bundles, bdl',
   can: 'can, cans',
-  carton: 'carton, cartons, ctn, peti, पेटी',
+  carton: 'carton, cartons, ctn, ctns, peti, पेटी',
   case: 'case, cases',
   crate: 'crate, crates',
   jar: 'jar, jars',
@@ -41,13 +41,19 @@ const measureNamed = (text) => knownUnit(text) ?? tradeUnit(text);
 
 export const isUnit = (text) => Boolean(measureNamed(text));
 
-// The kg of "Stock (kg)", the dozen of "Cost per dozen", and whatever else follows "per". Pieces go without saying.
+const plainUnit = (unit) =>
+  measureNamed(unit.replace(/\((.*)\)/, (all, short) => (isUnit(short) ? '' : all))) ?? unit.toLowerCase();
+
+// BTL is the bottle, and Tin the tin.
+export const isSameUnit = (one, other) => one === other || plainUnit(one) === plainUnit(other);
+
+// The kg of "Stock (kg)", the dozen of "Cost per dozen", and whatever else follows "per". "Per unit" says nothing.
 export function measureInHeading(heading = '') {
-  for (const [, inside] of withBrackets(heading).matchAll(/\(([^()]*)\)/g)) {
-    const [, per, text] = /^(?:in |(.*\bper |प्रति |.*\/ ?))?([^,]*)/i.exec(inside);
+  for (const [, inside] of withBrackets(heading).matchAll(/[([]([^()[\]]*)[)\]]/g)) {
+    const [, per, text] = /^(?:in |(?:no\.?|number) of |(.*\bper |प्रति |.*\/ ?))?([^,]*)/i.exec(inside);
     const measure = measureNamed(text) ?? measureNamed(text.replace(/ (incl|excl|with).*/i, ''));
-    if (measure) return measure === DEFAULT_UNIT ? null : measure;
-    if (/per|प्रति/i.test(per) || (/\d/.test(text) && (per || / of \d/i.test(text))))
+    if (measure) return measure === DEFAULT_UNIT && !/^(p|पीस)/i.test(text) ? null : measure;
+    if (/per|प्रति/i.test(per) || (/\d/.test(text) && (per || / of \d|^\d+ ?(pcs|nos)$/i.test(text))))
       return text.toLowerCase();
   }
   return null;
@@ -55,7 +61,7 @@ export function measureInHeading(heading = '') {
 
 /** How many thousandths of a product's unit one `measure` holds, or null if only the owner knows. */
 export function unitsInMeasure(measure, { unit, packs }) {
-  const isIt = (name) => (measureNamed(name) ?? name.toLowerCase()) === (measureNamed(measure) ?? measure);
+  const isIt = (name) => isSameUnit(name, measure);
   if (isIt(unit)) return 1000;
   const [from, to] = [
     isIt('quintal') ? { base: 'g', size: 100_000 } : MEASURED_UNITS[measure],
@@ -70,7 +76,9 @@ export function unitsInMeasure(measure, { unit, packs }) {
 // 48/kg and "48 per kg" are an `amount` of 48 by the `measure` kg.
 export function splitRate(text) {
   const [, amount, unit] =
-    /^(.*[\d०-९](?:\/-)?) ?(?:\/|per |प्रति ) ?([a-z\u0900-\u0963]+)\.?$/i.exec(text) ?? [];
+    /^(.*?[\d०-९](?:\/-| ?(?:rs|रु)\.?)?) ?(?:\/-?|per |प्रति ) ?(?:1 ?)?([a-z\u0900-\u0963]+)\.?$/i.exec(
+      text,
+    ) ?? [];
   return unit && isUnit(unit) ? { amount, measure: measureNamed(unit) } : { amount: text, measure: null };
 }
 

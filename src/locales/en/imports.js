@@ -158,6 +158,8 @@ export const imports = {
     packSize: '“{{packSize}}” is read as the pack size, not as stock, and is added to each name.',
     quantityIsStock:
       '“{{stock}}” is read as stock, so each price is for one kg, litre or piece. If it is the pack size, change this under Columns.',
+    valuationRate:
+      'In a stock summary “{{price}}” is usually the cost. Your products keep their prices. New ones will sell at it, so check those.',
     tallyRate:
       '“{{price}}” is read as the sale price. In a Tally stock summary it is usually the cost: check it.',
     rivalColumn:
