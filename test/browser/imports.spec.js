@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { utils, write } from 'xlsx';
+import { read, utils, write } from 'xlsx';
+import { ledgerEntry } from '../../src/core/khata/entries.js';
 import { button, choice, field } from './support/counter.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 
@@ -145,4 +146,31 @@ test('a chosen sheet shows each change, asks what is unsure, and is undone as a 
   await chooseFile(page, 'lists.xlsx', write(book, { type: 'buffer' }));
   await expect(page.getByText('Sale price: ₹10 → ₹12')).toBeVisible();
   await expect(button(page, 'New: 2')).toBeVisible();
+});
+
+test('a long export shows its progress, can be stopped, and goes on behind another screen', async ({
+  page,
+  openShop,
+}) => {
+  const fill = ({ store }, { customers: [{ id: customerId }] }) =>
+    store.write((tx) =>
+      tx.save(
+        'ledgerEntries',
+        Array.from({ length: 20_000 }, (_, at) =>
+          ledgerEntry({ id: `${at}`, customerId, type: 'credit_sale', amountPaise: 100 }, at * 1_000_000),
+        ),
+      ),
+    );
+  await openShop({ customers: [{ name: 'Imran' }], fill, pushes: false });
+  await page.goto('/settings');
+  const start = page.getByRole('button', { name: /Export all data/ });
+  await start.click();
+  await expect(page.getByRole('progressbar', { name: 'Export all data' })).toBeVisible();
+  await button(page, 'Stop').click();
+
+  const bytes = await download(page, async () => {
+    await start.click();
+    await button(page, 'Back').click();
+  });
+  expect(read(bytes).Sheets.Ledger.F20001.v).toBe(1);
 });

@@ -2,11 +2,11 @@ import { ListRow } from '../../components/common/ListRow.js';
 import { printerName } from '../../components/printing/printerWords.js';
 import { useServices } from '../../hooks/common/useService.js';
 import { useShop } from '../../hooks/common/useShop.js';
-import { useExports } from '../../hooks/imports/useExports.js';
 import { usePrinterSettings } from '../../hooks/printing/usePrinterSettings.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { LanguageChips } from '../common/LanguageChips.js';
 import { Screen } from '../common/Screen.js';
+import { ExportRow } from '../imports/ExportRow.js';
 import { AccountSection } from './AccountSection.js';
 import { BackupFileSection, ServerBackupSection } from './BackupSection.js';
 import { Section } from './Section.js';
@@ -17,7 +17,6 @@ export function SettingsScreen({ navigation }) {
   const { isLocal } = useServices().device;
   const shop = useShop();
   const printer = usePrinterSettings().settings.device;
-  const { exportShop, busy } = useExports();
   return (
     <Screen width="form" title={t('common.settings')}>
       {isLocal && <BackupFileSection />}
@@ -50,13 +49,7 @@ export function SettingsScreen({ navigation }) {
           subtitle={t('learned.hint')}
           onPress={() => navigation.navigate('LearnedWords')}
         />
-        <ListRow
-          icon="download-outline"
-          title={t('account.export')}
-          subtitle={t(busy ? 'common.loading' : 'account.exportHint')}
-          disabled={busy}
-          onPress={exportShop}
-        />
+        <ExportRow />
       </Section>
       <Section title={t('common.language')}>
         <LanguageChips />

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { read, utils } from 'xlsx';
+import { exportedShop } from '../../../test/support/exportedShop.js';
 import { openTwoShops } from '../../../test/support/twoShops.js';
 import { closeRules, countOf, valuesOf } from '../../core/drawer/drawerRules.js';
 import { drawerSections } from '../../core/drawer/drawerSections.js';
@@ -10,7 +11,6 @@ import { daySlip } from '../../core/reports/summarySlip.js';
 import { createI18n } from '../../locales/createI18n.js';
 import { createBillCorrections } from '../bills/billCorrections.js';
 import { createExpenses } from '../expenses/expenses.js';
-import { createExports } from '../imports/exports.js';
 import { createKhata } from '../khata/khata.js';
 import { createReturns } from '../returns/returns.js';
 import { createDrawer } from './drawer.js';
@@ -134,7 +134,7 @@ test('on two offline devices the later close wins whole, and a move undone on bo
     assert.deepEqual([close, expectedPaise], [later, 7000]);
   }
 
-  const { Sheets } = read((await shop.use(createExports).shop(t)).bytes);
+  const { Sheets } = read((await exportedShop(shop, t)).bytes);
   const cells = (title, from) =>
     utils
       .sheet_to_json(Sheets[title], { header: 1 })

@@ -29,7 +29,8 @@ const DRAWER_CASH = `(
   FROM standingDrawerMoves UNION ALL SELECT id, day, 0, 'float', floatPaise, NULL FROM drawerFloats)`;
 
 // Each sheet of documents, with the table that lists them and the query for a page of their ids.
-// The table's `order` is unique, and begins with an index wherever the table can be long.
+// The table's `order` is unique, and begins with an index wherever the table can be long. A short list drawn from
+// several tables has a `listing`. The rows of `lines`, or else of the table, measure the progress.
 const DOCUMENTS = {
   bills: {
     sheet: sales.BILL_SHEET,
@@ -74,14 +75,14 @@ const DOCUMENTS = {
   },
   drawerMoves: {
     sheet: DRAWER_MOVE_SHEET,
-    table: DRAWER_CASH,
-    order: 'day, createdAt',
+    table: 'drawerMoves',
+    listing: DRAWER_CASH,
     query: `SELECT * FROM ${DRAWER_CASH} WHERE id ${IN_LIST} ORDER BY day, createdAt, id`,
   },
   drawerCloses: {
     sheet: DRAWER_CLOSE_SHEET,
     table: 'drawerCloses',
-    order: 'day',
+    order: ['day', 'id'],
     query: `SELECT * FROM drawerCloses WHERE id ${IN_LIST} ORDER BY day`,
   },
   stockMoves: {
@@ -155,18 +156,29 @@ const CUSTOMERS = `
   WHERE (NOT deleted OR balancePaise != 0) AND id NOT IN (SELECT id FROM mergedRecords)
   ORDER BY name COLLATE NOCASE`;
 
-// The next page's `keys`, and the place of its `last` row. Rows made since the `start` are left out. A khata line is
-// written anew when it is corrected, so there its time tells.
-async function readKeys(store, { table, key = 'id', order = BY_DAY, pageSize = PAGE_SIZE }, start, after) {
-  // The + and the test of the day keep SQLite on the index of the order.
-  const wasThere = table === 'khataLines' ? '(+rowid <= ? OR createdAt < ?)' : '+rowid <= ?';
-  const isAny = order === BY_DAY ? "day >= ''" : 'true';
-  const isLater = after ? `(${order}) > (${order.map(() => '?')})` : isAny;
+// Leaves out the rows made since the export began. A khata line is written anew when it is corrected, so there its
+// time tells. The + keeps SQLite on the index of the order.
+function wasThere({ table, listing }, { lastRows, nowMs }) {
+  if (listing) return ['true'];
+  if (table === 'khataLines') return ['(+rowid <= ? OR createdAt < ?)', lastRows[table], nowMs];
+  return ['+rowid <= ?', lastRows[table]];
+}
+
+function isAfter(order, place) {
+  if (place) return [`(${order}) > (${order.map(() => '?')})`, ...place];
+  // With no test of the day, SQLite would sort the whole table.
+  return [order === BY_DAY ? "day >= ''" : 'true'];
+}
+
+// The `keys` of the page that follows `place`, and the place of its `last` row.
+async function readKeys(store, documents, start, place) {
+  const { table, listing = table, key = 'id', order = BY_DAY, pageSize = PAGE_SIZE } = documents;
+  const tests = [wasThere(documents, start), isAfter(order, place)];
   const { rows } = await store.first(
     `SELECT json_group_array(json(row)) AS rows FROM (
-       SELECT json_array(${key}, ${order}) AS row FROM ${table}
-       WHERE ${wasThere} AND ${isLater} ORDER BY ${order} LIMIT ${pageSize})`,
-    [start.lastRows[table], ...(table === 'khataLines' ? [start.nowMs] : []), ...(after ?? [])],
+       SELECT json_array(${key}, ${order}) AS row FROM ${listing}
+       WHERE ${tests.map(([sql]) => sql).join(' AND ')} ORDER BY ${order} LIMIT ${pageSize})`,
+    tests.flatMap(([, ...params]) => params),
   );
   const page = JSON.parse(rows);
   return { keys: page.map(([first]) => first), last: page.at(-1)?.slice(1) };
