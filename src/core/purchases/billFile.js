@@ -36,9 +36,15 @@ export const billHeadings = createHeadings(
   { gstRate: IN_RUPEES, cgstRate: IN_RUPEES },
 );
 
+// Some programs print the rupees with the rate after them: ₹ 20.00 (5%).
+const rateIn = (text) => /\(([\d.]+ ?%)\)$/.exec(text)?.[1] ?? text;
+
+// A trade discount is seldom more, so a larger bare figure is taken for rupees.
+const LIKELY_DISCOUNT_BP = 3000;
+
 const RATE_READERS = {
-  gstRate: readGstRate,
-  cgstRate: (text) => readGstRate(`${(2 * parsePercentBp(text)) / 100}%`),
+  gstRate: (text) => readGstRate(rateIn(text)),
+  cgstRate: (text) => readGstRate(`${(2 * parsePercentBp(rateIn(text))) / 100}%`),
 };
 
 const QUANTITY = /^([^+]*?\d)(?: ?\+ ?([\d.]+))? ?([a-z\u0900-\u0963]+)?\.?$/i;
@@ -76,7 +82,7 @@ function readLine(cell, row, { inPercent, measure }) {
   const writtenPaise = cell('amount', money);
   const discount = cell('discount', (text) =>
     inPercent || text.includes('%')
-      ? { lineDiscountBp: parsePercentBp(text) }
+      ? { lineDiscountBp: parsePercentBp(rateIn(text)) }
       : { lineDiscountPaise: money(text) },
   );
   // A rate is printed rounded, so an amount that differs by no more than that is the truer one.
@@ -101,6 +107,24 @@ function readLine(cell, row, { inPercent, measure }) {
   };
 }
 
+// "Disc" may be rupees or a percentage. Its heading or the amounts tell which, or else the owner is told the guess.
+function likelierReading(rupees, percent, heading = '') {
+  const fitOf = ({ rows }) =>
+    rows.filter(
+      (row) =>
+        row.writtenPaise &&
+        addsUp(row, { afterDiscount: true }) &&
+        (row.lineDiscountPaise || row.lineDiscountBp),
+    ).length;
+  if (heading.includes('%') || fitOf(percent) > fitOf(rupees)) return percent;
+  const figures = rupees.rows.map((row) => row.lineDiscountPaise).filter(Boolean);
+  if (figures.length === 0 || IN_RUPEES.test(heading) || fitOf(rupees) > 0) return rupees;
+  const inPercent = figures.every((hundredths) => hundredths <= LIKELY_DISCOUNT_BP);
+  const read = inPercent ? percent : rupees;
+  const key = inPercent ? 'purchases.file.discountInPercent' : 'purchases.file.discountInRupees';
+  return { ...read, notices: [...read.notices, { key }] };
+}
+
 // Reads a table again whenever the owner changes which column is which field.
 export function readBillRows(table, columns) {
   if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
@@ -111,12 +135,7 @@ export function readBillRows(table, columns) {
       moneyFields: ['rate', 'amount', 'mrp'],
       readRecord: (cell, row) => readLine(cell, row, { inPercent, measure }),
     });
-  // "Disc" may be rupees or a percentage, and the amounts tell which.
-  const [rupees, percent] = [false, true].map(readAs);
-  const fitOf = ({ rows }) =>
-    rows.filter((row) => row.writtenPaise && addsUp(row, { afterDiscount: true })).length;
-  const read =
-    table.headings[columns.discount]?.includes('%') || fitOf(percent) > fitOf(rupees) ? percent : rupees;
+  const read = likelierReading(readAs(false), readAs(true), table.headings[columns.discount]);
 
   const rows = read.rows.filter(({ isTotal }) => !isTotal);
   const totalRows = [...table.totalRows, ...read.rows.filter(({ isTotal }) => isTotal).map(({ row }) => row)];
@@ -126,7 +145,9 @@ export function readBillRows(table, columns) {
     ...(odd.length > 0 ? [{ key: 'purchases.file.amountsDiffer', values: { rows: odd.join(', ') } }] : []),
     ...totalNotices({ totalRows: totalRows.sort((a, b) => a - b) }),
   ];
-  const includesGst = headingIncludesGst(table.headings[columns.rate]) ?? false;
+  const includesGst =
+    headingIncludesGst(table.headings[columns.rate]) ??
+    (columns.rate == null && /^(total|net)/i.test(table.headings[columns.amount]));
   return { table, columns, rows, errors: read.errors, notices, includesGst };
 }
 

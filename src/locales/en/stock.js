@@ -325,6 +325,8 @@ export const purchases = {
     search: 'Search your products',
     noMatch: 'No match. Try fewer words.',
     includesGst: 'The rates include GST',
+    discountInPercent: 'The discounts were read as percentages. Check the total against the bill.',
+    discountInRupees: 'The discounts were read as rupees. Check the total against the bill.',
     noQuantity: 'It has no quantity',
     amountsDiffer: 'In rows {{rows}} the amount is not quantity × rate. Check the columns below.',
     unmatched_one: '{{count, grouped}} row of the bill is not matched, so it is left out.',

@@ -323,6 +323,8 @@ export const purchases = {
     search: 'अपना सामान खोजें',
     noMatch: 'कुछ नहीं मिला। कम शब्द लिखकर देखें।',
     includesGst: 'भाव में GST शामिल है',
+    discountInPercent: 'छूट को प्रतिशत माना गया है। कुल रकम बिल से मिला लें।',
+    discountInRupees: 'छूट को रुपये माना गया है। कुल रकम बिल से मिला लें।',
     noQuantity: 'इसकी मात्रा नहीं है',
     amountsDiffer: 'लाइन {{rows}} में रकम, मात्रा × भाव से नहीं मिलती। नीचे कॉलम जाँचें।',
     unmatched_one: 'बिल की {{count, grouped}} लाइन का मिलान नहीं हुआ, वह छूट जाएगी।',

@@ -91,3 +91,17 @@ test('a bill fills the delivery, and the owner’s match is remembered for that 
   assert.deepEqual((await matching.match(rows, supplierId))[1].pack, matches[1].pack);
   assert.equal(isMatched((await matching.match(rows, 'another'))[1]), false);
 });
+
+test('a discount that the amounts don’t explain is guessed aloud, and a rate is found after its rupees', async () => {
+  const readText = (text) => readBillFile(new TextEncoder().encode(text), 'bill.csv');
+  const guessed = await readText('Product,Qty,Rate,Dis,Amount\nDolo,10,24,5,240\n');
+  assert.deepEqual(
+    [guessed.rows[0].lineDiscountBp, guessed.notices],
+    [500, [{ key: 'purchases.file.discountInPercent' }]],
+  );
+  const { rows, notices } = await readText(
+    'Item,Qty,Rate,Discount,GST,Amount\nSoap,10,40,₹ 40.00 (10%),₹ 18.00 (5%),378\n',
+  );
+  assert.deepEqual([rows[0].lineDiscountBp, rows[0].gstRateBp, notices], [1000, 500, []]);
+  assert.equal((await readText('Item,Qty,GST %,Total\nSoap,10,5,420\n')).includesGst, true);
+});
