@@ -99,6 +99,23 @@ test('a typed address leads to Google, whose token carries the nonce, and on to 
   expect(await AsyncStorage.getItem('session')).not.toContain('r1');
 });
 
+test('a shop with no account signs in with Google, and uploads nothing before the owner agrees', async () => {
+  await saveShopWithBill({ isLocal: true });
+  answers['/auth/google'] = () => ({ data: { ...SIGNED_IN, email: 'asha@example.com' } });
+  GoogleOneTapSignIn.presentExplicitSignIn.mockResolvedValueOnce({
+    type: 'success',
+    data: { idToken: 'id' },
+  });
+  await render(<App />);
+  await screen.findByText('Ganesh Kirana', {}, SLOW);
+  await press('Only on this device');
+  await press(/Sign in to sync/);
+  await press('Sign in with Google');
+  await screen.findByText('asha@example.com');
+  expect(screen.getByRole('button', { name: 'Upload my shop' })).toBeTruthy();
+  expect([callsTo('/account/origin'), callsTo('/sync/push')]).toEqual([[], []]);
+});
+
 test('an owner link gives the address and signs in, and a second device waits for its shop', async () => {
   answers['/auth/link'] = () => ({ data: { ...SIGNED_IN, account: { id: 'account-1', hasShop: true } } });
   delete answers['/sync/pull'];

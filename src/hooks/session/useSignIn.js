@@ -78,7 +78,7 @@ export function useSignIn() {
       attempt(
         async () => {
           const idToken = await askGoogle(session, serverUrl, found.methods.google);
-          if (idToken) await session.signInWithGoogle(serverUrl, idToken);
+          return idToken && session.signInWithGoogle(serverUrl, idToken);
         },
         { wasByLink: false },
       ),
