@@ -52,7 +52,8 @@ export async function describeAccount(db, masterKey, account) {
     hasShop: shop !== undefined,
     signIn: account.identity === LINK_IDENTITY ? 'link' : 'google',
     shopName: shop?.name ?? null,
-    originId: shop?.originId ?? account.originId,
+    // A claim holds only until a shop arrives, which may be another.
+    originId: (shop ?? account).originId ?? null,
   };
 }
 

@@ -45,6 +45,9 @@ const outgrown = (table) =>
 // Merges one row's pushed versions in the order sent. Those that change it are added to `applied`.
 function mergeVersions(table, held, versions, applied) {
   return versions.reduce((before, version) => {
+    // Two devices can each bring a shop to one empty account. The second one's whole push is refused.
+    if (table === 'shops' && before && (before.originId ?? null) !== (version.payload.originId ?? null))
+      throw new ApiError('other_shop', 'This account has another shop.');
     const merged = mergeRows(table, before, version.payload);
     if (merged !== before) applied.add(version);
     if (before && Object.keys(merged).length > MAX_ROW_FIELDS) throw outgrown(table);

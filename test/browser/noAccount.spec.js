@@ -44,6 +44,8 @@ test('a shop starts offline with no account, moves by backup file, signs in, and
     mimeType: 'application/octet-stream',
     buffer: await readFile(await download.path()),
   };
+  await expect(page.getByText('Did you send or save the file?')).toBeVisible();
+  await answer(page, 'Yes');
   await expect(page.getByText('Last backup file')).toBeVisible();
 
   const { page: moved } = await newDevice();

@@ -3,6 +3,7 @@ import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Text } from '../../components/common/Text.js';
 import { momentText } from '../../core/calendar/dateText.js';
+import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useServerBackups } from '../../hooks/session/useAccount.js';
 import { useBackupState } from '../../hooks/session/useBackupState.js';
@@ -39,14 +40,23 @@ export function ServerBackupSection() {
 export function BackupFileSection() {
   const { t } = useTranslation();
   const toast = useToast();
+  const confirm = useConfirm();
   const { madeAt, isDue } = useBackupState();
   const saveFile = useSaveBackupFile();
   const [isAsking, setAsking] = useState(false);
 
-  async function save(options) {
-    await saveFile(options);
+  function askIfKept() {
     setAsking(false);
-    toast.show(t('backupFile.made'));
+    return confirm({
+      title: t('backupFile.keptTitle'),
+      message: t('backupFile.keptMessage'),
+      confirmLabel: t('backupFile.kept'),
+      cancelLabel: t('backupFile.notKept'),
+    });
+  }
+
+  async function save(options) {
+    if (await saveFile({ ...options, askIfKept })) toast.show(t('backupFile.made'));
   }
 
   return (

@@ -52,15 +52,8 @@ function Choice({ arrival, onDeclined }) {
         tone={canJoin ? 'primary' : 'warning'}
         message={t(canJoin ? 'localShop.uploadMessage' : 'localShop.otherShopMessage', { name })}
       />
-      {failure && (
-        <Banner
-          tone="danger"
-          message={
-            failure.code === 'other_shop'
-              ? t('localShop.otherShopMessage', { name })
-              : serverProblemText(t, failure)
-          }
-        />
+      {failure && failure.code !== 'other_shop' && (
+        <Banner tone="danger" message={serverProblemText(t, failure)} />
       )}
       <Button label={t(canJoin ? 'localShop.upload' : 'localShop.openOther')} busy={busy} onPress={goOn} />
       <Button kind="outlined" tone="neutral" label={t('common.cancel')} disabled={busy} onPress={cancel} />

@@ -1,7 +1,7 @@
 import { hasCode } from './ApiError.js';
 import { createSignInApi } from './signInApi.js';
 
-// Adds the token to each request, and refreshes it once on a 401. `onEnded` hears 'expired' or 'deleted'.
+// Adds the token to each request, and refreshes it once on a 401. `onEnded` hears why the session is over.
 export function createAuthorizedHttp({ http, tokens, onEnded }) {
   let refreshing = null;
 
@@ -33,6 +33,7 @@ export function createAuthorizedHttp({ http, tokens, onEnded }) {
       return await sendRefreshing(request);
     } catch (error) {
       if (hasCode(error, 'account_deleted')) await onEnded('deleted');
+      if (hasCode(error, 'other_shop')) await onEnded('otherShop');
       if (hasCode(error, 'unauthorized', 'wrong_account')) await onEnded('expired');
       throw error;
     }

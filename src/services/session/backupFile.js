@@ -11,11 +11,15 @@ import { loadPart, shopParts, surveyShop } from './shopParts.js';
 
 export const BACKUP_EXTENSION = '.shopbackup';
 
-export async function saveBackupFile({ store, clock, device }, { files, cipher, password, onProgress }) {
+const readLastWork = (reader) => reader.first('SELECT coalesce(max(id), 0) AS outboxId FROM outbox');
+
+// `sealing` is { cipher, password, onKeyProgress }. Neither the share sheet nor a download says whether the owner
+// backed out, so `askIfKept` does. Resolves to its answer.
+export async function saveBackupFile({ store, clock, device }, options) {
+  const { files, onProgress, askIfKept = () => true, ...sealing } = options;
   const last = { madeAt: clock.now() };
 
-  async function fill(reader, write) {
-    const add = await beginSealedFile(cipher, password, write);
+  async function fill(reader, add) {
     const { partCount, deviceCodes } = await surveyShop(reader);
     const takenCodes = [device.deviceCode, ...deviceCodes];
     await add({
@@ -30,20 +34,25 @@ export async function saveBackupFile({ store, clock, device }, { files, cipher, 
       await add(part, { isPacked: 'images' in part });
       onProgress?.(++done / partCount);
     }
-    Object.assign(last, await reader.first('SELECT coalesce(max(id), 0) AS outboxId FROM outbox'));
+    Object.assign(last, await readLastWork(reader));
   }
 
   await files.saveInPieces(
     { name: `shop-${businessDay(last.madeAt)}${BACKUP_EXTENSION}`, mimeType: 'application/octet-stream' },
-    (write) => store.read((reader) => fill(reader, write)),
+    async (write) => {
+      const add = await beginSealedFile(sealing, write);
+      await store.read((reader) => fill(reader, add));
+    },
   );
-  await store.write((tx) => tx.setLocal(LAST_BACKUP_FILE, last));
+  const isKept = await askIfKept();
+  if (isKept) await store.write((tx) => tx.setLocal(LAST_BACKUP_FILE, last));
+  return isKept;
 }
 
 // Fills a new database, and opens it only when it is whole. So no shop is ever overwritten.
-export const restoreBackupFile = (session, { file, cipher, password, onProgress }) =>
+export const restoreBackupFile = (session, { file, onProgress, ...sealing }) =>
   session.change(async (steps) => {
-    const parts = readSealedFile(cipher, password, file);
+    const parts = readSealedFile(sealing, file);
     const { value: about } = await parts.next();
     if (!about) throw damaged();
     if (about.version > MIGRATIONS.length) throw new InputError('backupFile.newer');
@@ -56,10 +65,12 @@ export const restoreBackupFile = (session, { file, cipher, password, onProgress 
         onProgress?.(done / about.partCount);
       }
       if (done !== about.partCount) throw damaged();
-      await store.write(followCorrections);
-      // None of it is in the outbox, and signing in must upload it all.
+      // Signing in must upload it all. The profile goes first, since the server tells two shops apart by it.
+      await store.write(async (tx) => tx.queue('shops', await tx.row('shops', about.originId)));
       await beginResend(store);
-      await store.write((tx) => tx.setLocal(LAST_BACKUP_FILE, { madeAt: about.madeAt }));
+      await store.write(followCorrections);
+      const last = { madeAt: about.madeAt, ...(await readLastWork(store)) };
+      await store.write((tx) => tx.setLocal(LAST_BACKUP_FILE, last));
     }
 
     const copy = newLocalCopy(steps, about);

@@ -57,8 +57,6 @@ export const canJoin = ({ account }, { accountId: originId }) =>
 
 // The device may also hold the account's own copy of this shop, with unsent work in it.
 async function absorb(services, other) {
-  const shop = await readShop(other);
-  if (shop && shop.originId !== services.device.accountId) throw new ApiError('other_shop');
   await other.store.read(async (reader) => {
     for await (const part of shopParts(reader)) await services.store.write((tx) => loadPart(tx, part));
   });
@@ -72,17 +70,19 @@ export const joinAccount = (session, arrival) =>
     const { services } = session.state.get();
     const { accountId: originId, databaseId, deviceCode, isLocal } = services.device;
     if (!isLocal) return;
+    const twin = heldCopyOf(arrival.account.id);
+    const twinsShop = twin && (await withCopy(twin, readShop));
+    if (twinsShop && twinsShop.originId !== originId) throw new ApiError('other_shop');
     try {
       await session.signInApi(arrival.url).claimAccount(arrival.token, originId);
     } catch (error) {
       throw hasCode(error, 'not_found') ? new ApiError('server_too_old') : error;
     }
-    const twin = heldCopyOf(arrival.account.id);
     if (twin) {
       await withCopy(twin, (other) => absorb(services, other));
       await saved.update(saved.without(twin, { discard: true }));
     }
-    await enter(arrival, { databaseId, deviceCode, originId });
+    await enter(arrival, { databaseId, deviceCode, formerId: originId });
   });
 
 // The shop with no account stays on the device.

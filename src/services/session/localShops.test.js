@@ -2,12 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFakeFiles } from '../../../test/fakes/files.js';
 import { networks, startStandInServer } from '../../../test/fakes/standInServer.js';
+import { WORK, WORK_WEIGHTS, checkEveryArea } from '../../../test/simulation/shopWork.js';
+import { createWorld, isExpected } from '../../../test/simulation/world.js';
 import { nodeCipher as cipher } from '../../../test/support/nodeCipher.js';
 import { openSyncedDevice } from '../../../test/support/syncedDevice.js';
 import { drawOwnCode } from '../../core/session/ownDeviceCode.js';
 import { SYNCED_TABLES } from '../../core/sync/tables.js';
 import { readBalancePaise } from '../khata/balances.js';
 import { createImages } from '../media/images.js';
+import { createLetterhead } from '../printing/letterhead.js';
 import { createShelfCount } from '../stock/shelfCount.js';
 import { deleteAllData, signOut } from './accountActions.js';
 import { restoreBackupFile, saveBackupFile } from './backupFile.js';
@@ -49,9 +52,9 @@ async function setUp(t) {
   return { device, sugar, asha, sell, newDevice: () => openSyncedDevice(server) };
 }
 
-async function backUp({ shop }) {
+async function backUp({ shop }, options) {
   const files = createFakeFiles();
-  await saveBackupFile(shop, { files, cipher, password: PASSWORD });
+  await saveBackupFile(shop, { files, cipher, password: PASSWORD, ...options });
   return files.saved[0].bytes;
 }
 
@@ -82,6 +85,96 @@ test('signing in later uploads everything, and changes no bill number', async (t
   await signOut(device.session);
   await device.signIn();
   assert.equal((await sell(device)).billNo, `${deviceCode}-000004`);
+});
+
+test("every area's work, and the letterhead, come through a backup file and a late sign-in", async (t) => {
+  const world = await createWorld(1, { saw() {} });
+  t.after(world.close);
+  const [first, restored, added] = world.devices;
+  for (const { clock } of world.devices) clock.errorMs = 0;
+  await openLocalShop(first.session);
+  await first.setUpShop();
+  const letterhead = { fssai: '11521999000123', logo: { width: 8, height: 1 } };
+  await first.shop.use(createLetterhead).save(letterhead);
+  const names = Array.from({ length: 120 }, () => world.random.weighted(WORK_WEIGHTS));
+  for (const name of ['addProduct', 'addCustomer', ...names]) {
+    world.nowMs += 600_000;
+    try {
+      await WORK[name].run(world, first.shop, first);
+    } catch (error) {
+      if (!isExpected(error)) throw error;
+    }
+  }
+  await restore(restored, await backUp(first));
+  assert.deepEqual(await contentsOf(restored, ['images']), await contentsOf(first, ['images']));
+
+  for (const device of [restored, added, first]) {
+    await (device === added ? device.signIn() : join(device));
+    assert.equal(await device.sync(), null);
+    await checkEveryArea(world, device.shop);
+    const { fssai, logo } = await device.shop.use(createLetterhead).read();
+    assert.deepEqual({ fssai, logo }, letterhead);
+    assert.deepEqual(await contentsOf(device), await contentsOf(restored));
+  }
+});
+
+test('a shop set up in an account that another has since joined is set apart, and harms neither', async (t) => {
+  const { device, newDevice } = await setUp(t);
+  const late = await newDevice();
+  await late.signIn();
+  await join(device);
+  await device.sync();
+  const before = await contentsOf(device);
+  late.clock.advance(DAY_MS);
+  await late.setUpShop({ name: 'Laxmi Stores' });
+  await late.shop.sell([{ product: await late.shop.addProduct({ name: 'Tea', salePricePaise: 1000 }) }]);
+
+  assert.equal((await late.sync())?.code, 'other_shop');
+  await late.restart();
+  assert.deepEqual(late.state, { status: 'signedOut', ended: 'otherShop' });
+  await late.signIn();
+  await late.sync();
+  assert.deepEqual(await contentsOf(late), before);
+
+  await deleteAllData(late.session);
+  const [copy] = late.session.saved().localShops;
+  await openLocalShop(late.session, copy);
+  await join(late);
+  await late.sync();
+  const other = await newDevice();
+  await other.signIn();
+  await other.sync();
+  assert.deepEqual([copy.name, await billNumbers(other)], ['Laxmi Stores', ['A1-000001']]);
+  assert.deepEqual(await contentsOf(other), await contentsOf(late));
+});
+
+test('a claim whose reply was lost gives no way into a shop that was set up afterwards', async (t) => {
+  const { device, newDevice } = await setUp(t);
+  const arrival = await device.signIn();
+  device.network = networks.dropReply;
+  await assert.rejects(joinAccount(device.session, arrival), { code: 'unreachable' });
+  device.network = networks.perfect;
+  const other = await newDevice();
+  await other.signIn();
+  await other.setUpShop({ name: 'Laxmi Stores' });
+  await other.sync();
+  await assert.rejects(join(device), { code: 'other_shop' });
+});
+
+test('a restored shop that joined, but was beaten to the first push, sends none of its bills', async (t) => {
+  const { device, sell, newDevice } = await setUp(t);
+  const [restored, other] = [await newDevice(), await newDevice()];
+  await restore(restored, await backUp(device));
+  await sell(restored);
+  const before = await contentsOf(restored);
+  await join(restored);
+  await other.signIn();
+  await other.setUpShop({ name: 'Laxmi Stores' });
+  for (const each of [other, restored, other]) await each.sync();
+  assert.deepEqual(await billNumbers(other), []);
+  await restored.session.acceptEnd();
+  await openLocalShop(restored.session, restored.session.saved().localShops[0]);
+  assert.deepEqual(await contentsOf(restored), before);
 });
 
 test('another shop is never mixed in, and can still be opened', async (t) => {
@@ -188,8 +281,13 @@ test('a backup is due once work has been in none for a week', async (t) => {
     return (await readBackupState(device.shop)).isDue;
   }
   assert.deepEqual([await isDueAfter(6), await isDueAfter(1)], [false, true]);
-  await backUp(device);
+  await backUp(device, { askIfKept: async () => false });
+  assert.equal(await isDueAfter(0), true);
+  await restore(device, await backUp(device));
   assert.equal(await isDueAfter(30), false);
+  await signOut(device.session);
+  await openLocalShop(device.session, device.session.saved().localShops[1]);
+  assert.equal(await isDueAfter(0), false);
   await sell(device);
   assert.deepEqual([await isDueAfter(6), await isDueAfter(1)], [false, true]);
 });

@@ -2,12 +2,12 @@ const KEY = 'session';
 const REFRESH_TOKEN = 'refreshToken';
 
 // A copy is a shop's database on this device: { accountId, deviceCode }. One begun with no account also has a
-// `databaseId`, which it keeps when it joins one, and from then on its `originId`.
+// `databaseId`, which it keeps when it joins one. After joining or leaving one, `formerId` is the id that it had.
 export const databaseIdOf = (copy) => copy.databaseId ?? copy.accountId;
 
 const NOTHING_SAVED = {
   serverUrl: null,
-  // The copy that is open, with { hasShop, token, ended }, where `ended` is unset, 'expired' or 'deleted'.
+  // The copy that is open, with { hasShop, token, ended }, where `ended` is unset or as in session.js.
   account: null,
   // The copies of accounts, each with its `serverUrl`, the latest first.
   held: [],

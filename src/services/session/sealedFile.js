@@ -11,18 +11,20 @@ const HEADER_BYTES = SIGNATURE.length + SALT_BYTES;
 const LENGTH_BYTES = 4;
 const MAX_PART_BYTES = 64 * 1024 * 1024;
 // 32 MB, which is as much as a cheap phone can work through in JavaScript while its owner waits.
+// The screen gets a turn after each `asyncTick` milliseconds.
 const SCRYPT = { N: 2 ** 15, r: 8, p: 1, dkLen: 32, asyncTick: 100 };
 
 // Two keyboards can spell one Hindi letter in two ways.
-const keyOf = (password, salt) => scryptAsync(password.normalize('NFKC'), salt, SCRYPT);
+const keyOf = ({ password, onKeyProgress }, salt) =>
+  scryptAsync(password.normalize('NFKC'), salt, { ...SCRYPT, onProgress: onKeyProgress });
 
 export const damaged = () => new InputError('backupFile.damaged');
 
 // `write(bytes)` adds to the file. Gives a function that adds a part.
-export async function beginSealedFile(cipher, password, write) {
+export async function beginSealedFile({ cipher, ...secret }, write) {
   const { deflateSync, strToU8 } = await import('fflate');
   const salt = cipher.randomBytes(SALT_BYTES);
-  const { seal } = await cipher.withKey(await keyOf(password, salt));
+  const { seal } = await cipher.withKey(await keyOf(secret, salt));
   await write(joinBytes([strToU8(SIGNATURE), salt]));
   let place = 0;
   return async (part, { isPacked = false } = {}) => {
@@ -42,9 +44,9 @@ export async function readSalt(file) {
   throw new InputError(signature.startsWith(KIND) ? 'backupFile.newer' : 'backupFile.notABackup');
 }
 
-export async function* readSealedFile(cipher, password, file) {
+export async function* readSealedFile({ cipher, ...secret }, file) {
   const { inflateSync, strFromU8 } = await import('fflate');
-  const { open } = await cipher.withKey(await keyOf(password, await readSalt(file)));
+  const { open } = await cipher.withKey(await keyOf(secret, await readSalt(file)));
   let offset = HEADER_BYTES;
 
   function take(length) {

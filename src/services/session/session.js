@@ -1,11 +1,12 @@
+import { drawOwnCode, isOwnCode } from '../../core/session/ownDeviceCode.js';
 import { createObservable } from '../../utils/observable.js';
 import { createTurns } from '../../utils/turns.js';
 import { ApiError } from '../api/ApiError.js';
 import { createAuthorizedHttp } from '../api/authorizedHttp.js';
 import { createHttp } from '../api/http.js';
 import { createSignInApi } from '../api/signInApi.js';
+import { readdressShop } from './readdressShop.js';
 import { databaseIdOf, openSavedSession } from './savedSession.js';
-import { takeAccountId } from './takeAccountId.js';
 
 const databaseName = (databaseId) => `shop-${databaseId}.db`;
 
@@ -13,7 +14,7 @@ const withoutServer = () => Promise.reject(new ApiError('unreachable'));
 
 // Who is signed in, and the open shop. The state's `status` is one of:
 //   starting, elsewhere (another window has the database), failed (with `error`),
-//   signedOut (with `ended`, 'expired' or 'deleted', unless the owner simply left),
+//   signedOut (with `ended`, 'expired', 'deleted' or 'otherShop', unless the owner simply left),
 //   open (with `services`, `hasShop`, and `ended` once the server has ended the session),
 //   deleted (with `services`, open only to save unsent work).
 export function createSession(parts) {
@@ -65,7 +66,7 @@ export function createSession(parts) {
       authorizedHttp: isLocal ? withoutServer : authorizedHttp,
     });
     try {
-      if (copy.originId) await takeAccountId(services.store, copy);
+      if (copy.formerId) await readdressShop(services.store, copy);
       return services;
     } catch (error) {
       await services.close();
@@ -108,10 +109,30 @@ export function createSession(parts) {
     }
   }
 
+  // Another device gave the account a shop first. This one stays on the device, with no account.
+  async function setApart(account) {
+    const copy = {
+      accountId: account.formerId ?? newId(),
+      formerId: account.accountId,
+      databaseId: databaseIdOf(account),
+      // Another account could give out this same code.
+      deviceCode: isOwnCode(account.deviceCode) ? account.deviceCode : drawOwnCode(random),
+      isLocal: true,
+      name: (await withCopy(account, ({ store }) => store.row('shops', account.accountId)))?.name,
+    };
+    const lists = saved.without(account, { discard: false });
+    await saved.update({ ...lists, account: null, localShops: [copy, ...lists.localShops] });
+    await saved.forgetRefreshToken();
+  }
+
   async function start(lastEnded) {
     if (state.get().services) await close();
     try {
       saved ??= await openSavedSession({ storage, secrets });
+      if (saved.get().account?.ended === 'otherShop') {
+        await setApart(saved.get().account);
+        lastEnded = 'otherShop';
+      }
     } catch (error) {
       return state.set({ status: 'failed', error });
     }
@@ -143,6 +164,10 @@ export function createSession(parts) {
     joining,
   ) {
     const copy = { ...heldCopyOf(accountId), accountId, deviceCode, serverUrl: url, ...joining };
+    // A shop that was set apart from this account still has the database of that name.
+    const { held, localShops } = saved.get();
+    if ([...held, ...localShops].some(({ databaseId }) => databaseId === accountId))
+      copy.databaseId ??= newId();
     const lists = saved.without(copy, { discard: false });
     await saved.saveRefreshToken(refreshToken);
     await saved.update({

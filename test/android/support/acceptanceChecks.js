@@ -274,7 +274,10 @@ export function defineAcceptanceChecks(apiLevel) {
     await type('Password', 'chai patti');
     await type('Type it again', 'chai patti');
     await tap('Save');
-    await screen.findByText(/Last backup file/, {}, { timeout: 60_000 });
+    await screen.findByText(/Keep the app open/);
+    await screen.findByText('Did you send or save the file?', {}, { timeout: 60_000 });
+    await tap('Yes');
+    await screen.findByText(/Last backup file/);
 
     await tap(/Open or restore another shop/);
     pickNext(new File(shareAsync.mock.lastCall[0]));
