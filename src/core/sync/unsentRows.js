@@ -1,4 +1,5 @@
 import { businessDay } from '../calendar/businessDay.js';
+import { categoryName } from '../expenses/expenseRules.js';
 import { amountCell, codeCell, percentCell, qtyCell } from '../exports/cells.js';
 
 const COLUMNS = {
@@ -28,21 +29,45 @@ export function unsentBillRows(bills, t) {
   return [[...Object.keys(COLUMNS), ...LINE_HEADINGS].map((key) => t(key)), ...rows];
 }
 
-const BOOKKEEPING = ['id', 'updatedAt', 'updatedBy', 'stamps', 'createdAt', 'day'];
+// Bookkeeping, secrets, and what only repeats another field.
+const UNSAID = new Set(
+  `id updatedAt updatedBy stamps createdAt day pinHash recoveryHash originId language paperWidth logo imageId
+  tableName deviceId position firstId billLineId reversesId orderId againstId exchangeBillId correctsId moveId
+  seller moves taxMode untaxed awaited untouched isPaying ownPrice packName packFactorMilli unitCostPaise
+  oldPriceAt mergedAt correctedAt voidedAt changedAt learnedAt heldAt countedAt trackedAt`.split(/\s+/),
+);
 const UNITS = { Paise: amountCell, Milli: qtyCell, Bp: percentCell, At: businessDay };
 
-// Every field that says something, in rupees and whole units, and with names for ids.
-function detailsOf(value, names) {
-  if (Array.isArray(value)) return value.map((item) => `(${detailsOf(item, names)})`).join(' ');
+// The fields that hold one of our own words, and the keys under which the locales may have it.
+const WORD_KEYS = {
+  type: (word) => [`unsent.values.${word}`, `sheets.khataKinds.${word}`],
+  kind: (word) => `sheets.khataKinds.supplier_${word}`,
+  reason: (word) => `stock.reasons.${word}`,
+  title: (word) => `receipt.titles.${word}`,
+  unit: (word) => `units.${word}`,
+  mode: (word) => `modes.${word}`,
+  paidMode: (word) => `modes.${word}`,
+  status: (word) => `unsent.values.${word}`,
+  taxBasis: (word) => `unsent.values.${word}`,
+  measure: (word) => `unsent.values.${word}`,
+};
+
+// Every field that says something, in the owner's language, in rupees and whole units, and with names for ids.
+function detailsOf(value, names, t) {
+  if (Array.isArray(value)) return value.map((item) => `(${detailsOf(item, names, t)})`).join(' ');
   if (value === null || typeof value !== 'object') return names.get(value) ?? value;
-  const said = Object.entries(value).filter(
-    ([name, field]) => field != null && field !== false && !BOOKKEEPING.includes(name),
-  );
-  const textOf = ([name, field]) => {
-    const [, label, unit] = /^(.+?)(Paise|Milli|Bp|At|Id)?$/.exec(name);
-    return `${label}: ${unit in UNITS && Number.isSafeInteger(field) ? UNITS[unit](field) : detailsOf(field, names)}`;
-  };
-  return said.map(textOf).join('; ');
+
+  function textOf([name, field]) {
+    const [, stem, unit] = /^(.+?)(Paise|Milli|Bp|At|Id)?$/.exec(name);
+    const label = t([`unsent.fields.${name}`, `unsent.fields.${stem}`], { defaultValue: stem });
+    if (field === true) return label;
+    if (unit in UNITS && Number.isFinite(field)) return `${label}: ${UNITS[unit](Math.round(field))}`;
+    if (name === 'category') return `${label}: ${categoryName(field, t)}`;
+    if (!(name in WORD_KEYS)) return `${label}: ${detailsOf(field, names, t)}`;
+    return `${label}: ${t(WORD_KEYS[name](field), { defaultValue: field })}`;
+  }
+  const saysSomething = ([name, field]) => ![undefined, null, false, ''].includes(field) && !UNSAID.has(name);
+  return Object.entries(value).filter(saysSomething).map(textOf).join('; ');
 }
 
 const OTHER_HEADINGS = [
@@ -53,17 +78,17 @@ const OTHER_HEADINGS = [
   'unsentBills.details',
 ];
 
-function otherRow(what, record, names) {
+function otherRow(what, record, names, t) {
   const time = record.createdAt ?? record.updatedAt;
   return [
     what,
     record.day ?? (time ? businessDay(time) : null),
     record.name ??
-      record.category ??
+      categoryName(record.category, t) ??
       names.get(record.customerId ?? record.productId ?? record.supplierId) ??
       null,
     amountCell(record.amountPaise ?? record.totalPaise),
-    detailsOf(record, names),
+    detailsOf(record, names, t),
   ];
 }
 
@@ -71,10 +96,10 @@ function otherRow(what, record, names) {
 export function unsentRows({ bills, others, drafts, names }, t) {
   const rest = [
     ...others.map(([table, row]) =>
-      otherRow(t(`syncedThings.${table}`, { defaultValue: t('syncedThings.other') }), row, names),
+      otherRow(t(`syncedThings.${table}`, { defaultValue: t('syncedThings.other') }), row, names, t),
     ),
     ...Object.entries(drafts).flatMap(([name, draft]) =>
-      [draft].flat().map((record) => otherRow(t(`drafts.${name}`), record, names)),
+      [draft].flat().map((record) => otherRow(t(`drafts.${name}`), record, names, t)),
     ),
   ];
   const sections = [

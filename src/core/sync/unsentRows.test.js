@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { unsentBillRows } from './unsentRows.js';
+import { createI18n } from '../../locales/createI18n.js';
+import { fieldsOf, SYNCED_TABLES } from './tables.js';
+import { unsentBillRows, unsentRows } from './unsentRows.js';
 
 test('every line has its bill’s number, and only the first has its figures', () => {
   const bill = {
@@ -22,4 +24,24 @@ test('every line has its bill’s number, and only the first has its figures', (
   assert.equal(headings.length, first.length);
   assert.deepEqual(first, [billNo, '2027-01-06', 'active', 'Asha', null, 73, 20, 0, 53, 'Sugar', 1, 48]);
   assert.deepEqual(second, [billNo, ...Array(8).fill(null), 'Dal', 0.25, 25.5]);
+});
+
+test('in Hindi no table or field keeps its English name, and the PIN is left out', () => {
+  const words = {
+    type: 'write_off',
+    reason: 'damage',
+    kind: 'return',
+    title: 'creditNote',
+    mode: 'cash',
+    unit: 'kg',
+  };
+  const others = Object.keys(SYNCED_TABLES)
+    .filter((table) => !['bills', 'billLines', 'printStates'].includes(table))
+    .map((table) => [
+      table,
+      { ...Object.fromEntries(fieldsOf(table).map(({ name }) => [name, 1])), ...words, pinHash: 'secret' },
+    ]);
+  const rows = unsentRows({ bills: [], others, drafts: {}, names: new Map() }, createI18n('hi').t);
+  assert.equal(rows.length, others.length + 1);
+  assert.deepEqual(rows.join().match(/\w*[a-z]\w*/g), null);
 });

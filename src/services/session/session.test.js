@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { networks, onCalls } from '../../../test/fakes/standInServer.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
 import { unsentRows } from '../../core/sync/unsentRows.js';
+import { createI18n } from '../../locales/createI18n.js';
 import { createAccountApi } from '../api/accountApi.js';
 import { createCounter } from '../billing/counter.js';
 import { createShelfCount } from '../stock/shelfCount.js';
@@ -148,15 +149,15 @@ test('unsent work of any table is offered after a deletion, and not only bills',
   await deleteAllData((await addDevice()).session);
   await device.sync();
   await device.session.acceptEnd();
-  assert.deepEqual(unsentRows(await readUnsentWork(device.shop.store), String).slice(1), [
+  assert.deepEqual(unsentRows(await readUnsentWork(device.shop.store), createI18n('en').t).slice(1), [
     [
-      'syncedThings.ledgerEntries',
+      'Khata entry',
       '2027-01-06',
       'Asha',
       -100.5,
-      'customer: Asha; type: payment; amount: -100.5; mode: cash',
+      'Party: Asha; Kind: Payment; Amount: -100.5; Paid by: Cash',
     ],
-    ['syncedThings.expenses', '2027-01-06', 'Rent', 5000, 'category: Rent; amount: 5000; mode: cash'],
+    ['Expense', '2027-01-06', 'Rent', 5000, 'Category: Rent; Amount: 5000; Paid by: Cash'],
   ]);
 });
 
