@@ -16,8 +16,10 @@ export function KhataOffer({ khata: { name, customers, customerId }, onChange })
   ];
   return (
     <View style={styles.offer}>
-      <Text variant="label" tone={customers.length === 1 || customerId ? 'neutral' : 'warning'}>
-        {customers.length > 0 ? t('order.khata') : t('order.noCustomer', { name })}
+      <Text variant="label" tone={customerId ? 'neutral' : 'warning'}>
+        {t(customerId ? 'order.khata' : customers.length > 0 ? 'order.whoseKhata' : 'order.noCustomer', {
+          name,
+        })}
       </Text>
       {customers.length > 0 && (
         <Chips scroll label={t('order.khata')} options={options} value={customerId} onChange={onChange} />

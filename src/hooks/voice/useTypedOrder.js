@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { createCustomerSearch } from '../../core/search/customerSearch.js';
+import { khataOffer } from '../../core/search/order/khataOffer.js';
 import { keptQuantity, reviewLine } from '../../core/search/order/review.js';
 import { MOST_ORDER_LENGTH } from '../../core/search/text/lineBreaks.js';
 import { readTypedOrder } from '../../core/search/typedOrder.js';
@@ -10,8 +11,6 @@ import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 import { useLearning } from './useLearning.js';
-
-const MOST_CUSTOMERS = 4;
 
 // Sales and customers are read only once an order needs them, so that a plain search pays for neither.
 function useReading(text) {
@@ -55,24 +54,7 @@ function useReading(text) {
   };
 }
 
-// One customer of that name is chosen already. Between several, the owner chooses.
-function khataOffer(name, people, chosenId) {
-  if (!name || !people) return null;
-  const customers = people.search(name, MOST_CUSTOMERS);
-  const isChosen = chosenId === null || customers.some(({ id }) => id === chosenId);
-  return {
-    name,
-    customers,
-    customerId: isChosen ? chosenId : customers.length === 1 ? customers[0].id : null,
-  };
-}
-
-/**
- * What the search box's text orders, with the owner's corrections, or null when it is a plain search.
- * `items` are `[{ product, qtyMilli, amountPaise?, pack?, unitPricePaise? }]`, and are empty while a line has an error.
- * `accept()` gives `{ items, customerId }` for the cart, and learns from the products that the owner chose.
- */
-export function useTypedOrder(text) {
+function useEditedOrder(text) {
   const { reading, people, catalogue, isLoading, awaitsCustomers } = useReading(text);
   const { learn, forget } = useLearning();
   const [edits, setEdits] = useState({});
@@ -94,7 +76,8 @@ export function useTypedOrder(text) {
   const edit = (key, changes) => setEdits((held) => ({ ...held, [key]: { ...held[key], ...changes } }));
   const isWaiting = awaitsCustomers || (isLoading && lines.some(({ product }) => !product));
   const items = isWaiting || lines.some(({ error }) => error) ? [] : lines.flatMap(({ item }) => item ?? []);
-  const khata = khataOffer(reading.customerName, people, edits.khata?.customerId);
+  const khata =
+    reading.customerName && people ? khataOffer(reading.customerName, people, edits.khata?.customerId) : null;
 
   return {
     lines,
@@ -107,6 +90,7 @@ export function useTypedOrder(text) {
       ? null
       : lines.reduce((sum, { totalPaise = 0 }) => sum + totalPaise, 0),
     isLoading,
+    isWaiting,
     setProduct(line, product) {
       edit(line.key, { productId: product.id });
       if (product !== line.product)
@@ -122,4 +106,29 @@ export function useTypedOrder(text) {
       return { items, customerId: khata?.customerId ?? null };
     },
   };
+}
+
+/**
+ * What the search box's text orders, with the owner's corrections, or null when it is a plain search.
+ * `items` are `[{ product, qtyMilli, amountPaise?, pack?, unitPricePaise? }]`, and are empty while a line has an error.
+ * `submit(onAdd)` hands `{ items, customerId }` to the cart, and learns from the products that the owner chose.
+ */
+export function useTypedOrder(text) {
+  const order = useEditedOrder(text);
+  const early = useRef(null);
+
+  function submit(onAdd) {
+    if (order.isWaiting) early.current = { text, onAdd };
+    else if (order.items.length > 0) return onAdd(order.accept());
+  }
+
+  // An Enter that came during loading counts once that ends, unless the owner has yet to see that no khata is chosen.
+  useEffect(() => {
+    const asked = early.current?.text === text && early.current;
+    if (asked && order?.isWaiting) return;
+    early.current = null;
+    if (asked && order && order.khata?.customerId !== null) submit(asked.onAdd);
+  });
+
+  return order && { ...order, submit };
 }

@@ -36,7 +36,7 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
   const choosing = order.lines.find(({ key }) => key === choosingKey);
   const count = order.items.length;
   const warnings = warningsFor(t, order);
-  const add = () => count > 0 && onAdd(order.accept());
+  const add = () => order.submit(onAdd);
 
   function choose(product) {
     order.setProduct(choosing, product);

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openTestShop } from '../../../test/support/testShop.js';
 import { parseSpokenOrder } from '../../core/search/spokenOrder.js';
+import { createLock } from '../lock/lock.js';
 import { createCatalogue } from '../products/catalogue.js';
+import { createShopProfile } from '../shop/shopProfile.js';
 import { mergeRecords } from '../sync/merges.js';
 import { createLearnedWords } from './learnedWords.js';
 import { createShopHabits } from './shopHabits.js';
@@ -72,4 +74,17 @@ test('a usual quantity is known after five sales', async () => {
     known.push((await shop.use(createShopHabits).usualQuantities()).get(rock.id));
   }
   assert.deepEqual(known, [undefined, undefined, undefined, undefined, 300]);
+});
+
+test('a locked device learns, undoes and forgets a word without asking for the PIN', async () => {
+  const { shop, words, rock, teach, expectNamak } = await openSaltShop();
+  await shop.use(createShopProfile).save({ pinHash: 'pin', recoveryHash: 'code' });
+  const lock = shop.use(createLock);
+  lock.request.subscribe(() => queueMicrotask(() => lock.request.get()?.answer(false)));
+  await assert.rejects(shop.addProducts([{ name: 'Lux', salePricePaise: 100 }]), { key: 'lock.refused' });
+  await (await teach(rock)).undo();
+  await teach(rock);
+  await expectNamak('Rock Salt');
+  await words.forget('namak');
+  await expectNamak('Tata Salt 1 kg');
 });

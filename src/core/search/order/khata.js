@@ -1,5 +1,6 @@
 import { startsNumber } from '../text/numbers.js';
 import { isMark, wordSet } from '../text/tokens.js';
+import { holdsGoods } from '../vocabulary/meanings.js';
 import { isUnit } from './amounts.js';
 
 const MOST_NAME_WORDS = 3;
@@ -41,10 +42,16 @@ export function findKhataName(tokens, { isCustomer, isGoods, isTalk }) {
   // The word after an amount is what was bought.
   const followsAmount = startsNumber(tokens[earliest - 1]) || isUnit(tokens[earliest - 1]);
   if (earliest === end) return null;
+  const startsClause = !followsAmount && !mayBeName(tokens[earliest - 1]);
   for (let start = earliest; start < end; start++) {
-    if (isCustomer(tokens.slice(start, end).join(' '))) return { start, end };
+    // A stranger called Vinod Kumar must not be cut down to the shop's one Kumar.
+    const followsGoods = startsClause
+      ? holdsGoods(tokens.slice(earliest, start))
+      : isGoods(tokens[start - 1]) || (followsAmount && start === earliest + 1);
+    if ((start === earliest || followsGoods) && isCustomer(tokens.slice(start, end).join(' ')))
+      return { start, end };
   }
-  if (!followsAmount && !mayBeName(tokens[earliest - 1])) return { start: earliest, end };
+  if (startsClause) return { start: earliest, end };
   let start = end;
   while (start > earliest && !isGoods(tokens[start - 1])) start -= 1;
   if (start === end && end - earliest > 1) start -= 1;
