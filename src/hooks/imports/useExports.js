@@ -4,7 +4,6 @@ import { useTranslation } from '../../locales/useTranslation.js';
 import { createExports } from '../../services/imports/exports.js';
 import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
-import { useShopExport } from './useShopExport.js';
 
 // Each action resolves to true once the file is handed over, or to false after saying what went wrong.
 export function useExports() {
@@ -12,7 +11,6 @@ export function useExports() {
   const exports = useService(createExports);
   const files = useService(createFiles);
   const toast = useToast();
-  const exporting = useShopExport();
   const [busy, setBusy] = useState(false);
 
   async function save(makeFile) {
@@ -29,9 +27,8 @@ export function useExports() {
   }
 
   return {
-    busy: busy || exporting.busy,
+    busy,
     exportProducts: () => save(() => exports.products(t)),
-    exportShop: exporting.start,
     saveTemplate: (kind) => save(() => exports.template(t, kind)),
     // The first row holds the headings. See core/exports/cells.js for amounts and codes.
     saveCsv: (baseName, rows) => save(() => exports.csv(baseName, rows)),
