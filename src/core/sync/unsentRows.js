@@ -41,7 +41,7 @@ const UNITS = { Paise: amountCell, Milli: qtyCell, Bp: percentCell, At: business
 // The fields that hold one of our own words, and the keys under which the locales may have it.
 const WORD_KEYS = {
   type: (word) => [`unsent.values.${word}`, `sheets.khataKinds.${word}`],
-  kind: (word) => `sheets.khataKinds.supplier_${word}`,
+  kind: (word) => [`unsent.values.${word}`, `sheets.khataKinds.supplier_${word}`],
   reason: (word) => `stock.reasons.${word}`,
   title: (word) => `receipt.titles.${word}`,
   unit: (word) => `units.${word}`,
@@ -85,7 +85,7 @@ function otherRow(what, record, names, t) {
     record.day ?? (time ? businessDay(time) : null),
     record.name ??
       categoryName(record.category, t) ??
-      names.get(record.customerId ?? record.productId ?? record.supplierId) ??
+      names.get(record.customerId ?? record.productId ?? record.supplierId ?? record.id) ??
       null,
     amountCell(record.amountPaise ?? record.totalPaise),
     detailsOf(record, names, t),
