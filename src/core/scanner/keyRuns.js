@@ -20,6 +20,9 @@ function startOfRun(keys) {
   return 0;
 }
 
+const textOf = (keys) => keys.map(({ latin }) => latin).join('');
+
+// `code` is what came since the last pause, and `withEarlier` all since the last key that types nothing.
 function toRun(typed, endMs) {
   const keys = typed.slice(startOfRun(typed));
   const gaps = keys.map(({ timeMs }, at) => (keys[at + 1]?.timeMs ?? endMs) - timeMs);
@@ -27,7 +30,7 @@ function toRun(typed, endMs) {
   const isQuick =
     gaps.at(-1) <= PAUSE_MS && gaps.filter((gap) => gap < SCANNER_GAP_MS).length * 2 > gaps.length;
   const isSteady = gaps.every((gap) => gap <= PAUSE_MS);
-  return { first: keys[0], code: keys.map(({ latin }) => latin).join(''), isQuick, isSteady, endMs };
+  return { first: keys[0], code: textOf(keys), withEarlier: textOf(typed), isQuick, isSteady, endMs };
 }
 
 // Gives a function to feed each key to, as { key, latin, timeMs }. For the Enter or Tab that ends a run of

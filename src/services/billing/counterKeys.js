@@ -4,6 +4,7 @@ import { formatRupees } from '../../core/money/format.js';
 import { toAsciiDigits } from '../../core/money/parse.js';
 import { isLongNumber, looksScanned } from '../../core/scanner/keyRuns.js';
 import { isText } from '../../core/scanner/latinKey.js';
+import { hasCheckDigit } from '../../core/search/barcode.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { takeScan } from '../scanner/keyRouter.js';
 import { createCartActions } from './cartActions.js';
@@ -19,8 +20,13 @@ export const fieldId = (name) => `counter-${name}`;
 export const functionKey = (position) => (position < 4 ? `F${position + 1}` : undefined);
 
 const NOTHING = () => {};
+const NO_FIELD = { text: '', type: NOTHING };
+
 // A UPI reference has 12 digits and a phone 10 to 12, so there a hand's number of those lengths is no scan.
-const NOT_A_REFERENCE = /^(\d{8}|\d{13,})$/;
+const isReferenceOrPhone = (name, text) =>
+  ['upiRef', 'customer'].includes(name) && /^\d{9,12}$/.test(text.replace(/[\s+-]/g, ''));
+
+const isGtin = (code) => /^(\d{8}|\d{12,14})$/.test(code) && hasCheckDigit(code);
 
 // What each key means at the counter. It reads only the counter's state, never the screen, which may be behind.
 export function createCounterKeys({ use }) {
@@ -32,14 +38,16 @@ export function createCounterKeys({ use }) {
   const checkout = use(createCheckout);
   const act = { ...use(createCartActions).actions, ...checkout.actions };
   const stage = () => counter.state.get().stage;
+  const refuse = () => prompts.signal({ feedback: 'refused' });
   const payment = () => counter.state.get().cart.payment;
 
   // Where typing goes.
   function currentField() {
+    if (prompts.dialog.get()) return NO_FIELD;
     if (stage() !== 'payment') return { name: 'search', text: finder.get(), type: finder.type };
     if (picker.state.get()) return { name: 'customer', text: picker.state.get().text, type: picker.type };
     const { field: name, isFresh } = checkout.focus.get();
-    if (!name) return { text: '', type: NOTHING };
+    if (!name) return NO_FIELD;
     const type = (text) => checkout.type(name, text);
     return { name, isFresh, text: payment()[name], type, expectsNumber: name !== 'upiRef' };
   }
@@ -54,43 +62,47 @@ export function createCounterKeys({ use }) {
     return () => type(press.key === 'Backspace' ? kept.slice(0, -1) : kept + press.key);
   }
 
-  // What an Enter or Tab may have ended: the last run of keys, or all of the field. Each `isSure` to be a scan, or
-  // is one only if a product has that code. `take` takes it out of the field.
+  // What an Enter or Tab may have ended: the last run of keys, or all of the field, since a hand or a radio link may
+  // pause in the middle of a code. Each `isSure` to be a scan, or is one only if a product has that code.
   function possibleCodes({ run }) {
-    const { name, text, type, expectsNumber } = currentField();
-    const isLong = (code) =>
-      expectsNumber || name === 'search' || !name ? isLongNumber(code) : NOT_A_REFERENCE.test(code);
-    const whole = toAsciiDigits(text.trim());
-    const isWhole = run?.code.length >= whole.length;
-    return [
-      // A hand's last word, as in "maggi 101", is part of a name.
+    const { name, text, expectsNumber } = currentField();
+    const whole = name ? toAsciiDigits(text.trim()) : (run?.withEarlier ?? '');
+    const isLong = (code) => isLongNumber(code) && !isReferenceOrPhone(name, whole);
+    const possible = [];
+    // A hand's last word, as in "maggi 101", is part of a name.
+    if (
       run &&
-        (run.isQuick || isWhole || isLong(run.code) || expectsNumber) && {
-          code: run.code,
-          isSure:
-            isLong(run.code) ||
-            looksScanned(run, { expectsNumber: stage() === 'payment' && /^\d{0,7}$/.test(run.code) }),
-          take: () => takeScan(run),
-        },
-      // An amount from a chip was not typed, and can't be a scan.
-      whole &&
-        (run || name === 'search' || isLong(whole)) && {
-          code: whole,
-          isSure: isLong(whole),
-          take: () => type(''),
-        },
-    ].filter((possible) => possible && (name !== 'customer' || possible.isSure || run?.isQuick));
+      (run.isQuick || run.code.length >= whole.length || isLong(run.code) || expectsNumber || !name)
+    ) {
+      const mayBeAmount = stage() === 'payment' && /^\d{0,7}$/.test(run.code);
+      const isSure = isLong(run.code) || looksScanned(run, { expectsNumber: mayBeAmount });
+      possible.push({ code: run.code, isSure });
+    }
+    // An amount from a chip was not typed, and can't be a scan.
+    if (whole && whole !== run?.code && (run || name === 'search' || isLong(whole))) {
+      possible.push({ code: whole, isSure: isLong(whole), isWhole: true });
+    }
+    return possible.filter(
+      ({ code, isSure }) => name !== 'customer' || isSure || run?.isSteady || isLongNumber(code),
+    );
   }
 
   async function readCode(press) {
     const possible = possibleCodes(press);
-    const sure = possible.find(({ isSure }) => isSure);
-    if (sure) return sure;
-    for (const each of possible) {
+    const sure = possible.filter(({ isSure }) => isSure);
+    if (sure.length === 1) return sure[0];
+    // The whole comes first, since its end may be another product's short code.
+    for (const each of [...(sure.length > 0 ? sure : possible)].reverse()) {
       const [match] = await catalogue.readCode(each.code);
       if (match) return { ...each, product: match.product };
     }
-    return null;
+    return sure.find(({ code }) => isGtin(code)) ?? sure[0];
+  }
+
+  function scan({ code, isWhole }, { run }) {
+    if (run) takeScan(run);
+    if (isWhole) currentField().type('');
+    return act.scan(code);
   }
 
   function couldBeMoney() {
@@ -113,17 +125,13 @@ export function createCounterKeys({ use }) {
   async function scanOrSubmit(press) {
     const scanned = await readCode(press);
     if (!scanned) return submit(press);
-    function scan() {
-      scanned.take();
-      return act.scan(scanned.code);
-    }
-    if (scanned.isSure || !couldBeMoney()) return scan();
-    prompts.signal({ feedback: 'refused' });
+    if (scanned.isSure || !couldBeMoney()) return scan(scanned, press);
+    refuse();
     prompts.ask('moneyOrItem', {
       typed: currentField().text,
       product: scanned.product,
       options: ['money', 'item'],
-      onAnswer: (meant) => meant && (meant === 'item' ? scan() : submit(press)),
+      onAnswer: (meant) => meant && (meant === 'item' ? scan(scanned, press) : submit(press)),
     });
   }
 
@@ -172,11 +180,11 @@ export function createCounterKeys({ use }) {
   });
 
   // Once Tab has been used, Enter belongs to whichever button it reached.
-  function questionAction({ key, run }, { name, options, row, isTabbed }) {
+  function questionAction(press, { name, options, row, isTabbed }) {
+    const { key, run } = press;
     const move = (step) => () =>
       prompts.change({ row: Math.max(0, Math.min(row + step, options.length - 1)), isTabbed: false });
-    if (run && (isLongNumber(run.code) || looksScanned(run, { expectsNumber: true })))
-      return () => act.scan(takeScan(run));
+    if (run) return () => readCode(press).then((scanned) => (scanned ? scan(scanned, press) : refuse()));
     if (key === 'Tab') prompts.change({ isTabbed: true });
     if (isTabbed && [' ', 'Enter'].includes(key)) return null;
     const numbered = name === 'whichItem' && options.find((_, at) => functionKey(at) === key);
@@ -188,7 +196,7 @@ export function createCounterKeys({ use }) {
       ArrowUp: move(-1),
       ArrowLeft: move(-1),
       Escape: act.answer,
-      Enter: () => (row < 0 || run ? prompts.signal({ feedback: 'refused' }) : act.answer(options[row])),
+      Enter: () => (row < 0 ? refuse() : act.answer(options[row])),
     }[key];
   }
 

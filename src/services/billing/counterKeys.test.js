@@ -83,6 +83,44 @@ test("a UPI reference typed by hand is not a scan, but a product's code there is
   assert.partialDeepStrictEqual(state().doneBill, { paidUpiPaise: 8300, upiRef: '612345678901' });
 });
 
+test('a code with a pause anywhere in it is read whole, wherever the counter stands', async () => {
+  const { press, state, lines, dialog, addCustomer, actions } = await open();
+  await addCustomer({ name: 'Ramesh', creditLimitPaise: 100 });
+  const places = ['', '\n', '\n{F2}', '\n{F3}', '\n{F3}ramesh\n', '\n{F3}ramesh\n\n', '\n{F4}'];
+  for (const place of places) {
+    for (let at = 1; at < SUGAR.length - 1; at += 1) {
+      await press(SOAP + place);
+      await press(SUGAR.slice(0, at), 10);
+      await press(`${SUGAR.slice(at)}\n`, 10);
+      if (dialog()?.name === 'overLimit') await press('{Escape}');
+      assert.deepEqual(
+        [state().stage, dialog(), lines(), state().cart.payment.cashPaise, state().cart.payment.upiRef],
+        ['cart', null, ['1 Neem Soap', '1 Sugar 1kg'], '', ''],
+        JSON.stringify([place, at]),
+      );
+      await actions.clear();
+    }
+  }
+  await press('890');
+  await press('1058000290\n');
+  assert.equal(dialog().barcode, '8901058000290');
+});
+
+test('a reference or a phone is no scan for having a pause before its last eight digits', async () => {
+  const { press, state, addCustomer } = await open();
+  await addCustomer({ name: 'Gita', phone: '+919000000002' });
+  for (const keys of [`${SUGAR}\n{F2}{F7}90`, '00000002\n', '6123', '45678901\n']) await press(keys);
+  assert.partialDeepStrictEqual(state().doneBill, { upiRef: '612345678901', buyer: { name: 'Gita' } });
+});
+
+test('a saved code of any length is an item in the customer list, and waits during a question', async () => {
+  const products = [...BLIND_PRODUCTS, { name: 'Tissue', salePricePaise: 100, barcode: '042100005264' }];
+  const { press, lines, addCustomer } = await open({ products });
+  await addCustomer({ name: 'Ramesh', creditLimitPaise: 100 });
+  await press(`${SUGAR}\n{F3}042100005264\n\n101\n\nramesh\n\n101\tZXKB\n{Escape}`, 60);
+  assert.deepEqual(lines(), ['1 Sugar 1kg', '1 Tissue', '2 Egg', '1 Broom 2000']);
+});
+
 test('scanners may end with Enter, Tab, CR LF or both, on a Hindi layout too', async () => {
   const { press, lines, state } = await open();
   for (const ending of ['\n', '\t', '\n\n', '\t\n', '\n{Ctrl+j}', '\n{ArrowDown}']) {
