@@ -59,7 +59,10 @@ export function lineProblem(line, gstCharged) {
   if (gstCharged && line.gstRateBp == null) return 'rate';
   if (gstCharged && taxBasisOf(line) === null) return 'taxBasis';
   if (gstCharged && taxBasisOf(line) === 'mrp' && !line.mrpPaise) return 'noMrp';
-  return isAboveMrp({ ...line, pricePaise: line.unitPricePaise }, gstCharged) ? 'mrp' : null;
+  if (isAboveMrp({ ...line, pricePaise: line.unitPricePaise }, gstCharged)) return 'mrp';
+  // A lower quantity can leave a discount in rupees larger than the line, which would then be free.
+  const amountPaise = line.amountPaise ?? Math.ceil((line.unitPricePaise * line.qtyMilli) / 1000);
+  return line.lineDiscountPaise > amountPaise ? 'discount' : null;
 }
 
 // A packet can't be cut, so a value buys the nearest number of whole ones, and what it falls short by is a discount.

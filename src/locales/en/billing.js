@@ -70,6 +70,7 @@ export const billing = {
   taxBasis: { price: 'No', mrp: 'Yes' },
   chooseTaxBasis: 'Choose Yes or No',
   problems: {
+    discount: 'The discount is more than the amount',
     rate: 'Choose the GST rate',
     mrp: 'The price is above the MRP of {{mrp}}',
     taxBasis: 'Say whether this is tobacco or pan masala',
@@ -100,6 +101,7 @@ export const billing = {
   lineDiscount: 'Item discount',
   off: '{{off}} off',
   refused: {
+    discount: 'The discount on {{name}} is more than its amount',
     taxBasis: 'Say whether {{name}} is tobacco or pan masala',
     noMrp: '{{name}} is taxed on its MRP. Give its MRP.',
     belowTax: '{{name}} cannot be sold for less than the tax on its MRP',

@@ -69,6 +69,7 @@ export const billing = {
   taxBasis: { price: 'नहीं', mrp: 'हाँ' },
   chooseTaxBasis: 'हाँ या नहीं चुनें',
   problems: {
+    discount: 'छूट इसकी रकम से ज़्यादा है',
     rate: 'GST दर चुनें',
     mrp: 'दाम MRP {{mrp}} से ज़्यादा है',
     taxBasis: 'बताएँ कि यह तंबाकू या पान मसाला है या नहीं',
@@ -99,6 +100,7 @@ export const billing = {
   lineDiscount: 'इस सामान पर छूट',
   off: '{{off}} छूट',
   refused: {
+    discount: '{{name}} पर छूट उसकी रकम से ज़्यादा है',
     taxBasis: 'बताएँ कि {{name}} तंबाकू या पान मसाला है या नहीं',
     noMrp: '{{name}} पर टैक्स MRP से लगता है। इसकी MRP लिखें।',
     belowTax: '{{name}} को उसकी MRP पर लगने वाले टैक्स से कम में नहीं बेच सकते',

@@ -50,6 +50,14 @@ test('a value buys whole pieces, and what it falls short by is a discount', asyn
   );
 });
 
+test('a discount that a lower quantity has left larger than its line must be settled before paying', async () => {
+  const { press, counter, state, dialog } = await open();
+  await press('salt\n++');
+  counter.changeLine(counter.activeLine().id, { lineDiscountPaise: 2500 });
+  await press('--\n');
+  assert.partialDeepStrictEqual([state().stage, dialog()], ['cart', { name: 'line', refused: true }]);
+});
+
 test('the open cart and held bills come back after a restart, but a sold cart never does', async () => {
   const database = openNodeDatabase();
   const reopen = ({ store }) => store.read(() => {}).then(() => openBlindCounter({ database }));
