@@ -104,7 +104,7 @@ export function createCartActions({ store, use }) {
     if (row === null) await Promise.all([catalogue.settled(), use(createLearnedWords).settled()]);
     const { text, products, highlight } = finder.suggestions();
     const order = finder.panel()?.orderFor(text);
-    if (order) return order.items.length > 0 && addOrder(order.accept());
+    if (order) return order.submit(addOrder);
     if (products[highlight]) pick(products[highlight], { isChosen: row !== null });
     else addUnlisted('newProduct', { productName: text });
   }
