@@ -47,7 +47,8 @@ export function createCheckout({ use }) {
     const line = cart().lines.find((each) => lineProblem(each, chargesGst(shop)));
     const belowTax = cart().lines.find((_, at) => isBelowTax(at));
     const hasDiscount = cart().discountPaise > 0 || cart().discountBp > 0;
-    if (line || (belowTax && !hasDiscount)) prompts.open('line', { line: line ?? belowTax, refused: !line });
+    const refused = !line || lineProblem(line, chargesGst(shop)) === 'discount';
+    if (line || (belowTax && !hasDiscount)) prompts.open('line', { line: line ?? belowTax, refused });
     else if (belowTax || isDiscountTooLarge(cart(), priced)) prompts.open('discount', { refused: true });
     else return false;
     return true;
