@@ -5,11 +5,15 @@ import { matchTerms, queryTerms, wordKey } from './index/query.js';
 import { rankMatches } from './index/ranking.js';
 import { createReader } from './index/readings.js';
 import { createWordIndex } from './index/wordIndex.js';
+import { isDevanagari, tokenise } from './text/tokens.js';
 import { groceryVocabulary, wellKnownBrands } from './vocabulary/vocabulary.js';
 
 const LOOKS_LIKE_CODE = /^(?=.*\d)\S{4,}$/;
 const MOST_WAITING = 1000;
 const MOST_REMEMBERED = 300;
+const LEADING_PLACES = 5;
+const MOST_COMPLETIONS = 4;
+const SHORTEST_BEGINNING = 4;
 
 /**
  * Finds products by name, other names, brand, category or barcode, however they are spelt and in either script.
@@ -112,8 +116,24 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
     return { whole, partial };
   }
 
+  // Half a word may begin several. So that thirty Lizols don't bury Lijjat under लिज्, each word gets a place early on.
+  function withOtherCompletions(text, records) {
+    const terms = records.length > LEADING_PLACES && isDevanagari(text.at(-1)) ? queryTerms(text) : [];
+    if (!(terms.at(-1)?.length >= SHORTEST_BEGINNING)) return records;
+    const shown = records.slice(0, LEADING_PLACES);
+    for (const word of reader.completionsOf(terms.at(-1)).slice(0, MOST_COMPLETIONS)) {
+      if (shown.some(({ name }) => tokenise(name).includes(word))) continue;
+      const [match] = rank([...terms.slice(0, -1), word].join(' '), 1);
+      if (match && !match.isStretched) shown.push(match.record);
+    }
+    return [...new Set([...shown, ...records])];
+  }
+
   function search(text, limit = 20) {
-    const named = rank(text, limit).map(({ record }) => record);
+    const named = withOtherCompletions(
+      text,
+      rank(text, limit).map(({ record }) => record),
+    ).slice(0, limit);
     const code = toAsciiDigits(text.trim());
     if (!LOOKS_LIKE_CODE.test(code)) return named;
     const { whole, partial } = findByCode(code);

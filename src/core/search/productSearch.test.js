@@ -408,3 +408,21 @@ test('a word that starts with what was typed beats one that sounds like it', () 
   };
   for (const [typed, name] of Object.entries(firsts)) assert.equal(index.search(typed)[0]?.name, name, typed);
 });
+
+test('many products of one word do not bury another word with the same beginning', () => {
+  const rivals = [
+    ['लिज्जत', 'Lijjat Papad', 'Lizol Cleaner'],
+    ['लाइफबॉय', 'Lifebuoy Total Soap', 'Good Life Milk'],
+    ['हल्दीराम', "Haldiram's Boondi", 'Haldi Powder'],
+    ['स्प्राइट', 'Sprite', 'Pain Spray'],
+  ];
+  for (const [word, name, rival] of rivals) {
+    const names = [...Array.from({ length: 30 }, (_, at) => `${rival} ${at + 1}0 g`), name];
+    const index = createProductSearch(names.map((each) => ({ id: each, name: each })));
+    for (let length = 4; length <= word.length; length++)
+      assert.ok(
+        index.search(word.slice(0, length), 8).some(({ id }) => id === name),
+        word.slice(0, length),
+      );
+  }
+});

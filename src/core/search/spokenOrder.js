@@ -62,7 +62,8 @@ function toLines(pieces, { words, mayLackCount }, passageNumber) {
     const mayShareAmount =
       (words[piece.start].gap === GAP.none && hasAmount(pieces[at - 1])) ||
       (words[piece.end]?.gap === GAP.none && hasAmount(pieces[at + 1]));
-    const item = { ...piece.item, place };
+    const hasAfterthought = piece.late?.end === piece.end || Boolean(pieces[at + 1]?.text);
+    const item = { ...piece.item, place, hasAfterthought };
     if (mayLackCount && at === 0 && item.product && !isWeighedOut(item.product))
       return marked(item, 'quantity');
     return !hasAmount(piece) && (mayShareAmount || (piece.setting && pieces.some(hasAmount)))
@@ -87,27 +88,35 @@ function withLeftoversMarked(lines) {
   return items;
 }
 
-// "aloo aur pyaz do do kilo"
+// "aloo aur pyaz do do kilo". The amount reaches as far as the next item that has its own.
 function shareAmountOfEach(items, withAmounts) {
-  const { asked } = items.find((item) => Object.values(item.asked).some(({ isEach }) => isEach)) ?? {};
-  return items.map((item) =>
-    asked && item.words && !hasQuantity(item.asked) ? withAmounts(item, asked) : item,
-  );
+  const shared = [...items];
+  const lacksAmount = (item) => item?.words && !hasQuantity(item.asked);
+  items.forEach(({ asked }, source) => {
+    if (!Object.values(asked).some(({ isEach }) => isEach)) return;
+    const step = lacksAmount(shared[source - 1]) ? -1 : 1;
+    for (let at = source + step; lacksAmount(shared[at]); at += step)
+      shared[at] = withAmounts(shared[at], asked);
+  });
+  return shared;
 }
 
 // A recogniser may write a phrase twice, and a speaker may mean a correction without saying so.
 function withRepeatsMarked(items) {
   const seen = new Set();
   const thingOf = ({ words }) => words.filter((word) => roleOf(word) !== ROLE.packaging).join(' ');
-  // "Cheeni khatam ho gayi, do kilo cheeni bhejo" orders it once.
+  // "Cheeni khatam ho gayi, do kilo cheeni bhejo" orders it once. But what is said of it afterwards, as in
+  // "cheeni wapas", may take it back in words that no list holds.
   const counted = new Set(items.filter(({ asked }) => hasQuantity(asked)).map(thingOf));
-  return items
-    .filter((item) => hasQuantity(item.asked) || item.unread || !counted.has(thingOf(item)))
-    .map((item) => {
-      const isRepeat = item.product && seen.has(item.product);
-      seen.add(item.product);
-      return isRepeat ? marked(item, 'repeated') : item;
-    });
+  const isMention = (item) => !hasQuantity(item.asked) && !item.unread && counted.has(thingOf(item));
+  const lastMentions = new Map(items.flatMap((item, at) => (isMention(item) ? [[thingOf(item), at]] : [])));
+  return items.flatMap((item, at) => {
+    if (isMention(item)) return [];
+    const isRepeat = item.product && seen.has(item.product);
+    seen.add(item.product);
+    if (isRepeat) return marked(item, 'repeated');
+    return lastMentions.get(thingOf(item)) > at ? marked(item, 'correction') : item;
+  });
 }
 
 /**
@@ -124,6 +133,7 @@ export function readOrder(text, productSearch, { usualQtyMilli = () => undefined
   const lines = applyCorrections(
     passages.map((passage, at) => ({ cues: passage.cues, lines: toLines(readings[at], passage, at) })),
     withAmounts,
+    shop,
   );
   const items = withRepeatsMarked(withLeftoversMarked(shareAmountOfEach(lines, withAmounts))).map((item) =>
     item.product ? item : { ...item, choices: [...new Set(nearestTo(item.words, shop))] },

@@ -125,6 +125,7 @@ const ORDERS = {
     'aloo pyaz do do kilo': '2 आलू; 2 प्याज़',
     'आधा-आधा किलो चीनी और गुड़': '0.5 Sugar; 0.5 गुड़',
     'half kg each potato and onion': '0.5 आलू; 0.5 प्याज़',
+    'aloo aur pyaz ek ek kilo, 2 bread, lux': '1 आलू; 1 प्याज़; 2 Bread; 1 Lux 100 g',
     'maggi do do kilo cheeni': `2 ${MAGGI}; 2 Sugar`,
   },
   corrections: {
@@ -164,6 +165,7 @@ const ORDERS = {
     'sugar 2kg @45, jeera 200 g ₹50/100 g': '2 Sugar at ₹45; 0.2 Jeera at ₹500',
     'do kilo cheeni 96 rupaye': '2 Sugar',
     'cheeni 2 kg 90, lauki 1 kg 30, total 120': '2 Sugar at ₹45; 1 लौकी',
+    'तीन लक्स 35 रुपये का एक': '3 Lux 100 g at ₹35',
     'do darjan ande 72 rupaye darjan': '24 Eggs at ₹6',
   },
   'list numbers, bullets and headings': {
@@ -171,6 +173,10 @@ const ORDERS = {
     '1) sabudana 9 kg; 2) rajma 11 kg': '9 Sabudana; 11 राजमा',
     '1. sabudana 9 kg 2. rajma 11 kg': '9 Sabudana; 11 राजमा',
     '1 sabudana 9 kg\n2 rajma 11 kg': '9 Sabudana; 11 राजमा',
+    '(1) rajma 2kg (2) bread (3) lux': '2 राजमा; 1 Bread; 1 Lux 100 g',
+    '4.rajma 2kg 5.bread 6.lux': '2 राजमा; 1 Bread; 1 Lux 100 g',
+    'i. rajma 2kg\nii. bread\niii. lux': '2 राजमा; 1 Bread; 1 Lux 100 g',
+    '1- rajma 2kg\n2- bread\n3- lux': '2 राजमा; 1 Bread ?; 1 Lux 100 g ?',
     '1 bread\n2 lux': '1 Bread; 2 Lux 100 g',
     '1 tata salt 1 kg\n2 amul butter 100 g': '1 Tata Salt 1 kg; 1 Amul Butter 100 g ?',
     '1.5 kg rajma\n2.5 kg lauki': '1.5 राजमा; 2.5 लौकी',
@@ -201,6 +207,17 @@ const ORDERS = {
     'teen lux do bread; ek lux kam karo': '2 Lux 100 g; 2 Bread',
     'do kilo cheeni ek lux; lux nahi chahiye; nahi cheeni teen kilo': '3 Sugar',
     'two bread; make it three': '3 Bread',
+    '2 kg rajma, 3 bread, 2 lux, rajma aur bread hata do': '2 Lux 100 g',
+    '2 kg rajma, 3 bread, 2 lux, remove rajma and bread': '2 Lux 100 g',
+    '3 lux, 2 bread, sabun hata do': '2 Bread',
+    '3 lux, 2 bread, lifeboy instead of lux': '2 Bread; 3 Lifeboy Soap 125 g',
+  },
+  'a correction that is unclear, by marking its line': {
+    '2 kg rajma, 3 bread, bill nahi chahiye': '2 राजमा; 3 Bread ?',
+    '2 kg aloo, bade nahi chahiye': '2 आलू ?',
+    '2 kg aloo chhote mat dena': '2 आलू ?',
+    '2 kg rajma, 3 bread, rajma wapas': '2 राजमा ?; 3 Bread',
+    '3 bread, zzyx hata do': '3 Bread ?',
   },
   'quantities after, or on both sides': {
     'अंडे 30 ब्रेड 2': '30 Eggs; 2 Bread',
@@ -209,6 +226,9 @@ const ORDERS = {
   },
   'a description after a pause': {
     'sabudana chahiye, mota wala, 9 kilo': '9 Sabudana',
+    'sabun dena, lux, teen': '3 Lux 100 g',
+    'namak, tata, do packet': '2 Tata Salt 1 kg',
+    'dal dena, masoor, ek kilo': '1 Masoor Dal',
     'ek kilo namak, sendha wala': '1 सेंधा नमक',
   },
   'misheard, joined and misspelt words': {
@@ -216,6 +236,8 @@ const ORDERS = {
     'देड किलो राजमा': '1.5 राजमा',
     'de do kilo lauki': '2 लौकी',
     'एक्किलो मसूल दाल': '1 Masoor Dal',
+    '2 kgg rajma': '2 राजमा',
+    'सर सो तेल 1 लिटर': '1 Mustard Oil',
     '2kgrajma': '2 राजमा',
   },
   'what needs a look': {
@@ -543,4 +565,36 @@ test('a convenient size never turns a thing into something made from it', () => 
   const index = shopOf('Apple 4 pcs', 'Tropicana Apple Delight 1 L', 'Pumpkin Seeds 100 g');
   const [apples, pumpkin] = parseSpokenOrder('2 kg apples, half kg pumpkin', index);
   assert.deepEqual([describeItem(apples), pumpkin.isDoubtful], ['1 Apple 4 pcs ?', true]);
+});
+
+test('a count stays a count and a name stays whole, whatever else the shop has', () => {
+  const index = shopOf(
+    ...'Ghee, Gir A2 Ghee, Butter, Act II Butter Popcorn, Brooke Bond 3 Roses Tea, Floor Cleaner'.split(', '),
+    ...'Besan, Custard Powder, Apple, Health Drink, Pepsi, Royal Gulab Jamun, Best Cooker Cake Mix'.split(
+      ', ',
+    ),
+  );
+  const expected = {
+    '2 ghee': '2 Ghee',
+    '2 butter': '2 Butter',
+    '3 roses': '1 Brooke Bond 3 Roses Tea',
+    '2 floor cleaner': '2 Floor Cleaner',
+    'gram flour 2 packet': '2 Besan',
+    '2 custard apple': '2 <custard apple>',
+    '2 cold drink': '2 Pepsi',
+  };
+  for (const [text, line] of Object.entries(expected))
+    assert.equal(parseSpokenOrder(text, index).map(describeItem).join('; '), line);
+  for (const text of ['2 jamun', '1 cooker']) assert.ok(parseSpokenOrder(text, index)[0].isDoubtful, text);
+});
+
+test('a bare number of a staple is marked when it may be packets or kilos', () => {
+  const index = createProductSearch([
+    { id: 1, name: 'Maida 500 g', unit: 'pcs', salePricePaise: 2500 },
+    { id: 2, name: 'Maida', unit: 'kg', salePricePaise: 4000 },
+  ]);
+  assert.deepEqual(
+    ['maida 3', 'maida 3 packet'].map((text) => describeItem(parseSpokenOrder(text, index)[0])),
+    ['3 Maida 500 g ?', '3 Maida 500 g'],
+  );
 });

@@ -1,6 +1,8 @@
+import { hasAtMostBits } from '../text/distance.js';
 import { QUALITY } from './quality.js';
 import { FIELDS, JOINED, placesOf } from './places.js';
 
+const NAME = placesOf(FIELDS.name);
 const OTHER_NAMES = placesOf(FIELDS.otherNames);
 const BRAND = placesOf(FIELDS.brand);
 const OUTSIDE_CATEGORY = ~placesOf(FIELDS.category) & ~JOINED;
@@ -72,11 +74,13 @@ function describeMatch({ slot, score, fit, places }, terms, document) {
     fit,
     popularity,
     isUsual,
+    isMade,
     isFlavoursOnly,
     isOtherThing,
     isOtherKind: isOtherThing || (!isWholeName && (head & places) !== 0 && (head & ~places) !== 0),
     isDoubtful: fit < 0 && isDoubtful(terms, slot),
     missesHead: isMade && !isWholeName && (places & (1 | head | BRAND)) === 0,
+    endsName: (content & places) > (content & ~places),
     namesMore: (flavours & ~places) !== 0,
     isMidName: !isWholeName && (places & (1 | head | BRAND)) === 0,
     isPrefix: isPrefix(lastQuality),
@@ -91,6 +95,7 @@ function describeMatch({ slot, score, fit, places }, terms, document) {
  * - `isOtherThing` for Lemon Soap found by "lemon", and `isOtherKind` for that or for Rock Salt found by "salt",
  * - `isMidName` when it was found by neither its first word, its brand nor what it is, and `missesHead` when it is also
  *   made from other things, which it `namesMore` of if some were not asked for,
+ * - `endsName` when the name's last word, sizes and packaging apart, was asked for,
  * - `isDoubtful` when it is only the nearest that the shop has.
  */
 export function rankMatches(terms, documents, limit) {
@@ -126,8 +131,12 @@ export function rankMatches(terms, documents, limit) {
       // Shifting by one bit moves a place on by one word, so this asks whether the terms are side by side.
       if ((previous << 1) & places || previous & places & JOINED) {
         score += POINTS.inOrder;
-      } else if ((places & ~allPlaces) === 0 && (places & (places - 1)) === 0) {
-        // This term's only match is a word that an earlier term has taken.
+      } else if (
+        (places & ~allPlaces) === 0 &&
+        (places & (places - 1)) === 0 &&
+        hasAtMostBits(allPlaces & NAME, at)
+      ) {
+        // This term's only match is a word that an earlier term can't do without.
         fit += POINTS.sameWordTwice;
       }
       allPlaces |= places;

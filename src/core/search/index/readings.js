@@ -2,7 +2,7 @@ import { englishWordFor, startsNumber, valueOfWord } from '../text/numbers.js';
 import { MEASURE_WORDS, sizeOfTerm } from '../text/sizes.js';
 import { toSpoken } from '../text/sounds.js';
 import { isDevanagari, isDigits } from '../text/tokens.js';
-import { ROLE, shareMeaning } from '../vocabulary/vocabulary.js';
+import { ROLE, shareMeaning, wellKnownBrands } from '../vocabulary/vocabulary.js';
 import { doubtAbout } from './doubt.js';
 import { createJoinedReader } from './joinedReadings.js';
 import { atLeast, bestOf, collect, keepBest, lessIfBySound, QUALITY } from './quality.js';
@@ -14,6 +14,7 @@ const COST = {
   otherBase: 8,
   unfinishedNumber: 10,
 };
+const BRAND_LEAD = 6;
 const LONGEST_FRAGMENT = 4;
 const BEST_GUESS_BESIDE_PREFIX = QUALITY.soundPrefix - 3;
 const ONE_VOWEL_OFF = QUALITY.nearSound - 5;
@@ -266,7 +267,19 @@ export function createReader(lexicon, getVocabulary) {
     return reading.doubts[isAlone];
   }
 
+  // The shop's words that half-typed Devanagari may be on its way to, the likeliest first.
+  const completionsOf = (text) =>
+    cached(`completions ${text}`, () => {
+      const worth = ([word, quality]) =>
+        quality + commonness(word) + (wellKnownBrands().get(word.text) ? BRAND_LEAD : 0);
+      return [...collect((offer) => lexicon.findOpenings(text, offer))]
+        .filter((found) => worth(found) >= QUALITY.soundPrefix)
+        .sort((one, other) => worth(other) - worth(one))
+        .map(([word]) => word.text);
+    });
+
   return {
+    completionsOf,
     read,
     doubt,
     spellingsOf,

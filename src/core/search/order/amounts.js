@@ -81,8 +81,12 @@ function readUnit(tokens, at, { value, end }) {
     const isImplied = end === at && !FULL.has(tokens[unitAt + 1]);
     return [{ kind: 'measure', amount: size, base, end: unitAt + 1, isImplied }];
   }
-  if (end === at)
-    return PACKS.has(unit) || isCase(unit) ? [{ kind: 'packing', value, unit, end: at + 1 }] : [];
+  if (end === at) {
+    // A "toilet roll" is a thing, and not a roll of toilet.
+    const isPacking =
+      (PACKS.has(unit) || isCase(unit)) && !groceryVocabulary().get(tokens[at - 1] + unit.replace(/s$/, ''));
+    return isPacking || PACKETS.has(unit) ? [{ kind: 'packing', value, unit, end: at + 1 }] : [];
+  }
   if (RUPEES.has(unit)) return [{ kind: 'money', value, end: unitAt + 1 }];
   if (PIECES.has(unit)) return [count({ ofPieces: true })];
   if (PAIRS.has(unit)) return [count({ ofPairs: true }), ...bare];
@@ -132,8 +136,10 @@ function readAmounts(tokens, at) {
     : readUnit(tokens, at, { value: 1, end: at + 1 });
 }
 
-// The unit that a price is for: "kilo", "per kg", "/100 g", "darjan", "each".
+// The unit that a price is for: "kilo", "per kg", "/100 g", "darjan", "each", "ka ek".
 function readPer(tokens, at) {
+  const one = OF.has(tokens[at]) && readNumber(tokens, at + 1);
+  if (one?.value === 1) return readPer(tokens, one.end) ?? { end: one.end };
   const unitAt = PER.has(tokens[at]) ? at + 1 : at;
   const unit = tokens[unitAt];
   const measure = unitAt > at && readMeasure(tokens, unitAt);

@@ -1,4 +1,4 @@
-import { thingsNamed } from '../vocabulary/meanings.js';
+import { areOneName, thingsNamed } from '../vocabulary/meanings.js';
 import { ROLE } from '../vocabulary/vocabulary.js';
 import { GAP } from './phrasing.js';
 import { POINTS } from './points.js';
@@ -19,7 +19,9 @@ function scoreJoin(one, next, gap) {
   if (!one.main.isGoods || !next.main.isGoods || one.late || one.main.describes) return -Infinity;
   // A "Dove biscuit" that the shop lacks is not something by Dove and somebody else's biscuit.
   const isBrandAndThing = one.main.role <= ROLE.description !== next.main.role <= ROLE.description;
-  const isCompound = next.main.role > one.main.role && (hasAmount(one) || hasAmount(next));
+  const isCompound =
+    areOneName(one.main.name.at(-1), next.main.name[0]) ||
+    (next.main.role > one.main.role && (hasAmount(one) || hasAmount(next)));
   return (isBrandAndThing || isCompound) && !next.isMention ? POINTS.compoundSplit : POINTS.namesTouch;
 }
 

@@ -1,14 +1,26 @@
+import { isDescription, roleOf } from '../vocabulary/meanings.js';
+import { ROLE } from '../vocabulary/vocabulary.js';
 import { hasQuantity } from './amounts.js';
 
-const sharesWords = (one, other) => one.words.every((word) => other.words.includes(word));
+const MOST_OF_A_KIND = 100;
 
-// The line that a later mention is about: the same product, or else the same words, or else a product that fits them.
-function lineMeantBy(mention, lines) {
+const sharesWords = (one, other) =>
+  one.words.every((word) => roleOf(word) === ROLE.packaging || other.words.includes(word)) &&
+  one.words.some((word) => other.words.includes(word));
+
+// The line that a later mention is about: the same product, or else the same words, or else a product that fits them,
+// as Lux fits "sabun".
+function findMeant(mention, lines, shop) {
   const others = lines.filter((line) => line !== mention && line.words);
+  const fits = ({ product }) =>
+    mention.choices.includes(product) ||
+    shop
+      .rank(mention.name, MOST_OF_A_KIND)
+      .some((match) => match.record === product && !match.isFlavoursOnly);
   return (
     others.findLast(({ product }) => product && product === mention.product) ??
     others.findLast((line) => sharesWords(mention, line)) ??
-    others.findLast(({ product }) => mention.choices.includes(product))
+    others.findLast(fits)
   );
 }
 
@@ -50,16 +62,29 @@ function actionOf({ kind, followsWord, leadsWord }, next) {
  * Joins passages into one order, applying the corrections between them. Each passage has `cues` and `lines`, where a
  * line is an item or else amounts with no name. `withAmounts(item, asked)` reads an item again.
  */
-export function applyCorrections(passages, withAmounts) {
+export function applyCorrections(passages, withAmounts, shop) {
   const lines = [];
+  const lineMeantBy = (mention) => findMeant(mention, lines, shop);
+  const onlyPoints = (line) => line?.words && !hasQuantity(line.asked) && lineMeantBy(line);
   const drop = (line) => lines.includes(line) && lines.splice(lines.indexOf(line), 1);
   const swap = (line, fresh) => lines.splice(lines.indexOf(line), 1, fresh);
   const restate = (line, { asked }) => swap(line, withAmounts(line, correctedAmounts(line.asked, asked)));
 
+  const query = (line) => line?.words && swap(line, { ...line, isGuess: true, check: 'correction' });
+
   // "ek Maggi hata do" takes one from three, and "Maggi hata do" takes them all.
   function remove(mention) {
-    const line = mention.words && lineMeantBy(mention, lines);
+    const line = mention.words && lineMeantBy(mention);
     drop(mention);
+    // A name that was not understood may be any line's.
+    if (
+      !line &&
+      mention.words &&
+      (!mention.product || mention.isDoubtful) &&
+      !hasQuantity(mention.asked) &&
+      lines.length > 0
+    )
+      lines.push({ text: mention.name, asked: {} });
     if (!line) return;
     const [kind, field] = mention.asked.count ? ['count', 'value'] : ['measure', 'amount'];
     const left = line.asked[kind]?.[field] - mention.asked[kind]?.[field];
@@ -70,14 +95,38 @@ export function applyCorrections(passages, withAmounts) {
 
   // Each action may take the first of the `coming` lines.
   const actions = {
-    removeLast: () => lines.length > 0 && remove(lines.at(-1)),
+    removeLast(_, { followsWord, followsTalk }) {
+      const last = lines.at(-1);
+      if (!last) return;
+      // "…, bill nahi chahiye" and "…, bade nahi chahiye" refuse something else than the item before them.
+      const isAboutOther =
+        (followsTalk && !followsWord) ||
+        last.hasAfterthought ||
+        (last.words?.length > 1 && isDescription(last.words.at(-1)));
+      if (isAboutOther && last.words && !lineMeantBy(last)) return query(last);
+      const named = [lines.pop()];
+      while (onlyPoints(lines.at(-1))) named.push(lines.pop());
+      named.forEach(remove);
+    },
 
-    removeNext: (coming) => coming.length > 0 && remove(coming.shift()),
+    removeNext(coming) {
+      if (coming.length > 0) remove(coming.shift());
+      while (onlyPoints(coming[0])) remove(coming.shift());
+    },
+
+    // "gud instead of cheeni" is as much gud as there was cheeni.
+    replaceNext(coming) {
+      const last = lines.at(-1);
+      const old = onlyPoints(coming[0]);
+      if (old && old !== last && last.words && !hasQuantity(last.asked))
+        swap(last, withAmounts(last, old.asked));
+      actions.removeNext(coming);
+    },
 
     // "cheeni teen kilo kar do"
     restateLast() {
       const last = lines.at(-1);
-      const line = last && (last.words ? lineMeantBy(last, lines) : lines.at(-2));
+      const line = last && (last.words ? lineMeantBy(last) : lines.at(-2));
       if (!line?.words || !hasQuantity(last.asked)) return;
       drop(last);
       restate(line, last);
@@ -86,7 +135,7 @@ export function applyCorrections(passages, withAmounts) {
     // "make it three", "actually three kilo sugar"
     restateNext(coming) {
       const [next] = coming;
-      const line = next && (next.words ? lineMeantBy(next, lines) : lines.at(-1));
+      const line = next && (next.words ? lineMeantBy(next) : lines.at(-1));
       if (!line?.words || Object.keys(next.asked).length === 0) return false;
       restate(line, coming.shift());
       return true;
@@ -96,7 +145,7 @@ export function applyCorrections(passages, withAmounts) {
       let wrong = lines.at(-1);
       if (!wrong) return;
       // In "…, cheeni nahi, gud", the cheeni only points at a line said earlier.
-      const earlier = wrong.words && followsWord && lineMeantBy(wrong, lines);
+      const earlier = wrong.words && followsWord && lineMeantBy(wrong);
       if (earlier || !wrong.words) drop(wrong);
       wrong = earlier || wrong;
       const [next] = coming;

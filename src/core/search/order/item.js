@@ -1,6 +1,6 @@
 import { packSizeOf } from '../text/sizes.js';
 import { isDigits, wordSet } from '../text/tokens.js';
-import { isDescription, namesGoods, roleOf, thingsNamed } from '../vocabulary/meanings.js';
+import { isDescription, namesGoods, namesKindOf, roleOf, thingsNamed } from '../vocabulary/meanings.js';
 import { ROLE } from '../vocabulary/vocabulary.js';
 import { hasQuantity, sortAmounts } from './amounts.js';
 import { CANDIDATES, findNamed, isChanceMatch, isLooseMatch, unknownScore } from './naming.js';
@@ -18,7 +18,7 @@ const OTHER_THING_COST = 25;
 const SIDELINE_COST = 1.5;
 // Nobody gets one of these without asking for it. When it was asked for, every match bears the same cost.
 const VARIETY =
-  /\b(?:brown|black|raw|organic|lite|diet|dark|mix|frozen|roasted|kids|baby|tukda|basmati|multi ?grains?|with)\b/i;
+  /\b(?:brown|black|raw|organic|lite|diet|dark|mix|frozen|roasted|kids|baby|instant|min|breakfast|smoked|tukda|basmati|multi ?grains?|with)\b|\b\d ?x ?\d/gi;
 const PROCESSED = /\b(?:seeds?|powder|dried|flakes|pulp)\b/i;
 const VARIETY_COST = 3;
 // Of two products that fit alike, the cheaper is the plainer. These points multiply the log of the ratio.
@@ -45,6 +45,8 @@ const isProduce = (words) =>
   words.every((word) => roleOf(word) === ROLE.ingredient || isDescription(word)) &&
   words.some((word) => thingsNamed(word)[0]?.isProduce);
 
+const isHerb = (words) => words.length === 1 && isProduce([`${thingsNamed(words[0])[0]?.names[0][0]}leaves`]);
+
 const isProcessed = ({ name }) => PROCESSED.test(name) || packSizeOf(name)?.base === 'ml';
 
 // The match whose name and quantity suit best together. Matches come best name first, so most are never weighed.
@@ -54,18 +56,31 @@ function choose(matches, asked, shop, isFresh) {
   let best = null;
   for (const match of matches) {
     const { record } = match;
+    // Rose Bath Salt is on another shelf than the salt that ranks first.
+    const isFromElsewhere =
+      match.namesMore &&
+      !matches[0].namesMore &&
+      record.category !== matches[0].record.category &&
+      !isWeighedOut(record);
     const named =
       match.score +
       (match.learnedWord ? lead : 0) -
       (match.isOtherKind ? OTHER_KIND_COST : 0) -
-      (match.isOtherThing || (isFresh && (match.namesMore || isProcessed(record))) ? OTHER_THING_COST : 0) -
+      (match.isOtherThing || isFromElsewhere || (isFresh && (match.namesMore || isProcessed(record)))
+        ? OTHER_THING_COST
+        : 0) -
       (match.isUsual ? 0 : SIDELINE_COST);
     if (best && named + THRIFT.most - (isWeighedOut(record) ? MISFIT.weighedOut : 0) <= best.worth) continue;
     const quantity = quantityFor(record, asked, shop.usualQtyMilli(record.id));
-    const worth = named - quantity.misfit - (VARIETY.test(record.name) ? VARIETY_COST : 0);
+    const worth = named - quantity.misfit - VARIETY_COST * (record.name.match(VARIETY)?.length ?? 0);
     const cost = record.salePricePaise * quantity.qtyMilli;
+    // Cheese puffs are cheaper than cheese, but no plainer.
     const isComparable =
-      cost > 0 && best?.cost > 0 && !(quantity.isGuess && asked.measure) && !best.match.popularity;
+      (asked.measure || record.category === best?.match.record.category) &&
+      cost > 0 &&
+      best?.cost > 0 &&
+      !(quantity.isGuess && asked.measure) &&
+      !best.match.popularity;
     const saving = isComparable
       ? Math.max(-THRIFT.most, Math.min(THRIFT.most, thrift * Math.log(best.cost / cost)))
       : 0;
@@ -128,6 +143,17 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
   // A guessed name and an odd quantity would each pass alone.
   const isOddTwice =
     found.score + match.fit <= GUESSED_NAME && count?.isBare && count.value > LARGEST_PLAIN_COUNT;
+  // In a shop that also sells it by the kilo, "maida 3" may be three packets or three kilos.
+  const mayMeanKilos =
+    !measure &&
+    !money &&
+    (count ? count.isBare && Number.isInteger(count.value) : true) &&
+    (words.every((word) => thingsNamed(word)[0]?.isStaple) || (isFresh && !count && !isHerb(words))) &&
+    !match.learnedWord &&
+    !isWeighedOut(match.record) &&
+    (packSizeOf(match.record.name)?.amount ?? 1000) !== 1000 &&
+    found.matches.some(({ record }) => isWeighedOut(record) || packSizeOf(record.name)?.amount === 1000);
+  if (mayMeanKilos) Object.assign(item, { isGuess: true, check: count ? 'quantity' : 'noQuantity' });
   Object.assign(item, quantity, {
     product: match.record,
     isDoubtful:
@@ -150,20 +176,24 @@ export function toItem(said, shop, found = findNamed(said.words, shop)) {
   return { item, score: item.isDoubtful ? Math.max(score, unknownScore(words)) : score };
 }
 
+// A description said late belongs before the name: "namak, kala wala" is kala namak.
+function joinName(main, late, shop) {
+  const words =
+    late.describes || late.role < main.role ? [...late.name, ...main.name] : [...main.name, ...late.name];
+  // A shop may call its soap just "Lux".
+  const isKindEnough =
+    namesKindOf(late.name, main.name) && shop.rank(words.join(' '), CANDIDATES)[0]?.fit < POINTS.wordLeftOut;
+  return isKindEnough ? late.name : words;
+}
+
 /** Looks up an item piece of `listPieces`. `nameScore` is the most that its name could score with any amounts. */
 export function readItem(piece, shop, mayBeUnfinished) {
   const { main, late } = piece;
-  // A description said late belongs before the name: "namak, kala wala" is kala namak.
-  const words = !late
-    ? main.name
-    : late.describes
-      ? [...late.name, ...main.name]
-      : [...main.name, ...late.name];
+  const words = late ? joinName(main, late, shop) : main.name;
   // A bunch of dhaniya is the leaves, not the seeds, and so is dhaniya with no weight.
   const isBunch = [...piece.before, ...piece.after].some(({ unit }) => BUNCHES.has(unit));
-  const isHerb = () => words.length === 1 && isProduce([`${thingsNamed(words[0])[0]?.names[0][0]}leaves`]);
   const leaves =
-    isBunch || (piece.before.length + piece.after.length === 0 && isHerb())
+    isBunch || (piece.before.length + piece.after.length === 0 && isHerb(words))
       ? shop.rank(`${words.join(' ')} leaves`, CANDIDATES).filter((match) => !match.isDoubtful)
       : [];
   const found = leaves.length > 0 ? { matches: leaves, score: 0 } : findNamed(words, shop);

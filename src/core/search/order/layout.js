@@ -10,7 +10,10 @@ const BULLET = /^(?:\d\ufe0f?\u20e3|\[[ x]?\]|[a-z]\)|[^a-z\d₹.\u0900-\u1fff])
 const LIST_NUMBER = /^\d{1,3} ?(?:[.:](?!\d)|\.?[)\]])/;
 const FIRST_NUMBER = /^(\d{1,3})(?![\d/])(\.|\s*-)?/;
 const UNIT_FIRST = /^\s*(?:kg|kilo|g|gm|l|ltr|litre|किलो|लीटर)(?:\s|$)/;
-const NUMBER_IN_LINE = /(^|[\s,:])(\d\d?)[.)]\s+(?=\S)/g;
+const NUMBER_IN_LINE = /(?:^|[\s,:])\(?(\d\d?)(?:\)|\.(?![\d.]))\s*(?=\S)/g;
+const LIST_LETTER = /^(?:[a-z]\.\s|[ivx]{2,4}[.)])/;
+// Counts may happen to run 1, 2, 3, but hardly further.
+const LONGEST_CHANCE_RUN = 3;
 const HEADING = /^[^\d,]*:[\s*_-]*$/;
 
 /** Left where a list number was taken out that may have been a count: "2 Amul butter 100 g" on a second line. */
@@ -29,23 +32,34 @@ const SPELLINGS = [
 
 // "1. sabudana 9 kg 2. rajma 11 kg" is a list that has lost its line breaks.
 function breakAtListNumbers(line) {
-  let next = 1;
-  const broken = line.replace(NUMBER_IN_LINE, (whole, _, number) => {
-    if (Number(number) !== next) return whole;
-    next += 1;
-    return `\n${number}. `;
+  const numbers = [];
+  const broken = line.replace(NUMBER_IN_LINE, (whole, digits, at) => {
+    const isNext = numbers.length > 0 ? digits - numbers.at(-1) === 1 : at === 0 || digits === '1';
+    if (!isNext) return whole;
+    numbers.push(digits);
+    return `\n${digits}. `;
   });
-  return next > 2 ? broken.split('\n') : line;
+  return numbers.length > 1 ? broken.split('\n') : line;
 }
 
-// With no dot after them, numbers that count up are list numbers only if the lines have quantities besides.
+// On one line alone, the "t." of "t. dal" is part of the name.
+function withoutListLetters(lines) {
+  const lettered = lines.filter((line) => LIST_LETTER.test(line));
+  const isList = /^ii/.test(lettered[0]) || (lettered.length > 1 && /^[ai]/.test(lettered[0]));
+  return isList ? lines.map((line) => line.replace(LIST_LETTER, '')) : lines;
+}
+
+// With no dot after them, numbers that count up are list numbers if the lines have quantities besides, or are many.
 function withoutListNumbers(lines) {
   const numbered = lines.filter((line) => FIRST_NUMBER.test(line));
   const rests = numbered.map((line) => line.replace(FIRST_NUMBER, ''));
+  const first = parseInt(numbered[0], 10);
+  const withQuantity = rests.filter((rest) => /\d/.test(rest)).length;
+  const hasHint = withQuantity > 0 || numbered.every((line) => /^\d+\s*-/.test(line));
   const countsUp =
-    numbered.length > (numbered.every((line) => /^\d+\.\d/.test(line)) ? 2 : 1) &&
-    numbered.every((line, at) => parseInt(line, 10) === at + 1 && !UNIT_FIRST.test(rests[at])) &&
-    rests.filter((rest) => /\d/.test(rest)).length > numbered.length / 2;
+    numbered.length > (first > 1 || numbered.every((line) => /^\d+\.\d/.test(line)) ? 2 : 1) &&
+    numbered.every((line, at) => parseInt(line, 10) === first + at && !UNIT_FIRST.test(rests[at])) &&
+    (withQuantity > numbered.length / 2 || numbered.length + (hasHint ? 1 : 0) > LONGEST_CHANCE_RUN);
   return lines.map((line) =>
     countsUp && !LIST_NUMBER.test(line)
       ? line.replace(FIRST_NUMBER, (_, number) => (number > 1 ? `${MAYBE_A_COUNT} ` : ''))
@@ -62,6 +76,6 @@ export function withoutLayout(text) {
     .filter((line, at, all) => at === all.length - 1 || !HEADING.test(line));
   return SPELLINGS.reduce(
     (plain, [from, to]) => plain.replace(from, to),
-    withoutListNumbers(lines).join('\n'),
+    withoutListNumbers(withoutListLetters(lines)).join('\n'),
   );
 }

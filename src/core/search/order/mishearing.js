@@ -1,14 +1,18 @@
 import once from 'lodash/once.js';
-import { soundDistance } from '../text/distance.js';
+import { soundDistance, typoDistance } from '../text/distance.js';
 import { NUMBER_WORDS, startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS } from '../text/sizes.js';
 import { hindiSounds } from '../text/sounds.js';
-import { isMark, wordMap } from '../text/tokens.js';
+import { isDevanagari, isDigits, isMark, wordMap } from '../text/tokens.js';
+import { namesGoods } from '../vocabulary/meanings.js';
+import { groceryVocabulary } from '../vocabulary/vocabulary.js';
 import { isLink, isUnit, PACKETS } from './amounts.js';
 
 const NEAR = 5;
 const RUPEE_LIKE = /^(?:r[uo]+p|र[ुू]प).{1,4}$/;
 const SHORTEST_GUESSED = 4;
+// These are typed and never said, so they slip by a key and not by a sound.
+const SHORT_UNITS = ['kg', 'kgs', 'gms', 'ltr', 'pkt', 'pcs'];
 
 // Real words, which are numbers when a unit follows: "to kg onion".
 const HOMOPHONES = wordMap([
@@ -29,10 +33,10 @@ const units = once(() =>
   withSounds('kilo gram litre litar packet paikit darjan rupaye rupee rupiya'.split(' ')),
 );
 
-function nearest(token, candidates) {
+function nearest(token, candidates, furthest = NEAR) {
   const [said] = hindiSounds([token]);
   let best = null;
-  let most = said.length < SHORTEST_GUESSED - 1 ? 0 : NEAR;
+  let most = said.length < SHORTEST_GUESSED - 1 ? 0 : furthest;
   for (const { sound, word } of candidates) {
     if (sound[0] !== said[0] || (sound !== said && sound.length < SHORTEST_GUESSED)) continue;
     const distance = soundDistance(said, sound, most);
@@ -55,6 +59,19 @@ function unglue(token, isKnown) {
   return token;
 }
 
+// A recogniser may cut a name where its end is a word too: "कन की", "सर सो". Search joins other halves by itself.
+function rejoin(tokens) {
+  const joined = [];
+  tokens.forEach((token, at) => {
+    const first = joined.at(-1);
+    const mayBeEnd = isDevanagari(token) && (isLink(token) || startsNumber(token)) && !isUnit(tokens[at + 1]);
+    const whole = mayBeEnd && [first + token, `${first}${token}ं`].find(groceryVocabulary().get);
+    if (whole && namesGoods(whole) && !namesGoods(first) && !startsNumber(first)) joined.splice(-1, 1, whole);
+    else joined.push(token);
+  });
+  return joined;
+}
+
 /**
  * Mends numbers and units that were misheard, misspelt or run together. A word that `isKnown` is left alone,
  * and one that `soundsKnown` is not cut: एक्सेल is not एक सेल.
@@ -62,7 +79,7 @@ function unglue(token, isKnown) {
  */
 export function mendAmounts(heard, isKnown, soundsKnown) {
   const isStrange = (token) => !isMark(token) && !startsNumber(token) && !isUnit(token) && !isKnown(token);
-  const tokens = heard.flatMap((token) =>
+  const tokens = rejoin(heard).flatMap((token) =>
     isStrange(token) && !soundsKnown(token) ? unglue(token, isKnown) : token,
   );
   return tokens.map((text, at) => {
@@ -70,11 +87,17 @@ export function mendAmounts(heard, isKnown, soundsKnown) {
     const isBeforeUnit = (MEASURE_WORDS.has(next) && next.length > 1) || PACKETS.has(next);
     if (isBeforeUnit && HOMOPHONES.has(text)) return { text: HOMOPHONES.get(text) };
     if (!isStrange(text)) return { text };
-    const number = isUnit(next) && next.length > 1 && nearest(text, numbers());
+    // Little but a number comes before "rupaye".
+    const furthest = RUPEE_LIKE.test(next) ? 2 * NEAR : NEAR;
+    const number = (isUnit(next) || furthest > NEAR) && next.length > 1 && nearest(text, numbers(), furthest);
     if (number) return { text: number.word, isUnsure: number.distance > 0 };
     if (RUPEE_LIKE.test(text) && (startsNumber(tokens[at - 1]) || MEASURE_WORDS.has(next)))
       return { text: 'rupaye' };
     const unit = startsNumber(tokens[at - 1]) && nearest(text, units());
-    return { text: unit ? unit.word : text };
+    if (unit) return { text: unit.word };
+    const isSlipFor = (short) => short[0] === text[0] && typoDistance(text, short, 1).whole <= 1;
+    return {
+      text: (isDigits(tokens[at - 1]) && !/[aeiou]/.test(text) && SHORT_UNITS.find(isSlipFor)) || text,
+    };
   });
 }

@@ -1,6 +1,7 @@
 import { packSizeOf } from '../text/sizes.js';
 import { isDevanagari, wordMap, wordSet } from '../text/tokens.js';
 import {
+  areOneName,
   holdsGoods,
   namesGoods,
   roleOf,
@@ -145,6 +146,8 @@ export function findNamed(words, shop) {
   const [first] = whole.matches;
   if (isClose(whole.matches) || (first?.isPrefix && !isDevanagari(words.at(-1)) && !words.some(isGrade)))
     return whole;
+  // A "cold drink" is not any drink that is cold.
+  if (words.length > 1 && isSure(whole.matches) && areOneName(...words)) return whole;
 
   const mayBeMisheard =
     words.length <= MOST_MENDED_WORDS &&
@@ -164,7 +167,7 @@ export function findNamed(words, shop) {
 export const unknownScore = (words) =>
   POINTS.unknownItem +
   POINTS.unknownWord * words.length +
-  POINTS.unknownWithGoods * Math.max(0, words.filter(namesGoods).length - 1);
+  (areOneName(...words) ? 0 : POINTS.unknownWithGoods * Math.max(0, words.filter(namesGoods).length - 1));
 
 /** For a name that nothing fits, products that fit one of its words, the last word first. */
 export const nearestTo = (words, shop) =>
@@ -187,6 +190,10 @@ export function isLooseMatch(words, match, mayBeUnfinished) {
   // "Indian apple" is not Organic India Apple Vinegar.
   if (match.missesHead && roleOf(words.at(-1)) === ROLE.ingredient && !holdsGoods(words.slice(0, -1)))
     return true;
+  // Nor is "cooker" Cooker Cake Mix, or "jamun" Gulab Jamun.
+  const [thing] = thingsNamed(words.join(''));
+  const isMadeOfIt = match.isMade && match.isOtherKind && thing?.role <= ROLE.ingredient;
+  if (thing && !thing.isBrand && (isMadeOfIt || (match.missesHead && !match.endsName))) return true;
   if (match.isStretched && match.fit < STRETCHED_FIT) return true;
   if (words.length > 1) return match.fit < SLIP_FIT + SOUND_FIT * (words.length - 1);
   const [word] = words;

@@ -3,7 +3,7 @@ import { startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS } from '../text/sizes.js';
 import { fold, isDigits, isMark, tokenise, wordSet } from '../text/tokens.js';
 import * as talk from '../vocabulary/talk.js';
-import { namesGoods, thingsNamed } from '../vocabulary/meanings.js';
+import { areOneName, namesGoods, thingsNamed } from '../vocabulary/meanings.js';
 import { groceryVocabulary } from '../vocabulary/vocabulary.js';
 import { amountsAt, isLink, isUnit, PACKETS } from './amounts.js';
 import { findKhataName } from './khata.js';
@@ -22,10 +22,10 @@ const LAMPS = wordSet('diya diye दिया दिए दिये');
 const LENTILS = wordSet('dal daal डाल');
 // A number beside one of these is a time, an address or a payment.
 const AFTER_OTHER_NUMBER = wordSet(`
-  baje bje am pm oclock minute minutes min mins ghanta ghante hour hours din days km tarikh baat baar th nd rd st floor
+  baje bje am pm oclock second sec minute minutes min mins ghanta ghante hour hours din days km tarikh baat baar th nd rd st floor
   january february march april june july august september october november december
   udhar udhaar cash nakad nagad upi baki baaki jama advance note
-  बजे मिनट घंटा घंटे दिन तारीख बात उधार नकद नगद कैश बाकी जमा नोट`);
+  बजे सेकंड बार मिनट घंटा घंटे दिन तारीख बात उधार नकद नगद कैश बाकी जमा नोट`);
 const BEFORE_OTHER_NUMBER = wordSet(`
   flat house room plot sector block gali ward tower wing phase makan pin total paid baki baaki balance
   फ्लैट मकान सेक्टर गली वार्ड टोटल कुल बाकी`);
@@ -110,7 +110,9 @@ function endOfOtherNumber(tokens, at, shop) {
   if (!startsNumber(tokens[at])) return null;
   if (NUMBER_SIGNS.has(tokens[end])) end += 1;
   if (isLink(tokens[end])) end += 1;
-  if (!AFTER_OTHER_NUMBER.has(tokens[end])) return null;
+  // "2 floor cleaner" is no address.
+  if (!AFTER_OTHER_NUMBER.has(tokens[end]) || areOneName(tokens[end], tokens[end + 1]?.replace(/s$/, '')))
+    return null;
   const isInGoods = namesGoods(tokens[at - 1]) || namesGoods(tokens[end + 1]);
   return isInGoods && goTogether(tokens[at], tokens[end], shop) ? null : end + 1;
 }
@@ -159,7 +161,13 @@ function toRuns(words, shop) {
     const run = runs.at(-1);
     // The "nahi" of "paise abhi nahi hain" corrects nothing.
     if (kind === 'replace' && run.before === 'smallTalk' && isTalkNext) return;
-    if (kind in talk.CUES) run.cues.push({ kind, followsWord: run.gap < GAP.pause, leadsWord: true });
+    if (kind in talk.CUES)
+      run.cues.push({
+        kind,
+        followsWord: run.gap < GAP.pause,
+        followsTalk: run.before === 'smallTalk',
+        leadsWord: true,
+      });
     else if (gap >= GAP.pause) run.cues.forEach((cue) => (cue.leadsWord = false));
     run.gap = Math.max(run.gap, gap);
     const keepsTalk = kind === 'filler' || (run.before === 'smallTalk' && gap === GAP.pause);

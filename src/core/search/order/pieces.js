@@ -1,7 +1,15 @@
 import { startsNumber } from '../text/numbers.js';
 import { MEASURE_WORDS } from '../text/sizes.js';
 import { isMark } from '../text/tokens.js';
-import { holdsGoods, isDescription, roleOf } from '../vocabulary/meanings.js';
+import {
+  areOneName,
+  holdsGoods,
+  namesGoods,
+  isDescription,
+  namesKindOf,
+  roleOf,
+  thingsNamed,
+} from '../vocabulary/meanings.js';
 import { ROLE } from '../vocabulary/vocabulary.js';
 import { amountsAt, isLink, isUnit, PACKETS, RUPEES, sortAmounts } from './amounts.js';
 import { GAP, goTogether, isAnd } from './phrasing.js';
@@ -75,10 +83,21 @@ export function listPieces(words, shop, ends) {
       gapAt(at + 1) ? undefined : tokens[at + 1],
     ];
     if (PACKETS.has(token) || RUPEES.has(token) || (isMark(token) && !isAnd(token))) return null;
-    if (MEASURE_WORDS.has(token)) return token.length === 1 && !startsNumber(before) ? 0 : null;
+    if (MEASURE_WORDS.has(token)) {
+      // "Parle G", "green gram", "gram flour"
+      if (startsNumber(before)) return null;
+      return token.length === 1 || areOneName(before, token) || areOneName(token, after) ? 0 : null;
+    }
     if (!startsNumber(token)) return 0;
     if (isUnit(after)) return null;
-    if (goTogether(token, after, shop)) return startsNumber(after) ? 0 : POINTS.numberLeadsName;
+    if (goTogether(token, after, shop)) {
+      // "2 ghee" is a count, though the shop has an A2 Ghee.
+      const mayCount =
+        (namesGoods(after) || areOneName(after, tokens[at + 2])) &&
+        !areOneName(token, after) &&
+        !goTogether(before, token, shop);
+      return mayCount ? POINTS.countInName : startsNumber(after) ? 0 : POINTS.numberLeadsName;
+    }
     return goTogether(before, token, shop) ? POINTS.numberEndsName : null;
   });
 
@@ -129,6 +148,16 @@ export function listPieces(words, shop, ends) {
     return names;
   });
 
+  // A thing, and after a pause which one: "chawal, basmati 5 kilo". A brand or pulse could as well be the next item of
+  // a list, so it counts only when the amount too is said apart: "namak, Tata, do packet".
+  function mayNarrow(main, late) {
+    if (main.role <= ROLE.description || !late.isGoods) return false;
+    if (namesKindOf(late.name, main.name)) return true;
+    const isAmountApart = gapAt(late.end) && amounts[late.end]?.some(({ end }) => gapAt(end));
+    const isPulseOfDal = thingsNamed(late.name[0])[0]?.isPulse && thingsNamed(main.name[0])[0]?.isForm;
+    return isAmountApart && (late.role <= ROLE.description || isPulseOfDal);
+  }
+
   function itemsAt(start) {
     const items = [];
     function add(main, before, after, end, score, late) {
@@ -159,8 +188,11 @@ export function listPieces(words, shop, ends) {
           const gap = gapAt(after.end);
           if (gap > GAP.pause || (gap === GAP.none && after.run.length === 0)) continue;
           for (const late of namesAt[after.end]) {
-            if (late.name.length > MOST_LATE_WORDS || (gap === GAP.pause && !late.describes)) continue;
-            const areTwoThings = main.role > ROLE.description && late.role > ROLE.description;
+            if (late.name.length > MOST_LATE_WORDS) continue;
+            const isOpen = before.run.length + after.run.length === 0 || (gap < GAP.pause && gapAt(late.end));
+            const narrows = isOpen && !late.describes && mayNarrow(main, late);
+            if (gap === GAP.pause && !late.describes && !narrows) continue;
+            const areTwoThings = !narrows && main.role > ROLE.description && late.role > ROLE.description;
             // A price ends an item, and a thing with amounts of its own starts the next.
             const endsItem = after.run.some((amount) => isPrice(amount) && !amount.isLinked);
             if (!late.describes && (endsItem || (areTwoThings && gapAt(late.end) === GAP.none))) continue;

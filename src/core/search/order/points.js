@@ -21,6 +21,7 @@ export const POINTS = {
   // How its name was said
   numberLeadsName: 7, // "5 Star"
   numberEndsName: -3, // "Godrej No 1"
+  countInName: -20, // "2 butter" as Act II Butter Popcorn
   thingAndThing: -20, // "onions and tomatoes" as one name
   lateDescription: -1, // "chawal do kilo mota wala"
   lateName: -3, // "Amul ke do packet butter"

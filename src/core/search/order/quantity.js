@@ -103,6 +103,7 @@ function byCount(product, count) {
 function byMeasure(product, { amount, base, namesVariant, isBare }, picksPack = namesVariant) {
   if (isWeighedOut(product)) {
     const unit = MEASURED_UNITS[product.unit];
+    if (isBare && amount % 25 !== 0) return guessed(amount / unit.size, MISFIT.otherForm);
     return served(
       amount / unit.size,
       picksPack ? MISFIT.otherForm : unit.base === base ? MISFIT.weighedOut : MISFIT.none,
@@ -203,7 +204,8 @@ function fit(product, asked) {
   const { count, measure, money, rate } = asked;
   if (money && !measure && !count) return byMoney(product, money);
   if (money?.namesVariant && !measure) return times(byMoney(product, money), count);
-  const quantity = byQuantity(product, asked);
+  const plain = byQuantity(product, asked);
+  const quantity = rate?.perAmount && !count && !measure ? toCheck(plain, 'noQuantity') : plain;
   return money || rate ? atPrice(product, quantity, asked) : quantity;
 }
 

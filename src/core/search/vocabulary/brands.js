@@ -1,5 +1,6 @@
 // Brands whose spelling is a poor guide to how they are said, or to where they end. Most brands need no entry.
 export const BRANDS = `
+three roses, 3 roses
 alpenliebe, एल्पेनलीबे, अल्पेनलिबे
 anchor, एंकर
 axe, एक्स

@@ -71,6 +71,7 @@ snack, nashta, नाश्ता, स्नैक्स > namkeen, chips, kurku
 bhujia, bhujiya, भुजिया
 sev, shev, सेव
 mixture, मिक्सचर, मिक्चर
+puffcorn, corn puffs, पफकॉर्न
 chivda, chiwda, chevda, chewda, चिवड़ा
 dalmoth, दालमोठ
 gathiya, gathia, ganthiya, गाठिया

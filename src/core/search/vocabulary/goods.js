@@ -17,6 +17,7 @@ serum, सीरम
 toothpaste, tooth paste, manjan, dant manjan, dental cream, dant paste, टूथपेस्ट, मंजन, दंत मंजन, टूथ पेस्ट, danton paste, danto paste, दांतों का पेस्ट > colgate, pepsodent, closeup, dant kanti, sensodyne, babool, meswak, dabur red, tooth powder, vicco, cibaca
 tooth powder, टूथ पाउडर
 toothbrush, tooth brush, dant brush, दांत ब्रश, टूथब्रश, danton brush, danto brush, daant brush, दांतों का ब्रश
+bath salt, epsom salt, बाथ सॉल्ट
 brush, burush, ब्रश > toothbrush
 tongue cleaner, jibhi, जीभी
 mouthwash, माउथवॉश, kulla, kulla karne, कुल्ला > listerine, plax

@@ -5,7 +5,7 @@ import { soundDistance } from '../text/distance.js';
 import { remembering } from '../text/remember.js';
 import { toSpoken } from '../text/sounds.js';
 import { WELL_KNOWN_BRANDS } from './brands.js';
-import { groceryVocabulary, ROLE, wellKnownBrands } from './vocabulary.js';
+import { groceryVocabulary, isKindOf, ROLE, wellKnownBrands } from './vocabulary.js';
 
 // What a word means in an order when nothing more is said. Any name of the thing on the left will do.
 const USUAL_KINDS = `
@@ -25,6 +25,7 @@ surf excel = surf excel detergent powder
 detergent = detergent powder
 colgate = colgate strong teeth
 vim = vim bar
+brush = toothbrush
 masala = garam masala
 `;
 
@@ -62,18 +63,33 @@ export function namesGoods(word) {
   );
 }
 
+/** Whether words are one listed name of goods, whatever each means alone: "custard apple", "5 star". */
+export function areOneName(...words) {
+  const text = words.map(String).join('');
+  return kindsAndBrands().has(text) || (Boolean(groceryVocabulary().get(text)) && namesGoods(text));
+}
+
 /** Whether any of these words names goods, alone or with the next: "good day". */
 export const holdsGoods = (words) =>
-  words.some((word, at) => {
-    const pair = word + words[at + 1];
-    return (
-      namesGoods(word) || kindsAndBrands().has(pair) || (groceryVocabulary().get(pair) && namesGoods(pair))
-    );
-  });
+  words.some((word, at) => namesGoods(word) || areOneName(word, words[at + 1]));
 
 /** Whether a word only says what a thing is like, or how it is packed. */
 export const isDescription = (word) =>
   roleOf(word) === ROLE.packaging || thingsNamed(word)[0]?.isQuality === true;
+
+/** Whether `later` words are a listed kind or brand of the thing that `words` name: "basmati" of "chawal". */
+export function namesKindOf(later, words) {
+  const thing = words.length <= 2 && entryFor(words.join(''));
+  if (!thing) return false;
+  const text = later.join('');
+  const brands = toSpoken(text).sounds.flatMap((sound) => wellKnownBrands().withSound(sound));
+  const spellings = [
+    text,
+    ...thingsNamed(text).map(({ names }) => names[0].join('')),
+    ...brands.map((brand) => brand.text),
+  ];
+  return spellings.some((spelling) => isKindOf(spelling, thing));
+}
 
 // A thing is known by its entry, and a brand by its sounds.
 const meaningsOf = (text) => (entryFor(text) ? [entryFor(text).things[0]] : toSpoken(text).sounds);

@@ -3,7 +3,7 @@ rice, chawal, chaval, chaawal, tandul, चावल, राइस, चांव�
 basmati, बासमती
 sona masoori, sona masuri, सोना मसूरी
 parboiled rice, boiled rice, sela, usna, ukda, सेला, उसना
-broken rice, tukda, kanki, tukda chawal, kani, kinki, टुकड़ा, कनकी, कनी
+broken rice, tukda rice, kanki, tukda chawal, kani, kinki, टुकड़ा चावल, कनकी, कनी
 brown rice, ब्राउन राइस
 wheat, gehu, gehun, gehoon, gahu, kanak, गेहूं, गेहू, व्हीट, gehoo, genhu, godhuma, gahun > lokwan, sharbati, sihori
 corn, maize, makka, makki, makai, makke, bhutta, makkai, bhutte, मक्का, मक्की, मकई, मक्के, भुट्टा, कॉर्न, भुट्टे
@@ -40,7 +40,7 @@ maida, refined flour, all purpose flour, plain flour, मैदा
 besan, gram flour, chickpea flour, chana atta, बेसन
 semolina, suji, sooji, rava, rawa, ravo, सूजी, सुजी, रवा
 dalia, daliya, broken wheat, cracked wheat, lapsi, porridge, दलिया, लापसी
-poha, pohe, pauva, flattened rice, beaten rice, rice flakes, chura, chuda, chiwda, aval, पोहा, पोहे, चूड़ा, चिउड़ा, chivda poha, chiura, chuda poha, चिवड़ा पोहा
+poha, pohe, pauva, flattened rice, beaten rice, rice flakes, chura, chuda, aval, पोहा, पोहे, चूड़ा, चिउड़ा, chivda poha, chiura, chuda poha, चिवड़ा पोहा
 puffed rice, murmura, murmure, kurmura, mamra, muri, lai, laiya, parmal murmura, murhi, मुरमुरा, मुरमुरे, कुरमुरा, लाई, लइया, मुरी, मूढ़ी, ममरा
 sattu, roasted gram flour, सत्तू
 corn flour, corn starch, कॉर्न फ्लोर
@@ -56,7 +56,7 @@ bread crumbs, ब्रेड क्रम्ब्स
 
 // A form that a thing is sold in, which leaves it that thing: "toor" alone asks for Toor Dal.
 export const FORMS = `
-dal, daal, dhal, lentil, pulses, दाल, दालें, डाल, mogar, मोगर
+dal, daal, dhal, lentil, pulses, दाल, दालें, डाल, mogar, मोगर, मुगर
 `;
 
 export const PULSES = `
@@ -69,7 +69,7 @@ kabuli chana, chickpea, chick peas, chole, chhole, chola, safed chana, काब
 kala chana, black chana, brown chana, desi chana, kale chane, kaala chana, काला चना, काले चने, देसी चना
 roasted chana, roasted gram, bhuna chana, bhune chane, futana, phutana, daria, भुना चना, भुने चने, फुटाना
 rajma, rajmah, kidney beans, राजमा
-lobia, lobiya, chawli, chavli, chowli, cowpea, black eyed peas, black eyed beans, rongi, barbati, लोबिया, चवली, बरबटी, रौंगी
+lobia, lobiya, chawli, chavli, chowli, cowpea, black eyed peas, black eyed beans, rongi, barbati, lobia dal, barbati dal, बरबटी दाल, लोबिया, चवली, बरबटी, रौंगी
 moth, matki, moth beans, मोठ, मटकी
 horse gram, kulthi, kulith, कुलथी
 peas, pea, matar, mattar, mutter, vatana, watana, मटर, वटाना
@@ -103,7 +103,7 @@ white pepper, safed mirch, सफेद मिर्च
 long pepper, pipli, pippali, पिपली
 clove, laung, lavang, loung, lavanga, लौंग, लवंग, लोंग
 cardamom, elaichi, ilaichi, ilaychi, elaychi, elachi, velchi, इलायची, इलाइची, एलाइची, इलाची
-black cardamom, badi elaichi, moti elaichi, kali elaichi, masala elaichi, बड़ी इलायची, मोटी इलायची
+black cardamom, badi elaichi, big elaichi, elaichi big, moti elaichi, kali elaichi, masala elaichi, बड़ी इलायची, मोटी इलायची
 cinnamon, dalchini, dal chini, daalcheeni, cassia, taj, दालचीनी, तज
 bay leaf, bay leaves, tej patta, tejpata, tej pan, tamal patra, तेज पत्ता, तेजपात
 nutmeg, jaiphal, jaifal, jayphal, जायफल

@@ -53,6 +53,7 @@ message, msg, phone, door, office, boy, ur, tmrw, tom, sure, great, dues,
 sold, sell, done, confirm, call, possible, usual, same, regards, forwarded, monday, tuesday, wednesday, thursday,
 friday, saturday, sunday, store, stores, shop, market, bazaar, road, street, marg, nagar, colony, society, apartment,
 apartments, near, opposite, pickup, ready, place, bought, purchased, prepare, der, jyada, zyada, kharab, hona, aaya, mila, bhool, bhoolna, mat karna|karo|bhoolna,
+happy diwali|holi|eid|navratri, happy new year, kya haal, ruko, rukiye, wah, bahut badhiya|accha|achha,
 le, diya, diye, aisa, aise, leke, lekar, aayega, aayegi,
  ek kaam|kam karo|karna|kijiye, aur kuch, aur|kuch nahi, aur|kuch nahi chahiye,
 aur kuch nahi, aur kuch nahi chahiye, nothing else, koi baat nahi, no problem, nahi to|toh, ke saath|sath,
@@ -63,6 +64,7 @@ aur kuch nahi, aur kuch nahi chahiye, nothing else, koi baat nahi, no problem, n
 परसों, सुबह, शाम, दोपहर, रात, अभी, अब, जल्दी, तुरंत, बाद, पहले, पिछले, महीने, हफ्ते, घर, दुकान, सामान, राशन, किराना, पैसा, पैसे,
 बाकी, नकद, नगद, कैश, जमा, उधार, उधारी, हिसाब, खाता, खाते, नाम, बनाओ, खत्म, दूंगा, दूंगी, देंगे, आना, सकते, सकता, जाएगा, लिया, लिए,
 बेचा, बेचे, बेची, बिका, खरीदा, ऑर्डर, आर्डर, लिस्ट, सूची, कार्ट, बिल, टोटल, कुल, पेमेंट, डिलीवरी, ग्राहक, पता,
+क्या हाल, रुको, रुकिए, वाह, बहुत बढ़िया|अच्छा,
 स्टोर, बाजार, रोड, नगर, कॉलोनी, देर, ज्यादा, खराब, होना, आया, मिला, भूलना, मत, ले, दिया, दिए, दिये, ऐसा, लेके, लेकर, आएगा, आएगी,
 एक काम करो|करना|कीजिए|कीजिये, और कुछ, और|कुछ नहीं, और|कुछ नहीं चाहिए, और कुछ नहीं, और कुछ नहीं चाहिए, कोई बात नहीं, नहीं तो, के साथ`;
 
@@ -88,14 +90,16 @@ export const CUES = {
     नहीं, नही, सॉरी, बल्कि, की जगह, के बदले|बजाय`,
   restateNext: 'make it|that, make, change, change it|that, update, actually, wait, matlab, मतलब',
   restateLast: 'kar do|dena|dijiye, kardo, instead, कर दो|देना|दीजिए, करदो',
-  removeLast: `nahi|nahin|nhi chahiye|chaiye|chahie|lena|dena|bhejna, mat do|dena|dijiye|bhejna|bhejo|dalo|daalo|lana,
+  removeLast: `nahi|nahin|nhi chahiye|chaiye|chahie|lena|dena|bhejna, mat do|dena|dijiye|bhejna|bhejo|dalo|daalo|lana|likho|likhna|jodo,
     hata|rehne|rahne|chhod|chod|kaat do|de|dena|dijiye, hatao, hatado, not needed|required,
-    cancel|remove|delete|kam karo|kardo, cancel|remove|delete|kam kar do|dena|dijiye, cancel|remove that|it,
-    नहीं|नही चाहिए|चाहिये|लेना|देना|भेजना, मत दो|देना|दीजिए|भेजना|भेजो|डालो|लाना, हटा|रहने|छोड़|काट दो|दे|दें|देना|दीजिए, हटाओ, हटाएं,
+    cancel|remove|delete|kam karo|kardo, cancel|remove|delete|kam kar do|dena|dijiye, cancel|remove|scratch|forget|leave that|it,
+    isko|ise|usko hata|rehne|chhod do|dena, इसको|इसे|उसको|उसे हटा|रहने|छोड़ दो|देना,
+    नहीं|नही चाहिए|चाहिये|लेना|देना|भेजना, मत दो|देना|दीजिए|भेजना|भेजो|डालो|लाना|लिखो|लिखना|जोड़ो, हटा|रहने|छोड़|काट दो|दे|दें|देना|दीजिए, हटाओ, हटाएं,
     कैंसिल|कैंसल|रिमूव|कम करो, कैंसिल|कैंसल|रिमूव|कम कर दो|देना|दीजिए`,
   removeEither: 'cancel, कैंसिल, कैंसल',
   removeNext:
-    'remove, delete, skip, not, instead of, dont want|need|send|add, do not want|need|send|add, रिमूव',
+    'remove, delete, skip, not, forget, take|leave out|off, no need, no need for|of, dont want|need|send|add, do not want|need|send|add, रिमूव',
+  replaceNext: 'instead of, in place of, rather than',
   no: 'no, नो',
 };
 
