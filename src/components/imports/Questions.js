@@ -80,7 +80,9 @@ function SizeField({ question: { measure, unit, answer }, onAnswer }) {
   return (
     <TextField
       kind="number"
-      label={t('imports.ask.size', { measure: unitText(t, measure) })}
+      label={t('imports.ask.size', {
+        measure: t(`imports.ask.measures.${measure}`, { defaultValue: unitText(t, measure) }),
+      })}
       suffix={unitText(t, unit)}
       value={typed ?? SIZE_RULES.factorMilli.show(Number.isInteger(answer) ? answer : null)}
       error={error && errorText(t, error)}

@@ -53,6 +53,7 @@ export const imports = {
       'You sell this by the {{from}}, and its stock and history would be wrong in {{to}}. To change its price, give it by the {{from}}.',
     renameUnit: 'Only correct the unit’s name',
     size: 'How many in one {{measure}}?',
+    measures: { bag: 'bag', bundle: 'bundle', carton: 'carton', case: 'case', strip: 'strip', tin: 'tin' },
     skipFigure: 'Import it without this figure',
     dues: 'This khata already has entries. Are the file’s dues older ones, to add to it?',
     addDues: 'Add them as the opening balance',
