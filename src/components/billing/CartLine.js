@@ -13,7 +13,7 @@ import { Touchable } from '../common/Touchable.js';
 import { LineChoices } from './LineChoices.js';
 import { priceText } from './priceText.js';
 
-const NAME_LENGTH = 60;
+const NAME_LENGTH = 120;
 
 function Step({ icon, tone, ...props }) {
   return (
