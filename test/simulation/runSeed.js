@@ -6,6 +6,7 @@ import { pushOutbox } from '../../src/services/sync/push.js';
 import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
 import { checkBillsAreWhole, checkOutboxIsEmptyOrFailed, checkSameRows } from './checks.js';
 import * as events from './events.js';
+import { createRandom } from './random.js';
 import { checkEveryArea, WORK, WORK_WEIGHTS } from './shopWork.js';
 import { importProducts } from './work/catalogue.js';
 import { sellLongBills } from './work/sales.js';
@@ -83,6 +84,15 @@ async function syncEveryDevice(world) {
   }
 }
 
+// With the same draws they choose the same bill, which chance alone seldom does.
+async function cancelOnTwoDevices(world) {
+  for (const { shop } of world.devices.slice(1)) {
+    await WORK.cancel.run({ ...world, random: createRandom(world.seed, 'cancel') }, shop).catch((error) => {
+      if (!isExpected(error)) throw error;
+    });
+  }
+}
+
 async function settle(world) {
   world.isCalm = true;
   await syncEveryDevice(world);
@@ -92,10 +102,12 @@ async function settle(world) {
     await checkOutboxIsEmptyOrFailed(device.shop, await device.shop.use(createSyncEngine).readFailed());
     await events.retryFailed(world, device);
   }
+  await cancelOnTwoDevices(world);
   await syncEveryDevice(world);
   // Some late requests stay in the air, for the deletion to meet.
   while (world.lateRequests.length > 2) await events.deliverLateRequest(world);
-  for (const device of world.devices) await events.sync(world, device);
+  // Twice, since a pull can lead to a repair that the others must get.
+  for (const device of [...world.devices, ...world.devices]) await events.sync(world, device);
   for (const device of world.devices) {
     assert.equal(await device.pending(), 0, 'an outbox is not empty after Retry');
     await checkBillsAreWhole(world, device.shop);
@@ -118,7 +130,11 @@ async function play(world, plan) {
     world.saw('largeImport');
     await importProducts(world, devices[0].shop, IMPORT_ROWS);
   }
-  if (plan.longBills && (await reachBilling(world, devices[0]))) await sellLongBills(world, devices[0]);
+  if (plan.longBills && (await reachBilling(world, devices[0]))) {
+    await sellLongBills(world, devices[0]);
+    // While it is calm, or a rejected bill would be left out of the resend and make it shorter.
+    await devices[0].sync();
+  }
   world.isCalm = false;
   for (let at = 0; at < STEPS; at += 1) {
     if (plan.restores && at === backUpAt) await events.backUpServer(world);

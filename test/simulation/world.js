@@ -62,10 +62,15 @@ export async function createWorld(seed, { folder, saw }) {
     tally: createTally(),
     lateRequests: [],
     removedCustomers: new Set(),
+    redatedIds: new Set(),
     barcodeUses: 0,
     devices: [],
 
-    watchPush: ({ groups }) => holdsSaleAndCancel(groups) && saw('saleAndCancelInOnePush'),
+    watchPush({ groups }) {
+      if (holdsSaleAndCancel(groups)) saw('saleAndCancelInOnePush');
+      for (const { payload } of groups.flatMap(({ rows }) => rows))
+        if (payload.stamps?.createdAt) world.redatedIds.add(payload.id);
+    },
 
     async editOn(device) {
       try {

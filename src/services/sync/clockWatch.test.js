@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { networks } from '../../../test/fakes/standInServer.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
 import { createTestClock } from '../../../test/support/testShop.js';
 import { DAY_MS } from '../../core/calendar/businessDay.js';
+import { createBillCorrections } from '../bills/billCorrections.js';
 import { createShelfCount } from '../stock/shelfCount.js';
 import { readStock } from '../stock/stockMoves.js';
 import { createClockWatch } from './clockWatch.js';
@@ -108,5 +110,29 @@ test('a shelf counted with the clock a year ahead leaves stock, dates and stamps
     assert.equal((await readStock(store, [sugar.id])).get(sugar.id).stockMilli, 6000);
     const latest = await store.first('SELECT max(max(createdAt, updatedAt)) AS at FROM stockMoves');
     assert.equal(latest.at, trueClock.now());
+  }
+});
+
+test('a bill that is cancelled before its re-dated move has arrived still puts its stock back', async (t) => {
+  const { clock, till, device, sugar, sell } = await openTill(t);
+  clock.errorMs = 2 * DAY_MS;
+  const bill = await sell();
+  clock.errorMs = 0;
+  await till.sync();
+
+  let pulls = 0;
+  device.network = (request, deliver) =>
+    ++pulls > 1
+      ? networks.dropRequest()
+      : deliver({ ...request, url: request.url.replace(/limit=\d+/, 'limit=1') });
+  await device.sync();
+  assert.equal(await device.shop.store.row('stockMoves', bill.lines[0].id), null);
+  device.clock.advance(2 * DAY_MS);
+  await device.shop.use(createBillCorrections).cancel(bill.id);
+
+  device.network = networks.perfect;
+  for (const each of [device, till]) {
+    await each.sync();
+    assert.equal((await readStock(each.shop.store, [sugar.id])).get(sugar.id).stockMilli, 10_000);
   }
 });

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import { FIRST_TABLES } from '../../core/sync/protocol.js';
+import { reverseLateMoves } from './lateMoves.js';
 import { FILLING, readPosition, savePosition } from './position.js';
 
 const PAGE_ROWS = 4_000;
@@ -59,10 +60,11 @@ export async function pullProductsFirst(parts) {
 }
 
 export async function pullChanges(parts) {
-  const { store, clock } = parts;
+  const { store, clock, device } = parts;
   const isFilling = (await store.getLocal(FILLING)) !== null;
   await eachPage(parts, await readPosition(store), ({ tables, mark, cursor, more, progress }) =>
     savePage(parts, tables, async (tx) => {
+      await reverseLateMoves(tx, tables.stockMoves ?? [], device.deviceCode);
       await savePosition(tx, { mark, cursor, ...(!more && { syncedAt: clock.now() }) });
       if (isFilling) await tx.setLocal(FILLING, more ? { stage: 'history', share: progress } : null);
     }),

@@ -15,8 +15,8 @@ import { beginResend, queueNextSlice, resendOversizedGroups } from './resend.js'
 const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 // One round of sync: push, then pull. syncSchedule.js decides when.
-export function createSyncEngine({ store, clock, use, pause = sleep }) {
-  const parts = { store, clock, pause, api: use(createAccountApi) };
+export function createSyncEngine({ store, clock, device, use, pause = sleep }) {
+  const parts = { store, clock, device, pause, api: use(createAccountApi) };
   // `problem` is the last round's: an ApiError's code, 'storage', or null.
   const state = createObservable({ busy: false, problem: null });
   // Not stored, so that a round cut short after its pull is made up for by the next, or at the next start.
