@@ -1,4 +1,4 @@
-import { toAsciiDigits } from '../money/parse.js';
+import { isPhoneLike } from '../search/customerSearch.js';
 
 const FEWEST_DIGITS = 4;
 
@@ -8,7 +8,7 @@ const wordsOf = (text) =>
     .toLowerCase()
     .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
-export const isPhoneLike = (text) => /^\+?[\d\s()-]+$/.test(toAsciiDigits(text));
+export { isPhoneLike };
 
 // Of the customers that a search found, those that the text names beyond doubt. Search forgives a wrong or
 // missing letter, but Ramesh is not Rajesh, nor Anil Anila.

@@ -1,25 +1,25 @@
+import sortBy from 'lodash/sortBy.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { Field } from '../../components/common/Field.js';
 import { IconButton } from '../../components/common/IconButton.js';
-import { Card, Column, Row } from '../../components/common/Layout.js';
-import { ListRow } from '../../components/common/ListRow.js';
+import { Column, Row } from '../../components/common/Layout.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
 import { BalanceBadge } from '../../components/khata/BalanceBadge.js';
-import { formatPhone } from '../../core/contacts/phone.js';
+import { CustomerChoices } from '../../components/khata/CustomerChoices.js';
+import { namedCustomers } from '../../core/billing/namedCustomers.js';
 import { isPhoneLike } from '../../core/search/customerSearch.js';
 import { useCustomer } from '../../hooks/khata/useCustomer.js';
 import { useAddCustomer } from '../../hooks/khata/useCustomerForm.js';
 import { useCustomerSearch } from '../../hooks/khata/useCustomerSearch.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { tones } from '../../styles/theme.js';
 
 const MOST_SHOWN = 20;
 
-// Enter takes only the customer whom the arrows reached, or the one with exactly the typed name or number:
+// Enter takes only the customer whom the arrows reached, or the one whom the text names beyond doubt:
 // a similar name may be someone else's khata. `twinOf` is left out, and those like them come first.
 export function CustomerChooser({ title, twinOf, onChoose, onClose }) {
   const { t } = useTranslation();
@@ -27,14 +27,14 @@ export function CustomerChooser({ title, twinOf, onChoose, onClose }) {
   const [{ text, movedTo }, setState] = useState({ text: '' });
   const typed = text.trim();
   const { customers: found, query } = useCustomerSearch(text);
+  const isTwin = ({ name, phone }) =>
+    name.toLowerCase() === twinOf.name.toLowerCase() || (phone && phone === twinOf.phone);
   const others = found.filter(({ id }) => id !== twinOf?.id);
-  const isMeant = ({ name, phone }, wanted) =>
-    Boolean(wanted) && [name.toLowerCase(), phone, phone?.slice(-10)].includes(wanted.toLowerCase());
-  const wanted = typed ? [typed] : [twinOf?.name, twinOf?.phone];
-  const meant = others.filter((customer) => wanted.some((words) => isMeant(customer, words)));
-  const customers = [...new Set([...meant, ...others])].slice(0, MOST_SHOWN);
-  const at = movedTo ?? (typed && meant.length === 1 ? 0 : -1);
-  const canAdd = !twinOf && query.data && typed !== '' && meant.length === 0 && !isPhoneLike(typed);
+  const customers = (twinOf && !typed ? sortBy(others, (one) => !isTwin(one)) : others).slice(0, MOST_SHOWN);
+  const named = namedCustomers(typed, customers);
+  const at = movedTo ?? (named.length === 1 ? customers.indexOf(named[0]) : -1);
+  const isListed = customers.some(({ name }) => name.toLowerCase() === typed.toLowerCase());
+  const canAdd = !twinOf && query.data && typed !== '' && !isListed && !isPhoneLike(typed);
 
   function move({ nativeEvent: { key } }) {
     const step = { ArrowDown: 1, ArrowUp: -1 }[key];
@@ -54,20 +54,7 @@ export function CustomerChooser({ title, twinOf, onChoose, onClose }) {
   );
   return (
     <Dialog tall title={title} header={search} onClose={onClose}>
-      {customers.length > 0 && (
-        <Card flush>
-          {customers.map((customer, position) => (
-            <ListRow
-              key={customer.id}
-              title={customer.name}
-              subtitle={customer.phone && formatPhone(customer.phone)}
-              right={<BalanceBadge balancePaise={customer.balancePaise} />}
-              onPress={() => onChoose(customer)}
-              style={position === at && styles.highlighted}
-            />
-          ))}
-        </Card>
-      )}
+      <CustomerChoices customers={customers} row={at} onChoose={onChoose} />
       {query.data && customers.length === 0 && <Text tone="neutral">{t('common.noMatch')}</Text>}
       {canAdd && (
         <Button
@@ -133,6 +120,5 @@ export function CustomerField({ value, onChange, optional, locked, error, hint }
 }
 
 const styles = StyleSheet.create({
-  highlighted: { backgroundColor: tones.primary.tint },
   badge: { alignSelf: 'flex-start' },
 });
