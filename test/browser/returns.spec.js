@@ -14,7 +14,7 @@ const OIL = {
 const SUGAR = { name: 'Sugar', unit: 'kg', salePricePaise: 4800, gstRateBp: 500 };
 const GHEE = { name: 'Ghee 200g', salePricePaise: 15000, gstRateBp: 500 };
 
-// Yesterday: 3 oil and 0.75 kg of sugar. Today: 1 ghee, to Ramesh.
+// Yesterday: 3 oil and 0.75 kg of sugar. Today: 1 ghee, on Ramesh's khata.
 const SHOP = {
   shop: { gstRegistered: true, gstin: '27AAPFU0939F1ZV' },
   products: [OIL, SUGAR, GHEE],
@@ -26,7 +26,7 @@ const SHOP = {
       { product: sugar, qtyMilli: 750 },
     ]);
     clock.advance(DAY_MS);
-    await sell([{ product: ghee }], { customerId: id, discountPaise: 1000 });
+    await sell([{ product: ghee }], { customerId: id, discountPaise: 1000, payment: { mode: 'credit' } });
   },
 };
 
@@ -67,7 +67,7 @@ test('offline, a scanned item finds its bill and is refunded in three taps, and 
   await button(page, "Today's sales ₹54").click();
   for (const [figure, amount] of Object.entries({
     returns: '-₹236.00',
-    netCash: '₹40.00',
+    netCash: '-₹100.00',
     netUpi: '₹14.00',
   })) {
     await expect(page.getByTestId(`figure-${figure}`)).toHaveText(amount);
@@ -110,6 +110,8 @@ test('on a PC, bills are sorted, found and corrected, and a return with no bill 
   await answer(page, 'Correct bill');
   await expectTotal(page, '₹140.00');
   await expect(button(page, "Today's sales ₹0")).toBeVisible();
+  await page.getByRole('button', { name: /^Pay/ }).click();
+  await expect(page.getByRole('radio', { name: /^Credit/ })).toBeChecked();
 });
 
 test("a customer's earlier bill is billed again at today's prices", async ({ page, openShop }) => {

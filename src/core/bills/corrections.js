@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 import { modeOf, sharePayment } from '../billing/payment.js';
-import { amount, chosen, text } from '../forms/rules.js';
+import { amount, chosen, showForm, text } from '../forms/rules.js';
 import { InputError } from '../InputError.js';
 import { standingReturns } from '../returns/returned.js';
 
@@ -29,6 +29,17 @@ export function paymentOf(bill) {
   const parts = mode === 'split' && { cashPaise: paidCashPaise, upiPaise: paidUpiPaise };
   return { mode, ...parts, upiRef, customerId };
 }
+
+// The same as it would be typed at the counter, for the bill that replaces a cancelled one. What an exchange paid
+// counts as cash there, since its return still counts it as a cash refund.
+export const typedPaymentOf = (bill) =>
+  pick(
+    showForm(changeRules, paymentOf({ ...bill, exchange: null })),
+    'mode',
+    'cashPaise',
+    'upiPaise',
+    'upiRef',
+  );
 
 // The sale and its tax stand, so the place of supply stays, and the bill gains no GSTIN.
 function buyerAfterChange(bill, customer) {

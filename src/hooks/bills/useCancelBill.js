@@ -1,8 +1,9 @@
-import { cancelProblem } from '../../core/bills/corrections.js';
+import { cancelProblem, typedPaymentOf } from '../../core/bills/corrections.js';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { createBillCorrections } from '../../services/bills/billCorrections.js';
 import { useBillAgain } from '../billing/useBillAgain.js';
+import { useCounter } from '../billing/useCounter.js';
 import { useAttempt } from '../common/useAttempt.js';
 import { useConfirm } from '../common/useConfirm.js';
 import { useService } from '../common/useService.js';
@@ -13,6 +14,7 @@ export function useCancelBill(bill) {
   const { t } = useTranslation();
   const bills = useService(createBillCorrections);
   const billAgain = useBillAgain();
+  const counter = useCounter();
   const confirm = useConfirm();
   const { attempt } = useAttempt();
   const problem = cancelProblem(bill, useToday());
@@ -42,7 +44,10 @@ export function useCancelBill(bill) {
       lines: [t('bills.correctMessage'), ...sentences({ alreadyPaid: paidCashPaise + paidUpiPaise })],
       confirmLabel: t('bills.correct'),
     });
-    if (isCancelled) await billAgain(id, { asBilled: true });
+    if (!isCancelled) return;
+    await billAgain(id, { asBilled: true });
+    // Or a quick Confirm would turn a credit or UPI sale into cash.
+    counter.setPayment(typedPaymentOf(bill));
   }
 
   return { refunds, cancel, correct, problem: problem && t(problem) };
