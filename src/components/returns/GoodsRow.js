@@ -74,7 +74,7 @@ export const GoodsRow = memo(function GoodsRow({ row, comesBack, onChange, onRem
 
   return (
     <Column gap="xs" testID="goodsRow" style={[styles.row, !line && qtyMilli > 0 && styles.chosen]}>
-      <Text variant="strong" tone={mostMilli > 0 ? 'text' : 'muted'}>
+      <Text variant="strong" tone={mostMilli > 0 ? 'text' : 'muted'} style={styles.name}>
         {name}
       </Text>
       <Row>
@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   chosen: { backgroundColor: tones.primary.tint },
+  name: { paddingRight: space.md },
   quantity: { width: 72 },
   price: { maxWidth: 190 },
   per: { paddingRight: space.sm },

@@ -50,7 +50,7 @@ const taxBasis = (gstCharged, hsn) =>
 // Whether a line's form has to have an MRP, because the tax is worked out from it.
 export const needsMrp = (form, { gstCharged, hsn }) => gstCharged && taxBasisOf({ ...form, hsn }) === 'mrp';
 
-const taxRules = (gstCharged, hsn) => ({
+export const taxRules = (gstCharged, hsn) => ({
   gstRateBp: gstRate(gstCharged),
   taxBasis: taxBasis(gstCharged, hsn),
   mrpPaise: when((form) => needsMrp(form, { gstCharged, hsn }), required(aboveZero(amount()))),

@@ -1,11 +1,12 @@
 import { baseQtyMilli } from '../billing/baseQty.js';
-import { cartLine } from '../billing/cart.js';
+import { cartLine, scannedItem } from '../billing/cartLine.js';
 import { amount, quantity, readForm } from '../forms/rules.js';
-import { chargesGst, withGst } from '../gst/rates.js';
+import { chargesGst } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
 import { plainAmount, plainQty } from '../money/format.js';
 import { scale } from '../money/integers.js';
 import { MAX_QTY_MILLI } from '../money/parse.js';
+import { priceWithGst } from '../products/product.js';
 import { DEFAULT_UNIT } from '../stock/units.js';
 import { leftByLine } from './returned.js';
 
@@ -37,35 +38,30 @@ export function rowsOfBill(bill) {
   }));
 }
 
+const paidFor = (line, shop) => priceWithGst({ ...line, pricePaise: line.unitPricePaise }, chargesGst(shop));
+
 // `match` is { product, pack, atOldPrice, qtyMilli, amountPaise }, from a search or a scan.
-export function rowOfProduct(id, { amountPaise, ...match }) {
-  const line = cartLine(id, match);
-  const weighed = amountPaise && line.unitPricePaise ? scale(amountPaise, ONE, line.unitPricePaise) : null;
-  return {
-    id,
-    line,
-    name: line.name,
-    unit: line.packName ?? line.unit,
-    quantity: plainQty(weighed ?? line.qtyMilli),
-    price: line.unitPricePaise == null ? '' : plainAmount(line.unitPricePaise),
-    damaged: false,
-  };
+// A scale's label gives a price, which stands for the weight that costs as much.
+export function lineOfMatch(id, match, shop) {
+  const line = cartLine(id, scannedItem(match));
+  const weighed =
+    line.amountPaise && line.unitPricePaise && scale(line.amountPaise, ONE, paidFor(line, shop));
+  return { ...line, qtyMilli: weighed || line.qtyMilli, amountPaise: null };
 }
 
-// Goods with no bill count in base units, and are offered at what the customer would have paid, tax and all.
-export function rowWithNoBill(id, { pack, qtyMilli = ONE, product, ...match }, shop) {
-  const rateBp = chargesGst(shop) && product.priceIncludesGst === false ? (product.gstRateBp ?? 0) : 0;
-  const listedPaise = pack ? scale(pack.salePricePaise, ONE, pack.factorMilli) : product.salePricePaise;
-  return rowOfProduct(id, {
-    ...match,
-    product: {
-      ...product,
-      salePricePaise: listedPaise && withGst(listedPaise, rateBp),
-      priceIncludesGst: true,
-    },
-    qtyMilli: baseQtyMilli({ qtyMilli, packFactorMilli: pack?.factorMilli }),
-  });
-}
+export const rowOfLine = (line) => ({
+  id: line.id,
+  line,
+  name: line.name,
+  unit: line.packName ?? line.unit,
+  quantity: plainQty(line.qtyMilli),
+  price: line.unitPricePaise == null ? '' : plainAmount(line.unitPricePaise),
+  damaged: false,
+});
+
+// Goods with no bill are offered at what the customer would have paid, tax and all.
+export const rowWithNoBill = (line, shop) =>
+  rowOfLine({ ...line, unitPricePaise: line.unitPricePaise && paidFor(line, shop), priceIncludesGst: true });
 
 // The quantity as it would be typed, after adding to it or taking from it.
 export function stepped({ quantity: typed, mostMilli = MAX_QTY_MILLI }, stepMilli) {

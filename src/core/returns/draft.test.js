@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addRow, readRows, rowWithNoBill, stepped } from './draft.js';
+import { addRow, lineOfMatch, readRows, rowWithNoBill, stepped } from './draft.js';
 
 const GST_SHOP = { gstRegistered: true, composition: false };
 const product = {
@@ -12,20 +12,25 @@ const product = {
   priceIncludesGst: false,
 };
 
-test('goods with no bill are offered with their GST, and a scanned pack counts its pieces', () => {
-  const piece = rowWithNoBill('a', { product }, GST_SHOP);
-  const box = rowWithNoBill('b', { product, pack: { factorMilli: 4000, salePricePaise: 36000 } }, GST_SHOP);
+const noBillRow = (match) => rowWithNoBill(lineOfMatch('a', match, GST_SHOP), GST_SHOP);
+
+test('goods with no bill are offered with their GST, by the piece or the pack', () => {
+  const piece = noBillRow({ product });
+  const box = noBillRow({ product, pack: { id: 'box', factorMilli: 4000, salePricePaise: 36000 } });
   assert.deepEqual(
-    [piece, box, piece].reduce(addRow, []).map(({ quantity, price }) => [quantity, price]),
-    [
-      ['2', '118'],
-      ['4', '106.20'],
-    ],
+    [piece, box, piece].reduce(addRow, []).map(({ quantity, price }) => `${quantity} x ${price}`),
+    ['2 x 118', '1 x 424.80'],
   );
 });
 
+test("a scale's price is a weight of loose goods, and the price of one counted piece", () => {
+  const labelled = (unit) => noBillRow({ product: { ...product, unit }, amountPaise: 5900 });
+  assert.partialDeepStrictEqual(labelled('kg'), { quantity: '0.5', price: '118' });
+  assert.partialDeepStrictEqual(labelled('pcs'), { quantity: '1', price: '59' });
+});
+
 test('bad typing is refused by the name of its row', () => {
-  const row = rowWithNoBill('a', { product }, GST_SHOP);
+  const row = noBillRow({ product });
   const refuses = (typed, key) =>
     assert.throws(() => readRows([{ ...row, ...typed }]), { key, values: { name: 'Soap' } });
   refuses({ quantity: '0.5' }, 'returns.wholeOnly');

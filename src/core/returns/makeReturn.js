@@ -1,3 +1,4 @@
+import { baseQtyMilli } from '../billing/baseQty.js';
 import { priceBill } from '../billing/priceBill.js';
 import { assertWithinLimits } from '../billing/priceCart.js';
 import { priceReturn } from '../billing/priceReturn.js';
@@ -21,6 +22,7 @@ function withNoTaxBack({ lines, totalPaise }) {
       ...line,
       ...noTax,
       gstRateBp: 0,
+      mrpValuePaise: null,
       priceIncludesGst: true,
       unitPricePaise: scale(line.payablePaise, 1000, line.qtyMilli),
       amountPaise: line.payablePaise,
@@ -33,6 +35,12 @@ function withNoTaxBack({ lines, totalPaise }) {
     totalPaise,
   };
 }
+
+// A line's price, MRP and cost are by the unit sold, and a return counts in base units.
+const worthOf = (line, figure, qtyMilli) => scale(line[figure], qtyMilli, line.packFactorMilli ?? 1000);
+
+const mrpValueOf = (line) =>
+  worthOf(line, 'mrpPaise', line.qtyMilli) - line.cgstPaise - line.sgstPaise - line.igstPaise;
 
 const OUTSIDE_GST = { title: 'returnSlip', taxMode: 'none', outsideGst: true };
 
@@ -55,13 +63,13 @@ function priceFromBill(bill, items, today) {
   });
   const lines = priced.lines.flatMap((line, at) => {
     if (line.qtyMilli === 0) return [];
-    const factorMilli = line.packFactorMilli ?? 1000;
-    const costOf = (qtyMilli) => scale(line.unitCostPaise, qtyMilli, factorMilli);
+    const costOf = (qtyMilli) => worthOf(line, 'unitCostPaise', qtyMilli);
     const { qtyMilli: earlierMilli } = earlier[at];
     return {
       ...line,
       billLineId: line.id,
-      unitPricePaise: scale(line.unitPricePaise, 1000, factorMilli),
+      unitPricePaise: worthOf(line, 'unitPricePaise', 1000),
+      mrpValuePaise: line.taxedOnMrp ? mrpValueOf(line) : null,
       costPaise:
         line.unitCostPaise === null ? null : costOf(earlierMilli + line.qtyMilli) - costOf(earlierMilli),
       damaged: Boolean(asked[at].damaged),
@@ -86,6 +94,8 @@ function priceWithNoBill(items) {
   const priced = priceBill({ lines: items, taxMode: 'none' });
   const lines = priced.lines.map((line) => ({
     ...line,
+    qtyMilli: baseQtyMilli(line),
+    unitPricePaise: worthOf(line, 'unitPricePaise', 1000),
     costPaise: line.unitCostPaise === null ? null : amountFor(line.unitCostPaise, line.qtyMilli),
     damaged: Boolean(line.damaged),
   }));

@@ -10,14 +10,14 @@ import { formatRupeesShort } from '../../core/money/format.js';
 import { priceWithGst } from '../../core/products/product.js';
 import { useFormValue } from '../common/useForm.js';
 import { useShop } from '../common/useShop.js';
-import { useProductActions } from '../products/useProductActions.js';
 import { useCounter } from './useCounter.js';
 import { useCounterForm } from './useCounterForm.js';
+import { useTaxAnswers } from './useTaxAnswers.js';
 
 // Changes one line of the cart. `line` is as it stood when the dialog opened.
 export function useLineForm({ line, soldBy, refused }) {
   const counter = useCounter();
-  const products = useProductActions();
+  const { answersIn, saveToProduct } = useTaxAnswers(line);
   const shop = useShop();
   const gstCharged = chargesGst(shop);
   const rules = useMemo(() => lineRules(gstCharged, line), [gstCharged, line]);
@@ -30,7 +30,7 @@ export function useLineForm({ line, soldBy, refused }) {
     const now = counter.state.get().cart.lines.find(({ id }) => id === line.id);
     // A scan or a sync may have changed the line since, and a field left alone must not undo that.
     const typed = (...names) => pickBy(edited, (value, name) => value !== null && names.includes(name));
-    const taxFacts = typed('gstRateBp', 'taxBasis', 'mrpPaise');
+    const taxFacts = answersIn(edited);
     const changes = {
       ...typed('qtyMilli', 'unitPricePaise'),
       ...taxFacts,
@@ -50,14 +50,8 @@ export function useLineForm({ line, soldBy, refused }) {
     assertWithinLimits({ lines: [changed] });
     const alone = priceCart({ lines: [changed] }, shop, counter.state.get().customer);
     checkDiscount(values.discount, alone.subtotalPaise, alone.lines);
-    // What the tax needed is asked only once.
-    if (line.productId && Object.keys(taxFacts).length > 0) await saveToProduct(taxFacts);
+    await saveToProduct(taxFacts);
     counter.changeLine(line.id, changes);
-  }
-
-  async function saveToProduct({ mrpPaise, ...facts }) {
-    if (mrpPaise && line.packId) await products.setPackMrp(line.productId, line.packId, mrpPaise);
-    await products.update(line.productId, mrpPaise && !line.packId ? { ...facts, mrpPaise } : facts);
   }
 
   const form = useCounterForm({

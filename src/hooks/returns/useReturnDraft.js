@@ -1,7 +1,9 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { emptyCart } from '../../core/billing/cart.js';
+import { lineProblem } from '../../core/billing/cartLine.js';
 import { sharePayment } from '../../core/billing/payment.js';
 import { assertWithinLimits, priceCart } from '../../core/billing/priceCart.js';
+import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { addRow, readRows, rowsOfBill } from '../../core/returns/draft.js';
 import { priceGoods, settle } from '../../core/returns/makeReturn.js';
@@ -14,6 +16,8 @@ import { useShop } from '../common/useShop.js';
 import { useToday } from '../common/useToday.js';
 import { useCustomer } from '../khata/useCustomer.js';
 import { useClockCheck } from '../sync/useClockCheck.js';
+
+const TAX_QUESTIONS = ['rate', 'taxBasis', 'noMrp'];
 
 // The rows of one side of the counter: those `given` by the bill, and those added.
 function useRows(given) {
@@ -39,8 +43,10 @@ function workOut({ bill, back, taken, cartId, shop, customer, today, mode, clear
     const items = readRows(back.rows);
     const cart = { ...emptyCart(cartId), lines: readRows(taken.rows) };
     assertWithinLimits(cart);
+    const tooDear = cart.lines.find((line) => lineProblem(line, chargesGst(shop)) === 'mrp');
+    if (tooDear) throw new InputError('billing.refused.mrp', { name: tooDear.name });
     const goods = priceGoods({ bill, items, today });
-    const takenPaise = priceCart(cart, shop, customer).totalPaise;
+    const takenPaise = priceCart(cart, shop, customer, { isDraft: false }).totalPaise;
     const duesPaise = clearsDues ? customer?.balancePaise : 0;
     const { refund, payment } = settle({ refundPaise: goods.totalPaise, takenPaise, duesPaise, mode });
     return { items, cart, goods, takenPaise, moves: movements(refund, sharePayment(takenPaise, payment)) };
@@ -84,6 +90,7 @@ export function useReturnDraft(bill, onSaved) {
 
   return {
     ...result,
+    unanswered: taken.rows.find(({ line }) => TAX_QUESTIONS.includes(lineProblem(line, chargesGst(shop)))),
     back,
     taken,
     customer,

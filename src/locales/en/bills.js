@@ -115,6 +115,8 @@ export const returns = {
   voidTitle: 'Void return {{returnNo}}?',
   voidMessage:
     'Its goods leave the stock, and its refund of {{amount}} no longer counts. This cannot be undone.',
+  exchangeStands:
+    'Exchange bill {{billNo}} stands. Collect {{amount}} in cash for it, or cancel it too without handing that sum back.',
   keep: 'Keep return',
   wasVoided: 'This return is void.',
   tooLateToVoid: 'A return can be made void only on the day it was made.',

@@ -6,6 +6,7 @@ import { Card } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
+import { productFacts, waysToSell } from '../../core/billing/cartLine.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useListKeys } from '../../hooks/scanner/useListKeys.js';
@@ -16,25 +17,21 @@ import { ScanButton } from '../products/ScanButton.js';
 
 const MOST_SHOWN = 12;
 
-const waysToSell = (product) => [
-  { product },
-  ...(product.oldPrice ? [{ product, atOldPrice: true }] : []),
-  ...product.packs.map((pack) => ({ product, pack })),
-];
-
-function priceOf(t, { product, pack, atOldPrice }) {
-  const { salePricePaise } = pack ?? (atOldPrice ? product.oldPrice : product);
-  return `${formatRupeesShort(salePricePaise)} / ${unitText(t, pack?.name ?? product.unit)}`;
+function priceOf(t, match) {
+  const { unitPricePaise, packName, unit } = productFacts(match);
+  return `${formatRupeesShort(unitPricePaise)} / ${unitText(t, packName ?? unit)}`;
 }
 
-// Goods that come back need not be in the catalogue. Those that go out may be a pack, or at an old price.
+// Goods that come back need not be in the catalogue.
 export function ItemChooser({ comesBack, onPick, onCode, onClose }) {
   const { t } = useTranslation();
   const { catalogue } = useCatalogue();
   const [text, setText] = useState('');
   const name = text.trim();
   const products = name ? catalogue.search(name, MOST_SHOWN) : catalogue.mostSold(MOST_SHOWN);
-  const matches = products.flatMap((product) => (comesBack ? { product } : waysToSell(product)));
+  const matches = products.flatMap((product) =>
+    [undefined, ...product.packs].flatMap((pack) => waysToSell({ product, pack })),
+  );
   const highlighted = useListKeys(name ? matches : [], onPick);
   const search = (
     <SearchBox

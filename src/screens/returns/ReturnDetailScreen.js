@@ -45,7 +45,7 @@ function Outcome({ document }) {
 function SavedReturn({ document, justSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const makeVoid = useVoidReturn(document, useBill(document.billId).data);
+  const makeVoid = useVoidReturn(document);
   const wide = useIsWide();
   const toBilling = () => navigation.popTo('Tabs', { screen: 'Billing' });
   useKeys((press) => justSaved && !press.onControl && runShortcut({ Enter: toBilling }, press));

@@ -6,7 +6,8 @@ import { Card, Column, Row } from '../../components/common/Layout.js';
 import { Text } from '../../components/common/Text.js';
 import { CardColumns } from '../../components/reports/CardColumns.js';
 import { GoodsRow } from '../../components/returns/GoodsRow.js';
-import { rowOfProduct, rowWithNoBill, stepped, typedQtyMilli } from '../../core/returns/draft.js';
+import { baseQtyMilli } from '../../core/billing/baseQty.js';
+import { lineOfMatch, rowOfLine, rowWithNoBill, stepped, typedQtyMilli } from '../../core/returns/draft.js';
 import { movementText } from '../../core/returns/movement.js';
 import { useBill } from '../../hooks/bills/useBill.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
@@ -17,12 +18,14 @@ import { useShop } from '../../hooks/common/useShop.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useProductScanner } from '../../hooks/products/useProductScanner.js';
 import { useReturnDraft } from '../../hooks/returns/useReturnDraft.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 import { RecordGate } from '../common/RecordGate.js';
 import { Screen } from '../common/Screen.js';
 import { ItemChooser } from './ItemChooser.js';
 import { Settlement } from './Settlement.js';
+import { TaxQuestion } from './TaxQuestion.js';
 
 function Goods({ title, side, comesBack, action, onSubmit }) {
   return (
@@ -60,16 +63,14 @@ function useAdding(bill, { back, taken }) {
 
   function add(match, isBack = comesBack) {
     setState({ comesBack: isBack, isChoosing: false });
-    if (!isBack) return taken.add(rowOfProduct(newId(), match));
-    if (!bill) return back.add(rowWithNoBill(newId(), match, shop));
+    const line = lineOfMatch(newId(), match, shop);
+    if (!isBack) return taken.add(rowOfLine(line));
+    if (!bill) return back.add(rowWithNoBill(line, shop));
     const row = back.rows.find(
       ({ productId, quantity, mostMilli }) =>
         catalogue.get(productId)?.id === match.product.id && typedQtyMilli(quantity) < mostMilli,
     );
-    if (row)
-      return back.change(row, {
-        quantity: stepped(row, typedQtyMilli(rowWithNoBill(row.id, match, shop).quantity)),
-      });
+    if (row) return back.change(row, { quantity: stepped(row, baseQtyMilli(line)) });
     const action = { label: t('returns.exchangeShort'), onPress: () => add(match, false) };
     return toast.show(t('returns.notOnBill'), { tone: 'warning', action });
   }
@@ -100,9 +101,11 @@ function ReturnForm({ bill }) {
   const draft = useReturnDraft(bill, (returnId) =>
     navigation.replace('ReturnDetail', { returnId, saved: true }),
   );
-  const { back, taken, items, moves, problem } = draft;
+  const { back, taken, items, moves, problem, unanswered } = draft;
   const { choose, chooser } = useAdding(bill, draft);
   const save = useNewest(() => items.length > 0 && draft.save());
+  // On a phone that key only puts the keypad away.
+  const onEnter = useKeyRouter().keyboard.isPhysical ? save : undefined;
   const addAction = (isBack) => ({ icon: 'add', label: t('returns.addItem'), onPress: choose(isBack) });
   const everything = {
     label: t('returns.everything'),
@@ -117,7 +120,14 @@ function ReturnForm({ bill }) {
   const footer = problem ? (
     <Banner tone="danger" message={errorText(t, problem)} />
   ) : (
-    <Button label={saveLabel()} disabled={items.length === 0} busy={draft.busy} onPress={save} />
+    <>
+      {moves.slice(1).map((move) => (
+        <Text center key={move.mode} variant="label" tone="neutral">
+          {movementText(t, move)}
+        </Text>
+      ))}
+      <Button label={saveLabel()} disabled={items.length === 0} busy={draft.busy} onPress={save} />
+    </>
   );
   return (
     <Screen
@@ -133,7 +143,7 @@ function ReturnForm({ bill }) {
               title={t('returns.comingBack')}
               side={back}
               action={bill ? everything : addAction(true)}
-              onSubmit={save}
+              onSubmit={onEnter}
             />
           ) : (
             <Button kind="tinted" {...addAction(true)} />
@@ -145,7 +155,7 @@ function ReturnForm({ bill }) {
           )}
           {bill && draft.goods?.outsideGst && <Banner tone="warning" message={t('returns.late')} />}
           {taken.rows.length > 0 ? (
-            <Goods title={t('returns.taking')} side={taken} action={addAction(false)} onSubmit={save} />
+            <Goods title={t('returns.taking')} side={taken} action={addAction(false)} onSubmit={onEnter} />
           ) : (
             <Button
               small
@@ -159,6 +169,14 @@ function ReturnForm({ bill }) {
         <Settlement draft={draft} canChooseCustomer={!bill?.customerId} />
       </CardColumns>
       {chooser}
+      {unanswered && (
+        <TaxQuestion
+          key={unanswered.id}
+          line={unanswered.line}
+          onAnswer={(line) => taken.change(unanswered, { line })}
+          onClose={() => taken.remove(unanswered)}
+        />
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ const BILLS = `
 const RETURNS = `
   SELECT 'return' AS kind, id, returnNo AS number, day, createdAt, buyer ->> 'name' AS customer,
     -totalPaise AS totalPaise, NULL AS upiRef, status <> 'active' AS undone, 'return' AS mode
-  FROM returns`;
+  FROM returnsAsCorrected`;
 
 // A split bill also shows under each mode that it used, so that every rupee of UPI can be traced.
 const BY_MODE = {
@@ -43,7 +43,7 @@ const ofCustomers = (ids) => {
   return [
     {
       bills: `firstCustomerId ${IN_LIST} AND paymentChangedAt IS NULL`,
-      returns: `customerId ${IN_LIST} AND (SELECT customerId FROM paymentChanges WHERE id = billId) IS NULL`,
+      returns: `firstCustomerId ${IN_LIST} AND NOT moved`,
       params,
     },
     { bills: `id IN ${moved}`, returns: `billId IN ${moved}`, params },

@@ -87,11 +87,41 @@ test('a return follows its bill to the right customer', async () => {
   const { shop, sellThree, takeBack, customerId, balance } = await open();
   const wrong = await shop.addCustomer({ name: 'Rakesh' });
   const bill = await sellThree({ customerId: wrong.id, payment: { mode: 'credit' } });
-  await takeBack(bill, 1000);
+  const { id } = await takeBack(bill, 1000);
   await shop.use(createBillCorrections).changePayment(bill.id, { mode: 'credit', customerId });
   assert.deepEqual([await balance(), await readBalancePaise(shop.store, wrong.id)], [19300, 0]);
   const historyOf = async (id) => (await shop.use(createBillList).ofCustomer(id, 10)).length;
   assert.deepEqual([await historyOf(customerId), await historyOf(wrong.id)], [2, 0]);
+  const { buyer, previousBalancePaise } = await shop.use(createReturns).get(id);
+  assert.deepEqual([buyer.name, previousBalancePaise], ['Ramesh', null]);
+});
+
+test('a return keeps its own customer unless its bill gains or loses one', async () => {
+  const { shop, sellThree, takeBack, customerId } = await open();
+  const afterChange = async (bill) => {
+    const saved = await takeBack(bill, 1000, { customerId });
+    await shop.use(createBillCorrections).changePayment(bill.id, { mode: 'upi', customerId: null });
+    return { saved, read: await shop.use(createReturns).get(saved.id) };
+  };
+  const { saved, read } = await afterChange(await sellThree());
+  assert.partialDeepStrictEqual(read, saved);
+  assert.equal((await afterChange(await sellThree({ customerId }))).read.buyer, null);
+});
+
+test('a bag with no bill is refunded at its own price, and goes back to stock in grams', async () => {
+  const { shop } = await open();
+  const product = await shop.addProduct({ name: 'Rice', unit: 'g', salePricePaise: 5, stockMilli: 0 });
+  const pack = { id: 'bag', name: 'bag', factorMilli: 25_000_000, salePricePaise: 111000 };
+  const { totalPaise } = await shop.use(createReturns).save({ items: [cartLine('a', { product, pack })] });
+  const { stockMilli } = (await readStock(shop.store, [product.id])).get(product.id);
+  assert.deepEqual([totalPaise, stockMilli], [111000, 25_000_000]);
+});
+
+test('tobacco gives back the tax on its MRP, and the note holds the value that it came from', async () => {
+  const { shop, takeBack } = await open();
+  const product = { name: 'Cigarettes', hsn: '2402', gstRateBp: 4000, salePricePaise: 9500, mrpPaise: 10000 };
+  const { lines } = await takeBack(await shop.sell([{ product, qtyMilli: 2000 }]), 1000);
+  assert.partialDeepStrictEqual(lines, [{ cgstPaise: 1429, payablePaise: 9500, mrpValuePaise: 7142 }]);
 });
 
 test('one piece comes back from a box, at its share of the price and the cost', async () => {

@@ -45,6 +45,7 @@ export const RETURNS_TABLES = {
     amountPaise: 'integer',
     ...TAXED,
     payablePaise: 'integer',
+    mrpValuePaise: 'integer?', // of goods taxed on their MRP: that, less the tax
     costPaise: 'integer?', // of the whole line; null is unknown
     damaged: 'boolean',
   },

@@ -25,7 +25,7 @@ BEGIN ${raiseCounter("iif(NEW.billId IS NULL, 'noBillReturn', 'return')", 'NEW.d
 CREATE TABLE returnLines (${STAMP},
   returnId TEXT, billLineId TEXT, position INTEGER, productId TEXT, name TEXT, unit TEXT, hsn TEXT,
   qtyMilli INTEGER, unitPricePaise INTEGER, priceIncludesGst INTEGER, gstRateBp INTEGER, amountPaise INTEGER,
-  ${TAXED}, payablePaise INTEGER, costPaise INTEGER, damaged INTEGER);
+  ${TAXED}, payablePaise INTEGER, mrpValuePaise INTEGER, costPaise INTEGER, damaged INTEGER);
 CREATE INDEX returnLinesByReturn ON returnLines (returnId);
 
 CREATE TABLE paymentChanges (${STAMP},
@@ -47,6 +47,18 @@ SELECT bill.id, bill.updatedAt, bill.updatedBy, bill.extra, billNo, deviceId, cr
   iif(change.id IS NULL, changePaise, 0) AS changePaise,
   bill.customerId AS firstCustomerId, changedAt AS paymentChangedAt
 FROM bills AS bill LEFT JOIN paymentChanges AS change ON change.id = bill.id;
+
+-- A return follows its bill to the right customer, and the wrong one's balance stays behind.
+CREATE VIEW returnsAsCorrected AS
+SELECT id, updatedAt, updatedBy, extra, returnNo, deviceId, billId, billNo, billDay, createdAt, day, title, taxMode,
+  outsideGst, seller, subtotalPaise, discountPaise, taxablePaise, cgstPaise, sgstPaise, igstPaise, roundOffPaise,
+  totalPaise, refundCashPaise, refundUpiPaise, khataPaise, exchangeBillId, exchangeBillNo, exchangePaise, status,
+  voidedAt, iif(moved, rightCustomerId, customerId) AS customerId, iif(moved, rightBuyer, buyer) AS buyer,
+  iif(moved, NULL, previousBalancePaise) AS previousBalancePaise, customerId AS firstCustomerId, moved
+FROM (
+  SELECT returns.*, change.customerId AS rightCustomerId, change.buyer AS rightBuyer,
+    change.customerId IS NOT returns.customerId AND coalesce(change.customerId, bills.customerId) IS NOT NULL AS moved
+  FROM returns LEFT JOIN paymentChanges AS change ON change.id = billId LEFT JOIN bills ON bills.id = change.id);
 `;
 
 export const returns = tables + khataCache + salesCache + billSearch;
