@@ -8,8 +8,6 @@ const wordsOf = (text) =>
     .toLowerCase()
     .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
-export { isPhoneLike };
-
 // Of the customers that a search found, those that the text names beyond doubt. Search forgives a wrong or
 // missing letter, but Ramesh is not Rajesh, nor Anil Anila.
 export function namedCustomers(text, found) {

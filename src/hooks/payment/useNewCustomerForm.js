@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
-import { isPhoneLike } from '../../core/billing/namedCustomers.js';
 import { customerRules } from '../../core/khata/customerRules.js';
+import { isPhoneLike } from '../../core/search/customerSearch.js';
 import { createCheckout } from '../../services/billing/checkout.js';
 import { createCustomers } from '../../services/khata/customers.js';
 import { useCounterForm } from '../billing/useCounterForm.js';
