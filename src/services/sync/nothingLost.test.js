@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { networks, onCalls } from '../../../test/fakes/standInServer.js';
+import { networks, onCalls, startStandInServer } from '../../../test/fakes/standInServer.js';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
+import { openSyncedDevice } from '../../../test/support/syncedDevice.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
+import { createLetterhead } from '../printing/letterhead.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { createProducts } from '../products/products.js';
+import { joinAccount, openLocalShop } from '../session/localShops.js';
 import { createShopChoices } from '../shop/shopChoices.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { mergeRecords, undoMerge } from './merges.js';
@@ -156,4 +159,15 @@ test('before its history comes, a new device knows every code and pack, and list
       [sugar.id],
     );
   }
+});
+
+test('a shop begun with no account keeps its letterhead when it signs in', async (t) => {
+  const server = await startStandInServer();
+  t.after(server.close);
+  const device = await openSyncedDevice(server);
+  await openLocalShop(device.session);
+  await device.setUpShop();
+  await device.shop.use(createLetterhead).save({ fssai: '11521998000123' });
+  await joinAccount(device.session, await device.signIn());
+  assert.equal((await device.shop.use(createLetterhead).read()).fssai, '11521998000123');
 });

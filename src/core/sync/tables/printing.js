@@ -1,7 +1,7 @@
 export const PRINTING_TABLES = {
   // It has the id of its bill or return. One with no row was never printed.
   printStates: { state: 'text' }, // begun or sent
-  // What the shop's paper shows beyond its profile. The one row's id is the account's.
+  // What the shop's paper shows beyond its profile. There is one row.
   letterheads: {
     logo: 'json?', // what makeLogo() gives
     fssai: 'text?',
