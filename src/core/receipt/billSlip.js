@@ -79,12 +79,12 @@ export const quantityOf = (line, words) =>
 export function remarksOn(line, words) {
   const { t } = words;
   const { packName, packFactorMilli, unit, lineDiscountPaise, mrpPaise, qtyMilli } = line;
+  const mrpValuePaise =
+    line.taxedOnMrp && mrpPaise ? amountFor(mrpPaise, qtyMilli) - taxOn(line) : line.mrpValuePaise;
   return [
     packName && `1 ${packName} = ${quantityOf({ qtyMilli: packFactorMilli, unit }, words)}`,
     lineDiscountPaise && t('receipt.lineDiscount', { amount: formatAmount(lineDiscountPaise) }),
-    line.taxedOnMrp &&
-      mrpPaise &&
-      t('receipt.mrpValue', { amount: formatAmount(amountFor(mrpPaise, qtyMilli) - taxOn(line)) }),
+    mrpValuePaise && t('receipt.mrpValue', { amount: formatAmount(mrpValuePaise) }),
     line.damaged && t('receipt.damaged'),
   ].filter(Boolean);
 }
@@ -149,9 +149,10 @@ function khataRows(bill, t) {
   const balanceRow = (when, paise, options) =>
     amountRow(t(`receipt.${when}.${paise < 0 ? 'advance' : 'dues'}`), Math.abs(paise), options);
   return (
+    bill.previousBalancePaise !== null &&
     Boolean(bill.creditPaise || bill.duesPaidPaise || bill.khataPaise) && [
       rule(),
-      balanceRow('before', bill.previousBalancePaise ?? 0),
+      balanceRow('before', bill.previousBalancePaise),
       balanceRow('after', balanceAfter(bill), { style: 'strong' }),
     ]
   );

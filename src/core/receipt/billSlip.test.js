@@ -219,6 +219,8 @@ test('a credit note names its bill and where the refund went, and the bill of an
     '*Balance due: 0.00*',
   ]);
   assert.equal(qrOf({ ...creditNote(), previousBalancePaise: 90000 }), undefined);
+  assert.doesNotMatch(linesOf({ ...creditNote(), previousBalancePaise: null }).join(), /Balance/);
+  assert.match(linesOf(withLine(creditNote(), { mrpValuePaise: 7142 })).join(), /MRP.*71\.42/);
   assertShows({ ...creditNote(), status: 'void' }, ['*रद्द वापसी*'], { language: 'hi' });
   assertShows({ ...sale(), exchange: { returnNo: 'A1-R00001', paise: 3000 } }, [
     'Return A1-R00001: 30.00',
