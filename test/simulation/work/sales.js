@@ -87,7 +87,12 @@ export async function sellLongBills(world, device) {
 }
 
 async function cancel(world, shop) {
-  const bill = await anyRow(world, shop, 'bills', "status = 'active'", 'billNo DESC');
+  const any = await anyRow(world, shop, 'bills', "status = 'active'", 'billNo DESC');
+  // Left to chance, two devices too seldom cancel the same bill.
+  const todays = await shop.store.rows('bills', "WHERE status = 'active' AND day = ? ORDER BY billNo", [
+    dayInIndia(shop.clock.now()),
+  ]);
+  const bill = todays.find(({ id }) => world.tally.bills.get(id)?.cancelled) ?? any;
   if (!bill) return;
   await shop.use(createBillCorrections).cancel(bill.id);
   const counted = world.tally.bills.get(bill.id);
