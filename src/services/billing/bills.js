@@ -42,11 +42,12 @@ export function createBills({ store, clock, device, settings, use }) {
 
   // Saving one cart again gives the bill that it already made.
   async function saveBill(tx, cart, payment) {
-    const [saved, shop, customer, trackedIds] = await Promise.all([
+    const [saved, shop, customer, trackedIds, running] = await Promise.all([
       tx.row('bills', cart.id),
       shopProfile.read(tx),
       readCustomer(tx, cart.customerId),
       readTrackedIds(tx, cart.lines),
+      runningNumbers.next(tx, 'bill'),
     ]);
     if (saved) return { ...saved, lines: await readLines(tx, cart.id) };
     const bill = makeBill({
@@ -54,7 +55,7 @@ export function createBills({ store, clock, device, settings, use }) {
       shop,
       customer,
       payment,
-      billNo: billNumber(shop.billPrefix, device.deviceCode, await runningNumbers.take(tx, 'bill')),
+      billNo: billNumber(shop.billPrefix, device.deviceCode, await runningNumbers.take(tx, 'bill', running)),
       deviceId: device.deviceCode,
       nowMs: clock.now(),
     });

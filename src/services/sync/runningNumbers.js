@@ -11,14 +11,19 @@ export function createRunningNumbers({ store, device, settings }) {
     }
   });
 
-  // `series` is 'bill', say. The counter rises in the document's own transaction.
-  async function take(tx, series) {
-    const key = `${series}Counter:${device.deviceCode}`;
-    const running = Math.max((await tx.getLocal(key)) ?? 0, settings.get(copyName(key)) ?? 0) + 1;
-    await tx.setLocal(key, running);
-    taken.set(key, running);
+  const keyOf = (series) => `${series}Counter:${device.deviceCode}`;
+
+  // `series` is 'bill', say. This only reads, so it can share a trip with the transaction's other reads.
+  const next = async (tx, series) =>
+    Math.max((await tx.getLocal(keyOf(series))) ?? 0, settings.get(copyName(keyOf(series))) ?? 0) + 1;
+
+  // The counter rises in the document's own transaction.
+  async function take(tx, series, readAlready) {
+    const running = readAlready ?? (await next(tx, series));
+    await tx.setLocal(keyOf(series), running);
+    taken.set(keyOf(series), running);
     return running;
   }
 
-  return { take, dispose };
+  return { next, take, dispose };
 }
