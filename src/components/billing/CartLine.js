@@ -62,7 +62,12 @@ export const CartLine = memo(function CartLine({ ref, ...props }) {
         <Touchable onPress={() => actions.edit(line)} style={styles.words}>
           <ProductName variant="label" name={name} most={NAME_LENGTH} />
           <View style={styles.figures}>
-            <Text grow variant="caption" tone={discountPaise > 0 ? 'success' : 'neutral'}>
+            <Text
+              grow
+              variant="caption"
+              tone={discountPaise > 0 ? 'success' : 'neutral'}
+              style={styles.terms}
+            >
               {termsText(t, props)}
             </Text>
             <Text variant="label" tone="primary">
@@ -116,6 +121,7 @@ const styles = StyleSheet.create({
     paddingRight: HAS_MOUSE ? space.sm : 0,
   },
   figures: { flexDirection: 'row', columnGap: space.sm },
+  terms: { minWidth: 0 },
   choices: { paddingRight: space.md, paddingBottom: space.xs },
   step: { minWidth: size.row, height: size.row, alignItems: 'center', justifyContent: 'center' },
   stepDisc: {
