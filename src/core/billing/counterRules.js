@@ -13,7 +13,8 @@ import {
 import { needsTaxBasis, taxBasisOf } from '../gst/taxBasis.js';
 import { InputError } from '../InputError.js';
 import { formatRupees, plainAmount, plainQty } from '../money/format.js';
-import { parsePaise, parsePercentBp, parseQtyMilli } from '../money/parse.js';
+import { parsePaise, parsePercentBp, parseQtyMilli, toAsciiDigits } from '../money/parse.js';
+import { isLongNumber } from '../scanner/keyRuns.js';
 import { readMeasure } from '../search/text/sizes.js';
 import { tokenise } from '../search/text/tokens.js';
 import { MEASURED_UNITS } from '../stock/units.js';
@@ -110,11 +111,17 @@ export const quickItemRules = (gstCharged) => ({
 
 export const noteRules = { note: text(MAX_NOTE_LENGTH) };
 
+// A scanner that sends no Enter leaves its code in the field, for Confirm to find.
+const amountPaid = typed((value) => {
+  if (isLongNumber(toAsciiDigits(value))) throw new InputError('payment.isBarcode');
+  return parsePaise(value);
+}, plainAmount);
+
 const paymentRules = {
   mode: chosen('cash'),
   withDues: chosen(false),
-  cashPaise: when((form) => ['cash', 'split'].includes(form.mode), amount()),
-  upiPaise: when((form) => form.mode === 'split', amount()),
+  cashPaise: when((form) => ['cash', 'split'].includes(form.mode), amountPaid),
+  upiPaise: when((form) => form.mode === 'split', amountPaid),
   upiRef: when((form) => ['upi', 'split'].includes(form.mode), text(40)),
 };
 

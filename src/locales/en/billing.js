@@ -162,6 +162,7 @@ export const payment = {
   noUpiId: 'Add your UPI ID to show a QR for the exact amount.',
   addUpiId: 'Add UPI ID',
   restByUpi: 'Rest by UPI',
+  isBarcode: 'This looks like a barcode. Press Enter to add the item, or type the amount.',
   cashShort: '{{amount}} is short. Choose Split to take the rest by UPI or on credit.',
   upiOverTotal: 'The UPI share is more than the total',
   selectCustomer: 'Select a customer',

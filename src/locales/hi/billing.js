@@ -160,6 +160,7 @@ export const payment = {
   noUpiId: 'सही रकम का QR दिखाने के लिए अपनी UPI आईडी जोड़ें।',
   addUpiId: 'UPI आईडी जोड़ें',
   restByUpi: 'बाकी UPI से',
+  isBarcode: 'यह बारकोड लगता है। सामान जोड़ने के लिए Enter दबाएँ, या रकम लिखें।',
   cashShort: '{{amount}} कम हैं। बाकी UPI या उधार में लेने के लिए "मिलाकर" चुनें।',
   upiOverTotal: 'UPI की रकम कुल बिल से ज़्यादा है',
   selectCustomer: 'ग्राहक चुनें',

@@ -61,6 +61,17 @@ test('on Payment eight digits are a scan at any speed, and a shorter number is c
   }
 });
 
+test('a code with no Enter after it is not taken as cash by the Confirm button', async () => {
+  const { press, state, lines, actions } = await open();
+  for (const mode of ['{F1}', '{F4}']) {
+    await press(`${SUGAR}\n${mode}89012344`);
+    await actions.confirm();
+    assert.equal(state().stage, 'payment');
+    await press('\n');
+  }
+  assert.deepEqual([lines(), state().cart.payment.cashPaise], [['2 Sugar 1kg', '2 Poha 500 g'], '']);
+});
+
 test('a saved code that could be the cash is asked about, and no blind Enter answers', async () => {
   const { press, state, lines, dialog } = await open();
   await press(`${SUGAR}\n101\n\n`, 30);
