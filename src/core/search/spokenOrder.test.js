@@ -381,6 +381,7 @@ test('a tray of eggs is thirty, and a case of anything else is flagged', () => {
   assert.equal(read('do tray ande', 'Eggs 6 pcs'), '10 Eggs 6 pcs');
   assert.equal(read('do tray ande', 'Egg Tray'), '2 Egg Tray');
   assert.equal(read('ek jodi moje', 'Cotton Socks'), '1 Cotton Socks');
+  assert.equal(read('teen dettol', 'Dettol Soap 4x125 g'), '3 Dettol Soap 4x125 g ?');
   assert.equal(read('do peti frooti', 'Frooti 150 ml'), '2 Frooti 150 ml ?');
 });
 

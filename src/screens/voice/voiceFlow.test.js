@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { phone } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { fill, press, renderScreens } from '../../../test/android/support/renderShop.js';
 import { openTestShop } from '../../../test/support/testShop.js';
+import { createShopHabits } from '../../services/voice/shopHabits.js';
 import { BillingScreen } from '../billing/BillingScreen.js';
 
 async function openCounter({ androidVersion = 34, ...device } = {}) {
@@ -81,3 +82,27 @@ test('a turn that breaks off says so, and later turns add to the order and corre
   await act(async () => phone.hear(['no 2 kg sugar'], true));
   await screen.findByRole('button', { name: 'Add 2 items · ₹152' });
 });
+
+test.each([
+  ['Ramesh Kumar', 1],
+  ['Rajesh Kumar', 0],
+])(
+  'Enter before the customers have loaded waits for them, and with %s adds %i lines',
+  async (name, count) => {
+    const shop = await openTestShop();
+    await shop.addProducts([{ name: 'Maggi Noodles 70 g', salePricePaise: 1400 }]);
+    await shop.addCustomer({ name });
+    const habits = shop.use(createShopHabits);
+    const customers = await habits.customers();
+    let finishLoading;
+    jest.spyOn(habits, 'customers').mockReturnValue(new Promise((resolve) => (finishLoading = resolve)));
+    await renderScreens(shop, { Billing: BillingScreen });
+    await fill('Search products', 'do maggi Ramesh ke khate mein');
+    await screen.findByText('Check this order');
+    await fireEvent(screen.getByLabelText('Search products'), 'submitEditing');
+    expect(screen.queryAllByTestId('cart-line')).toHaveLength(0);
+    await act(async () => finishLoading(customers));
+    await (count > 0 ? screen.findByTestId('cart-line') : screen.findByText(/tap the khata of “ramesh”/));
+    expect(screen.queryAllByTestId('cart-line')).toHaveLength(count);
+  },
+);

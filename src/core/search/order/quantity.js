@@ -91,6 +91,9 @@ function byCount(product, count) {
     return ofPacks ? guessed(Math.ceil(value)) : byMeasure(product, { amount: value * 1000, base: 'g' });
   // Six lemons are not six bags of them.
   if (ofProduce && value > 1 && packSizeOf(product.name)) return guessed(value);
+  // Nor need three soaps be three packs of "4x125 g".
+  const size = packSizeOf(product.name);
+  if (!ofPacks && value > 1 && size?.each !== size?.amount) return guessed(value, MISFIT.slight);
   const pieces = piecesInPack(product.name);
   if (ofPacks || pieces === 1) return served(value, ofPieces && packSizeOf(product.name) ? MISFIT.slight : 0);
   if (value % pieces === 0 && (ofPieces || value >= 6)) return served(value / pieces, MISFIT.slight);

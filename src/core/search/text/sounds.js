@@ -98,7 +98,8 @@ export const hindiSounds = (words) => apply(HINGLISH_RULES, romanise(words.join(
 /** Every way that each word may be said: as Hindi and as English. */
 export function allSounds(words) {
   const asHindi = hindiSounds(words);
-  const asEnglish = hindiSounds([apply(ENGLISH_RULES, words.join(' '))]);
+  const respelt = apply(ENGLISH_RULES, words.join(' '));
+  const asEnglish = respelt === words.join(' ') ? asHindi : hindiSounds([respelt]);
   return words.map((word, at) => {
     const sounds = asEnglish[at] === asHindi[at] ? [asHindi[at]] : [asHindi[at], asEnglish[at]];
     // Nobody says the last letter of "Johnson's".
