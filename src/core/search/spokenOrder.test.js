@@ -177,6 +177,7 @@ const ORDERS = {
     '4.rajma 2kg 5.bread 6.lux': '2 राजमा; 1 Bread; 1 Lux 100 g',
     'i. rajma 2kg\nii. bread\niii. lux': '2 राजमा; 1 Bread; 1 Lux 100 g',
     '1- rajma 2kg\n2- bread\n3- lux': '2 राजमा; 1 Bread ?; 1 Lux 100 g ?',
+    'Mustard oil, 2, L\nRajma, 3, kg': '2 Mustard Oil; 3 राजमा',
     '1 bread\n2 lux': '1 Bread; 2 Lux 100 g',
     '1 tata salt 1 kg\n2 amul butter 100 g': '1 Tata Salt 1 kg; 1 Amul Butter 100 g ?',
     '1.5 kg rajma\n2.5 kg lauki': '1.5 राजमा; 2.5 लौकी',

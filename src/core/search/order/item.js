@@ -16,6 +16,7 @@ const OTHER_KIND_COST = 12;
 // Nor apples into apple juice, even when the apples aren't sold by weight at all.
 const OTHER_THING_COST = 25;
 const SIDELINE_COST = 1.5;
+const OTHER_SHELF_COST = 4;
 // Nobody gets one of these without asking for it. When it was asked for, every match bears the same cost.
 const VARIETY =
   /\b(?:brown|black|raw|organic|lite|diet|dark|mix|frozen|roasted|kids|baby|instant|min|breakfast|smoked|tukda|basmati|multi ?grains?|with)\b|\b\d ?x ?\d/gi;
@@ -53,6 +54,8 @@ const isProcessed = ({ name }) => PROCESSED.test(name) || packSizeOf(name)?.base
 function choose(matches, asked, shop, isFresh) {
   const lead = LEARNED_LEAD[asked.measure || asked.money ? 'withSize' : 'otherwise'];
   const thrift = asked.money || asked.rate ? 0 : THRIFT[asked.measure ? 'sameWeight' : 'otherwise'];
+  // The category that the best few names agree on, if they do.
+  const shelves = new Set(matches.slice(0, MOST_CHOICES / 2).map(({ record }) => record.category));
   let best = null;
   for (const match of matches) {
     const { record } = match;
@@ -69,6 +72,7 @@ function choose(matches, asked, shop, isFresh) {
       (match.isOtherThing || isFromElsewhere || (isFresh && (match.namesMore || isProcessed(record)))
         ? OTHER_THING_COST
         : 0) -
+      (shelves.size === 1 && !shelves.has(record.category) && !isWeighedOut(record) ? OTHER_SHELF_COST : 0) -
       (match.isUsual ? 0 : SIDELINE_COST);
     if (best && named + THRIFT.most - (isWeighedOut(record) ? MISFIT.weighedOut : 0) <= best.worth) continue;
     const quantity = quantityFor(record, asked, shop.usualQtyMilli(record.id));

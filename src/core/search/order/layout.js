@@ -24,6 +24,8 @@ const SPELLINGS = [
   [/\b(\d{1,2}):(00|15|30|45)\b/g, (_, hours, minutes) => Number(hours) + minutes / 60],
   [/((?:₹|\brs\.?) ?\d+),(\d{3})\b/g, '$1$2'],
   [/\/-/g, ' rs '],
+  // A row from a spreadsheet: "Milk, 2, L".
+  [/(\d), ?(?=(?:kgs?|gm?|l|ltr|ml|pcs|pkt) *(?:,|$))/gm, '$1 '],
   [/@/g, ' rate '],
   [/×|\*(?= ?\d)/g, ' x '],
   [/(\b(?:rs|kgs?|gms?|ltr?|pkts?|pcs?|nos?|dr|mr|doz)|रु|कि|ग्रा|ली)\./g, '$1 '],
