@@ -89,6 +89,7 @@ test('a purchase comes by the box, goes on the khata, and is corrected, part ret
   await expect(page.getByTestId('purchase')).toContainText('Total₹1,260.00');
   await expectAccessible(page);
   await button(page, 'Back').click();
+  await expect(page.getByTestId('supplier-balance')).toHaveText('₹774.00');
   await button(page, 'Pay supplier').click();
   await expect(field(page, 'Amount')).toHaveValue('774');
   await answer(page, 'Save');

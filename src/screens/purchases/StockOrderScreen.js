@@ -26,7 +26,10 @@ function StockOrder({ order, orders, navigation }) {
   const { catalogue, state } = useCatalogue();
   const [editingSupplier, setEditingSupplier] = useState(false);
   const [addedId, setAddedId] = useState(null);
-  const lines = state.loaded ? withProducts(order.lines, catalogue.get) : [];
+  // What is sent must be what the boxes show, even if the last key has not been stored yet.
+  const [typed, setTyped] = useState({});
+  const shown = order.lines.map((line) => ({ ...line, ...typed[line.productId] }));
+  const lines = state.loaded ? withProducts(shown, catalogue.get) : [];
   const actions = useOrderActions(order, lines, ({ qtyMilli, pack, product }) =>
     boughtText(t, inWholePacks(qtyMilli, pack), product.unit),
   );
@@ -34,6 +37,16 @@ function StockOrder({ order, orders, navigation }) {
   function add({ id }) {
     setAddedId(id);
     orders.addLine(order.id, id).catch(toast.fail);
+  }
+
+  function setQuantity(productId, qtyMilli) {
+    setTyped((held) => ({ ...held, [productId]: { qtyMilli: qtyMilli || null } }));
+    orders.setQuantity(order.id, productId, qtyMilli).catch(toast.fail);
+  }
+
+  function removeLine(productId) {
+    setTyped((held) => ({ ...held, [productId]: null }));
+    orders.removeLine(order.id, productId).catch(toast.fail);
   }
 
   function notesOn(line) {
@@ -61,8 +74,8 @@ function StockOrder({ order, orders, navigation }) {
       qtyMilli={line.qtyMilli}
       notes={notesOn(line)}
       justAdded={line.productId === addedId}
-      onChange={(qtyMilli) => orders.setQuantity(order.id, line.productId, qtyMilli).catch(toast.fail)}
-      onRemove={() => orders.removeLine(order.id, line.productId).catch(toast.fail)}
+      onChange={(qtyMilli) => setQuantity(line.productId, qtyMilli)}
+      onRemove={() => removeLine(line.productId)}
     />
   );
   const supplier = (
