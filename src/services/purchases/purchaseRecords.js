@@ -55,7 +55,7 @@ export async function savePurchase(tx, purchase) {
 }
 
 // When two devices correct one purchase, what only the loser changed must go back to what the winner says.
-export async function followCorrections(tx) {
+export async function followCorrections({ asTheApp: tx }) {
   for (const { firstId } of await tx.all('SELECT firstId FROM correctedPurchases')) {
     await follow(tx, await readPurchase(tx, firstId));
   }

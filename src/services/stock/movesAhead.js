@@ -39,7 +39,7 @@ async function redatePurchases(tx, nowMs) {
 
 // A count dated a year ahead by a wrong clock would swallow a year's sales. This gives it, and what was dated
 // after it, times that have passed, in the same order. Call it only when `nowMs` can be believed.
-export async function redateMovesAhead(tx, nowMs) {
+export async function redateMovesAhead({ asTheApp: tx }, nowMs) {
   await redatePurchases(tx, nowMs);
   const shelves = Object.values(groupBy(await tx.all(AHEAD, [nowMs + DAY_MS]), 'keptId'));
   if (shelves.length === 0) return;
