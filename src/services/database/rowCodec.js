@@ -28,12 +28,15 @@ export function decodeRow(table, record) {
 
 function encoderOf(table) {
   const names = namesOf(table);
-  const known = new Set(names);
+  const places = new Map(names.map((name, at) => [name, at]));
+  const blank = [...names, 'extra'].map(() => null);
   return (row) => {
-    let extra = null;
-    for (const name in row) if (!known.has(name)) extra = { ...extra, [name]: row[name] };
-    const values = names.map((name) => row[name]);
-    values.push(extra);
+    const values = blank.slice();
+    for (const name in row) {
+      const at = places.get(name);
+      if (at !== undefined) values[at] = row[name];
+      else values[names.length] = { ...values[names.length], [name]: row[name] };
+    }
     return values;
   };
 }
