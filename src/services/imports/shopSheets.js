@@ -48,7 +48,7 @@ const DOCUMENTS = {
   returns: {
     sheet: sales.RETURN_SHEET,
     table: 'returns',
-    query: `SELECT * FROM returns WHERE id ${IN_LIST} ORDER BY ${BY_DAY}`,
+    query: `SELECT * FROM returnsAsCorrected WHERE id ${IN_LIST} ORDER BY ${BY_DAY}`,
     decode: (record) => decodeRow('returns', record),
   },
   returnLines: {
