@@ -7,6 +7,7 @@ import { InputError } from '../InputError.js';
 import { formatQty, formatRupees } from '../money/format.js';
 import { amountFor, scale } from '../money/integers.js';
 import { toAsciiDigits } from '../money/parse.js';
+import { packKey } from '../products/packs.js';
 import { priceWithGst } from '../products/product.js';
 import { hasCheckDigit } from '../search/barcode.js';
 import { MEASURED_UNITS } from '../stock/units.js';
@@ -29,9 +30,29 @@ const IN_STORE_PREFIX = '04';
 // JsBarcode's letter for the mark that begins a GS1 code.
 const FNC1 = '\xcf';
 
-// The same on every device, so that two which label one product offline agree.
-export function assignedCode(productId, attempt) {
-  const number = parseInt(derivedId('label', `${productId}/${attempt}`).slice(-12), 16) % 1e10;
+// What a label names and prices: a product, or one of its packs, which is sold whole. Two devices may each have made
+// the same pack, so its `key` is not from its id. `contents` is its net quantity, where that is known.
+export function goodsOf(product, pack) {
+  if (!pack) return { ...product, key: product.id };
+  const { id: packId, factorMilli, salePricePaise, mrpPaise, barcodes } = pack;
+  const { unit } = product;
+  return {
+    ...product,
+    key: `${product.id}/${packKey(pack)}`,
+    // The pack comes first, since a sticker cuts a long name short.
+    name: `${pack.name} (${formatQty(factorMilli)} ${unit}): ${product.name}`,
+    unit: 'pack',
+    contents: netUnitsFor(product).includes(unit) ? { netMilli: factorMilli, netUnit: unit } : null,
+    packId,
+    salePricePaise,
+    mrpPaise,
+    barcodes,
+  };
+}
+
+// The same on every device, so that two which label the same goods offline agree.
+export function assignedCode(key, attempt) {
+  const number = parseInt(derivedId('label', `${key}/${attempt}`).slice(-12), 16) % 1e10;
   const body = IN_STORE_PREFIX + String(number).padStart(10, '0');
   return [...'0123456789'].map((digit) => body + digit).find(hasCheckDigit);
 }
@@ -121,8 +142,8 @@ function priceRows(label, { t, shop }) {
   ];
 }
 
-// A label is { product, spareCode, count, expiryDay, packing }. `packing` is null but for goods that the shop packs
-// itself: { netMilli, netUnit, packedDay, shelfDays }.
+// A label is { product, spareCode, count, expiryDay, packing }, its `product` being what goodsOf() gives.
+// `packing` is null but for goods that the shop packs itself: { netMilli, netUnit, packedDay, shelfDays }.
 export const labelSlip = (label, context) =>
   slip(
     text(label.product.name, { style: 'strong' }),

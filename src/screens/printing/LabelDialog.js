@@ -26,6 +26,7 @@ export function LabelDialog({ label, onChange, onClose }) {
       netUnit: units[0],
       packedDay: dates.today,
       fssai: letterhead.fssai,
+      ...label.product.contents,
       ...label.packing,
     },
     async onSave({ count, packed, fssai, ...packing }, edited) {

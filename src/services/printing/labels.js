@@ -1,21 +1,19 @@
 import sumBy from 'lodash/sumBy.js';
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
-import { MAX_LABELS, assignedCode, netUnitsFor, usableCode } from '../../core/receipt/labels.js';
+import { MAX_LABELS, assignedCode, goodsOf, netUnitsFor, usableCode } from '../../core/receipt/labels.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { createProducts } from '../products/products.js';
 
 const CHOSEN = 'labelItems';
 const tooMany = () => new InputError('printing.labels.tooMany', { most: MAX_LABELS });
-const packingKey = (productId) => `packing ${productId}`;
+const packingKey = ({ key }) => `packing ${key}`;
 
 export function createLabels({ store, clock, use }) {
   const catalogue = use(createCatalogue);
 
-  async function draftOf({ productId, count = 1, expiryDay = null }) {
-    const product = catalogue.get(productId);
-    if (!product) return null;
-    const last = await store.getLocal(packingKey(product.id));
+  async function draftOf(product, count, expiryDay) {
+    const last = await store.getLocal(packingKey(product));
     const isPacked = last && netUnitsFor(product).includes(last.netUnit);
     return {
       product,
@@ -26,15 +24,25 @@ export function createLabels({ store, clock, use }) {
     };
   }
 
-  async function spareCodeFor({ id }) {
+  // Its packs follow a product, with no label until the owner asks.
+  function draftsOf({ productId, count = 1, expiryDay = null }) {
+    const product = catalogue.get(productId);
+    if (!product) return [];
+    return [null, ...product.packs].map((pack) =>
+      draftOf(goodsOf(product, pack), pack ? 0 : count, expiryDay),
+    );
+  }
+
+  async function spareCodeFor({ key }) {
     for (let attempt = 0; ; attempt++) {
-      const code = assignedCode(id, attempt);
-      if ((await catalogue.readCode(code)).every(({ product }) => product.id === id)) return code;
+      const code = assignedCode(key, attempt);
+      const holders = await catalogue.readCode(code);
+      if (holders.every(({ product, pack }) => goodsOf(product, pack).key === key)) return code;
     }
   }
 
   return {
-    topics: [CHOSEN, 'products', 'productCodes'],
+    topics: [CHOSEN, 'products', 'productCodes', 'packs'],
 
     // Takes [{ productId, count, expiryDay }]. They are stored, since a whole delivery would not fit a page's address.
     async choose(items) {
@@ -46,17 +54,18 @@ export function createLabels({ store, clock, use }) {
     async read() {
       await catalogue.settled();
       const items = (await store.getLocal(CHOSEN)) ?? [];
-      return (await Promise.all(items.map(draftOf))).filter(Boolean);
+      return Promise.all(items.flatMap(draftsOf));
     },
 
     // Before any paper, so that no label exists whose code the counter doesn't know.
     async register(labels) {
       if (sumBy(labels, 'count') > MAX_LABELS) throw tooMany();
       for (const label of labels) {
-        if (!usableCode(label)) await use(createProducts).addCode(label.product.id, label.spareCode);
+        const { id, packId } = label.product;
+        if (!usableCode(label)) await use(createProducts).addCode(id, label.spareCode, { packId });
       }
       await store.write(async (tx) => {
-        for (const { product, packing } of labels) await tx.setLocal(packingKey(product.id), packing);
+        for (const { product, packing } of labels) await tx.setLocal(packingKey(product), packing);
       });
     },
   };

@@ -10,6 +10,7 @@ import { encodeSlip } from '../../core/receipt/escpos/encodeSlip.js';
 import { assignedCode, labelRules, labelSlip } from '../../core/receipt/labels.js';
 import { wordsOf } from '../../core/receipt/slip.js';
 import { createCatalogue } from '../products/catalogue.js';
+import { createProducts } from '../products/products.js';
 import { createLabels } from './labels.js';
 
 const CONTEXT = {
@@ -83,6 +84,38 @@ test('a repacked label declares all that it must, with GST inside the MRP, and i
     'FSSAI Lic. No. 11521998000123',
     `(01)0${assignedCode(product.id, 0)}(3103)000500`,
   ]);
+});
+
+test('a pack has a label of its own, which scans as that pack at its price', async (t) => {
+  const { shop, labels } = await setUp(t);
+  const packs = [{ name: 'Bag', factorMilli: 5000, ownPricePaise: 22500 }];
+  const { id } = await shop.addProduct({
+    name: 'Sugar',
+    unit: 'kg',
+    salePricePaise: 4800,
+    gstRateBp: 0,
+    barcode: '8901030865275',
+  });
+  await shop.use(createProducts).update(id, { packs });
+  await labels.choose([{ productId: id }]);
+  const [loose, bag] = await labels.read();
+  assert.deepEqual([loose.count, bag.count], [1, 0]);
+  assert.deepEqual(labelSlip(bag, CONTEXT).slice(0, 2).flatMap(wordsOf), [
+    'Bag (5 kg): Sugar',
+    'Our price',
+    '₹225.00',
+  ]);
+
+  for (const packing of [null, { ...packed(), ...bag.product.contents }]) {
+    await labels.register([{ ...bag, packing }]);
+    const paper = printOnPaper(
+      encodeSlip(labelSlip((await labels.read())[1], CONTEXT), { paperWidth: 58 }).bytes,
+    );
+    const [scan] = await readProductCodes(paper.toPng(readTypeface()));
+    const [{ pack, qtyMilli }] = await shop.use(createCatalogue).readCode(scan);
+    assert.deepEqual([pack.name, pack.barcodes, qtyMilli], ['Bag', [bag.spareCode], undefined]);
+    assert.equal(/Unit price +Rs.45.00\/kg/.test(paper.textLines()), Boolean(packing));
+  }
 });
 
 test('a code that another product has is never assigned, and too many labels are refused', async (t) => {
