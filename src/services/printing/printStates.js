@@ -24,9 +24,9 @@ export function forgetPrint(tx, id) {
 export async function readPrintState(reader, { id }) {
   const held = await reader.row('printStates', id);
   if (held) return held.state;
-  const last = await reader.getLocal('lastUntrackedBill');
-  const isUntracked =
-    last && (await reader.first('SELECT 1 FROM bills WHERE id = ? AND rowid <= ?', [id, last]));
+  // Only a bill from a version that kept no print states lacks this field, on whichever device it is read.
+  // Taking it as printed can't make a second original.
+  const isUntracked = await reader.first('SELECT 1 FROM bills WHERE id = ? AND duesPaidPaise IS NULL', [id]);
   return isUntracked ? 'sent' : 'never';
 }
 

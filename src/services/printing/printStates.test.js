@@ -10,15 +10,20 @@ import { readPrintState, savePrintState } from './printStates.js';
 
 const RELEASED = new URL('../../../test/device/releases/1.0.0-ae4bcf3/shop.db', import.meta.url);
 
-test('bills from before an upgrade count as printed, and a new one does not, whatever its date', async () => {
+test('bills from before an upgrade count as printed on any device, and a new one does not, whatever its date', async () => {
   const shop = await openTestShop({ database: openNodeDatabase(readFileSync(RELEASED)) });
   const earlier = await shop.store.rows('bills');
   shop.clock.set(earlier[0].createdAt - 1000);
   const bill = await shop.sell([
     { product: await shop.addProduct({ name: 'Pen', salePricePaise: 500, gstRateBp: 0 }) },
   ]);
-  for (const each of earlier) assert.equal(await readPrintState(shop.store, each), 'sent');
-  assert.equal(await readPrintState(shop.store, bill), 'never');
+  const added = await openTestShop();
+  const pulled = await shop.store.rows('bills');
+  await added.store.write((tx) => tx.merge('bills', pulled));
+  for (const { store } of [shop, added]) {
+    for (const each of earlier) assert.equal(await readPrintState(store, each), 'sent');
+    assert.equal(await readPrintState(store, bill), 'never');
+  }
 });
 
 test('a print state and the logo reach the shop’s other device', async (t) => {
