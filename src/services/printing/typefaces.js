@@ -4,8 +4,10 @@ import { PrintError } from '../../core/receipt/printers.js';
 // What users type that reaches paper.
 const PRINTED_FIELDS = {
   shops: ['name', 'address', 'footer'],
-  products: ['name'],
+  products: ['name', 'unit'],
+  packs: ['name'],
   customers: ['name', 'address'],
+  suppliers: ['name'],
 };
 
 const WORDS_IN_OTHER_SCRIPTS = `SELECT group_concat(words, '') AS words FROM (${Object.entries(PRINTED_FIELDS)
