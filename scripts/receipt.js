@@ -8,7 +8,7 @@ import { billFrom, slipFor } from '../test/support/receipts.js';
 import { readTypeface } from '../test/support/receiptFont.js';
 
 const USAGE = `Usage: npm run receipt -- --bill BILL.json --out FILE [--language en|hi] [--width 58|80]
-         [--logo FILE.png] [--reprint] [--whole-lines] [--as-image] [--older-images] [--cut]
+         [--logo FILE.png] [--reprint] [--inset-words] [--as-image] [--older-images] [--cut]
 docs/printing.md describes BILL.json.`;
 
 const flag = { type: 'boolean', default: false };
@@ -22,7 +22,7 @@ function readOptions() {
       width: { type: 'string', default: '58' },
       logo: { type: 'string' },
       reprint: flag,
-      'whole-lines': flag,
+      'inset-words': flag,
       'as-image': flag,
       'older-images': flag,
       cut: flag,
@@ -44,7 +44,7 @@ function main() {
     {
       typeface: readTypeface(),
       paperWidth,
-      wholeLines: options['whole-lines'],
+      insetWords: options['inset-words'],
       asImage: options['as-image'],
       olderImages: options['older-images'],
       cut: options.cut,

@@ -102,7 +102,7 @@ test('any text at all makes paper that a strict printer accepts', () => {
     paperWidth: fc.constantFrom(58, 80),
     asImage: fc.boolean(),
     olderImages: fc.boolean(),
-    wholeLines: fc.boolean(),
+    insetWords: fc.boolean(),
   });
   fc.assert(
     fc.property(words, words, options, (a, b, chosen) => {
@@ -153,21 +153,33 @@ for (const [columns, options] of [
   });
 }
 
-test('Hindi labels stand in the line of their amounts, which keep their column', () => {
-  const paper = print(slip(pair('टैक्स योग्य रकम', '45.71'), pair('CGST', '1.14')));
+test('by default no image needs ESC *, which some common printers garble', () => {
+  const bill = billOf(linesNamed(HINDI_NAMES), { paidBy: 'credit', customerName: 'सुनीता' });
+  const rows = slipFor(bill, { language: 'hi' });
+  assert.deepEqual(print(rows, { knowsStripes: false }).looks(), print(rows).looks());
+  assert.throws(() => print(rows, { knowsStripes: false, insetWords: true }), /no ESC \*/);
+});
+
+test('inset Hindi labels stand in the line of their amounts, which keep their column', () => {
+  const paper = print(slip(pair('टैक्स योग्य रकम', '45.71'), pair('CGST', '1.14')), { insetWords: true });
   assert.deepEqual(paper.textLines(), ['45.71'.padStart(32), `CGST${'1.14'.padStart(28)}`]);
   const [label, amount] = paper.marks;
   assert.deepEqual([label.left, label.height, label.y], [0, 24, amount.y]);
-  assert.deepEqual(print(slip(pair('नकद', '45.71')), { wholeLines: true }).textLines(), []);
 });
 
 test('words of every script print with nothing missing, and with no dot cut off inside a line of text', () => {
   for (const word of [...Object.values(INDIAN_WORDS), ...HINDI_NAMES].join(' ').match(/[^ -~]+/g)) {
     assert.deepEqual(encode(slip(text(word))).missing, [], word);
-    const inkedRows = new Set(inkOf(print(slip(text(word)))).map((dot) => dot.split(',')[1])).size;
+    const inkedRows = (options) =>
+      new Set(inkOf(print(slip(text(word)), options)).map((dot) => dot.split(',')[1])).size;
     const rowsAt = (size) =>
       new Set(typeface.draw(word, size).flatMap(({ runs, y }) => runs.map((run) => y + run.y))).size;
-    assert.equal(inkedRows, rowsAt(insetFor([word], { style: 'plain', typeface })?.size ?? 25), word);
+    assert.equal(inkedRows(), rowsAt(25), word);
+    assert.equal(
+      inkedRows({ insetWords: true }),
+      rowsAt(insetFor([word], { style: 'plain', typeface })?.size ?? 25),
+      word,
+    );
   }
 });
 

@@ -1,25 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { encodeSlip, paperDotsFor } from '../../src/core/receipt/escpos/encodeSlip.js';
-import { pair, slip, text } from '../../src/core/receipt/slip.js';
+import { slip, text } from '../../src/core/receipt/slip.js';
 import { createPrinterPort } from '../../src/services/printing/printerPort.js';
 import { LINKS } from '../fakes/printer/everyLink.js';
 import { createThermalPrinter, printOnPaper } from '../fakes/printer/thermalPrinter.js';
 import { readTypeface } from '../support/receiptFont.js';
 
-const ROWS = slip(text('घी', { style: 'strong' }), text('नकद 5'), pair('Tea', '5'));
+// Each byte costs two prints, so these are the fewest dots that use every command.
+const ROWS = slip(text('र'), text('5', { style: 'strong' }));
 const SETTINGS = [
   {},
   { slow: true },
   { asImage: true },
-  { wholeLines: true },
+  { insetWords: true },
   { olderImages: true },
   { narrowHead: true },
   { cut: true, copies: 2 },
   { openDrawer: true },
 ];
-// The usual settings lose power at every byte, and the others at this many places.
-const PLACES = 12;
 
 for (const [name, linkTo] of Object.entries(LINKS)) {
   test(`${name}: power lost at any byte is reported, and the next print is whole, with each width and setting`, async (t) => {
@@ -36,8 +35,7 @@ for (const [name, linkTo] of Object.entries(LINKS)) {
       const port = createPrinterPort({ links: { ...links, sleep } });
       const print = async (onBegin) => (await port.printBytes(id, bytes, { ...options, onBegin })).printed;
 
-      const step = Object.keys(options).length === 1 ? 1 : Math.ceil(bytes.length / PLACES);
-      for (let at = 0; at <= bytes.length; at += step) {
+      for (let at = 0; at <= bytes.length; at++) {
         const where = `byte ${at} with ${JSON.stringify(options)}`;
         await assert.rejects(
           print(() => (printer.powerLeftBytes = at)),

@@ -200,10 +200,7 @@ export const printing = {
     cut: { title: 'Cut the paper', hint: 'For printers with a cutter' },
     cashDrawer: { title: 'Open the cash drawer', hint: 'When a new bill takes cash' },
     slow: { title: 'Slow printer', hint: 'If long bills stop or turn to garbage' },
-    wholeLines: {
-      title: 'Hindi lines as images',
-      hint: 'If Hindi words are missing, or not on their amount’s line',
-    },
+    insetWords: { title: 'Send Hindi faster', hint: 'Not every printer can. Check with the test page' },
     asImage: { title: 'Print as image', hint: 'If English letters or columns come out wrong' },
     olderImages: {
       title: 'Older image command',

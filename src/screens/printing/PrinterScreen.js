@@ -120,7 +120,7 @@ export function PrinterScreen() {
         {direct ? (
           <ChipsField label={t('printing.settings.copies')} options={COPIES} {...field('copies')} />
         ) : null}
-        {(direct ? ['autoPrint', 'cut', 'cashDrawer'] : ['autoPrint']).map(toggle)}
+        {(direct ? ['autoPrint', 'cut', 'cashDrawer', 'insetWords'] : ['autoPrint']).map(toggle)}
       </Card>
       <Logo />
       {direct ? (
@@ -128,7 +128,7 @@ export function PrinterScreen() {
           <Text role="heading" aria-level={2} variant="section">
             {t('printing.settings.trouble')}
           </Text>
-          {['slow', 'wholeLines', 'olderImages', 'asImage'].map(toggle)}
+          {['slow', 'olderImages', 'asImage'].map(toggle)}
           {settings.paperWidth === 80 ? toggle('narrowHead') : null}
         </Card>
       ) : null}

@@ -6,7 +6,7 @@ const DEFAULTS = {
   cashDrawer: false,
   slow: false,
   asImage: false,
-  wholeLines: false,
+  insetWords: false,
   olderImages: false,
   narrowHead: false,
 };

@@ -4,7 +4,7 @@ const FRESH = { text: '', bold: false, tall: false, wide: false, spacing: DEFAUL
 const bitAt = (data, at, bit) => (data[at] & (0x80 >> bit)) !== 0;
 
 // Carries out commands. `marks` is what is on the paper from the top, and `faults` what a printer would garble.
-export function createPaperRoll(widthDots) {
+export function createPaperRoll({ widthDots, knowsStripes }) {
   const roll = { widthDots, marks: [], faults: [], cuts: 0, drawerPulses: 0, lengthDots: 0 };
   // Printers sold in India often start in a Chinese mode.
   let state = { ...FRESH, chinese: true };
@@ -64,6 +64,7 @@ export function createPaperRoll(widthDots) {
     },
 
     stripe({ head, data }) {
+      check(knowsStripes, 'this printer has no ESC *');
       check(head[2] === 33 && data.length > 0, 'a malformed stripe');
       const [left, width] = [state.text.length * cellDots(), data.length / 3];
       check(left + width <= widthDots, 'a stripe wider than the paper');

@@ -23,7 +23,10 @@ const PREFIXES = [0x10, 0x1b, 0x1c, 0x1d];
 export function readCommand(bytes) {
   const [first] = bytes;
   if (first === undefined) return null;
-  if (first === 0) return { name: 'nothing', length: 1 };
+  if (first === 0) {
+    const end = bytes.findIndex((byte) => byte !== 0);
+    return { name: 'nothing', length: end < 0 ? bytes.length : end };
+  }
   if (first === 0x0a) return { name: 'newLine', length: 1 };
   if (first >= 0x20 && first < 0x7f) return { name: 'letter', length: 1, head: [first] };
   if (!PREFIXES.includes(first)) return { name: 'unknown', length: 1, head: [first] };

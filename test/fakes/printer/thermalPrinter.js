@@ -14,8 +14,9 @@ export function createThermalPrinter({
   dotsPerSecond = 400,
   maxWriteBytes = Infinity,
   answersStatus = true,
+  knowsStripes = true,
 } = {}) {
-  const paper = createPaperRoll(widthDots);
+  const paper = createPaperRoll({ widthDots, knowsStripes });
   const printer = {
     paper,
     maxWriteBytes,
@@ -54,7 +55,8 @@ export function createThermalPrinter({
       if (lastTwo[0] === 0x10 && lastTwo[1] === 0x04 && byte === 4 && answersStatus) {
         link?.onBytes(Uint8Array.of(printer.paperLeftDots > 0 ? STATUS.ready : STATUS.paperOut));
       }
-      lastTwo = [lastTwo[1], byte];
+      lastTwo[0] = lastTwo[1];
+      lastTwo[1] = byte;
     }
   }
 

@@ -7,6 +7,7 @@ export function sampleJobs(typeface) {
   const bill = billFrom({ shop: GST_SHOP, lines, paidBy: 'credit', customerName: 'सुनीता' });
   return [
     { language: 'hi', paperWidth: 58 },
+    { language: 'hi', paperWidth: 58, insetWords: true },
     { language: 'en', paperWidth: 80, asImage: true, olderImages: true },
   ].map((options) => Array.from(encodeSlip(slipFor(bill, options), { typeface, ...options }).bytes));
 }

@@ -17,7 +17,7 @@ const DASH = { everyDots: 12, lengthDots: 8, gapDots: 10 };
 // `drawsWhole` keeps our letters at their full size, where an inset would shrink them to the printer's line.
 function penFor(texts, style, paper, drawsWhole = false) {
   const spelt = texts.every(printerCanSpell);
-  const inset = !spelt && !drawsWhole && !paper.wholeLines && insetFor(texts, { style, ...paper });
+  const inset = !spelt && !drawsWhole && paper.insetWords && insetFor(texts, { style, ...paper });
   if (paper.asImage || !(spelt || inset)) return imagePen({ style, ...paper });
   const widePen = printerPen({ style, wide: true, inset });
   const fitsWide = style === 'large' && widePen.measure(texts.join(' ')) <= paper.paperDots;
@@ -122,7 +122,7 @@ export const needsTypeface = (slip, { asImage }) => asImage || !slip.flatMap(wor
 
 // Lines of text for the printer's own font, and images for all that it can't spell.
 // Letters that our fonts lack too are left as "…" and listed in `missing`, so that the owner can be told.
-export function layOutPaper(slip, { paperDots, asImage, wholeLines, typeface }) {
+export function layOutPaper(slip, { paperDots, asImage, insetWords, typeface }) {
   const missing = new Set();
   function withoutMissing(text) {
     if (printerCanSpell(text)) return text;
@@ -133,7 +133,7 @@ export function layOutPaper(slip, { paperDots, asImage, wholeLines, typeface }) 
     });
     return letters.join('').replace(/…+/g, '…');
   }
-  const paper = { paperDots, asImage, wholeLines, typeface };
+  const paper = { paperDots, asImage, insetWords, typeface };
   const lines = slip.flatMap((row) => linesOf(rewordRow(row, withoutMissing), paper));
   return { lines, missing: [...missing] };
 }

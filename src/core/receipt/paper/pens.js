@@ -54,7 +54,7 @@ export function insetFor(texts, { style, typeface }) {
 }
 
 // The printer's own letters. With an `inset`, other words stand among them as small pictures of whole cells,
-// which takes a quarter of the bytes of a picture of the line.
+// which takes a quarter of the bytes of a picture of the line. They need ESC *, which some printers garble.
 export function printerPen({ style, wide = false, inset }) {
   const cellDots = wide ? 2 * CELL_DOTS : CELL_DOTS;
   const split = (text) => (inset ? runsOf(text) : [{ text }]);
