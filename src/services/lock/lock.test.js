@@ -78,6 +78,7 @@ test('a locked device follows a purchase corrected elsewhere, and notes its pape
   const { shop, product, owner, clock } = await openLocked();
   const phone = await openTestShop({ shop: null, deviceCode: 'B2', clock });
   await exchangeRows(shop, phone);
+  await phone.use(createOwnerPin).unlock({ pin: PIN });
   const purchase = await buy(phone, [[product, 10, 80]], { paidMode: 'cash', paidPaise: 80000 });
   await correct(phone, purchase, { 0: { qtyMilli: 20_000, exactRatePaise: 4000 } });
   await exchangeRows(phone, shop);
