@@ -1,9 +1,8 @@
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import { required, typed } from '../forms/rules.js';
-import { InputError } from '../InputError.js';
 import { scale, sumOf } from '../money/integers.js';
-import { toAsciiDigits } from '../money/parse.js';
+import { isHsn, parseHsn } from '../products/productRules.js';
 
 export const TAX_FIELDS = ['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise'];
 
@@ -17,16 +16,7 @@ export const groupsOf = (rows, ...fields) =>
 
 export const isUnderGst = ({ taxMode }) => taxMode !== 'none';
 
-const isHsn = (code) => /^(\d\d){2,4}$/.test(code);
-
-export const hsnRules = {
-  hsn: required(
-    typed((text) => {
-      if (!isHsn(toAsciiDigits(text))) throw new InputError('accountant.badHsn');
-      return toAsciiDigits(text);
-    }),
-  ),
-};
+export const hsnRules = { hsn: required(typed(parseHsn)) };
 
 // How goods that bore no tax may be reported, the default first. A composition shop's bills hold no rates, so there
 // the product's present rate decides.

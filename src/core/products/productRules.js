@@ -1,5 +1,15 @@
-import { aboveZero, amount, checked, chosen, quantity, required, text, typed } from '../forms/rules.js';
-import { withoutGst } from '../gst/rates.js';
+import {
+  aboveZero,
+  amount,
+  checked,
+  chosen,
+  quantity,
+  readForm,
+  required,
+  text,
+  typed,
+} from '../forms/rules.js';
+import { costWithoutGst } from '../gst/costTax.js';
 import { InputError } from '../InputError.js';
 import { formatRupeesShort } from '../money/format.js';
 import { toAsciiDigits } from '../money/parse.js';
@@ -27,7 +37,7 @@ export function parseBarcode(typedCode) {
 
 export const isHsn = (code) => /^(\d\d){2,4}$/.test(code);
 
-function parseHsn(typedCode) {
+export function parseHsn(typedCode) {
   const code = toAsciiDigits(typedCode).replace(/[ .]/g, '');
   if (!isHsn(code)) throw new InputError('products.badHsn');
   return code;
@@ -97,13 +107,19 @@ export const shortProductRules = (gstCharged) => ({
   barcode: typed(parseBarcode),
 });
 
+// What a product's form says so far about its tax.
+export const goodsAsTyped = (form) => ({
+  ...form,
+  mrpPaise: readForm({ mrpPaise: amount() }, form).values.mrpPaise,
+});
+
 // A supplier's bill may show the cost with GST, which a shop that charges GST gets back.
-export const costRule = (gstCharged) => ({
+const costRule = (gstCharged) => ({
   ...amount(),
   read(input, form) {
     const paise = amount().read(input);
     const hasGst = paise != null && gstCharged && form.costIncludesGst;
-    return hasGst ? withoutGst(paise, form.gstRateBp ?? 0) : paise;
+    return hasGst ? Math.round(costWithoutGst(paise, goodsAsTyped(form))) : paise;
   },
 });
 

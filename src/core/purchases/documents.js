@@ -11,7 +11,7 @@ const NO_SUPPLIER = 'no-supplier';
 const LINE_FIELDS = [
   ...['qtyMilli', 'pack', 'freeMilli', 'exactRatePaise', 'costIncludesGst', 'gstRateBp', 'expiryDay'],
   ...['lineDiscountPaise', 'lineDiscountBp', 'amountPaise', 'discountPaise'],
-  ...['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise', 'payablePaise'],
+  ...['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise', 'payablePaise', 'taxMrpPaise'],
 ];
 
 // A priced line as its purchase keeps it, whatever becomes of the product.

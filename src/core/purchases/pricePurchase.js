@@ -1,11 +1,12 @@
 import pick from 'lodash/pick.js';
 import { priceBill } from '../billing/priceBill.js';
 import { chargesGst } from '../gst/rates.js';
+import { taxBasisOf } from '../gst/taxBasis.js';
 import { InputError } from '../InputError.js';
 import { formatQty, formatRupees } from '../money/format.js';
 import { sumOf } from '../money/integers.js';
 import { MAX_PAISE, MAX_QTY_MILLI } from '../money/parse.js';
-import { factorOf, receivedMilli } from './packs.js';
+import { boughtMilli, factorOf, receivedMilli } from './packs.js';
 
 export const MAX_PURCHASE_LINES = 300;
 
@@ -42,6 +43,36 @@ const asBillLine = (line) => ({
   lineDiscountBp: line.lineDiscountBp,
 });
 
+// The MRP of one base unit, where the supplier's GST is worked out from it: 0 if it is not known, and null for other
+// goods. A saved line keeps its own, unless a new MRP comes with it.
+export function taxMrpOf({ product = {}, prices, pack, gstRateBp, taxMrpPaise }) {
+  const taxBasis = taxMrpPaise ? 'mrp' : product.taxBasis;
+  if (taxBasisOf({ hsn: product.hsn, taxBasis, gstRateBp }) !== 'mrp') return null;
+  const sold = product.packs?.find(({ factorMilli }) => factorMilli === pack?.factorMilli);
+  const heldPaise = sold?.ownMrpPaise ? (sold.ownMrpPaise * 1000) / sold.factorMilli : product.mrpPaise;
+  return prices?.mrpPaise || taxMrpPaise || heldPaise || 0;
+}
+
+// Goods that came free, or for less than that tax, were not billed this way.
+function taxedOnMrp(line, priced, taxMode) {
+  const taxMrpPaise = taxMode === 'none' ? null : taxMrpOf(line);
+  const netPaise = priced.amountPaise - priced.discountPaise;
+  if (!taxMrpPaise || netPaise === 0) return { taxMrpPaise: null };
+  const mrpPaise = Math.min(Math.round((taxMrpPaise * boughtMilli(line)) / 1000), MAX_PAISE);
+  const atMrp = {
+    qtyMilli: 1000,
+    unitPricePaise: mrpPaise,
+    mrpPaise,
+    gstRateBp: line.gstRateBp,
+    taxedOnMrp: true,
+  };
+  const taxes = pick(priceBill({ lines: [atMrp], taxMode }), TAXES);
+  const taxPaise = mrpPaise - taxes.taxablePaise;
+  const taxablePaise = line.costIncludesGst ? netPaise - taxPaise : netPaise;
+  if (taxablePaise < 0) return { taxMrpPaise: null };
+  return { ...taxes, taxablePaise, payablePaise: taxablePaise + taxPaise, taxMrpPaise };
+}
+
 // A supplier's bill is priced as ours are, but not rounded: what its typed total has beyond the goods is `otherPaise`.
 // A line's `valuePaise` goes into stock. It is without GST in a shop that gets that back, and null with no rate.
 export function pricePurchase(purchase, shop, supplier) {
@@ -52,17 +83,19 @@ export function pricePurchase(purchase, shop, supplier) {
     taxMode,
   });
   const lines = purchase.lines.map((line, at) => {
-    const priced = pick(bill.lines[at], ['amountPaise', 'discountPaise', ...TAXES, 'payablePaise']);
+    const onPrice = pick(bill.lines[at], ['amountPaise', 'discountPaise', ...TAXES, 'payablePaise']);
+    const priced = { ...onPrice, ...taxedOnMrp(line, onPrice, taxMode) };
     const valuePaise = chargesGst(shop) ? priced.taxablePaise : priced.payablePaise;
     return { ...line, ...priced, valuePaise: line.exactRatePaise == null ? null : valuePaise };
   });
+  const taxes = Object.fromEntries(TAXES.map((name) => [name, sumOf(lines, name)]));
   const totalPaise = purchase.billTotalPaise ?? sumOf(lines, 'payablePaise');
   return {
     lines,
     taxMode,
-    ...pick(bill, TAXES),
+    ...taxes,
     billDiscountPaise: bill.discountPaise - sumOf(bill.lines, 'lineDiscountPaise'),
-    otherPaise: TAXES.reduce((rest, name) => rest - bill[name], totalPaise),
+    otherPaise: TAXES.reduce((rest, name) => rest - taxes[name], totalPaise),
     totalPaise,
   };
 }

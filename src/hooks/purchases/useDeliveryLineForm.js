@@ -2,12 +2,19 @@ import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 import { useState } from 'react';
 import { readForm, showForm } from '../../core/forms/rules.js';
+import { costWithGst, costWithoutGst } from '../../core/gst/costTax.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { MAX_PAISE } from '../../core/money/parse.js';
 import { marginOf } from '../../core/purchases/margin.js';
-import { factorOf, packsOf } from '../../core/purchases/packs.js';
-import { amountOf, checkLimits, pricePurchase, unitCostOf } from '../../core/purchases/pricePurchase.js';
+import { factorOf, packsOf, rateIn } from '../../core/purchases/packs.js';
+import {
+  amountOf,
+  checkLimits,
+  pricePurchase,
+  taxMrpOf,
+  unitCostOf,
+} from '../../core/purchases/pricePurchase.js';
 import { deliveryLineRules, OTHER_PACK } from '../../core/purchases/purchaseRules.js';
 import { createDelivery } from '../../services/purchases/delivery.js';
 import { useFormValue } from '../common/useForm.js';
@@ -17,19 +24,27 @@ import { useLineDialogForm } from '../stock/useLineDialog.js';
 
 const PRICES = ['salePricePaise', 'mrpPaise'];
 
-const taxIn = ({ costIncludesGst, gstRateBp }) => (costIncludesGst ? 10000 + gstRateBp : 10000);
-
 // The rate follows whichever of rate and amount the owner typed last. Until then it is the one that the form opened
 // with, which means the same cost whatever pack it is shown in, and with GST or without.
-function exactRateOf(values, opened, typedLast) {
+function exactRateOf(values, opened, typedLast, product) {
   if (typedLast === 'ratePaise') return values.ratePaise ?? null;
   if (typedLast === 'amountPaise') {
     return values.amountPaise == null || !values.qtyMilli
       ? null
       : (values.amountPaise * 1000) / values.qtyMilli;
   }
-  const change = (factorOf(values.pack) * taxIn(values)) / (factorOf(opened.pack) * taxIn(opened));
-  return opened.exactRatePaise && opened.exactRatePaise * change;
+  if (!opened.exactRatePaise) return opened.exactRatePaise;
+  const goods = ({ gstRateBp }) => ({
+    ...product,
+    gstRateBp,
+    mrpPaise: (taxMrpOf({ ...opened, product, gstRateBp }) * factorOf(opened.pack)) / 1000,
+  });
+  const isAsOpened =
+    values.costIncludesGst === Boolean(opened.costIncludesGst) && values.gstRateBp === opened.gstRateBp;
+  let { exactRatePaise } = opened;
+  if (!isAsOpened && opened.costIncludesGst) exactRatePaise = costWithoutGst(exactRatePaise, goods(opened));
+  if (!isAsOpened && values.costIncludesGst) exactRatePaise = costWithGst(exactRatePaise, goods(values));
+  return rateIn(values.pack, { ...opened, exactRatePaise });
 }
 
 const costFieldsOf = (line) => ({
@@ -59,7 +74,7 @@ export function useDeliveryLineForm({ ref, product, line, usual, untaxed, onSave
       id: line?.id,
       productId: line?.productId ?? product.id,
       pack,
-      exactRatePaise: exactRateOf({ ...values, pack }, opened, typedLast),
+      exactRatePaise: exactRateOf({ ...values, pack }, opened, typedLast, product),
       lineDiscountBp: values.isPercent ? values.discount : null,
       lineDiscountPaise: values.isPercent ? null : values.discount,
       prices: values.keepsOldPrice && 'mrpPaise' in prices ? { ...prices, keepsOldPrice: true } : prices,
@@ -94,7 +109,7 @@ export function useDeliveryLineForm({ ref, product, line, usual, untaxed, onSave
     const leader = name in costFieldsOf(opened) ? name : typedLast;
     setTypedLast(leader);
     const next = readForm(deliveryLineRules, { ...typed, [name]: input }).values;
-    const exactRatePaise = exactRateOf({ ...next, pack: lineOf(next).pack }, opened, leader);
+    const exactRatePaise = exactRateOf({ ...next, pack: lineOf(next).pack }, opened, leader, product);
     const shown = showForm(deliveryLineRules, costFieldsOf({ ...next, exactRatePaise }));
     for (const other of ['ratePaise', 'amountPaise']) if (other !== leader) form.set(other, shown[other]);
   }
@@ -103,7 +118,9 @@ export function useDeliveryLineForm({ ref, product, line, usual, untaxed, onSave
 
   // Of one unit until there is a quantity, and none while a figure is out of bounds.
   function margin() {
-    const lines = [{ ...typedLine, qtyMilli: typedLine.qtyMilli ?? 1000 }];
+    const lines = [
+      { ...typedLine, product, taxMrpPaise: line?.taxMrpPaise, qtyMilli: typedLine.qtyMilli ?? 1000 },
+    ];
     try {
       checkLimits(lines);
     } catch {

@@ -17,7 +17,6 @@ export const accountant = {
   },
   showMore: 'Show more',
   hsnHint: 'It is on your supplier’s bill. Saved bills stay as they are',
-  badHsn: 'An HSN has 4, 6 or 8 digits',
   contents: 'In the file',
   tax: 'GST on sales',
   holdsGstr1:

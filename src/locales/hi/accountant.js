@@ -16,7 +16,6 @@ export const accountant = {
   },
   showMore: 'और दिखाएँ',
   hsnHint: 'यह सप्लायर के बिल पर लिखा होता है। बने हुए बिल नहीं बदलेंगे',
-  badHsn: 'HSN में 4, 6 या 8 अंक होते हैं',
   contents: 'फ़ाइल में',
   tax: 'बिक्री पर GST',
   holdsGstr1:

@@ -5,8 +5,9 @@ import { Button } from '../../components/common/Button.js';
 import { FormField } from '../../components/common/FormField.js';
 import { Row } from '../../components/common/Layout.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
-import { withGst } from '../../core/gst/rates.js';
+import { costWithGst } from '../../core/gst/costTax.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
+import { goodsAsTyped } from '../../core/products/productRules.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { unitText } from '../../utils/quantityText.js';
@@ -46,11 +47,9 @@ export function PriceFields({ form }) {
 // A cost that the form came with is without GST. While the owner leaves it alone, the switch and the rate change
 // how it is shown, and never what it is.
 function useHeldCost(form, heldPaise) {
-  const typed = useFormValue(form, 'costPaise');
-  const includesGst = useFormValue(form, 'costIncludesGst');
-  const gstRateBp = useFormValue(form, 'gstRateBp') ?? 0;
-  const wanted =
-    heldPaise == null ? null : plainAmount(includesGst ? withGst(heldPaise, gstRateBp) : heldPaise);
+  const { costPaise: typed, costIncludesGst, ...others } = useFormValue(form);
+  const asAsked = (paise) => (costIncludesGst ? Math.round(costWithGst(paise, goodsAsTyped(others))) : paise);
+  const wanted = heldPaise == null ? null : plainAmount(asAsked(heldPaise));
   const shown = useRef(wanted);
   const show = useEffectEvent((text) => {
     if (text !== shown.current && typed === shown.current) form.set('costPaise', text ?? '');

@@ -16,7 +16,7 @@ import {
 import { firstVersion, frozenLine, nextVersion } from '../../core/purchases/documents.js';
 import { marginOf } from '../../core/purchases/margin.js';
 import { asPack, boughtMilli, withQuantity } from '../../core/purchases/packs.js';
-import { checkLimits, pricePurchase, unitCostOf } from '../../core/purchases/pricePurchase.js';
+import { checkLimits, pricePurchase, taxMrpOf, unitCostOf } from '../../core/purchases/pricePurchase.js';
 import { lineOf } from '../../core/stock/lines.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { savePrices } from '../products/prices.js';
@@ -51,6 +51,10 @@ function checkPrices({ product, prices }, gstCharged) {
 
 // As { product, prices }. A file may give a product several lines, and it has one price.
 function checkedPrices({ lines, gstCharged }) {
+  const noMrp = lines.find(
+    (line) => !line.product.deleted && line.cgstPaise + line.igstPaise > 0 && taxMrpOf(line) === 0,
+  );
+  if (noMrp) throw new InputError('billing.refused.noMrp', { name: noMrp.product.name });
   const repriced = lines.filter(({ product, prices }) => !product.deleted && Object.keys(prices).length > 0);
   const changes = Object.values(groupBy(repriced, 'product.id')).map((same) => ({
     product: same[0].product,

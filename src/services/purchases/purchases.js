@@ -1,10 +1,12 @@
 import groupBy from 'lodash/groupBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { businessDay } from '../../core/calendar/businessDay.js';
+import { costWithGst } from '../../core/gst/costTax.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
 import { formatQty } from '../../core/money/format.js';
 import { arrivalsOf, firstVersion, frozenLine, nextVersion } from '../../core/purchases/documents.js';
+import { boughtMilli } from '../../core/purchases/packs.js';
 import { amountOf, checkLimits, pricePurchase } from '../../core/purchases/pricePurchase.js';
 import { lineOf } from '../../core/stock/lines.js';
 import { dateMove } from '../../core/stock/moves.js';
@@ -28,6 +30,8 @@ const returnTerms = (lines) => ({
   product: { id: lines[0].productId, name: lines[0].name, unit: lines[0].unit, hsn: lines[0].hsn },
   gstRateBp: lines.some((line) => line.cgstPaise + line.igstPaise > 0) ? lines[0].gstRateBp : 0,
   exactRatePaise: (sumBy(lines, 'payablePaise') * 1000) / sumBy(lines, 'receivedMilli'),
+  taxMrpPaise:
+    sumBy(lines, (line) => (line.taxMrpPaise ?? 0) * boughtMilli(line)) / sumBy(lines, 'receivedMilli'),
 });
 
 async function readReturnable(reader, purchase) {
@@ -66,7 +70,8 @@ export function createPurchases({ store, clock, newId, use }) {
     if (paid) return { ...returnTerms([paid]), productId, product };
     const gstRateBp = (chargesGst(await shopProfile.read(reader)) && product.gstRateBp) || 0;
     const { exactCostPaise } = (await readStock(reader, [productId])).get(productId);
-    return { productId, product, gstRateBp, exactRatePaise: (exactCostPaise ?? 0) * (1 + gstRateBp / 10000) };
+    const exactRatePaise = costWithGst(exactCostPaise ?? 0, { ...product, gstRateBp });
+    return { productId, product, gstRateBp, exactRatePaise };
   }
 
   async function linesToReturn(tx, quantities, against, supplierId) {

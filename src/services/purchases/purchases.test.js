@@ -217,3 +217,27 @@ test('a correction leaves untracked a product that the owner has stopped trackin
   await correct(shop, purchase, [{ exactRatePaise: 9000 }]);
   assert.equal((await shownProduct(shop, oil.id)).tracked, false);
 });
+
+test('a supplier’s GST on tobacco is worked out from the MRP, and goes back as it came', async () => {
+  const shop = await openTestShop({ shop: { gstRegistered: true } });
+  const tobacco = { salePricePaise: 9500, gstRateBp: 4000, hsn: '2402', stockMilli: 0 };
+  const [kings, loose] = await shop.addProducts([
+    { ...tobacco, name: 'Kings', mrpPaise: 10_000 },
+    { ...tobacco, name: 'Unmarked' },
+  ]);
+  const figuresOf = ({ taxablePaise, cgstPaise, totalPaise }) => [taxablePaise, cgstPaise, totalPaise];
+
+  const first = await buy(shop, [[kings, 10, 90, { costIncludesGst: true }]]);
+  assert.deepEqual(figuresOf(first), [61_428, 14_286, 90_000]);
+  assert.equal((await shownProduct(shop, kings.id)).costPaise, 6143);
+  const second = await buy(shop, [[kings, 10, 60, { costIncludesGst: false, freeMilli: 10_000 }]]);
+  assert.deepEqual(figuresOf(second), [60_000, 14_286, 88_572]);
+  const dearer = await buy(shop, [[kings, 1, 70, { costIncludesGst: false, prices: { mrpPaise: 14_000 } }]]);
+  assert.deepEqual(figuresOf(dearer), [7000, 2000, 11_000]);
+
+  const lines = [{ productId: kings.id, qtyMilli: 10_000 }];
+  const back = await shop.use(createPurchases).sendBack({ againstId: second.firstId, lines });
+  assert.deepEqual(figuresOf(back), [30_000, 7143, 44_286]);
+  assert.deepEqual(figuresOf(await correct(shop, first, { 0: { qtyMilli: 1000 } })), [6142, 1429, 9000]);
+  await assert.rejects(buy(shop, [[loose, 1, 60]]), { key: 'billing.refused.noMrp' });
+});
