@@ -1,5 +1,7 @@
 import Database from 'better-sqlite3';
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
+import { MIGRATIONS } from '../../src/services/database/migrations/index.js';
 
 // better-sqlite3 would bind whole numbers as floats, and refuses booleans, unlike expo-sqlite.
 const bind = (params) =>
@@ -18,3 +20,10 @@ export function openNodeDatabase(file = ':memory:') {
     close: async () => void sqlite.close(),
   };
 }
+
+const migratedBytes = once(() =>
+  new Database().exec(`${MIGRATIONS.join('\n')} PRAGMA user_version = ${MIGRATIONS.length}`).serialize(),
+);
+
+// An empty shop's database. Copying one is far quicker than migrating it.
+export const openMigratedDatabase = () => openNodeDatabase(migratedBytes());

@@ -9,7 +9,7 @@ import { createShopProfile } from '../../src/services/shop/shopProfile.js';
 import { countPending } from '../../src/services/sync/pending.js';
 import { createSyncEngine } from '../../src/services/sync/syncEngine.js';
 import { networks } from '../fakes/standInServer.js';
-import { openNodeDatabase } from './nodeDatabase.js';
+import { openMigratedDatabase } from './nodeDatabase.js';
 import { createMemoryStorage, createTestClock, shopActions } from './testShop.js';
 
 export const THIS_APP = { createSession, openShopServices, shopActions };
@@ -17,7 +17,7 @@ export const THIS_APP = { createSession, openShopServices, shopActions };
 // A device with the real session, services and sync. Its storage and databases outlive `restart()`.
 // `server` is a stand-in, reached through `device.network`, or a listening server with a `url`.
 export async function openSyncedDevice(server, options = {}) {
-  const { clock = createTestClock(), newId = () => v7(), openDatabase = () => openNodeDatabase() } = options;
+  const { clock = createTestClock(), newId = () => v7(), openDatabase = openMigratedDatabase } = options;
   const { wrapDatabase = (database) => database, pause = async () => {} } = options;
   const serverUrl = server.url ?? 'http://127.0.0.1';
   const storage = createMemoryStorage();

@@ -7,7 +7,7 @@ import { openShopServices } from '../../src/services/openShopServices.js';
 import { openDeviceSettings } from '../../src/services/settings/deviceSettings.js';
 import { createShopProfile } from '../../src/services/shop/shopProfile.js';
 import { saveMoves } from '../../src/services/stock/stockMoves.js';
-import { openNodeDatabase } from './nodeDatabase.js';
+import { openMigratedDatabase } from './nodeDatabase.js';
 
 export function createTestClock(start = '2027-01-06T10:00:00+05:30') {
   let nowMs = Date.parse(start);
@@ -62,7 +62,7 @@ export function shopActions({ store, clock, newId, use }) {
 // A device with real services on real SQLite. `shop: null` leaves it before Shop Setup.
 export async function openTestShop({ shop = {}, accountId = 'account-1', deviceCode = 'A1', ...more } = {}) {
   const services = await openShopServices({
-    database: more.database ?? openNodeDatabase(),
+    database: more.database ?? openMigratedDatabase(),
     clock: createTestClock(),
     newId: () => v7(),
     device: { accountId, deviceCode },
