@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { networks, onCalls, startStandInServer } from '../../../test/fakes/standInServer.js';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
+import { buy } from '../../../test/support/stockShop.js';
 import { openSyncedDevice } from '../../../test/support/syncedDevice.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
 import { createLetterhead } from '../printing/letterhead.js';
@@ -82,6 +83,28 @@ test('after a restore, long bills go again a slice at a time, and count as pendi
     [700, 2],
   ]);
   assert.equal(await device.pending(), 0);
+});
+
+test('a change too large for one push goes in slices, and so do many long purchases', async (t) => {
+  const { device, other } = await openTwoDevices(t);
+  const { shop } = device;
+  const products = await shop.addProducts(
+    Array.from({ length: 5001 }, (_, at) => ({ name: `Item ${at}`, salePricePaise: 900 })),
+  );
+  const lines = products.slice(0, 40).map((product) => [product, 1, 5]);
+  const purchase = await shop.store.row('purchases', (await buy(shop, lines)).id);
+  const pulled = Array.from({ length: 200 }, (_, at) => ({ ...purchase, id: `p${at}`, firstId: `p${at}` }));
+  await shop.store.write((tx) => tx.merge('purchases', pulled));
+
+  // A lower limit than the server's own, so that a small shop reaches it.
+  device.network = (request, deliver) =>
+    request.payload?.length > 2_000_000 ? networks.refuse(413)() : deliver(request);
+  assert.deepEqual([await device.sync(), await device.pending()], [null, 0]);
+  await other.sync();
+  const counts = await other.shop.store.first(
+    'SELECT count(*) AS products, (SELECT count(*) FROM purchases) AS purchases FROM products',
+  );
+  assert.deepEqual(counts, { products: 5002, purchases: 201 });
 });
 
 for (const withSettings of [false, true]) {

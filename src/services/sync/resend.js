@@ -1,7 +1,7 @@
 import { billEntry } from '../../core/khata/entries.js';
 import { mergeRows } from '../../core/sync/merge.js';
-import { MAX_PUSH_ROWS, PUSH_BATCH_ROWS } from '../../core/sync/protocol.js';
-import { isKnownTable, SYNCED_TABLES } from '../../core/sync/tables.js';
+import { PUSH_BATCH_ROWS } from '../../core/sync/protocol.js';
+import { fieldsOf, isKnownTable, SYNCED_TABLES } from '../../core/sync/tables.js';
 import { IN_LIST } from '../database/reader.js';
 import { decodeRow } from '../database/rowCodec.js';
 import { queueAllImages } from '../media/imageUploads.js';
@@ -10,6 +10,7 @@ import { RESEND, savePosition } from './position.js';
 // After the server is restored from a backup, the device sends all that it holds. It queues one slice, sends it and
 // only then queues the next, so billing goes on and the outbox stays small.
 const SLICE_DOCUMENTS = 200;
+const LINE_BYTES = 1000;
 
 // A document's lines and moves travel in its group. A device that got a bill alone would cancel it without putting
 // the stock back.
@@ -33,8 +34,11 @@ export const beginResend = (store) =>
     await queueAllImages(tx);
   });
 
-// Release 1.0.0 could queue a slice that no server takes. Its rows are all in the tables, so they go again from there.
-const OVERSIZED = `SELECT groupId FROM outbox WHERE failed GROUP BY groupId HAVING count(*) > ${MAX_PUSH_ROWS}`;
+// A change to a whole catalogue, or a slice of release 1.0.0, can be more than one push may hold. Its rows are all in
+// the tables, so they go again from there. No slice has this many, so that can't repeat.
+const OVERSIZED = `
+  SELECT groupId FROM outbox WHERE failed AND lastError = 'too_large'
+  GROUP BY groupId HAVING count(*) > ${5 * PUSH_BATCH_ROWS}`;
 
 export async function resendOversizedGroups(store) {
   if (!(await store.first(OVERSIZED))) return;
@@ -61,15 +65,24 @@ async function partsOf(tx, source, documents) {
   return Object.entries(tables).flatMap(([table, rows]) => rows.map((row) => [table, row]));
 }
 
-// A slice is measured in rows, so that long bills make short slices.
+// SQL terms for a document's lines, whether they are rows of their own or, as a purchase's, inside its row.
+function lineCounts(source) {
+  const inside = fieldsOf(source)
+    .filter(({ type }) => type === 'json')
+    .map(({ name }) => `coalesce(octet_length(${name}), 0) / ${LINE_BYTES}`);
+  const [lineTable, parentId] = LINES_OF[source] ?? [];
+  return lineTable ? [`(SELECT count(*) FROM ${lineTable} WHERE ${parentId} = next.id)`] : inside;
+}
+
+// A slice is measured in lines, so that long documents make short slices.
 function readSlice(tx, source, afterRowid) {
   const next = (limit) => `SELECT rowid AS place, * FROM ${source}
     WHERE rowid > ? AND ${NOT_OF_A_SALE[source] ?? 'true'} ORDER BY rowid LIMIT ${limit}`;
-  if (!LINES_OF[source]) return tx.all(next(PUSH_BATCH_ROWS), [afterRowid]);
-  const [lineTable, parentId] = LINES_OF[source];
+  const lineCount = lineCounts(source).join(' + ');
+  if (!lineCount) return tx.all(next(PUSH_BATCH_ROWS), [afterRowid]);
   return tx.all(
     `WITH next AS MATERIALIZED (${next(SLICE_DOCUMENTS)}), sized AS (
-       SELECT place, total((SELECT count(*) FROM ${lineTable} WHERE ${parentId} = next.id))
+       SELECT place, total(${lineCount})
          OVER (ORDER BY place ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS linesBefore
        FROM next)
      SELECT next.* FROM next JOIN sized USING (place) WHERE linesBefore < ${PUSH_BATCH_ROWS} ORDER BY place`,
