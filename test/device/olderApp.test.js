@@ -10,6 +10,7 @@ import { SYNCED_TABLES } from '../../src/core/sync/tables.js';
 import { createShopProfile } from '../../src/services/shop/shopProfile.js';
 import { readStock } from '../../src/services/stock/stockMoves.js';
 import { tempFolder } from '../server/support/engines.js';
+import { openNodeDatabase } from '../support/nodeDatabase.js';
 import { THIS_APP } from '../support/syncedDevice.js';
 import { openSyncedShop } from '../support/syncedShops.js';
 
@@ -34,7 +35,7 @@ async function loadOlderApp(t) {
 async function openMixedShop(t) {
   const { device, addDevice, sugar, sellSugar } = await openSyncedShop(t);
   const app = await loadOlderApp(t);
-  const older = await addDevice({ app });
+  const older = await addDevice({ app, openDatabase: () => openNodeDatabase() });
   const { store } = older.shop;
   const shop = await device.shop.use(createShopProfile).read();
   await store.write((tx) => Promise.all([tx.save('shops', [shop]), tx.save('products', [sugar])]));
