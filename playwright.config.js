@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/prepare.js',
   // Every test has its own server and browser profile.
   fullyParallel: true,
-  workers: '50%',
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   // A test that needs its second try is reported as flaky.
   retries: process.env.CI ? 1 : 0,

@@ -14,15 +14,19 @@ export class CommandError extends Error {
   }
 }
 
-/** Runs a program in this terminal, and stops it when we are stopped. With `capture`, gives its output. */
-export function run(program, args, { env, capture = false, ...options } = {}) {
+/**
+ * Runs a program in this terminal, and stops it when we are stopped. With `capture`, gives its output.
+ * `onOutput` instead takes each chunk of both its output and its errors.
+ */
+export function run(program, args, { env, capture = false, onOutput, ...options } = {}) {
   const child = spawn(program, args, {
     cwd: PROJECT_ROOT,
-    stdio: ['inherit', capture ? 'pipe' : 'inherit', 'inherit'],
+    stdio: ['inherit', capture || onOutput ? 'pipe' : 'inherit', onOutput ? 'pipe' : 'inherit'],
     env: { ...process.env, ...env },
     ...options,
   });
   const output = capture ? text(child.stdout) : undefined;
+  if (onOutput) [child.stdout, child.stderr].forEach((stream) => stream.on('data', onOutput));
   const passOn = (signal) => child.kill(signal);
   STOP_SIGNALS.forEach((signal) => process.on(signal, passOn));
 
