@@ -197,6 +197,7 @@ export const unsent = {
     mrp: 'MRP',
     salePrice: 'Sale price',
     priceIncludesGst: 'Price includes GST',
+    mrpValue: 'MRP value',
     oldMrp: 'Old MRP',
     oldSalePrice: 'Old sale price',
     oldStock: 'Old stock',

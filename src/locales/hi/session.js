@@ -192,6 +192,7 @@ export const unsent = {
     mrp: 'MRP',
     salePrice: 'बिक्री दाम',
     priceIncludesGst: 'दाम में GST शामिल',
+    mrpValue: 'MRP से निकली रकम',
     oldMrp: 'पुरानी MRP',
     oldSalePrice: 'पुराना बिक्री दाम',
     oldStock: 'पुराना स्टॉक',
