@@ -25,5 +25,3 @@ export function formatTime(timeMs) {
   const { hour, time } = clockTime(timeMs);
   return `${time} ${hour < 12 ? 'AM' : 'PM'}`;
 }
-
-export const formatDateTime = (timeMs) => `${formatDay(businessDay(timeMs))} ${formatTime(timeMs)}`;

@@ -16,7 +16,7 @@ import { parsePaise, parsePercentBp, toAsciiDigits } from '../money/parse.js';
 import { MAX_NOTE_LENGTH } from '../stock/stockRules.js';
 import { parseExpiry } from './expiry.js';
 
-export const MAX_SUPPLIER_NAME_LENGTH = 80;
+const MAX_SUPPLIER_NAME_LENGTH = 80;
 const MOST_DAYS = 90;
 
 // `cash` is the drawer's. `bank` is any other way: a transfer, a cheque, or the owner's own pocket.

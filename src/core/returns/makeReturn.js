@@ -8,7 +8,7 @@ import { amountFor, scale, sumOf } from '../money/integers.js';
 import { leftByLine, returnedByLine, standingReturns } from './returned.js';
 
 // A credit note lowers tax only until 30 November after the sale's financial year, which ends in March.
-export function lastDayForTax(billDay) {
+function lastDayForTax(billDay) {
   const [year, month] = billDay.split('-').map(Number);
   return `${month > 3 ? year + 1 : year}-11-30`;
 }

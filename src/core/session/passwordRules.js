@@ -1,7 +1,7 @@
 import { checked, required, text } from '../forms/rules.js';
 import { InputError } from '../InputError.js';
 
-export const LEAST_PASSWORD_LENGTH = 8;
+const LEAST_PASSWORD_LENGTH = 8;
 
 // Like any text it is trimmed, since a phone's keyboard adds a space after a word.
 const password = required(text(200));

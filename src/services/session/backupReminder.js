@@ -1,8 +1,10 @@
+import { DAY_MS } from '../../core/calendar/businessDay.js';
+
 // { madeAt, outboxId }: the last backup file, and the last work in it. With no account the outbox is never
 // emptied, so it lists all the shop's work in order.
 export const LAST_BACKUP_FILE = 'lastBackupFile';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * DAY_MS;
 
 // `isDue` once some work has been in no backup for a week.
 export async function readBackupState({ store, clock }) {

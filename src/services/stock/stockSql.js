@@ -11,8 +11,6 @@ export const exactCostSql = (product) => `(
   SELECT iif(count(*), max(replayed.exactCostPaise), ${product}.costPaise) FROM productCosts AS replayed
   WHERE replayed.productId = ${product}.id)`;
 
-export const costSql = (product) => `CAST(round(${exactCostSql(product)}) AS INTEGER)`;
-
 // A list of the ids that share a shelf with this one: itself, and any on either side of a merge.
 export function shelfIdsSql(productId) {
   const keptId = keptIdOf(productId);
