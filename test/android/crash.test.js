@@ -3,13 +3,11 @@ import { ShopNavigator } from '../../src/navigation/ShopNavigator.js';
 import { openTestShop } from '../support/testShop.js';
 import { press, renderInShop } from './support/renderShop.js';
 
-jest.mock('../../src/navigation/later.js', () => ({
-  screens: {
-    Payment() {
-      throw new Error('a broken screen');
-    },
+jest.mock('../../src/navigation/later.js', () => ({ background: [] }));
+jest.mock('../../src/screens/payment/PaymentForm.js', () => ({
+  PaymentForm() {
+    throw new Error('a broken screen');
   },
-  background: [],
 }));
 
 test('a screen that crashes offers a way back to Billing, with the cart intact', async () => {

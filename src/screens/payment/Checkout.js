@@ -9,6 +9,7 @@ import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useObservable } from '../../hooks/common/useObservable.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, size, space } from '../../styles/theme.js';
+import { CrashBoundary } from '../common/CrashBoundary.js';
 import { BillDone } from './BillDone.js';
 import { PaymentForm } from './PaymentForm.js';
 
@@ -28,6 +29,13 @@ function GoesBack({ onBack }) {
   return null;
 }
 
+// Each layer has its own boundary, since a crash in one that is out of sight must not take Billing away.
+const Payment = (props) => (
+  <CrashBoundary onRecover={useCounterInput().actions.closePayment}>
+    <PaymentForm {...props} />
+  </CrashBoundary>
+);
+
 function Layers({ actions }) {
   const { t } = useTranslation();
   const wide = useIsWide();
@@ -44,18 +52,20 @@ function Layers({ actions }) {
           aria-label={t('payment.title')}
           style={[styles.side, { paddingTop: top + space.xs, paddingBottom: bottom }]}
         >
-          <PaymentForm wide />
+          <Payment wide />
         </Layer>
       ) : (
         <Sheet
           isOpen={isPaying}
           label={t('payment.title')}
-          Content={PaymentForm}
+          Content={Payment}
           onClose={actions.closePayment}
         />
       )}
       <Layer shown={stage === 'done'} style={wide && styles.besideRail}>
-        <BillDone wide={wide} />
+        <CrashBoundary onRecover={actions.newBill}>
+          <BillDone wide={wide} />
+        </CrashBoundary>
       </Layer>
       {stage !== 'cart' && <GoesBack onBack={isPaying ? actions.closePayment : actions.newBill} />}
     </>

@@ -104,8 +104,6 @@ export function installOnAndroid(apiLevel) {
   });
 
   beforeEach(async () => {
-    // Sync and the database answer when they like, as on a phone.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     isOnline = true;
     phone.reset({ apiLevel });
     for (const source of [NetInfo, AppState]) source.addEventListener.mockClear();
