@@ -28,6 +28,20 @@ function sleep(ms) {
   });
 }
 
+// Leaving the app ends the wait, since no timer would: a phone in a pocket would keep the printer from the others.
+function afterQuiet(ms, work) {
+  if (AppState.currentState === 'background') {
+    work();
+    return () => {};
+  }
+  const timer = setTimeout(work, ms);
+  const watching = AppState.addEventListener('change', (state) => state === 'background' && work());
+  return () => {
+    clearTimeout(timer);
+    watching.remove();
+  };
+}
+
 export function createPrinterLinks() {
   let searches = [];
   let searchNumber = 0;
@@ -57,6 +71,7 @@ export function createPrinterLinks() {
     },
     stopSearch,
     sleep,
+    afterQuiet,
 
     async connect(id, onBytes) {
       await requireBluetooth();

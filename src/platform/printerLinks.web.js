@@ -51,6 +51,10 @@ export function createPrinterLinks({ serial, bluetooth } = navigator) {
     },
 
     sleep: createSleep(),
+    afterQuiet(ms, work) {
+      const timer = setTimeout(work, ms);
+      return () => clearTimeout(timer);
+    },
     remedies: {},
   };
 }

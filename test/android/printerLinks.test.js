@@ -87,6 +87,13 @@ describe.each(Object.keys(LINKS))('%s', (name) => {
     expect(printer.paper.looks()).toEqual(printOnPaper(JOB).looks());
   });
 
+  test('lets go of the printer after a quiet minute', async () => {
+    await print();
+    expect(printer.isConnected()).toBe(true);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(printer.isConnected()).toBe(false);
+  });
+
   test('hears that the paper is out, and lets go of the printer', async () => {
     printer.paperLeftDots = 0;
     expect(await print()).toBe('paperOut');
@@ -113,6 +120,11 @@ describe.each(Object.keys(LINKS))('%s', (name) => {
 describe.each(['Bluetooth Classic', 'BLE at an MTU of 23'])('%s with another app in front', (name) => {
   afterEach(() => (AppState.currentState = 'active'));
 
+  function leaveApp() {
+    AppState.currentState = 'background';
+    AppState.addEventListener.mock.lastCall[1]('background');
+  }
+
   test.each([true, false])(
     'finishes a job though no timer fires (the printer answers: %s)',
     async (answersStatus) => {
@@ -124,14 +136,24 @@ describe.each(['Bluetooth Classic', 'BLE at an MTU of 23'])('%s with another app
 
       // Time now passes only in native calls.
       phone.onAsked = () => jest.setSystemTime(Date.now() + 1);
-      AppState.currentState = 'background';
-      AppState.addEventListener.mock.lastCall[1]('background');
+      leaveApp();
       await (
         await printing
       ).printed;
       expect(printer.paper.looks()).toEqual(printOnPaper(JOB).looks());
+      await jest.advanceTimersByTimeAsync(0);
+      expect(printer.isConnected()).toBe(false);
     },
   );
+
+  test("lets go of a quiet printer at once, for the shop's other phone", async () => {
+    const printer = createThermalPrinter();
+    await printerFor(LINKS[name](printer))();
+    expect(printer.isConnected()).toBe(true);
+    leaveApp();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(printer.isConnected()).toBe(false);
+  });
 });
 
 describe('on a phone', () => {

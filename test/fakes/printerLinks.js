@@ -19,6 +19,10 @@ export function createFakePrinterLinks(devices = []) {
     },
     async stopSearch() {},
     sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+    afterQuiet(ms, work) {
+      const timer = setTimeout(work, ms);
+      return () => clearTimeout(timer);
+    },
     async connect(id, onBytes) {
       requireBluetooth();
       const { printer } = devices.find((device) => device.id === id);

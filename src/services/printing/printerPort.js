@@ -32,12 +32,13 @@ function within(ms, promise) {
 }
 
 // printBytes() over any link. `links.connect(id, onBytes)` gives { maxWriteBytes, write, close }, and `poll` if
-// answers have to be fetched. `links.sleep(ms)` ends even while the app is in the background.
+// answers have to be fetched. `links.sleep(ms)` and `links.afterQuiet(ms, work)` work with the app in the background too.
 // The caller waits for one job to be sent before it starts the next.
 export function createPrinterPort({ links, now = () => Date.now() }) {
   const printers = new Map();
   let open = null;
-  let idleTimer;
+  let closed = null;
+  let stopIdling = () => {};
   let lastJob = Promise.resolve();
 
   // `clean` is true only when the printer itself has confirmed its last job. Otherwise it may be in mid-image.
@@ -45,7 +46,7 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
   function printerOf(deviceId, busyUntilMs) {
     if (!printers.has(deviceId)) {
       const pacer = createPacer(Math.min(busyUntilMs, now() + LONGEST_BACKLOG_MS));
-      printers.set(deviceId, { deviceId, pacer, clean: false, backlogMs: 0 });
+      printers.set(deviceId, { deviceId, pacer, clean: false, answers: false, backlogMs: 0 });
     }
     return printers.get(deviceId);
   }
@@ -55,16 +56,16 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
     if (timeMs > now()) await links.sleep(Math.min(Math.ceil(timeMs - now()), LONGEST_BACKLOG_MS));
   }
 
-  async function close() {
-    clearTimeout(idleTimer);
-    const closing = open;
-    open = null;
+  function close() {
+    stopIdling();
     // Closing fails on a link that has already gone, which is the state that we want.
-    await closing?.link.close().catch(() => {});
+    if (open) closed = within(WRITE_TIMEOUT_MS, open.link.close()).catch(() => {});
+    open = null;
+    return closed;
   }
 
-  async function connect(deviceId) {
-    const session = { deviceId, asked: false, answers: false, status: null };
+  async function connect(deviceId, answers) {
+    const session = { deviceId, asked: false, answers, status: null };
     const connecting = links.connect(deviceId, (bytes) => {
       for (const status of bytes.filter(isStatus)) Object.assign(session, { status, answers: true });
     });
@@ -91,13 +92,13 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
 
   // Gives ready, paperOut, gone (it answered before, and does no more) or unknown (it never has).
   // Some printers answer only when they have printed all that came before the question.
-  async function askStatus({ pacer }) {
+  async function askStatus(printer) {
     const session = open;
     await session.link.poll?.();
     session.status = null;
     await write(Uint8Array.from(ASK_PAPER_STATUS));
     const untilMs = session.answers
-      ? Math.max(now(), pacer.drainedAtMs()) + ANSWER_MS
+      ? Math.max(now(), printer.pacer.drainedAtMs()) + ANSWER_MS
       : now() + (session.asked ? 0 : FIRST_ANSWER_MS);
     session.asked = true;
     await session.link.poll?.();
@@ -107,16 +108,17 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
       await links.sleep(LISTEN_EVERY_MS);
       await session.link.poll?.();
     }
+    printer.answers = session.answers;
     if (session.status === null) return session.answers ? 'gone' : 'unknown';
     return saysPaperIsOut(session.status) ? 'paperOut' : 'ready';
   }
 
-  async function getReady(printer, pace) {
+  async function getReady(printer, pace, mustAnswer) {
     if (open?.deviceId !== printer.deviceId) await close();
     if (!open) {
       // Another phone may have left a job unfinished.
       printer.clean = false;
-      open = await connect(printer.deviceId);
+      open = await connect(printer.deviceId, mustAnswer);
     }
     if (!printer.clean) {
       const zeros = finishBrokenJob();
@@ -134,7 +136,8 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
   async function getReadyTwice(printer, pace) {
     for (const isLast of [false, true]) {
       try {
-        return await getReady(printer, pace);
+        // One that takes a second link has power, so its silence only means that it is another printer.
+        return await getReady(printer, pace, printer.answers && !isLast);
       } catch (error) {
         await close();
         if (error instanceof PrintError) throw error;
@@ -153,7 +156,7 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
     await lastJob;
     const pace = slow ? PACES.slow : PACES.normal;
     const printer = printerOf(deviceId, busyUntilMs);
-    clearTimeout(idleTimer);
+    stopIdling();
     await getReadyTwice(printer, pace);
     const paced = printer.pacer.begin(bytes, pace);
     try {
@@ -173,13 +176,14 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
       throw new PrintError('paperRanOut');
     }
 
-    async function seeOut(status) {
-      if (status === 'ready') await checkAfter(sleepUntil(printer.pacer.drainedAtMs()));
-      printer.clean = status === 'ready';
-      idleTimer = setTimeout(close, IDLE_CLOSE_MS);
+    // Most of a short bill prints after its last byte. Even a printer that never answers takes its link with it.
+    async function seeOut() {
+      printer.clean = (await checkAfter(sleepUntil(printer.pacer.drainedAtMs()))) === 'ready';
+      stopIdling = links.afterQuiet(IDLE_CLOSE_MS, close);
     }
 
-    const printed = seeOut(await checkAfter(send(bytes, paced, pace)));
+    await checkAfter(send(bytes, paced, pace));
+    const printed = seeOut();
     lastJob = printed.catch(() => {});
     return { printed };
   }

@@ -194,3 +194,20 @@ for (const [fault, reason] of [
     await assert.rejects(run(printed), { reason });
   });
 }
+
+test('a printer that never answers, and takes its link with it after the last byte, is reported', async (t) => {
+  const { printer, port, run } = setUp(t, { answersStatus: false });
+  const { printed } = await run(port.printBytes(ID, billBytes(ENGLISH_NAMES, 5)));
+  printer.dropLink();
+  await assert.rejects(run(printed), { reason: 'linkLost' });
+});
+
+test('a printer that never answers prints in the place of one that did', async (t) => {
+  const { printer, links, print } = setUp(t);
+  await print(SHORT);
+  printer.dropLink();
+  const other = createThermalPrinter({ answersStatus: false });
+  links.connect = createFakePrinterLinks([{ id: ID, printer: other }]).connect;
+  await print(SHORT);
+  assertEndsWith(other, SHORT);
+});
