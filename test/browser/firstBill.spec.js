@@ -10,6 +10,8 @@ import {
 } from './support/counter.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 
+test.use({ hasApp: false });
+
 async function chooseState(page, name) {
   await page.getByRole('button', { name: /^State:/ }).click();
   await field(page, 'Search for a state').fill(name);

@@ -1,6 +1,8 @@
 import { generateCatalogue } from '../support/generatedCatalogue.js';
 import { expect, test, waitUntilInstalled } from './support/fixtures.js';
 
+test.use({ hasApp: false });
+
 test('the browser offers to install the app, under its own name and icons', async ({ page, context }) => {
   await page.goto('/');
   await waitUntilInstalled(page);

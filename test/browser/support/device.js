@@ -7,11 +7,12 @@ const LOOPBACK = '127.0.0.1';
 const STAY_ON_THIS_MACHINE = [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`, '--disable-quic'];
 // The address bar's own pages cost a second at each launch. This flag replaces Playwright's, so it repeats those of its
 // features that touch the network or a page's loading.
-const FEATURES_OFF = `WebUIOmniboxPopup WebUIOmniboxAimPopup PreloadTopChromeWebUI AimEnabled
+const FEATURES_OFF =
+  `WebUIOmniboxPopup WebUIOmniboxAimPopup PreloadTopChromeWebUI SpareRendererForSitePerProcess AimEnabled
   AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose HttpsUpgrades LensOverlay MediaRouter
   NetworkTimeServiceQuerying OptimizationHints PaintHolding PreconnectToSearch ThirdPartyStoragePartitioning`.split(
-  /\s+/,
-);
+    /\s+/,
+  );
 
 function reportProblems(context, problems, expectedHosts) {
   context.on('weberror', (event) => problems.push(`Uncaught: ${event.error().stack}`));
@@ -29,6 +30,7 @@ function reportProblems(context, problems, expectedHosts) {
 /** One phone or PC: a browser whose profile is on disk, so that it keeps its data when reopened. */
 export async function openDevice({ profileDir, server, expectedHosts = [], args = [], ...contextOptions }) {
   const device = {
+    profileDir,
     context: null,
     page: null,
     problems: [],

@@ -13,13 +13,13 @@ export const waitForShopSetup = (page) => page.getByRole('textbox', { name: /sho
 // Leaves the page on the app's origin, with the app stopped and its new database closed.
 async function signIn(page, server) {
   // Sync is held back, so that the app is not in the middle of a write when it is stopped.
-  await page.route('**/sync/**', () => {});
+  await page.context().route('**/sync/**', () => {});
   const reply = page.waitForResponse('**/auth/link');
   await page.goto(server.ownerLink);
   const { account, deviceCode } = await (await reply).json();
   await waitForShopSetup(page);
   await page.goto('/health');
-  await page.unroute('**/sync/**');
+  await page.context().unroute('**/sync/**');
   return { accountId: account.id, deviceCode };
 }
 

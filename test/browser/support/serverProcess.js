@@ -13,10 +13,14 @@ const PLAIN_ENV = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)),
 );
 
-/** The real server in a process of its own, on a free port that it keeps across restarts. */
-export async function startServerProcess({ folder, env, command: [program, ...args] = OWN_SERVER }) {
+/** The real server in a process of its own, on a port (by default a free one) that it keeps across restarts. */
+export async function startServerProcess({
+  folder,
+  env,
+  port = 0,
+  command: [program, ...args] = OWN_SERVER,
+}) {
   let child;
-  let port = '0';
 
   const server = {
     dataDir: join(folder, 'server'),
