@@ -131,6 +131,7 @@ export const stock = {
     deleteMessage: 'Stock does not change, and the supplier is not told.',
     sent: 'Sent',
     partCame: 'Part came',
+    whichCame: 'Choose the order that came, or search or scan the goods.',
     allCame: 'All came',
     toCome: '{{quantity}} still to come',
     markSent: 'Mark as sent',

@@ -131,6 +131,7 @@ export const stock = {
     deleteMessage: 'स्टॉक नहीं बदलेगा, और सप्लायर को खबर नहीं जाएगी।',
     sent: 'भेज दिया',
     partCame: 'कुछ आया',
+    whichCame: 'जो ऑर्डर आया है उसे चुनें, या माल खोजें या स्कैन करें।',
     allCame: 'सब आ गया',
     toCome: '{{quantity}} आना बाकी',
     markSent: 'ऑर्डर दे दिया',
