@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { read, utils, write } from 'xlsx';
-import { ledgerEntry } from '../../src/core/khata/entries.js';
+import { khataEntry } from '../../src/core/khata/entries.js';
 import { button, choice, field } from './support/counter.js';
 import { expect, expectAccessible, test, waitUntilInstalled } from './support/fixtures.js';
 
@@ -157,7 +157,7 @@ test('a long export shows its progress, can be stopped, and goes on behind anoth
       tx.save(
         'ledgerEntries',
         Array.from({ length: 20_000 }, (_, at) =>
-          ledgerEntry({ id: `${at}`, customerId, type: 'credit_sale', amountPaise: 100 }, at * 1_000_000),
+          khataEntry({ id: `${at}`, customerId, type: 'credit_sale', amountPaise: 100 }, at * 1_000_000),
         ),
       ),
     );
@@ -172,5 +172,5 @@ test('a long export shows its progress, can be stopped, and goes on behind anoth
     await start.click();
     await button(page, 'Back').click();
   });
-  expect(read(bytes).Sheets.Ledger.F20001.v).toBe(1);
+  expect(read(bytes).Sheets.Khata.F20001.v).toBe(1);
 });

@@ -1,23 +1,23 @@
 import { businessDay } from '../calendar/businessDay.js';
 import { derivedId } from '../sync/derivedId.js';
 
-export const ledgerEntry = (fields, nowMs) => ({ ...fields, createdAt: nowMs, day: businessDay(nowMs) });
+export const khataEntry = (fields, nowMs) => ({ ...fields, createdAt: nowMs, day: businessDay(nowMs) });
 
 // A customer has one opening balance, whichever device writes it.
 export const openingEntry = (customerId, amountPaise, nowMs) =>
-  ledgerEntry(
+  khataEntry(
     { id: derivedId('opening-balance', customerId), customerId, type: 'adjust', amountPaise },
     nowMs,
   );
 
 export const billEntry = ({ id, customerId, creditPaise, createdAt }) =>
-  ledgerEntry(
+  khataEntry(
     { id: derivedId('credit', id), customerId, type: 'credit_sale', amountPaise: creditPaise, billId: id },
     createdAt,
   );
 
 export const reversalOf = ({ id, customerId, type, amountPaise, mode, billId, createdAt }, nowMs) =>
-  ledgerEntry(
+  khataEntry(
     {
       id: derivedId('reversal', id),
       reversesId: id,

@@ -1,6 +1,6 @@
 import { billNumber } from '../../core/billing/billNumber.js';
 import { makeBill } from '../../core/billing/makeBill.js';
-import { billEntry, ledgerEntry } from '../../core/khata/entries.js';
+import { billEntry, khataEntry } from '../../core/khata/entries.js';
 import { saleMove } from '../../core/stock/moves.js';
 import { derivedId } from '../../core/sync/derivedId.js';
 import { IN_LIST } from '../database/reader.js';
@@ -24,7 +24,7 @@ async function readTrackedIds(reader, lines) {
 
 // A khata payment like any other: it can be corrected, and it stands if the bill is cancelled.
 const duesEntry = ({ id, billNo, customerId, duesPaidPaise, duesMode, createdAt }) =>
-  ledgerEntry(
+  khataEntry(
     {
       id: derivedId('dues', id),
       customerId,

@@ -11,7 +11,7 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { GST_RATES_BP } from '../../core/gst/rates.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
 import { readProductFile } from '../../core/imports/productFile.js';
-import { ledgerEntry, openingEntry } from '../../core/khata/entries.js';
+import { khataEntry, openingEntry } from '../../core/khata/entries.js';
 import { COMMON_UNITS } from '../../core/stock/units.js';
 import { createI18n } from '../../locales/createI18n.js';
 import { createExports } from './exports.js';
@@ -192,8 +192,8 @@ test('the workbook holds the whole shop', async () => {
   assert.deepEqual(column('Bills', 'Customer address'), ['4, Tilak Road']);
   assert.deepEqual(column('Bills', 'Credit'), [96]);
   assert.deepEqual(column('Bill lines', 'Quantity'), [2]);
-  assert.deepEqual(column('Ledger', 'Type'), ['Opening balance', 'Bill on credit']);
-  assert.deepEqual(column('Ledger', 'Bill no').slice(1), column('Bills', 'Bill no'));
+  assert.deepEqual(column('Khata', 'Type'), ['Opening balance', 'Bill on credit']);
+  assert.deepEqual(column('Khata', 'Bill no').slice(1), column('Bills', 'Bill no'));
   assert.deepEqual(column('Stock moves', 'Change').sort(), [-2, 10]);
   assert.deepEqual(column('Expenses', 'Category'), ['Wages']);
   assert.deepEqual(
@@ -227,7 +227,7 @@ test('returns, purchases, orders and suppliers have their sheets once there are 
     Suppliers: [{ Name: 'Gupta', 'To pay': 500 }],
     Purchases: [{ Supplier: 'Gupta', Type: 'Purchase', Quantity: 10, 'Bill total': 800, Paid: 300 }],
     Orders: [{ Supplier: 'Gupta', Status: 'On order', Quantity: 24, 'Still to come': 14 }],
-    'Supplier ledger': [{ Type: 'Payment', Amount: -300, Mode: 'Cash' }],
+    'Supplier khata': [{ Type: 'Payment', Amount: -300, Mode: 'Cash' }],
   };
   for (const [name, rows] of Object.entries(expected))
     assert.partialDeepStrictEqual(utils.sheet_to_json(Sheets[name]), rows);
@@ -238,7 +238,7 @@ async function shopWithLongKhata(count, options) {
   const { id: customerId } = await shop.addCustomer({ name: 'Imran' });
   const rupees = Array.from({ length: count }, (_, at) => at + 1);
   const entries = rupees.map((at) =>
-    ledgerEntry({ id: `${at}`, customerId, type: 'adjust', amountPaise: at * 100 }, at * 1_000_000),
+    khataEntry({ id: `${at}`, customerId, type: 'adjust', amountPaise: at * 100 }, at * 1_000_000),
   );
   await shop.store.write((tx) => tx.save('ledgerEntries', entries.reverse()));
   return { shop, customerId, rupees, exporter: shop.use(createShopExport) };
@@ -258,7 +258,7 @@ test('a bill is saved in the middle of an export, which comes out whole, in orde
 
   const { Sheets } = read((await exporting).bytes);
   assert.deepEqual(
-    utils.sheet_to_json(Sheets.Ledger).map((row) => row.Amount),
+    utils.sheet_to_json(Sheets.Khata).map((row) => row.Amount),
     rupees,
   );
   assert.deepEqual([Sheets.Customers.C2.v, Sheets.Bills], [(3000 * 3001) / 2, undefined]);

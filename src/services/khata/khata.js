@@ -1,7 +1,7 @@
 import { businessDay } from '../../core/calendar/businessDay.js';
 import { InputError } from '../../core/InputError.js';
 import { splitBySign, withRunningBalance } from '../../core/khata/balance.js';
-import { ENTRY_KINDS, ledgerEntry } from '../../core/khata/entries.js';
+import { ENTRY_KINDS, khataEntry } from '../../core/khata/entries.js';
 import { formatRupees } from '../../core/money/format.js';
 import { sumOf } from '../../core/money/integers.js';
 import { numbered } from '../../utils/numbered.js';
@@ -45,7 +45,7 @@ export function createKhata({ store, clock, newId }) {
   const add = (partyId, { day, ...fields }) =>
     store.write(async (tx) => {
       assertNotAhead(day);
-      const made = ledgerEntry({ ...fields, id: newId(), customerId: partyId }, clock.now());
+      const made = khataEntry({ ...fields, id: newId(), customerId: partyId }, clock.now());
       const [entry] = await tx.save('ledgerEntries', [{ ...made, day: day ?? made.day }]);
       await assertWithinDues(tx, entry.id);
       return entry;

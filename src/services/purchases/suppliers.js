@@ -1,7 +1,7 @@
 import pick from 'lodash/pick.js';
 import { nameKey } from '../../core/imports/text.js';
 import { InputError } from '../../core/InputError.js';
-import { ledgerEntry } from '../../core/khata/entries.js';
+import { khataEntry } from '../../core/khata/entries.js';
 import { derivedId } from '../../core/sync/derivedId.js';
 import { KHATA_TOPICS, readBalancePaise } from '../khata/balances.js';
 import { correctEntry } from '../khata/corrections.js';
@@ -40,7 +40,7 @@ export function createSuppliers({ store, clock, newId, use }) {
   async function saveOpening(tx, supplierId, amountPaise) {
     const id = openingIdOf(supplierId);
     if (await tx.row('ledgerEntries', id)) return correctEntry(tx, id, { amountPaise }, clock.now());
-    const entry = ledgerEntry(
+    const entry = khataEntry(
       { id, customerId: supplierId, type: 'supplier_opening', amountPaise },
       clock.now(),
     );
