@@ -55,6 +55,11 @@ test('an English bill needs no font, and spells the rupee as Rs.', () => {
   assert.ok(paper.textLines().includes('TOTAL   Rs.48.00'));
 });
 
+test('curly quotes, dashes and other signs print as their plain twins, with no font', () => {
+  const paper = print(slip(pair('Lala’s “Mix” – 2×50g · UPI', '₹5')), { typeface: null });
+  assert.deepEqual(paper.textLines(), [`Lala's "Mix" - 2x50g - UPI  Rs.5`]);
+});
+
 test('long names wrap at words, and amounts in crores stay whole', () => {
   const name = 'Front Load Detergent Powder with Fabric Conditioner 2 kg';
   const lines = [

@@ -218,7 +218,7 @@ function lineRows(line, taxed, words) {
   const sold = `${quantityOf(line, words)} x ${formatAmount(line.unitPricePaise)}${rate}`;
   return [
     text(line.name, { style: 'strong' }),
-    line.hsn && text(`HSN ${line.hsn}`),
+    line.hsn && text(`HSN ${line.hsn}`, { indent: true }),
     amountRow(sold, line.amountPaise, { indent: true }),
     remarksOn(line, words).map((remark) => text(remark, { indent: true })),
   ];

@@ -33,7 +33,7 @@ test('a cash bill, line by line', () => {
     'Date: 06/01/2027 2:05 PM',
     '',
     '*Sugar 1kg*',
-    'HSN 1701',
+    '   HSN 1701',
     '   1 pcs x 48.00 @5% = 48.00',
     '',
     'Subtotal (1 item): 48.00',

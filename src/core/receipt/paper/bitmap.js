@@ -8,7 +8,11 @@ export function createBitmap(widthDots, height) {
 export function inkRun({ rowBytes, height, bits }, x, y, length) {
   if (y < 0 || y >= height) return;
   const end = Math.min(x + length, rowBytes * 8);
-  for (let dot = Math.max(x, 0); dot < end; dot++) bits[y * rowBytes + (dot >> 3)] |= 0x80 >> (dot & 7);
+  // A byte at a time, since this is most of a Hindi bill's encoding.
+  for (let dot = x < 0 ? 0 : x; dot < end; dot = (dot | 7) + 1) {
+    const spareDots = (dot | 7) + 1 - end;
+    bits[y * rowBytes + (dot >> 3)] |= (0xff >> (dot & 7)) & (spareDots > 0 ? 0xff << spareDots : 0xff);
+  }
 }
 
 export function forEachDot({ rowBytes, bits }, visit) {

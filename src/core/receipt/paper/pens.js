@@ -6,10 +6,27 @@ import { createBitmap, inkRun, trimBitmap } from './bitmap.js';
 export const CELL_DOTS = 12;
 const CELL_HEIGHT = 24;
 
-const withRs = (text) => text.replace(/₹/g, 'Rs.');
+// No code page has Devanagari or ₹, and printers agree on nothing beyond ASCII. A sign with a plain twin, such as
+// the apostrophe of a phone's keyboard, is no reason to send a whole line as a picture.
+const PLAIN_TWINS = {
+  '₹': 'Rs.',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+  '−': '-',
+  '·': '-',
+  '×': 'x',
+};
+const SIGNS = Object.keys(PLAIN_TWINS).join('');
+const ANY_SIGN = new RegExp(`[${SIGNS}]`, 'g');
+const SPELLABLE = new RegExp(`^[ -~${SIGNS}]*$`);
 
-// No code page has Devanagari or ₹, and printers agree on nothing beyond ASCII.
-export const printerCanSpell = (text) => /^[ -~₹]*$/.test(text);
+const inAscii = (text) => text.replace(ANY_SIGN, (sign) => PLAIN_TWINS[sign]);
+
+export const printerCanSpell = (text) => SPELLABLE.test(text);
 
 const boldDotsOf = (style) => (style === 'plain' ? 0 : 1);
 
@@ -61,7 +78,7 @@ export function printerPen({ style, wide = false, inset }) {
   const cellsOf = ({ text, drawn }) =>
     drawn
       ? Math.max(1, Math.ceil((inset.typeface.measure(text, inset.size) + boldDotsOf(style)) / cellDots))
-      : withRs(text).length;
+      : inAscii(text).length;
 
   function pictureOf(run) {
     const canvas = createBitmap(cellsOf(run) * cellDots, CELL_HEIGHT);
@@ -79,7 +96,7 @@ export function printerPen({ style, wide = false, inset }) {
     for (const { text, x } of pieces) {
       const gap = Math.max(0, Math.floor(x / cellDots) - column);
       const runs = split(text);
-      parts.push(' '.repeat(gap), ...runs.map((run) => (run.drawn ? pictureOf(run) : withRs(run.text))));
+      parts.push(' '.repeat(gap), ...runs.map((run) => (run.drawn ? pictureOf(run) : inAscii(run.text))));
       column += gap + sumBy(runs, cellsOf);
     }
     return { kind: 'text', parts, bold: style !== 'plain', tall: style === 'large', wide };
@@ -90,7 +107,8 @@ export function printerPen({ style, wide = false, inset }) {
 
 const SIZE_DOTS = { plain: 25, strong: 25, large: 36 };
 // In ems: the usual reach of a line from its baseline, and the farthest that stacked marks go.
-const LINE = { above: 0.98, below: 0.28 };
+// The printer's own letters start at the very top of their line, so ours leave room under them.
+const LINE = { above: 0.88, below: 0.4 };
 const REACH = { above: 1.4, below: 1 };
 const MIN_GAP_DOTS = 2;
 
