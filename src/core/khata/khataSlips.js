@@ -3,7 +3,7 @@ import { dayAndMonthText, periodText } from '../calendar/dateText.js';
 import { formatPhone } from '../contacts/phone.js';
 import { formatRupees } from '../money/format.js';
 import { sumOf } from '../money/integers.js';
-import { centred, heading, pair, rule, slip, text } from '../receipt/slip.js';
+import { centred, heading, pair, picture, rule, slip, text } from '../receipt/slip.js';
 import { entryKind } from './entries.js';
 import { balanceText, entryText, totalsByKind } from './khataText.js';
 
@@ -20,8 +20,9 @@ const top = (t, { shop, customer }, title) => [
 
 const balanceRow = (t, label, paise, options) => pair(label, balanceText(t, paise, formatRupees), options);
 
-export function receiptSlip(t, { shop, customer, entry, today }) {
+export function receiptSlip(t, { shop, logo, customer, entry, today }) {
   return slip(
+    logo && picture(logo),
     top(t, { shop, customer }, t(`khata.receiptTitles.${entryKind(entry)}`)),
     text(`${t('common.date')}: ${formatDay(entry.day)}`),
     rule(),

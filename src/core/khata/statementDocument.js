@@ -7,7 +7,7 @@ import { balanceText, entryText, totalsByKind } from './khataText.js';
 const amountIf = (paise) => (paise > 0 ? formatRupees(paise) : '');
 
 // { title, html } for sharing as a PDF.
-export function statementDocument(t, { shop, customer, statement, nowMs }) {
+export function statementDocument(t, { shop, logo, customer, statement, nowMs }) {
   const { period, entries, openingPaise, upPaise, downPaise, closingPaise } = statement;
   const balance = (paise) => balanceText(t, paise, formatRupees);
   const entryRow = (entry) => [
@@ -31,6 +31,6 @@ export function statementDocument(t, { shop, customer, statement, nowMs }) {
     ${contactLine(customer)} ${table}
     <p>${totals.join(' · ') || t('khata.noneInPeriod')}</p>
     ${closingPaise > 0 && shop.upiId && html`<p>${t('khata.reminderUpi', { upiId: shop.upiId })}</p>`}`;
-  const page = shopDocument(t, { shop, title: t('khata.statementTitle'), period, nowMs }, body);
+  const page = shopDocument(t, { shop, logo, title: t('khata.statementTitle'), period, nowMs }, body);
   return { ...page, title: `${customer.name}, ${page.title}` };
 }

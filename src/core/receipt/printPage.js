@@ -1,4 +1,8 @@
 import { html } from './html.js';
+import { SCRIPTS } from './paper/scripts.js';
+
+// Left to choose, Linux may take a font that has only a few of a script's letters.
+const SCRIPT_FONTS = SCRIPTS.map((script) => `Noto Sans ${script}`).join();
 
 const STYLES = html`<style>
   * {
@@ -9,7 +13,7 @@ const STYLES = html`<style>
     color: black;
     font:
       10.5pt/1.5 system-ui,
-      'Noto Sans Devanagari',
+      ${SCRIPT_FONTS},
       'Nirmala UI',
       sans-serif;
     overflow-wrap: anywhere;
@@ -105,6 +109,9 @@ const STYLES = html`<style>
     max-width: 36mm;
     max-height: 18mm;
     margin: 0 auto 1mm;
+  }
+  .corner {
+    float: right;
   }
   /* A page never holds only the last few rows of a slip. */
   .slip > :nth-last-child(-n + 8) {

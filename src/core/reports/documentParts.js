@@ -1,6 +1,7 @@
 import { momentText, periodText } from '../calendar/dateText.js';
 import { formatPhone } from '../contacts/phone.js';
 import { html } from '../receipt/html.js';
+import { picture } from '../receipt/slip.js';
 
 export function contactLine({ address, phone, gstin }) {
   const parts = [address, phone && formatPhone(phone), gstin && `GSTIN ${gstin}`].filter(Boolean);
@@ -8,9 +9,10 @@ export function contactLine({ address, phone, gstin }) {
 }
 
 // What a report and a statement share: the shop and the period above the body, and the time under it.
-export const shopDocument = (t, { shop, title, period, nowMs }, body) => ({
+export const shopDocument = (t, { shop, logo, title, period, nowMs }, body) => ({
   title: `${title}, ${periodText(t, period)}`,
-  html: html`<h1>${shop.name}</h1>
+  html: html`${logo && html`<img class="picture corner" alt="" src="${picture(logo).uri}" />`}
+    <h1>${shop.name}</h1>
     ${contactLine(shop)}
     <h2>${title} · ${periodText(t, period)}</h2>
     ${body}

@@ -12,6 +12,7 @@ import { useShop } from '../common/useShop.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
 import { useToast } from '../common/useToast.js';
 import { useToday } from '../common/useToday.js';
+import { useLetterhead } from '../printing/useLetterhead.js';
 import { useScanGuard } from '../scanner/useScanGuard.js';
 
 // Adds a line of one of ENTRY_KINDS. `onReceipt` gets the id of one that moved money.
@@ -91,11 +92,12 @@ export function useReceipt(customer, entryId) {
   const { t } = useTranslation();
   const khata = useService(createKhata);
   const shop = useShop();
+  const { logo } = useLetterhead();
   const today = useToday();
   const query = useStoreQuery({
     key: ['entry', entryId],
     watch: KHATA_TOPICS,
     read: () => khata.line(entryId),
   });
-  return { query, slip: query.data && receiptSlip(t, { shop, customer, entry: query.data, today }) };
+  return { query, slip: query.data && receiptSlip(t, { shop, logo, customer, entry: query.data, today }) };
 }

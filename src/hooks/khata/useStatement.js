@@ -7,12 +7,14 @@ import { createKhata } from '../../services/khata/khata.js';
 import { useService, useServices } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
+import { useLetterhead } from '../printing/useLetterhead.js';
 import { useSharePdf } from '../printing/useSharePdf.js';
 import { useWhatsApp } from '../printing/useWhatsApp.js';
 
 export function useStatement(customer, period) {
   const { t } = useTranslation();
   const shop = useShop();
+  const { logo } = useLetterhead();
   const { clock } = useServices();
   const khata = useService(createKhata);
   const { share, busy } = useSharePdf();
@@ -30,6 +32,7 @@ export function useStatement(customer, period) {
         phone: customer.phone,
         text: slipText(statementSlip(t, { shop, customer, statement: query.data })),
       }),
-    share: () => share(statementDocument(t, { shop, customer, statement: query.data, nowMs: clock.now() })),
+    share: () =>
+      share(statementDocument(t, { shop, logo, customer, statement: query.data, nowMs: clock.now() })),
   };
 }
