@@ -28,6 +28,7 @@ export function createThermalPrinter({
     connections: 0,
     receivedBytes: 0,
     droppedBytes: 0,
+    paperStopsAtMs: 0,
   };
   let unread = Buffer.alloc(0);
   let printing = [];
@@ -42,6 +43,7 @@ export function createThermalPrinter({
       const dots = paper.lengthDots - before;
       printer.paperLeftDots -= dots;
       busyUntilMs = Math.max(busyUntilMs, Date.now()) + (dots * 1000) / dotsPerSecond;
+      if (dots > 0) printer.paperStopsAtMs = busyUntilMs;
       if (printing.at(-1)?.doneAtMs === busyUntilMs) printing.at(-1).length += command.length;
       else printing.push({ length: command.length, doneAtMs: busyUntilMs });
       unread = unread.subarray(command.length);
