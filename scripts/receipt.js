@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { encodeSlip } from '../src/core/receipt/escpos/encodeSlip.js';
 import { makeLogo } from '../src/core/receipt/logo.js';
 import { printOnPaper } from '../test/fakes/printer/thermalPrinter.js';
-import { billFrom, slipFor } from '../test/support/receipts.js';
+import { billFrom, slipFor, wordsIn } from '../test/support/receipts.js';
 import { readTypeface } from '../test/support/receiptFont.js';
 
 const USAGE = `Usage: npm run receipt -- --bill BILL.json --out FILE [--language en|hi] [--width 58|80]
@@ -34,11 +34,20 @@ function readOptions() {
   return values;
 }
 
+function readLogo(file) {
+  const png = readFileSync(file, 'base64');
+  try {
+    return makeLogo(png);
+  } catch (error) {
+    throw new Error(error.key ? wordsIn('en')(error.key) : `${file} is not a PNG.`, { cause: error });
+  }
+}
+
 function main() {
   const options = readOptions();
   const paperWidth = Number(options.width);
   const bill = billFrom(JSON.parse(readFileSync(options.bill, 'utf8')), Date.now());
-  const logo = options.logo && makeLogo(readFileSync(options.logo, 'base64'));
+  const logo = options.logo && readLogo(options.logo);
   const { bytes, missing } = encodeSlip(
     slipFor(bill, { language: options.language, printState: options.reprint ? 'sent' : 'never', logo }),
     {

@@ -82,7 +82,7 @@ export const printing = {
   printing: 'Printing…',
   sent: 'Sent to printer',
   missingLetters:
-    'Sent, but the printer has no letters for {{letters}}. The system print dialog and PDF show them.',
+    'Sent, but without {{letters}}. For an Indian script, connect to the internet once and print again. Otherwise use PDF.',
   billIsSaved: 'The bill is saved.',
   partPrinted: 'Its printing broke off. The next print is marked DUPLICATE.',
   printAgain: 'Print again',
