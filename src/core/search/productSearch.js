@@ -154,5 +154,16 @@ export function createProductSearch(products = [], getVocabulary = groceryVocabu
   }
 
   upsert(products);
-  return { search, rank, hasWord, hasSound, areNeighbours, setMeanings, upsert, remove, warmUp };
+  return {
+    search,
+    rank,
+    hasWord,
+    hasSound,
+    areNeighbours,
+    setMeanings,
+    upsert,
+    remove,
+    warmUp,
+    readAhead: index.readAhead,
+  };
 }

@@ -1,4 +1,6 @@
-import once from 'lodash/once.js';
+import chunk from 'lodash/chunk.js';
+import isEqual from 'lodash/isEqual.js';
+import memoize from 'lodash/memoize.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
 
@@ -6,6 +8,7 @@ import { wordKey } from '../../core/imports/text.js';
 import { InputError } from '../../core/InputError.js';
 
 const MOST_REMEMBERED = 20;
+const READIED_AT_ONCE = 500;
 
 // A fresh count is never remembered: on an old file it would undo the sales made since.
 const LASTING_CHOICES = ['gstRateBp', 'costIncludesGst', 'keepsOldPrices', 'keepsGroups', 'addsUnpriced'];
@@ -27,6 +30,7 @@ const memoryOf = ({ table, columns }, choices) => ({
  *   watch                        the tables that a plan rests on
  *   readRecords(reader)          the shop's records
  *   plan(reader, reading, records, choices)
+ *   getReady(items)              optional: work that makes their saving quicker
  *   save(tx, items, reachStep)   saves each { id, held, patch }, in `stepCount` steps
  *   stateOf(record, isAdded)     text that changes if the record is edited, or an added one is used
  *   undo(tx, entries)            each { held, before, after }, where `before` is missing for an added record
@@ -44,7 +48,7 @@ export function createImporter({ store, clock, whenIdle }, kind) {
   async function prepare(reader, reading, choices) {
     const plan = await kind.plan(reader, reading, await kind.readRecords(reader), choices);
     const items = plan.items.filter(({ status }) => status === 'added' || status === 'changed');
-    return { reading, choices, plan, items, undoEntries: once(() => items.map(undoEntryOf)) };
+    return { reading, choices, plan, items, undoEntry: memoize(undoEntryOf) };
   }
 
   // The previewed plan holds until a table that it rests on changes, as it may through sync.
@@ -63,7 +67,9 @@ export function createImporter({ store, clock, whenIdle }, kind) {
     }
     const headings = headingsOf(reading.table);
     const memory = headings && memories.find((each) => each.headings === headings);
-    if (!memory) return { reading, choices: {} };
+    const { columns, choices } = memoryOf(reading, {});
+    if (!memory || isEqual([memory.columns, memory.choices], [columns, choices]))
+      return { reading, choices: {} };
     return {
       reading: kind.readRows(reading.table, memory.columns, memory.choices),
       choices: memory.choices,
@@ -77,11 +83,20 @@ export function createImporter({ store, clock, whenIdle }, kind) {
     await tx.setLocal(memoryKey, [memory, ...others].slice(0, MOST_REMEMBERED));
   }
 
+  // What the import will need is made while the owner reads the preview, and then while the database works.
+  async function getReady(prepared) {
+    for (const items of chunk(prepared.items, READIED_AT_ONCE)) {
+      await whenIdle();
+      if (previewed !== prepared) return;
+      for (const item of items) prepared.undoEntry(item);
+      kind.getReady?.(items);
+    }
+  }
+
   const preview = (reading, choices) =>
     store.read(async (reader) => {
       previewed = await prepare(reader, reading, choices);
-      // What the import will need is made while the owner reads the preview.
-      whenIdle?.().then(() => previewed?.undoEntries());
+      if (whenIdle) getReady(previewed);
       return previewed.plan;
     });
 
@@ -91,12 +106,12 @@ export function createImporter({ store, clock, whenIdle }, kind) {
     const reachStep = () => onProgress((step += 1) / (kind.stepCount + 2));
     const done = await store.write(async (tx) => {
       const holds = previewed?.reading === reading && previewed.choices === choices;
-      const { plan, items, undoEntries } = holds ? previewed : await prepare(tx, reading, choices);
+      const { plan, items, undoEntry } = holds ? previewed : await prepare(tx, reading, choices);
       if (plan.needsRate) throw new InputError('imports.rateNeeded');
       await kind.save(tx, items, reachStep);
       await remember(tx, reading, choices);
       if (items.length > 0) {
-        await tx.setLocal(undoKey, undoEntries());
+        await tx.setLocal(undoKey, items.map(undoEntry));
         await tx.setLocal(lastKey, { fileName, madeAt: clock.now(), count: items.length });
       }
       return plan;

@@ -5,6 +5,7 @@ import { openTestShop } from '../../../test/support/testShop.js';
 import { readCustomerFile } from '../../core/imports/customerFile.js';
 import { readProductFile } from '../../core/imports/productFile.js';
 import { countMove } from '../../core/stock/moves.js';
+import { createCatalogue } from '../products/catalogue.js';
 import { saveMoves } from '../stock/stockMoves.js';
 import { createCustomerImport } from './customerImport.js';
 import { createProductImport } from './productImport.js';
@@ -288,4 +289,21 @@ test('a deleted customer whose dues keep them in the khata is not added again', 
     ),
   );
   assert.deepEqual((await importCustomers(shop, DUES)).counts, { added: 0, changed: 0, unchanged: 2 });
+});
+
+test('a previewed product is found only once it is imported, and a file with no choices recalls none', async () => {
+  const shop = await openTestShop();
+  const importer = createProductImport({ ...shop, whenIdle: async () => {} });
+  const found = () =>
+    shop
+      .use(createCatalogue)
+      .search('chini')
+      .map(({ name }) => name);
+  const { reading, choices } = await importer.open(Buffer.from(ITEMS), 'items.csv');
+  await importer.preview(reading, choices);
+  await shop.use(createCatalogue).settled();
+  assert.deepEqual(found(), []);
+  await importer.run(reading, choices);
+  assert.deepEqual(found(), ['Sugar']);
+  assert.equal((await importer.open(Buffer.from(ITEMS), 'items.csv')).isRemembered, undefined);
 });

@@ -103,6 +103,10 @@ export function createProductImport(services) {
       const gstCharged = chargesGst(await use(createShopProfile).read(reader));
       return planProductImport(reading, { products, gstCharged }, choices);
     },
+    getReady: (items) =>
+      use(createCatalogue)
+        .index()
+        .readAhead(items.filter(({ held }) => !held).map(({ result }) => result)),
     stepCount: 3,
     save,
     stateOf,

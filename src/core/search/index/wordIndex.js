@@ -7,6 +7,7 @@ import { describeName } from './nameShape.js';
 import { FIELDS, PLACES_PER_SLOT } from './places.js';
 
 const BATCH = 500;
+const MOST_READ_AHEAD = 10_000;
 const NONE = [];
 
 const hasSameText = (one, other) =>
@@ -34,6 +35,7 @@ export function createWordIndex(getVocabulary) {
   const lexicon = createLexicon();
   const words = new Map();
   const labels = new Map(); // brands and categories repeat, so each is read once
+  const namesAhead = new Map();
   const slots = new Map();
   const documents = [];
   const freeSlots = [];
@@ -92,11 +94,18 @@ export function createWordIndex(getVocabulary) {
   }
 
   const fieldsOf = (record) => ({
-    name: wordsIn(record.name),
+    name: namesAhead.get(record.name) ?? wordsIn(record.name),
     otherNames: wordsIn(record.otherNames),
     brand: labelWords(record.brand),
     category: labelWords(record.category),
   });
+
+  /** Does most of the work for records that may soon be added. Until they are, no search finds them. */
+  function readAhead(records) {
+    if (namesAhead.size > MOST_READ_AHEAD) namesAhead.clear();
+    for (const record of records) namesAhead.set(record.name, fieldsOf(record).name);
+    learnNewWords();
+  }
 
   function addBatch(records) {
     const read = records.map(fieldsOf);
@@ -105,6 +114,7 @@ export function createWordIndex(getVocabulary) {
       const { name, otherNames, brand, category } = read[at];
       const slot = freeSlots.pop() ?? documents.length;
       slots.set(record.id, slot);
+      namesAhead.delete(record.name);
       documents[slot] = describeName(name, record, popularityOf(record));
       post(slot, FIELDS.name, name);
       post(slot, FIELDS.otherNames, otherNames);
@@ -149,5 +159,5 @@ export function createWordIndex(getVocabulary) {
     return added.length > 0;
   }
 
-  return { lexicon, documents, documentOf: (id) => documents[slots.get(id)], upsert, remove };
+  return { lexicon, documents, documentOf: (id) => documents[slots.get(id)], readAhead, upsert, remove };
 }
