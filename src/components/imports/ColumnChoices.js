@@ -13,6 +13,8 @@ import { Touchable } from '../common/Touchable.js';
 import { Section } from './Section.js';
 
 const SAMPLES = 3;
+// Only the app's own export has this column.
+const OWN_FIELD = 'namesakeId';
 
 function FieldDialog({ title, samples, options, value, onChange, onClose }) {
   const { t } = useTranslation();
@@ -74,7 +76,9 @@ export function ColumnChoices({ reading: { table, columns }, fields, onAssign })
             .map(({ cells }) => cells[openAt])
             .filter(Boolean)
             .slice(0, SAMPLES)}
-          options={[...fields, null].map((value) => ({ value, label: labelOf(value) }))}
+          options={[...fields, null]
+            .filter((field) => field !== OWN_FIELD || field === fieldOf(openAt))
+            .map((value) => ({ value, label: labelOf(value) }))}
           value={fieldOf(openAt)}
           onChange={assign}
           onClose={() => setOpenAt(null)}

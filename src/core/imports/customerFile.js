@@ -112,7 +112,9 @@ export function readCustomerRows(table, columns) {
   return { table, columns, notices, ...refuseRepeats(read, customerIdentity) };
 }
 
-const isUsualSheet = keywords({ yes: 'customers, customer, parties, party, khata, ग्राहक, खाता' });
+const isUsualSheet = keywords({
+  yes: 'customers, customer, parties, party, khata, udhar, udhaar, ग्राहक, खाता, उधार',
+});
 
 function isProductList({ headings }) {
   const count = ({ fieldOf }, fields) =>
@@ -125,7 +127,11 @@ function isProductList({ headings }) {
 
 // Rejects with an InputError if the file as a whole can't be read.
 export async function readCustomerFile(bytes, fileName, { sheet } = {}) {
-  const table = await readTable(bytes, fileName, customerHeadings.fieldOf, { sheet, isUsualSheet });
+  const table = await readTable(bytes, fileName, customerHeadings.fieldOf, {
+    sheet,
+    isUsualSheet,
+    fits: (one) => !isProductList(one),
+  });
   if (isProductList(table)) {
     throw Object.assign(new InputError('imports.file.notCustomers'), {
       sheet: table.sheet,

@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
 import { derivedId } from '../sync/derivedId.js';
+import { likenessOf } from './likeness.js';
 import { looseNameKey, looseWords } from './text.js';
 
 const MOST_CANDIDATES = 4;
@@ -107,8 +108,9 @@ export function matchRows(rows, records, identity, answerOf) {
     ...codesOf(record),
     `name ${nameOf(record)}`,
     `words ${looseWords(record.name).sort()}`,
+    `like ${likenessOf(record.name)}`,
   ];
-  const suspectsOf = indexBy(open, hintsOf);
+  const suspectsOf = matches.size < rows.length && indexBy(open, hintsOf);
   for (const row of open.size > 0 ? unmatched() : []) {
     const candidates = [
       ...new Set(hintsOf(row).flatMap((hint) => suspectsOf([hint]).slice(0, MOST_CANDIDATES))),

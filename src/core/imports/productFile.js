@@ -1,13 +1,14 @@
 import countBy from 'lodash/countBy.js';
 import mapValues from 'lodash/mapValues.js';
-import memoize from 'lodash/memoize.js';
 import omitBy from 'lodash/omitBy.js';
+import sortBy from 'lodash/sortBy.js';
 
 import { PRODUCT_SHEET } from '../exports/listSheets.js';
 import { InputError } from '../InputError.js';
 import { distinctCodes } from '../products/codes.js';
 import { MAX_NAME_LENGTH } from '../products/product.js';
 import { isHsn, parseBarcode } from '../products/productRules.js';
+import { remembering } from '../search/text/remember.js';
 import { DEFAULT_UNIT, isLoose } from '../stock/units.js';
 import { readAmount, readCode, readGstRate, readWords, readYesNo } from './cells.js';
 import { productIdentity } from './identity.js';
@@ -30,6 +31,7 @@ import {
   totalNotices,
   withoutNameColumn,
 } from './rows.js';
+import { findSections } from './sections.js';
 import { readTable } from './table.js';
 import { findTallyGroups } from './tallyGroups.js';
 import { looseWords } from './text.js';
@@ -134,7 +136,7 @@ function readProduct(cell, row, options) {
     unit,
     stockMilli: inOwnUnit('stockMilli', stock),
     lowStockMilli: inOwnUnit('lowStockMilli', quantity('lowStock', unit)),
-    measured,
+    measured: measured.length > 0 ? sortBy(measured, 'measure') : NONE,
     inPieces: options.inPieces,
     tracked: cell('tracked', readYesNo),
     category: cell('category', words) ?? options.groupOf.get(row) ?? null,
@@ -148,6 +150,8 @@ function readProduct(cell, row, options) {
 }
 
 // A few spellings and prices recur over thousands of rows.
+const memoize = (read) => remembering(read, Infinity);
+
 const rateReader = (options) =>
   memoize((text) => {
     const { amount, measure } = splitRate(text);
@@ -161,7 +165,7 @@ export function readProductRows(table, columns, { keepsGroups = false } = {}) {
   const found =
     isFromTally(table.headings, columns) && columns.stock != null
       ? findTallyGroups(table, columns)
-      : NO_GROUPS;
+      : findSections(table, columns);
   const groups = keepsGroups ? NO_GROUPS : found;
   const isFiller = createFillerTest(table, columns);
   const measures = mapValues(headings, measureInHeading);
@@ -197,7 +201,7 @@ export function readProductRows(table, columns, { keepsGroups = false } = {}) {
     columns,
     rows,
     errors: byRow([...distinct.errors, ...priceErrors]),
-    groups: [...found.lines].map(({ cells }) => cells[columns.name]),
+    groups: [...found.lines].map(({ cells }) => cells[columns.name] || cells.find(Boolean)),
     notices: [
       ...productColumnNotices(table, columns),
       ...read.notices,
@@ -210,8 +214,12 @@ export function readProductRows(table, columns, { keepsGroups = false } = {}) {
   };
 }
 
+// A shop's one workbook may begin with its customers.
+const fits = ({ headings }) =>
+  headings.some((heading) => MONEY_FIELDS.includes(productHeadings.fieldOf(heading)));
+
 // Rejects with an InputError if the file as a whole can't be read. `sheet` names one of a workbook's sheets.
 export async function readProductFile(bytes, fileName, { sheet } = {}) {
-  const table = await readTable(bytes, fileName, productHeadings.fieldOf, { sheet });
+  const table = await readTable(bytes, fileName, productHeadings.fieldOf, { sheet, fits });
   return readProductRows(table, guessProductColumns(table));
 }

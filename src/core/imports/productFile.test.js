@@ -530,3 +530,43 @@ test('links, merges and empty cells by the million are passed over or refused', 
     await assert.rejects(readProductFile(bytes, 'items'), { key: 'imports.file.tooManyCells' });
   }
 });
+
+test('titles between the rows become categories, but a lone name is a product with no price', async () => {
+  const grouped = [
+    ['Sugar', 'Grocery'],
+    ['Pen', 'Stationery'],
+  ];
+  const numbered = await readCsv(
+    'S.No,Item,Rate',
+    'Grocery,,',
+    '1,Sugar,48',
+    '2,Salt,',
+    ',Stationery:,',
+    '3,Pen,10',
+  );
+  assert.deepEqual([pick(numbered, 'name', 'category'), causes(numbered)], [grouped, ['4 missingPrice']]);
+  const plain = await readCsv('Item,Rate', 'GROCERY,', 'Salt,', 'Sugar,48');
+  assert.deepEqual([plain.groups, causes(plain)], [['GROCERY'], ['3 missingPrice']]);
+  assert.deepEqual(causes(await readCsv('Item,Rate', 'SALT,', 'SUGAR,48')), ['2 missingPrice']);
+});
+
+test('the sheet with prices is found behind one of customers', async () => {
+  const book = utils.book_new(
+    utils.aoa_to_sheet([
+      ['Name', 'Balance'],
+      ['Imran', 300],
+    ]),
+    'Sheet1',
+  );
+  utils.book_append_sheet(
+    book,
+    utils.aoa_to_sheet([
+      ['Name', 'Rate'],
+      ['Sugar', 48],
+    ]),
+    'Sheet2',
+  );
+  assert.deepEqual(pick(await readProductFile(write(book, { type: 'buffer' }), 'shop.xlsx'), 'name'), [
+    ['Sugar'],
+  ]);
+});

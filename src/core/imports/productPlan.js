@@ -1,6 +1,5 @@
-import sortBy from 'lodash/sortBy.js';
-
-import { withGst, withoutGst } from '../gst/rates.js';
+import { costWithGst, costWithoutGst } from '../gst/costTax.js';
+import { withoutGst } from '../gst/rates.js';
 import { InputError } from '../InputError.js';
 import { formatQty } from '../money/format.js';
 import { scale } from '../money/integers.js';
@@ -28,6 +27,8 @@ export const PRODUCT_FIELDS = [
   'lowStockMilli',
   'otherNames',
 ];
+
+const STATED_FIELDS = [...PRODUCT_FIELDS, 'stockMilli'];
 
 export const RENAME_UNIT = 'rename';
 
@@ -79,9 +80,11 @@ function planWith(reading, { products, gstCharged }, choices) {
   const costsAgreeing = { plain: 0, lessGst: 0 };
 
   // A cost is kept without GST in a shop that charges it, and with GST in any other.
-  function costOf(row, { costPaise, gstRateBp = 0 }, held) {
-    if (!gstCharged) return row.costIncludesGst === false ? withGst(costPaise, gstRateBp) : costPaise;
-    const lessGstPaise = withoutGst(costPaise, gstRateBp);
+  function costOf(row, fields, held) {
+    const { costPaise } = fields;
+    const costBy = (convert) => Math.round(convert(costPaise, { ...held, ...fields }));
+    if (!gstCharged) return row.costIncludesGst === false ? costBy(costWithGst) : costPaise;
+    const lessGstPaise = costBy(costWithoutGst);
     if (row.costIncludesGst == null) {
       facts.withCost += 1;
       costsAgreeing.plain += held?.costPaise === costPaise;
@@ -91,10 +94,10 @@ function planWith(reading, { products, gstCharged }, choices) {
   }
 
   function fieldsOf(row, held, packs, ask) {
-    const fields = statedFields(row, [...PRODUCT_FIELDS, 'stockMilli']);
+    const fields = statedFields(row, STATED_FIELDS);
     const unit = row.unit ?? held?.unit ?? DEFAULT_UNIT;
     const takesStock = row.tracked !== false && (!held || choices.recount);
-    for (const figure of sortBy(row.measured, 'measure')) {
+    for (const figure of row.measured) {
       const isUsed = figure.field !== 'stockMilli' || takesStock;
       const value = converted(figure, { unit, packs }, isUsed ? ask : () => null);
       if (value !== null) fields[figure.field] = value;

@@ -308,3 +308,16 @@ test('a price by the kg is read however it is written', async () => {
     assert.deepEqual([result.salePricePaise, result.unit], [4800, 'kg'], price);
   }
 });
+
+test('a name that is only spelt another way, or says what its brand is known for, is asked about', async () => {
+  const products = ['Toor Dal', 'Maggi 70g', 'Aashirvaad Atta 5kg', 'Amul Butter'].map((name) => held(name));
+  const names = ['Tur Dal', 'Maggi Noodles 70 gm', 'Ashirvad Atta 10kg', 'Amul Garlic Butter'];
+  const done = await plan(products, ['Item,Old Rate,New Rate', ...names.map((name) => `${name},10,12`)]);
+  assert.deepEqual(outline(done), ['unsure', 'unsure', 'added', 'added']);
+  assert.equal(done.items[2].result.salePricePaise, 1200);
+});
+
+test('the GST in a tobacco cost is worked out from the MRP', async () => {
+  const lines = ['Item,MRP,Cost (incl. GST),GST,HSN', 'Gold Flake,100,90,40,2402'];
+  assert.equal((await plan([], lines, { gstCharged: true })).items[0].result.costPaise, 6143);
+});

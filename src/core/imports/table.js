@@ -76,10 +76,16 @@ function tableOf({ lines, delimiter }, fieldOfHeading) {
 
 /**
  * A file as { headings, headingRow, lines, totalRows, sheet, sheets }, with every cell as text. Of a workbook's
- * `sheets` it reads the one named `sheet`, or else one that `isUsualSheet`, or else the first that holds a list.
+ * `sheets` it reads the one named `sheet`, or else one that `isUsualSheet`, or else the first that holds a list,
+ * if possible one that `fits`.
  * An InputError about one sheet also has `sheet` and `sheets`, so that another can be chosen.
  */
-export async function readTable(file, fileName, fieldOfHeading, { sheet, isUsualSheet = () => false } = {}) {
+export async function readTable(
+  file,
+  fileName,
+  fieldOfHeading,
+  { sheet, isUsualSheet = () => false, fits = () => true } = {},
+) {
   const bytes = new Uint8Array(file);
   checkFileSize(bytes.length);
   const all = await sheetsOf(bytes, fileName ?? '', fieldOfHeading);
@@ -89,18 +95,19 @@ export async function readTable(file, fileName, fieldOfHeading, { sheet, isUsual
     ? [all[sheets.indexOf(sheet)]]
     : [...likely].slice(0, MOST_SHEETS_TRIED);
 
-  let unnamed;
+  const hasNames = ({ headings }) => headings.some((heading) => fieldOfHeading(heading) === 'name');
+  const others = [];
   for (const { name, read } of wanted) {
     try {
       const table = { ...tableOf(read(), fieldOfHeading), sheet: name, sheets };
-      if (table.headings.some((heading) => fieldOfHeading(heading) === 'name')) return table;
-      unnamed ??= table;
+      if (hasNames(table) && fits(table)) return table;
+      others.push(table);
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
-      if (unnamed) break;
+      if (others.length > 0) break;
       if (error.key !== 'imports.file.empty') throw Object.assign(error, { sheet: name, sheets });
     }
   }
-  if (unnamed) return unnamed;
+  if (others.length > 0) return others.find(hasNames) ?? others[0];
   throw Object.assign(new InputError('imports.file.empty'), { sheet: wanted[0]?.name, sheets });
 }
