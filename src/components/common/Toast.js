@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, size, space, tones } from '../../styles/theme.js';
 import { Row } from './Layout.js';
@@ -6,9 +6,11 @@ import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-// It covers the header, where it hides neither the Pay button nor the keyboard.
+// It takes the title's place in the header, where it hides neither the Pay button nor the keyboard. The buttons in
+// both corners stay in view, and a tap on its words reaches whatever lies below.
 export function Toast({ message, tone = 'neutral', action, onHide }) {
   const { top } = useSafeAreaInsets();
+  const alignItems = useWindowDimensions().width < size.form ? 'flex-start' : 'center';
 
   function act() {
     onHide();
@@ -16,11 +18,13 @@ export function Toast({ message, tone = 'neutral', action, onHide }) {
   }
 
   return (
-    <View style={[styles.lane, { top: top + space.xs }]}>
+    <View style={[styles.lane, { top: top + space.xs, alignItems }]}>
       <Row role="status" aria-live="polite" style={[styles.toast, { backgroundColor: tones[tone].solid }]}>
-        <Text variant="caption" tone="onSolid" style={styles.message}>
-          {message}
-        </Text>
+        <View style={styles.message}>
+          <Text variant="caption" tone="onSolid">
+            {message}
+          </Text>
+        </View>
         {action ? (
           <Touchable label={action.label} onPress={act} style={styles.action}>
             <Text variant="strong" tone="onSolid">
@@ -39,17 +43,17 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     zIndex: 100,
-    alignItems: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: size.target + space.xs,
     pointerEvents: 'box-none',
   },
   toast: {
     minHeight: size.target,
     maxWidth: '100%',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radius.card,
+    pointerEvents: 'box-none',
     ...shadow.raised,
   },
-  message: { flexShrink: 1, maxWidth: size.dialog, paddingVertical: space.sm },
-  action: { minHeight: size.target, justifyContent: 'center', paddingLeft: space.sm },
+  message: { flexShrink: 1, maxWidth: size.dialog, paddingVertical: space.xs, pointerEvents: 'none' },
+  action: { minHeight: size.target, minWidth: size.target, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -7,7 +7,7 @@ import { useService } from '../common/useService.js';
 import { useToast } from '../common/useToast.js';
 import { useWhileShown } from '../common/useWhileShown.js';
 import { useKeyRouter } from '../scanner/useKeys.js';
-import { useCounter, useCounterInput } from './useCounter.js';
+import { useCounter, useCounterInput, useStage } from './useCounter.js';
 
 // While Billing is shown, the counter gets the keys, and its signals become toasts and beeps.
 export function useOpenCounter() {
@@ -27,6 +27,10 @@ export function useOpenCounter() {
       isShown.set(false);
     };
   });
+
+  // On a phone, a toast left over from the cart would cover the total to pay.
+  const isPaying = useStage() === 'payment';
+  useEffect(() => void (isPaying && toasts.hide()), [isPaying, toasts]);
 
   // Undo takes back the last change, so its offer ends with the next one.
   function offerUndo(message) {

@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import uniqueId from 'lodash/uniqueId.js';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Toasts from 'react-native-toast-notifications';
 import { View } from '../../components/common/primitives';
@@ -14,15 +15,16 @@ const renderToast = ({ message, data, open, onHide }) =>
 // since they span the window and its safe areas, and take taps even when empty.
 export function ToastQueue({ toast }) {
   const toasts = useRef(null);
+  // Each gets a container of its own, because the library can lose a toast that is shown while another closes.
+  const key = useMemo(() => toast && uniqueId(), [toast]);
   useEffect(() => {
     const { message, ...data } = toast;
     const duration = data.action || data.tone === 'danger' ? LONG_MS : BRIEF_MS;
-    toasts.current.hideAll();
     if (message) toasts.current.show(message, { data, duration });
   }, [toast]);
   return (
     <View style={styles.hidden}>
-      <Toasts ref={toasts} swipeEnabled={false} animationDuration={0} renderToast={renderToast} />
+      <Toasts key={key} ref={toasts} swipeEnabled={false} animationDuration={0} renderToast={renderToast} />
     </View>
   );
 }
