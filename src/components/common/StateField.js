@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { stateByCode, STATES } from '../../core/gst/states.js';
+import { findStates, stateByCode } from '../../core/gst/states.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { Dialog } from './Dialog.js';
@@ -16,10 +16,8 @@ import { Touchable } from './Touchable.js';
 function StateDialog({ title, noneLabel, onPick, onClose }) {
   const { t, i18n } = useTranslation();
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
-  const matches = STATES.filter(({ code, en, hi }) =>
-    ` ${code} ${en} ${hi}`.toLowerCase().includes(` ${wanted}`),
-  );
+  const wanted = query.trim();
+  const matches = findStates(wanted);
   matches.sort((a, b) => (a[i18n.language] < b[i18n.language] ? -1 : 1));
   const search = (
     <SearchBox
@@ -32,18 +30,21 @@ function StateDialog({ title, noneLabel, onPick, onClose }) {
   );
   return (
     <Dialog tall title={title} header={search} onClose={onClose}>
-      <Card flush>
-        {noneLabel && !wanted ? <ListRow title={noneLabel} onPress={() => onPick(null)} /> : null}
-        {matches.map((state) => (
-          <ListRow
-            key={state.code}
-            title={state[i18n.language]}
-            right={<Text tone="muted">{state.code}</Text>}
-            onPress={() => onPick(state.code)}
-          />
-        ))}
-      </Card>
-      {matches.length === 0 && <Text tone="muted">{t('common.noMatch')}</Text>}
+      {matches.length === 0 ? (
+        <Text tone="muted">{t('common.noMatch')}</Text>
+      ) : (
+        <Card flush>
+          {noneLabel && !wanted ? <ListRow title={noneLabel} onPress={() => onPick(null)} /> : null}
+          {matches.map((state) => (
+            <ListRow
+              key={state.code}
+              title={state[i18n.language]}
+              right={<Text tone="muted">{state.code}</Text>}
+              onPress={() => onPick(state.code)}
+            />
+          ))}
+        </Card>
+      )}
     </Dialog>
   );
 }

@@ -42,4 +42,12 @@ const UTGST_CODES = ['04', '26', '31', '35', '38', '97'];
 
 export const stateByCode = (code) => STATES.find((state) => state.code === code);
 
+// By the start of its code or of a word in either language, or by its initials: UP, MP, JK.
+export function findStates(text) {
+  const wanted = ` ${text.trim().replaceAll('.', '').toLowerCase()}`;
+  return STATES.filter(({ code, en, hi }) =>
+    ` ${code} ${en} ${hi} ${en.replace(/[^A-Z]/g, '')}`.toLowerCase().includes(wanted),
+  );
+}
+
 export const stateTaxName = (stateCode) => (UTGST_CODES.includes(stateCode) ? 'UTGST' : 'SGST');

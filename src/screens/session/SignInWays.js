@@ -30,12 +30,15 @@ function GoogleButton({ signIn }) {
 export function SignInWays({ signIn, children }) {
   const { t } = useTranslation();
   const [isFormAsked, setFormAsked] = useState(!children);
+  // A server that can't be reached is told of below `children`, which need none.
+  const google = signIn.serverUrl ? <GoogleButton signIn={signIn} /> : null;
   const showsForm = isFormAsked || !signIn.canChooseServer || signIn.methods?.ownerLink;
   return (
     <>
       {signIn.failure && <Banner tone="danger" message={failureText(t, signIn)} />}
-      {signIn.serverUrl ? <GoogleButton signIn={signIn} /> : null}
+      {!signIn.methodsError && google}
       {children}
+      {signIn.methodsError && google}
       {showsForm ? (
         <Card>
           {signIn.canChooseServer ? <ServerForm signIn={signIn} /> : <OwnerLinkForm signIn={signIn} />}
