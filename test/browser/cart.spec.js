@@ -228,6 +228,10 @@ test('loose goods tapped in the grid are weighed there, and a sale by value show
   await card.click();
   await choice(page, '250 g').click();
   await expectTotal(page, '₹100.00');
+  await button(page, 'Jeera 0.25 kg').click();
+  await field(page, 'Quantity').fill('2.5');
+  await button(page, 'Save').click();
+  await expectTotal(page, '₹1,000.00');
   await expect(choice(page, 'By ₹')).toBeInViewport({ ratio: 1 });
   await choice(page, 'By ₹').click();
   await field(page, 'Value in rupees').fill('20');

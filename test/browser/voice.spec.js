@@ -187,11 +187,12 @@ test('silence, typing and leaving the screen each free the microphone', async ({
 
 test('a product made for an unmatched line is added once, with the order', async ({ page, openCounter }) => {
   await openCounter();
-  await searchBox(page).fill('do cement aur ek maggi');
+  await searchBox(page).fill('dhai kilo cement aur ek maggi');
   await button(page, 'Add product').click();
-  await page.getByRole('dialog').getByRole('textbox', { name: /Price/i }).fill('350');
+  await page.getByRole('dialog').getByRole('textbox', { name: /Price/i }).fill('280');
+  await page.getByRole('radio', { name: 'kg', exact: true }).click();
   await button(page, 'Save').click();
-  await expect(page.getByLabel('Quantity of cement')).toHaveValue('2');
+  await expect(page.getByLabel('Quantity of cement')).toHaveValue('2.5');
   await button(page, 'Add 2 items · ₹714').click();
   await expectTotal(page, /714/);
 });

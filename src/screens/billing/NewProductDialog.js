@@ -3,11 +3,14 @@ import { Button } from '../../components/common/Button.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
 import { FormField } from '../../components/common/FormField.js';
 import { GstRateField } from '../../components/common/GstRateField.js';
+import { Segments } from '../../components/common/Segments.js';
 import { Text } from '../../components/common/Text.js';
+import { chosen } from '../../core/forms/rules.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { shortProductRules } from '../../core/products/productRules.js';
 import { findScaleLabel, looksLikeScaleLabel } from '../../core/products/scaleLabel.js';
 import { readScan } from '../../core/products/scannedCode.js';
+import { DEFAULT_UNIT, isLoose } from '../../core/stock/units.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useForm, useFormValue } from '../../hooks/common/useForm.js';
 import { useShop } from '../../hooks/common/useShop.js';
@@ -15,8 +18,11 @@ import { useProductActions } from '../../hooks/products/useProductActions.js';
 import { useScaleLabels, useScaleLayouts } from '../../hooks/products/useScaleLabels.js';
 import { useKeyboardScanner } from '../../hooks/scanner/useKeyboardScanner.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { unitText } from '../../utils/quantityText.js';
 import { GiveCodeDialog } from '../products/codes/GiveCodeDialog.js';
 import { ScaleSetupDialog } from '../products/codes/ScaleSetupDialog.js';
+
+const UNITS = [DEFAULT_UNIT, 'kg', 'l'];
 
 // With a scale's `label` the product is sold by the kg, and takes the label's item number in place of a barcode.
 function NewProductForm({ initial, label, onSaved, onOtherScan, children, ...props }) {
@@ -25,14 +31,17 @@ function NewProductForm({ initial, label, onSaved, onOtherScan, children, ...pro
   const scaleLabels = useScaleLabels();
   const gstCharged = chargesGst(useShop());
   const form = useForm({
-    rules: shortProductRules(gstCharged),
+    rules: { ...shortProductRules(gstCharged), unit: chosen(label ? 'kg' : DEFAULT_UNIT) },
     initial,
     async onSave(values) {
-      const product = await products.add(label ? { ...values, barcode: null, unit: 'kg' } : values);
+      const product = await products.add(label ? { ...values, barcode: null } : values);
       if (label) await scaleLabels.assign(label, product);
       await onSaved(product);
     },
   });
+
+  const unit = useFormValue(form, 'unit');
+  const units = UNITS.map((value) => ({ value, label: unitText(t, value) }));
 
   // A new code is this product's, unless it has one. Any other is the next item's.
   const { catalogue } = useCatalogue();
@@ -60,9 +69,12 @@ function NewProductForm({ initial, label, onSaved, onOtherScan, children, ...pro
         name="salePricePaise"
         kind="amount"
         label={t('billing.price')}
-        suffix={label ? `/ ${t('units.kg')}` : undefined}
+        suffix={isLoose(unit) ? `/ ${unitText(t, unit)}` : undefined}
       />
       {gstCharged && <FormField form={form} name="gstRateBp" as={GstRateField} />}
+      {!initial.barcode && (
+        <FormField form={form} name="unit" as={Segments} label={t('products.unit')} options={units} />
+      )}
       {!label && <FormField form={form} name="barcode" kind="code" label={t('billing.barcode')} />}
     </FormDialog>
   );

@@ -69,6 +69,21 @@ function TaxBasisField({ form }) {
   );
 }
 
+function UnitField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <FormField
+      form={form}
+      name="unit"
+      as={Picker}
+      label={t('products.unit')}
+      names={union(COMMON_UNITS, useNamesInUse('unit'))}
+      labelOf={(name) => unitText(t, name)}
+      maxLength={MAX_UNIT_LENGTH}
+    />
+  );
+}
+
 function StockFields({ form, unit }) {
   const { t } = useTranslation();
   const suffix = unitText(t, unit);
@@ -90,15 +105,6 @@ function StockFields({ form, unit }) {
       <Text variant="caption" tone="muted">
         {t('products.stockHint')}
       </Text>
-      <FormField
-        form={form}
-        name="unit"
-        as={Picker}
-        label={t('products.unit')}
-        names={union(COMMON_UNITS, useNamesInUse('unit'))}
-        labelOf={(name) => unitText(t, name)}
-        maxLength={MAX_UNIT_LENGTH}
-      />
     </Card>
   );
 }
@@ -117,6 +123,7 @@ export function ProductFields({ form, gstCharged, shown }) {
         {gstCharged && <GstFields form={form} />}
         {gstCharged && <TaxBasisField form={form} />}
         <BarcodeFields form={form} label={t('products.barcode')} />
+        <UnitField form={form} />
       </Card>
       <StockFields form={form} unit={unit} />
       <Card>
