@@ -35,6 +35,13 @@ export function settlePayment(totalPaise, payment, customer) {
   return { ...shares, changePaise: shares.changePaise - duesPaidPaise, duesPaidPaise, duesMode: 'cash' };
 }
 
+// What is to be collected now by cash or UPI, or handed back if it is below zero. `paidBefore` has the paise, by mode,
+// that were paid for the cancelled bill which this one corrects.
+export function toCollectPaise(mode, { paidCashPaise, paidUpiPaise, duesMode, duesPaidPaise }, paidBefore) {
+  const paidPaise = mode === 'cash' ? paidCashPaise : paidUpiPaise;
+  return paidPaise + (duesMode === mode ? duesPaidPaise : 0) - (paidBefore?.[mode] ?? 0);
+}
+
 // How far this credit would take a customer past their limit, or 0.
 export const overLimitPaise = ({ creditLimitPaise, balancePaise }, creditPaise) =>
   creditLimitPaise == null || creditPaise === 0

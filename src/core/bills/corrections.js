@@ -32,14 +32,16 @@ export function paymentOf(bill) {
 
 // The same as it would be typed at the counter, for the bill that replaces a cancelled one. What an exchange paid
 // counts as cash there, since its return still counts it as a cash refund.
-export const typedPaymentOf = (bill) =>
-  pick(
+export const typedPaymentOf = (bill) => ({
+  ...pick(
     showForm(changeRules, paymentOf({ ...bill, exchange: null })),
     'mode',
     'cashPaise',
     'upiPaise',
     'upiRef',
-  );
+  ),
+  paidBefore: { cash: bill.paidCashPaise, upi: bill.paidUpiPaise },
+});
 
 // The sale and its tax stand, so the place of supply stays, and the bill gains no GSTIN.
 function buyerAfterChange(bill, customer) {

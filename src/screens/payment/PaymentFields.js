@@ -4,7 +4,7 @@ import { Chip, Chips } from '../../components/common/Chips.js';
 import { Row } from '../../components/common/Layout.js';
 import { TextField } from '../../components/common/TextField.js';
 import { UpiQr } from '../../components/payment/UpiQr.js';
-import { likelyNotesPaise } from '../../core/billing/payment.js';
+import { likelyNotesPaise, toCollectPaise } from '../../core/billing/payment.js';
 import { formatRupeesShort, plainAmount } from '../../core/money/format.js';
 import { fieldId } from '../../hooks/billing/useCounter.js';
 import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
@@ -45,7 +45,7 @@ export function PaymentFields({ payment, actions, onAddUpiId }) {
   const { t } = useTranslation();
   const { typed, shop, shares, totalPaise } = payment;
   const field = { payment, onSubmitEditing: actions.enter };
-  const upiPaise = shares && shares.paidUpiPaise + (shares.duesMode === 'upi' ? shares.duesPaidPaise : 0);
+  const upiPaise = shares && toCollectPaise('upi', shares, typed.paidBefore);
   const notes = likelyNotesPaise(totalPaise).map((paise) => ({
     value: plainAmount(paise),
     label: formatRupeesShort(paise),
@@ -75,6 +75,7 @@ export function PaymentFields({ payment, actions, onAddUpiId }) {
           <PaymentField {...field} name="upiRef" />
         </UpiQr>
       )}
+      {upiPaise <= 0 && shares?.paidUpiPaise > 0 && <PaymentField {...field} name="upiRef" />}
       {typed.mode === 'split' && shares?.creditPaise > 0 && (
         <Row>
           <Chip

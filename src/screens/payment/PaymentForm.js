@@ -9,8 +9,9 @@ import { Column, Row } from '../../components/common/Layout.js';
 import { ScrollView } from '../../components/common/primitives';
 import { Text } from '../../components/common/Text.js';
 import { ModeTiles } from '../../components/payment/ModeTiles.js';
-import { overLimitPaise } from '../../core/billing/payment.js';
+import { overLimitPaise, toCollectPaise } from '../../core/billing/payment.js';
 import { formatRupees, formatRupeesShort } from '../../core/money/format.js';
+import { movementText } from '../../core/returns/movement.js';
 import { useCounterActions } from '../../hooks/billing/useCounter.js';
 import { usePayment } from '../../hooks/payment/usePayment.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -21,6 +22,21 @@ import { Notices } from '../billing/Notices.js';
 import { ChosenCustomer } from './ChosenCustomer.js';
 import { CustomerPicker } from './CustomerPicker.js';
 import { PaymentFields } from './PaymentFields.js';
+
+// The bill that this one corrects was paid for, so only the difference changes hands.
+function Difference({ shares, paidBefore }) {
+  const { t } = useTranslation();
+  const paidPaise = paidBefore.cash + paidBefore.upi;
+  if (paidPaise === 0) return null;
+  const moves = ['cash', 'upi'].flatMap((mode) => {
+    const paise = toCollectPaise(mode, shares, paidBefore);
+    return paise === 0
+      ? []
+      : movementText(t, { way: paise > 0 ? 'collect' : 'refund', mode, paise: Math.abs(paise) });
+  });
+  const paid = t('bills.alreadyPaid', { amount: formatRupees(paidPaise) });
+  return <Banner tone="warning" message={[paid, ...moves].join('\n')} />;
+}
 
 // What the owner must act on, kept beside Confirm where the keyboard can't hide it.
 function Outcome({ payment: { typed, shares, customer, payableDuesPaise }, wide, actions }) {
@@ -50,7 +66,8 @@ function Outcome({ payment: { typed, shares, customer, payableDuesPaise }, wide,
       {shares.creditPaise > 0 && (
         <AmountRow variant="price" tone="warning" label={onCredit} paise={shares.creditPaise} />
       )}
-      {(typed.mode === 'cash' || shares.changePaise > 0) && (
+      {typed.paidBefore && <Difference shares={shares} paidBefore={typed.paidBefore} />}
+      {((typed.mode === 'cash' && !typed.paidBefore) || shares.changePaise > 0) && (
         <AmountRow
           testID="change-due"
           variant="title"

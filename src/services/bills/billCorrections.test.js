@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openTwoShops } from '../../../test/support/twoShops.js';
+import { readPayment } from '../../core/billing/counterRules.js';
+import { toCollectPaise } from '../../core/billing/payment.js';
+import { typedPaymentOf } from '../../core/bills/corrections.js';
 import { fieldsOf } from '../../core/sync/tables.js';
 import { readBalancePaise } from '../khata/balances.js';
 import { createKhata } from '../khata/khata.js';
@@ -106,4 +109,17 @@ test('a bill as it was paid has every field of a bill', async () => {
     fieldsOf('bills').filter(({ name }) => !columns.includes(name)),
     [],
   );
+});
+
+test('the bill that corrects a paid one asks only for the difference', async () => {
+  const { sell } = await open();
+  const typed = typedPaymentOf(await sell({ mode: 'upi' }));
+  function cashAndUpi(totalPaise, changes) {
+    const { shares } = readPayment({ ...typed, ...changes }, totalPaise, { balancePaise: 5000 });
+    return ['cash', 'upi'].map((mode) => toCollectPaise(mode, shares, typed.paidBefore));
+  }
+  assert.deepEqual(cashAndUpi(111000), [0, 6000]);
+  assert.deepEqual(cashAndUpi(111000, { withDues: true }), [0, 11000]);
+  assert.deepEqual(cashAndUpi(100000), [0, -5000]);
+  assert.deepEqual(cashAndUpi(111000, { mode: 'split', upiPaise: '1050', cashPaise: '100' }), [6000, 0]);
 });
