@@ -8,7 +8,7 @@ import { Card, Column, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 import { balanceTone } from './BalanceBadge.js';
 
-export function BalanceCard({ customer, onRemind, onStatement }) {
+export function BalanceCard({ customer, onRemind, onHandBack, onStatement }) {
   const { t } = useTranslation();
   const { phone, balancePaise, creditLimitPaise } = customer;
   const hasLimit = creditLimitPaise !== null;
@@ -38,6 +38,16 @@ export function BalanceCard({ customer, onRemind, onStatement }) {
         />
       )}
       <Row>
+        {balancePaise < 0 && (
+          <Button
+            grow
+            small
+            kind="tinted"
+            icon="cash-outline"
+            label={t('khata.handBack')}
+            onPress={onHandBack}
+          />
+        )}
         {balancePaise > 0 && (
           <Button
             grow

@@ -65,6 +65,7 @@ export const khata = {
   mode: 'Paid by',
   fullAmount: 'Full {{amount}}',
   afterThis: 'After this',
+  handBack: 'Hand back',
   remind: 'Remind',
   reminder: 'Namaste {{name}}, {{amount}} is due on your khata at {{shop}}. Please pay when you can.',
   reminderUpi: 'You can pay by UPI to {{upiId}}',

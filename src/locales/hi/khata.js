@@ -65,6 +65,7 @@ export const khata = {
   mode: 'भुगतान का तरीका',
   fullAmount: 'पूरे {{amount}}',
   afterThis: 'इसके बाद',
+  handBack: 'एडवांस लौटाएँ',
   remind: 'याद दिलाएँ',
   reminder: 'नमस्ते {{name}}, {{shop}} में आपके खाते में {{amount}} बाकी हैं। कृपया सुविधा से जमा कर दें।',
   reminderUpi: 'UPI से यहाँ भेज सकते हैं: {{upiId}}',

@@ -5,7 +5,6 @@ import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
 import { Chip, Chips } from '../../components/common/Chips.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
-import { IconButton } from '../../components/common/IconButton.js';
 import { Column, Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Text } from '../../components/common/Text.js';
@@ -180,14 +179,10 @@ export function BillsScreen({ navigation }) {
       scroll={false}
       width={wide ? 'full' : 'list'}
       actions={
-        wide ? (
-          <Row gap="xl">
-            {modeChips}
-            <Button small kind="plain" icon="return-up-back" {...noBill} />
-          </Row>
-        ) : (
-          <IconButton icon="return-up-back" {...noBill} />
-        )
+        <Row gap="xl" style={!wide && styles.action}>
+          {wide && modeChips}
+          <Button small kind="plain" icon="return-up-back" {...noBill} style={styles.noBill} />
+        </Row>
       }
     >
       <RecordList
@@ -212,6 +207,8 @@ export function BillsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  action: { maxWidth: '60%' },
+  noBill: { flexShrink: 1 },
   filters: { padding: space.md, paddingBottom: space.xs },
   wideFilters: { paddingVertical: space.sm, paddingHorizontal: space.lg },
   searchRow: { alignItems: 'flex-start' },

@@ -115,6 +115,7 @@ function Khata({ customer, history, view, onView }) {
       <BalanceCard
         customer={customer}
         onRemind={() => whatsApp.send({ phone: customer.phone, text: reminderText(t, shop, customer) })}
+        onHandBack={() => openDialog(NewEntryDialog, { kind: 'paidOut' })}
         onStatement={() => openDialog(StatementDialog)}
       />
       <Segments
