@@ -7,6 +7,7 @@ import { GAP, toPassages } from './order/phrasing.js';
 import { listPieces } from './order/pieces.js';
 import { isWeighedOut } from './order/quantity.js';
 import { MOST_ORDER_LENGTH } from './text/lineBreaks.js';
+import { hindiSounds } from './text/sounds.js';
 import { namesGoods, roleOf } from './vocabulary/meanings.js';
 import { ROLE } from './vocabulary/vocabulary.js';
 
@@ -101,21 +102,31 @@ function shareAmountOfEach(items, withAmounts) {
   return shared;
 }
 
+// Two lines are about one thing if they have a key in common: their words, or their product when it is loose or sounds
+// the same. A list may be written in one script or language, and added to by voice in another.
+function thingKeys({ words, product, isDoubtful }) {
+  const name = words.filter((word) => roleOf(word) !== ROLE.packaging);
+  if (!product || isDoubtful) return [name.join(' ')];
+  return [name.join(' '), isWeighedOut(product) ? product : `${product.id}:${hindiSounds(name)}`];
+}
+
 // A recogniser may write a phrase twice, and a speaker may mean a correction without saying so.
 function withRepeatsMarked(items) {
   const seen = new Set();
-  const thingOf = ({ words }) => words.filter((word) => roleOf(word) !== ROLE.packaging).join(' ');
+  const keys = items.map(thingKeys);
   // "Cheeni khatam ho gayi, do kilo cheeni bhejo" orders it once. But what is said of it afterwards, as in
   // "cheeni wapas", may take it back in words that no list holds.
-  const counted = new Set(items.filter(({ asked }) => hasQuantity(asked)).map(thingOf));
-  const isMention = (item) => !hasQuantity(item.asked) && !item.unread && counted.has(thingOf(item));
-  const lastMentions = new Map(items.flatMap((item, at) => (isMention(item) ? [[thingOf(item), at]] : [])));
+  const counted = new Set(keys.filter((_, at) => hasQuantity(items[at].asked)).flat());
+  const isMention = items.map(
+    ({ asked, unread }, at) => !hasQuantity(asked) && !unread && keys[at].some((key) => counted.has(key)),
+  );
+  const lastMentions = new Map(keys.flatMap((own, at) => (isMention[at] ? own.map((key) => [key, at]) : [])));
   return items.flatMap((item, at) => {
-    if (isMention(item)) return [];
+    if (isMention[at]) return [];
     const isRepeat = item.product && seen.has(item.product);
     seen.add(item.product);
-    if (isRepeat) return marked(item, 'repeated');
-    return lastMentions.get(thingOf(item)) > at ? marked(item, 'correction') : item;
+    const checked = keys[at].some((key) => lastMentions.get(key) > at) ? marked(item, 'correction') : item;
+    return isRepeat ? marked(item, 'repeated', { checkAlone: checked.check }) : checked;
   });
 }
 

@@ -191,6 +191,8 @@ const ORDERS = {
     'Good morning 🙏\n2 bread\nDeliver by 6 pm at flat B-204\n9000000000': '2 Bread',
     'kheer ke liye do kilo cheeni, 500 udhar': '2 Sugar',
     'cheeni khatam ho gayi, do kilo cheeni bhej do': '2 Sugar',
+    '2 bread; sugar; चीनी दो किलो': '2 Bread; 2 Sugar',
+    'namak; 2 bread; नमक तीन': '2 Bread; 3 Tata Salt 1 kg',
   },
   'the plain word as the plain thing': {
     '9 kilo namak': '9 Tata Salt 1 kg',

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { createCustomerSearch } from '../../core/search/customerSearch.js';
 import { khataOffer } from '../../core/search/order/khataOffer.js';
-import { keptQuantity, reviewLine } from '../../core/search/order/review.js';
+import { keptQuantity, reviewLine, withRepeatsSettled } from '../../core/search/order/review.js';
 import { MOST_ORDER_LENGTH } from '../../core/search/text/lineBreaks.js';
 import { readTypedOrder } from '../../core/search/typedOrder.js';
 import { createLearnedWords } from '../../services/voice/learnedWords.js';
@@ -64,7 +64,7 @@ function useEditedOrder(text) {
   }
 
   // An edit outlives whatever is typed or said after its item, except that a newly said amount replaces a typed one.
-  const lines = reading.items.flatMap((heard) => {
+  const edited = reading.items.flatMap((heard) => {
     const key = `${heard.place} ${heard.name}`;
     const amountKey = `${key} ${JSON.stringify(heard.asked)}`;
     const { isRemoved, ...amountEdits } = edits[amountKey] ?? {};
@@ -73,6 +73,7 @@ function useEditedOrder(text) {
       Boolean(product) && heard.words.length > 0 && (product !== heard.product || heard.isDoubtful);
     return isRemoved ? [] : { key, amountKey, teaches, ...reviewLine(heard, { product, ...amountEdits }) };
   });
+  const lines = withRepeatsSettled(edited);
   const edit = (key, changes) => setEdits((held) => ({ ...held, [key]: { ...held[key], ...changes } }));
   const isWaiting = awaitsCustomers || (isLoading && lines.some(({ product }) => !product));
   const items = isWaiting || lines.some(({ error }) => error) ? [] : lines.flatMap(({ item }) => item ?? []);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { ScrollView, View } from '../../components/common/primitives';
@@ -11,6 +11,7 @@ import { colors, space } from '../../styles/theme.js';
 import { ProductChooser } from './ProductChooser.js';
 
 const LINES_IN_VIEW = 3;
+const PAST_THE_END = 100_000;
 
 function addLabel(t, { items, totalPaise }) {
   if (items.length === 0) return t('order.addNone');
@@ -29,12 +30,24 @@ function warningsFor(t, { lines, items, isCutShort }) {
   ].filter(Boolean);
 }
 
+// What is typed or said next joins the end of the order, which on a phone is soon out of sight.
+function useNewLinesInView(count) {
+  const list = useRef(null);
+  const shown = useRef(count);
+  useEffect(() => {
+    if (count > shown.current) list.current.scrollTo({ y: PAST_THE_END, animated: false });
+    shown.current = count;
+  }, [count]);
+  return list;
+}
+
 /** What was understood of an order from `useTypedOrder`. Nothing reaches the cart until `onAdd(accepted)`. */
 export function OrderReview({ order, onAdd, onAddProduct }) {
   const { t } = useTranslation();
   const [choosingKey, setChoosingKey] = useState(null);
   const choosing = order.lines.find(({ key }) => key === choosingKey);
   const count = order.items.length;
+  const list = useNewLinesInView(order.lines.length);
   const warnings = warningsFor(t, order);
   const add = () => order.submit(onAdd);
 
@@ -45,7 +58,7 @@ export function OrderReview({ order, onAdd, onAddProduct }) {
 
   return (
     <View role="region" aria-label={t('order.title')} style={styles.review}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.lines}>
+      <ScrollView ref={list} keyboardShouldPersistTaps="handled" style={styles.lines}>
         <Text variant="label" tone="neutral" style={styles.title}>
           {t(order.lines.length > 0 ? 'order.title' : 'order.empty')}
         </Text>

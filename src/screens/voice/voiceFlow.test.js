@@ -81,6 +81,12 @@ test('a turn that breaks off says so, and later turns add to the order and corre
   await act(async () => phone.hear(['no'], false));
   await act(async () => phone.hear(['no 2 kg sugar'], true));
   await screen.findByRole('button', { name: 'Add 2 items · ₹152' });
+
+  await fill('Search products', '2 kg sugar; 3 kg sugar');
+  await screen.findByText(/twice/);
+  await fireEvent.press(screen.getAllByLabelText('Leave out Sugar')[0]);
+  await screen.findByRole('button', { name: 'Add 1 item · ₹144' });
+  expect(screen.queryByText(/twice/)).toBeNull();
 });
 
 test.each([

@@ -36,6 +36,7 @@ export function reviewLine(heard, edits = {}) {
     takesOffer: Boolean(unitPricePaise),
     pricePaise: unitPricePaise ?? (pack ?? product).salePricePaise,
     check: isSettled ? undefined : understood.check,
+    checkAlone: heard.checkAlone,
     unread: heard.unread,
     learnedWord: product === heard.product ? heard.learnedWord : undefined,
     text: typed ?? (isByValue ? plainAmount(understood.amountPaise) : plainQty(understood.qtyMilli)),
@@ -56,6 +57,14 @@ export function reviewLine(heard, edits = {}) {
     return { ...line, error };
   }
 }
+
+/** A line is no repeat once the owner has left the other out, or given it another product. */
+export const withRepeatsSettled = (lines) =>
+  lines.map((line) =>
+    line.check === 'repeated' && !lines.some((other) => other !== line && other.product === line.product)
+      ? { ...line, check: line.checkAlone }
+      : line,
+  );
 
 /**
  * The edits that keep a line's quantity when it gets another product. A weight stays that weight, so half a kilo
