@@ -67,6 +67,7 @@ function tableOf({ lines, delimiter }, fieldOfHeading) {
   return {
     headings,
     headingRow: top[headingAt]?.row ?? 1,
+    titleLines: top.slice(0, Math.max(headingAt, 0)),
     lines: records,
     totalLines: totalLines.filter(({ cells }) => cells.filter(Boolean).length > 1),
     totalRows: totalLines.map(({ row }) => row),

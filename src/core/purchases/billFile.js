@@ -1,7 +1,7 @@
 import { readAmount, readCode, readGstRate, readWords } from '../imports/cells.js';
 import { createHeadings } from '../imports/headings.js';
 import { headingIncludesGst } from '../imports/productColumns.js';
-import { readRecords, totalNotices, withoutNameColumn } from '../imports/rows.js';
+import { byRow, readRecords, totalNotices, withoutNameColumn } from '../imports/rows.js';
 import { readTable } from '../imports/table.js';
 import { measureInHeading, readUnit } from '../imports/units.js';
 import { InputError } from '../InputError.js';
@@ -9,6 +9,7 @@ import { scale } from '../money/integers.js';
 import { parsePercentBp, parseQtyMilli } from '../money/parse.js';
 import { MAX_NAME_LENGTH } from '../products/product.js';
 import { isLoose, MEASURED_UNITS } from '../stock/units.js';
+import { CHARGE, DISCOUNT, readBillDetails, readIfAble, ROUND_OFF } from './billDetails.js';
 import { parseExpiry } from './expiry.js';
 import { factorOf, packsOf } from './packs.js';
 import { amountOf } from './pricePurchase.js';
@@ -48,7 +49,8 @@ const RATE_READERS = {
 };
 
 const QUANTITY = /^([^+]*?\d)(?: ?\+ ?([\d.]+))? ?([a-z\u0900-\u0963]+)?\.?$/i;
-const TAX_OR_CHARGE = /^((add|less|output)\W+)?([csi]?gst|utgst|round(ed|ing)?[ -]?off)\b/i;
+const TAX = /^((add|less|output)\W+)?([csi]?gst|utgst)\b/i;
+const FOOT_LABELS = [TAX, CHARGE, DISCOUNT, ROUND_OFF, /^(net|bill|taxable) (amount|payable|value)\W*$/i];
 const BULK_UNIT = /^(box|cases?|cs|cartons?|ctn|bags?|bundles?|bdl|dozen|crates?|peti|qtl|पेटी|बोरी)$/i;
 
 // 10, 10 kg, or 10+1 with one free.
@@ -70,12 +72,13 @@ function addsUp(row, { afterDiscount = false } = {}) {
   );
 }
 
-function readLine(cell, row, { inPercent, measure }) {
+function readLine(cell, row, { inPercent, measure, readExpiry }) {
   const name = cell('name', (text) => readWords(text, MAX_NAME_LENGTH));
   const bought = cell('quantity', readQuantities) ?? { qtyMilli: 0, freeMilli: 0 };
   const freeMilli = bought.freeMilli + (cell('free', readQuantities)?.qtyMilli ?? 0);
   const { qtyMilli } = bought;
-  if (qtyMilli + freeMilli === 0 && (!name || TAX_OR_CHARGE.test(name))) return { row, isTotal: true };
+  if (qtyMilli + freeMilli === 0 && (!name || FOOT_LABELS.some((label) => label.test(name))))
+    return { row, isTotal: true };
   if (!name) throw new InputError('imports.row.missingName');
   if (qtyMilli + freeMilli === 0) throw new InputError('purchases.file.noQuantity');
   const ratePaise = cell('rate', money);
@@ -103,7 +106,7 @@ function readLine(cell, row, { inPercent, measure }) {
     gstRateBp: doubledBp || (gstRateBp ?? doubledBp),
     writtenPaise,
     mrpPaise: cell('mrp', money) || null,
-    expiryDay: cell('expiry', parseExpiry),
+    expiryDay: cell('expiry', readExpiry),
   };
 }
 
@@ -125,15 +128,24 @@ function likelierReading(rupees, percent, heading = '') {
   return { ...read, notices: [...read.notices, { key }] };
 }
 
+const parseMonthFirst = (text) => parseExpiry(text.replace(/^(\d\d?)\/(\d\d?)\//, '$2/$1/'));
+
+// Excel set up for America saves 3/31/2028, and then its 6/5/2028 is in June.
+function expiryReader(cells) {
+  const fitOf = (read) => cells.filter((text) => readIfAble(read, text)).length;
+  return fitOf(parseMonthFirst) > fitOf(parseExpiry) ? parseMonthFirst : parseExpiry;
+}
+
 // Reads a table again whenever the owner changes which column is which field.
 export function readBillRows(table, columns) {
   if (columns.name == null) return { table, columns, ...withoutNameColumn(table) };
   const measure = measureInHeading(table.headings[columns.quantity]);
+  const readExpiry = expiryReader(table.lines.map(({ cells }) => cells[columns.expiry] ?? ''));
   const readAs = (inPercent) =>
     readRecords(table, columns, {
       numberFields: ['quantity', 'free', 'rate', 'discount', 'amount', 'mrp'],
       moneyFields: ['rate', 'amount', 'mrp'],
-      readRecord: (cell, row) => readLine(cell, row, { inPercent, measure }),
+      readRecord: (cell, row) => readLine(cell, row, { inPercent, measure, readExpiry }),
     });
   const read = likelierReading(readAs(false), readAs(true), table.headings[columns.discount]);
 
@@ -148,16 +160,9 @@ export function readBillRows(table, columns) {
   const includesGst =
     headingIncludesGst(table.headings[columns.rate]) ??
     (columns.rate == null && /^(total|net)/i.test(table.headings[columns.amount]));
-  return { table, columns, rows, errors: read.errors, notices, includesGst };
-}
-
-function isReadable(read, text) {
-  try {
-    read(text);
-    return true;
-  } catch {
-    return false;
-  }
+  const footLines = byRow([...table.totalLines, ...table.lines.filter(({ row }) => totalRows.includes(row))]);
+  const details = readBillDetails(table.titleLines, footLines);
+  return { table, columns, rows, errors: read.errors, notices, includesGst, details };
 }
 
 // A bill often has two columns called GST: the rate, and the tax in rupees.
@@ -167,7 +172,7 @@ function guessColumns({ headings, lines }) {
     columns[field] = headings.findIndex((heading, at) => {
       const cells =
         billHeadings.fieldOf(heading) === field ? lines.map((line) => line.cells[at]).filter(Boolean) : [];
-      const unread = cells.filter((text) => !isReadable(read, text));
+      const unread = cells.filter((text) => readIfAble(read, text) === null);
       return cells.length > 0 && (unread.length === 0 || /%|rate/i.test(heading));
     });
     if (columns[field] < 0) delete columns[field];

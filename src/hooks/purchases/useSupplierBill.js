@@ -60,6 +60,6 @@ export function useSupplierBill(supplierId) {
     // A null product leaves the row out.
     choose: (row, product, pack) =>
       setChoices((held) => ({ ...held, [keyOf(row)]: { product, pack, isChosen: true } })),
-    fill: (matched) => matching.fill(matched, Boolean(file.includesGst)),
+    fill: (matched) => matching.fill(matched, Boolean(file.includesGst), file.reading.details),
   };
 }

@@ -74,6 +74,7 @@ export const imports = {
     kept_other: '{{count, grouped}} stay as they are',
     keptHint: 'Changed or used since the import.',
   },
+  otherTotal: 'Their bill says {{total}}. Check the items, and Bill details.',
   totalDues: 'Total dues',
   totalAdvance: 'Total advance',
   nothingToImport: 'Nothing to import',

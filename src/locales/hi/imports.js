@@ -74,6 +74,7 @@ export const imports = {
     kept_other: '{{count, grouped}} जैसे हैं वैसे रहे',
     keptHint: 'इम्पोर्ट के बाद बदले गए या काम में आए।',
   },
+  otherTotal: 'उनके बिल में {{total}} लिखा है। सामान और “बिल की जानकारी” जाँच लें।',
   totalDues: 'कुल बकाया',
   totalAdvance: 'कुल एडवांस',
   nothingToImport: 'इम्पोर्ट करने को कुछ नहीं',

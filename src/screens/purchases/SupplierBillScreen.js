@@ -28,6 +28,7 @@ import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
 import { useForm } from '../../hooks/common/useForm.js';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard.js';
+import { useToast } from '../../hooks/common/useToast.js';
 import { useDelivery } from '../../hooks/purchases/useDelivery.js';
 import { useSupplierBill } from '../../hooks/purchases/useSupplierBill.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -198,6 +199,7 @@ function BillRow({ match, onOpen, onAccept }) {
 export function SupplierBillScreen({ navigation }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const toast = useToast();
   const { attempt, busy } = useAttempt();
   const { delivery, query: draft } = useDelivery();
   const supplier = draft.data?.supplier ?? null;
@@ -235,7 +237,13 @@ export function SupplierBillScreen({ navigation }) {
       confirmLabel: t('stock.order.leaveOut'),
     };
     if (count > 0 && !(await confirm(question))) return;
-    isFilled.current = await attempt(() => fill(matched));
+    isFilled.current = await attempt(async () => {
+      const otherTotalPaise = await fill(matched);
+      if (otherTotalPaise)
+        toast.show(t('imports.otherTotal', { total: formatRupeesShort(otherTotalPaise) }), {
+          tone: 'danger',
+        });
+    });
     if (isFilled.current) navigation.goBack();
   }
 
@@ -301,6 +309,6 @@ export function SupplierBillScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, paddingHorizontal: space.md, borderRadius: radius.card },
+  words: { flex: 1, paddingHorizontal: space.md, borderRadius: radius.card, borderBottomWidth: 0 },
   accept: { marginRight: space.md },
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { utils, write } from 'xlsx';
 import { shownProduct } from '../../../test/support/stockShop.js';
-import { openTestShop } from '../../../test/support/testShop.js';
+import { createTestClock, openTestShop } from '../../../test/support/testShop.js';
 import { isMatched, readBillFile } from '../../core/purchases/billFile.js';
 import { createBillMatching } from './billMatching.js';
 import { createDelivery } from './delivery.js';
@@ -67,7 +67,7 @@ test('a bill fills the delivery, and the owner’s match is remembered for that 
   ]);
   const { id: supplierId } = await shop.use(createSuppliers).add({ name: 'Gupta' });
   const [delivery, matching] = [shop.use(createDelivery), shop.use(createBillMatching)];
-  const { rows } = await readText(BILL);
+  const { rows, details } = await readText(BILL);
   const matches = await matching.match(rows, supplierId);
   assert.deepEqual(matches.map(isMatched), [true, false, true]);
 
@@ -77,7 +77,7 @@ test('a bill fills the delivery, and the owner’s match is remembered for that 
     isChosen: true,
   });
   await delivery.setSupplier(supplierId);
-  await matching.fill(matches, false);
+  assert.equal(await matching.fill(matches, false, details), null);
   assert.equal((await delivery.receive()).totalPaise, 186_810);
   const shown = await Promise.all(products.map(({ id }) => shownProduct(shop, id)));
   assert.deepEqual(
@@ -104,4 +104,40 @@ test('a discount that the amounts don’t explain is guessed aloud, and a rate i
   );
   assert.deepEqual([rows[0].lineDiscountBp, rows[0].gstRateBp, notices], [1000, 500, []]);
   assert.equal((await readText('Item,Qty,GST %,Total\nSoap,10,5,420\n')).includesGst, true);
+});
+
+test('a bill’s number, date, discount and freight come with it, and a total that does not fit is told', async () => {
+  const shop = await openTestShop({ clock: createTestClock('2027-01-07T06:00:00Z') });
+  await shop.addProducts(
+    [{ name: 'Parle-G 100g' }, { name: 'Salt 1kg' }].map((one) => ({ ...one, salePricePaise: 3000 })),
+  );
+  const [delivery, matching] = [shop.use(createDelivery), shop.use(createBillMatching)];
+  const { rows, errors, details } = await readText(`Sharma Traders,,Invoice No.,Dated,
+,,ST/1042,5-Jan-27,
+Item,Qty,Rate,GST %,Amount
+PARLE G 100 GM,100,8,5,800
+SALT 1 KGS,10,20,5,200
+Sub Total,,,,1000
+Less: Discount,,,,10
+CGST,,,,24.75
+SGST,,,,24.75
+Freight,,,,40
+Round Off,,,,(-)0.50
+Grand Total,110,,,1079`);
+  const matches = await matching.match(rows, null);
+  assert.deepEqual([errors, matches.map(isMatched)], [[], [true, true]]);
+
+  assert.equal(await matching.fill(matches.slice(0, 1), false, details), 107_900);
+  assert.equal((await delivery.draft()).totalPaise, 84_000);
+  assert.equal(await matching.fill(matches, false, details), null);
+  const { billNo, billDay, taxablePaise, totalPaise } = await delivery.draft();
+  assert.deepEqual([billNo, billDay, taxablePaise, totalPaise], ['ST/1042', '2027-01-05', 99_000, 107_900]);
+});
+
+test('expiry dates are all read month first once one of them must be', async () => {
+  const { rows } = await readText('Item,Qty,Exp\nJam,1,6/5/2028\nGhee,1,3/31/2028');
+  assert.deepEqual(
+    rows.map((row) => row.expiryDay),
+    ['2028-06-05', '2028-03-31'],
+  );
 });
