@@ -4,11 +4,11 @@ import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { DAY_MS } from '../../src/core/calendar/businessDay.js';
 import { countShops } from '../accounts/accounts.js';
 import { lockServer } from '../database/locks.js';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 // A shop's PC is off at night, so a backup is made when it is due and not at a set hour.
 const LOOK_EVERY_MS = MINUTE_MS;
 // How long the process that began a backup has it to itself, and so the wait after a failure.

@@ -6,11 +6,14 @@ import { test } from 'node:test';
 import { createCounter } from '../../src/services/billing/counter.js';
 import { createCatalogue } from '../../src/services/products/catalogue.js';
 import { migrate } from '../../src/services/database/migrate.js';
+import { createDrawer } from '../../src/services/drawer/drawer.js';
 import { createCustomers } from '../../src/services/khata/customers.js';
+import { createOrders } from '../../src/services/purchases/orders.js';
+import { createSuppliers } from '../../src/services/purchases/suppliers.js';
 import { createReports } from '../../src/services/reports/reports.js';
 import { openNodeDatabase } from '../support/nodeDatabase.js';
 import { schemaOf } from '../support/schemaOf.js';
-import { openTestShop } from '../support/testShop.js';
+import { createTestClock, openTestShop } from '../support/testShop.js';
 
 const RELEASES = join(import.meta.dirname, 'releases');
 
@@ -41,6 +44,7 @@ function assertKept(sqlite, contents) {
 }
 
 for (const version of readdirSync(RELEASES)) {
+  const isFirstRelease = version.startsWith('1.');
   const read = (name) => readFileSync(join(RELEASES, version, name));
   // Given bytes, SQLite works on a copy in memory.
   const openCopy = () => openNodeDatabase(read('shop.db'));
@@ -77,6 +81,7 @@ for (const version of readdirSync(RELEASES)) {
     assert.deepEqual(
       catalogue
         .all()
+        .filter(({ name }) => name !== 'Soap')
         .map(({ name, stockMilli }) => [name, stockMilli])
         .sort(),
       [
@@ -93,8 +98,27 @@ for (const version of readdirSync(RELEASES)) {
     const { cart, held } = counter.state.get();
     assert.equal(held[0].lines[0].amountPaise, 2000);
     assert.partialDeepStrictEqual(await counter.confirm(cart, { mode: 'cash' }), {
-      billNo: 'GK-A1-000003',
+      billNo: isFirstRelease ? 'GK-A1-000003' : 'GK-A1-000004',
       totalPaise: 9600,
+    });
+  });
+
+  if (isFirstRelease) continue;
+
+  test(`the shop of release ${version} has its purchases, returns, corrections and drawer`, async () => {
+    const day = '2027-01-07';
+    const clock = createTestClock(`${day}T20:00:00+05:30`);
+    const { use } = await openTestShop({ database: openCopy(), shop: null, clock });
+    const [{ product, pack }] = await use(createCatalogue).readCode('SOAP-BOX');
+    assert.deepEqual([pack.factorMilli, product.stockMilli, product.costPaise], [6000, 17_000, 2000]);
+    assert.equal((await use(createOrders).onOrder()).get(product.id), 6000);
+    assert.partialDeepStrictEqual(await use(createSuppliers).list(), [{ balancePaise: 34000 }]);
+    assert.partialDeepStrictEqual(await use(createCustomers).list(), [
+      { name: 'Customer Two', balancePaise: 20700 },
+    ]);
+    assert.partialDeepStrictEqual(await use(createDrawer).read(day), {
+      expectedPaise: 35000,
+      close: { countedPaise: 34000 },
     });
   });
 }
