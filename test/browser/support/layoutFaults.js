@@ -40,12 +40,14 @@ function findFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
       (text.scrollWidth > text.clientWidth + 1 &&
         (!text.matches('.lines-1') || /^[-−+]?₹/.test(text.textContent))));
 
+  const outgrowsRow = (text) => text.offsetHeight > text.closest('[role=row]')?.offsetHeight;
+
   return [
     ...shown('button, input, textarea').flatMap((control) =>
       faultOf(control) ? `${nameOf(control)} ${faultOf(control)}` : [],
     ),
     ...shown('.text')
-      .filter(isCut)
+      .filter((text) => isCut(text) || outgrowsRow(text))
       .map((text) => `${nameOf(text)} is cut off`),
   ];
 }
