@@ -44,6 +44,7 @@ test('the table sorts, edits in place and changes many rows, and categories are 
 
   await page.keyboard.press('Control+a');
   await button(page, 'Change category').click();
+  await expect(button(page, 'Nothing to change')).toBeDisabled();
   await answer(page, /^Category/);
   await field(page, 'Search, or type a new one').fill('Staples');
   await answer(page, 'Change 3 products');

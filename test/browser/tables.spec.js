@@ -49,6 +49,9 @@ test('a long table is sorted, walked, edited and picked from by keyboard', async
     await field(page, 'Sale price').fill('397.50');
     await button(page, 'Change Sale price of Item 495: ₹396').click();
     await expect(field(page, 'Sale price')).toHaveValue('396');
+    await keyboard.press('Tab');
+    await field(page, 'MRP').press('Shift+Tab');
+    await expect(field(page, 'Sale price')).toBeFocused();
     await keyboard.press('Escape');
     await expect(rows.nth(4)).toContainText('₹397.50');
   });
@@ -57,7 +60,17 @@ test('a long table is sorted, walked, edited and picked from by keyboard', async
     await keyboard.press('Space');
     await page.getByRole('checkbox', { name: 'Choose Item 492' }).click({ modifiers: ['Shift'] });
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(4);
+    await keyboard.press('Shift+ArrowDown');
+    await expect(page.getByText('5 chosen')).toBeVisible();
     await expectAccessible(page);
+  });
+
+  await test.step('Escape drops the picked rows, and empties the search', async () => {
+    await keyboard.press('Escape');
+    await expect(page.getByText('5 chosen')).toBeHidden();
+    await field(page, 'Search products').fill('250');
+    await keyboard.press('Escape');
+    await expect(field(page, 'Search products')).toHaveValue('');
   });
 });
 

@@ -17,7 +17,7 @@ const step = typed((text, { by }) => (by === 'percent' ? parsePercentBp(text) : 
 
 // The form for each field that can be changed in many products at once.
 export const BULK_RULES = {
-  category: { category: chosen() },
+  category: { category: required(chosen()) },
   gstRateBp: { gstRateBp: required(chosen(), 'products.rateRequired') },
   salePricePaise: {
     direction: chosen(1),

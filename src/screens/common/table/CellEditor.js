@@ -45,14 +45,14 @@ export function CellEditor({ row, column, onDone }) {
   useEffect(() => () => void saveOnLeaving(), []);
 
   const down = () => finish({ down: 1 });
-  const shortcuts = {
+  const shortcuts = ({ shiftKey }) => ({
     Enter: down,
     ArrowDown: down,
     ArrowUp: () => finish({ down: -1 }),
-    Tab: () => finish({ across: 1 }),
+    Tab: () => finish({ across: shiftKey ? -1 : 1 }),
     Escape: cancel,
-  };
-  useKeys((press) => runShortcut(shortcuts, press));
+  });
+  useKeys((press) => runShortcut(shortcuts(press), press));
 
   return (
     <InputBox

@@ -81,16 +81,18 @@ export function Table({ label, header, empty, renderDetail, picked, onPick, onOp
     const focused = globalThis.document?.activeElement;
     if (!focused || !chosen || editedKey || (press.inField && pane.current?.contains(focused))) return false;
     const onControl = press.onControl && focused !== grid();
+    const go = press.shiftKey && picked ? table.pickTo : moveTo;
     const shortcuts = {
-      ArrowDown: () => moveTo(at + 1),
-      ArrowUp: () => moveTo(at - 1),
-      PageDown: () => moveTo(at + PAGE_ROWS),
-      PageUp: () => moveTo(at - PAGE_ROWS),
+      ArrowDown: () => go(at + 1),
+      ArrowUp: () => go(at - 1),
+      PageDown: () => go(at + PAGE_ROWS),
+      PageUp: () => go(at - PAGE_ROWS),
       Enter: !onControl && onOpen && (() => onOpen(chosen)),
       F2: isEditable && table.editChosen,
       ...(!press.inField && {
-        Home: () => moveTo(0),
-        End: () => moveTo(rows.length - 1),
+        Home: () => go(0),
+        End: () => go(rows.length - 1),
+        Escape: picked?.size > 0 && (() => onPick(new Set())),
         ' ': picked && !onControl && (() => actions.pick(chosen)),
         'Ctrl+a': picked && table.pickAll,
       }),

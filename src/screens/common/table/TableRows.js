@@ -81,7 +81,7 @@ function Words({ text, tone }) {
         {keepsSize ? before : text}
       </Text>
       {keepsSize && (
-        <Text variant="caption" tone={tone}>
+        <Text variant="caption" tone={tone} style={styles.whole}>
           {packSize}
         </Text>
       )}
@@ -169,5 +169,6 @@ const styles = StyleSheet.create({
   },
   numeric: { flexDirection: 'row-reverse' },
   words: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  whole: { flexShrink: 0 },
   tick: { flex: 1, width: size.row, alignItems: 'center', justifyContent: 'center' },
 });

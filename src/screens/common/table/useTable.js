@@ -18,8 +18,11 @@ export function useTable({ rows, columns, picked, onPick, onOpen, hasDetail, rev
     return count > 0 && (count === rows.length || 'mixed');
   }, [rows, picked]);
 
+  const nearest = (wanted) => Math.min(Math.max(wanted, 0), rows.length - 1);
+  const runTo = (to) => rows.slice(Math.min(at, to), Math.max(at, to) + 1);
+
   function moveTo(wanted, key) {
-    const to = Math.min(Math.max(wanted, 0), rows.length - 1);
+    const to = nearest(wanted);
     const edits = to === wanted && editableKeys(rows[to]).includes(key);
     setCursor({ id: rows[to].id, editedKey: edits ? key : undefined });
     reveal(to);
@@ -35,13 +38,17 @@ export function useTable({ rows, columns, picked, onPick, onOpen, hasDetail, rev
 
   // With `isRun`, every row from the chosen one to this.
   const pick = useNewest((row, isRun) => {
-    const to = rows.indexOf(row);
-    const run = isRun ? rows.slice(Math.min(at, to), Math.max(at, to) + 1) : [row];
+    const run = isRun ? runTo(rows.indexOf(row)) : [row];
     const next = new Set(picked);
     for (const { id } of run) next[picked.has(row.id) ? 'delete' : 'add'](id);
     onPick(next);
     setCursor({ id: row.id });
   });
+
+  function pickTo(wanted) {
+    onPick(new Set([...picked, ...runTo(nearest(wanted)).map(({ id }) => id)]));
+    moveTo(wanted);
+  }
 
   const finishEdit = useNewest((row, key, move) => {
     if (row.id !== cursor.id || key !== cursor.editedKey) return;
@@ -57,6 +64,7 @@ export function useTable({ rows, columns, picked, onPick, onOpen, hasDetail, rev
     editedKey,
     allPicked,
     moveTo,
+    pickTo,
     editChosen: () => moveTo(at, editableKeys(chosen)[0]),
     pickAll: () => onPick(new Set(allPicked === true ? [] : rows.map(({ id }) => id))),
     actions: useMemo(() => ({ press, open, edit, pick, finishEdit }), [press, open, edit, pick, finishEdit]),
