@@ -26,7 +26,10 @@
       #root {
         display: flex;
       }
-      :focus-visible:not(input, textarea) {
+      [data-ringless] {
+        outline: none;
+      }
+      :focus-visible:not(input, textarea, [data-ringless]) {
         outline: 2px solid #2563eb;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #fff;

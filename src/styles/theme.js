@@ -23,7 +23,7 @@ export const size = {
   target: HAS_MOUSE ? 40 : 48,
   wide: WIDE,
   form: 560,
-  list: 840,
+  list: 1040,
   dialog: 440,
   cart: 440,
   rail: 84,

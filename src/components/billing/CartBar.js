@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatRupees } from '../../core/money/format.js';
 import { useTranslation } from '../../locales/useTranslation.js';
-import { colors, radius, shadow, size, space } from '../../styles/theme.js';
+import { colors, IS_DARK, radius, shadow, size, space } from '../../styles/theme.js';
 import { Button } from '../common/Button.js';
 import { Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
@@ -10,7 +10,15 @@ import { Touchable } from '../common/Touchable.js';
 
 const PayButton = memo(function PayButton(props) {
   const { t } = useTranslation();
-  return <Button kind="outlined" tone="success" label={t('billing.pay')} style={styles.pay} {...props} />;
+  return (
+    <Button
+      kind={IS_DARK ? 'solid' : 'outlined'}
+      tone="success"
+      label={t('billing.pay')}
+      style={styles.pay}
+      {...props}
+    />
+  );
 });
 
 export function CartBar({ count, gstPaise, totalPaise, keys, onPress, onPay }) {
@@ -48,5 +56,5 @@ const styles = StyleSheet.create({
     ...shadow.raised,
   },
   figures: { flex: 1, minHeight: size.target + space.xs, justifyContent: 'center' },
-  pay: { minWidth: 112, borderColor: colors.surface },
+  pay: { minWidth: 112, borderColor: 'transparent' },
 });

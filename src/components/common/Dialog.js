@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
@@ -29,6 +29,9 @@ function useFocusReturn() {
   );
 }
 
+// With no `autoFocus` inside, a browser's Modal focuses the first thing that it can, which would put a ring on Close.
+const FIRST_FOCUS = Platform.OS === 'web' && { tabIndex: -1, 'data-ringless': true };
+
 function ShownDialog({ title, header, actions, tall, onClose, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -38,7 +41,7 @@ function ShownDialog({ title, header, actions, tall, onClose, children }) {
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.middle, { marginTop: top, marginBottom: bottom }]}>
-          <View style={[styles.dialog, tall && styles.tall]}>
+          <View {...FIRST_FOCUS} style={[styles.dialog, tall && styles.tall]}>
             <Row style={styles.top}>
               <Text grow role="heading" aria-level={2} variant="section" numberOfLines={2}>
                 {title}
@@ -46,7 +49,9 @@ function ShownDialog({ title, header, actions, tall, onClose, children }) {
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             {header ? <View style={styles.header}>{header}</View> : null}
-            <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+            <ScrollView contentContainerStyle={[styles.body, actions && styles.aboveActions]}>
+              {children}
+            </ScrollView>
             {actions ? <Row style={styles.actions}>{actions}</Row> : null}
           </View>
         </View>
@@ -63,6 +68,8 @@ const styles = StyleSheet.create({
     maxWidth: size.dialog,
     maxHeight: '100%',
     borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.surface,
     ...shadow.raised,
   },
@@ -70,5 +77,6 @@ const styles = StyleSheet.create({
   top: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
   header: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   body: { gap: space.md, padding: space.lg, paddingTop: space.sm },
-  actions: { alignItems: 'stretch', paddingHorizontal: space.lg, paddingBottom: space.lg },
+  aboveActions: { paddingBottom: space.sm },
+  actions: { alignItems: 'stretch', padding: space.lg, paddingTop: space.sm },
 });

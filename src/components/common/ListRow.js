@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { colors, size, space, TEXT_SCALE } from '../../styles/theme.js';
-import { fitName } from '../../utils/fitName.js';
 import { Icon } from './Icon.js';
 import { View } from './primitives';
+import { ProductName } from './ProductName.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -17,7 +17,11 @@ export function ListRow({ title, subtitle, icon, left, right, chevron, tone, sty
     <Container {...props} style={[styles.row, mayWrap && styles.wrapping, style]}>
       {icon ? <Icon name={icon} tone={tone ?? 'neutral'} /> : left}
       <View style={[styles.words, mayWrap && styles.roomyWords]}>
-        <Text tone={tone}>{typeof title === 'string' ? fitName(title, TITLE_LENGTH).join('') : title}</Text>
+        {typeof title === 'string' ? (
+          <ProductName name={title} most={TITLE_LENGTH} tone={tone} />
+        ) : (
+          <Text tone={tone}>{title}</Text>
+        )}
         {typeof subtitle === 'string' ? (
           <Text variant="caption" tone="neutral" numberOfLines={3}>
             {subtitle}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { colors, HAS_MOUSE, painting, size, space, TEXT_SCALE } from '../../styles/theme.js';
@@ -18,6 +18,7 @@ export function Page({ title, actions, footer, onBack, children, ...layout }) {
   const insets = useSafeAreaInsets();
   const isLarge = !inPane && !onBack && title.length * TEXT_SCALE <= LARGE_TITLE_LENGTH;
   const column = [styles.column, { maxWidth: size[width] }];
+  const isBroad = useWindowDimensions().width >= size.wide && width !== 'form' && !inPane;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.header, !inPane && { paddingTop: insets.top }]}>
@@ -44,7 +45,9 @@ export function Page({ title, actions, footer, onBack, children, ...layout }) {
       )}
       {footer ? (
         <View style={styles.footer}>
-          <View style={[column, styles.footerBody]}>{footer}</View>
+          <View style={column}>
+            <View style={[styles.footerBody, isBroad && styles.footerAtEnd]}>{footer}</View>
+          </View>
         </View>
       ) : null}
       {aboveTabs || inPane ? null : <View style={[styles.homeBar, { height: insets.bottom }]} />}
@@ -72,5 +75,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.hairline },
   footerBody: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  footerAtEnd: { width: '50%', minWidth: size.pane, alignSelf: 'flex-end', paddingLeft: space.sm },
   homeBar: { backgroundColor: colors.surface },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, type } from '../../styles/theme.js';
+import { type } from '../../styles/theme.js';
 import { fitName } from '../../utils/fitName.js';
 import { BareText } from './primitives';
 import { Text } from './Text.js';
@@ -10,12 +10,12 @@ export function ProductName({ name, most, ...props }) {
   return (
     <Text {...props}>
       {before}
-      <BareText style={styles.size}>{size}</BareText>
+      {size ? <BareText style={styles.size}>{size}</BareText> : null}
       {after}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  size: { color: colors.text, fontWeight: type.price.fontWeight, whiteSpace: 'nowrap' },
+  size: { fontWeight: type.price.fontWeight, whiteSpace: 'nowrap' },
 });

@@ -28,7 +28,7 @@ export function PeriodPicker({ period, today, onChange, kinds, inRow }) {
   return (
     <Column gap="sm" style={inRow && styles.inRow}>
       {kinds ? (
-        <Column grow={inRow}>
+        <Column style={inRow && styles.kinds}>
           <Segments
             label={t('dates.period')}
             options={kinds.map((value) => ({ value, label: t(`dates.kinds.${value}`) }))}
@@ -62,7 +62,8 @@ export function PeriodPicker({ period, today, onChange, kinds, inRow }) {
 }
 
 const styles = StyleSheet.create({
-  inRow: { flexDirection: 'row', alignItems: 'center' },
+  inRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  kinds: { flex: 1, minWidth: 220 },
   half: { flex: 1, minWidth: 290 },
   stepper: {
     borderRadius: radius.card,

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { balanceSide } from '../../core/khata/balance.js';
 import { balanceText } from '../../core/khata/khataText.js';
 import { useTranslation } from '../../locales/useTranslation.js';
@@ -14,13 +15,25 @@ export function BalanceBadge({ balancePaise, style }) {
   return <Pill label={balanceText(t, balancePaise)} tone={balanceTone(balancePaise)} style={style} />;
 }
 
+// For where the balance is what the owner came to read.
+export const BalanceFigure = ({ balancePaise, text }) => (
+  <Text variant={balancePaise ? 'strong' : 'caption'} tone={balanceTone(balancePaise)} style={styles.figure}>
+    {text}
+  </Text>
+);
+
 export function BalanceRow({ label, balancePaise }) {
+  const { t } = useTranslation();
   return (
     <Row>
       <Text grow tone="neutral">
         {label}
       </Text>
-      <BalanceBadge balancePaise={balancePaise} />
+      <BalanceFigure balancePaise={balancePaise} text={balanceText(t, balancePaise)} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { textAlign: 'right' },
+});

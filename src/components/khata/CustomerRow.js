@@ -1,14 +1,17 @@
 import { memo } from 'react';
 import { dayText } from '../../core/calendar/dateText.js';
 import { formatPhone } from '../../core/contacts/phone.js';
+import { balanceText } from '../../core/khata/khataText.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { Initials } from '../common/Initials.js';
 import { ListCard } from '../common/ListCard.js';
 import { Text } from '../common/Text.js';
-import { BalanceBadge } from './BalanceBadge.js';
+import { Trailing } from '../stock/Trailing.js';
+import { BalanceFigure } from './BalanceBadge.js';
 
 export const CustomerRow = memo(function CustomerRow({ customer, isHighlighted, onPress }) {
   const { t } = useTranslation();
+  const { balancePaise } = customer;
   const details = [
     customer.phone && formatPhone(customer.phone),
     customer.dueSince && t('customers.dueSinceDay', { day: dayText(t, customer.dueSince) }),
@@ -25,7 +28,11 @@ export const CustomerRow = memo(function CustomerRow({ customer, isHighlighted, 
         </Text>
       ))}
       left={<Initials round name={customer.name} />}
-      right={<BalanceBadge balancePaise={customer.balancePaise} />}
+      right={
+        <Trailing>
+          <BalanceFigure balancePaise={balancePaise} text={balanceText(t, balancePaise)} />
+        </Trailing>
+      }
       onPress={() => onPress(customer)}
     />
   );

@@ -32,7 +32,7 @@ export function SalesChart({ title, days }) {
   // On a phone the card spans the window, so the chart need not wait a frame to be measured.
   const window = useWindowDimensions();
   const [width, setWidth] = useState(
-    window.width < size.list ? window.width - 2 * CARD_INSET + AXIS_ROOM : 0,
+    window.width < size.wide ? window.width - 2 * CARD_INSET + AXIS_ROOM : 0,
   );
   const spoken = days.map(({ day, netPaise }) => `${weekdayText(t, day)} ${formatRupees(netPaise)}`);
   // The room above the tallest bar is for its figure.

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../styles/theme.js';
+import { colors, space } from '../../styles/theme.js';
 import { Button } from '../common/Button.js';
 import { View } from '../common/primitives';
 
@@ -11,5 +11,10 @@ export const ListAction = (props) => (
 );
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  bar: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 });

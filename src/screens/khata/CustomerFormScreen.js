@@ -4,6 +4,7 @@ import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
+import { Sides } from '../../components/common/Sides.js';
 import { StateField } from '../../components/common/StateField.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { useFormValue } from '../../hooks/common/useForm.js';
@@ -54,6 +55,7 @@ function CustomerForm({ customer }) {
   useScanGuard();
   return (
     <FormScreen
+      width="list"
       form={form}
       title={t(isNew ? 'customers.add' : 'customers.edit')}
       actions={
@@ -62,51 +64,55 @@ function CustomerForm({ customer }) {
         )
       }
     >
-      <Card>
-        <FormField
-          form={form}
-          name="name"
-          label={t('common.name')}
-          autoFocus={isNew}
-          autoCapitalize="words"
-        />
-        <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
-        {phoneHolder ? (
-          <Button
-            kind="tinted"
-            label={t('customers.openHolder', { name: phoneHolder.name })}
-            onPress={() => navigation.push('CustomerDetail', { customerId: phoneHolder.customerId })}
+      <Sides>
+        <>
+          <Card>
+            <FormField
+              form={form}
+              name="name"
+              label={t('common.name')}
+              autoFocus={isNew}
+              autoCapitalize="words"
+            />
+            <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
+            {phoneHolder ? (
+              <Button
+                kind="tinted"
+                label={t('customers.openHolder', { name: phoneHolder.name })}
+                onPress={() => navigation.push('CustomerDetail', { customerId: phoneHolder.customerId })}
+              />
+            ) : null}
+          </Card>
+          <Card>
+            <FormField
+              form={form}
+              name="creditLimitPaise"
+              kind="amount"
+              label={t('customers.creditLimit')}
+              hint={t('customers.creditLimitHint')}
+            />
+            {!customer.hasOpeningBalance && <OpeningBalanceFields form={form} />}
+          </Card>
+        </>
+        <Card>
+          <FormField
+            form={form}
+            name="stateCode"
+            as={StateField}
+            label={t('customers.state')}
+            noneLabel={t('customers.shopState')}
+            hint={chargesGst(shop) && t('customers.stateHint')}
           />
-        ) : null}
-      </Card>
-      <Card>
-        <FormField
-          form={form}
-          name="creditLimitPaise"
-          kind="amount"
-          label={t('customers.creditLimit')}
-          hint={t('customers.creditLimitHint')}
-        />
-        {!customer.hasOpeningBalance && <OpeningBalanceFields form={form} />}
-      </Card>
-      <Card>
-        <FormField
-          form={form}
-          name="stateCode"
-          as={StateField}
-          label={t('customers.state')}
-          noneLabel={t('customers.shopState')}
-          hint={chargesGst(shop) && t('customers.stateHint')}
-        />
-        <FormField form={form} name="gstin" kind="code" label={t('shop.gstin')} />
-        <FormField
-          multiline
-          form={form}
-          name="address"
-          label={t('shop.address')}
-          hint={t('customers.addressHint')}
-        />
-      </Card>
+          <FormField form={form} name="gstin" kind="code" label={t('shop.gstin')} />
+          <FormField
+            multiline
+            form={form}
+            name="address"
+            label={t('shop.address')}
+            hint={t('customers.addressHint')}
+          />
+        </Card>
+      </Sides>
     </FormScreen>
   );
 }

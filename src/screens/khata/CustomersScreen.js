@@ -96,17 +96,25 @@ export function CustomersScreen({ navigation }) {
     setText('');
   }
 
+  const addButton = (
+    <Button
+      small
+      icon="add"
+      label={t(wide ? 'customers.add' : 'common.add')}
+      aria-label={t('customers.add')}
+      onPress={add}
+    />
+  );
   const search = (
-    <Row style={styles.search}>
+    <Row wrap={wide} style={[styles.search, wide && styles.wideSearch]}>
       <ScreenSearchBox
         label={t('customers.search')}
         value={text}
         onChange={setText}
         onSubmitEditing={keys.submit}
-        style={styles.box}
+        style={[styles.box, wide && styles.wideBox]}
       />
-      <Button small icon="add" label={t('common.add')} aria-label={t('customers.add')} onPress={add} />
-      {wide && <Dues customers={everyone} style={styles.dues} />}
+      {wide ? <Dues inRow customers={everyone} /> : addButton}
     </Row>
   );
   const summary = (
@@ -132,7 +140,12 @@ export function CustomersScreen({ navigation }) {
       width={wide ? 'full' : 'list'}
       title={t('tabs.Customers')}
       scroll={false}
-      actions={<IconButton icon="download-outline" label={t('customers.import')} onPress={importFile} />}
+      actions={
+        <>
+          {wide && everyone.length > 0 && addButton}
+          <IconButton icon="download-outline" label={t('customers.import')} onPress={importFile} />
+        </>
+      }
     >
       {!query.data && <Loading query={query} />}
       {query.data?.length === 0 && (
@@ -175,7 +188,8 @@ export function CustomersScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  dues: { alignItems: 'flex-end', marginLeft: space.xl, marginVertical: -space.sm },
+  wideSearch: { columnGap: space.xl, paddingVertical: space.sm },
   box: { flex: 1 },
+  wideBox: { minWidth: 280 },
   header: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

@@ -7,6 +7,7 @@ import { FormField } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card, Row } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
+import { ProductName } from '../../components/common/ProductName.js';
 import { Text } from '../../components/common/Text.js';
 import { Touchable } from '../../components/common/Touchable.js';
 import { MAX_LABELS, sheetRules, usableCode } from '../../core/receipt/labels.js';
@@ -20,13 +21,15 @@ import { SlipPreview } from './BillPreview.js';
 import { LabelDialog } from './LabelDialog.js';
 import { PrintStatus } from './PrintStatus.js';
 
+const NAME_LENGTH = 40;
+
 function LabelRow({ label: { product, count, packing }, onCount, onEdit }) {
   const { t } = useTranslation();
   const { name } = product;
   return (
     <Row gap="none" style={styles.row}>
       <Touchable onPress={onEdit} style={styles.words}>
-        <Text numberOfLines={2}>{name}</Text>
+        <ProductName name={name} most={NAME_LENGTH} />
         <Text variant="caption" tone="primary">
           {packing
             ? t('printing.labels.packets', { net: quantityText(t, packing.netMilli, packing.netUnit) })

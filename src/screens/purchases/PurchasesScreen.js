@@ -11,7 +11,7 @@ import { Pill } from '../../components/common/Pill.js';
 import { Segments } from '../../components/common/Segments.js';
 import { Text } from '../../components/common/Text.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
-import { balanceTone } from '../../components/khata/BalanceBadge.js';
+import { BalanceFigure, balanceTone } from '../../components/khata/BalanceBadge.js';
 import { joined, owedText } from '../../components/purchases/purchaseWords.js';
 import { Trailing } from '../../components/stock/Trailing.js';
 import { dayAndMonthText, dayText, periodText } from '../../core/calendar/dateText.js';
@@ -44,9 +44,9 @@ function Header({ tabs, label, paise, children }) {
   return (
     <Column style={[styles.header, wide && styles.wideHeader]}>
       <Column style={wide && styles.wideTabs}>{tabs}</Column>
-      {children ? <Column grow={wide}>{children}</Column> : null}
+      {children ? <Column style={wide && styles.sharesRow}>{children}</Column> : null}
       {paise !== undefined && (
-        <Card style={[styles.total, wide && styles.wideTotal]}>
+        <Card style={[styles.total, wide && styles.sharesRow]}>
           <AmountRow variant="strong" label={label} paise={paise} testID="purchases-total" />
         </Card>
       )}
@@ -142,7 +142,11 @@ function SupplierList({ tabs, navigation }) {
       left={<Initials round name={supplier.name} />}
       title={supplier.name}
       subtitle={supplier.phone && formatPhone(supplier.phone)}
-      right={<Pill tone={balanceTone(supplier.balancePaise)} label={owedText(t, supplier.balancePaise)} />}
+      right={
+        <Trailing>
+          <BalanceFigure balancePaise={supplier.balancePaise} text={owedText(t, supplier.balancePaise)} />
+        </Trailing>
+      }
       onPress={() => open(supplier)}
     />
   );
@@ -203,8 +207,8 @@ export function PurchasesScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
   header: { padding: space.lg, gap: space.sm },
-  wideHeader: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  wideHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: space.sm },
   wideTabs: { width: 220 },
   total: { paddingVertical: space.md },
-  wideTotal: { flex: 1 },
+  sharesRow: { flex: 1, minWidth: 240 },
 });

@@ -1,6 +1,7 @@
 import { FormField } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
+import { Sides } from '../../components/common/Sides.js';
 import { supplierRules } from '../../core/purchases/purchaseRules.js';
 import { USUAL_EVERY_DAYS, USUAL_LEAD_DAYS } from '../../core/stock/demand.js';
 import { useAttempt } from '../../hooks/common/useAttempt.js';
@@ -46,6 +47,7 @@ function SupplierForm({ supplier, navigation }) {
   );
   return (
     <FormScreen
+      width="list"
       form={form}
       title={t(supplier ? 'suppliers.edit' : 'suppliers.new')}
       actions={
@@ -54,28 +56,30 @@ function SupplierForm({ supplier, navigation }) {
         )
       }
     >
-      <Card>
-        <FormField
-          autoFocus={!supplier}
-          form={form}
-          name="name"
-          label={t('common.name')}
-          autoCapitalize="words"
-        />
-        <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
-        <FormField form={form} name="gstin" kind="code" label={t('suppliers.gstin')} />
-        <FormField
-          form={form}
-          name="openingPaise"
-          kind="amount"
-          label={t('suppliers.entries.supplier_opening')}
-          hint={t('suppliers.openingHint')}
-        />
-      </Card>
-      <Card>
-        {days('leadDays', USUAL_LEAD_DAYS)}
-        {days('everyDays', USUAL_EVERY_DAYS)}
-      </Card>
+      <Sides>
+        <Card>
+          <FormField
+            autoFocus={!supplier}
+            form={form}
+            name="name"
+            label={t('common.name')}
+            autoCapitalize="words"
+          />
+          <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
+          <FormField form={form} name="gstin" kind="code" label={t('suppliers.gstin')} />
+          <FormField
+            form={form}
+            name="openingPaise"
+            kind="amount"
+            label={t('suppliers.entries.supplier_opening')}
+            hint={t('suppliers.openingHint')}
+          />
+        </Card>
+        <Card>
+          {days('leadDays', USUAL_LEAD_DAYS)}
+          {days('everyDays', USUAL_EVERY_DAYS)}
+        </Card>
+      </Sides>
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
@@ -7,9 +8,9 @@ import { Card, Column, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Pill } from '../../components/common/Pill.js';
+import { Sides } from '../../components/common/Sides.js';
 import { Text } from '../../components/common/Text.js';
 import { Touchable } from '../../components/common/Touchable.js';
-import { CardColumns } from '../../components/reports/CardColumns.js';
 import { FigureTiles } from '../../components/reports/FigureTiles.js';
 import { SalesChart } from '../../components/reports/SalesChart.js';
 import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
@@ -69,42 +70,42 @@ function LowStockCard({ onPress }) {
   );
 }
 
-function LastWeek({ days, sellers, wide, onBill }) {
+// The children are cards that go before the chart.
+function LastWeek({ days, sellers, onBill, children }) {
   const { t } = useTranslation();
   const [ranking, setRanking] = useState('quantity');
-  if (days.every(({ billCount }) => billCount === 0)) {
-    return (
-      <Card flush>
-        <EmptyState
-          icon="bar-chart-outline"
-          message={t('dashboard.firstSale')}
-          action={{ label: t('dashboard.startBilling'), onPress: onBill }}
-        />
-      </Card>
-    );
-  }
+  const hasSold = days.some(({ billCount }) => billCount > 0);
   return (
-    <CardColumns wide={wide}>
-      <SalesChart title={t('dashboard.week')} days={days} />
-      <TopSellersCard
-        title={t('dashboard.topProducts')}
-        sellers={sellers}
-        ranking={ranking}
-        onRank={setRanking}
-      />
-    </CardColumns>
+    <Sides>
+      <Column>
+        {children}
+        {hasSold && <SalesChart title={t('dashboard.week')} days={days} />}
+      </Column>
+      {hasSold ? (
+        <TopSellersCard
+          title={t('dashboard.topProducts')}
+          sellers={sellers}
+          ranking={ranking}
+          onRank={setRanking}
+        />
+      ) : (
+        <Card flush>
+          <EmptyState
+            icon="bar-chart-outline"
+            message={t('dashboard.firstSale')}
+            action={{ label: t('dashboard.startBilling'), onPress: onBill }}
+          />
+        </Card>
+      )}
+    </Sides>
   );
 }
 
 const LINKS = [
-  [
-    ['Reports', 'document-text-outline', 'reports.title'],
-    ['Expenses', 'wallet-outline', 'expenses.title'],
-  ],
-  [
-    ['Drawer', 'cash-outline', 'drawer.closeDay'],
-    ['Accountant', 'briefcase-outline', 'accountant.short'],
-  ],
+  ['Reports', 'document-text-outline', 'reports.title'],
+  ['Expenses', 'wallet-outline', 'expenses.title'],
+  ['Drawer', 'cash-outline', 'drawer.closeDay'],
+  ['Accountant', 'briefcase-outline', 'accountant.short'],
 ];
 
 export function DashboardScreen({ navigation }) {
@@ -117,27 +118,26 @@ export function DashboardScreen({ navigation }) {
       {figures.data ? (
         <Column style={styles.body}>
           <Today figures={figures.data.today} wide={wide} onPress={open('DailySummary')} />
-          <CardColumns wide={wide}>
-            <Column gap="sm">
-              {LINKS.map((links, at) => (
-                <Row key={at} style={styles.links}>
-                  {links.map(([name, icon, key]) => (
-                    <Button
-                      grow
-                      small
-                      key={name}
-                      kind="tinted"
-                      icon={icon}
-                      label={t(key)}
-                      onPress={open(name)}
-                    />
-                  ))}
-                </Row>
-              ))}
-            </Column>
+          <Column gap="sm">
+            {chunk(LINKS, wide ? LINKS.length : 2).map((links, at) => (
+              <Row key={at} gap="md" style={styles.links}>
+                {links.map(([name, icon, key]) => (
+                  <Button
+                    grow
+                    small
+                    key={name}
+                    kind="tinted"
+                    icon={icon}
+                    label={t(key)}
+                    onPress={open(name)}
+                  />
+                ))}
+              </Row>
+            ))}
+          </Column>
+          <LastWeek days={figures.data.days} sellers={sellers} onBill={open('Billing')}>
             <LowStockCard onPress={open('LowStock')} />
-          </CardColumns>
-          <LastWeek days={figures.data.days} sellers={sellers} wide={wide} onBill={open('Billing')} />
+          </LastWeek>
         </Column>
       ) : (
         <Loading query={figures} />

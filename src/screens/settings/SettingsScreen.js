@@ -1,4 +1,5 @@
 import { ListRow } from '../../components/common/ListRow.js';
+import { Sides } from '../../components/common/Sides.js';
 import { printerName } from '../../components/printing/printerWords.js';
 import { useServices } from '../../hooks/common/useService.js';
 import { useShop } from '../../hooks/common/useShop.js';
@@ -18,45 +19,51 @@ export function SettingsScreen({ navigation }) {
   const shop = useShop();
   const printer = usePrinterSettings().settings.device;
   return (
-    <Screen width="form" title={t('common.settings')}>
-      {isLocal && <BackupFileSection />}
-      <Section flush title={t('account.shopSection')}>
-        <ListRow
-          chevron
-          icon="storefront-outline"
-          title={t('shop.profileTitle')}
-          subtitle={shop.name}
-          onPress={() => navigation.navigate('ShopProfile')}
-        />
-        <ListRow
-          chevron
-          icon="print-outline"
-          title={t('account.printer')}
-          subtitle={printer ? printerName(t, printer) : t('account.noPrinter')}
-          onPress={() => navigation.navigate('Printer')}
-        />
-        <ListRow
-          chevron
-          icon="lock-closed-outline"
-          title={t('lock.title')}
-          subtitle={t(shop.pinHash ? 'lock.isOn' : 'lock.offer')}
-          onPress={() => navigation.navigate('OwnerPin')}
-        />
-        <ListRow
-          chevron
-          icon="search"
-          title={t('learned.title')}
-          subtitle={t('learned.hint')}
-          onPress={() => navigation.navigate('LearnedWords')}
-        />
-        <ExportRow />
-      </Section>
-      <Section title={t('common.language')}>
-        <LanguageChips />
-      </Section>
-      {!isLocal && <SyncSection />}
-      {!isLocal && <ServerBackupSection />}
-      <AccountSection />
+    <Screen title={t('common.settings')}>
+      <Sides>
+        <>
+          {isLocal && <BackupFileSection />}
+          <Section flush title={t('account.shopSection')}>
+            <ListRow
+              chevron
+              icon="storefront-outline"
+              title={t('shop.profileTitle')}
+              subtitle={shop.name}
+              onPress={() => navigation.navigate('ShopProfile')}
+            />
+            <ListRow
+              chevron
+              icon="print-outline"
+              title={t('account.printer')}
+              subtitle={printer ? printerName(t, printer) : t('account.noPrinter')}
+              onPress={() => navigation.navigate('Printer')}
+            />
+            <ListRow
+              chevron
+              icon="lock-closed-outline"
+              title={t('lock.title')}
+              subtitle={t(shop.pinHash ? 'lock.isOn' : 'lock.offer')}
+              onPress={() => navigation.navigate('OwnerPin')}
+            />
+            <ListRow
+              chevron
+              icon="search"
+              title={t('learned.title')}
+              subtitle={t('learned.hint')}
+              onPress={() => navigation.navigate('LearnedWords')}
+            />
+            <ExportRow />
+          </Section>
+          <Section title={t('common.language')}>
+            <LanguageChips />
+          </Section>
+        </>
+        <>
+          {!isLocal && <SyncSection />}
+          {!isLocal && <ServerBackupSection />}
+          <AccountSection />
+        </>
+      </Sides>
     </Screen>
   );
 }
