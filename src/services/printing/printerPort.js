@@ -1,5 +1,7 @@
+import { joinBytes } from '../../core/joinBytes.js';
 import {
   ASK_PAPER_STATUS,
+  GAP_AFTER_BROKEN_JOB,
   finishBrokenJob,
   isStatus,
   saysPaperIsOut,
@@ -46,7 +48,14 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
   function printerOf(deviceId, busyUntilMs) {
     if (!printers.has(deviceId)) {
       const pacer = createPacer(Math.min(busyUntilMs, now() + LONGEST_BACKLOG_MS));
-      printers.set(deviceId, { deviceId, pacer, clean: false, answers: false, backlogMs: 0 });
+      printers.set(deviceId, {
+        deviceId,
+        pacer,
+        clean: false,
+        answers: false,
+        brokeOff: false,
+        backlogMs: 0,
+      });
     }
     return printers.get(deviceId);
   }
@@ -152,12 +161,13 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
    * and fails if the printer turns out not to have finished. `onBegin(busyUntilMs)` is awaited before the first
    * byte. Give that time back after a restart, when the printer may still be working.
    */
-  async function printBytes(deviceId, bytes, { slow = false, busyUntilMs = -Infinity, onBegin } = {}) {
+  async function printBytes(deviceId, job, { slow = false, busyUntilMs = -Infinity, onBegin } = {}) {
     await lastJob;
     const pace = slow ? PACES.slow : PACES.normal;
     const printer = printerOf(deviceId, busyUntilMs);
     stopIdling();
     await getReadyTwice(printer, pace);
+    const bytes = printer.brokeOff ? joinBytes([GAP_AFTER_BROKEN_JOB, job]) : job;
     const paced = printer.pacer.begin(bytes, pace);
     try {
       await onBegin?.(Math.ceil(Math.max(now(), printer.pacer.drainedAtMs()) + paced.printingMs));
@@ -169,7 +179,8 @@ export function createPrinterPort({ links, now = () => Date.now() }) {
     // Whatever breaks a job from here on, the owner has to hear that part of it printed.
     async function checkAfter(work) {
       const status = await work.then(() => askStatus(printer)).catch(() => 'gone');
-      if (status === 'ready' || status === 'unknown') return status;
+      printer.brokeOff = status === 'gone' || status === 'paperOut';
+      if (!printer.brokeOff) return status;
       await close();
       if (status === 'gone') throw new PrintError('linkLost');
       printer.backlogMs = Math.min(paced.printingMs, LONGEST_BACKLOG_MS);

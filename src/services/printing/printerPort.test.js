@@ -211,3 +211,16 @@ test('a printer that never answers prints in the place of one that did', async (
   await print(SHORT);
   assertEndsWith(other, SHORT);
 });
+
+test('only the slip after a broken one starts with room to tear', async (t) => {
+  const { printer, print } = setUp(t);
+  const job = encode(slip(text('One'), text('Two')));
+  const onBegin = () => (printer.breakLinkAfterBytes = job.indexOf(0x0a) + 2);
+  await assert.rejects(print(job, { onBegin }), { reason: 'linkLost' });
+  await print(job);
+  await print(job);
+  assert.deepEqual(
+    printer.paper.marks.map((mark) => `${mark.text} ${mark.y}`),
+    ['One 0', 'One 126', 'Two 156', 'One 298', 'Two 328'],
+  );
+});

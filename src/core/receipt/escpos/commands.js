@@ -41,6 +41,9 @@ export const MAX_BAND_BYTES = 1728;
 // A printer that lost a job in mid-image would eat the next one as dots. It ignores zeros otherwise.
 export const finishBrokenJob = () => new Uint8Array(MAX_BAND_BYTES + rasterHeader(0, 0).length);
 
+// Room to tear between what a broken job left and the next slip, which may be another customer's.
+export const GAP_AFTER_BROKEN_JOB = [...RESET, ...feedDots(96)];
+
 // A status byte has bits 1 and 4 set and bits 0 and 7 clear. Flow-control bytes do not.
 export const isStatus = (byte) => (byte & 0x93) === 0x12;
 export const saysPaperIsOut = (status) => (status & 0x60) !== 0;
