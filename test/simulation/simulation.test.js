@@ -7,7 +7,8 @@ const QUICK_SEEDS = 25;
 const EVERY_FAULT = `busyServer captivePortal clockJump crash deletionWithStaleDevice doubleCancel doubleTap
   doubledRequest editDuringCall fullDisk largeImport lateRequest lostRefreshReply lostReply lostRequest midnight
   rejectedGroup saleAndCancelInOnePush saleToDeletedCustomer sameBarcodeTwice serverRestore signOut
-  signOutWithPending strayStatus tooLarge backupFile lateSignIn shelfCount discountWithGst`.split(/\s+/);
+  signOutWithPending strayStatus tooLarge backupFile lateSignIn shelfCount discountWithGst
+  customersMerged`.split(/\s+/);
 
 test('a quick batch of seeds meets every fault and loses nothing', async (t) => {
   const seen = new Set();

@@ -40,6 +40,17 @@ async function removeCustomer(world, shop) {
   world.removedCustomers.add(customer.id);
 }
 
+async function mergeCustomers(world, shop) {
+  const customers = shop.use(createCustomers);
+  const listed = (await customers.list()).slice(0, 3);
+  const [gone, kept] = [world.random.pick(listed), world.random.pick(listed)];
+  const [joined] = kept ? await customers.mergedInto(kept.id) : [];
+  if (joined && world.random.chance(0.5)) return customers.undoMerge(joined.id);
+  if (gone === kept) return;
+  await customers.merge({ goneId: gone.id, keptId: kept.id });
+  world.saw('customersMerged');
+}
+
 async function addEntry(world, shop) {
   const customer = await anyRow(world, shop, 'customers');
   if (!customer) return;
@@ -82,6 +93,7 @@ async function changePayment(world, shop) {
 export const work = {
   addCustomer: { weight: 4, run: addCustomer },
   removeCustomer: { weight: 3, run: removeCustomer },
+  mergeCustomers: { weight: 4, run: mergeCustomers },
   addEntry: { weight: 5, run: addEntry },
   correctEntry: { weight: 4, run: correctEntry },
   changePayment: { weight: 4, run: changePayment, readsBack: true },
