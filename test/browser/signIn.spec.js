@@ -8,10 +8,10 @@ import { button, searchBox } from './support/counter.js';
 import { openSettings, sell, signOut, waitUntilSynced } from './support/syncSteps.js';
 
 const test = base.extend({
-  server: async ({ folder }, use) => {
+  server: async ({ folder, installedApp }, use) => {
     const issuer = await startGoogleIssuer();
     const command = [process.execPath, inProject('test/fakes/serverWithGoogle.js')];
-    const server = await startServerProcess({ folder, command });
+    const server = await startServerProcess({ folder, command, port: installedApp.port });
     server.turnOnGoogle = async () => {
       await server.stop();
       await server.start({ TEST_ISSUER: JSON.stringify(issuer.settings) });

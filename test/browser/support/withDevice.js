@@ -3,8 +3,8 @@ import { openDevice } from './device.js';
 import { startServerProcess } from './serverProcess.js';
 
 /** A server and one device for a script, which has no fixtures. Fails as a test would on a page's error. */
-export async function withDevice({ folder, command }, work) {
-  const server = await startServerProcess({ folder, command });
+export async function withDevice({ folder, command, port }, work) {
+  const server = await startServerProcess({ folder, command, port });
   let device;
   try {
     device = await openDevice({ profileDir: join(folder, 'profile'), server });
