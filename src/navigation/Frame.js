@@ -7,6 +7,7 @@ import { useNewest } from '../hooks/common/useNewest.js';
 import { colors, radius, size, space, tones } from '../styles/theme.js';
 import { RAIL_ICONS, TAB_ICONS } from './routes.js';
 import { Tab } from './Tab.js';
+import { useRailKeys } from './useRailKeys.js';
 
 function Rail({ state, navigation }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -23,6 +24,7 @@ function Rail({ state, navigation }) {
           routes: [tabs, opened.find((route) => route.name === name) ?? { name }],
         }),
   );
+  useRailKeys({ state, navigation }, go);
   const tab = (name, role) => (
     <Tab
       key={name}

@@ -28,7 +28,8 @@ function whereIs(target) {
 }
 
 function keyOf({ key, code, shiftKey, ctrlKey, metaKey, altKey }) {
-  if (altKey && !ctrlKey) return { key: `Alt+${key}` };
+  // By its place, since a Mac types a symbol there, and some scanners spell with Alt and the number pad.
+  if (altKey && !ctrlKey) return { key: `Alt+${code.replace('Digit', '')}` };
   if (key === 'Process' && code.endsWith('Enter')) return { key: 'Enter' };
   const latin = latinKey(key, code, shiftKey);
   if (altKey || !(ctrlKey || metaKey)) return { key, latin };

@@ -7,16 +7,21 @@ import { Touchable } from './Touchable.js';
 const ARROW_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
 
 // A few equal choices on one track. `options` are { value, label }.
-export function Segments({ label, options, value, onChange, ref }) {
+export function Segments({ label, options, value, onChange, onSubmitEditing, ref }) {
   const tabStop = Math.max(
     0,
     options.findIndex((option) => option.value === value),
   );
 
-  // In a browser the track is one stop for Tab, and the arrows choose, as with its own radio buttons.
+  // In a browser the track is one stop for Tab, the arrows choose and Enter saves, as with its own radio buttons.
   const keysAt = (at) => ({
     tabIndex: at === tabStop ? 0 : -1,
-    onKeyDown({ key, altKey, currentTarget }) {
+    onKeyDown(event) {
+      const { key, altKey, currentTarget } = event;
+      if (key === 'Enter' && onSubmitEditing && options[at].value === value) {
+        event.preventDefault();
+        onSubmitEditing();
+      }
       const next = at + ARROW_STEPS[key];
       if (altKey || !options[next]) return;
       currentTarget.parentElement.children[next].focus();

@@ -15,7 +15,7 @@ import { CardRow } from '../stock/CardList.js';
 const read = (typed) => readForm(orderLineRules, { qtyMilli: typed });
 
 // A product with a box for its quantity. `onChange` gets thousandths, null while it is blank, or undefined while wrong.
-export function QuantityRow({ product, qtyMilli, notes, justAdded, onChange, onRemove }) {
+export function QuantityRow({ product, qtyMilli, notes, justAdded, onChange, onDone, onRemove }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
   const text = typed ?? showForm(orderLineRules, { qtyMilli }).qtyMilli;
@@ -56,6 +56,10 @@ export function QuantityRow({ product, qtyMilli, notes, justAdded, onChange, onR
         invalid={Boolean(error)}
         value={text}
         onChange={change}
+        onSubmitEditing={() => {
+          input.current.blur();
+          onDone?.();
+        }}
         right={unit}
         style={styles.quantity}
       />

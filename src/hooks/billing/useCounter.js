@@ -3,6 +3,7 @@ import { createCartActions } from '../../services/billing/cartActions.js';
 import { createCounter } from '../../services/billing/counter.js';
 import { createCounterInput } from '../../services/billing/counterInput.js';
 import { createPrompts } from '../../services/billing/prompts.js';
+import { createCatalogue } from '../../services/products/catalogue.js';
 import { afterFrame } from '../../utils/afterFrame.js';
 import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
@@ -59,6 +60,12 @@ export const useIsWhole = () => useObservable(useService(createPrompts).canDraw)
 export function useDrawsDialogs() {
   const { canDraw } = useService(createPrompts);
   useEffect(() => canDraw.set(true), [canDraw]);
+}
+
+export function useActiveLineHasPacks() {
+  const catalogue = useService(createCatalogue);
+  const { activeLine } = useCounter();
+  return useCounterState(NEVER, () => catalogue.get(activeLine()?.productId)?.packs.length > 0);
 }
 
 export function useIsGridOpen() {

@@ -6,7 +6,7 @@ import { createCustomers } from '../../services/khata/customers.js';
 import { useCounterForm } from '../billing/useCounterForm.js';
 import { useService } from '../common/useService.js';
 
-const RULES = pick(customerRules, ['name', 'phone', 'creditLimitPaise']);
+const RULES = pick(customerRules, ['name', 'phone', 'creditLimitPaise', 'gstin', 'stateCode']);
 
 // `typed` is what was being searched for, which is a phone number or a name.
 export function useNewCustomerForm(typed) {

@@ -1,29 +1,30 @@
 import { useState } from 'react';
 import { runShortcut, useKeys } from './useKeys.js';
 
-// In a dialog, the arrows move a highlight through `items` and Enter picks. Returns the highlighted item.
-// Once Tab has been used, Enter belongs to whichever control it reached.
-export function useListKeys(items, onPick) {
-  const [position, setPosition] = useState(0);
-  const [tabbed, setTabbed] = useState(false);
+// The arrows move a highlight through `items` and Enter picks. Returns the highlighted item. A new search `text`
+// starts again from the top. Once Tab has been used, Enter belongs to whichever control it reached.
+export function useListKeys(items, onPick, { text, dialogs = 1 } = {}) {
+  const [moved, setMoved] = useState({});
+  const { position = 0, tabbed } = moved.text === text ? moved : {};
   const at = Math.min(position, items.length - 1);
+  const move = (step) => setMoved({ text, position: Math.max(0, at + step) });
 
-  function move(step) {
-    setTabbed(false);
-    setPosition(Math.max(0, at + step));
+  function pick() {
+    setMoved({});
+    onPick(items[at]);
   }
 
   useKeys(
     (press) => {
-      if (press.key === 'Tab') setTabbed(true);
+      if (press.key === 'Tab') setMoved({ text, position, tabbed: true });
       const keys = {
         ArrowDown: () => move(1),
         ArrowUp: () => move(-1),
-        Enter: !tabbed && (() => onPick(items[at])),
+        Enter: !tabbed && pick,
       };
       return items.length > 0 && runShortcut(keys, press);
     },
-    { dialogs: 1 },
+    { dialogs },
   );
   return items[at];
 }

@@ -143,6 +143,7 @@ export const billing = {
     pack: 'Pack',
     remove: 'Remove',
     undo: 'Undo',
+    screens: 'Screens',
   },
 };
 
@@ -170,6 +171,7 @@ export const payment = {
   findCustomer: 'Name or phone',
   newCustomer: 'New customer',
   removeCustomer: 'Remove the customer',
+  buyerGstin: 'GSTIN (for a business)',
   creditLimit: 'Credit limit (optional)',
   newBalance: 'After this bill: {{balance}}',
   notes: 'Likely notes',

@@ -141,6 +141,7 @@ export const billing = {
     pack: 'पैक',
     remove: 'हटाएँ',
     undo: 'वापस लाएँ',
+    screens: 'स्क्रीन',
   },
 };
 
@@ -168,6 +169,7 @@ export const payment = {
   findCustomer: 'नाम या फ़ोन',
   newCustomer: 'नया ग्राहक',
   removeCustomer: 'ग्राहक हटाएँ',
+  buyerGstin: 'GSTIN (कारोबारी ग्राहक का)',
   creditLimit: 'उधार की सीमा (ज़रूरी नहीं)',
   newBalance: 'इस बिल के बाद: {{balance}}',
   notes: 'मिला हुआ नोट',

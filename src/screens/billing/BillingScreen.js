@@ -4,6 +4,7 @@ import { KeyLegend } from '../../components/billing/KeyLegend.js';
 import { Layer } from '../../components/billing/Layer.js';
 import { View } from '../../components/common/primitives';
 import {
+  useActiveLineHasPacks,
   useCounterActions,
   useCounterState,
   useIsGridOpen,
@@ -27,14 +28,16 @@ import { SearchPanel } from './SearchPanel.js';
 
 function Legend() {
   const { t } = useTranslation();
+  const hasPacks = useActiveLineHasPacks();
   const keys = {
     '↑ ↓': 'choose',
     Enter: 'add',
     '+ −': 'quantity',
     F2: 'change',
-    F3: 'pack',
     Del: 'remove',
     'Ctrl+Z': 'undo',
+    'Alt+1…9': 'screens',
+    ...(hasPacks && { F3: 'pack' }),
   };
   return <KeyLegend entries={Object.entries(keys).map(([key, name]) => [key, t(`billing.keys.${name}`)])} />;
 }

@@ -45,7 +45,7 @@ export function LineDialog({ line, soldBy, refused, actions, onClose }) {
       <FormField form={form} name="soldBy" as={Segments} label={t('billing.sellBy')} options={ways} />
       {byValue && (
         <FormField
-          autoFocus
+          autoFocus={!asksFirst}
           form={form}
           name="amountPaise"
           kind="amount"
@@ -55,7 +55,7 @@ export function LineDialog({ line, soldBy, refused, actions, onClose }) {
       )}
       {!byValue && (
         <FormField
-          autoFocus
+          autoFocus={!asksFirst}
           form={form}
           name="qtyMilli"
           kind="number"

@@ -18,6 +18,7 @@ import { usePeriod } from '../../hooks/dates/usePeriod.js';
 import { useDrawer, useUndoMove } from '../../hooks/drawer/useDrawer.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
+import { MainButton } from '../common/MainButton.js';
 import { Screen } from '../common/Screen.js';
 import { SlipActions } from '../printing/SlipActions.js';
 import { CashDialog, CloseDialog } from './DrawerDialogs.js';
@@ -97,7 +98,7 @@ export function DrawerScreen() {
   const footer = drawer?.close ? (
     <SlipActions title={title} slip={daySlip(t, shop, { title, day, sections: drawerSections(t, drawer) })} />
   ) : (
-    <Button label={t('drawer.countAndClose')} disabled={!drawer} onPress={() => open('close')} />
+    <MainButton label={t('drawer.countAndClose')} disabled={!drawer} onPress={() => open('close')} />
   );
   return (
     <Screen title={title} footer={footer}>

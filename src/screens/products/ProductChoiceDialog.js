@@ -45,7 +45,7 @@ export function ProductChoiceDialog({
     : [...new Set([...allowed.filter(isLikely), ...allowed])].slice(0, MOST_SHOWN);
 
   const pick = (product, pack) => busy || attempt(() => onPick({ product, pack }));
-  const highlighted = useListKeys(products, (product) => pick(product));
+  const highlighted = useListKeys(products, (product) => pick(product), { text: query });
   const header = (
     <Column gap="sm">
       {note ? <Text tone="neutral">{note}</Text> : null}

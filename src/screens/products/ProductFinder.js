@@ -8,6 +8,8 @@ import { CardList } from '../../components/stock/CardList.js';
 import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useProductScanner } from '../../hooks/products/useProductScanner.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
+import { useListKeys } from '../../hooks/scanner/useListKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
 import { ScreenSearchBox } from '../common/ScreenSearchBox.js';
@@ -56,9 +58,11 @@ export function ProductFinder({ onPick, onScan = onPick, paused, makeWay = () =>
     ),
   });
 
+  const name = query.trim();
+  const highlighted = useListKeys(name ? matches : [], pick, { text: name, dialogs: 0 });
+  const hasKeyboard = useKeyRouter().keyboard.isPhysical;
   if (!state.loaded) return <CatalogueLoading />;
 
-  const name = query.trim();
   const noMatch = (
     <EmptyState
       icon="search-outline"
@@ -89,7 +93,9 @@ export function ProductFinder({ onPick, onScan = onPick, paused, makeWay = () =>
         <CardList
           key="matches"
           data={matches}
-          renderItem={({ item }) => <ProductRow product={item} onPress={pick} />}
+          renderItem={({ item }) => (
+            <ProductRow product={item} highlighted={hasKeyboard && item === highlighted} onPress={pick} />
+          )}
           ListEmptyComponent={noMatch}
         />
       ) : (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../components/common/AmountRow.js';
-import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Card, Column } from '../../components/common/Layout.js';
 import { Loading } from '../../components/common/Loading.js';
@@ -18,12 +17,14 @@ import { useSaveDelivery } from '../../hooks/purchases/useSaveDelivery.js';
 import { useLineDialog } from '../../hooks/stock/useLineDialog.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { MainButton } from '../common/MainButton.js';
 import { Screen } from '../common/Screen.js';
 import { ProductFinder } from '../products/ProductFinder.js';
 import { DiscardButton } from '../stock/DiscardButton.js';
 import { BillDetailsDialog, CountedDialog, PaidDialog } from './DeliveryDialogs.js';
 import { DeliveryLineDialog } from './DeliveryLineDialog.js';
 import { DeliveryRow } from './DeliveryRow.js';
+import { AwaitedOrders } from './OpenOrders.js';
 import { SupplierPicker, SupplierRow } from './SupplierPicker.js';
 
 // Under the lines, so that a delivery with no supplier has nothing in its way.
@@ -119,6 +120,8 @@ export function DeliveryScreen({ navigation }) {
       }
     />
   );
+  const nothingYet = <EmptyState icon="download-outline" message={t('stock.delivery.empty')} />;
+  const empty = isCorrection ? nothingYet : <AwaitedOrders delivery={delivery}>{nothingYet}</AwaitedOrders>;
   const footer = lines.length > 0 && (
     <>
       <AmountRow
@@ -128,7 +131,7 @@ export function DeliveryScreen({ navigation }) {
         paise={draft.totalPaise}
       />
       <NoCostNote count={totalValue(lines).unknownCount} />
-      <Button label={t(`${section}.save`)} busy={saving.busy} onPress={saving.save} />
+      <MainButton label={t(`${section}.save`)} busy={saving.busy} onPress={saving.save} />
     </>
   );
   return (
@@ -148,13 +151,7 @@ export function DeliveryScreen({ navigation }) {
         <CardList
           data={lines}
           renderItem={renderLine}
-          ListEmptyComponent={
-            draft ? (
-              <EmptyState icon="download-outline" message={t('stock.delivery.empty')} />
-            ) : (
-              <Loading query={query} />
-            )
-          }
+          ListEmptyComponent={draft ? empty : <Loading query={query} />}
           ListFooterComponent={
             draft && <BillRows draft={draft} onOpen={setDialog} onPay={saving.saveWithPayment} />
           }

@@ -68,13 +68,14 @@ function StockOrder({ order, orders, navigation }) {
     ];
   }
 
-  const renderLine = ({ item: line }) => (
+  const renderLine = ({ item: line, index }) => (
     <QuantityRow
       product={line.product}
       qtyMilli={line.qtyMilli}
       notes={notesOn(line)}
       justAdded={line.productId === addedId}
       onChange={(qtyMilli) => setQuantity(line.productId, qtyMilli)}
+      onDone={() => setAddedId(lines.slice(index + 1).find(({ qtyMilli }) => !qtyMilli)?.productId)}
       onRemove={() => removeLine(line.productId)}
     />
   );

@@ -1,4 +1,6 @@
+import pick from 'lodash/pick.js';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { FormDialog } from '../../components/common/FormDialog.js';
@@ -10,12 +12,17 @@ import { SearchBox } from '../../components/common/SearchBox.js';
 import { Text } from '../../components/common/Text.js';
 import { CardRow } from '../../components/stock/CardList.js';
 import { formatPhone } from '../../core/contacts/phone.js';
+import { chargesGst } from '../../core/gst/rates.js';
 import { supplierRules } from '../../core/purchases/purchaseRules.js';
 import { createCustomerSearch } from '../../core/search/customerSearch.js';
 import { useAttempt } from '../../hooks/common/useAttempt.js';
 import { useForm } from '../../hooks/common/useForm.js';
+import { useShop } from '../../hooks/common/useShop.js';
 import { useSupplierActions, useSuppliers } from '../../hooks/purchases/useSuppliers.js';
+import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
+import { useListKeys } from '../../hooks/scanner/useListKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
+import { tones } from '../../styles/theme.js';
 
 const MOST_SHOWN = 30;
 
@@ -35,8 +42,9 @@ export function SupplierRow({ supplier, ...props }) {
 function NewSupplierDialog({ name, onAdded, onClose }) {
   const { t } = useTranslation();
   const suppliers = useSupplierActions();
+  const gstCharged = chargesGst(useShop());
   const form = useForm({
-    rules: { name: supplierRules.name, phone: supplierRules.phone },
+    rules: pick(supplierRules, 'name', 'phone', 'gstin'),
     initial: { name },
     onSave: async (values) => onAdded((await suppliers.add(values)).id),
   });
@@ -44,6 +52,7 @@ function NewSupplierDialog({ name, onAdded, onClose }) {
     <FormDialog form={form} title={t('suppliers.new')} onClose={onClose}>
       <FormField autoFocus={!name} form={form} name="name" label={t('common.name')} autoCapitalize="words" />
       <FormField autoFocus={Boolean(name)} form={form} name="phone" kind="phone" label={t('common.phone')} />
+      {gstCharged && <FormField form={form} name="gstin" kind="code" label={t('suppliers.gstin')} />}
     </FormDialog>
   );
 }
@@ -58,11 +67,13 @@ export function SupplierPicker({ chosen, onChoose, onClose }) {
   const finder = useMemo(() => createCustomerSearch(query.data), [query.data]);
   const name = text.trim();
   const choose = async (id) => (await attempt(() => onChoose(id))) && onClose();
+  const shown = name ? finder.search(name, MOST_SHOWN) : (query.data ?? []);
+  const hasKeyboard = useKeyRouter().keyboard.isPhysical;
+  const highlighted = useListKeys(adding ? [] : shown, ({ id }) => choose(id), { text: name });
   if (query.data?.length === 0 && !adding) setAdding(true);
   if (adding) return <NewSupplierDialog name={name} onAdded={choose} onClose={onClose} />;
   if (query.isPending) return null;
 
-  const shown = name ? finder.search(name, MOST_SHOWN) : (query.data ?? []);
   const actions = (
     <>
       {chosen && (
@@ -81,7 +92,15 @@ export function SupplierPicker({ chosen, onChoose, onClose }) {
     <Dialog
       tall
       title={t('suppliers.one')}
-      header={<SearchBox label={t('suppliers.search')} value={text} onChange={setText} />}
+      header={
+        <SearchBox
+          autoFocus={hasKeyboard}
+          label={t('suppliers.search')}
+          value={text}
+          onChange={setText}
+          onSubmitEditing={() => shown.length === 0 && setAdding(true)}
+        />
+      }
       actions={actions}
       onClose={onClose}
     >
@@ -92,6 +111,7 @@ export function SupplierPicker({ chosen, onChoose, onClose }) {
           title={supplier.name}
           right={supplier.id === chosen?.id && <Icon name="checkmark" tone="primary" />}
           onPress={() => choose(supplier.id)}
+          style={hasKeyboard && supplier === highlighted && styles.highlighted}
         />
       ))}
       {query.data ? (
@@ -102,3 +122,7 @@ export function SupplierPicker({ chosen, onChoose, onClose }) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  highlighted: { backgroundColor: tones.primary.tint },
+});

@@ -32,7 +32,7 @@ export function ItemChooser({ comesBack, onPick, onCode, onClose }) {
   const matches = products.flatMap((product) =>
     [undefined, ...product.packs].flatMap((pack) => waysToSell({ product, pack })),
   );
-  const highlighted = useListKeys(name ? matches : [], onPick);
+  const highlighted = useListKeys(name ? matches : [], onPick, { text: name });
   const search = (
     <SearchBox
       autoFocus

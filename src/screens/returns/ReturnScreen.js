@@ -7,6 +7,7 @@ import { Text } from '../../components/common/Text.js';
 import { CardColumns } from '../../components/reports/CardColumns.js';
 import { GoodsRow } from '../../components/returns/GoodsRow.js';
 import { baseQtyMilli } from '../../core/billing/baseQty.js';
+import { chargesGst } from '../../core/gst/rates.js';
 import { lineOfMatch, rowOfLine, rowWithNoBill, stepped, typedQtyMilli } from '../../core/returns/draft.js';
 import { movementText } from '../../core/returns/movement.js';
 import { useBill } from '../../hooks/bills/useBill.js';
@@ -22,6 +23,7 @@ import { useKeyRouter } from '../../hooks/scanner/useKeys.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { errorText } from '../../utils/errorText.js';
 import { RecordGate } from '../common/RecordGate.js';
+import { MainButton } from '../common/MainButton.js';
 import { Screen } from '../common/Screen.js';
 import { ItemChooser } from './ItemChooser.js';
 import { Settlement } from './Settlement.js';
@@ -105,6 +107,7 @@ function ReturnForm({ bill }) {
   const { choose, chooser } = useAdding(bill, draft);
   const save = useNewest(() => items.length > 0 && draft.save());
   // On a phone that key only puts the keypad away.
+  const gstCharged = chargesGst(useShop());
   const onEnter = useKeyRouter().keyboard.isPhysical ? save : undefined;
   const addAction = (isBack) => ({ icon: 'add', label: t('returns.addItem'), onPress: choose(isBack) });
   const everything = {
@@ -126,7 +129,7 @@ function ReturnForm({ bill }) {
           {movementText(t, move)}
         </Text>
       ))}
-      <Button label={saveLabel()} disabled={items.length === 0} busy={draft.busy} onPress={save} />
+      <MainButton label={saveLabel()} disabled={items.length === 0} busy={draft.busy} onPress={save} />
     </>
   );
   return (
@@ -148,7 +151,7 @@ function ReturnForm({ bill }) {
           ) : (
             <Button kind="tinted" {...addAction(true)} />
           )}
-          {!bill && (
+          {!bill && gstCharged && (
             <Text variant="caption" tone="neutral">
               {t('returns.noBillHint')}
             </Text>
