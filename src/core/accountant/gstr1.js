@@ -1,5 +1,7 @@
 import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
+import { taxByRate } from '../billing/taxByRate.js';
 import { scale, sumOf } from '../money/integers.js';
 import { byProduct, groupsOf, isUnderGst, paiseOfKind, sumTaxes, TAX_FIELDS } from './items.js';
 
@@ -28,16 +30,21 @@ function sectionOf({ kind, buyerGstin, taxMode, billTotalPaise }) {
   return 'b2cs';
 }
 
+const isTaxed = ({ gstRateBp }) => gstRateBp > 0;
+
 const hasFigures = (row) => TAX_FIELDS.some((field) => row[field] !== 0);
 
-function summarise(documents) {
-  const rows = documents.flatMap(({ placeCode, taxMode, rates }) =>
-    rates.map((rate) => ({ ...rate, placeCode, taxMode })),
-  );
-  return groupsOf(sortBy(rows, 'placeCode', 'gstRateBp'), 'placeCode', 'taxMode', 'gstRateBp')
-    .map((group) => ({ ...group[0], ...sumTaxes(group) }))
-    .filter(hasFigures);
-}
+const summarise = (documents) =>
+  sortBy(
+    groupsOf(documents, 'placeCode', 'taxMode').flatMap((group) =>
+      taxByRate(group.flatMap(({ rates }) => rates)).map((rate) => ({
+        ...rate,
+        ...pick(group[0], 'placeCode', 'taxMode'),
+      })),
+    ),
+    'placeCode',
+    'gstRateBp',
+  ).filter((row) => isTaxed(row) && hasFigures(row));
 
 const nilRows = (items) =>
   groupsOf(
@@ -60,7 +67,7 @@ function hsnRows(items) {
     apart: item.hsn ? null : item.key,
   }));
   // With no HSN, each item has its own row, for the accountant to fill in.
-  return groupsOf(sortBy(coded, 'hsn', 'gstRateBp'), 'hsn', 'apart', 'uqc', 'gstRateBp')
+  return groupsOf(sortBy(coded, 'hsn', 'gstRateBp', 'apart'), 'hsn', 'apart', 'uqc', 'gstRateBp')
     .map((group) => ({ ...byProduct(group)[0], ...sumTaxes(group), qtyMilli: sumOf(group, 'qtyMilli') }))
     .filter((row) => hasFigures(row) || row.qtyMilli !== 0);
 }
@@ -68,11 +75,14 @@ function hsnRows(items) {
 // The sections of one GSTIN's return, in paise. Credit notes are still below zero here.
 export function gstr1Of(gstin, books) {
   const isOwn = (row) => row.sellerGstin === gstin;
-  const documents = books.documents
-    .filter((document) => isOwn(document) && isUnderGst(document) && document.status === 'active')
-    .map((document) => ({ ...document, rates: document.rates.filter(({ gstRateBp }) => gstRateBp > 0) }))
-    .filter(({ rates }) => rates.length > 0);
-  const listed = (section) => documents.filter((document) => sectionOf(document) === section);
+  const documents = books.documents.filter(
+    (document) => isOwn(document) && isUnderGst(document) && document.status === 'active',
+  );
+  const inSection = (section) => documents.filter((document) => sectionOf(document) === section);
+  const listed = (section) =>
+    inSection(section)
+      .map((document) => ({ ...document, rates: document.rates.filter(isTaxed) }))
+      .filter(({ rates }) => rates.length > 0);
   const items = books.items.filter((item) => isOwn(item) && isUnderGst(item));
   const [hsnB2b, hsnB2c] = partition(items, 'isB2b').map(hsnRows);
   return {
@@ -80,7 +90,7 @@ export function gstr1Of(gstin, books) {
     period: books.period,
     b2b: listed('b2b'),
     b2cl: listed('b2cl'),
-    b2cs: summarise(listed('b2cs')),
+    b2cs: summarise(inSection('b2cs')),
     cdnr: listed('cdnr'),
     cdnur: listed('cdnur'),
     nil: nilRows(items),

@@ -1,9 +1,13 @@
+import chunk from 'lodash/chunk.js';
 import mapValues from 'lodash/mapValues.js';
 import { amountCell } from '../exports/cells.js';
 import { amount, code, gstRate, rowsOf, text } from '../exports/columns.js';
 import { stateByCode } from '../gst/states.js';
 import { asFiled, filedQuantity } from './gstr1.js';
 import { withTaxPaise } from './items.js';
+
+// As many as are written without the counter feeling it.
+export const PAGE_RECORDS = 200;
 
 // The return's own sheet names, headings and words, which are English in every language.
 
@@ -111,6 +115,9 @@ export const gstr1Sheets = (gstr1) =>
     const headings = Object.keys(columns);
     return {
       headings: headings.map((_, at) => (at === 0 ? `GSTR-1: ${name}` : null)),
-      pages: [() => [[], [], headings], () => rowsOf(null, columns, byRate(gstr1[section]))],
+      pages: [
+        () => [[], [], headings],
+        ...chunk(gstr1[section], PAGE_RECORDS).map((page) => () => rowsOf(null, columns, byRate(page))),
+      ],
     };
   });

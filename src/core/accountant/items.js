@@ -1,5 +1,3 @@
-import groupBy from 'lodash/groupBy.js';
-import orderBy from 'lodash/orderBy.js';
 import { required, typed } from '../forms/rules.js';
 import { scale, sumOf } from '../money/integers.js';
 import { isHsn, parseHsn } from '../products/productRules.js';
@@ -10,9 +8,17 @@ export const sumTaxes = (rows) => Object.fromEntries(TAX_FIELDS.map((field) => [
 
 export const withTaxPaise = (row) => TAX_FIELDS.reduce((sum, field) => sum + row[field], 0);
 
+export const keyOf = (row, fields) => fields.map((field) => row[field]).join('\0');
+
 // The rows that agree in all of `fields`, in the order in which each first came.
-export const groupsOf = (rows, ...fields) =>
-  Object.values(groupBy(rows, (row) => JSON.stringify(fields.map((field) => row[field]))));
+export function groupsOf(rows, ...fields) {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = keyOf(row, fields);
+    if (!groups.get(key)?.push(row)) groups.set(key, [row]);
+  }
+  return [...groups.values()];
+}
 
 export const isUnderGst = ({ taxMode }) => taxMode !== 'none';
 
@@ -40,15 +46,11 @@ export function describeItem(item) {
 
 // One row for each product or quick item, the largest sales first.
 export const byProduct = (items) =>
-  orderBy(
-    groupsOf(items, 'key').map((rows) => ({
-      ...rows[0],
-      ...sumTaxes(rows),
-      isB2b: rows.some((row) => row.isB2b),
-    })),
-    ['taxablePaise', 'name'],
-    ['desc', 'asc'],
-  );
+  groupsOf(items, 'key')
+    .map((rows) =>
+      rows[1] ? { ...rows[0], ...sumTaxes(rows), isB2b: rows.some((row) => row.isB2b) } : rows[0],
+    )
+    .sort((one, other) => other.taxablePaise - one.taxablePaise || (one.name < other.name ? -1 : 1));
 
 export const paiseOfKind = (items, kind) =>
   sumOf(

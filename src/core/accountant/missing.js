@@ -14,18 +14,30 @@ function gapsIn(series) {
   });
 }
 
-// Tax paid on a purchase can be claimed only with the supplier's GSTIN and bill number.
-const unclaimable = (purchases) =>
-  purchases
-    .filter(
-      ({ kind, rates }) =>
-        kind === 'purchase' && rates.some((rate) => withTaxPaise(rate) > rate.taxablePaise),
-    )
-    .flatMap(({ supplierGstin, billNo, supplierName, day, totalPaise, firstId }) =>
-      [!supplierGstin && 'supplierGstin', !billNo && 'supplierBillNo']
+// Tax paid on a purchase can be claimed only with the supplier's GSTIN and bill number. A GSTIN that was given
+// afterwards may show that the tax was IGST.
+function unclaimable(purchases, shop) {
+  const taxed = purchases.filter(
+    ({ kind, rates }) => kind === 'purchase' && rates.some((rate) => withTaxPaise(rate) > rate.taxablePaise),
+  );
+  const suppliers = groupsOf(
+    taxed.filter(({ supplierId, supplierGstin }) => supplierId && !supplierGstin),
+    'supplierId',
+  ).map(([{ supplierId, supplierName }]) => ({ kind: 'supplierGstin', name: supplierName, supplierId }));
+  const bills = taxed.flatMap(
+    ({ supplierId, supplierGstin, billNo, taxMode, supplierName, day, totalPaise, firstId }) =>
+      [
+        !supplierId && 'supplierGstin',
+        !billNo && 'supplierBillNo',
+        supplierGstin &&
+          supplierGstin.startsWith(shop.stateCode) === (taxMode === 'inter') &&
+          'supplierState',
+      ]
         .filter(Boolean)
         .map((kind) => ({ kind, supplierName, day, totalPaise, purchaseId: firstId })),
-    );
+  );
+  return [...suppliers, ...bills];
+}
 
 // The gravest first.
 export function findMissing({ shop, gstins, items, series, purchases }) {
@@ -40,17 +52,17 @@ export function findMissing({ shop, gstins, items, series, purchases }) {
     ...(shop.gstRegistered && !shop.gstin ? [{ kind: 'shopGstin', name: shop.name }] : []),
     ...gapsIn(series),
     ...noHsn.filter(({ kind }) => kind === 'hsnB2b'),
-    ...(gstins.length > 0 ? unclaimable(purchases) : []),
+    ...(gstins.length > 0 ? unclaimable(purchases, shop) : []),
     ...noHsn.filter(({ kind }) => kind === 'hsn'),
   ];
 }
 
 // What lacks something, and what it lacks.
 export function missingText(t, { kind, name, count, firstNo, lastNo, supplierName, day, totalPaise }) {
-  const purchase =
-    day && [supplierName, dayText(t, day), formatRupees(totalPaise)].filter(Boolean).join(' · ');
+  const lack = t(`accountant.missing.${kind}`, { count });
+  if (!day) return { name: name ?? `${firstNo} – ${lastNo}`, note: lack };
   return {
-    name: name ?? purchase ?? `${firstNo} – ${lastNo}`,
-    note: t(`accountant.missing.${kind}`, { count }),
+    name: supplierName ?? t('purchases.kinds.purchase'),
+    note: [dayText(t, day), formatRupees(totalPaise), lack].join(' · '),
   };
 }

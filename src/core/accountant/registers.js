@@ -1,9 +1,9 @@
+import chunk from 'lodash/chunk.js';
 import memoize from 'lodash/memoize.js';
-import sortBy from 'lodash/sortBy.js';
 import { amount, day, gstRate, headingsOf, rowsOf, status, TAXES, text, worded } from '../exports/columns.js';
 import { sumOf } from '../money/integers.js';
 import { row, section, total } from '../reports/sections.js';
-import { place } from './gstr1Sheets.js';
+import { PAGE_RECORDS, place } from './gstr1Sheets.js';
 import { isUnderGst, sumTaxes, withTaxPaise } from './items.js';
 import { missingText } from './missing.js';
 
@@ -39,7 +39,7 @@ const PURCHASES = {
 // A row for each rate. So that every column can be summed, a document's own figures are on its first row alone,
 // and one that was cancelled has none.
 const registerRows = (documents) =>
-  sortBy(documents, 'day').flatMap(({ rates, roundOffPaise, otherPaise, totalPaise, ...facts }) =>
+  documents.flatMap(({ rates, roundOffPaise, otherPaise, totalPaise, ...facts }) =>
     ['cancelled', 'void'].includes(facts.status)
       ? facts
       : rates.map((rate, at) => ({
@@ -83,23 +83,26 @@ export function cmp08Section(t, figures) {
 
 // As workbookFile takes them. `returns` are the period's GSTR-1s.
 export function registerSheets(t, { documents, purchases, missing, cmp08 }, returns) {
+  const notes = documents.some(({ taxedOnMrp }) => taxedOnMrp) ? [{ label: t('accountant.taxedOnMrp') }] : [];
   const sheets = [
     missing.length > 0 && [
       'missing',
       { name: text('name'), note: text('note') },
       missing.map((each) => missingText(t, each)),
     ],
-    ['summary', SUMMARY, summaryRows(t, documents, returns)],
+    ['summary', SUMMARY, [...summaryRows(t, documents, returns), ...notes]],
     cmp08 && ['cmp08', { name: text('label'), amount: amount('paise') }, cmp08Section(t, cmp08).rows],
-    ['sales', SALES, registerRows(documents)],
-    ['purchases', PURCHASES, registerRows(purchases)],
+    ['sales', SALES, documents, registerRows],
+    ['purchases', PURCHASES, purchases, registerRows],
   ];
+  const word = memoize(t);
   return Object.fromEntries(
-    sheets
-      .filter(Boolean)
-      .map(([name, sheet, records]) => [
-        t(`accountant.sheets.${name}`),
-        { headings: headingsOf(t, sheet), pages: [() => rowsOf(memoize(t), sheet, records)] },
-      ]),
+    sheets.filter(Boolean).map(([name, sheet, records, toRows = (page) => page]) => [
+      t(`accountant.sheets.${name}`),
+      {
+        headings: headingsOf(t, sheet),
+        pages: chunk(records, PAGE_RECORDS).map((page) => () => rowsOf(word, sheet, toRows(page))),
+      },
+    ]),
   );
 }

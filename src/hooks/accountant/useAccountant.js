@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { createFiles } from '../../context/files.js';
 import { hsnRules } from '../../core/accountant/items.js';
 import { businessDay } from '../../core/calendar/businessDay.js';
@@ -6,6 +5,7 @@ import { periodCode, periodOf, shiftPeriod } from '../../core/calendar/periods.j
 import { useTranslation } from '../../locales/useTranslation.js';
 import { ACCOUNTANT_TOPICS, createAccountant } from '../../services/accountant/accountant.js';
 import { useForm } from '../common/useForm.js';
+import { useObservable } from '../common/useObservable.js';
 import { useService } from '../common/useService.js';
 import { useShop } from '../common/useShop.js';
 import { useStoreQuery } from '../common/useStoreQuery.js';
@@ -28,24 +28,17 @@ export function useAccountant(period) {
   const accountant = useService(createAccountant);
   const files = useService(createFiles);
   const toast = useToast();
-  const [busy, setBusy] = useState(false);
+  const percent = useObservable(accountant.percent);
   const query = useStoreQuery({
     key: ['accountant', period],
     watch: ACCOUNTANT_TOPICS,
     read: () => accountant.review(period),
   });
 
-  function send() {
-    setBusy(true);
-    return accountant
-      .file(t, period)
-      .then((file) => files.save(file))
-      .catch((error) => toast.fail(error, 'imports.exportFailed'))
-      .finally(() => setBusy(false));
-  }
-
+  const send = () =>
+    accountant.send(t, period, files).catch((error) => toast.fail(error, 'imports.exportFailed'));
   const setKind = (productId, kind) => accountant.setSupplyKind(productId, kind).catch(toast.fail);
-  return { query, send, busy, setKind };
+  return { query, send, percent, cancel: accountant.cancel, setKind };
 }
 
 export function useHsnForm(productId, onSaved) {

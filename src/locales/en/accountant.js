@@ -14,7 +14,10 @@ export const accountant = {
     hsn: 'No HSN',
     supplierGstin: 'No supplier GSTIN, so its GST can’t be claimed',
     supplierBillNo: 'No supplier’s bill number',
+    supplierState: 'Its GST doesn’t fit the supplier’s state. Correct the purchase and save it again',
   },
+  taxedOnMrp:
+    'Tax on tobacco and pan masala is worked out from the MRP (Rule 31D), so it can be above 40% of the taxable value. File the tax as the register and the JSON give it.',
   showMore: 'Show more',
   hsnHint: 'It is on your supplier’s bill. Saved bills stay as they are',
   contents: 'In the file',

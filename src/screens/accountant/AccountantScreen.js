@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button.js';
 import { Card, Column } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { PeriodPicker } from '../../components/dates/PeriodPicker.js';
+import { ExportProgress } from '../../components/imports/ExportProgress.js';
 import { CardColumns } from '../../components/reports/CardColumns.js';
 import { Figures } from '../../components/reports/Figures.js';
 import { SectionCard } from '../../components/reports/SectionCard.js';
@@ -15,21 +16,22 @@ import { useAccountant, useFilingPeriod } from '../../hooks/accountant/useAccoun
 import { useIsWide } from '../../hooks/common/useIsWide.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { isCurrent } from '../../utils/isCurrent.js';
+import { MainButton } from '../common/MainButton.js';
 import { Screen } from '../common/Screen.js';
 import { HsnDialog, SupplyKindsDialog } from './AccountantDialogs.js';
 
 const PERIOD_KINDS = ['month', 'quarter'];
-const FIRST_SHOWN = 5;
 const MORE_SHOWN = 25;
 
-function Missing({ missing }) {
+function Missing({ missing, firstCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [shownCount, setShownCount] = useState(FIRST_SHOWN);
+  const [shownCount, setShownCount] = useState(firstCount);
   const [product, setProduct] = useState(null);
 
   function mendOf(each) {
     if (each.productId) return () => setProduct(each);
+    if (each.supplierId) return () => navigation.navigate('SupplierForm', { supplierId: each.supplierId });
     if (each.purchaseId) return () => navigation.navigate('PurchaseDetail', { purchaseId: each.purchaseId });
     return each.kind === 'shopGstin' ? () => navigation.navigate('ShopProfile') : undefined;
   }
@@ -96,23 +98,25 @@ export function AccountantScreen() {
   const { t } = useTranslation();
   const wide = useIsWide();
   const picker = useFilingPeriod();
-  const { query, send, busy, setKind } = useAccountant(picker.period);
-  const footer = (
-    <Button
-      icon="share-outline"
-      label={t('accountant.send')}
-      busy={busy}
-      disabled={!isCurrent(query)}
-      onPress={send}
-    />
-  );
+  const { query, send, setKind, ...progress } = useAccountant(picker.period);
+  const footer =
+    progress.percent === null ? (
+      <MainButton
+        icon="share-outline"
+        label={t('accountant.send')}
+        disabled={!isCurrent(query)}
+        onPress={send}
+      />
+    ) : (
+      <ExportProgress {...progress} />
+    );
   return (
     <Screen title={t('accountant.title')} footer={footer}>
       <PeriodPicker {...picker} kinds={PERIOD_KINDS} inRow={wide} />
       <Figures query={query}>
         {(review) => (
           <CardColumns wide={wide}>
-            <Missing missing={review.missing} />
+            <Missing missing={review.missing} firstCount={wide ? 5 : 2} />
             <Contents review={review} onKind={setKind} />
           </CardColumns>
         )}

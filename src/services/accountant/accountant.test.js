@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { read, utils } from 'xlsx';
 import { createRandom } from '../../../test/simulation/random.js';
-import { buy } from '../../../test/support/stockShop.js';
+import { buy, correct } from '../../../test/support/stockShop.js';
 import { openTwoShops } from '../../../test/support/twoShops.js';
 import { cartLine } from '../../core/billing/cart.js';
 import { periodOf } from '../../core/calendar/periods.js';
@@ -231,6 +231,30 @@ test('the purchase register has a row for each rate of a bill, and a bill that c
   );
 });
 
+test('a supplier with no GSTIN is listed once, and their purchases if it turns out to be another state’s', async () => {
+  const { shop, products, accountant } = await open();
+  const suppliers = shop.use(createSuppliers);
+  const { id: supplierId } = await suppliers.add({ name: 'Anand' });
+  const first = await buy(shop, [[products[0], 1, 80]], { supplierId, billNo: '1' });
+  await buy(shop, [[products[0], 1, 80]], { supplierId, billNo: '2' });
+  const missing = async () => (await accountant.review(JANUARY)).missing.map(({ kind }) => kind);
+  assert.deepEqual(await missing(), ['supplierGstin']);
+  await suppliers.update(supplierId, { gstin: BUYER });
+  assert.deepEqual(await missing(), ['supplierState', 'supplierState']);
+  await correct(shop, first, {});
+  assert.deepEqual(await missing(), ['supplierState']);
+});
+
+test('a bill is saved while the export runs, and an export that is stopped gives no file', async () => {
+  const { shop, products, accountant } = await open();
+  const saved = [];
+  const sending = accountant.send(t, JANUARY, { save: (file) => saved.push(file) });
+  await shop.sell([{ product: products[0] }]);
+  assert.ok(accountant.percent.get() !== null && accountant.percent.get() < 10);
+  accountant.cancel();
+  assert.deepEqual([await sending, saved, accountant.percent.get()], [false, [], null]);
+});
+
 const paiseOf = (rows, key) => rows.reduce((sum, row) => sum + Math.round((row[key] ?? 0) * 100), 0);
 
 async function tradeAtRandom({ shops, clock, sync, products, buyers, takeBack }, random) {
@@ -285,6 +309,7 @@ test('over random months, the sections and what stays out of them add up to the 
     const [taxedPaise, ...taxes] = keys.map((key) => paiseOf(sold, key) - paiseOf(returned, key));
     const valuePaise = taxedPaise + paiseOf(nil.inv, 'expt_amt');
     const summary = register('Summary');
+    assert.match(summary.pop().Name, /Rule 31D/);
     const beside = summary.filter(({ Name }) => /outside|Round-off/.test(Name));
 
     assert.deepEqual(taxes, [gst.cgstPaise, gst.sgstPaise, gst.igstPaise]);
@@ -299,7 +324,14 @@ test('over random months, the sections and what stays out of them add up to the 
       assert.equal(paiseOf(rows, 'Total'), sales.netPaise);
     }
     assert.doesNotMatch(JSON.stringify(json), /\.\d{3}|null/);
-    assert.deepEqual((await trade.accountant.review(JANUARY)).missing, []);
+    const { missing, taxPaise } = await trade.accountant.review(JANUARY);
+    assert.deepEqual([missing, taxPaise], [[], gst.taxPaise]);
+    const issued = await trade.shop.store.all(
+      `SELECT min(billNo) AS first, max(billNo) AS last, count(*) AS count FROM bills
+       WHERE day LIKE '2027-01%' AND taxMode <> 'none' GROUP BY deviceId`,
+    );
+    const { docs } = json.doc_issue.doc_det.find((kind) => kind.doc_num === 1);
+    assert.deepEqual(docs.map((run) => [run.from, run.to, run.totnum]).sort(), issued.map(Object.values));
     for (const { Name, Total } of summary) if (Total !== 0) seen.add(Name);
   }
   assert.equal(seen.size, 10, 'some row of the summary was never tried');

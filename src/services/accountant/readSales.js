@@ -1,3 +1,4 @@
+import { keyOf, TAX_FIELDS } from '../../core/accountant/items.js';
 import { keptIdOf } from '../sync/merges.js';
 
 // Bills and returns in one shape. A return's figures are below zero.
@@ -10,6 +11,7 @@ const SOURCES = [
     number: 'document.billNo',
     qty: '(line.qtyMilli * coalesce(line.packFactorMilli, 1000) + 500) / 1000',
     billTotal: 'document.totalPaise',
+    onMrp: 'max(line.taxedOnMrp)',
   },
   {
     kind: 'return',
@@ -19,15 +21,13 @@ const SOURCES = [
     number: 'document.returnNo',
     qty: 'line.qtyMilli',
     billTotal: '(SELECT totalPaise FROM bills WHERE id = document.billId)',
+    onMrp: '0',
   },
 ];
 
 const FACTS = `taxMode, seller ->> 'gstin' AS sellerGstin, seller ->> 'composition' AS isComposition`;
 
-const sums = (sign) =>
-  ['taxablePaise', 'cgstPaise', 'sgstPaise', 'igstPaise'].map(
-    (field) => `${sign} * sum(line.${field}) AS ${field}`,
-  );
+const sums = (sign) => TAX_FIELDS.map((field) => `${sign} * sum(line.${field}) AS ${field}`);
 
 const fromBoth = async (reader, { from, to }, sqlOf) =>
   (await Promise.all(SOURCES.map((source) => reader.all(sqlOf(source), [from, to])))).flat();
@@ -37,18 +37,19 @@ export const readRateRows = (reader, period) =>
   fromBoth(
     reader,
     period,
-    ({ kind, sign, documents, lines, number, billTotal }) => `
+    ({ kind, sign, documents, lines, number, billTotal, onMrp }) => `
       SELECT '${kind}' AS kind, document.id, ${number} AS number, billNo, day, status, ${FACTS},
         buyer ->> 'name' AS buyerName, buyer ->> 'gstin' AS buyerGstin,
         iif(taxMode = 'inter', buyer, seller) ->> 'stateCode' AS placeCode,
         ${sign} * roundOffPaise AS roundOffPaise, ${sign} * totalPaise AS totalPaise, ${billTotal} AS billTotalPaise,
-        gstRateBp, ${sums(sign)}
+        ${onMrp} AS taxedOnMrp, gstRateBp, ${sums(sign)}
       FROM ${documents} AS document JOIN ${lines} WHERE day BETWEEN ? AND ?
       GROUP BY document.id, gstRateBp ORDER BY day, createdAt, number, gstRateBp`,
   );
 
 // What stands, summed by item, with the HSN that its lines froze and what its product says now.
-export const readItemRows = (reader, period) =>
+// `onlyOpen` leaves out taxed lines with a whole HSN, about which there is nothing to ask.
+export const readItemRows = (reader, period, { onlyOpen } = {}) =>
   fromBoth(
     reader,
     period,
@@ -59,6 +60,7 @@ export const readItemRows = (reader, period) =>
         SELECT line.productId AS soldId, line.name AS soldName, hsn AS frozenHsn, unit, gstRateBp, ${FACTS},
           buyer ->> 'gstin' IS NOT NULL AS isB2b, ${sign} * sum(${qty}) AS qtyMilli, ${sums(sign)}
         FROM ${documents} AS document JOIN ${lines} WHERE day BETWEEN ? AND ? AND status = 'active'
+          ${onlyOpen ? "AND (gstRateBp = 0 OR length(coalesce(hsn, 0)) NOT IN (4, 6, 8) OR hsn GLOB '*[^0-9]*')" : ''}
         GROUP BY coalesce(soldId, soldName), hsn, unit, gstRateBp, taxMode, sellerGstin, isComposition, isB2b) AS sold
       LEFT JOIN products AS product ON product.id = ${keptIdOf('soldId')}
       LEFT JOIN supplyKinds AS chosen ON chosen.id = product.id`,
@@ -79,4 +81,38 @@ export const readSeries = (reader, period) =>
           SELECT deviceId, billNo, status, ${FACTS}, ${number} AS number, rtrim(${number}, '0123456789') AS stem
           FROM ${documents} AS document WHERE day BETWEEN ? AND ?))
       GROUP BY stem, sellerGstin, isTaxed ORDER BY stem`,
+  );
+
+const ITEM_KEYS = [
+  'soldId',
+  'name',
+  'frozenHsn',
+  'unit',
+  'gstRateBp',
+  'taxMode',
+  'sellerGstin',
+  'isComposition',
+  'isB2b',
+];
+
+// Sums rows that agree in `keys`, as each day's arrive. `also(held, row)` joins what can't be summed.
+function tally(keys, fields, also) {
+  const rows = new Map();
+  function add(row) {
+    const held = rows.get(keyOf(row, keys));
+    if (!held) return rows.set(keyOf(row, keys), row);
+    for (const field of fields) held[field] += row[field];
+    return also?.(held, row);
+  }
+  return { add, rows: () => [...rows.values()] };
+}
+
+export const tallyItems = () => tally(ITEM_KEYS, ['qtyMilli', ...TAX_FIELDS]);
+
+export const tallySeries = () =>
+  tally(
+    ['kind', 'stem', 'sellerGstin', 'isTaxed'],
+    ['count', 'cancelled'],
+    (held, { first, firstNo, last, lastNo }) =>
+      Object.assign(held, first < held.first && { first, firstNo }, last > held.last && { last, lastNo }),
   );

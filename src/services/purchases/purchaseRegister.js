@@ -5,7 +5,7 @@ import mapValues from 'lodash/mapValues.js';
 export async function readPurchaseRegister(reader, { from = '', to = '9999' } = {}) {
   const purchases = await reader.all(
     `SELECT firstId, kind, day, billNo, coalesce(billDay, day) AS billDay, lines, taxMode, otherPaise, totalPaise, paidPaise,
-       name AS supplierName, coalesce(supplierGstin, gstin) AS supplierGstin
+       supplierId, name AS supplierName, coalesce(supplierGstin, gstin) AS supplierGstin
      FROM standingPurchases AS purchase LEFT JOIN suppliers ON suppliers.id = supplierId
      WHERE day BETWEEN ? AND ? AND NOT voided ORDER BY day, purchase.createdAt, firstId`,
     [from, to],
