@@ -1,3 +1,5 @@
+import { costWithoutGst } from '../gst/costTax.js';
+
 const HALF_A_PAISA = 0.5;
 const RUPEE = 100;
 
@@ -11,7 +13,9 @@ export function marginOf({ product, prices, costPaise, lastCostPaise, gstCharged
   const { salePricePaise, mrpPaise } = { ...product, ...prices };
   if (costPaise === null || !(salePricePaise > 0)) return null;
   const withTax = gstCharged ? 1 + (product.gstRateBp ?? 0) / 10000 : 1;
-  const netOf = (pricePaise) => (product.priceIncludesGst ? pricePaise / withTax : pricePaise);
+  const goods = gstCharged ? { ...product, mrpPaise } : {};
+  const netOf = (pricePaise) =>
+    costWithoutGst(product.priceIncludesGst ? pricePaise : pricePaise * withTax, goods);
   const percentAt = (pricePaise, cost) => Math.round(100 - (100 * cost) / netOf(pricePaise)) || 0;
   const margin = {
     costPaise,

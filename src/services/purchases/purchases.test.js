@@ -230,6 +230,8 @@ test('a supplier’s GST on tobacco is worked out from the MRP, and goes back as
   const first = await buy(shop, [[kings, 10, 90, { costIncludesGst: true }]]);
   assert.deepEqual(figuresOf(first), [61_428, 14_286, 90_000]);
   assert.equal((await shownProduct(shop, kings.id)).costPaise, 6143);
+  await shop.use(createDelivery).addScanned(kings.id);
+  assert.equal((await shop.use(createDelivery).draft()).lines[0].margin.percent, 8);
   const second = await buy(shop, [[kings, 10, 60, { costIncludesGst: false, freeMilli: 10_000 }]]);
   assert.deepEqual(figuresOf(second), [60_000, 14_286, 88_572]);
   const dearer = await buy(shop, [[kings, 1, 70, { costIncludesGst: false, prices: { mrpPaise: 14_000 } }]]);
