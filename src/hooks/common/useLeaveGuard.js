@@ -12,7 +12,7 @@ function guardWindow() {
 }
 
 // Asks before a screen with unsaved typing is left, unless it is leaving from the form's own save.
-export function useLeaveGuard({ dirty, isSaving }) {
+export function useLeaveGuard({ dirty, isSaving }, otherWords) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -23,6 +23,7 @@ export function useLeaveGuard({ dirty, isSaving }) {
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       tone: 'danger',
+      ...otherWords,
     });
   useEffect(() => (dirty && Platform.OS === 'web' ? guardWindow() : undefined), [dirty]);
   usePreventRemove(dirty, async ({ data }) => {

@@ -7,6 +7,7 @@ import { Card } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Text } from '../../components/common/Text.js';
 import { formatRecoveryCode } from '../../core/lock/secrets.js';
+import { useLeaveGuard } from '../../hooks/common/useLeaveGuard.js';
 import { useShop } from '../../hooks/common/useShop.js';
 import { useIsLocked, useLock } from '../../hooks/lock/useLock.js';
 import { usePinChange } from '../../hooks/lock/usePinForms.js';
@@ -37,8 +38,16 @@ function StepDialog({ step, onSaved, onClose }) {
     >
       {FIELDS[step].map((name, at) => {
         const Field = name === 'recoveryCode' ? CodeField : PinField;
+        const next = FIELDS[step][at + 1];
         return (
-          <Field key={name} autoFocus={at === 0} form={form} name={name} label={t(`lock.fields.${name}`)} />
+          <Field
+            onSubmitEditing={next ? () => form.focus(next) : form.submit}
+            key={name}
+            autoFocus={at === 0}
+            form={form}
+            name={name}
+            label={t(`lock.fields.${name}`)}
+          />
         );
       })}
     </FormDialog>
@@ -47,6 +56,15 @@ function StepDialog({ step, onSaved, onClose }) {
 
 function RecoveryCode({ code, onDone }) {
   const { t } = useTranslation();
+  useLeaveGuard(
+    { dirty: true },
+    {
+      title: t('lock.fields.recoveryCode'),
+      message: t('lock.shownOnce'),
+      confirmLabel: t('lock.written'),
+      cancelLabel: t('common.cancel'),
+    },
+  );
   return (
     <Screen
       width="form"

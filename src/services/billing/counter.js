@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy.js';
 import {
   addLine,
   emptyCart,
@@ -128,10 +129,11 @@ export function createCounter({ store, clock, newId, use }) {
     if (!lock.holdsBack(state.get().shop) || keepsSavedPrices(before, next))
       return applyEdit(next, activeLineId);
     assertWithinLimits(next);
-    const { lines, discountPaise, discountBp, isPaying } = next;
+    // The rest of the cart, such as a repeated bill's customer and discount, may be set while the owner is asked.
+    const changes = pickBy(next, (value, name) => value !== before[name]);
     lock.approve().then((yes) => {
       if (cart().lines !== before.lines) return;
-      if (yes) applyEdit({ ...cart(), lines, discountPaise, discountBp, isPaying }, activeLineId);
+      if (yes) applyEdit({ ...cart(), ...changes }, activeLineId);
       // An order that was not allowed must not leave its customer for the next bill.
       else if (before.lines.length === 0) set({ cart: before });
     });

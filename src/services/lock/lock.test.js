@@ -157,6 +157,18 @@ test('the cart takes quantities freely, and a typed price or discount only with 
   assert.equal(await totalAfter(change({ qtyMilli: 3000 })), 27000);
 });
 
+test('a bill that is put back as it was keeps its discount, however long the owner takes to allow it', async () => {
+  const shop = await openTestShop();
+  const product = await shop.addProduct({ name: 'Oil', salePricePaise: 10000 });
+  const bill = await shop.sell([{ product }], { discountPaise: 1000 });
+  await setPin(shop);
+  shop.use(createLock).close();
+  await shop.use(createCounterInput).actions.billAgain(bill.id, { asBilled: true });
+  shop.use(createLock).request.get().answer(true);
+  await settle();
+  assert.equal(shop.use(createCounter).state.get().priced.totalPaise, 9000);
+});
+
 test('credit above the limit waits for the PIN, which can be typed while the counter waits', async () => {
   const { shop, product, customerId, owner } = await openLocked();
   const { actions } = shop.use(createCounterInput);
