@@ -17,3 +17,4 @@ export * from './session.js';
 export * from './shop.js';
 export * from './stock.js';
 export * from './sync.js';
+export * from './unsent.js';
