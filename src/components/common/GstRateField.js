@@ -6,12 +6,12 @@ import { Segments } from './Segments.js';
 
 const OPTIONS = GST_RATES_BP.map((value) => ({ value, label: formatPercent(value) }));
 
-export function GstRateField({ label, error, hint, value, onChange, ref }) {
+export function GstRateField({ label, error, hint, ...props }) {
   const { t } = useTranslation();
   const name = label ?? t('common.gstRate');
   return (
     <Field label={name} error={error} hint={hint}>
-      <Segments ref={ref} label={name} options={OPTIONS} value={value} onChange={onChange} />
+      <Segments {...props} label={name} options={OPTIONS} />
     </Field>
   );
 }

@@ -7,6 +7,7 @@ export const OPEN_ROUTES = [
   'Billing',
   'Bills',
   'BillDetail',
+  'ReturnDetail',
   'Customers',
   'CustomerDetail',
   'OwnerPin',
