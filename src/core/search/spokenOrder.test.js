@@ -188,6 +188,8 @@ const ORDERS = {
     'theek hai, 9 kilo rajma': '9 राजमा',
     'Gupta ji ko do kilo cheeni diya': '2 Sugar',
     '9 kilo rajma likh lo': '9 राजमा',
+    '1. cheeni ~2 kg~ 3 kg\n2. ~rajma 1 kg~\n3. bread 2': '3 Sugar; 2 Bread',
+    'cheeni ~2 kg, rajma ~9 kg': '2 Sugar; 9 राजमा',
     'Good morning 🙏\n2 bread\nDeliver by 6 pm at flat B-204\n9000000000': '2 Bread',
     'kheer ke liye do kilo cheeni, 500 udhar': '2 Sugar',
     'cheeni khatam ho gayi, do kilo cheeni bhej do': '2 Sugar',

@@ -6,6 +6,8 @@ const MESSAGE_HEADER =
   /^\W*(?:\[[\d\s/.,:apm-]{8,30}\]|\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d\s?(?:[ap]m)? -)(?:[^:]{1,40}:)?/;
 const LINK_PHONE_OR_DATE =
   /https?:\S+|(?:\+91[ -]?)?\b[6-9]\d{4}[ -]?\d{5}\b|\b\d\d?[/.-]\d\d?[/.-]\d{2,4}\b/g;
+// What WhatsApp shows struck out is copied between tildes. A lone one means "about": "aloo ~2 kg".
+const STRUCK_OUT = /(^|[\s*_.)])~[^~\s](?:[^~]*[^~\s])?~(?=[\s*_,.]|$)/g;
 const BULLET = /^(?:\d\ufe0f?\u20e3|\[[ x]?\]|[a-z]\)|[^a-z\d₹.\u0900-\u1fff])+/;
 const LIST_NUMBER = /^\d{1,3} ?(?:[.:](?!\d)|\.?[)\]])/;
 const FIRST_NUMBER = /^(\d{1,3})(?![\d/])(\.|\s*-)?/;
@@ -69,11 +71,17 @@ function withoutListNumbers(lines) {
   );
 }
 
-/** The text of a message without what only lays it out: senders, list numbers, bullets and headings. */
+/** The text of a message without what only lays it out: senders, list numbers, bullets, headings and what is struck out. */
 export function withoutLayout(text) {
   const lines = fold(text)
     .split(LINE_BREAK)
-    .map((line) => line.replace(MESSAGE_HEADER, '').replace(LINK_PHONE_OR_DATE, ',').replace(BULLET, ''))
+    .map((line) =>
+      line
+        .replace(MESSAGE_HEADER, '')
+        .replace(STRUCK_OUT, '$1 ')
+        .replace(LINK_PHONE_OR_DATE, ',')
+        .replace(BULLET, ''),
+    )
     .flatMap(breakAtListNumbers)
     .filter((line, at, all) => at === all.length - 1 || !HEADING.test(line));
   return SPELLINGS.reduce(
