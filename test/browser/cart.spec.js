@@ -9,6 +9,7 @@ import {
   expectTotal,
   field,
   payCash,
+  scanByKeyboard,
   searchBox,
   typeKeys,
 } from './support/counter.js';
@@ -151,7 +152,10 @@ test('held bills and the open cart survive a killed browser', async ({ page, dev
 test('a 200-line bill draws only the lines in view, and saves whole', async ({ page, openShop }) => {
   const products = generateCatalogue(200);
   await openShop({ products });
-  for (const { barcode } of products) {
+  // A filled box does not wait its turn as keys do, so the codes must be in memory first.
+  await scanByKeyboard(page, products[0].barcode);
+  await expect(cartLines(page)).toHaveCount(1);
+  for (const { barcode } of products.slice(1)) {
     await searchBox(page).fill(barcode);
     await page.keyboard.press('Enter');
   }
