@@ -30,6 +30,7 @@ export function Page({ title, actions, footer, onBack, children, ...layout }) {
             aria-level={inPane ? 2 : 1}
             variant={isLarge ? 'title' : 'section'}
             numberOfLines={inPane || onBack ? 2 : 1}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     paddingRight: HAS_MOUSE ? space.md : space.xs,
     gap: HAS_MOUSE ? space.xs : 0,
   },
+  title: { minWidth: 0 },
   barWithBack: { paddingLeft: space.xs },
   column: { width: '100%', alignSelf: 'center' },
   body: { gap: space.lg, padding: space.lg },

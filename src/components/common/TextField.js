@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     fontSize: type.body.fontSize,
     color: colors.text,
+    textOverflow: 'ellipsis',
     // The box shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -10,6 +10,7 @@ import { Chip } from '../common/Chips.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { Column, Row } from '../common/Layout.js';
+import { ProductName } from '../common/ProductName.js';
 import { Text } from '../common/Text.js';
 import { InputBox } from '../common/TextField.js';
 import { Touchable } from '../common/Touchable.js';
@@ -74,9 +75,13 @@ export const GoodsRow = memo(function GoodsRow({ row, comesBack, onChange, onRem
 
   return (
     <Column gap="xs" testID="goodsRow" style={[styles.row, !line && qtyMilli > 0 && styles.chosen]}>
-      <Text variant="strong" tone={mostMilli > 0 ? 'text' : 'muted'} style={styles.name}>
-        {name}
-      </Text>
+      <ProductName
+        name={name}
+        most={Infinity}
+        variant="strong"
+        tone={mostMilli > 0 ? 'text' : 'muted'}
+        style={styles.name}
+      />
       <Row>
         <Column grow gap="none">
           {price}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TEXT_SCALE } from '../../styles/theme.js';
 import { Column } from '../common/Layout.js';
 
 // The figures at the right of a row. They never take more than their share from the name.
@@ -9,5 +10,5 @@ export const Trailing = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '42%', alignItems: 'flex-end' },
+  trailing: { maxWidth: `${Math.round(42 * TEXT_SCALE)}%`, alignItems: 'flex-end' },
 });

@@ -16,6 +16,7 @@ import { useBill } from '../../hooks/bills/useBill.js';
 import { useCancelBill } from '../../hooks/bills/useCancelBill.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { space } from '../../styles/theme.js';
+import { MainButton } from '../common/MainButton.js';
 import { RecordGate } from '../common/RecordGate.js';
 import { Screen } from '../common/Screen.js';
 import { BillActions } from '../printing/BillActions.js';
@@ -55,7 +56,7 @@ function SavedBill({ bill }) {
     <>
       <BillActions bill={bill} />
       {canReturn(bill) && (
-        <Button
+        <MainButton
           icon="return-up-back"
           label={t('returns.orExchange')}
           onPress={() => navigation.push('Return', { billId })}

@@ -212,8 +212,8 @@ const styles = StyleSheet.create({
   filters: { padding: space.md, paddingBottom: space.xs },
   wideFilters: { paddingVertical: space.sm, paddingHorizontal: space.lg },
   searchRow: { alignItems: 'flex-start' },
-  reach: { flex: 2, minWidth: 540 },
-  box: { flex: 1, minWidth: 240 },
+  reach: { flexGrow: 2, flexShrink: 1, flexBasis: 540 },
+  box: { flexGrow: 1, flexBasis: 295 },
   scope: { minHeight: size.target, rowGap: 0 },
   highlighted: { backgroundColor: tones.primary.tint },
 });

@@ -4,6 +4,7 @@ import { ChipsField } from '../../components/common/ChipsField.js';
 import { FormField } from '../../components/common/FormField.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Card } from '../../components/common/Layout.js';
+import { Sides } from '../../components/common/Sides.js';
 import { DateField } from '../../components/dates/DateField.js';
 import { categoryIcon } from '../../components/expenses/ExpenseRow.js';
 import { MoneyModeField } from '../../components/khata/MoneyModeField.js';
@@ -32,6 +33,7 @@ function ExpenseForm({ expense }) {
   }));
   return (
     <FormScreen
+      width="list"
       form={form}
       title={t(isNew ? 'expenses.add' : 'expenses.edit')}
       actions={
@@ -41,25 +43,29 @@ function ExpenseForm({ expense }) {
       }
     >
       <Banner message={t('expenses.notStock')} />
-      <Card>
-        <FormField
-          form={form}
-          name="amountPaise"
-          kind="amount"
-          label={t('common.amount')}
-          autoFocus={isNew}
-        />
-        <FormField
-          form={form}
-          name="category"
-          as={ChipsField}
-          label={t('expenses.category')}
-          options={categories}
-        />
-        <FormField form={form} name="day" as={DateField} label={t('common.date')} {...dateField} />
-        <FormField form={form} name="mode" as={MoneyModeField} />
-        <FormField form={form} name="note" label={t('common.note')} />
-      </Card>
+      <Sides>
+        <Card>
+          <FormField
+            form={form}
+            name="amountPaise"
+            kind="amount"
+            label={t('common.amount')}
+            autoFocus={isNew}
+          />
+          <FormField
+            form={form}
+            name="category"
+            as={ChipsField}
+            label={t('expenses.category')}
+            options={categories}
+          />
+        </Card>
+        <Card>
+          <FormField form={form} name="day" as={DateField} label={t('common.date')} {...dateField} />
+          <FormField form={form} name="mode" as={MoneyModeField} />
+          <FormField form={form} name="note" label={t('common.note')} />
+        </Card>
+      </Sides>
     </FormScreen>
   );
 }

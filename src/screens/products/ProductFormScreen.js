@@ -54,7 +54,7 @@ function ProductForm({ product, prefill, navigation }) {
   }
 
   return (
-    <FormScreen form={form} title={t(product ? 'products.edit' : 'products.add')}>
+    <FormScreen width="list" form={form} title={t(product ? 'products.edit' : 'products.add')}>
       {prefill?.barcode ? <HaveItButton code={prefill.barcode} onGiven={() => navigation.goBack()} /> : null}
       <ProductFields form={form} gstCharged={gstCharged} shown={shown} />
       {product && (

@@ -182,7 +182,7 @@ export function PurchasesScreen({ route, navigation }) {
   const hasNoSuppliers = useSuppliers().data?.length === 0;
   const names = Object.keys(VIEWS);
   const view = names.find((name) => name === route.params?.view) ?? (hasNoSuppliers ? 'bills' : 'suppliers');
-  const { Shown, addRoute, addKey } = VIEWS[view];
+  const { Shown } = VIEWS[view];
   const tabs = (
     <Segments
       label={t('purchases.title')}
@@ -191,14 +191,32 @@ export function PurchasesScreen({ route, navigation }) {
       onChange={(chosen) => navigation.setParams({ view: chosen })}
     />
   );
-  const add = <Button icon="add" label={t(addKey)} onPress={() => navigation.navigate(addRoute)} />;
+  const add = (name, kind) => {
+    const { addRoute, addKey } = VIEWS[name];
+    return (
+      <Button
+        small={wide}
+        kind={kind}
+        icon="add"
+        label={t(addKey)}
+        onPress={() => navigation.navigate(addRoute)}
+      />
+    );
+  };
   return (
     <Screen
       title={t('purchases.title')}
       width={wide ? 'full' : 'form'}
       scroll={false}
-      actions={wide && add}
-      footer={!wide && add}
+      actions={
+        wide && (
+          <>
+            {add('suppliers', 'tinted')}
+            {add('bills')}
+          </>
+        )
+      }
+      footer={!wide && add(view)}
     >
       <Shown tabs={tabs} navigation={navigation} />
     </Screen>

@@ -8,9 +8,9 @@ import { Card, Column, Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Loading } from '../../components/common/Loading.js';
 import { Pill } from '../../components/common/Pill.js';
-import { Sides } from '../../components/common/Sides.js';
 import { Text } from '../../components/common/Text.js';
 import { Touchable } from '../../components/common/Touchable.js';
+import { CardColumns } from '../../components/reports/CardColumns.js';
 import { FigureTiles } from '../../components/reports/FigureTiles.js';
 import { SalesChart } from '../../components/reports/SalesChart.js';
 import { TopSellersCard } from '../../components/reports/TopSellersCard.js';
@@ -71,12 +71,12 @@ function LowStockCard({ onPress }) {
 }
 
 // The children are cards that go before the chart.
-function LastWeek({ days, sellers, onBill, children }) {
+function LastWeek({ days, sellers, wide, onBill, children }) {
   const { t } = useTranslation();
   const [ranking, setRanking] = useState('quantity');
   const hasSold = days.some(({ billCount }) => billCount > 0);
   return (
-    <Sides>
+    <CardColumns wide={wide}>
       <Column>
         {children}
         {hasSold && <SalesChart title={t('dashboard.week')} days={days} />}
@@ -97,7 +97,7 @@ function LastWeek({ days, sellers, onBill, children }) {
           />
         </Card>
       )}
-    </Sides>
+    </CardColumns>
   );
 }
 
@@ -135,7 +135,7 @@ export function DashboardScreen({ navigation }) {
               </Row>
             ))}
           </Column>
-          <LastWeek days={figures.data.days} sellers={sellers} onBill={open('Billing')}>
+          <LastWeek days={figures.data.days} sellers={sellers} wide={wide} onBill={open('Billing')}>
             <LowStockCard onPress={open('LowStock')} />
           </LastWeek>
         </Column>

@@ -7,7 +7,7 @@ export function ShopProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useShopForm(navigation.goBack);
   return (
-    <FormScreen form={form} title={t('shop.profileTitle')}>
+    <FormScreen width="list" form={form} title={t('shop.profileTitle')}>
       <ShopFields form={form} />
     </FormScreen>
   );

@@ -10,7 +10,6 @@ export function ShopSetupScreen({ actions }) {
   const form = useShopForm();
   return (
     <Page
-      width="form"
       title={t('shop.setupTitle')}
       actions={actions}
       footer={<FormFooter form={form} saveLabel={t('shop.start')} />}

@@ -3,6 +3,7 @@ import { ChipsField } from '../../../components/common/ChipsField.js';
 import { FormField } from '../../../components/common/FormField.js';
 import { GstRateField } from '../../../components/common/GstRateField.js';
 import { Card } from '../../../components/common/Layout.js';
+import { Sides } from '../../../components/common/Sides.js';
 import { SwitchField } from '../../../components/common/SwitchField.js';
 import { Text } from '../../../components/common/Text.js';
 import { PickerField } from '../../../components/products/PickerField.js';
@@ -115,35 +116,39 @@ export function ProductFields({ form, gstCharged, shown }) {
   const unit = useFormValue(form, 'unit');
   const field = (name) => ({ form, name, label: t(`products.${name}`) });
   return (
-    <>
-      <Card>
-        <FormField {...field('name')} autoFocus={!shown} autoCapitalize="words" />
-        <PriceFields form={form} />
-        <OldPriceField form={form} shown={shown} gstCharged={gstCharged} />
-        {gstCharged && <GstFields form={form} />}
-        {gstCharged && <TaxBasisField form={form} />}
-        <BarcodeFields form={form} label={t('products.barcode')} />
-        <UnitField form={form} />
-      </Card>
-      <StockFields form={form} unit={unit} />
-      <Card>
-        <CostFields
-          form={form}
-          unit={unit}
-          gstCharged={gstCharged}
-          heldPaise={shown?.costPaise}
-          hint={t('products.costHint')}
-        />
-      </Card>
-      <PacksField form={form} gstCharged={gstCharged} />
-      <Card>
-        <LabelField form={form} name="category" />
-        <LabelField form={form} name="brand" />
-        <FormField {...field('otherNames')} hint={t('products.otherNamesHint')} />
-        {!gstCharged && <GstFields form={form} hint={t('products.rateUnused')} />}
-        <FormField {...field('hsn')} inputMode="numeric" />
-        <PhotoField form={form} />
-      </Card>
-    </>
+    <Sides>
+      <>
+        <Card>
+          <FormField {...field('name')} autoFocus={!shown} autoCapitalize="words" />
+          <PriceFields form={form} />
+          <OldPriceField form={form} shown={shown} gstCharged={gstCharged} />
+          {gstCharged && <GstFields form={form} />}
+          {gstCharged && <TaxBasisField form={form} />}
+          <BarcodeFields form={form} label={t('products.barcode')} />
+          <UnitField form={form} />
+        </Card>
+      </>
+      <>
+        <StockFields form={form} unit={unit} />
+        <Card>
+          <CostFields
+            form={form}
+            unit={unit}
+            gstCharged={gstCharged}
+            heldPaise={shown?.costPaise}
+            hint={t('products.costHint')}
+          />
+        </Card>
+        <PacksField form={form} gstCharged={gstCharged} />
+        <Card>
+          <LabelField form={form} name="category" />
+          <LabelField form={form} name="brand" />
+          <FormField {...field('otherNames')} hint={t('products.otherNamesHint')} />
+          {!gstCharged && <GstFields form={form} hint={t('products.rateUnused')} />}
+          <FormField {...field('hsn')} inputMode="numeric" />
+          <PhotoField form={form} />
+        </Card>
+      </>
+    </Sides>
   );
 }
