@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { answer, button, choice, field, typeKeys } from './support/counter.js';
 import { COUNTER_SHOP, TEA } from './support/counterShop.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { expect, expectAccessible, LAPTOP, test } from './support/fixtures.js';
 
 const SHOP = {
   ...COUNTER_SHOP,
@@ -44,12 +44,34 @@ test('the day is closed by counting notes, and what stays opens the next', async
   await expect(button(page, 'WhatsApp')).toBeVisible();
 });
 
-test('a missing HSN is put right, and the month goes to the accountant in one file', async ({
+test('the month goes to the accountant in one file, from a PC worked by its keys', async ({
   page,
   openShop,
 }) => {
+  await page.setViewportSize(LAPTOP);
   await openShop(SHOP);
-  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  const press = (key) => page.keyboard.press(key);
+  await typeKeys(page, 'milk\n\n');
+  await press('F7');
+  await typeKeys(page, 'Anand\n');
+  await field(page, /^GSTIN/).fill('24AANFA2641L1ZF');
+  await typeKeys(page, '\n\n');
+  await expect(page.getByText('Place of supply: Gujarat (24)')).toBeVisible();
+
+  await press('Alt+6');
+  await button(page, 'Receive a delivery').first().click();
+  await field(page, 'Search or scan a product').fill('tea');
+  await press('Enter');
+  await expect(field(page, 'Quantity received')).toBeFocused();
+  await typeKeys(page, '5\n');
+  await button(page, /^Bill details/).click();
+  await expect(field(page, 'Bill number')).toBeFocused();
+  await typeKeys(page, 'S9\n');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await press('Control+Enter');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Purchases');
+
+  await press('Alt+2');
   await button(page, 'Accountant').click();
   await button(page, /^Leaf Tea/).click();
   await field(page, 'HSN').fill('0902');
@@ -61,11 +83,13 @@ test('a missing HSN is put right, and the month goes to the accountant in one fi
   await answer(page, 'Close');
 
   const download = page.waitForEvent('download');
-  await button(page, 'Export for the accountant').click();
+  await press('Control+Enter');
   const [, , json] = Object.values(unzipSync(readFileSync(await (await download).path())));
   expect(JSON.parse(strFromU8(json))).toMatchObject({
     b2cs: [{ rt: 5, txval: 857.14, camt: 21.43 }],
-    nil: { inv: [{ nil_amt: 30 }] },
-    hsn: { hsn_b2c: [{ hsn_sc: '0401' }, { hsn_sc: '0902', qty: 9 }] },
+    nil: { inv: [{ nil_amt: 30 }, { nil_amt: 30 }] },
+    hsn: { hsn_b2b: [{ hsn_sc: '0401' }], hsn_b2c: [{ hsn_sc: '0401' }, { hsn_sc: '0902', qty: 9 }] },
   });
+  await press('Escape');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Dashboard');
 });
