@@ -20,6 +20,8 @@ export function Settlement({ draft, canChooseCustomer }) {
   const paiseOf = (way, by) => moves.find((move) => move.way === way && move.mode === by)?.paise ?? 0;
   const overPaise = customer ? overLimitPaise(customer, paiseOf('collect', 'khata')) : 0;
   const label = t(differencePaise < 0 ? 'returns.collectBy' : 'returns.refundBy');
+  const offDuesPaise = mode === 'khata' ? 0 : paiseOf('refund', 'khata');
+  const duesTakeAll = offDuesPaise > 0 && offDuesPaise === differencePaise;
   const modes = customer ? ['cash', 'upi', 'khata'] : ['cash', 'upi'];
   return (
     <Card>
@@ -32,17 +34,17 @@ export function Settlement({ draft, canChooseCustomer }) {
         />
       )}
       {takenPaise > 0 && <AmountRow label={t('returns.taking')} paise={-takenPaise} />}
-      {mode !== 'khata' && paiseOf('refund', 'khata') > 0 && (
-        <AmountRow label={t('returns.offKhata')} paise={-paiseOf('refund', 'khata')} />
+      {offDuesPaise > 0 && <AmountRow label={t('returns.offKhata')} paise={-offDuesPaise} />}
+      {!duesTakeAll && (
+        <Field label={label}>
+          <Segments
+            label={label}
+            options={modes.map((value) => ({ value, label: t(`returns.modes.${value}`) }))}
+            value={mode}
+            onChange={draft.setMode}
+          />
+        </Field>
       )}
-      <Field label={label}>
-        <Segments
-          label={label}
-          options={modes.map((value) => ({ value, label: t(`returns.modes.${value}`) }))}
-          value={mode}
-          onChange={draft.setMode}
-        />
-      </Field>
       {shop.upiId && paiseOf('collect', 'upi') > 0 ? (
         <UpiQr shop={shop} amountPaise={paiseOf('collect', 'upi')} />
       ) : null}
