@@ -39,11 +39,11 @@ export function CustomerItemRow({ item }) {
   );
 }
 
-export function CustomerTotals({ plan: { counts, duesPaise, advancePaise, balancesLeftOut } }) {
+export function CustomerTotals({ plan: { duesPaise, advancePaise, balancesLeftOut } }) {
   const { t } = useTranslation();
   return (
     <>
-      {counts.added + duesPaise + advancePaise > 0 && (
+      {duesPaise + advancePaise > 0 && (
         <Card>
           <AmountRow variant="price" tone="danger" label={t('imports.totalDues')} paise={duesPaise} />
           {advancePaise > 0 && <AmountRow label={t('imports.totalAdvance')} paise={advancePaise} />}

@@ -1,3 +1,4 @@
+import { place } from '../accountant/gstr1Sheets.js';
 import { categoryName } from '../expenses/expenseRules.js';
 import { entryKind } from '../khata/entries.js';
 import { codeCell } from './cells.js';
@@ -21,7 +22,7 @@ const BUYER = {
   customerPhone: ({ buyer }) => codeCell(buyer?.phone),
   customerGstin: ({ buyer }) => buyer?.gstin,
   customerAddress: ({ buyer }) => buyer?.address,
-  placeOfSupply: ({ buyer, seller }) => codeCell(buyer?.stateCode ?? seller.stateCode),
+  placeOfSupply: ({ buyer, seller }) => place({ placeCode: buyer?.stateCode ?? seller.stateCode }),
 };
 
 const TOTALS = {
