@@ -8,7 +8,7 @@ import { InputError } from '../InputError.js';
 import { scale } from '../money/integers.js';
 import { parsePercentBp, parseQtyMilli } from '../money/parse.js';
 import { MAX_NAME_LENGTH } from '../products/product.js';
-import { isLoose, MEASURED_UNITS } from '../stock/units.js';
+import { DEFAULT_UNIT, isLoose, MEASURED_UNITS } from '../stock/units.js';
 import { CHARGE, DISCOUNT, readBillDetails, readIfAble, ROUND_OFF } from './billDetails.js';
 import { parseExpiry } from './expiry.js';
 import { factorOf, packsOf } from './packs.js';
@@ -195,6 +195,15 @@ export function packForUnit(unit, product) {
   if (unit === 'dozen' && product.unit === 'pcs') return { name: unit, factorMilli: 12_000 };
   return BULK_UNIT.test(unit) || isLoose(unit) || isLoose(product.unit) ? undefined : null;
 }
+
+// What a row suggests for a product that the shop doesn't have. A carton's MRP may be that of the whole carton.
+export const newProductOf = ({ name, barcode, unit, mrpPaise, gstRateBp }) => ({
+  name,
+  barcode,
+  gstRateBp,
+  salePricePaise: BULK_UNIT.test(unit) ? null : mrpPaise,
+  unit: ['kg', 'l'].includes(unit) ? unit : DEFAULT_UNIT,
+});
 
 export const isMatched = ({ product, pack }) => Boolean(product) && pack !== undefined;
 

@@ -75,6 +75,7 @@ export const imports = {
     keptHint: 'Changed or used since the import.',
   },
   otherTotal: 'Their bill says {{total}}. Check the items, and Bill details.',
+  yourPrice: 'Give the price that you will sell it at.',
   totalDues: 'Total dues',
   totalAdvance: 'Total advance',
   nothingToImport: 'Nothing to import',

@@ -75,6 +75,7 @@ export const imports = {
     keptHint: 'इम्पोर्ट के बाद बदले गए या काम में आए।',
   },
   otherTotal: 'उनके बिल में {{total}} लिखा है। सामान और “बिल की जानकारी” जाँच लें।',
+  yourPrice: 'वह दाम लिखें जिस पर आप इसे बेचेंगे।',
   totalDues: 'कुल बकाया',
   totalAdvance: 'कुल एडवांस',
   nothingToImport: 'इम्पोर्ट करने को कुछ नहीं',

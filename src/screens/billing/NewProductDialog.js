@@ -25,7 +25,7 @@ import { ScaleSetupDialog } from '../products/codes/ScaleSetupDialog.js';
 const UNITS = [DEFAULT_UNIT, 'kg', 'l'];
 
 // With a scale's `label` the product is sold by the kg, and takes the label's item number in place of a barcode.
-function NewProductForm({ initial, label, onSaved, onOtherScan, children, ...props }) {
+export function NewProductForm({ initial, label, onSaved, onOtherScan, children, ...props }) {
   const { t } = useTranslation();
   const products = useProductActions();
   const scaleLabels = useScaleLabels();
@@ -50,7 +50,7 @@ function NewProductForm({ initial, label, onSaved, onOtherScan, children, ...pro
     const { code } = readScan(scanned);
     const isOwn = ['', code].includes(typedCode) && (await catalogue.readCode(scanned)).length === 0;
     if (isOwn) form.set('barcode', code);
-    else onOtherScan(scanned);
+    else onOtherScan?.(scanned);
   });
 
   return (

@@ -1,16 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner.js';
 import { Button } from '../../components/common/Button.js';
-import { Dialog } from '../../components/common/Dialog.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
-import { FormDialog } from '../../components/common/FormDialog.js';
-import { FormField } from '../../components/common/FormField.js';
 import { Row } from '../../components/common/Layout.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Loading } from '../../components/common/Loading.js';
-import { SearchBox } from '../../components/common/SearchBox.js';
 import { SwitchField } from '../../components/common/SwitchField.js';
 import { Text } from '../../components/common/Text.js';
 import { ColumnChoices } from '../../components/imports/ColumnChoices.js';
@@ -19,14 +14,11 @@ import { RowErrors } from '../../components/imports/RowErrors.js';
 import { Section } from '../../components/imports/Section.js';
 import { joined, packText } from '../../components/purchases/purchaseWords.js';
 import { CardRow, cardStyles } from '../../components/stock/CardList.js';
-import { aboveZero, quantity, required } from '../../core/forms/rules.js';
 import { formatRupeesShort } from '../../core/money/format.js';
 import { billHeadings, isMatched, packForUnit } from '../../core/purchases/billFile.js';
 import { MAX_PURCHASE_LINES } from '../../core/purchases/pricePurchase.js';
 import { useAttempt } from '../../hooks/common/useAttempt.js';
-import { useCatalogue } from '../../hooks/common/useCatalogue.js';
 import { useConfirm } from '../../hooks/common/useConfirm.js';
-import { useForm } from '../../hooks/common/useForm.js';
 import { useLeaveGuard } from '../../hooks/common/useLeaveGuard.js';
 import { useToast } from '../../hooks/common/useToast.js';
 import { useDelivery } from '../../hooks/purchases/useDelivery.js';
@@ -34,117 +26,10 @@ import { useSupplierBill } from '../../hooks/purchases/useSupplierBill.js';
 import { useTranslation } from '../../locales/useTranslation.js';
 import { radius, space } from '../../styles/theme.js';
 import { errorText } from '../../utils/errorText.js';
-import { quantityText, unitText } from '../../utils/quantityText.js';
+import { quantityText } from '../../utils/quantityText.js';
 import { Screen } from '../common/Screen.js';
-import { ProductCardRow } from '../products/ProductCardRow.js';
+import { MatchDialog } from './MatchDialog.js';
 import { SupplierPicker, SupplierRow } from './SupplierPicker.js';
-
-const MOST_SHOWN = 8;
-
-const PACK_SIZE_RULES = { factorMilli: aboveZero(required(quantity())) };
-
-function PackSizeDialog({ row, product, onChoose, onOther, onClose }) {
-  const { t } = useTranslation();
-  const form = useForm({
-    rules: PACK_SIZE_RULES,
-    onSave: ({ factorMilli }) =>
-      onChoose(product, factorMilli === 1000 ? null : { name: row.unit ?? 'box', factorMilli }),
-  });
-  return (
-    <FormDialog
-      form={form}
-      title={product.name}
-      saveLabel={t('common.done')}
-      action={
-        <Button
-          grow
-          kind="outlined"
-          tone="neutral"
-          label={t('purchases.file.otherProduct')}
-          onPress={onOther}
-        />
-      }
-      onClose={onClose}
-    >
-      <FormField
-        autoFocus
-        form={form}
-        name="factorMilli"
-        kind="number"
-        label={t('purchases.file.packSize', { one: quantityText(t, 1000, row.unit ?? '').trim() })}
-        suffix={unitText(t, product.unit)}
-      />
-    </FormDialog>
-  );
-}
-
-function MatchDialog({ match, onChoose, onClose }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { catalogue } = useCatalogue();
-  const { row } = match;
-  const [text, setText] = useState(row.name);
-  const [sizing, setSizing] = useState(isMatched(match) ? null : match.product);
-  if (sizing)
-    return (
-      <PackSizeDialog
-        row={row}
-        product={sizing}
-        onChoose={onChoose}
-        onOther={() => setSizing(null)}
-        onClose={onClose}
-      />
-    );
-
-  function pick(product) {
-    const pack = packForUnit(row.unit, product);
-    if (pack === undefined) setSizing(product);
-    else onChoose(product, pack);
-  }
-
-  const found = catalogue.search(text, MOST_SHOWN);
-  const actions = (
-    <>
-      <Button
-        grow
-        kind="outlined"
-        tone="neutral"
-        label={t('stock.order.leaveOut')}
-        onPress={() => onChoose(null)}
-      />
-      <Button
-        grow
-        kind="tinted"
-        label={t('purchases.file.newProduct')}
-        onPress={() => navigation.navigate('ProductForm', { name: row.name })}
-      />
-    </>
-  );
-  return (
-    <Dialog
-      tall
-      title={row.name}
-      header={<SearchBox label={t('purchases.file.search')} value={text} onChange={setText} />}
-      actions={actions}
-      onClose={onClose}
-    >
-      {found.map((product) => (
-        <ProductCardRow key={product.id} product={product} onPress={() => pick(product)}>
-          <Text variant="strong">{formatRupeesShort(product.salePricePaise)}</Text>
-        </ProductCardRow>
-      ))}
-      {found.length === 0 && <Text tone="neutral">{t('purchases.file.noMatch')}</Text>}
-      {match.product && (
-        <Button
-          small
-          kind="plain"
-          label={t('purchases.file.byTheBox')}
-          onPress={() => setSizing(match.product)}
-        />
-      )}
-    </Dialog>
-  );
-}
 
 function statusOf(t, match) {
   const { product, pack, guess, isChosen } = match;
