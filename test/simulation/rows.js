@@ -1,3 +1,6 @@
+// What a screen offers to the owner.
+export const LISTED = 'NOT deleted AND id NOT IN (SELECT id FROM mergedRecords)';
+
 // The first few only, so that devices often act on the same row.
 export const anyRow = async ({ random }, { store }, table, where = 'NOT deleted', order = 'rowid') =>
   random.pick(await store.rows(table, `WHERE ${where} ORDER BY ${order} LIMIT 4`));

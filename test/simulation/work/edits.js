@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createCustomers } from '../../../src/services/khata/customers.js';
 import { createProducts } from '../../../src/services/products/products.js';
 import { createShopProfile } from '../../../src/services/shop/shopProfile.js';
-import { anyRow } from '../rows.js';
+import { anyRow, LISTED } from '../rows.js';
 
 // Each field makes a value from a number that is never used twice.
 const EDITABLE = {
@@ -27,12 +27,7 @@ const EDITABLE = {
 async function editField(world, shop) {
   const { random, tally } = world;
   const table = random.weighted({ products: 4, customers: 1, shops: 1 });
-  const row = await anyRow(
-    world,
-    shop,
-    table,
-    table === 'shops' ? 'true' : 'NOT deleted AND id NOT IN (SELECT id FROM mergedRecords)',
-  );
+  const row = await anyRow(world, shop, table, table === 'shops' ? 'true' : LISTED);
   if (!row) return;
   const [name, valueOf] = random.pick(Object.entries(EDITABLE[table].fields));
   const edits = tally.of('edits');

@@ -4,9 +4,8 @@ import { createCategories } from '../../../src/services/products/categories.js';
 import { createProductMerges } from '../../../src/services/products/productMerges.js';
 import { createProductRows } from '../../../src/services/products/productRows.js';
 import { createProducts } from '../../../src/services/products/products.js';
-import { anyRow } from '../rows.js';
+import { anyRow, LISTED } from '../rows.js';
 
-const LISTED = 'NOT deleted AND id NOT IN (SELECT id FROM mergedRecords)';
 const CATEGORIES = ['Oils', 'Snacks', 'Soaps'];
 
 async function anyProduct(world, shop) {

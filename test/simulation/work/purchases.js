@@ -7,10 +7,10 @@ import { createPurchases } from '../../../src/services/purchases/purchases.js';
 import { createSuppliers } from '../../../src/services/purchases/suppliers.js';
 import { readStock } from '../../../src/services/stock/stockMoves.js';
 import { buy, sendOrder } from '../../support/stockShop.js';
-import { anyRow, nonZero, pairs, sumByKeptId } from '../rows.js';
+import { anyRow, LISTED, nonZero, pairs, sumByKeptId } from '../rows.js';
 import { expectStockChange } from './shelves.js';
 
-const ON_SALE = 'tracked AND NOT deleted AND id NOT IN (SELECT id FROM mergedRecords)';
+const ON_SALE = `tracked AND ${LISTED}`;
 const STANDING = "kind = 'purchase' AND id IN (SELECT id FROM standingPurchases WHERE NOT voided)";
 
 // For each purchase, what its highest version would do, by each device that saved one. One of those must win whole.

@@ -3,7 +3,7 @@ import { addLine, cartLine, emptyCart } from '../../../src/core/billing/cart.js'
 import { createBills } from '../../../src/services/billing/bills.js';
 import { createBillCorrections } from '../../../src/services/bills/billCorrections.js';
 import { createClockWatch } from '../../../src/services/sync/clockWatch.js';
-import { anyRow } from '../rows.js';
+import { anyRow, LISTED } from '../rows.js';
 import { expectStockChange } from './shelves.js';
 
 const WEEK_MS = 7 * 86_400_000;
@@ -20,7 +20,9 @@ function checkDate(world, { clock, shop }, bill) {
 async function sellItems(world, device, items) {
   const { random, tally } = world;
   const { shop } = device;
-  const customerId = random.chance(0.5) ? ((await anyRow(world, shop, 'customers'))?.id ?? null) : null;
+  const customerId = random.chance(0.5)
+    ? ((await anyRow(world, shop, 'customers', LISTED))?.id ?? null)
+    : null;
   const grossPaise = items.reduce(
     (sum, item) => sum + (item.product.salePricePaise * item.qtyMilli) / 1000,
     0,
@@ -54,12 +56,7 @@ async function sellItems(world, device, items) {
 async function sell(world, shop, device) {
   const items = [];
   for (let left = 1 + world.random.below(3); left > 0; left -= 1) {
-    const product = await anyRow(
-      world,
-      shop,
-      'products',
-      'NOT deleted AND id NOT IN (SELECT id FROM mergedRecords)',
-    );
+    const product = await anyRow(world, shop, 'products', LISTED);
     if (!product || items.some((item) => item.product.id === product.id)) continue;
     items.push({ product, qtyMilli: (1 + world.random.below(4)) * 1000 });
   }

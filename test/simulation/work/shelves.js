@@ -3,7 +3,7 @@ import { createAdjustments } from '../../../src/services/stock/adjustments.js';
 import { isClockBehind } from '../../../src/services/stock/movesAhead.js';
 import { createShelfCount } from '../../../src/services/stock/shelfCount.js';
 import { readStock } from '../../../src/services/stock/stockMoves.js';
-import { anyRow, pairs, sumByKeptId } from '../rows.js';
+import { anyRow, LISTED, pairs, sumByKeptId } from '../rows.js';
 
 const TWO_DAYS_MS = 2 * 86_400_000;
 
@@ -33,9 +33,7 @@ async function adjustStock(world, shop) {
 }
 
 async function countShelf(world, shop) {
-  const productId = (
-    await anyRow(world, shop, 'products', 'NOT deleted AND id NOT IN (SELECT id FROM mergedRecords)')
-  )?.id;
+  const productId = (await anyRow(world, shop, 'products', LISTED))?.id;
   if (!productId) return;
   const countedMilli = world.random.below(50) * 1000;
   await expectStockChange(
