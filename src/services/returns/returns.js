@@ -28,11 +28,12 @@ const CLASHES = `
 
 const movesOf = (lines) => lines.flatMap((line) => returnMoves({ ...line, refId: line.returnId }));
 
+// A product can reach this device after its bill, so one that is missing here gets its move too.
 async function restock(tx, lines, nowMs) {
-  const tracked = await tx.all(`SELECT id FROM products WHERE tracked AND id ${IN_LIST}`, [
+  const untracked = await tx.all(`SELECT id FROM products WHERE NOT tracked AND id ${IN_LIST}`, [
     JSON.stringify(lines.map((line) => line.productId)),
   ]);
-  const isTracked = (line) => tracked.some(({ id }) => id === line.productId);
+  const isTracked = ({ productId }) => productId && !untracked.some(({ id }) => id === productId);
   await saveMoves(tx, movesOf(lines.filter(isTracked)), nowMs);
 }
 

@@ -3,12 +3,13 @@ import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { networks, onCalls, startStandInServer } from '../../../test/fakes/standInServer.js';
 import { openNodeDatabase } from '../../../test/support/nodeDatabase.js';
-import { buy } from '../../../test/support/stockShop.js';
+import { buy, stockOf } from '../../../test/support/stockShop.js';
 import { openSyncedDevice } from '../../../test/support/syncedDevice.js';
 import { openSyncedShop } from '../../../test/support/syncedShops.js';
 import { createLetterhead } from '../printing/letterhead.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { createProducts } from '../products/products.js';
+import { createReturns } from '../returns/returns.js';
 import { joinAccount, openLocalShop } from '../session/localShops.js';
 import { createShopChoices } from '../shop/shopChoices.js';
 import { createShopProfile } from '../shop/shopProfile.js';
@@ -105,6 +106,30 @@ test('a change too large for one push goes in slices, and so do many long purcha
     'SELECT count(*) AS products, (SELECT count(*) FROM purchases) AS purchases FROM products',
   );
   assert.deepEqual(counts, { products: 5002, purchases: 201 });
+});
+
+test('goods taken back before their product has arrived go back into stock', async (t) => {
+  const { device, other } = await openTwoDevices(t);
+  const product = await device.shop.addProduct({ name: 'Soap', salePricePaise: 3000, stockMilli: 5000 });
+  const bill = await device.shop.sell([{ product }]);
+  await device.sync();
+  // An edit moves the product to a later page than its bill.
+  await device.shop.use(createProducts).update(product.id, { name: 'Neem soap' });
+  await device.sync();
+
+  let pulls = 0;
+  other.network = (request, deliver) =>
+    ++pulls > 1
+      ? networks.dropRequest()
+      : deliver({ ...request, url: request.url.replace(/limit=\d+/, 'limit=1') });
+  await other.sync();
+  assert.equal(await other.shop.store.row('products', product.id), null);
+  const items = [{ lineId: bill.lines[0].id, qtyMilli: 1000 }];
+  await other.shop.use(createReturns).save({ billId: bill.id, items });
+
+  other.network = networks.perfect;
+  await other.sync();
+  assert.equal(await stockOf(other.shop, product.id), 5000);
 });
 
 for (const withSettings of [false, true]) {
