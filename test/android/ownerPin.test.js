@@ -16,7 +16,15 @@ jest.mock('../../src/navigation/later.js', () => {
 });
 
 const PIN = '2468';
-const HELPERS_ROUTES = ['Billing', 'Bills', 'BillDetail', 'Customers', 'CustomerDetail', 'OwnerPin'];
+const HELPERS_ROUTES = [
+  'Billing',
+  'Bills',
+  'BillDetail',
+  'ReturnDetail',
+  'Customers',
+  'CustomerDetail',
+  'OwnerPin',
+];
 
 let shop, bill;
 

@@ -63,6 +63,7 @@ test('the low-stock list becomes an order, which is sent and then received', asy
   const link = new URL(await (await page.waitForFunction(() => window.openedUrl)).jsonValue());
   expect(link.pathname).toBe('/919876543210');
   expect(link.searchParams.get('text')).toMatch(/Gupta & Sons[^]*Rice.*29 kg\n.*Soap.*24 pcs/);
+  await expect(page.getByText('Not sent')).toHaveCount(0);
 
   await page.goto('/low-stock');
   await expect(page.getByText('29 kg on order')).toBeVisible();
