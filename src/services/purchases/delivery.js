@@ -1,10 +1,7 @@
-import groupBy from 'lodash/groupBy.js';
-import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { addDays, businessDay } from '../../core/calendar/businessDay.js';
 import { chargesGst } from '../../core/gst/rates.js';
 import { InputError } from '../../core/InputError.js';
-import { checkAgainstMrp } from '../../core/products/productRules.js';
 import {
   draftOfPurchase,
   EMPTY_DELIVERY,
@@ -16,15 +13,16 @@ import {
 import { firstVersion, frozenLine, nextVersion } from '../../core/purchases/documents.js';
 import { marginOf } from '../../core/purchases/margin.js';
 import { asPack, boughtMilli, withQuantity } from '../../core/purchases/packs.js';
-import { checkLimits, pricePurchase, taxMrpOf, unitCostOf } from '../../core/purchases/pricePurchase.js';
+import { checkLimits, pricePurchase, unitCostOf } from '../../core/purchases/pricePurchase.js';
 import { lineOf } from '../../core/stock/lines.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { savePrices } from '../products/prices.js';
 import { createShopProfile } from '../shop/shopProfile.js';
 import { OPEN_DELIVERY } from '../stock/unfinishedWork.js';
 import { dateArrivals, readCountsSince } from './arrivals.js';
+import { checkAgainstReturns, checkedPrices, checkPrices } from './deliveryChecks.js';
 import { createOrders } from './orders.js';
-import { readPurchase, readReturnsOf, savePurchase } from './purchaseRecords.js';
+import { readPurchase, savePurchase } from './purchaseRecords.js';
 import { readLastPaid } from './supplies.js';
 
 // Bill numbers start again each year.
@@ -38,46 +36,6 @@ const SAME_BILL = `
 
 const LAST_TAX_MODE = `
   SELECT taxMode FROM standingPurchases WHERE supplierId = ? AND kind = 'purchase' ORDER BY day DESC, createdAt DESC LIMIT 1`;
-
-// The product may have changed since the line was typed, so this is done again at saving.
-function checkPrices({ product, prices }, gstCharged) {
-  if (Object.keys(prices).length === 0) return;
-  try {
-    checkAgainstMrp({ ...product, ...prices }, gstCharged);
-  } catch (error) {
-    throw new InputError('stock.delivery.aboveMrp', { ...error.values, name: product.name }, error.field);
-  }
-}
-
-// As { product, prices }. A file may give a product several lines, and it has one price.
-function checkedPrices({ lines, gstCharged }) {
-  const noMrp = lines.find(
-    (line) => !line.product.deleted && line.cgstPaise + line.igstPaise > 0 && taxMrpOf(line) === 0,
-  );
-  if (noMrp) throw new InputError('billing.refused.noMrp', { name: noMrp.product.name });
-  const repriced = lines.filter(({ product, prices }) => !product.deleted && Object.keys(prices).length > 0);
-  const changes = Object.values(groupBy(repriced, 'product.id')).map((same) => ({
-    product: same[0].product,
-    prices: Object.assign({}, ...same.map(({ prices }) => prices)),
-  }));
-  changes.forEach((change) => checkPrices(change, gstCharged));
-  return changes;
-}
-
-// A correction can't take away goods that have gone back, or hand them to another supplier.
-async function checkAgainstReturns(tx, { corrected, supplierId }, lines) {
-  const returns = corrected ? await readReturnsOf(tx, corrected.firstId) : [];
-  const returned = returns.flatMap((one) => one.lines);
-  const totalOf = (some, id) =>
-    sumBy(
-      some.filter(({ productId }) => productId === id),
-      'receivedMilli',
-    );
-  const isShort = ({ productId }) => totalOf(lines, productId) < totalOf(returned, productId);
-  if (returned.some(isShort) || returns.some((one) => one.supplierId !== supplierId)) {
-    throw new InputError('purchases.hasReturns');
-  }
-}
 
 // The delivery being entered, or the purchase being corrected. It stays on this device until it is saved.
 export function createDelivery({ store, clock, newId, use }) {
