@@ -120,11 +120,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.input,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   words: { fontSize: type.body.fontSize, color: colors.text },
   muted: { color: colors.muted },
   // In the flow of the form: Android takes no touches on a list that overhangs its card.
-  list: { position: 'relative', top: 0, borderColor: colors.border },
+  list: { position: 'relative', top: 0, borderColor: colors.border, backgroundColor: colors.surface },
   searchRow: { padding: space.sm, borderBottomColor: colors.hairline },
   option: { minHeight: size.target, paddingHorizontal: space.md },
 });
