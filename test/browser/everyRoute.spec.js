@@ -2,7 +2,7 @@ import { createI18n } from '../../src/locales/createI18n.js';
 import { linking } from '../../src/navigation/linking.js';
 import { busyShop } from './support/busyShop.js';
 import { button, choice, field } from './support/counter.js';
-import { expect, expectAccessible, LAPTOP, PHONE, SMALL_PHONE, test } from './support/fixtures.js';
+import { expect, expectAccessible, LAPTOP, SMALL_PHONE, test } from './support/fixtures.js';
 import { layoutFaults } from './support/layoutFaults.js';
 import { openShop } from './support/openShop.js';
 
@@ -21,7 +21,12 @@ const LOOKS = {
     colorScheme: 'dark',
     insets: NOTCH,
   },
-  'a phone with large text': { viewport: PHONE, args: [LARGE_TEXT], insets: NOTCH, layoutOnly: true },
+  'a small phone with large text': {
+    viewport: SMALL_PHONE,
+    args: [LARGE_TEXT],
+    insets: NOTCH,
+    layoutOnly: true,
+  },
   'a laptop': { viewport: LAPTOP },
 };
 

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet } from 'react-native';
-import { colors, radius, shadow, size, space } from '../../styles/theme.js';
+import { colors, radius, shadow, size, space, TEXT_SCALE } from '../../styles/theme.js';
 import { View } from './primitives';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -56,9 +56,11 @@ export function Segments({ label, options, value, onChange, onSubmitEditing, ref
   );
 }
 
+// With large text, a long word takes more than its share rather than break.
+const share = TEXT_SCALE > 1 ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 };
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.hairline },
-  target: { flex: 1, minHeight: size.target, padding: space.xs, borderRadius: radius.card },
+  target: { ...share, minHeight: size.target, padding: space.xs, borderRadius: radius.card },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.input },
   selected: { backgroundColor: colors.surface, ...shadow.faint },
 });

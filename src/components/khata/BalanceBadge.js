@@ -16,9 +16,10 @@ export function BalanceBadge({ balancePaise, style }) {
 }
 
 // For where the balance is what the owner came to read.
-export const BalanceFigure = ({ balancePaise, text }) => (
+// `stacked` puts the word under the amount, to leave a name its room.
+export const BalanceFigure = ({ balancePaise, text, stacked }) => (
   <Text variant={balancePaise ? 'strong' : 'caption'} tone={balanceTone(balancePaise)} style={styles.figure}>
-    {text}
+    {stacked && balancePaise ? text.replace(' ', '\n') : text}
   </Text>
 );
 

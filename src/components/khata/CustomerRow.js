@@ -30,7 +30,7 @@ export const CustomerRow = memo(function CustomerRow({ customer, isHighlighted, 
       left={<Initials round name={customer.name} />}
       right={
         <Trailing>
-          <BalanceFigure balancePaise={balancePaise} text={balanceText(t, balancePaise)} />
+          <BalanceFigure stacked balancePaise={balancePaise} text={balanceText(t, balancePaise)} />
         </Trailing>
       }
       onPress={() => onPress(customer)}

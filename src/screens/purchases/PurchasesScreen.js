@@ -144,7 +144,11 @@ function SupplierList({ tabs, navigation }) {
       subtitle={supplier.phone && formatPhone(supplier.phone)}
       right={
         <Trailing>
-          <BalanceFigure balancePaise={supplier.balancePaise} text={owedText(t, supplier.balancePaise)} />
+          <BalanceFigure
+            stacked
+            balancePaise={supplier.balancePaise}
+            text={owedText(t, supplier.balancePaise)}
+          />
         </Trailing>
       }
       onPress={() => open(supplier)}

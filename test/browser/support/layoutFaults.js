@@ -12,6 +12,12 @@ function findFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
   const scrollers = (element, axis) =>
     ancestors(element).filter((parent) => /auto|scroll/.test(getComputedStyle(parent)[axis]));
 
+  function linesOf(text) {
+    const range = new Range();
+    range.selectNodeContents(text);
+    return new Set([...range.getClientRects()].map((line) => line.top)).size;
+  }
+
   function faultOf(control) {
     const box = control.getBoundingClientRect();
     // A sheet's backdrop reaches the window's edge on purpose.
@@ -41,13 +47,14 @@ function findFaults({ top = 0, bottom = 0, left = 0, right = 0 }) {
         (!text.matches('.lines-1') || /^[-−+]?₹/.test(text.textContent))));
 
   const outgrowsRow = (text) => text.offsetHeight > text.closest('[role=row]')?.offsetHeight;
+  const breaksWord = (text) => /^[\p{L}\p{M}]+$|^[-+]?₹[\d,.]+$/u.test(text.textContent) && linesOf(text) > 1;
 
   return [
     ...shown('button, input, textarea').flatMap((control) =>
       faultOf(control) ? `${nameOf(control)} ${faultOf(control)}` : [],
     ),
     ...shown('.text')
-      .filter((text) => isCut(text) || outgrowsRow(text))
+      .filter((text) => isCut(text) || outgrowsRow(text) || breaksWord(text))
       .map((text) => `${nameOf(text)} is cut off`),
   ];
 }
