@@ -73,7 +73,9 @@ test('check 9: Print opens the picker, Bluetooth off is named, and the bill stay
 
   await press('Turn on Bluetooth');
   const listed = await screen.findAllByText(/RPP02N|Airdopes/);
-  expect(listed.map(({ props }) => props.children)).toEqual(['RPP02N', 'Airdopes']);
+  expect(listed).toHaveLength(2);
+  expect(listed[0]).toHaveTextContent('RPP02N');
+  expect(listed[1]).toHaveTextContent('Airdopes');
   await press(/RPP02N/);
   await sent();
   expect(timesPrinted('Sugar 1kg')).toBe(1);
