@@ -31,16 +31,17 @@ export function NewProductForm({ initial, label, onSaved, onOtherScan, children,
   const scaleLabels = useScaleLabels();
   const gstCharged = chargesGst(useShop());
   const form = useForm({
-    rules: { ...shortProductRules(gstCharged), unit: chosen(label ? 'kg' : DEFAULT_UNIT) },
+    rules: { ...shortProductRules(gstCharged), unit: chosen(DEFAULT_UNIT) },
     initial,
     async onSave(values) {
-      const product = await products.add(label ? { ...values, barcode: null } : values);
+      const product = await products.add(label ? { ...values, barcode: null, unit: 'kg' } : values);
       if (label) await scaleLabels.assign(label, product);
       await onSaved(product);
     },
   });
 
-  const unit = useFormValue(form, 'unit');
+  const chosenUnit = useFormValue(form, 'unit');
+  const unit = label ? 'kg' : chosenUnit;
   const units = UNITS.map((value) => ({ value, label: unitText(t, value) }));
 
   // A new code is this product's, unless it has one. Any other is the next item's.
