@@ -1,6 +1,16 @@
 import chunk from 'lodash/chunk.js';
 import memoize from 'lodash/memoize.js';
-import { amount, day, gstRate, headingsOf, rowsOf, status, TAXES, text, worded } from '../exports/columns.js';
+import {
+  amount,
+  day,
+  gstRate,
+  headingsOf,
+  rowsOf,
+  status,
+  SUPPLIER_BILL,
+  TAXES,
+  text,
+} from '../exports/columns.js';
 import { sumOf } from '../money/integers.js';
 import { row, section, total } from '../reports/sections.js';
 import { PAGE_RECORDS, place } from './gstr1Sheets.js';
@@ -24,12 +34,7 @@ const SALES = {
 };
 
 const PURCHASES = {
-  date: day('day'),
-  type: worded((kind) => `purchases.kinds.${kind}`, 'kind'),
-  supplier: text('supplierName'),
-  gstin: text('supplierGstin'),
-  billNo: text('billNo'),
-  billDate: day('billDay'),
+  ...SUPPLIER_BILL,
   gstRate,
   ...TAXES,
   otherCharges: amount('otherPaise'),

@@ -34,3 +34,12 @@ export const TAXES = {
   sgst: amount('sgstPaise'),
   igst: amount('igstPaise'),
 };
+
+export const SUPPLIER_BILL = {
+  date: day('day'),
+  type: worded((kind) => `purchases.kinds.${kind}`, 'kind'),
+  supplier: text('supplierName'),
+  gstin: text('supplierGstin'),
+  billNo: text('billNo'),
+  billDate: day('billDay'),
+};

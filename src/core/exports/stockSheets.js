@@ -8,6 +8,7 @@ import {
   mode,
   quantity,
   status,
+  SUPPLIER_BILL,
   TAXES,
   text,
   time,
@@ -36,12 +37,7 @@ export const SUPPLIER_SHEET = {
 
 // A row for each line, corrections applied. Goods sent back are below zero.
 export const PURCHASE_SHEET = {
-  date: day('day'),
-  type: worded((kind) => `purchases.kinds.${kind}`, 'kind'),
-  supplier: text('supplierName'),
-  gstin: text('supplierGstin'),
-  billNo: text('billNo'),
-  billDate: day('billDay'),
+  ...SUPPLIER_BILL,
   product: text('name'),
   hsn: code('hsn'),
   quantity: quantity('receivedMilli'),

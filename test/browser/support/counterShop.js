@@ -14,7 +14,7 @@ export const SOAP = {
   barcode: '036000291452',
 };
 export const TEA = { name: 'Leaf Tea 250g', salePricePaise: 10_000, gstRateBp: 500 };
-export const JEERA = { name: 'Jeera', unit: 'kg', salePricePaise: 40_000, gstRateBp: 500, stockMilli: 5000 };
+const JEERA = { name: 'Jeera', unit: 'kg', salePricePaise: 40_000, gstRateBp: 500, stockMilli: 5000 };
 
 export const COUNTER_SHOP = {
   shop: { gstRegistered: true, gstin: '27AAPFU0939F1ZV', upiId: 'ganesh@example' },

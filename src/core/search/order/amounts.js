@@ -21,7 +21,7 @@ export const CASES = wordSet('peti petiyan carton cartons ladi पेटी प�
 export const PAIRS = wordSet('pair pairs jodi joda jode jora जोड़ी जोड़ा जोड़े');
 export const PIECES = wordSet('piece pieces pc pcs nag nos u unit units x tho पीस नग ठो');
 const DOZENS = wordSet('dozen dozens darjan darzan drjan doz dz दर्जन डजन');
-export const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
+const QUARTERS = wordSet('pav paav pao pau paw पाव पाओ');
 export const RUPEES = wordSet(`
   rupaye rupaiye rupay rupye rupaya rupiya rupiye rupee rupees rupe rs ₹ रुपये रुपए रूपये रूपए रुपया रुपे रु रुपीस`);
 const OF = wordSet('ka ki ke worth का की के');
