@@ -8,6 +8,8 @@ const LINK_PHONE_OR_DATE =
   /https?:\S+|(?:\+91[ -]?)?\b[6-9]\d{4}[ -]?\d{5}\b|\b\d\d?[/.-]\d\d?[/.-]\d{2,4}\b/g;
 // What WhatsApp shows struck out is copied between tildes. A lone one means "about": "aloo ~2 kg".
 const STRUCK_OUT = /(^|[\s*_.)])~[^~\s](?:[^~]*[^~\s])?~(?=[\s*_,.]|$)/g;
+// A cross before a number means "times".
+const CROSSED_OFF = /(?:^|,)[^,❌]*❌(?!\W*\d)[^,]*/g;
 const BULLET = /^(?:\d\ufe0f?\u20e3|\[[ x]?\]|[a-z]\)|[^a-z\d₹.\u0900-\u1fff])+/;
 const LIST_NUMBER = /^\d{1,3} ?(?:[.:](?!\d)|\.?[)\]])/;
 const FIRST_NUMBER = /^(\d{1,3})(?![\d/])(\.|\s*-)?/;
@@ -25,6 +27,9 @@ const SPELLINGS = [
   // Recognisers write डेढ़, ढाई and सवा दो as times of day.
   [/\b(\d{1,2}):(00|15|30|45)\b/g, (_, hours, minutes) => Number(hours) + minutes / 60],
   [/((?:₹|\brs\.?) ?\d+),(\d{3})\b/g, '$1$2'],
+  // With no item after it, "1,5 kg" or "1,500 g" is one amount.
+  [/(\d),(\d{3})(?= ?(?:gm?|ml) *(?:,|$))/gm, '$1$2'],
+  [/(\d),(?=\d{1,3} ?(?:kgs?|kilo|l|ltr) *(?:,|$))/gm, '$1.'],
   [/\/-/g, ' rs '],
   // A row from a spreadsheet: "Milk, 2, L".
   [/(\d), ?(?=(?:kgs?|gm?|l|ltr|ml|pcs|pkt) *(?:,|$))/gm, '$1 '],
@@ -79,6 +84,7 @@ export function withoutLayout(text) {
       line
         .replace(MESSAGE_HEADER, '')
         .replace(STRUCK_OUT, '$1 ')
+        .replace(CROSSED_OFF, (item) => LIST_NUMBER.exec(item)?.[0] ?? '')
         .replace(LINK_PHONE_OR_DATE, ',')
         .replace(BULLET, ''),
     )
