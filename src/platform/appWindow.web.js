@@ -3,22 +3,37 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { parseOwnerLink } from '../core/sync/protocol.js';
 
 const NAME = 'shop-database';
-// A page that is being reloaded holds the lock for a moment longer.
-const CLAIM_WAIT_MS = 700;
-const TAKE_OVER_WAIT_MS = 10_000;
+const ROLL_CALL = 'shop-database-holder';
+const ASK_EVERY_MS = 200;
+const WAIT_MS = 10_000;
 
 // Only one window can open the database. The lock is held until the page goes.
-function requestLock(waitMs, closeDatabase) {
+function requestLock(closeDatabase, waiting = new AbortController()) {
   // Without locks the page is not secure, and opening the database will say so.
   if (!navigator.locks) return Promise.resolve(true);
+  setTimeout(() => waiting.abort(), WAIT_MS);
   return new Promise((resolve) => {
     const hold = () => {
       // Reloading is the one way to make SQLite's worker let go of its files.
       new BroadcastChannel(NAME).onmessage = () => closeDatabase().finally(() => location.reload());
+      const rollCall = new BroadcastChannel(ROLL_CALL);
+      rollCall.onmessage = () => rollCall.postMessage('here');
       resolve(true);
       return new Promise(() => {});
     };
-    navigator.locks.request(NAME, { signal: AbortSignal.timeout(waitMs) }, hold).catch(() => resolve(false));
+    navigator.locks.request(NAME, { signal: waiting.signal }, hold).catch(() => resolve(false));
+  });
+}
+
+// A page that is being reloaded keeps the lock for a while, but only a window that is really open answers.
+function requestLockUnlessInUse(closeDatabase) {
+  const waiting = new AbortController();
+  const rollCall = new BroadcastChannel(ROLL_CALL);
+  rollCall.onmessage = ({ data }) => data === 'here' && waiting.abort();
+  const asking = setInterval(() => rollCall.postMessage('who'), ASK_EVERY_MS);
+  return requestLock(closeDatabase, waiting).finally(() => {
+    clearInterval(asking);
+    rollCall.close();
   });
 }
 
@@ -34,14 +49,14 @@ export const appWindow = {
 
   claim(closeDatabase) {
     if (__DEV__) reloadIfClaimed();
-    return requestLock(CLAIM_WAIT_MS, closeDatabase);
+    return requestLockUnlessInUse(closeDatabase);
   },
 
   takeOver(closeDatabase) {
     const channel = new BroadcastChannel(NAME);
     channel.postMessage('take over');
     channel.close();
-    return requestLock(TAKE_OVER_WAIT_MS, closeDatabase);
+    return requestLock(closeDatabase);
   },
 
   // Without this, a browser that is short of space may evict unsent bills.

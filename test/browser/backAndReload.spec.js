@@ -55,3 +55,12 @@ test('Back closes a dialog before it leaves a screen, or the app', async ({ page
   await pressBack(page);
   await expect(page).toHaveURL('/health');
 });
+
+test('a reload opens the shop, though the old page is slow to let go of it', async ({ page, openShop }) => {
+  await openShop(COUNTER_SHOP);
+  await page.addInitScript(() => {
+    navigator.locks.request('shop-database', () => new Promise((resolve) => setTimeout(resolve, 2000)));
+  });
+  await page.reload();
+  await expect(searchBox(page)).toBeVisible();
+});
