@@ -29,6 +29,13 @@ export function createFaultyDisk() {
     }),
     failAfter: (after, kind) => void (plan = { after, kind }),
 
+    // Puts the planned fault off until `work` is done.
+    async sparing(work) {
+      const planned = plan;
+      plan = null;
+      await work().finally(() => (plan = planned));
+    },
+
     // Says whether the device crashed, and so must restart.
     recover(databases) {
       const crashed = isDown;

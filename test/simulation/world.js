@@ -73,8 +73,10 @@ export async function createWorld(seed, { folder, saw }) {
     },
 
     async editOn(device) {
+      const work = WORK[random.pick(['editField', 'editField', 'cancel', 'sell'])];
+      const run = () => work.run(world, device.shop, device);
       try {
-        await WORK[random.pick(['editField', 'editField', 'cancel', 'sell'])].run(world, device.shop, device);
+        await (work.readsBack ? device.disk.sparing(run) : run());
       } catch (error) {
         // Thrown from inside the network, it would pass for a lost reply.
         if (!isExpected(error)) world.bug = error;
