@@ -63,7 +63,8 @@ export function createDelivery({ store, clock, newId, use }) {
     writing(async (tx) => {
       const draft = await readDraft(tx);
       const changed = { ...draft, ...(await changesFor(draft, tx)), untouched: false };
-      checkLimits(changed.lines);
+      // A draft from before the limits can still be cut down to them.
+      if (changed.lines.some((line) => !draft.lines.includes(line))) checkLimits(changed.lines);
       await tx.setLocal(OPEN_DELIVERY, changed);
     });
 

@@ -187,6 +187,23 @@ test('a delivery that the released app left half entered keeps its costs and pri
   assert.deepEqual([costPaise, salePricePaise], [10_600, 15_000]);
 });
 
+test('a draft that is already too long can be cut down and received', async () => {
+  const { shop, oil, delivery } = await openStoreroom();
+  const lines = Array.from({ length: 302 }, (_, at) => ({
+    id: `line-${at}`,
+    productId: oil.id,
+    qtyMilli: 1000,
+  }));
+  await shop.store.write((tx) =>
+    tx.setLocal(OPEN_DELIVERY, { lines: lines.map((line) => ({ ...line, prices: {} })) }),
+  );
+  await assert.rejects(delivery.receive(), { key: 'purchases.full' });
+  await delivery.removeLine('line-0');
+  await delivery.removeLine('line-1');
+  await delivery.receive();
+  assert.equal((await shownProduct(shop, oil.id)).stockMilli, 308_000);
+});
+
 test('a quantity or an amount past the limits is refused', async () => {
   const { oil, delivery } = await openStoreroom();
   for (const more of [{ pack: BOX }, { exactRatePaise: 99_99_99_999_99 }]) {
