@@ -13,8 +13,9 @@ export const mergeOf = (tableName, { goneId, keptId }, nowMs) => ({
 
 // Replays the merges in order, and gives { id, keptId, mergedAt, mergeId } for each record that went.
 // `keptId` is the one that remains in the end. A merge of two that are already one adds nothing,
-// so no circle can form.
-export function resolveMerges(merges) {
+// so no circle can form. Nor does a live record join one of `deletedIds`: two devices that each tidy up
+// one of a pair of twins would lose both.
+export function resolveMerges(merges, deletedIds = new Set()) {
   const gone = new Map();
   function survivorOf(id) {
     while (gone.has(id)) id = gone.get(id).keptId;
@@ -22,7 +23,8 @@ export function resolveMerges(merges) {
   }
   for (const merge of sortBy(merges, ['mergedAt', 'id'])) {
     const [id, keptId] = [merge.goneId, merge.keptId].map(survivorOf);
-    if (!merge.undone && id !== keptId)
+    const wouldBeLost = deletedIds.has(keptId) && !deletedIds.has(id);
+    if (!merge.undone && id !== keptId && !wouldBeLost)
       gone.set(id, { id, keptId, mergedAt: merge.mergedAt, mergeId: merge.id });
   }
   return [...gone.values()].map((record) => ({

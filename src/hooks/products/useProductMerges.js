@@ -22,5 +22,5 @@ export function useProductMerges() {
 export function useMergedProducts(keptId) {
   const merges = useService(createProductMerges);
   const read = () => merges.mergedInto(keptId);
-  return useStoreQuery({ key: ['mergedProducts', keptId], watch: ['merges'], read }).data ?? [];
+  return useStoreQuery({ key: ['mergedProducts', keptId], watch: ['mergedRecords'], read }).data ?? [];
 }

@@ -3,7 +3,7 @@ import { editRow, mergeRows, newRowStamp } from '../../core/sync/merge.js';
 import { shapeProblem } from '../../core/sync/rowShape.js';
 import { isKnownTable } from '../../core/sync/tables.js';
 import { meanwhile } from './meanwhile.js';
-import { refreshMergedRecords } from './mergedRecordsCache.js';
+import { MERGE_SOURCES, refreshMergedRecords } from './mergedRecordsCache.js';
 import { createReader, IN_LIST } from './reader.js';
 import { newRow, upsertStatement } from './rowCodec.js';
 
@@ -46,7 +46,7 @@ export function createWriter({ database, clock, newId, deviceCode }) {
   async function announce(table, rows) {
     if (rows.length === 0) return;
     touch(table, rows);
-    if (table === 'merges') await refreshMergedRecords(tx);
+    if (MERGE_SOURCES.includes(table)) await refreshMergedRecords(tx);
   }
 
   // A patch of a row that exists needs only its id and what changed. One that changes nothing is not written.

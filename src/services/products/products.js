@@ -117,6 +117,20 @@ export function createProducts({ store, clock, newId, use }) {
     return save(productId, { moreBarcodes: withCode(product).barcodes }, product);
   }
 
+  // What was merged into it goes too. Bills hold their own copy of all that they print, so they stay whole.
+  async function remove(id) {
+    await store.write(async (tx) => {
+      const twins = await tx.all('SELECT id FROM mergedRecords JOIN products USING (id) WHERE keptId = ?', [
+        id,
+      ]);
+      await tx.save(
+        'products',
+        [{ id }, ...twins].map((row) => ({ ...row, deleted: true })),
+      );
+    });
+    await catalogue.settled();
+  }
+
   return {
     add: (fields) => save(newId(), fields, NOTHING),
     // A cart may still name a product that has been merged away.
@@ -124,7 +138,6 @@ export function createProducts({ store, clock, newId, use }) {
     addCode,
     setPackMrp: (productId, packId, ownMrpPaise) => changePack(productId, packId, () => ({ ownMrpPaise })),
     hasMoves: (id) => hasMoves(store, id),
-    // Bills hold their own copy of all that they print, so they stay whole.
-    remove: (id) => save(id, { deleted: true }),
+    remove,
   };
 }

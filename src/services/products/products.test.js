@@ -271,6 +271,35 @@ test('merged products join their stock, codes and packs, also those that arrive 
   });
 });
 
+test('a twin outlives a merge into one that another device deleted, but not a deletion after the merge', async () => {
+  const { shop, products, product } = await openShopWith({ stockMilli: 10_000 });
+  const twin = await products.add({ name: 'Cheeni', salePricePaise: 4700, stockMilli: 5000 });
+  const third = await products.add({ name: 'Shakkar', salePricePaise: 4700, stockMilli: 1000 });
+  const other = await openTestShop({ deviceCode: 'B2', clock: shop.clock });
+  async function expectOnSale(expected) {
+    await exchangeRows(shop, other);
+    for (const catalogue of [shop.use(createCatalogue), other.use(createCatalogue)]) {
+      await catalogue.settled();
+      assert.deepEqual(
+        catalogue
+          .all()
+          .map(({ name, stockMilli }) => `${name} ${stockMilli}`)
+          .sort(),
+        expected,
+      );
+    }
+  }
+  await expectOnSale(['Cheeni 5000', 'Shakkar 1000', 'Sugar 1kg 10000']);
+
+  await shop.use(createProductMerges).merge({ goneId: twin.id, keptId: product.id });
+  await other.use(createProducts).remove(product.id);
+  await expectOnSale(['Cheeni 5000', 'Shakkar 1000']);
+
+  await shop.use(createProductMerges).merge({ goneId: third.id, keptId: twin.id });
+  await products.remove(twin.id);
+  await expectOnSale([]);
+});
+
 test('a category is renamed, merged and deleted, and each can be undone', async () => {
   const { shop, products, product } = await openShopWith({ category: 'Staples' });
   const categories = shop.use(createCategories);
