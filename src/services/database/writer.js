@@ -18,6 +18,8 @@ const KEEP_UNKNOWN = `
   INSERT OR REPLACE INTO unknownRows
   SELECT ?, value ->> 'id', value ->> 'updatedAt', value ->> 'updatedBy', value FROM json_each(?)`;
 
+const SET_LOCAL = 'INSERT INTO localValues VALUES (?, ?) ON CONFLICT DO UPDATE SET value = excluded.value';
+
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 // What one transaction may do. `changes` gathers its rows by table, for the store's listeners.
@@ -104,7 +106,7 @@ export function createWriter({ database, clock, newId, deviceCode }) {
   function setLocal(key, value) {
     touch(key);
     if (value == null) return run('DELETE FROM localValues WHERE key = ?', [key]);
-    return run('INSERT OR REPLACE INTO localValues VALUES (?, ?)', [key, JSON.stringify(value)]);
+    return run(SET_LOCAL, [key, JSON.stringify(value)]);
   }
 
   async function fillOutbox() {

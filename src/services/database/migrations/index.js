@@ -12,6 +12,7 @@ import { purchases } from './011-purchases.js';
 import { learnedWords } from './012-learned-words.js';
 import { printState } from './013-print-state.js';
 import { drawerAndPin } from './014-drawer-and-pin.js';
+import { localValues } from './015-local-values.js';
 
 // A database's version is how many of these it has run. A released one never changes: add another.
 export const MIGRATIONS = [
@@ -29,4 +30,5 @@ export const MIGRATIONS = [
   learnedWords,
   printState,
   drawerAndPin,
+  localValues,
 ];
