@@ -33,7 +33,7 @@ export function createFaultyDisk() {
     async sparing(work) {
       const planned = plan;
       plan = null;
-      await work().finally(() => (plan = planned));
+      return work().finally(() => (plan = planned));
     },
 
     // Says whether the device crashed, and so must restart.

@@ -10,7 +10,7 @@ import { createRandom } from './random.js';
 import { checkEveryArea, WORK, WORK_WEIGHTS } from './shopWork.js';
 import { importProducts } from './work/catalogue.js';
 import { sellLongBills } from './work/sales.js';
-import { createWorld, isExpected } from './world.js';
+import { createWorld, hasShop, isExpected } from './world.js';
 
 const EVENTS = { ...events };
 const STEPS = 120;
@@ -49,9 +49,8 @@ async function reachBilling(world, device) {
   if (device.state.status === 'signedOut')
     await (localShop ? openLocalShop(device.session, localShop) : device.signIn());
   if (localShop && (world.isCalm || world.random.chance(0.1))) await events.signInLate(world, device);
-  const hasShop = async () => (await device.shop.store.rows('shops')).length > 0;
-  if (!(await hasShop())) await events.sync(world, device);
-  return hasShop();
+  if (!(await hasShop(device))) await events.sync(world, device);
+  return hasShop(device);
 }
 
 async function step(world) {

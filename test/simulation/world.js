@@ -47,6 +47,8 @@ function holdsSaleAndCancel(groups) {
 }
 
 // With a `folder`, the server is on disk, and so can be backed up and restored.
+export const hasShop = async (device) => (await device.shop.store.rows('shops')).length > 0;
+
 export async function createWorld(seed, { folder, saw }) {
   const random = createRandom(seed, 'world');
   const world = {
@@ -76,6 +78,8 @@ export async function createWorld(seed, { folder, saw }) {
       const work = WORK[random.pick(['editField', 'editField', 'cancel', 'sell'])];
       const run = () => work.run(world, device.shop, device);
       try {
+        // Until its shop has come, a device shows no screen that edits.
+        if (!(await device.disk.sparing(() => hasShop(device)))) return;
         await (work.readsBack ? device.disk.sparing(run) : run());
       } catch (error) {
         // Thrown from inside the network, it would pass for a lost reply.
