@@ -46,9 +46,9 @@ function holdsSaleAndCancel(groups) {
   return new Set(billIds).size < billIds.length;
 }
 
-// With a `folder`, the server is on disk, and so can be backed up and restored.
 export const hasShop = async (device) => (await device.shop.store.rows('shops')).length > 0;
 
+// With a `folder`, the server is on disk, and so can be backed up and restored.
 export async function createWorld(seed, { folder, saw }) {
   const random = createRandom(seed, 'world');
   const world = {
