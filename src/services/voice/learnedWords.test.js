@@ -5,6 +5,7 @@ import { parseSpokenOrder } from '../../core/search/spokenOrder.js';
 import { createLock } from '../lock/lock.js';
 import { createCatalogue } from '../products/catalogue.js';
 import { createShopProfile } from '../shop/shopProfile.js';
+import { createProducts } from '../products/products.js';
 import { mergeRecords } from '../sync/merges.js';
 import { createLearnedWords } from './learnedWords.js';
 import { createShopHabits } from './shopHabits.js';
@@ -55,7 +56,7 @@ test('a word follows its product into a merge, and lapses when the product is de
   await teach(rock);
   await shop.store.write((tx) => mergeRecords(tx, 'products', { goneId: rock.id, keptId: lahori.id }, 1));
   await expectNamak('Lahori Crystals');
-  await shop.store.write((tx) => tx.save('products', [{ id: lahori.id, deleted: true }]));
+  await shop.use(createProducts).remove(lahori.id);
   await expectNamak('Tata Salt 1 kg');
   assert.deepEqual(await words.list(), []);
 });
