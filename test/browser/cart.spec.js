@@ -175,7 +175,7 @@ test.describe('on a PC', () => {
       barcode: `${code}-101`,
     }));
     await openShop({ ...COUNTER_SHOP, products });
-    await page.keyboard.type(products.map(({ barcode }) => `${barcode}\n`).join(''));
+    await scanByKeyboard(page, products.map(({ barcode }) => barcode).join('\n'));
     await expect(cartLines(page).nth(7)).toBeInViewport({ ratio: 1 });
     await button(page, 'Pay').click();
     await expect(button(page, 'Confirm')).toBeInViewport({ ratio: 1 });

@@ -32,9 +32,18 @@ export function createCounterInput({ use }) {
     ...checkout.actions,
     enter: () => keys.enter({ key: 'Enter' }),
   };
-  const actions = Object.fromEntries(Object.entries(direct).map(([name, action]) => [name, inTurn(action)]));
+  let taps = 0;
+  const asTap = (action) =>
+    inTurn((...args) => {
+      taps += 1;
+      return action(...args);
+    });
+  const actions = Object.fromEntries(Object.entries(direct).map(([name, action]) => [name, asTap(action)]));
 
   function onKey(press) {
+    // A tap uses up what was typed before it, unless it fell in the middle of a scan.
+    press.tapsBefore = taps;
+    if (press.run && !press.run.isSteady && press.run.first.tapsBefore !== taps) press.run = null;
     const action = keys.actionFor(press);
     if (action) inTurn(action)();
     return Boolean(action);

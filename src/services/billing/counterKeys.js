@@ -90,9 +90,10 @@ export function createCounterKeys({ use }) {
   async function readCode(press) {
     const possible = possibleCodes(press);
     const sure = possible.filter(({ isSure }) => isSure);
-    if (sure.length === 1) return sure[0];
+    const worthLooking = possible.filter(({ isSure, isWhole }) => isSure || isWhole || sure.length === 0);
+    if (worthLooking.length === 1 && sure.length === 1) return sure[0];
     // The whole comes first, since its end may be another product's short code.
-    for (const each of [...(sure.length > 0 ? sure : possible)].reverse()) {
+    for (const each of worthLooking.reverse()) {
       const [match] = await catalogue.readCode(each.code);
       if (match) return { ...each, product: match.product };
     }

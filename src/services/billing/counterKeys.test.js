@@ -117,6 +117,27 @@ test('a code with a pause anywhere in it is read whole, wherever the counter sta
   assert.equal(dialog().barcode, '8901058000290');
 });
 
+test('a saved code with letters is read whole, though the part after a pause looks like a scan', async () => {
+  const { press, lines } = await open({ products: [{ name: 'Mop', salePricePaise: 100, barcode: 'A-101' }] });
+  await press('A');
+  await press('-101\n', 10);
+  assert.deepEqual(lines(), ['1 Mop']);
+});
+
+test('what was typed before a tap is no scan at the next Enter', async () => {
+  const { press, state, actions, addCustomer, dialog, lines } = await open();
+  const gita = await addCustomer({ name: 'Gita', phone: '+919000000002' });
+  await press(`${SUGAR}\n{F3}9000000002`);
+  await actions.chooseCustomer(gita.id);
+  await press('\n');
+  assert.deepEqual([dialog(), state().doneBill?.buyer.name], [null, 'Gita']);
+
+  await press(`${SUGAR}\n101`);
+  await actions.confirm();
+  await press('\n');
+  assert.deepEqual([state().stage, lines()], ['cart', []]);
+});
+
 test('a reference or a phone is no scan for having a pause before its last eight digits', async () => {
   const { press, state, addCustomer } = await open();
   await addCustomer({ name: 'Gita', phone: '+919000000002' });
