@@ -37,18 +37,24 @@ const SORT_KEYS = ['number', 'customer', 'mode', 'totalPaise'];
 
 // Each way of finding documents is { bills, returns, params }, with a condition that one index answers.
 
-const ofCustomers = (ids) => {
+// The time of the oldest bill that a page can hold. The index alone finds it, so years of bills stay unread.
+const PAGE_START = `coalesce((
+  SELECT createdAt FROM bills WHERE customerId ${IN_LIST}
+    AND rowid NOT IN (SELECT bills.rowid FROM paymentChanges CROSS JOIN bills USING (id))
+  ORDER BY createdAt DESC LIMIT 1 OFFSET ?), 0)`;
+
+function ofCustomers(ids, { limit, isPlain }) {
   const params = [JSON.stringify(ids)];
   const moved = `(SELECT id FROM paymentChanges WHERE customerId ${IN_LIST})`;
+  const unchanged = `firstCustomerId ${IN_LIST} AND paymentChangedAt IS NULL`;
   return [
-    {
-      bills: `firstCustomerId ${IN_LIST} AND paymentChangedAt IS NULL`,
-      returns: `firstCustomerId ${IN_LIST} AND NOT moved`,
-      params,
-    },
+    isPlain
+      ? { bills: `${unchanged} AND createdAt >= ${PAGE_START}`, params: [...params, ...params, limit] }
+      : { bills: unchanged, params },
+    { returns: `firstCustomerId ${IN_LIST} AND NOT moved`, params },
     { bills: `id IN ${moved}`, returns: `billId IN ${moved}`, params },
   ];
-};
+}
 
 // SQL for the digits at the end of a document's number. SQLite uses their index only for this very expression.
 const runningNumber = (column) =>
@@ -120,15 +126,15 @@ export function createBillList({ store }) {
     return withMerged(index.search(text, MOST_CUSTOMERS).map(({ customerId }) => customerId));
   }
 
-  async function waysFor({ from, to, text, productIds, customerId, limit }) {
-    if (productIds) return (await withMerged(productIds)).map((id) => withProduct(id, limit));
-    if (customerId) return ofCustomers(await withMerged([customerId]));
+  async function waysFor({ from, to, text, productIds, customerId, ...page }) {
+    if (productIds) return (await withMerged(productIds)).map((id) => withProduct(id, page.limit));
+    if (customerId) return ofCustomers(await withMerged([customerId]), page);
     if (!text)
       return [
         { bills: 'day BETWEEN ? AND ?', returns: 'day BETWEEN ? AND ?', params: [from, to], byDay: true },
       ];
     const typed = toAsciiDigits(text.slice(0, LONGEST_TEXT)).trim().toLowerCase();
-    return [...byNumber(typed), ...byReference(typed), ...ofCustomers(await findCustomers(typed))];
+    return [...byNumber(typed), ...byReference(typed), ...ofCustomers(await findCustomers(typed), page)];
   }
 
   // Bills and returns, the newest first or by `sort`, { key, descending }. All but a period look through
@@ -151,8 +157,8 @@ export function createBillList({ store }) {
     }
 
     const found = await Promise.all(
-      (await waysFor(filter)).flatMap((way) => [
-        read(BILLS, `${way.bills} AND ${BY_MODE[mode] ?? 'true'}`, way),
+      (await waysFor({ ...filter, isPlain: !mode && !key && direction === 'desc' })).flatMap((way) => [
+        way.bills ? read(BILLS, `${way.bills} AND ${BY_MODE[mode] ?? 'true'}`, way) : [],
         way.returns && (mode ?? 'return') === 'return' ? read(RETURNS, way.returns, way) : [],
       ]),
     );

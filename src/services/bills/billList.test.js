@@ -48,6 +48,22 @@ test('a changed bill is listed under its new mode, reference and customer', asyn
   for (const filter of [{ text: 'imran' }, inMode('cash')]) assert.deepEqual(await find(filter), []);
 });
 
+test("a page of a customer's bills is full, whatever was moved away, filtered or sorted", async () => {
+  const { sellTea, find, use, addCustomer } = await open();
+  const [imran, sunita] = [await addCustomer({ name: 'Imran' }), await addCustomer({ name: 'Sunita' })];
+  const ids = [];
+  for (const mode of ['upi', ...Array(6).fill('cash')]) {
+    ids.push((await sellTea({ customerId: imran.id, payment: { mode } })).id);
+  }
+  for (const id of ids.slice(5)) {
+    await use(createBillCorrections).changePayment(id, { mode: 'cash', customerId: sunita.id });
+  }
+  const page = (more) => find({ text: 'imran', limit: 2, ...more });
+  assert.deepEqual(await page(), [ids[4], ids[3]]);
+  assert.deepEqual(await page({ mode: 'upi' }), [ids[0]]);
+  assert.deepEqual(await page({ sort: { key: 'createdAt', descending: false } }), [ids[0], ids[1]]);
+});
+
 test('the bills with an item come newest first, and a sort covers more than one page', async () => {
   const { sellTea, sell, find, tea } = await open();
   const large = await sellTea({}, 9000);
