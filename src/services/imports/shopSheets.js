@@ -7,6 +7,7 @@ import * as sales from '../../core/exports/salesSheets.js';
 import * as stock from '../../core/exports/stockSheets.js';
 import { IN_LIST } from '../database/reader.js';
 import { decodeRow } from '../database/rowCodec.js';
+import { LISTED_CUSTOMERS } from '../khata/customers.js';
 import { createProductRows } from '../products/productRows.js';
 import { refreshFills } from '../purchases/orderFills.js';
 import { readPurchaseRegister } from '../purchases/purchaseRegister.js';
@@ -153,7 +154,7 @@ const CUSTOMERS = `
   SELECT name, creditLimitPaise, stateCode, gstin, address, coalesce(balancePaise, 0) AS balancePaise,
     coalesce(phone, ${JOINED_PHONE}) AS phone
   FROM customers LEFT JOIN customerBalances ON customerId = id
-  WHERE (NOT deleted OR balancePaise != 0) AND id NOT IN (SELECT id FROM mergedRecords)
+  WHERE ${LISTED_CUSTOMERS}
   ORDER BY name COLLATE NOCASE`;
 
 // Leaves out the rows made since the export began. A khata line is written anew when it is corrected, so there its

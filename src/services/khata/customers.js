@@ -16,7 +16,8 @@ const WITH_BALANCE = `
     AS joined ON keptId = customers.id`;
 
 // Another device may sell on credit to someone deleted here, and those dues must stay in sight.
-const LISTED = '(NOT deleted OR balancePaise <> 0) AND customers.id NOT IN (SELECT id FROM mergedRecords)';
+export const LISTED_CUSTOMERS =
+  '(NOT deleted OR balancePaise <> 0) AND customers.id NOT IN (SELECT id FROM mergedRecords)';
 
 // Payments clear the oldest dues first, so what is still owed is the newest credit that adds up to the balance.
 const DUE_SINCE = `
@@ -27,7 +28,7 @@ const DUE_SINCE = `
 
 async function assertPhoneIsFree(tx, phone, customerId) {
   const holder = await tx.first(
-    `${WITH_BALANCE} WHERE ${LISTED} AND coalesce(customers.phone, joined.phone) = ? AND customers.id <> ?`,
+    `${WITH_BALANCE} WHERE ${LISTED_CUSTOMERS} AND coalesce(customers.phone, joined.phone) = ? AND customers.id <> ?`,
     [phone, customerId],
   );
   if (holder) {
@@ -87,7 +88,8 @@ export function createCustomers({ store, clock, newId }) {
   return {
     save,
     remove,
-    list: () => store.all(`${WITH_BALANCE} WHERE ${LISTED} ORDER BY name COLLATE NOCASE, customers.id`),
+    list: () =>
+      store.all(`${WITH_BALANCE} WHERE ${LISTED_CUSTOMERS} ORDER BY name COLLATE NOCASE, customers.id`),
     get: (customerId) => readCustomer(store, customerId),
     hasOpeningBalance: async (customerId) => (await readOpenings(store, customerId)).some(stands),
     // The day of the oldest unpaid credit, by the id of each customer who owes.
